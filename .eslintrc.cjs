@@ -1,0 +1,84 @@
+const appFolders = (...names) => names.map(name => `./app/src/${name}`);
+const TESTS = ['**/*.test.js', 'test/**'];
+
+// Imports run one way: screens → components and hooks → store → db and api → core; server → core.
+const importZones = [
+  { target: './core', from: ['./app', './server'] },
+  { target: './server', from: './app' },
+  { target: './app', from: './server' },
+  { target: ['./core', './app', './server'], from: ['./dev', './test', './bench'] },
+  { target: appFolders('db', 'api', 'i18n', 'format', 'theme'), from: appFolders('store') },
+  {
+    target: appFolders('db', 'api', 'i18n', 'format', 'theme', 'store'),
+    from: appFolders('hooks', 'components', 'screens', 'navigation'),
+  },
+  { target: appFolders('hooks', 'components'), from: appFolders('screens', 'navigation') },
+  {
+    target: ['./app/App.js', './app/src/*.js', './app/src/!(native)/**'],
+    from: './app/src/native',
+    message: 'Only an entry imports native/; everything else gets it through services.',
+  },
+];
+
+const missingOnHermes = 'Hermes lacks this, though a browser has it.';
+
+module.exports = {
+  root: true,
+  extends: ['eslint:recommended', '@react-native'],
+  plugins: ['import', 'i18next'],
+  ignorePatterns: ['app/android', 'app/ios', '.cache', 'test-results', '!.eslintrc.cjs'],
+  env: { es2022: true },
+  parserOptions: {
+    ecmaVersion: 'latest',
+    requireConfigFile: false,
+    babelOptions: { configFile: false, parserOpts: { plugins: ['jsx'] } },
+  },
+  rules: {
+    curly: ['error', 'multi-line'],
+    eqeqeq: ['error', 'always', { null: 'ignore' }],
+    'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
+  },
+  overrides: [
+    {
+      files: ['app/**/*.js', 'core/**/*.js'],
+      excludedFiles: TESTS,
+      rules: {
+        'no-console': 'error',
+        'no-restricted-globals': [
+          'error',
+          ...['TextDecoder', 'structuredClone', 'WebAssembly', 'Buffer'].map(name => ({
+            name,
+            message: missingOnHermes,
+          })),
+          { name: '__DEV__', message: 'An entry hands stand-ins in; no flag selects them.' },
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...[
+            { property: 'toSorted' },
+            { object: 'Object', property: 'groupBy' },
+            { object: 'Map', property: 'groupBy' },
+            { object: 'Intl', property: 'ListFormat' },
+            { object: 'Intl', property: 'RelativeTimeFormat' },
+            { object: 'Intl', property: 'DurationFormat' },
+            { object: 'AbortSignal', property: 'timeout' },
+          ].map(rule => ({ ...rule, message: missingOnHermes })),
+        ],
+        'i18next/no-literal-string': [
+          'error',
+          {
+            mode: 'jsx-only',
+            'jsx-attributes': {
+              include: ['title', 'label', 'message', 'hint', 'detail', 'placeholder', 'aria-label'],
+            },
+            callees: { exclude: ['t', 'format\\.\\w+', 'navigate', 'includes', 'startsWith'] },
+          },
+        ],
+      },
+    },
+    { files: ['server/**', 'dev/**', 'bench/**', '*.cjs', ...TESTS], env: { node: true } },
+    { files: ['dev/**', 'bench/**', 'test/**'], env: { browser: true } },
+    { files: ['**/*.test.js'], env: { jest: true } },
+  ],
+};
