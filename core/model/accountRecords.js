@@ -1,0 +1,19 @@
+import * as z from 'zod';
+import { id, name, record } from './fields.js';
+import { UNITS } from './vocabulary.js';
+
+/** A field that is absent follows the phone, or the name given at sign-in. */
+export const profile = record({
+  id: z.literal('profile'),
+  displayName: name.nullish(),
+  units: z.enum(UNITS).nullish(),
+  locale: name.nullish(),
+  avatarId: id.nullish(),
+});
+
+export const reminders = record({
+  id: z.literal('reminders'),
+  dailyTime: z.iso.time({ precision: -1 }),
+  sessionReminders: z.boolean(),
+  progressNotifications: z.boolean(),
+});

@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import { date, id, instant, name, record, seconds } from './fields.js';
+import { ACTIVITY_SPORTS, PROVIDERS, RECORD_METRICS } from './vocabulary.js';
+
+const amount = z.number().nonnegative();
+
+/** One provider's account of one activity. The three records after it share its id. */
+export const source = record({
+  provider: z.enum(PROVIDERS),
+  externalId: id,
+  device: name.nullish(),
+  name: name.nullish(),
+  sport: z.enum(ACTIVITY_SPORTS),
+  startAt: instant,
+  localDate: date,
+  utcOffsetS: z.int().nullish(),
+  startHidden: z.boolean().optional(),
+  // Time in motion.
+  durationS: seconds,
+  elapsedS: seconds,
+  distanceM: amount.nullish(),
+  elevationM: amount.nullish(),
+  avgHr: z.int().positive().nullish(),
+  // Measured bike power only.
+  avgPowerW: z.int().positive().nullish(),
+});
+
+export const sourceDetail = record({
+  calories: amount.nullish(),
+  bests: z.looseObject(Object.fromEntries(RECORD_METRICS.map(key => [key, amount.nullish()]))),
+  hasCurve: z.boolean(),
+});
+
+export const sourceCurve = record({
+  speedSeries: z.array(z.object({ t: seconds, v: amount })).max(1000),
+});
+
+export const sourceDecision = record({
+  deleted: z.boolean().optional(),
+  separateFrom: z.array(id).optional(),
+});

@@ -1,0 +1,22 @@
+import { profile, reminders } from './accountRecords.js';
+import * as activityRecords from './activityRecords.js';
+import { phase, plan, session } from './planRecords.js';
+import * as trainingRecords from './trainingRecords.js';
+import * as zoneRecords from './zoneRecords.js';
+
+export * from './vocabulary.js';
+export { Refusal } from './Refusal.js';
+
+/** The schema of each kind of record that is stored on the phone and synced. */
+export const recordSchemas = {
+  profile,
+  reminders,
+  plan,
+  phase,
+  session,
+  ...trainingRecords,
+  ...zoneRecords,
+  ...activityRecords,
+};
+
+export const RECORD_KINDS = Object.keys(recordSchemas);

@@ -1,0 +1,43 @@
+import * as z from 'zod';
+import { date, id, instant, name, record, seconds, weekday } from './fields.js';
+import { ENDURANCE_SPORTS, LEVELS, PHASES, PLAN_TYPES, POOL_LENGTHS_M } from './vocabulary.js';
+import { workoutFields } from './workoutFields.js';
+
+const bySport = value => z.partialRecord(z.enum(ENDURANCE_SPORTS), value);
+
+const goalFields = {
+  type: z.enum(PLAN_TYPES),
+  raceDate: date,
+  raceName: name.nullish(),
+  raceDistanceM: z.number().positive().nullish(),
+  targetTime: seconds.nullish(),
+  level: z.enum(LEVELS),
+  weeklyHours: z.number().min(0).max(30),
+  sessionsPerWeek: z.int().min(3).max(12),
+  restDay: weekday,
+  sportDays: bySport(z.array(weekday)),
+
+  sportLevels: bySport(z.enum(LEVELS)).optional(),
+  longestRecent: z
+    .looseObject({ swimM: z.number().min(0), bikeS: seconds, runS: seconds })
+    .partial()
+    .optional(),
+  equipment: z.looseObject({ powerMeter: z.boolean(), heartRate: z.boolean() }).optional(),
+  pool: z.enum(Object.keys(POOL_LENGTHS_M)).optional(),
+  // Indexed by weekday; null where the day has no limit.
+  dayMinutes: z.array(z.int().positive().nullable()).length(7).optional(),
+  longDays: bySport(weekday).optional(),
+  strength: z.boolean().optional(),
+};
+
+export const plan = record({
+  ...goalFields,
+  startDate: date,
+  status: z.enum(['active', 'archived', 'completed']),
+  createdAt: instant,
+});
+
+export const phase = record({ planId: id, name: z.enum(PHASES), startDate: date, endDate: date });
+
+/** A session as prescribed. Its status and activity are derived. */
+export const session = record({ planId: id, date, order: z.int().nonnegative(), ...workoutFields });

@@ -1,0 +1,16 @@
+import * as z from 'zod';
+import { date, instant, record } from './fields.js';
+import { TEST_TYPES, ZONE_KINDS } from './vocabulary.js';
+
+export const test = record({
+  type: z.enum(TEST_TYPES),
+  date,
+  values: z.record(z.string(), z.number().positive()),
+  createdAt: instant,
+});
+
+export const customZones = record({
+  id: z.enum(ZONE_KINDS),
+  bounds: z.array(z.number().positive()).length(5),
+  updatedAt: instant,
+});
