@@ -1,1 +1,1 @@
-export {};
+export { ZONE_LOAD_FACTORS } from './loadFactors.js';
