@@ -14,3 +14,10 @@ export const customZones = record({
   bounds: z.array(z.number().positive()).length(5),
   updatedAt: instant,
 });
+
+/** The last risen threshold of this type that the athlete chose not to take. */
+export const declinedOffer = record({
+  id: z.enum(TEST_TYPES),
+  date,
+  threshold: z.number().positive(),
+});

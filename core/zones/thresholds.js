@@ -1,0 +1,57 @@
+import { mapValues, memoize, sortBy, uniqBy } from 'es-toolkit';
+import sortedLastIndex from 'es-toolkit/compat/sortedLastIndex';
+import { dayNumber } from '../calendar/index.js';
+import { thresholdOfTest, zoneKindOfTest } from './protocols.js';
+
+export const THRESHOLD_FIELDS = {
+  hr: 'lthrBpm',
+  pace: 'runSpeedMps',
+  power: 'ftpW',
+  swim: 'cssMps',
+};
+
+// Deliberately low: a first target that feels easy does no harm.
+const ESTIMATES = {
+  beginner: { power: 140, hr: 160, pace: 1000 / 390, swim: 100 / 150 },
+  intermediate: { power: 200, hr: 165, pace: 1000 / 315, swim: 100 / 115 },
+  advanced: { power: 260, hr: 168, pace: 1000 / 260, swim: 100 / 95 },
+};
+
+export const levelInSport = (plan, sport) =>
+  plan?.sportLevels?.[sport] ?? plan?.level ?? 'beginner';
+
+export const newestTestsFirst = tests => sortBy(tests, ['date', 'createdAt']).reverse();
+
+// Every activity of a long history asks for its thresholds, so each list of tests is sorted once.
+const timelinesOf = memoize(
+  tests =>
+    mapValues(THRESHOLD_FIELDS, (_field, kind) => {
+      const ofKind = newestTestsFirst(tests.filter(test => zoneKindOfTest(test) === kind));
+      const lastOfEachDay = uniqBy(ofKind, test => test.date).reverse();
+      return {
+        days: lastOfEachDay.map(test => dayNumber(test.date)),
+        results: lastOfEachDay.map(thresholdOfTest),
+      };
+    }),
+  { cache: new WeakMap() },
+);
+
+// The earliest test also covers the time before it.
+const resultOn = ({ days, results }, day) => results[Math.max(sortedLastIndex(days, day) - 1, 0)];
+
+/** The thresholds that held on a date: from tests, or else estimated from the plan's level. */
+export function thresholdsOn(tests, date, plan) {
+  const timelines = timelinesOf(tests);
+  const day = dayNumber(date);
+  const power = resultOn(timelines.power, day);
+  const hr = resultOn(timelines.hr, day);
+  const pace = resultOn(timelines.pace, day);
+  const swim = resultOn(timelines.swim, day);
+  return {
+    ftpW: power ?? ESTIMATES[levelInSport(plan, 'bike')].power,
+    lthrBpm: hr ?? ESTIMATES[levelInSport(plan, 'run')].hr,
+    runSpeedMps: pace ?? ESTIMATES[levelInSport(plan, 'run')].pace,
+    cssMps: swim ?? ESTIMATES[levelInSport(plan, 'swim')].swim,
+    estimated: { power: !power, hr: !hr, pace: !pace, swim: !swim },
+  };
+}
