@@ -1,1 +1,6 @@
-export {};
+export { decideDeleted, decideUnmerged } from './decisions.js';
+export { isDoubtfulMatch, matchDay } from './match.js';
+export { mergeSources } from './merge.js';
+export { personalRecords } from './personalRecords.js';
+export { summariseRecording } from './recording.js';
+export { sourceId } from './sourceId.js';

@@ -1,0 +1,28 @@
+import { twinPairs } from './twins.js';
+
+function mustStayApart(a, b, byDay, decisions) {
+  // Without a time of day, a provider's two like workouts are the way there and the way back.
+  if (byDay && a.provider === b.provider) return true;
+  const onA = decisions[a.id];
+  const onB = decisions[b.id];
+  if (onA?.separateFrom?.includes(b.id) || onB?.separateFrom?.includes(a.id)) return true;
+  // Athletes delete a bad recording to type it in, and a typed entry to make way for a recording.
+  return (onA?.deleted || onB?.deleted) && (a.provider === 'manual' || b.provider === 'manual');
+}
+
+/** The sources of each workout, deleted ones included. */
+export function groupSources(sources, decisions) {
+  const groupOf = new Map();
+  sources.forEach(source => groupOf.set(source, [source]));
+  twinPairs(sources).forEach(({ a, b, byDay }) => {
+    const first = groupOf.get(a);
+    const second = groupOf.get(b);
+    if (first === second) return;
+    if (first.some(x => second.some(y => mustStayApart(x, y, byDay, decisions)))) return;
+    second.forEach(source => {
+      first.push(source);
+      groupOf.set(source, first);
+    });
+  });
+  return [...new Set(groupOf.values())];
+}

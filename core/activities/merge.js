@@ -1,0 +1,53 @@
+import { PROVIDERS } from '../model/vocabulary.js';
+import { activityBests } from './bests.js';
+import { groupSources } from './groupSources.js';
+import { byId, newestFirst } from './order.js';
+
+const byTrust = (a, b) =>
+  PROVIDERS.indexOf(a.provider) - PROVIDERS.indexOf(b.provider) || byId(a, b);
+
+// Providers write 0 for what they didn't measure.
+function firstMeasured(records, field) {
+  for (let index = 0; index < records.length; index++) {
+    if (records[index]?.[field]) return records[index][field];
+  }
+  return null;
+}
+
+function activityOf(sources, detailsById) {
+  const lead = sources.sort(byTrust)[0];
+  const timed = sources.find(source => !source.startHidden) ?? lead;
+  const details = sources.map(source => detailsById[source.id]);
+  const activity = {
+    id: lead.id,
+    sport: lead.sport,
+    name: firstMeasured(sources, 'name'),
+    startAt: timed.startAt,
+    startHidden: timed.startHidden === true,
+    localDate: lead.localDate,
+    utcOffsetS: timed.utcOffsetS ?? null,
+    durationS: firstMeasured(sources, 'durationS') ?? 0,
+    elapsedS: firstMeasured(sources, 'elapsedS') ?? 0,
+    distanceM: firstMeasured(sources, 'distanceM') ?? 0,
+    elevationM: firstMeasured(sources, 'elevationM') ?? 0,
+    calories: firstMeasured(details, 'calories'),
+    avgHr: firstMeasured(sources, 'avgHr'),
+    avgPowerW: firstMeasured(sources, 'avgPowerW'),
+    isManual: lead.provider === 'manual',
+    sources,
+    curveSourceId: details.find(detail => detail?.hasCurve)?.id ?? null,
+    bests: null,
+  };
+  activity.bests = activityBests(activity, details);
+  return activity;
+}
+
+/**
+ * One activity for each workout, newest first, whatever the order of `sources`.
+ * `details` and `decisions` are keyed by source id.
+ */
+export const mergeSources = ({ sources, details = {}, decisions = {} }) =>
+  groupSources(sources, decisions)
+    .filter(group => !group.some(source => decisions[source.id]?.deleted))
+    .map(group => activityOf(group, details))
+    .sort(newestFirst);
