@@ -1,1 +1,5 @@
-export {};
+export { effortsOf } from './efforts.js';
+export { fitnessForecast, fitnessHistory, formState } from './fitness.js';
+export { loadTrend } from './loadTrend.js';
+export { periodStart, sportTotals, TOTAL_PERIODS } from './totals.js';
+export { CHART_WEEKS, weeklyLoad } from './weeklyLoad.js';

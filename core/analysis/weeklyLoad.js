@@ -1,0 +1,39 @@
+import { clamp, groupBy, range, sumBy } from 'es-toolkit';
+import { addDays, daysBetween, mondayOf } from '../calendar/index.js';
+import { ACTIVITY_SPORTS } from '../model/index.js';
+
+export const CHART_WEEKS = 12;
+const WEEKS_AHEAD = 3;
+
+const loadOf = efforts => sumBy(efforts, effort => effort.tss);
+
+/** A young history leaves room, which goes to the plan's coming weeks instead of to empty ones. */
+function shownMondays(usedMondays, today) {
+  const thisMonday = mondayOf(today);
+  const offsets = usedMondays.map(monday => daysBetween(thisMonday, monday) / 7);
+  const room = CHART_WEEKS - 1 + Math.min(0, ...offsets);
+  const last = clamp(Math.max(...offsets), 0, Math.max(WEEKS_AHEAD, room));
+  return range(last - CHART_WEEKS + 1, last + 1).map(offset => addDays(thisMonday, offset * 7));
+}
+
+/** Twelve weeks around today: the load done in each sport, and the load that was planned. */
+export function weeklyLoad({ efforts, sessions, today }) {
+  const effortsByWeek = groupBy(efforts, effort => mondayOf(effort.localDate));
+  const sessionsByWeek = groupBy(
+    sessions.filter(session => !session.excused),
+    session => mondayOf(session.date),
+  );
+
+  return shownMondays(Object.keys({ ...effortsByWeek, ...sessionsByWeek }), today).map(monday => {
+    const done = effortsByWeek[monday] ?? [];
+    const bySport = groupBy(done, effort => effort.sport);
+    return {
+      monday,
+      load: loadOf(done),
+      bySport: Object.fromEntries(
+        ACTIVITY_SPORTS.map(sport => [sport, loadOf(bySport[sport] ?? [])]),
+      ),
+      plannedLoad: sumBy(sessionsByWeek[monday] ?? [], session => session.plannedTss),
+    };
+  });
+}
