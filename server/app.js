@@ -1,0 +1,36 @@
+import express from 'express';
+import helmet from 'helmet';
+import { pinoHttp } from 'pino-http';
+import { createCipher } from './cipher.js';
+import { logSerializers } from './logger.js';
+import { authenticate } from './middleware/authenticate.js';
+import { handleErrors, notFound } from './middleware/errors.js';
+import { limitByAthlete } from './middleware/rateLimits.js';
+import { accountRoutes } from './routes/account.js';
+import { billingRoutes, storeNotificationRoutes } from './routes/billing.js';
+import { healthRoutes } from './routes/health.js';
+import { signInRoutes } from './routes/signIn.js';
+import { stravaRoutes } from './routes/strava.js';
+
+function forbidCaching(_request, response, next) {
+  response.set('Cache-Control', 'no-store');
+  next();
+}
+
+export function createApp({ settings, logger, pool, identity, strava, stores, clock }) {
+  const cipher = createCipher(settings.ENCRYPTION_KEY);
+  const deps = { settings, pool, identity, strava, stores, clock, cipher };
+
+  return (
+    express()
+      .set('trust proxy', settings.TRUSTED_PROXIES)
+      .disable('etag')
+      .use(pinoHttp({ logger, serializers: logSerializers, wrapSerializers: false }))
+      .use(helmet(), forbidCaching)
+      .use(healthRoutes(deps), signInRoutes(deps), storeNotificationRoutes(deps))
+      // Every route below needs a session.
+      .use(authenticate(deps), limitByAthlete(settings))
+      .use(express.json(), accountRoutes(deps), stravaRoutes(deps), billingRoutes(deps))
+      .use(notFound, handleErrors)
+  );
+}

@@ -1,0 +1,16 @@
+import { fileURLToPath } from 'node:url';
+import { runner } from 'node-pg-migrate';
+
+/** Instances that start together take turns, and all but the first find nothing left to do. */
+export const migrate = (databaseUrl, { count } = {}) =>
+  runner({
+    databaseUrl,
+    count,
+    dir: fileURLToPath(new URL('../migrations', import.meta.url)),
+    direction: 'up',
+    migrationsTable: 'migrations',
+    advisoryLockMode: 'wait',
+    singleTransaction: true,
+    checkOrder: false,
+    log: () => {},
+  });

@@ -1,0 +1,3 @@
+export const storeSettings = {};
+
+export const createStores = (_settings, _clock) => ({});

@@ -1,0 +1,3 @@
+export const stravaSettings = {};
+
+export const createStrava = (_settings, _clock) => ({});

@@ -1,0 +1,37 @@
+import { Router } from 'express';
+import { readAppleGrants } from '../db/appleGrants.js';
+import { deleteAuthSession } from '../db/authSessions.js';
+import { deleteUser, readUser } from '../db/users.js';
+import { bearerTokenOf } from '../middleware/authenticate.js';
+import { revokeStrava } from './strava.js';
+
+async function revokeApple({ pool, identity, cipher }, userId) {
+  const grants = await readAppleGrants(pool, userId);
+  await Promise.all(
+    grants.map(({ clientId, encryptedRefreshToken }) =>
+      identity.apple.revoke(cipher.decrypt(encryptedRefreshToken), clientId),
+    ),
+  );
+}
+
+export function accountRoutes(deps) {
+  const { pool, clock } = deps;
+  return Router()
+    .delete('/auth/session', async (request, response) => {
+      await deleteAuthSession(pool, bearerTokenOf(request));
+      response.sendStatus(204);
+    })
+    .get('/account', async ({ userId }, response) => {
+      response.json(await readUser(pool, userId, clock.now()));
+    })
+    .delete('/account', async ({ userId, log }, response) => {
+      // A provider that is down must not keep an athlete from leaving.
+      await Promise.all(
+        [revokeApple, revokeStrava].map(revoke =>
+          revoke(deps, userId).catch(error => log.warn(error, `${revoke.name} failed`)),
+        ),
+      );
+      await deleteUser(pool, userId);
+      response.sendStatus(204);
+    });
+}

@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export const billingRoutes = _deps => Router();
+
+export const storeNotificationRoutes = _deps => Router();
