@@ -1,4 +1,5 @@
 export { decideDeleted, decideUnmerged } from './decisions.js';
+export { activityLoad } from './load.js';
 export { isDoubtfulMatch, matchDay } from './match.js';
 export { mergeSources } from './merge.js';
 export { personalRecords } from './personalRecords.js';

@@ -8,12 +8,15 @@ const amount = z.number().nonnegative();
 export const source = record({
   provider: z.enum(PROVIDERS),
   externalId: id,
+  // The athlete's id at the provider.
+  ownerId: id.optional(),
   device: name.nullish(),
   name: name.nullish(),
   sport: z.enum(ACTIVITY_SPORTS),
   startAt: instant,
   localDate: date,
   utcOffsetS: z.int().nullish(),
+  // The time of day is unknown: hidden on Strava, or left out of a manual entry.
   startHidden: z.boolean().optional(),
   // Time in motion.
   durationS: seconds,
@@ -29,6 +32,8 @@ export const sourceDetail = record({
   calories: amount.nullish(),
   bests: z.looseObject(Object.fromEntries(RECORD_METRICS.map(key => [key, amount.nullish()]))),
   hasCurve: z.boolean(),
+  // When to ask again for a recording that the provider failed to give.
+  retryAt: instant.optional(),
 });
 
 export const sourceCurve = record({

@@ -1,0 +1,6 @@
+export {
+  selectActivities,
+  selectActivitiesBetween,
+  selectActivity,
+  selectPersonalRecords,
+} from './selectors.js';

@@ -1,0 +1,58 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { addDays, localDateOf, personalRecords, thresholdsOn } from '@tercet/core';
+import { isEqual, memoize, sortBy } from 'es-toolkit';
+import { activitiesBetween, indexByWeek } from './history.js';
+
+const selectStatedLevels = createSelector(
+  [state => state.records.plan],
+  plans =>
+    sortBy(Object.values(plans), ['createdAt']).map(({ createdAt, level, sportLevels }) => ({
+      since: localDateOf(createdAt),
+      level,
+      sportLevels,
+    })),
+  { memoizeOptions: { resultEqualityCheck: isEqual } },
+);
+
+// Without a test, a date goes by the level last stated by then, so a new plan rewrites no history.
+const selectThresholdsAt = createSelector(
+  [state => state.records.test, selectStatedLevels],
+  (testsById, levels) => {
+    const tests = Object.values(testsById);
+    const levelOn = date => levels.findLast(({ since }) => since <= date) ?? levels[0];
+    return memoize(date => thresholdsOn(tests, date, levelOn(date)));
+  },
+);
+
+const selectFacts = createSelector(
+  [
+    createSelector([state => state.records.source], indexByWeek),
+    state => state.records.sourceDetail,
+    state => state.records.sourceDecision,
+    selectThresholdsAt,
+  ],
+  // The caches remember `version`, not the facts, which would keep old states in memory.
+  (index, details, decisions, thresholdsAt) => ({
+    index,
+    details,
+    decisions,
+    thresholdsAt,
+    version: Symbol(),
+  }),
+);
+
+export const selectActivitiesBetween = (state, from, to) =>
+  activitiesBetween(selectFacts(state), from, to);
+
+export const selectActivities = state => selectActivitiesBetween(state, '0001-01-01', '9999-12-31');
+
+/** Finds an activity by any of its source ids, so an id stays good when a twin arrives. */
+export function selectActivity(state, id) {
+  const date = state.records.source[id]?.localDate;
+  if (!date) return undefined;
+  return selectActivitiesBetween(state, addDays(date, -1), addDays(date, 1)).find(activity =>
+    activity.sources.some(source => source.id === id),
+  );
+}
+
+export const selectPersonalRecords = createSelector([selectActivities], personalRecords);
