@@ -1,0 +1,42 @@
+import { noop } from 'es-toolkit';
+import { Linking } from 'react-native';
+import {
+  getSdkStatus,
+  openHealthConnectSettings,
+  SdkAvailabilityStatus,
+} from 'react-native-health-connect';
+import { requestAccess, withAccess } from './healthConnect/access.js';
+import { changedSessions } from './healthConnect/changes.js';
+import { readRecordings } from './healthConnect/recordings.js';
+import { readAllRecords, since } from './healthConnect/records.js';
+import { readWorkouts } from './healthConnect/workouts.js';
+
+const STORE_PAGE = 'market://details?id=com.google.android.apps.healthdata';
+
+export const health = {
+  connect: requestAccess,
+
+  // Revoking would only take effect after a restart, and then undo a reconnection made before it.
+  disconnect: noop,
+
+  listSince: instant =>
+    withAccess(async readable =>
+      readWorkouts(await readAllRecords('ExerciseSession', since(instant)), readable),
+    ),
+
+  listChanges: cursor =>
+    withAccess(async readable => {
+      const { sessions, ...page } = await changedSessions(cursor);
+      return { ...page, workouts: await readWorkouts(sessions, readable) };
+    }),
+
+  readRecordings: workout => withAccess(readable => readRecordings(workout, readable)),
+
+  // Health Connect announces no changes.
+  subscribe: () => noop,
+
+  async openSettings() {
+    if ((await getSdkStatus()) === SdkAvailabilityStatus.SDK_AVAILABLE) openHealthConnectSettings();
+    else await Linking.openURL(STORE_PAGE);
+  },
+};

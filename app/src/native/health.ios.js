@@ -1,0 +1,67 @@
+import {
+  AuthorizationRequestStatus,
+  clearBackgroundTypes,
+  configureBackgroundTypes,
+  getRequestStatusForAuthorization,
+  isHealthDataAvailable,
+  isProtectedDataAvailable,
+  queryWorkoutSamples,
+  queryWorkoutSamplesWithAnchor,
+  requestAuthorization,
+  subscribeToChanges,
+  UpdateFrequency,
+} from '@kingstinct/react-native-healthkit';
+import { Refusal } from '@tercet/core';
+import { Linking } from 'react-native';
+import { readRecordings } from './healthKit/recordings.js';
+import { typesToRead, WORKOUT } from './healthKit/types.js';
+import { readWorkouts } from './healthKit/workouts.js';
+
+const PAGE_SIZE = 20;
+
+/** HealthKit tells whether it has asked, never what the answer was: a refusal reads as empty. */
+async function checkAccess() {
+  if (!isProtectedDataAvailable()) throw new Refusal('healthBusy');
+  const status = await getRequestStatusForAuthorization({ toRead: typesToRead() });
+  if (status === AuthorizationRequestStatus.shouldRequest) throw new Refusal('healthUnasked');
+}
+
+async function queryPage(anchor) {
+  try {
+    return await queryWorkoutSamplesWithAnchor({ limit: PAGE_SIZE, anchor });
+  } catch (error) {
+    if (anchor && /anchor|base64/i.test(error.message)) return queryPage(undefined);
+    throw error;
+  }
+}
+
+export const health = {
+  async connect() {
+    if (!isHealthDataAvailable()) throw new Refusal('healthUnavailable');
+    await requestAuthorization({ toRead: typesToRead() });
+    await configureBackgroundTypes([WORKOUT], UpdateFrequency.immediate);
+  },
+
+  disconnect: () => clearBackgroundTypes(),
+
+  async listSince(instant) {
+    await checkAccess();
+    const filter = { date: { startDate: new Date(instant) } };
+    return readWorkouts(await queryWorkoutSamples({ limit: 0, ascending: false, filter }));
+  },
+
+  async listChanges(cursor) {
+    await checkAccess();
+    const { workouts, deletedSamples, newAnchor } = await queryPage(cursor);
+    return {
+      workouts: await readWorkouts(workouts),
+      deletedIds: deletedSamples.map(({ uuid }) => uuid),
+      cursor: newAnchor,
+      hasMore: workouts.length + deletedSamples.length > 0,
+    };
+  },
+
+  readRecordings,
+  subscribe: listener => subscribeToChanges(WORKOUT, () => listener()).remove,
+  openSettings: () => Linking.openURL('x-apple-health://'),
+};

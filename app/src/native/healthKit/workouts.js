@@ -1,0 +1,68 @@
+import {
+  queryStatisticsForQuantity,
+  WorkoutActivityType,
+} from '@kingstinct/react-native-healthkit';
+import { DISTANCE, ENERGY, HEART_RATE, isReadable, POWER, sportOf } from './types.js';
+import { utcOffsetAt } from './utcOffset.js';
+
+const OPTIONS = { sumQuantity: 'cumulativeSum', averageQuantity: 'discreteAverage' };
+
+/** Only the workout's own app counts: the phone measures the same steps as the watch. */
+async function measure(proxy, { startDate, endDate }, type, unit, statistic) {
+  if (!isReadable(type)) return null;
+  const filter = { date: { startDate, endDate }, sources: [proxy.sourceRevision.source] };
+  const result = await queryStatisticsForQuantity(type, [OPTIONS[statistic]], { filter, unit });
+  return result[statistic]?.quantity;
+}
+
+async function describe(proxy, part, sport) {
+  return {
+    workoutId: proxy.uuid,
+    sport,
+    device: proxy.device?.name ?? proxy.sourceRevision.source.name,
+    startAt: part.startDate.toISOString(),
+    endAt: part.endDate.toISOString(),
+    utcOffsetS: utcOffsetAt(part.startDate, proxy.metadata.HKTimeZone),
+    avgHr: await measure(proxy, part, HEART_RATE, 'count/min', 'averageQuantity'),
+    avgPowerW: await measure(proxy, part, POWER[sport], 'W', 'averageQuantity'),
+  };
+}
+
+async function readWhole(proxy) {
+  return {
+    ...(await describe(proxy, proxy, sportOf(proxy.workoutActivityType))),
+    durationS: proxy.duration.quantity,
+    distanceM: proxy.totalDistance?.quantity,
+    elevationM: proxy.metadata.HKElevationAscended?.quantity,
+    calories: proxy.totalEnergyBurned?.quantity,
+  };
+}
+
+async function readLeg(proxy, part, leg) {
+  const sport = sportOf(part.activityType);
+  return {
+    ...(await describe(proxy, part, sport)),
+    leg,
+    durationS: part.duration,
+    distanceM: await measure(proxy, part, DISTANCE[sport], 'm', 'sumQuantity'),
+    calories: await measure(proxy, part, ENERGY, 'kcal', 'sumQuantity'),
+  };
+}
+
+function readParts(proxy) {
+  // An interval workout has activities too: its steps.
+  const isMultisport = proxy.workoutActivityType === WorkoutActivityType.swimBikeRun;
+  const legs = ((isMultisport && proxy.activities) || []).filter(
+    ({ activityType }) => activityType !== WorkoutActivityType.transition,
+  );
+  return legs.length ? legs.map((part, leg) => readLeg(proxy, part, leg)) : [readWhole(proxy)];
+}
+
+/** Plain workouts from HealthKit's native objects, which are then freed. */
+export async function readWorkouts(proxies) {
+  try {
+    return await Promise.all(proxies.flatMap(readParts));
+  } finally {
+    proxies.forEach(proxy => proxy.dispose());
+  }
+}
