@@ -1,1 +1,6 @@
-export {};
+export { raceChecklist } from './checklist.js';
+export { longestRecentS, recentTrainingStart } from './endurance.js';
+export { raceFuelling } from './fuelling.js';
+export { raceOfSession, racePacing } from './pacing.js';
+export { predictRace } from './prediction.js';
+export { judgeTargetTime } from './targetTime.js';

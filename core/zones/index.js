@@ -1,4 +1,5 @@
 export { ZONE_LOAD_FACTORS } from './loadFactors.js';
+export { offerEvidenceStart, thresholdOffer } from './offers.js';
 export { checkTest, thresholdOfTest, zoneKindOfTest } from './protocols.js';
 export { blockTargets, ZONE_EFFORTS } from './targets.js';
 export { newestTestsFirst, THRESHOLD_FIELDS, thresholdsOn } from './thresholds.js';

@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { Refusal } from '../model/Refusal.js';
 import { YARD_M } from '../model/vocabulary.js';
 import { thresholdOfRunMps } from './riegel.js';
@@ -52,6 +53,11 @@ export const zoneKindOfTest = ({ type }) => PROTOCOLS[type].kind;
 
 /** Watts, beats a minute or metres a second, by the type of test. */
 export const thresholdOfTest = ({ type, values }) => PROTOCOLS[type].threshold(values);
+
+export function isPossibleResult({ type, values }) {
+  const [refusal] = attempt(() => PROTOCOLS[type].check(values));
+  return !refusal;
+}
 
 /** Throws a Refusal, which names the `field` at fault, unless somebody could have had this result. */
 export function checkTest({ type, date, values }, today) {

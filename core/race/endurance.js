@@ -1,0 +1,47 @@
+import { sumBy } from 'es-toolkit';
+import { addDays, HOUR_S } from '../calendar/index.js';
+
+const RECENT_DAYS = 42;
+const ROUND_S = 300;
+
+// Nobody trains the whole of a long leg: past the hour, the long session that prepares for it
+// grows more slowly than the leg. With no such session, the leg slows by `fadePerHour`.
+const PREPARATION = {
+  swim: { exponent: 0.5, mostHours: 1.25, fadePerHour: 0.04 },
+  bike: { exponent: 0.85, mostHours: 5, fadePerHour: 0.015 },
+  run: { exponent: 0.57, mostHours: 2.5, fadePerHour: 0.03 },
+};
+
+export const recentTrainingStart = today => addDays(today, -RECENT_DAYS);
+
+const blockS = ({ repeat, durationS, recovery }) =>
+  repeat * (durationS + (recovery?.durationS ?? 0));
+
+/**
+ * The longest time in each sport, among recent `activities`, recent `sessions` that were marked
+ * done without one, and what the athlete told a plan that has only just begun.
+ */
+export function longestRecentS({ plan, activities, sessions, thresholds }, today) {
+  const told = (plan.startDate >= recentTrainingStart(today) && plan.longestRecent) || {};
+  const toldS = { swim: (told.swimM ?? 0) / thresholds.cssMps, bike: told.bikeS, run: told.runS };
+  const doneByHand = sessions.filter(({ status, activityId }) => status === 'done' && !activityId);
+  const longestIn = sport =>
+    Math.max(
+      toldS[sport] ?? 0,
+      ...activities.map(activity => (activity.sport === sport ? activity.durationS : 0)),
+      ...doneByHand.map(session => {
+        const own = session.blocks.filter(block => (block.sport ?? session.sport) === sport);
+        return (session.doneS * sumBy(own, blockS)) / sumBy(session.blocks, blockS);
+      }),
+    );
+  return { swim: longestIn('swim'), bike: longestIn('bike'), run: longestIn('run') };
+}
+
+/** The long session that a leg calls for, and the share by which it may slow for want of one. */
+export function enduranceFor({ sport, durationS }, longestS) {
+  const { exponent, mostHours, fadePerHour } = PREPARATION[sport];
+  const hours = durationS / HOUR_S;
+  const exactS = HOUR_S * Math.min(hours, hours ** exponent, mostHours);
+  const neededS = Math.round(exactS / ROUND_S) * ROUND_S;
+  return { longestS, neededS, fade: Math.max(1 - longestS / neededS, 0) * fadePerHour * hours };
+}

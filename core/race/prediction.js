@@ -1,0 +1,32 @@
+import { sum, sumBy } from 'es-toolkit';
+import { ZONE_KIND_OF_SPORT } from '../zones/zoneSets.js';
+import { enduranceFor } from './endurance.js';
+import { supportedRace } from './legs.js';
+
+const SPREAD = { tested: 0.03, estimated: 0.07 };
+// On a good day, missing endurance costs only this much of what it can.
+const GOOD_DAY_FADE = 0.25;
+
+/** The range of finishes to expect today. `longestS` holds each sport's longest recent session. */
+export function predictRace(race, thresholds, longestS) {
+  const supported = supportedRace(race, thresholds);
+  const legs = supported.legs.map(leg => {
+    const { fade, ...endurance } = enduranceFor(leg, longestS[leg.sport]);
+    const estimated = thresholds.estimated[ZONE_KIND_OF_SPORT[leg.sport]];
+    const spread = estimated ? SPREAD.estimated : SPREAD.tested;
+    return {
+      ...leg,
+      ...endurance,
+      estimated,
+      fastS: leg.durationS * (1 - spread + fade * GOOD_DAY_FADE),
+      slowS: leg.durationS * (1 + spread + fade),
+    };
+  });
+  const standingS = sum(supported.transitionsS);
+  return {
+    ...supported,
+    legs,
+    fastS: sumBy(legs, leg => leg.fastS) + standingS,
+    slowS: sumBy(legs, leg => leg.slowS) + standingS,
+  };
+}

@@ -1,0 +1,49 @@
+import { clamp } from 'es-toolkit';
+import { daysBetween } from '../calendar/index.js';
+import { THRESHOLD_FIELDS } from '../zones/thresholds.js';
+import { ZONE_KIND_OF_SPORT } from '../zones/zoneSets.js';
+import { POWER_PER_SPEED_EXPONENT } from './bikeSpeed.js';
+import { speedRatioFor, supportedRace } from './legs.js';
+
+// Speed that a taper and steady training can add.
+const GAIN = { fromTaper: 0.02, perWeek: 0.004, most: 0.12 };
+// Beyond this ratio the thresholds that a target needs are no longer worth naming.
+const FANCIFUL_SPEED_RATIO = 1.3;
+
+const faster = ({ ftpW, runSpeedMps, cssMps }, ratio) => ({
+  ftpW: ftpW * ratio ** POWER_PER_SPEED_EXPONENT,
+  runSpeedMps: runSpeedMps * ratio,
+  cssMps: cssMps * ratio,
+});
+
+function thresholdsForTarget(plan, thresholds) {
+  let needed = thresholds;
+  for (let round = 0; round < 8; round++) {
+    needed = faster(needed, speedRatioFor(plan.targetTime, supportedRace(plan, needed)));
+  }
+  return needed;
+}
+
+/**
+ * How the plan's target time stands against a prediction: `comfortable`, `onTrack`, `stretch` or
+ * `unlikely`, with the thresholds that it would take where today's aren't enough.
+ */
+export function judgeTargetTime(plan, { prediction, thresholds }, today) {
+  const gapS = prediction.finishS - plan.targetTime;
+  if (gapS <= 0) {
+    const verdict = plan.targetTime >= prediction.slowS ? 'comfortable' : 'onTrack';
+    return { verdict, gapS, needs: [] };
+  }
+  const ratio = speedRatioFor(plan.targetTime, prediction);
+  if (ratio > FANCIFUL_SPEED_RATIO) return { verdict: 'unlikely', gapS, needs: [] };
+
+  const weeksLeft = daysBetween(today, plan.raceDate) / 7;
+  const gain = clamp(GAIN.fromTaper + GAIN.perWeek * weeksLeft, GAIN.fromTaper, GAIN.most);
+  const needed = thresholdsForTarget(plan, thresholds);
+  const needs = prediction.legs.map(({ sport }) => {
+    const kind = ZONE_KIND_OF_SPORT[sport];
+    const field = THRESHOLD_FIELDS[kind];
+    return { kind, now: thresholds[field], needed: needed[field] };
+  });
+  return { verdict: ratio <= 1 + gain ? 'stretch' : 'unlikely', gapS, needs };
+}

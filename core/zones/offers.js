@@ -1,0 +1,47 @@
+import { maxBy } from 'es-toolkit';
+import { addDays } from '../calendar/index.js';
+import { isPossibleResult, thresholdOfTest, zoneKindOfTest } from './protocols.js';
+import { THRESHOLD_FIELDS } from './thresholds.js';
+
+const EVIDENCE_DAYS = 28;
+// Less than this is within the error of a power meter or of GPS.
+const CLEAR_RISE = 1.02;
+
+const runOver = distanceM => durationS => ({ distanceM, durationS });
+
+const EFFORTS = [
+  { metric: 'best20minPower', type: 'ftp20', valuesOf: avgPower20 => ({ avgPower20 }) },
+  { metric: 'fastest5k', type: 'threshold_pace', valuesOf: runOver(5000) },
+  { metric: 'fastest10k', type: 'threshold_pace', valuesOf: runOver(10000) },
+];
+
+export const offerEvidenceStart = today => addDays(today, -EVIDENCE_DAYS);
+
+const effortsIn = activity =>
+  EFFORTS.filter(({ metric }) => activity.bests?.[metric]).map(({ metric, type, valuesOf }) => {
+    const values = valuesOf(Math.round(activity.bests[metric]));
+    return { type, values, date: activity.localDate, activityId: activity.id };
+  });
+
+/**
+ * The best sign among recent `activities` that a threshold has risen, as `{test, kind, from, to}`,
+ * or null. An effort counts if it came after the last test and beats what was lately `declined`.
+ */
+export function thresholdOffer({ activities, tests, thresholds, declined }, today) {
+  const offers = activities
+    .flatMap(effortsIn)
+    .map(test => {
+      const kind = zoneKindOfTest(test);
+      return { test, kind, from: thresholds[THRESHOLD_FIELDS[kind]], to: thresholdOfTest(test) };
+    })
+    .filter(({ test, from, to }) => {
+      const refused = declined[test.type];
+      return (
+        to >= from * CLEAR_RISE &&
+        !(refused?.date >= offerEvidenceStart(today) && to < refused.threshold * CLEAR_RISE) &&
+        !tests.some(({ type, date }) => type === test.type && date >= test.date) &&
+        isPossibleResult(test)
+      );
+    });
+  return maxBy(offers, ({ from, to }) => to / from) ?? null;
+}
