@@ -1,5 +1,88 @@
+import { randomUUID } from 'node:crypto';
 import { Router } from 'express';
+import * as z from 'zod';
+import { inTransaction } from '../db/pool.js';
+import {
+  deleteStravaGrant,
+  lockStravaGrant,
+  redeemStravaState,
+  saveStravaGrant,
+  saveStravaState,
+} from '../db/strava.js';
+import { HttpError } from '../HttpError.js';
 
-export const stravaRoutes = _deps => Router();
+const STATE_LIFE_MS = 30 * 60_000;
+const REFRESH_AHEAD_MS = 30 * 60_000;
 
-export async function revokeStrava(_deps, _userId) {}
+const short = z.string().max(500);
+const connectRequest = z.object({ code: short.min(1), state: z.uuid(), scope: short });
+const tokenRequest = z.object({ rejectedToken: short.optional() }).default({});
+
+function describe(grant) {
+  if (!grant) return { status: 'disconnected' };
+  const { athleteId, athleteName, readsPrivate, accessToken, refused } = grant;
+  if (refused) return { status: 'expired', athleteName };
+  return { status: 'connected', athleteId, athleteName, readsPrivate, accessToken };
+}
+
+async function connect({ pool, strava, cipher, clock }, userId, request) {
+  if (!(await redeemStravaState(pool, userId, request.state, clock.now()))) {
+    throw new HttpError(400, 'strava_state');
+  }
+  const { scope, ...exchanged } = await strava.exchange(request.code);
+  const scopes = (scope ?? request.scope).split(/[, ]/);
+  const readsPrivate = scopes.includes('activity:read_all');
+  if (!readsPrivate && !scopes.includes('activity:read')) {
+    // A grant that is of no use would still take one of the athlete places that Strava allots.
+    await strava.revoke(exchanged.refreshToken);
+    throw new HttpError(422, 'strava_scope');
+  }
+  const grant = { ...exchanged, readsPrivate, refused: false };
+  await saveStravaGrant(pool, cipher, userId, grant);
+  return grant;
+}
+
+/** Each refresh kills the refresh token before it, so two at once would lose the connection. */
+const freshGrant = ({ pool, strava, cipher, clock }, userId, rejectedToken) =>
+  inTransaction(pool, async client => {
+    const grant = await lockStravaGrant(client, cipher, userId);
+    if (!grant || grant.refused) return grant;
+    const lastsLong = grant.expiresAt - clock.now() > REFRESH_AHEAD_MS;
+    if (lastsLong && grant.accessToken !== rejectedToken) return grant;
+
+    const tokens = await strava.refresh(grant.refreshToken);
+    const refreshed = { ...grant, ...tokens, refused: !tokens };
+    await saveStravaGrant(client, cipher, userId, refreshed);
+    return refreshed;
+  });
+
+export const revokeStrava = ({ pool, strava, cipher }, userId) =>
+  inTransaction(pool, async client => {
+    const grant = await lockStravaGrant(client, cipher, userId);
+    if (grant && !grant.refused) await strava?.revoke(grant.refreshToken);
+    await deleteStravaGrant(client, userId);
+  });
+
+export function stravaRoutes(deps) {
+  const { pool, strava, clock } = deps;
+  if (!strava) {
+    return Router().post('/strava/token', (_, response) => response.json({ status: 'absent' }));
+  }
+  return Router()
+    .post('/strava/authorization', async ({ userId }, response) => {
+      const state = randomUUID();
+      await saveStravaState(pool, userId, state, new Date(clock.now().getTime() + STATE_LIFE_MS));
+      response.json({ ...strava.consentPage, state });
+    })
+    .post('/strava/connection', async ({ userId, body }, response) => {
+      response.json(describe(await connect(deps, userId, connectRequest.parse(body))));
+    })
+    .post('/strava/token', async ({ userId, body }, response) => {
+      const { rejectedToken } = tokenRequest.parse(body);
+      response.json(describe(await freshGrant(deps, userId, rejectedToken)));
+    })
+    .delete('/strava/connection', async ({ userId }, response) => {
+      await revokeStrava(deps, userId);
+      response.sendStatus(204);
+    });
+}

@@ -7,12 +7,17 @@ import { utcOffsetAt } from './utcOffset.js';
 
 const OPTIONS = { sumQuantity: 'cumulativeSum', averageQuantity: 'discreteAverage' };
 
-/** Only the workout's own app counts: the phone measures the same steps as the watch. */
+/** Only the workout's own samples count: the phone measures the same steps as the watch. */
 async function measure(proxy, { startDate, endDate }, type, unit, statistic) {
   if (!isReadable(type)) return null;
-  const filter = { date: { startDate, endDate }, sources: [proxy.sourceRevision.source] };
+  const filter = { workout: proxy, date: { startDate, endDate } };
   const result = await queryStatisticsForQuantity(type, [OPTIONS[statistic]], { filter, unit });
   return result[statistic]?.quantity;
+}
+
+async function average(proxy, part, type, unit) {
+  const stored = part === proxy && isReadable(type) ? await proxy.getStatistic(type, unit) : null;
+  return stored?.averageQuantity?.quantity ?? measure(proxy, part, type, unit, 'averageQuantity');
 }
 
 async function describe(proxy, part, sport) {
@@ -23,8 +28,8 @@ async function describe(proxy, part, sport) {
     startAt: part.startDate.toISOString(),
     endAt: part.endDate.toISOString(),
     utcOffsetS: utcOffsetAt(part.startDate, proxy.metadata.HKTimeZone),
-    avgHr: await measure(proxy, part, HEART_RATE, 'count/min', 'averageQuantity'),
-    avgPowerW: await measure(proxy, part, POWER[sport], 'W', 'averageQuantity'),
+    avgHr: await average(proxy, part, HEART_RATE, 'count/min'),
+    avgPowerW: await average(proxy, part, POWER[sport], 'W'),
   };
 }
 
