@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, name, record } from './fields.js';
+import { name, record } from './fields.js';
 import { UNITS } from './vocabulary.js';
 
 /** A field that is absent follows the phone, or the name given at sign-in. */
@@ -8,8 +8,10 @@ export const profile = record({
   displayName: name.nullish(),
   units: z.enum(UNITS).nullish(),
   locale: name.nullish(),
-  avatarId: id.nullish(),
 });
+
+/** Apart from the profile, so that a phone which changes units offline can't undo a new photo. */
+export const avatar = record({ id: z.literal('avatar'), mediaId: z.uuid() });
 
 export const reminders = record({
   id: z.literal('reminders'),
