@@ -4,9 +4,9 @@ import { RECORDS, beats, believableSpeedMps, isPossible } from './metrics.js';
 const MOST_ABOVE_DISTANCE = 1.03;
 const RECORDS_BY_SPORT = groupBy(RECORDS, record => record.sport);
 
-function fromTotals(record, activity) {
+function fromTotals(record, activity, details) {
   if (record.metric === 'longestRide') return believableSpeedMps(activity) && activity.distanceM;
-  if (!record.distanceM || activity.curveSourceId) return null;
+  if (!record.distanceM || details.some(detail => detail?.hasCurve)) return null;
   const ratio = activity.distanceM / record.distanceM;
   return ratio >= 1 && ratio <= MOST_ABOVE_DISTANCE ? Math.round(activity.elapsedS / ratio) : null;
 }
@@ -21,7 +21,7 @@ export function activityBests(activity, details) {
         bests[record.metric] = value;
       }
     };
-    consider(fromTotals(record, activity));
+    consider(fromTotals(record, activity, details));
     details.forEach(detail => consider(detail?.bests[record.metric]));
   });
   return bests;

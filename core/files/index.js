@@ -1,1 +1,1 @@
-export {};
+export { checkFileSize, readActivityFile } from './readActivityFile.js';

@@ -1,0 +1,70 @@
+import { once } from 'es-toolkit';
+import { withoutLeaps } from '../activities/recording.js';
+import { accumulate, pauseGapS, seriesOf } from '../activities/series.js';
+
+const SLOWEST_MOVING_MPS = { swim: 0.15, run: 0.5, bike: 1, other: 0.2 };
+// An altimeter wanders by a metre or two on level ground.
+const LEAST_CLIMB_M = 3;
+
+function movingS(sport, { times, values }) {
+  let totalS = 0;
+  for (let i = 1; i < times.length; i++) {
+    const stepS = times[i] - times[i - 1];
+    if (values[i] - values[i - 1] >= SLOWEST_MOVING_MPS[sport] * stepS) totalS += stepS;
+  }
+  return totalS;
+}
+
+function recordedS(times) {
+  const pauseS = pauseGapS(times);
+  let totalS = 0;
+  for (let i = 1; i < times.length; i++) {
+    if (times[i] - times[i - 1] <= pauseS) totalS += times[i] - times[i - 1];
+  }
+  return totalS;
+}
+
+function ascentM(altitudesM) {
+  let totalM = 0;
+  let levelM = altitudesM[0];
+  altitudesM.forEach(altitudeM => {
+    if (Math.abs(altitudeM - levelM) < LEAST_CLIMB_M) return;
+    totalM += Math.max(0, altitudeM - levelM);
+    levelM = altitudeM;
+  });
+  return totalM;
+}
+
+const averageOf = series => accumulate(series).values.at(-1) / recordedS(series.times);
+
+// Devices write 0, or nonsense, for what they didn't measure.
+const within = (value, most) => (value >= 0.5 && value <= most ? Math.round(value) : null);
+
+const MONTH_S = 31 * 86_400;
+
+/** The totals that the file states, with those that it leaves out worked out from its samples. */
+export function completeTotals(stated, { sport, timeS, distanceM, altitudeM, hr, powerW }) {
+  const total = (field, most, workOut) => within(stated[field], most) ?? within(workOut(), most);
+  const covered = once(() => withoutLeaps(sport, seriesOf(timeS, distanceM)));
+  const inMotionS = total(
+    'durationS',
+    MONTH_S,
+    () => movingS(sport, covered()) || recordedS(timeS),
+  );
+  const elapsedS = total('elapsedS', MONTH_S, () => Math.max(timeS.at(-1) ?? 0, inMotionS));
+  const beats = () =>
+    seriesOf(
+      timeS,
+      hr.map(bpm => bpm || null),
+    );
+  return {
+    durationS: Math.min(inMotionS ?? elapsedS, elapsedS),
+    elapsedS,
+    distanceM: total('distanceM', 1e7, () => covered().values.at(-1)) ?? 0,
+    elevationM: within(stated.elevationM ?? ascentM(altitudeM.filter(Number.isFinite)), 1e5) ?? 0,
+    calories: within(stated.calories, 1e5),
+    avgHr: total('avgHr', 230, () => averageOf(beats())),
+    avgPowerW:
+      sport === 'bike' ? total('avgPowerW', 2000, () => averageOf(seriesOf(timeS, powerW))) : null,
+  };
+}
