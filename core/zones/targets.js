@@ -29,6 +29,10 @@ function zoneTarget({ kind, bounds }, zone) {
   return { kind, low: edges[index], high: edges[index + 1] };
 }
 
+/** A block's target in its sport's own measure: watts, pace or swim pace. */
+export const sportTarget = ({ zone, racePace }, sport, { zones, pacing }) =>
+  (racePace && pacing?.[sport]) || zoneTarget(zones[ZONE_KIND_OF_SPORT[sport]], zone);
+
 /**
  * What to aim for in a block, as `{kind, low, high}`, the best guide first. `kind` is a kind of
  * zone or `effort`. `pacing` holds the race's target for each sport.
@@ -40,7 +44,7 @@ export function blockTargets(block, { sport: sessionSport, zones, pacing, equipm
   const ownZones = zones[ZONE_KIND_OF_SPORT[sport]];
   if (!ownZones || block.byFeel) return [effort];
 
-  const own = (block.racePace && pacing?.[sport]) || zoneTarget(ownZones, block.zone);
+  const own = sportTarget(block, sport, { zones, pacing });
   const hasMeter = sport !== 'bike' || equipment?.powerMeter !== false;
   const hasPulse =
     sport !== 'swim' &&
