@@ -120,7 +120,7 @@ export function writeFitWorkout({ id, name, sport, pool = '25m', blocks }, creat
   writeMessage(encoder, MESSAGES.fileId, {
     ...WORKOUT_FILE,
     // A device keeps only one of the files that share a serial number and a time.
-    serialNumber: FitEncoder.calculateCRC(new TextEncoder().encode(id + sport)) + 1,
+    serialNumber: FitEncoder.calculateCRC(FitEncoder.string(sport + id)) + 1,
     timeCreated: FitEncoder.toFitTimestamp(createdAt),
   });
   writeMessage(encoder, MESSAGES.workout, {
