@@ -2,9 +2,11 @@ import { noop } from 'es-toolkit';
 import { activityBests } from '../activities/bests.js';
 import { summariseRecording } from '../activities/recording.js';
 import { Refusal } from '../model/Refusal.js';
-import { startOf } from './trackStart.js';
+import { readFit } from './fit/readFit.js';
 import { distancesOf } from './trackDistance.js';
+import { startOf } from './trackStart.js';
 import { completeTotals } from './trackTotals.js';
+import { readXml } from './xml/readXml.js';
 
 const LARGEST_MB = 25;
 
@@ -27,12 +29,11 @@ export function checkFileSize(byteCount) {
   }
 }
 
-// The readers load on first use, since their tables would slow every launch.
-async function readTracks(bytes, fileName, onProgress) {
-  if (isFit(bytes)) return (await import('./fit/readFit.js')).readFit(bytes, onProgress);
+function readTracks(bytes, fileName, onProgress) {
+  if (isFit(bytes)) return readFit(bytes, onProgress);
   if (/\.(zip|gz)$/i.test(fileName)) throw new Refusal('filePacked');
-  if (!bytes.length) throw new Refusal('fileDamaged');
-  return (await import('./xml/readXml.js')).readXml(bytes, onProgress);
+  if (!bytes.length) throw new Refusal('fileEmpty');
+  return readXml(bytes, onProgress);
 }
 
 function recordingOf(sport, points, startMs) {
