@@ -1,1 +1,2 @@
-export {};
+export { parseDuration } from './parseDuration.js';
+export { parseNumber } from './parseNumber.js';
