@@ -1,0 +1,35 @@
+import { changeStatements } from './changeStatements.js';
+import { migrate } from './migrations.js';
+
+export async function openAccountDatabase(driver, userId) {
+  const connection = await driver.open(`tercet-${userId}.sqlite`);
+  await migrate(connection);
+
+  return {
+    // One JSON text for the whole kind crosses the bridge far faster than ten thousand rows.
+    async readRecords(kind) {
+      const [{ bodies }] = await connection.query(
+        'SELECT group_concat(body) AS bodies FROM records WHERE kind = ?',
+        [kind],
+      );
+      return JSON.parse(`[${bodies ?? ''}]`);
+    },
+
+    async readRecord(kind, id) {
+      const [row] = await connection.query('SELECT body FROM records WHERE kind = ? AND id = ?', [
+        kind,
+        id,
+      ]);
+      return row && JSON.parse(row.body);
+    },
+
+    async readLocalValues() {
+      const rows = await connection.query('SELECT key, value FROM local_values');
+      return Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]));
+    },
+
+    write: change => connection.batch(changeStatements(change)),
+    close: () => connection.close(),
+    destroy: () => connection.destroy(),
+  };
+}

@@ -1,0 +1,25 @@
+/** Each step takes the database to the next version. A released step is never edited. */
+export const MIGRATIONS = [
+  [
+    `CREATE TABLE records (
+       kind TEXT NOT NULL,
+       id TEXT NOT NULL,
+       body TEXT NOT NULL,
+       PRIMARY KEY (kind, id)
+     )`,
+    `CREATE TABLE outbox (
+       position INTEGER PRIMARY KEY AUTOINCREMENT,
+       id TEXT NOT NULL UNIQUE,
+       change TEXT NOT NULL
+     )`,
+    'CREATE TABLE local_values (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
+  ],
+];
+
+export async function migrate(connection, migrations = MIGRATIONS) {
+  const [{ user_version: found }] = await connection.query('PRAGMA user_version');
+  for (let version = found + 1; version <= migrations.length; version += 1) {
+    const statements = [...migrations[version - 1], `PRAGMA user_version = ${version}`];
+    await connection.batch(statements.map(sql => [sql, []]));
+  }
+}

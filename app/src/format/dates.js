@@ -1,0 +1,39 @@
+import { addDays } from '@tercet/core';
+import dayjs from 'dayjs';
+import { memoize } from 'es-toolkit';
+
+const A_SUNDAY = '2023-01-01';
+
+const STYLES = {
+  short: { day: 'numeric', month: 'short' },
+  medium: { weekday: 'short', day: 'numeric', month: 'short' },
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  dated: { day: 'numeric', month: 'short', year: 'numeric' },
+  full: { weekday: 'short', day: 'numeric', month: 'long', year: 'numeric' },
+  month: { month: 'short' },
+  monthYear: { month: 'long', year: 'numeric' },
+  weekday: { weekday: 'long' },
+  weekdayShort: { weekday: 'short' },
+  weekdayNarrow: { weekday: 'narrow' },
+  time: { hour: 'numeric', minute: '2-digit' },
+};
+
+/** Plain dates and wall-clock times are formatted as UTC, so that no time zone can shift them. */
+export function dateFormats({ languageTag }) {
+  const formatter = memoize(
+    style => new Intl.DateTimeFormat(languageTag, { ...STYLES[style], timeZone: 'UTC' }),
+  );
+  const date = (plainDate, style = 'medium') => formatter(style).format(new Date(plainDate));
+  const time = wallClock => formatter('time').format(new Date(`${A_SUNDAY}T${wallClock}:00Z`));
+
+  return {
+    date,
+    time,
+    weekday: (weekday, style = 'weekday') => date(addDays(A_SUNDAY, weekday), style),
+    /** An instant on this phone's calendar and clock. */
+    moment(instant) {
+      const local = dayjs(instant);
+      return `${date(local.format('YYYY-MM-DD'), 'short')}, ${time(local.format('HH:mm'))}`;
+    },
+  };
+}

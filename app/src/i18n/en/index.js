@@ -1,0 +1,17 @@
+export { default as account } from './account.js';
+export { default as activities } from './activities.js';
+export { default as coach } from './coach.js';
+export { default as common } from './common.js';
+export { default as connections } from './connections.js';
+export { default as onboarding } from './onboarding.js';
+export { default as premium } from './premium.js';
+export { default as profile } from './profile.js';
+export { default as progress } from './progress.js';
+export { default as race } from './race.js';
+export { default as session } from './session.js';
+export { default as settings } from './settings.js';
+export { default as today } from './today.js';
+export { default as training } from './training.js';
+export { default as welcome } from './welcome.js';
+export { default as workouts } from './workouts.js';
+export { default as zones } from './zones.js';

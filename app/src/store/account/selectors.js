@@ -1,0 +1,4 @@
+export const selectUser = state => state.account.user;
+export const selectIsNewUser = state => state.account.isNew;
+export const selectDisplayName = state =>
+  state.records.profile.profile?.displayName ?? state.account.user?.displayName;

@@ -1,0 +1,25 @@
+import { LANGUAGES } from '@tercet/core';
+import { createFormat } from '../../format/createFormat.js';
+
+export const selectToday = state => state.device.today;
+export const selectIsOnline = state => state.device.online;
+export const selectRequestedScreen = state => state.device.requestedScreen;
+
+export const selectUnits = state =>
+  state.records.profile.profile?.units ?? (state.device.locale.usesMetric ? 'metric' : 'imperial');
+
+const phoneLanguage = state => state.device.locale.languageTag.split('-')[0];
+
+export const selectLanguage = state =>
+  [state.records.profile.profile?.locale, phoneLanguage(state), 'en'].find(language =>
+    LANGUAGES.includes(language),
+  );
+
+/** The phone's region shapes dates and numbers as long as the app speaks the phone's language. */
+export const selectLanguageTag = state =>
+  selectLanguage(state) === phoneLanguage(state)
+    ? state.device.locale.languageTag
+    : selectLanguage(state);
+
+export const selectFormat = (state, i18n) =>
+  createFormat(i18n, selectUnits(state), selectLanguageTag(state));

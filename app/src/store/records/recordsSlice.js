@@ -1,0 +1,29 @@
+import { createAction } from '@reduxjs/toolkit';
+import { RECORD_KINDS } from '@tercet/core';
+
+/** Speed curves stay in the database until they are shown. */
+export const LOADED_KINDS = RECORD_KINDS.filter(kind => kind !== 'sourceCurve');
+
+export const changeWritten = createAction('records/changeWritten');
+
+const NO_RECORDS = Object.fromEntries(LOADED_KINDS.map(kind => [kind, {}]));
+
+// Plain reducers: Immer would walk and freeze ten years of records on the first tap.
+export function recordsReducer(state = NO_RECORDS, action) {
+  if (!changeWritten.match(action)) return state;
+  const { put = {}, remove = {} } = action.payload;
+  return LOADED_KINDS.filter(kind => put[kind]?.length || remove[kind]?.length).reduce(
+    (records, kind) => {
+      const byId = { ...records[kind] };
+      for (const id of remove[kind] ?? []) delete byId[id];
+      for (const record of put[kind] ?? []) byId[record.id] = record;
+      return { ...records, [kind]: byId };
+    },
+    state,
+  );
+}
+
+export function localReducer(state = {}, action) {
+  const values = changeWritten.match(action) && action.payload.local;
+  return values ? { ...state, ...values } : state;
+}
