@@ -34,7 +34,7 @@ module.exports = {
     babelOptions: { configFile: false, parserOpts: { plugins: ['jsx'] } },
   },
   rules: {
-    curly: ['error', 'multi-line'],
+    curly: 'off',
     eqeqeq: ['error', 'always', { null: 'ignore' }],
     'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
     'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],

@@ -1,0 +1,36 @@
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { Provider } from 'react-redux';
+import { AppProviders } from './src/components/AppProviders.js';
+import { StartFailure } from './src/components/StartFailure.js';
+import { RootNavigator } from './src/navigation/RootNavigator.js';
+import { selectUser } from './src/store/account/selectors.js';
+
+export function App({ runtime }) {
+  const store = useSyncExternalStore(runtime.subscribe, runtime.getStore);
+  const [failed, setFailed] = useState(false);
+
+  const start = useCallback(
+    () =>
+      runtime.start().catch(error => {
+        runtime.services.crashReports.record(error);
+        setFailed(true);
+      }),
+    [runtime],
+  );
+
+  useEffect(() => {
+    if (store) runtime.catchUp();
+    else start();
+  }, [runtime, store, start]);
+
+  return (
+    <AppProviders runtime={runtime}>
+      {store && (
+        <Provider key={selectUser(store.getState())?.id} store={store}>
+          <RootNavigator />
+        </Provider>
+      )}
+      {!store && failed && <StartFailure onRetry={start} />}
+    </AppProviders>
+  );
+}

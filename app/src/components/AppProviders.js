@@ -1,0 +1,19 @@
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { ServicesContext } from '../hooks/useServices.js';
+import { SystemTheme } from '../theme/index.js';
+
+export function AppProviders({ runtime, children }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesContext value={runtime.services}>
+          <I18nextProvider i18n={runtime.i18n}>
+            <SystemTheme>{children}</SystemTheme>
+          </I18nextProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,24 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
+import { Stack } from '../ui/Stack.js';
+import { Dialogs } from './Dialogs.js';
+import { Toasts } from './Toasts.js';
+import { ModalCountContext } from './useModal.js';
+
+/** Above the screens lie sheets, then dialogs, then toasts. */
+export function Overlays({ children }) {
+  const [modalCount, setModalCount] = useState(0);
+  return (
+    <ModalCountContext value={setModalCount}>
+      <Toasts>
+        <Dialogs>
+          <BottomSheetModalProvider>
+            <Stack grow gap={0} aria-hidden={modalCount > 0}>
+              {children}
+            </Stack>
+          </BottomSheetModalProvider>
+        </Dialogs>
+      </Toasts>
+    </ModalCountContext>
+  );
+}

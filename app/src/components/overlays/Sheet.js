@@ -1,0 +1,113 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import { useContext, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../../hooks/useServices.js';
+import { GUTTER, RADIUS, themedStyles } from '../../theme/index.js';
+import { IconButton } from '../ui/IconButton.js';
+import { Stack } from '../ui/Stack.js';
+import { Text } from '../ui/Text.js';
+import { InputContext } from '../ui/TextField.js';
+import { useModal } from './useModal.js';
+
+const MOTION = { duration: 220 };
+
+// The library's own labels are English only, and the close button already serves a screen reader.
+const UNLABELLED = {
+  accessible: false,
+  accessibilityRole: 'none',
+  accessibilityLabel: '',
+  accessibilityHint: '',
+};
+
+const Backdrop = props => (
+  <BottomSheetBackdrop {...props} {...UNLABELLED} appearsOnIndex={0} disappearsOnIndex={-1} />
+);
+const Background = ({ style }) => <View style={[style, useStyles().background]} />;
+const Handle = () => <View style={useStyles().handle} />;
+
+function Content({ title, label, onClose, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      style={[styles.content, { paddingBottom: bottom + GUTTER }]}
+    >
+      <Stack row>
+        <Stack gap={4} grow>
+          {label && (
+            <Text variant="label" tone="second">
+              {label}
+            </Text>
+          )}
+          <Text variant="sheetTitle">{title}</Text>
+        </Stack>
+        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+      </Stack>
+      <InputContext value={useServices().SheetTextInput}>{children}</InputContext>
+    </View>
+  );
+}
+
+/** Open for as long as it is mounted: `{moving && <Sheet title={…} onClose={…}>…</Sheet>}`. */
+export function Sheet(props) {
+  const sheet = useRef(null);
+  const isMounted = useRef(false);
+  const navigation = useContext(NavigationContext);
+  const { top } = useSafeAreaInsets();
+  useModal(props.onClose);
+
+  useEffect(() => {
+    isMounted.current = true;
+    sheet.current.present();
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      {...UNLABELLED}
+      // A sheet that is sliding away must not close the one that follows it.
+      onDismiss={() => isMounted.current && props.onClose()}
+      stackBehavior="push"
+      topInset={top + GUTTER}
+      animationConfigs={MOTION}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <NavigationContext value={navigation}>
+          <Content {...props} />
+        </NavigationContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  background: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: 2,
+    backgroundColor: colors.track,
+  },
+  content: { gap: GUTTER, paddingHorizontal: GUTTER },
+}));

@@ -1,0 +1,82 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DarkTheme, GUTTER, PALETTES, RADIUS } from '../../theme/index.js';
+import { Button } from '../ui/Button.js';
+import { Text } from '../ui/Text.js';
+
+const SHOWN_MS = 6000;
+const ABOVE_TAB_BAR = 72;
+const colors = PALETTES.dark;
+
+const ToastContext = createContext(null);
+
+/** `toast({message, isError?, action?: {label, onPress}})` */
+export const useToast = () => useContext(ToastContext);
+
+function Toast({ toast, setToast }) {
+  const { message, isError, action } = toast;
+  const { bottom } = useSafeAreaInsets();
+  const Icon = isError ? CircleAlert : CircleCheck;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast, setToast]);
+
+  function act() {
+    setToast(null);
+    action.onPress();
+  }
+
+  return (
+    <View
+      role={isError ? 'alert' : 'status'}
+      testID="toast"
+      style={[styles.toast, { bottom: bottom + ABOVE_TAB_BAR }]}
+    >
+      <View style={styles.message}>
+        <Icon aria-hidden size={20} color={isError ? colors.dangerText : colors.successText} />
+        <Text grow>{message}</Text>
+      </View>
+      {action && <Button small variant="plain" label={action.label} onPress={act} />}
+    </View>
+  );
+}
+
+export function Toasts({ children }) {
+  const [toast, setToast] = useState(null);
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      <DarkTheme>{toast && <Toast toast={toast} setToast={setToast} />}</DarkTheme>
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.inset,
+    boxShadow: '0 8px 24px rgba(0, 0, 0, 0.3)',
+    pointerEvents: 'box-none',
+  },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 14,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,33 @@
+import { RADIUS, faded, themedStyles, useColors } from '../../theme/index.js';
+import { Touchable } from './Touchable.js';
+
+export function IconButton({ icon: Icon, label, primary, style, ...props }) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Touchable
+      aria-label={label}
+      style={[styles.base, primary && styles.primary, style]}
+      {...props}
+    >
+      <Icon
+        aria-hidden
+        size={20}
+        strokeWidth={2.25}
+        color={primary ? colors.onAccent : colors.text}
+      />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  base: {
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: faded(colors.text, colors.isDark ? 0.1 : 0.06),
+  },
+  primary: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,76 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, Switch, View } from 'react-native';
+import { GUTTER, useColors } from '../../theme/index.js';
+import { IconTile } from './IconTile.js';
+import { Stack } from './Stack.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/** A line of a Group. Children stand at its end; one that opens something shows a chevron. */
+export function Row({
+  icon,
+  tint,
+  leading,
+  title,
+  tone,
+  detail,
+  value,
+  onPress,
+  chevron = Boolean(onPress),
+  children,
+  ...props
+}) {
+  const colors = useColors();
+  const Surface = onPress ? Touchable : View;
+  return (
+    <Surface onPress={onPress} style={styles.row} {...props}>
+      {icon ? <IconTile icon={icon} tint={tint} /> : leading}
+      <Stack gap={1} grow>
+        <Text variant="rowTitle" tone={tone}>
+          {title}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="caption" tone="second">
+            {detail}
+          </Text>
+        )}
+      </Stack>
+      {value != null && (
+        <Text tone="second" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {children}
+      {chevron && <ChevronRight aria-hidden size={18} color={colors.secondText} />}
+    </Surface>
+  );
+}
+
+export function SwitchRow({ value, onChange, disabled, ...row }) {
+  const colors = useColors();
+  return (
+    <Row {...row}>
+      <Switch
+        aria-label={row.title}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        trackColor={{ false: colors.track, true: colors.accent }}
+        thumbColor={colors.onAccent}
+        activeThumbColor={colors.onAccent}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+  },
+  value: { maxWidth: '50%', textAlign: 'right' },
+});

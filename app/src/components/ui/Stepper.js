@@ -1,0 +1,32 @@
+import { clamp } from 'es-toolkit';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { Figure } from './Figure.js';
+import { IconButton } from './IconButton.js';
+import { Stack } from './Stack.js';
+
+/** `figure` is the `{value, unit}` to show, where that isn't the plain number. */
+export function Stepper({ label, value, onChange, min, max, step = 1, figure = { value }, size }) {
+  const { t } = useTranslation();
+  const move = by => onChange(clamp(value + by, min, max));
+  return (
+    <Stack row gap={8}>
+      <Stack grow aria-live="polite">
+        <Figure label={label} size={size} {...figure} />
+      </Stack>
+      <IconButton
+        icon={Minus}
+        label={t('common.less', { label })}
+        disabled={value <= min}
+        onPress={() => move(-step)}
+      />
+      <IconButton
+        icon={Plus}
+        label={t('common.more', { label })}
+        disabled={value >= max}
+        onPress={() => move(step)}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,19 @@
+import { Refusal } from '@tercet/core';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from './useServices.js';
+
+/** Puts an error into words. One that nobody foresaw is also reported. */
+export function useErrorText() {
+  const { t } = useTranslation();
+  const { crashReports } = useServices();
+  return useCallback(
+    error => {
+      if (error instanceof Refusal) return t(`refusals.${error.code}`, error.values);
+      if (error.isAxiosError) return t('refusals.serverUnreachable');
+      crashReports.record(error);
+      return t('refusals.unexpected');
+    },
+    [t, crashReports],
+  );
+}

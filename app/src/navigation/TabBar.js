@@ -1,0 +1,75 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import Route from 'lucide-react-native/icons/route';
+import Sun from 'lucide-react-native/icons/sun';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text, Touchable } from '../components/ui/index.js';
+import { PALETTES } from '../theme/index.js';
+
+const colors = PALETTES.dark;
+
+const ICONS = {
+  TodayTab: Sun,
+  PlanTab: CalendarDays,
+  ActivitiesTab: Route,
+  ProgressTab: ChartColumn,
+  ProfileTab: CircleUser,
+};
+
+export function TabBar({ state, navigation, insets }) {
+  const { t } = useTranslation();
+
+  function open(route, isOpen) {
+    // The open tab's stack hears this and returns to its first screen.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!isOpen) navigation.navigate(route.name);
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const isOpen = index === state.index;
+        const color = isOpen ? colors.text : colors.secondText;
+        const Icon = ICONS[route.name];
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isOpen}
+            onPress={() => open(route, isOpen)}
+            style={styles.tab}
+          >
+            <View aria-hidden style={[styles.icon, isOpen && styles.openIcon]}>
+              <Icon size={22} color={color} />
+            </View>
+            <Text numberOfLines={1} maxFontSizeMultiplier={1.1} style={[styles.label, { color }]}>
+              {t(`tabs.${route.name}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.page,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
+  icon: {
+    width: 48,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 15,
+    overflow: 'hidden',
+  },
+  openIcon: { backgroundColor: colors.accent },
+  label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+});

@@ -1,0 +1,35 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Link2 from 'lucide-react-native/icons/link-2';
+import Settings from 'lucide-react-native/icons/settings';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import User from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+import { Group, Row, Screen } from '../../components/ui/index.js';
+
+const GROUPS = {
+  training: { Zones: Gauge, Plans: CalendarRange, Connections: Link2 },
+  app: { Account: User, Paywall: Sparkles, Settings },
+};
+
+export function ProfileScreen({ navigation }) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('tabs.ProfileTab')}>
+      {Object.entries(GROUPS).map(([group, icons]) => (
+        <Group key={group} label={t(`profile.groups.${group}`)}>
+          {Object.entries(icons).map(([route, icon]) => (
+            <Row
+              key={route}
+              icon={icon}
+              title={t(`profile.rows.${route}.title`)}
+              detail={t(`profile.rows.${route}.detail`)}
+              testID={`open-${route}`}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </Group>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, Logo, PageGlow, Screen, Stack, Text } from '../../components/ui/index.js';
+import { useRun } from '../../hooks/useRun.js';
+import { useServices } from '../../hooks/useServices.js';
+import { signIn } from '../../store/account/signIn.js';
+import { DarkTheme, GUTTER } from '../../theme/index.js';
+import { Courses } from './Courses.js';
+import { AppleMark, GoogleMark } from './ProviderMarks.js';
+
+const DOCUMENTS = ['terms', 'privacy'];
+
+export function WelcomeScreen() {
+  const { t } = useTranslation();
+  const { links, addresses } = useServices();
+  const { bottom } = useSafeAreaInsets();
+  const run = useRun();
+  const withApple = () => run(signIn('apple'));
+  const withGoogle = () => run(signIn('google'));
+
+  return (
+    <DarkTheme>
+      <Screen backdrop={<PageGlow />}>
+        <Stack row gap={10}>
+          <Logo size={40} />
+          <Text variant="sheetTitle">{t('welcome.name')}</Text>
+        </Stack>
+        <Courses />
+        <Text variant="title" style={styles.headline}>
+          {t('welcome.headline')}
+          <Text variant="title" role={undefined} tone="accent" style={styles.headline}>
+            {t('welcome.headlineAccent')}
+          </Text>
+        </Text>
+        <Text tone="second">{t('welcome.promise')}</Text>
+        <Stack gap={10} style={[styles.buttons, { paddingBottom: bottom }]}>
+          <Button
+            variant="inverse"
+            icon={AppleMark}
+            label={t('welcome.apple')}
+            onPress={withApple}
+          />
+          <Button
+            variant="secondary"
+            icon={GoogleMark}
+            label={t('welcome.google')}
+            onPress={withGoogle}
+          />
+          <Stack row wrap gap={0} justify="center">
+            {DOCUMENTS.map(name => (
+              <Button
+                key={name}
+                small
+                role="link"
+                variant="plain"
+                label={t(`welcome.${name}`)}
+                onPress={() => run(() => links.open(addresses[name]))}
+              />
+            ))}
+          </Stack>
+        </Stack>
+      </Screen>
+    </DarkTheme>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { fontSize: 38, lineHeight: 42 },
+  buttons: { marginTop: 8, marginBottom: -1.5 * GUTTER },
+});
