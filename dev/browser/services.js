@@ -1,0 +1,29 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { TextInput } from 'react-native';
+import { database } from './database.js';
+import { DatePicker } from './DatePicker.js';
+import { captureView, pickers, sharing } from './files.js';
+
+/** What a browser can do in place of a phone's own libraries. */
+export const browserServices = {
+  platform: 'ios',
+  database,
+  storage: createAsyncStorage('tercet'),
+  keychain: {
+    get: async () => localStorage.getItem('token'),
+    set: async token => localStorage.setItem('token', token),
+    clear: async () => localStorage.removeItem('token'),
+  },
+  locale: () => ({ languageTag: navigator.language, usesMetric: navigator.language !== 'en-US' }),
+  haptics: { success: () => navigator.vibrate?.(30), select: () => navigator.vibrate?.(10) },
+  crashReports: { record: error => console.error(error) },
+  links: {
+    open: async url => window.open(url, '_blank', 'noopener'),
+    openSettings: async () => console.info('A phone opens its system settings here.'),
+  },
+  sharing,
+  captureView,
+  pickers,
+  DatePicker,
+  SheetTextInput: TextInput,
+};

@@ -1,0 +1,46 @@
+import { useSyncExternalStore } from 'react';
+import { ScrollView } from 'react-native';
+import { Provider } from 'react-redux';
+import { AppProviders } from '../../app/src/components/AppProviders.js';
+import { Overlays } from '../../app/src/components/overlays/Overlays.js';
+import { Text } from '../../app/src/components/ui/index.js';
+import { GUTTER, themedStyles } from '../../app/src/theme/index.js';
+import { BillingSection } from './BillingSection.js';
+import { DeviceSection } from './DeviceSection.js';
+import { ImportSection } from './ImportSection.js';
+import { LoginSection } from './LoginSection.js';
+import { ReminderSection } from './ReminderSection.js';
+
+function Sections({ runtime }) {
+  const styles = useStyles();
+  return (
+    <ScrollView style={styles.panel} contentContainerStyle={styles.sections}>
+      <Text variant="sheetTitle">Dev panel</Text>
+      <LoginSection runtime={runtime} />
+      <DeviceSection />
+      <ImportSection />
+      <BillingSection />
+      <ReminderSection />
+    </ScrollView>
+  );
+}
+
+export function DevPanel({ runtime }) {
+  const store = useSyncExternalStore(runtime.subscribe, runtime.getStore);
+  return (
+    <AppProviders runtime={runtime}>
+      {store && (
+        <Provider store={store}>
+          <Overlays>
+            <Sections runtime={runtime} />
+          </Overlays>
+        </Provider>
+      )}
+    </AppProviders>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  panel: { backgroundColor: colors.page },
+  sections: { gap: GUTTER, padding: GUTTER },
+}));

@@ -1,0 +1,1 @@
+export const billingStandIns = async () => ({});

@@ -1,0 +1,26 @@
+import { billingStandIns } from './billing.js';
+import { createClock } from './clock.js';
+import { importStandIns } from './imports.js';
+import { createNetwork } from './network.js';
+import { reminderStandIns } from './reminders.js';
+import { createSignIn } from './signIn.js';
+
+/** The stand-ins for everything that needs an account somewhere. They run in a browser, on a phone and in Node. */
+export async function createStandIns({ storage, apiUrl }) {
+  const [clock, { http, network }] = await Promise.all([
+    createClock(storage),
+    createNetwork(storage),
+  ]);
+  const world = { storage, apiUrl, clock, http, network };
+  const [signIn, ...features] = await Promise.all(
+    [createSignIn, billingStandIns, importStandIns, reminderStandIns].map(create => create(world)),
+  );
+  const addresses = {
+    api: apiUrl,
+    stravaApi: `${apiUrl}/dev/strava/api/v3`,
+    terms: 'https://tercet.example/terms',
+    privacy: 'https://tercet.example/privacy',
+    support: 'https://tercet.example/support',
+  };
+  return Object.assign({ addresses, clock, http, network, signIn }, ...features);
+}

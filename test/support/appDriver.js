@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+
+/** A Tuesday morning. */
+export const START = '2027-01-12T08:00';
+
+/** The few things that every browser test and benchmark does with the app. */
+export function appDriver(page, url) {
+  const phone = page.locator('#phone');
+  const loaded = () => page.waitForFunction(() => window.tercet?.runtime.getStore());
+
+  const app = {
+    phone,
+    toast: phone.getByTestId('toast'),
+    text: (text, options) => phone.getByText(text, options).filter({ visible: true }),
+    button: name => phone.getByRole('button', { name, exact: true }),
+    tab: name => phone.getByRole('tab', { name }).click(),
+
+    async open(at = START) {
+      await page.goto(url);
+      await loaded();
+      await app.setClock(at);
+    },
+
+    async reload() {
+      await page.reload();
+      await loaded();
+    },
+
+    /** A fresh account, unless `login` names a `subject`. */
+    signIn: login =>
+      page.evaluate(chosen => window.tercet.signInAs(chosen), {
+        subject: randomUUID(),
+        name: 'Alex Moreau',
+        ...login,
+      }),
+
+    /** Goes straight to a screen, as a notification does. */
+    show: (tab, name, params) =>
+      page.evaluate(
+        payload =>
+          window.tercet.runtime.getStore().dispatch({ type: 'device/screenRequested', payload }),
+        { tab, name, params },
+      ),
+
+    setClock: at => page.evaluate(instant => window.tercet.services.clock.set(instant), at),
+    setOnline: online =>
+      page.evaluate(value => window.tercet.services.network.online.set(value), online),
+
+    records: kind =>
+      page.evaluate(
+        name => Object.values(window.tercet.runtime.getStore().getState().records[name]),
+        kind,
+      ),
+
+    async inPanel(act) {
+      await page.keyboard.press('F2');
+      await act(page.locator('#panel'));
+      await page.keyboard.press('F2');
+    },
+  };
+  return app;
+}

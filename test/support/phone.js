@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { noop } from 'es-toolkit';
+import initSqlJs from 'sql.js';
+import { createRuntime } from '../../app/src/runtime.js';
+import { rememberUser } from '../../app/src/store/account/rememberedUser.js';
+import { createStandIns } from '../../dev/standIns/index.js';
+import { sqlJsConnection } from '../../dev/standIns/sqlJsConnection.js';
+import { START } from './appDriver.js';
+
+export function memoryStorage() {
+  const items = new Map();
+  return {
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => items.set(key, value),
+    removeItem: async key => items.delete(key),
+  };
+}
+
+/** Real SQLite, whose files last for as long as the driver does. */
+export function memoryDatabase() {
+  const files = new Map();
+  return {
+    files,
+    async open(name) {
+      const file = new (await initSqlJs()).Database(files.get(name));
+      const connection = sqlJsConnection(file);
+      const closing = keep => () => {
+        keep();
+        return connection.close();
+      };
+      return {
+        ...connection,
+        close: closing(() => files.set(name, file.export())),
+        destroy: closing(() => files.delete(name)),
+      };
+    },
+  };
+}
+
+/** A phone's services in Node. With no `apiUrl` it is offline. */
+export async function phoneServices({ apiUrl, now = START, ...overrides } = {}) {
+  const storage = memoryStorage();
+  const secrets = memoryStorage();
+  const standIns = await createStandIns({ storage, apiUrl });
+  await standIns.clock.set(now);
+  await standIns.network.online.set(Boolean(apiUrl));
+  const errors = [];
+  return {
+    ...standIns,
+    platform: 'ios',
+    storage,
+    database: memoryDatabase(),
+    keychain: {
+      get: () => secrets.getItem('token'),
+      set: token => secrets.setItem('token', token),
+      clear: () => secrets.removeItem('token'),
+    },
+    locale: () => ({ languageTag: 'en-GB', usesMetric: true }),
+    haptics: { success: noop, select: noop },
+    crashReports: { errors, record: error => errors.push(error) },
+    ...overrides,
+  };
+}
+
+/** The app without its screens, signed in and offline. Close it with `runtime.close()`. */
+export async function startOfflinePhone(options) {
+  const services = await phoneServices(options);
+  await rememberUser(services, {
+    token: randomUUID(),
+    user: { id: randomUUID(), displayName: 'Alex' },
+  });
+  const runtime = createRuntime(services);
+  return { runtime, services, store: await runtime.start() };
+}
