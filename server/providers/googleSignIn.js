@@ -3,7 +3,7 @@ import { createTokenVerifier } from './identityTokens.js';
 
 export const googleSignInSettings = { GOOGLE_WEB_CLIENT_ID: text, GOOGLE_IOS_CLIENT_ID: text };
 
-const GOOGLE = {
+export const GOOGLE = {
   issuer: ['https://accounts.google.com', 'accounts.google.com'],
   keysUrl: 'https://www.googleapis.com/oauth2/v3/certs',
 };

@@ -17,12 +17,14 @@ function refusingErrors(read) {
 /** Checks an OpenID Connect token against its provider's published keys, and gives its claims. */
 export function createTokenVerifier({ keysUrl, issuer, audience }, clock) {
   const keys = jwks({ jwksUri: keysUrl, timeout: 10_000 });
+  const issuers = [issuer].flat();
 
   return async (token, { nonce } = {}) => {
-    const keyId = refusingErrors(() => jwt.decode(token, { complete: true }).header.kid);
-    if (typeof keyId !== 'string') throw invalidIdentity();
+    const { header, payload } = refusingErrors(() => jwt.decode(token, { complete: true })) ?? {};
+    // Keys are fetched only for a token that at least claims to be this provider's.
+    if (typeof header?.kid !== 'string' || !issuers.includes(payload?.iss)) throw invalidIdentity();
 
-    const key = await keys.getSigningKey(keyId).catch(error => {
+    const key = await keys.getSigningKey(header.kid).catch(error => {
       if (error instanceof jwks.SigningKeyNotFoundError) throw invalidIdentity(error);
       throw new HttpError(503, 'provider_unavailable', { cause: error });
     });
