@@ -1,0 +1,94 @@
+// Strava's replies, checked and turned into our own shapes.
+import { sourceId } from '@tercet/core';
+import { keyBy } from 'es-toolkit';
+import * as z from 'zod';
+import { label, measured } from '../providerValues.js';
+
+const SPORTS = new Map(
+  Object.entries({
+    swim: ['Swim'],
+    bike: ['Ride', 'GravelRide', 'MountainBikeRide', 'VirtualRide'],
+    run: ['Run', 'TrailRun', 'VirtualRun'],
+    strength: ['WeightTraining', 'Crossfit', 'Workout'],
+  }).flatMap(([sport, types]) => types.map(type => [type, sport])),
+);
+
+const optional = schema => schema.nullish().catch(null);
+const seconds = z.int().nonnegative();
+
+const activityReply = z.object({
+  id: z.number(),
+  id_str: optional(z.string().regex(/^\d{1,20}$/)),
+  name: optional(z.string()),
+  device_name: optional(z.string()),
+  sport_type: optional(z.string()),
+  type: optional(z.string()),
+  start_date: z.iso.datetime(),
+  // The wall clock where it happened, in spite of its `Z`.
+  start_date_local: z.iso.datetime(),
+  moving_time: seconds,
+  elapsed_time: seconds,
+  distance: optional(z.number()),
+  total_elevation_gain: optional(z.number()),
+  average_heartrate: optional(z.number()),
+  average_watts: optional(z.number()),
+  device_watts: optional(z.boolean()),
+  calories: optional(z.number()),
+  manual: optional(z.boolean()),
+});
+
+function sourceOf(activity, ownerId) {
+  const { start_date: start, start_date_local: localStart } = activity;
+  const externalId = activity.id_str ?? String(activity.id);
+  const sport = SPORTS.get(activity.sport_type ?? activity.type) ?? 'other';
+  return {
+    id: sourceId('strava', externalId),
+    provider: 'strava',
+    externalId,
+    ownerId,
+    sport,
+    name: label(activity.name),
+    device: label(activity.device_name),
+    startAt: new Date(start).toISOString(),
+    localDate: localStart.slice(0, 10),
+    utcOffsetS: Math.round((Date.parse(localStart) - Date.parse(start)) / 1000),
+    ...(localStart.endsWith('T00:00:01Z') && { startHidden: true }),
+    durationS: activity.moving_time || activity.elapsed_time,
+    elapsedS: Math.max(activity.moving_time, activity.elapsed_time),
+    distanceM: measured(activity.distance, 1),
+    elevationM: measured(activity.total_elevation_gain),
+    avgHr: measured(activity.average_heartrate),
+    avgPowerW: sport === 'bike' && activity.device_watts ? measured(activity.average_watts) : null,
+  };
+}
+
+/** Null for an activity that can't be read, so that one odd entry never stops the rest. */
+export function readActivity(reply, ownerId) {
+  const { data } = activityReply.safeParse(reply);
+  if (!data) return null;
+  const source = sourceOf(data, ownerId);
+  const isRecorded = !data.manual && Boolean(source.distanceM || source.avgPowerW);
+  return { source, calories: measured(data.calories), isRecorded };
+}
+
+// The samples themselves are checked as they are summarised.
+const stream = optional(z.object({ data: z.custom(Array.isArray) }));
+
+const streamsReply = z
+  .preprocess(
+    reply => (Array.isArray(reply) ? keyBy(reply, item => String(item?.type)) : reply),
+    z.object({ time: stream, distance: stream, velocity_smooth: stream, watts: stream }),
+  )
+  .catch({});
+
+export const STREAM_KEYS = 'time,distance,velocity_smooth,watts';
+
+export function readRecording(reply, { avgPowerW }) {
+  const streams = streamsReply.parse(reply);
+  return {
+    timeS: streams.time?.data ?? [],
+    distanceM: streams.distance?.data,
+    speedMps: streams.velocity_smooth?.data,
+    powerW: avgPowerW ? streams.watts?.data : undefined,
+  };
+}

@@ -1,0 +1,71 @@
+import dayjs from 'dayjs';
+import { device, ExerciseSegmentType } from '../../../test/fakes/healthConnect.js';
+import { writeToHealthConnect } from '../../../test/fakes/healthWriters.js';
+import { readAllChanges } from '../../../test/imports/healthSamples.js';
+import { health } from './health.android.js';
+
+jest.mock('react-native-health-connect', () => require('../../../test/fakes/healthConnect.js'));
+
+const YESTERDAY = dayjs().subtract(1, 'day');
+
+function writeRun(id, start = YESTERDAY, overrides) {
+  const run = { sport: 'run', startAt: start.toISOString(), durationS: 600, speedMps: 3, hr: 150 };
+  writeToHealthConnect({ id, parts: [run], ...overrides });
+}
+
+async function connectAndRead() {
+  await health.connect();
+  return readAllChanges(health);
+}
+
+beforeEach(() => {
+  device.reset();
+});
+
+test.each([
+  [{ sdkStatus: 1 }, 'healthUnavailable'],
+  [{ sdkStatus: 2 }, 'healthOutdated'],
+  [{ refused: ['ExerciseSession'] }, 'healthDenied'],
+])('with %j, connecting fails as %s', async (state, code) => {
+  Object.assign(device, state);
+  await expect(health.connect()).rejects.toMatchObject({ code });
+});
+
+test.each([
+  [{ granted: [], initialized: false }, 'healthDenied'],
+  [{ readsLeft: 3 }, 'healthBusy'],
+])('with %j, reading fails as %s', async (state, code) => {
+  writeRun('a');
+  await health.connect();
+  Object.assign(device, state);
+  await expect(health.listChanges()).rejects.toMatchObject({ code });
+});
+
+test('leaves out only the figures that the athlete withheld', async () => {
+  device.refused = ['HeartRate', 'Speed'];
+  writeRun('a');
+  const [run] = (await connectAndRead()).workouts;
+  expect([run.distanceM, run.avgHr]).toEqual([1800, undefined]);
+  expect(await health.readRecordings(run)).toMatchObject({ speed: null, distance: {} });
+});
+
+test('reads the last 30 days where the history is withheld', async () => {
+  device.refused = ['ReadHealthDataHistory'];
+  writeRun('old', YESTERDAY.subtract(90, 'day'));
+  writeRun('new');
+  expect((await connectAndRead()).workouts).toMatchObject([{ workoutId: 'new' }]);
+});
+
+test('reads everything again once the token has expired', async () => {
+  const { cursor } = await connectAndRead();
+  writeRun('a');
+  device.oldestToken = 1;
+  expect((await readAllChanges(health, cursor)).workouts).toMatchObject([{ workoutId: 'a' }]);
+});
+
+test('a pause is not time in motion', async () => {
+  const [startTime, endTime] = [100, 220].map(s => YESTERDAY.add(s, 'second').toISOString());
+  const segments = [{ segmentType: ExerciseSegmentType.PAUSE, startTime, endTime }];
+  writeRun('a', YESTERDAY, { segments });
+  expect((await connectAndRead()).workouts).toMatchObject([{ durationS: 480 }]);
+});

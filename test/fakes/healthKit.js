@@ -1,0 +1,126 @@
+// @kingstinct/react-native-healthkit, after its Swift modules. `device` plays the iPhone.
+import { meanBy, orderBy, sumBy } from 'es-toolkit';
+
+export { WorkoutActivityType } from '../../node_modules/@kingstinct/react-native-healthkit/src/generated/healthkit.generated.ts';
+export const AuthorizationRequestStatus = { unknown: 0, shouldRequest: 1, unnecessary: 2 };
+export const UpdateFrequency = { immediate: 1, hourly: 2, daily: 3, weekly: 4 };
+
+const UNITS = { Rate: 'count/min', Burned: 'kcal', Power: 'W', Speed: 'm/s', Distance: 'm' };
+
+export const device = {
+  reset: () =>
+    Object.assign(device, {
+      log: [],
+      asked: new Set(),
+      observers: new Set(),
+      openProxies: new Set(),
+      backgroundTypes: [],
+      missingTypes: [],
+      refuses: false,
+      locked: false,
+    }),
+  /** A WorkoutSample, with the `samples` and `routes` that belong to it. */
+  save(workout) {
+    device.log.push({ workout });
+    device.observers.forEach(observer => observer({ typeIdentifier: 'HKWorkoutTypeIdentifier' }));
+  },
+  delete(uuid) {
+    device.log = device.log.map(entry => (entry.workout?.uuid === uuid ? {} : entry));
+    device.log.push({ deleted: { uuid } });
+  },
+};
+device.reset();
+
+function checkReadable(type, unit) {
+  if (device.locked) throw new Error('Error Domain=com.apple.healthkit Code=6');
+  if (!device.asked.has(type)) throw new Error('Error Domain=com.apple.healthkit Code=5');
+  const [, fitting] = Object.entries(UNITS).find(([name]) => type.includes(name)) ?? [];
+  if (unit !== fitting) throw new Error(`Unit ${unit} is incompatible with ${type}`);
+}
+
+function readLog() {
+  checkReadable('HKWorkoutTypeIdentifier');
+  return device.refuses ? [] : device.log;
+}
+
+const overlaps = (sample, { startDate = -Infinity, endDate = Infinity } = {}) =>
+  sample.endDate >= startDate && sample.startDate < endDate;
+
+function findSamples(type, { unit, filter: { workout: proxy, date } }) {
+  checkReadable(type, unit);
+  if (proxy && !device.openProxies.has(proxy)) throw new Error('The object was disposed');
+  return readLog()
+    .filter(({ workout }) => workout && (!proxy || workout.uuid === proxy.uuid))
+    .flatMap(({ workout }) => workout.samples)
+    .filter(sample => sample.quantityType === type && overlaps(sample, date));
+}
+
+export async function queryStatisticsForQuantity(type, [statistic], options) {
+  const samples = findSamples(type, options);
+  const [field, combine] = {
+    cumulativeSum: ['sumQuantity', sumBy],
+    discreteAverage: ['averageQuantity', meanBy],
+  }[statistic];
+  const quantity = combine(samples, sample => sample.quantity);
+  return { sources: [], ...(samples.length && { [field]: { unit: options.unit, quantity } }) };
+}
+
+function proxyOf({ samples, routes, ...fields }) {
+  const proxy = {
+    ...fields,
+    getStatistic: (type, unit) =>
+      queryStatisticsForQuantity(type, ['discreteAverage'], { unit, filter: { workout: proxy } }),
+    async getWorkoutRoutes() {
+      checkReadable('HKWorkoutRouteTypeIdentifier');
+      return routes;
+    },
+    dispose: () => device.openProxies.delete(proxy),
+  };
+  device.openProxies.add(proxy);
+  return proxy;
+}
+
+export const queryQuantitySamples = async (type, options) => findSamples(type, options);
+
+export async function queryWorkoutSamples({ limit, ascending, filter: { uuid, date } }) {
+  const found = readLog()
+    .flatMap(({ workout }) => workout ?? [])
+    .filter(workout => (!uuid || workout.uuid === uuid) && overlaps(workout, date));
+  return orderBy(found, ['startDate'], [ascending ? 'asc' : 'desc'])
+    .slice(0, limit || undefined)
+    .map(proxyOf);
+}
+
+export async function queryWorkoutSamplesWithAnchor({ limit, anchor = '0' }) {
+  if (!/^\d+$/.test(anchor)) throw new Error('Error recreating HKQueryAnchor object');
+  const page = readLog()
+    .slice(Number(anchor))
+    .filter(entry => entry.workout || entry.deleted)
+    .slice(0, limit || undefined);
+  return {
+    workouts: page.flatMap(({ workout }) => workout ?? []).map(proxyOf),
+    deletedSamples: page.flatMap(({ deleted }) => deleted ?? []),
+    newAnchor: page.length ? String(device.log.indexOf(page.at(-1)) + 1) : anchor,
+  };
+}
+
+export async function requestAuthorization({ toRead }) {
+  toRead.forEach(type => device.asked.add(type));
+  return true;
+}
+
+export const getRequestStatusForAuthorization = async ({ toRead }) =>
+  AuthorizationRequestStatus[
+    toRead.every(type => device.asked.has(type)) ? 'unnecessary' : 'shouldRequest'
+  ];
+
+export function subscribeToChanges(_type, observer) {
+  device.observers.add(observer);
+  return { remove: () => device.observers.delete(observer) };
+}
+
+export const configureBackgroundTypes = async types => Boolean((device.backgroundTypes = types));
+export const clearBackgroundTypes = () => configureBackgroundTypes([]);
+export const isHealthDataAvailable = () => true;
+export const isProtectedDataAvailable = () => !device.locked;
+export const isObjectTypeAvailable = type => !device.missingTypes.includes(type);
