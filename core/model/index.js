@@ -1,4 +1,4 @@
-import { profile, reminders } from './accountRecords.js';
+import * as accountRecords from './accountRecords.js';
 import * as activityRecords from './activityRecords.js';
 import { phase, plan, session } from './planRecords.js';
 import * as trainingRecords from './trainingRecords.js';
@@ -9,8 +9,7 @@ export { Refusal } from './Refusal.js';
 
 /** The schema of each kind of record that is stored on the phone and synced. */
 export const recordSchemas = {
-  profile,
-  reminders,
+  ...accountRecords,
   plan,
   phase,
   session,
