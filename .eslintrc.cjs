@@ -79,6 +79,10 @@ module.exports = {
     },
     { files: ['server/**', 'dev/**', 'bench/**', '*.cjs', ...TESTS], env: { node: true } },
     { files: ['dev/**', 'bench/**', 'test/**'], env: { browser: true } },
-    { files: ['**/*.test.js'], env: { jest: true } },
+    {
+      files: ['**/*.test.js'],
+      env: { jest: true },
+      rules: { 'import/no-restricted-paths': 'off' },
+    },
   ],
 };
