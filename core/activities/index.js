@@ -1,5 +1,6 @@
 export { decideDeleted, decideUnmerged } from './decisions.js';
 export { activityLoad } from './load.js';
+export { manualEntryRefusals, manualRecords, startClockOf } from './manualEntry.js';
 export { isDoubtfulMatch, matchDay } from './match.js';
 export { mergeSources } from './merge.js';
 export { personalRecords } from './personalRecords.js';

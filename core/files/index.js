@@ -1,1 +1,2 @@
+export { fileRecords } from './fileRecords.js';
 export { checkFileSize, readActivityFile } from './readActivityFile.js';

@@ -1,0 +1,43 @@
+import { aDetail, aSource, anActivity } from '../../test/support/sources.js';
+import { mergeSources, personalRecords } from './index.js';
+
+describe('an activity’s bests', () => {
+  test.each([
+    ['are scaled from 2% above the distance', { distanceM: 5100, durationS: 1530 }, { fastest5k: 1500 }],
+    ['count the pauses', { distanceM: 5000, durationS: 1400, elapsedS: 1600 }, { fastest5k: 1600 }],
+    ['need the whole distance', { distanceM: 4990, durationS: 1500 }, {}],
+    ['stop at 3% above it', { distanceM: 5200, durationS: 1500 }, {}],
+    ['leave out an impossible run', { distanceM: 10000, durationS: 900 }, {}],
+    ['hold a swim', { sport: 'swim', distanceM: 400, durationS: 420 }, { fastest400swim: 420 }],
+    ['hold a ride’s length', { sport: 'bike', distanceM: 30000 }, { longestRide: 30000 }],
+    ['leave out the drive home', { sport: 'bike', distanceM: 95000 }, {}],
+    ['leave out other sports', { sport: 'other', distanceM: 5000 }, {}],
+    ['ignore the totals of a recording', { distanceM: 5100, durationS: 1530, bests: {} }, {}],
+  ])('%s', (_, fields, bests) => {
+    expect(anActivity('manual:a', fields).bests).toEqual(bests);
+  });
+
+  test('come from any of its sources', () => {
+    const [{ bests }] = mergeSources({
+      sources: [aSource('strava:a'), aSource('file:a')],
+      details: {
+        'strava:a': aDetail('strava:a', { bests: { fastest5k: 1500 } }),
+        'file:a': aDetail('file:a', { bests: { fastest5k: 1504, fastest10k: 3100 } }),
+      },
+    });
+    expect(bests).toEqual({ fastest5k: 1500, fastest10k: 3100 });
+  });
+});
+
+test('a record names its activity and each time that it fell; equalling it is not enough', () => {
+  const runs = [1600, 1650, 1550, 1550].map((fastest5k, day) =>
+    anActivity(`strava:${day}`, { localDate: `2027-01-0${day + 1}`, bests: { fastest5k } }),
+  );
+  const rides = [210, 240].map((best20minPower, day) =>
+    anActivity(`file:${day}`, { sport: 'bike', localDate: `2027-02-0${day + 1}`, bests: { best20minPower } }),
+  );
+  expect(personalRecords([...runs, ...rides].reverse())).toMatchObject([
+    { metric: 'fastest5k', value: 1550, activityId: 'strava:2', history: [{ value: 1600 }, { value: 1550 }] },
+    { metric: 'best20minPower', sport: 'bike', value: 240, localDate: '2027-02-02' },
+  ]);
+});
