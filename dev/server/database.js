@@ -1,11 +1,16 @@
+import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 
 const NO_SUCH_DATABASE = '3D000';
+const SOCKET_FOLDER = '/var/run/postgresql';
 
-export const defaultDatabaseUrl = () =>
-  process.env.DATABASE_URL ||
-  `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/tercet_dev`;
+export function defaultDatabaseUrl() {
+  // Linux's packages ask for a password everywhere but on their socket.
+  const host = existsSync(`${SOCKET_FOLDER}/.s.PGSQL.5432`) ? SOCKET_FOLDER : '127.0.0.1';
+  const login = [userInfo().username, host].map(encodeURIComponent).join('@');
+  return process.env.DATABASE_URL || `postgres://${login}:5432/tercet_dev`;
+}
 
 /** The address of another database on the same server. */
 export const withDatabase = (databaseUrl, name) =>
@@ -23,7 +28,7 @@ const nameOf = connectionString =>
 const administer = (databaseUrl, sql) => runOnce(withDatabase(databaseUrl, 'postgres'), sql);
 
 export const dropDatabase = databaseUrl =>
-  administer(databaseUrl, `DROP DATABASE ${nameOf(databaseUrl)} WITH (FORCE)`);
+  administer(databaseUrl, `DROP DATABASE ${nameOf(databaseUrl)}`);
 
 export async function ensureDatabase(databaseUrl) {
   try {
