@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
@@ -9,8 +10,10 @@ import { limitByAthlete } from './middleware/rateLimits.js';
 import { accountRoutes } from './routes/account.js';
 import { billingRoutes, storeNotificationRoutes } from './routes/billing.js';
 import { healthRoutes } from './routes/health.js';
+import { mediaRoutes } from './routes/media.js';
 import { signInRoutes } from './routes/signIn.js';
 import { stravaRoutes } from './routes/strava.js';
+import { syncRoutes } from './routes/sync.js';
 
 function forbidCaching(_request, response, next) {
   response.set('Cache-Control', 'no-store');
@@ -26,10 +29,11 @@ export function createApp({ settings, logger, pool, identity, strava, stores, cl
       .set('trust proxy', settings.TRUSTED_PROXIES)
       .disable('etag')
       .use(pinoHttp({ logger, serializers: logSerializers, wrapSerializers: false }))
-      .use(helmet(), forbidCaching)
+      .use(helmet(), forbidCaching, compression({ level: 1, threshold: '8kb' }))
       .use(healthRoutes(deps), signInRoutes(deps), storeNotificationRoutes(deps))
       // Every route below needs a session.
       .use(authenticate(deps), limitByAthlete(settings))
+      .use(syncRoutes(deps), mediaRoutes(deps))
       .use(express.json(), accountRoutes(deps), stravaRoutes(deps), billingRoutes(deps))
       .use(notFound, handleErrors)
   );

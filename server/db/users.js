@@ -1,3 +1,5 @@
+import { HttpError } from '../HttpError.js';
+
 export async function findOrCreateUser(db, { provider, subject, name }, now) {
   const { rows } = await db.query(
     `INSERT INTO users (provider, subject, display_name, created_at) VALUES ($1, $2, $3, $4)
@@ -18,6 +20,16 @@ export async function readUser(db, userId, now) {
     [userId, now],
   );
   return rows[0];
+}
+
+/** Makes this athlete's transactions take turns. */
+export async function lockAthlete(db, userId) {
+  const { rowCount } = await db.query({
+    name: 'lockAthlete',
+    text: 'SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE',
+    values: [userId],
+  });
+  if (!rowCount) throw new HttpError(410, 'account_deleted');
 }
 
 /** Every table of an athlete's data cascades from `users`. */

@@ -1,4 +1,6 @@
+import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
+import { exportAccount } from '../accountExport.js';
 import { readAppleGrants } from '../db/appleGrants.js';
 import { deleteAuthSession } from '../db/authSessions.js';
 import { deleteUser, readUser } from '../db/users.js';
@@ -23,6 +25,9 @@ export function accountRoutes(deps) {
     })
     .get('/account', async ({ userId }, response) => {
       response.json(await readUser(pool, userId, clock.now()));
+    })
+    .get('/account/export', async ({ userId }, response) => {
+      await pipeline(exportAccount(pool, userId, clock.now()), response.attachment('tercet.json'));
     })
     .delete('/account', async ({ userId, log }, response) => {
       // A provider that is down must not keep an athlete from leaving.

@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+import { RECORD_KINDS } from '@tercet/core';
+import { range } from 'es-toolkit';
+import { sampleRecord } from '../support/sampleRecords.js';
+import { startTestServer } from '../support/server.js';
+import { entryPutting, pullAll, sync } from './syncCalls.js';
+
+let server;
+let athlete;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  athlete = await server.signIn();
+});
+afterAll(() => server.close());
+
+const replan = (raceName, sessionIds) => ({
+  id: randomUUID(),
+  replan: 'plan',
+  put: {
+    session: sessionIds.map(id => sampleRecord('session', { id })),
+    phase: [sampleRecord('phase', { id: raceName })],
+    plan: [sampleRecord('plan', { raceName })],
+  },
+});
+
+test("every kind of record comes back as it was sent, with a newer app's fields", async () => {
+  const entries = RECORD_KINDS.map(kind => entryPutting(kind, { newer: { field: [1, null] } }));
+  const { refused } = await sync(athlete, { entries });
+
+  expect(refused).toEqual([]);
+  expect((await sync(athlete)).put).toEqual(Object.assign({}, ...entries.map(({ put }) => put)));
+});
+
+test('the later arrival wins, and a repeated entry changes nothing', async () => {
+  const early = entryPutting('profile', { displayName: 'Early' });
+  await sync(athlete, { entries: [early, early] });
+  await sync(athlete, { entries: [entryPutting('profile', { displayName: 'Late' })] });
+
+  const reply = await sync(athlete, { entries: [early] });
+  expect(reply).toMatchObject({ latest: 2, put: { profile: [{ displayName: 'Late' }] } });
+});
+
+test('a phone that was up to date gets no echo, and one that was not gets what it missed', async () => {
+  const first = await sync(athlete, { entries: [entryPutting('test')] });
+  expect([first.cursor, first.put]).toEqual([1, {}]);
+
+  await sync(athlete, { entries: [entryPutting('mark')] });
+  const pushOnly = await sync(athlete, { cursor: 1, entries: [entryPutting('plan')], pull: false });
+  expect([pushOnly.cursor, pushOnly.put]).toEqual([1, {}]);
+  expect(Object.keys((await sync(athlete, { cursor: 1 })).put)).toEqual(['mark', 'plan']);
+});
+
+test('a removal leaves a tombstone, which a repeated entry does not lift', async () => {
+  const added = entryPutting('test');
+  await sync(athlete, { entries: [added, { id: randomUUID(), remove: { test: ['test'] } }] });
+
+  const { put, remove } = await sync(athlete, { cursor: 1, entries: [added] });
+  expect({ put, remove }).toEqual({ put: {}, remove: { test: ['test'] } });
+});
+
+test('two phones importing one activity make one record and one version', async () => {
+  await Promise.all(range(2).map(() => sync(athlete, { entries: [entryPutting('source')] })));
+  expect(await sync(athlete)).toMatchObject({ latest: 1, put: { source: [{ id: 'source' }] } });
+});
+
+test('a re-plan wins whole, and the marks on the old sessions stay', async () => {
+  const entries = [replan('First', ['a', 'b']), entryPutting('mark'), replan('Second', ['b', 'c'])];
+  await sync(athlete, { entries });
+
+  const { plan, phase, session, mark } = await pullAll(athlete);
+  expect(plan.plan.raceName).toBe('Second');
+  expect([phase, session, mark].map(Object.keys)).toEqual([['Second'], ['b', 'c'], ['mark']]);
+});
+
+test('a removed plan takes its phases and sessions with it', async () => {
+  const removal = { id: randomUUID(), remove: { plan: ['plan'] } };
+  await sync(athlete, { entries: [replan('Gone', ['a']), removal] });
+  expect((await sync(athlete)).remove).toEqual({ plan: ['plan'], phase: ['Gone'], session: ['a'] });
+});
+
+test('pages are bounded by count and by size', async () => {
+  const speedSeries = range(1000).map(t => ({ t, v: 3.25 }));
+  const put = {
+    source: range(1200).map(n => sampleRecord('source', { id: `s${n}` })),
+    sourceCurve: range(100).map(n => sampleRecord('sourceCurve', { id: `s${n}`, speedSeries })),
+  };
+  await sync(athlete, { entries: [{ id: randomUUID(), put }] });
+
+  expect(await sync(athlete)).toMatchObject({ cursor: 1000, latest: 1300 });
+  expect(JSON.stringify(await sync(athlete, { cursor: 1200 })).length).toBeLessThan(1_000_000);
+  const { source, sourceCurve } = await pullAll(athlete);
+  expect([Object.keys(source).length, Object.keys(sourceCurve).length]).toEqual([1200, 100]);
+});
+
+test('a reader misses nothing while many transactions overlap', async () => {
+  const ids = range(60).map(String);
+  const writes = ids.map(id => sync(athlete, { entries: [entryPutting('test', { id })] }));
+  const seen = [];
+  for (let cursor = 0; cursor < ids.length;) {
+    const reply = await sync(athlete, { cursor });
+    seen.push(...(reply.put.test ?? []).map(test => test.id));
+    cursor = reply.cursor;
+  }
+  await Promise.all(writes);
+  expect(seen.sort()).toEqual(ids.sort());
+});
+
+test.each([{ cursor: 5 }, { cursor: 0, lastEntryId: '0b9f3c52-7d0e-4b55-9d5c-2f6f1c1f6a11' }])(
+  'a phone that has seen more than the database (%j) is told so',
+  async position => {
+    const { status, body } = await athlete.api.post('/sync').send({ ...position, entries: [] });
+    expect([status, body]).toEqual([409, { error: 'history_lost' }]);
+  },
+);

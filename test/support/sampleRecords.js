@@ -1,0 +1,68 @@
+const at = '2027-01-04T07:00:00.000Z';
+const date = '2027-01-04';
+
+const session = {
+  planId: 'plan',
+  date,
+  order: 0,
+  sport: 'run',
+  title: 'easyRun',
+  intensity: 'easy',
+  plannedDurationS: 1800,
+  plannedTss: 25,
+  blocks: [{ repeat: 1, durationS: 1800, zone: 'Z2', part: 'main' }],
+};
+
+const SAMPLES = {
+  profile: { units: 'metric' },
+  avatar: { mediaId: '0b9f3c52-7d0e-4b55-9d5c-2f6f1c1f6a11' },
+  reminders: { dailyTime: '07:00', sessionReminders: true, progressNotifications: true },
+  plan: {
+    type: 'run',
+    raceDate: '2027-04-25',
+    raceDistanceM: 10_000,
+    level: 'beginner',
+    weeklyHours: 3,
+    sessionsPerWeek: 3,
+    restDay: 1,
+    sportDays: { run: [2, 4, 6] },
+    startDate: date,
+    status: 'active',
+    createdAt: at,
+  },
+  phase: { planId: 'plan', name: 'base', startDate: date, endDate: '2027-02-14' },
+  session,
+  mark: { session: { id: 'session', ...session }, status: 'done' },
+  following: { planId: 'plan', startDate: date },
+  adaptation: { planId: 'plan', weekStart: date, factor: 0.9, doneS: 600, plannedS: 3600 },
+  timeOff: { reason: 'illness', startDate: date, endDate: null, blockedSports: ['run'] },
+  planChange: { planId: 'plan', at, reason: 'schedule', figures: {} },
+  changeReply: { seen: true, keepOriginal: false },
+  test: { type: 'ftp20', date, values: { avgPower20: 250 }, createdAt: at },
+  declinedOffer: { id: 'ftp20', date, threshold: 250 },
+  customZones: { id: 'hr', bounds: [130, 140, 150, 160, 170], updatedAt: at },
+  source: {
+    provider: 'health',
+    externalId: 'workout',
+    device: 'Watch',
+    sport: 'run',
+    startAt: at,
+    localDate: date,
+    durationS: 2700,
+    elapsedS: 2760,
+    distanceM: 8250.5,
+    elevationM: 64,
+    avgHr: 148,
+  },
+  sourceDetail: { calories: 540, bests: { fastest5k: 1580 }, hasCurve: true },
+  sourceCurve: { speedSeries: [{ t: 0, v: 3.05 }] },
+  sourceDecision: { deleted: true },
+};
+
+/** A valid record of any kind. Its id is the kind's name unless `fields` gives another. */
+export const sampleRecord = (kind, fields) => ({ id: kind, ...SAMPLES[kind], ...fields });
+
+export const SAMPLE_PNG = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVR4nGP4ulAOAARDAbWtTjxDAAAAAElFTkSuQmCC',
+  'base64',
+);
