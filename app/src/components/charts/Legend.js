@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { Stack, Text } from '../ui/index.js';
+
+/** Names a chart's colours. Each of `items` is `{label, color, value?}`. */
+export function Legend({ items }) {
+  return (
+    <View style={styles.legend}>
+      {items.map(({ label, color, value }) => (
+        <Stack key={label} row gap={6} accessible>
+          <View style={[styles.swatch, { backgroundColor: color }]} />
+          <Text variant="caption" tone="second">
+            {label}
+          </Text>
+          {value != null && <Text variant="rowTitle">{value}</Text>}
+        </Stack>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 4 },
+  swatch: { width: 10, height: 10, borderRadius: 3 },
+});

@@ -1,0 +1,3 @@
+export { BarChart } from './BarChart.js';
+export { Legend } from './Legend.js';
+export { LineChart } from './LineChart.js';

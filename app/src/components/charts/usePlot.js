@@ -1,0 +1,24 @@
+import { scaleLinear } from 'd3-scale';
+import { uniqBy } from 'es-toolkit';
+import { useWidth } from '../../hooks/useWidth.js';
+
+const TICK_COUNT = 3;
+const CHARACTER_WIDTH = 8;
+const MARGIN = { top: 10, right: 6, bottom: 24, label: 6 };
+
+/** The room inside a chart's axes, and the vertical scale that fits `values` into it. */
+export function usePlot({ values, height = 180, formatY, invertY }) {
+  const [width, onLayout] = useWidth();
+  const [top, bottom] = [MARGIN.top, height - MARGIN.bottom];
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  const y = scaleLinear()
+    .domain([low, high > low ? high : low + 10])
+    .range(invertY ? [top, bottom] : [bottom, top])
+    .nice(TICK_COUNT);
+
+  const ticks = y.ticks(TICK_COUNT).map(value => ({ at: y(value), text: formatY(value) }));
+  const yTicks = uniqBy(ticks, tick => tick.text);
+  const labelWidth = CHARACTER_WIDTH * Math.max(3, ...yTicks.map(tick => tick.text.length));
+  const [left, right] = [labelWidth + MARGIN.label, width - MARGIN.right];
+  return { width, height, onLayout, top, bottom, left, right, labelWidth, y, yTicks };
+}
