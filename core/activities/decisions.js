@@ -1,8 +1,17 @@
 import { union } from 'es-toolkit';
+import { groupSources } from './groupSources.js';
 
 /** The decisions to store so that these sources, and their later twins, stay out of history. */
-export const decideDeleted = (sources, decisions, deleted = true) =>
-  sources.map(({ id }) => ({ ...decisions[id], id, deleted }));
+export const decideDeleted = (sources, decisions) =>
+  sources.map(({ id }) => ({ ...decisions[id], id, deleted: true }));
+
+/** The decisions to store so that the sources with these ids are no longer hidden by a delete. */
+export const decideRestored = (ids, allSources, decisions) =>
+  groupSources(allSources, decisions)
+    .filter(group => group.some(({ id }) => ids.includes(id)))
+    .flat()
+    .filter(({ id }) => decisions[id]?.deleted)
+    .map(({ id }) => ({ ...decisions[id], deleted: false }));
 
 /** The decisions to store so that each of these sources is an activity of its own. */
 export const decideUnmerged = (sources, decisions) =>

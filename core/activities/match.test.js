@@ -1,7 +1,12 @@
 import { anActivity } from '../../test/support/sources.js';
 import { isDoubtfulMatch, matchDay } from './index.js';
 
-const planned = (id, sport, minutes, mark) => ({ id, sport, plannedDurationS: minutes * 60, ...mark });
+const planned = (id, sport, minutes, mark) => ({
+  id,
+  sport,
+  plannedDurationS: minutes * 60,
+  ...mark,
+});
 const did = (name, sport, minutes, at = '07:00:00') =>
   anActivity(`strava:${name}`, { name, sport, durationS: minutes * 60, at });
 
@@ -15,7 +20,11 @@ function matched(sessions, activities) {
 }
 
 test('an activity takes the session of its sport with the closest duration', () => {
-  const day = [planned('short', 'run', 30), planned('long', 'run', 80), planned('spin', 'bike', 70)];
+  const day = [
+    planned('short', 'run', 30),
+    planned('long', 'run', 80),
+    planned('spin', 'bike', 70),
+  ];
   expect(matched(day, [did('a', 'run', 70)])).toEqual({ long: 'a' });
 });
 
@@ -72,7 +81,10 @@ describe('by hand', () => {
 
   test('a link wins over a closer duration, and over the sport', () => {
     const swim = planned('swim', 'swim', 20, { linkedSourceIds: ['strava:run'] });
-    expect(matched([swim, planned('run', 'run', 45)], activities)).toEqual({ swim: 'run', run: 'jog' });
+    expect(matched([swim, planned('run', 'run', 45)], activities)).toEqual({
+      swim: 'run',
+      run: 'jog',
+    });
   });
 
   test('an unlinked activity leaves the session to the next best', () => {

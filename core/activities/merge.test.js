@@ -52,5 +52,9 @@ test('activities come newest first', () => {
     aSource('strava:tomorrow', { localDate: '2027-01-06' }),
     aSource('strava:evening', { at: '19:00:00' }),
   ]);
-  expect(activities.map(each => each.sources[0].externalId)).toEqual(['tomorrow', 'evening', 'morning']);
+  expect(activities.map(each => each.sources[0].externalId)).toEqual([
+    'tomorrow',
+    'evening',
+    'morning',
+  ]);
 });

@@ -3,7 +3,11 @@ import { mergeSources, personalRecords } from './index.js';
 
 describe('an activity’s bests', () => {
   test.each([
-    ['are scaled from 2% above the distance', { distanceM: 5100, durationS: 1530 }, { fastest5k: 1500 }],
+    [
+      'are scaled from 2% above the distance',
+      { distanceM: 5100, durationS: 1530 },
+      { fastest5k: 1500 },
+    ],
     ['count the pauses', { distanceM: 5000, durationS: 1400, elapsedS: 1600 }, { fastest5k: 1600 }],
     ['need the whole distance', { distanceM: 4990, durationS: 1500 }, {}],
     ['stop at 3% above it', { distanceM: 5200, durationS: 1500 }, {}],
@@ -34,10 +38,19 @@ test('a record names its activity and each time that it fell; equalling it is no
     anActivity(`strava:${day}`, { localDate: `2027-01-0${day + 1}`, bests: { fastest5k } }),
   );
   const rides = [210, 240].map((best20minPower, day) =>
-    anActivity(`file:${day}`, { sport: 'bike', localDate: `2027-02-0${day + 1}`, bests: { best20minPower } }),
+    anActivity(`file:${day}`, {
+      sport: 'bike',
+      localDate: `2027-02-0${day + 1}`,
+      bests: { best20minPower },
+    }),
   );
   expect(personalRecords([...runs, ...rides].reverse())).toMatchObject([
-    { metric: 'fastest5k', value: 1550, activityId: 'strava:2', history: [{ value: 1600 }, { value: 1550 }] },
+    {
+      metric: 'fastest5k',
+      value: 1550,
+      activityId: 'strava:2',
+      history: [{ value: 1600 }, { value: 1550 }],
+    },
     { metric: 'best20minPower', sport: 'bike', value: 240, localDate: '2027-02-02' },
   ]);
 });

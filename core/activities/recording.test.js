@@ -74,7 +74,10 @@ test('whatever the sensors gave, the summary can be stored', () => {
   const recordings = fc.record(
     {
       sport: fc.constantFrom('swim', 'bike', 'run', 'other'),
-      timeS: fc.oneof(readings, readings.map(times => times.sort((a, b) => a - b))),
+      timeS: fc.oneof(
+        readings,
+        readings.map(times => times.sort((a, b) => a - b)),
+      ),
       distanceM: readings,
       speedMps: readings,
       powerW: readings,

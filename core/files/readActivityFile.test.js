@@ -18,8 +18,12 @@ test.each([
 
 describe('a mangled file is refused, or gives records that can be stored', () => {
   const points = steadyPoints({ durationS: 30 });
-  const fit = fitBytes({ legs: [{ sport: 'swimming', poolM: 25, points }, { points }], clockAheadS: 3600 });
-  const fuzz = (inputs, check) => fc.assert(fc.asyncProperty(inputs, check), { seed: 5, numRuns: 1500 });
+  const fit = fitBytes({
+    legs: [{ sport: 'swimming', poolM: 25, points }, { points }],
+    clockAheadS: 3600,
+  });
+  const fuzz = (inputs, check) =>
+    fc.assert(fc.asyncProperty(inputs, check), { seed: 5, numRuns: 1500 });
   const edits = (length, replacement) =>
     fc.array(fc.tuple(fc.noBias(fc.nat(length - 1)), replacement), { minLength: 1, maxLength: 4 });
 
@@ -54,7 +58,16 @@ describe('a mangled file is refused, or gives records that can be stored', () =>
     ['TCX', tcxText({ points })],
   ])('%s with tags and values swapped', (_, text) => {
     const tokens = text.split(/(<[^>]+>)/).filter(token => token.trim());
-    const odd = ['', '<', '-5', '1e308', 'NaN', '&#0;', '<constructor/>', '9999-12-31T23:59:59+99:99'];
+    const odd = [
+      '',
+      '<',
+      '-5',
+      '1e308',
+      'NaN',
+      '&#0;',
+      '<constructor/>',
+      '9999-12-31T23:59:59+99:99',
+    ];
     const replacement = fc.oneof(fc.constantFrom(...odd), fc.constantFrom(...new Set(tokens)));
     return fuzz(edits(tokens.length, replacement), changes => {
       const mangled = Object.assign([...tokens], Object.fromEntries(changes));

@@ -86,7 +86,9 @@ test('a long file is read in slices, with nothing lost between them', async () =
   const shares = [];
   const legs = [{ points: steadyPoints({ durationS: 7200, stepS: 1 }) }];
   const { points } = await readFitMessages(fitBytes({ legs }), share => shares.push(share));
-  expect(points.map(point => point.distanceM)).toEqual(legs[0].points.map(point => point.distanceM));
+  expect(points.map(point => point.distanceM)).toEqual(
+    legs[0].points.map(point => point.distanceM),
+  );
   expect(shares.length).toBeGreaterThan(5);
   expect(shares.at(-1)).toBe(1);
 });
@@ -105,5 +107,7 @@ test('compressed times and developer fields read as they do in one piece', async
   const whole = await new FitParser().parseAsync(bytes);
   const { points } = await readFitMessages(bytes, () => {});
   expect(points).toHaveLength(20000);
-  expect(points.map(point => point.atMs)).toEqual(whole.records.map(each => Number(each.timestamp)));
+  expect(points.map(point => point.atMs)).toEqual(
+    whole.records.map(each => Number(each.timestamp)),
+  );
 });

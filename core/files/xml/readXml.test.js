@@ -63,7 +63,9 @@ test('an altimeter’s wobble is not climbing, and a lost fix is not distance', 
 test('a file that names no sport takes the one given, and no other file does', async () => {
   for (const unnamed of [gpxText({ type: '' }), tcxText({ sport: 'Other' })]) {
     expect(await read(unnamed)).toMatchObject([{ sport: null }]);
-    expect(await read(unnamed, { sport: 'bike' })).toMatchObject([{ sport: 'bike', avgPowerW: 200 }]);
+    expect(await read(unnamed, { sport: 'bike' })).toMatchObject([
+      { sport: 'bike', avgPowerW: 200 },
+    ]);
   }
   expect(await read(gpxText(), { sport: 'bike' })).toMatchObject([{ sport: 'run' }]);
 });

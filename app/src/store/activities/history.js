@@ -62,3 +62,17 @@ export function activitiesBetween(facts, from, to) {
   ranges.set(from + to, { version: facts.version, activities });
   return activities;
 }
+
+/** The latest weeks' activities, of one sport or of all: whole weeks, until there are `count`. */
+export function latestWeeks(facts, sport, count) {
+  const isWanted = each => !sport || each.sport === sport;
+  const found = [];
+  let missing = count;
+  for (let week = facts.index.last; week >= facts.index.first && missing > 0; week--) {
+    if (!facts.index.byWeek.get(week)?.some(isWanted)) continue;
+    const activities = activitiesOfWeek(facts, week).filter(isWanted);
+    if (activities.length) found.push(activities);
+    missing -= activities.length;
+  }
+  return found;
+}

@@ -1,6 +1,10 @@
+export { deleteActivity, saveManualEntry, unmergeActivity } from './edits.js';
+export { importFile, restoreSources } from './importFile.js';
 export {
   selectActivities,
   selectActivitiesBetween,
   selectActivity,
+  selectLatestWeeks,
   selectPersonalRecords,
 } from './selectors.js';
+export { readCurve, removeSources, saveSources } from './sources.js';

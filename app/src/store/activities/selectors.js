@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { addDays, localDateOf, personalRecords, thresholdsOn } from '@tercet/core';
 import { isEqual, memoize, sortBy } from 'es-toolkit';
-import { activitiesBetween, indexByWeek } from './history.js';
+import { activitiesBetween, indexByWeek, latestWeeks } from './history.js';
 
 const selectStatedLevels = createSelector(
   [state => state.records.plan],
@@ -56,3 +56,8 @@ export function selectActivity(state, id) {
 }
 
 export const selectPersonalRecords = createSelector([selectActivities], personalRecords);
+
+export const selectLatestWeeks = createSelector(
+  [selectFacts, (_state, sport) => sport, (_state, _sport, count) => count],
+  latestWeeks,
+);

@@ -1,0 +1,41 @@
+import { recordSchemas } from '@tercet/core';
+import { compact, isEqual, isNil, omit, omitBy } from 'es-toolkit';
+import { write } from '../records/write.js';
+
+/** The record to store, or null when it says nothing new. A newer app's fields are kept. */
+function ifChanged(kind, record, stored) {
+  if (!record || !stored) return record;
+  const next = { ...omit(stored, Object.keys(recordSchemas[kind].shape)), ...record };
+  return isEqual(omitBy(next, isNil), omitBy(stored, isNil)) ? null : next;
+}
+
+export const readCurve =
+  id =>
+  (_dispatch, _getState, { db }) =>
+    db.readRecord('sourceCurve', id);
+
+/** Stores `[{source?, detail?, curve?}]`, with any `local` values, in one transaction. */
+export const saveSources =
+  (items, { local } = {}) =>
+  async (dispatch, getState) => {
+    const { records } = getState();
+    const changed = (kind, field) =>
+      compact(items.map(item => ifChanged(kind, item[field], records[kind][item[field]?.id])));
+    const curves = compact(items.map(item => item.curve)).map(async curve =>
+      ifChanged('sourceCurve', curve, await dispatch(readCurve(curve.id))),
+    );
+    const put = {
+      source: changed('source', 'source'),
+      sourceDetail: changed('sourceDetail', 'detail'),
+      sourceCurve: compact(await Promise.all(curves)),
+    };
+    if (local || Object.values(put).flat().length) await dispatch(write({ put, local }));
+  };
+
+/** Not a delete: the athlete's decisions stay, and the sources may be imported again. */
+export const removeSources =
+  (ids, { local } = {}) =>
+  async dispatch => {
+    const remove = { source: ids, sourceDetail: ids, sourceCurve: ids };
+    if (local || ids.length) await dispatch(write({ remove, local }));
+  };
