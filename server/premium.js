@@ -1,4 +1,4 @@
-import { FREE_STATUS, PREMIUM_PRODUCTS } from '@tercet/core/premium/index.js';
+import { FREE_STATUS, PREMIUM_PRODUCTS } from '@tercet/core';
 import { findKey } from 'es-toolkit';
 import * as z from 'zod';
 import { endSubscription, listSubscriptions, saveSubscription } from './db/subscriptions.js';

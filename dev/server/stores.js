@@ -1,6 +1,6 @@
 // Stands in for the App Store's and Google Play's servers, which the real providers ask.
 import { randomUUID } from 'node:crypto';
-import { PREMIUM_PRODUCTS } from '@tercet/core/premium/index.js';
+import { PREMIUM_PRODUCTS } from '@tercet/core';
 import { Router } from 'express';
 import { createStores } from '../../server/providers/stores.js';
 import { devAppStore } from './appStore.js';

@@ -1,5 +1,5 @@
-import { FREE_STATUS } from '@tercet/core/premium/index.js';
-import { createLocalStore } from '../../dev/standIns/localStore.js';
+import { FREE_STATUS } from '@tercet/core';
+import { phoneServices } from '../support/phone.js';
 import { startShop } from '../support/shop.js';
 import { openStorePhone } from './storePhone.js';
 
@@ -9,14 +9,14 @@ beforeAll(async () => {
 });
 afterAll(() => Promise.all(Object.values(shops).map(shop => shop.close())));
 
-function openLocalPhone() {
-  const items = new Map();
-  const { createBilling, ...controls } = createLocalStore({
-    storage: { getItem: async key => items.get(key) ?? null, setItem: items.set.bind(items) },
-    clock: { now: () => new Date() },
-    network: { subscribe: listener => listener(true) },
-  });
-  return { ...controls, signIn: () => createBilling({ user: { id: crypto.randomUUID() } }) };
+async function openLocalPhone() {
+  const { createBilling, localStore, network } = await phoneServices();
+  await network.online.set(true);
+  return {
+    ...localStore,
+    setOutcome: localStore.outcome.set,
+    signIn: () => createBilling({ user: { id: crypto.randomUUID() } }),
+  };
 }
 
 describe.each([

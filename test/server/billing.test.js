@@ -1,4 +1,4 @@
-import { FREE_STATUS } from '@tercet/core/premium/index.js';
+import { FREE_STATUS } from '@tercet/core';
 import fc from 'fast-check';
 import { DAY_MS, startShop } from '../support/shop.js';
 

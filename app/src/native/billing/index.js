@@ -1,5 +1,4 @@
-import { Refusal } from '@tercet/core';
-import { PREMIUM_PRODUCTS } from '@tercet/core/premium/index.js';
+import { PREMIUM_PRODUCTS, Refusal } from '@tercet/core';
 import { compact, findKey, noop } from 'es-toolkit';
 import { Platform } from 'react-native';
 import * as iap from 'react-native-iap';

@@ -1,0 +1,38 @@
+import { addListener, weakMapMemoize } from '@reduxjs/toolkit';
+import { FREE_STATUS, unconfirmedStatus } from '@tercet/core';
+import { Mutex, noop } from 'es-toolkit';
+import { selectIsOnline } from '../device/selectors.js';
+import { statusRead } from './premiumSlice.js';
+
+const queryKey = ['premium'];
+
+// Reads take turns, so that one begun before a purchase never answers for after it.
+const turnsAt = weakMapMemoize(_billing => new Mutex());
+
+const lastKnownStatus = ({ queryClient, clock }) =>
+  unconfirmedStatus(queryClient.getQueryData(queryKey) ?? FREE_STATUS, clock.now());
+
+/** Resolves to the status: Billing's, or the last known one where that can't be read. */
+export const refreshPremium = () => async (dispatch, _getState, context) => {
+  const { billing, queryClient } = context;
+  await turnsAt(billing).acquire();
+  const status = await queryClient
+    .fetchQuery({ queryKey, queryFn: billing.getStatus })
+    .catch(() => lastKnownStatus(context));
+  turnsAt(billing).release();
+  dispatch(statusRead(status));
+  return status;
+};
+
+export const watchPremium = () => (dispatch, _getState, context) => {
+  if (!context.billing) return noop;
+  const refresh = () => dispatch(refreshPremium());
+  dispatch(statusRead(lastKnownStatus(context)));
+  dispatch(
+    addListener({
+      predicate: (_action, state, before) => selectIsOnline(state) && !selectIsOnline(before),
+      effect: refresh,
+    }),
+  );
+  return context.billing.subscribe(refresh);
+};
