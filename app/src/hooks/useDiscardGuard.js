@@ -3,14 +3,10 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../components/overlays/Dialogs.js';
 
-/** Asks before a form with unsaved input is left. Call what it returns once the input is saved. */
-export function useDiscardGuard(hasInput) {
+export function useDiscardQuestion() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const confirm = useConfirm();
-  const isSaved = useRef(false);
-
-  const ask = () =>
+  return () =>
     confirm({
       title: t('common.discardTitle'),
       message: t('common.discardMessage'),
@@ -18,9 +14,16 @@ export function useDiscardGuard(hasInput) {
       cancelLabel: t('common.keepEditing'),
       danger: true,
     });
+}
+
+/** Asks before a form with unsaved input is left. Call what it returns once the input is saved. */
+export function useDiscardGuard(hasInput) {
+  const navigation = useNavigation();
+  const askToDiscard = useDiscardQuestion();
+  const isSaved = useRef(false);
 
   usePreventRemove(hasInput, async ({ data }) => {
-    if (isSaved.current || (await ask())) navigation.dispatch(data.action);
+    if (isSaved.current || (await askToDiscard())) navigation.dispatch(data.action);
   });
 
   return function markSaved() {

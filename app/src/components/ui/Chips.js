@@ -18,7 +18,7 @@ export function Chips({ label, options, value, onChange, fill }) {
       style={[styles.chips, fill && styles.tight]}
     >
       {options.map(option => {
-        const chosen = several ? value.includes(option.value) : value === option.value;
+        const chosen = !option.disabled && [value].flat().includes(option.value);
         return (
           <Touchable
             key={option.value}
@@ -50,6 +50,6 @@ const useStyles = themedStyles(colors => ({
     borderRadius: RADIUS.round,
     backgroundColor: colors.inset,
   },
-  filling: { flexGrow: 1, minWidth: 32, paddingHorizontal: 4 },
+  filling: { flexGrow: 1, minWidth: 36, paddingHorizontal: 4 },
   chosen: { backgroundColor: colors.accent },
 }));

@@ -26,3 +26,4 @@ export { Text } from './Text.js';
 export { TextField } from './TextField.js';
 export { Touchable } from './Touchable.js';
 export { PageGlow } from './PageGlow.js';
+export { Disclosure } from './Disclosure.js';
