@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt, findKey } from 'es-toolkit';
 import { Refusal } from '../model/Refusal.js';
 import { YARD_M } from '../model/vocabulary.js';
 import { thresholdOfRunMps } from './riegel.js';
@@ -50,6 +50,7 @@ export const PROTOCOLS = {
 };
 
 export const zoneKindOfTest = ({ type }) => PROTOCOLS[type].kind;
+export const testTypeOfKind = kind => findKey(PROTOCOLS, protocol => protocol.kind === kind);
 
 /** Watts, beats a minute or metres a second, by the type of test. */
 export const thresholdOfTest = ({ type, values }) => PROTOCOLS[type].threshold(values);

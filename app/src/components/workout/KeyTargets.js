@@ -1,0 +1,49 @@
+import { sessionDistanceM } from '@tercet/core';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { poolUnitOf } from '../../format/zoneFigures.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { selectTargetContext } from '../../store/zones/index.js';
+import { Figure, FigureRow, Stack, Text } from '../ui/index.js';
+import { keyBlock } from './outline.js';
+import { useBlockTexts } from './useBlockTexts.js';
+
+const BIG_FIGURES = 3;
+
+/** A session at a glance: its length and the targets of the block that it is about. */
+export function KeyTargets({ session }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const poolUnit = useSelector(state => poolUnitOf(selectTargetContext(state, session)));
+  const { name, length, targets } = useBlockTexts(session)(keyBlock(session.blocks));
+
+  const figures = [
+    { kind: 'time', ...format.duration(session.plannedDurationS) },
+    session.sport === 'swim' && {
+      kind: 'distance',
+      ...format.distance(sessionDistanceM(session), 'swim', poolUnit),
+    },
+    ...targets,
+  ].filter(Boolean);
+  const remarks = [length, name, ...figures.slice(BIG_FIGURES).map(({ text }) => text)];
+
+  return (
+    <Stack gap={8} testID="key-targets">
+      <FigureRow>
+        {figures.slice(0, BIG_FIGURES).map(({ kind, value, unit }) => (
+          <Figure
+            key={kind}
+            size="small"
+            label={t(`session.figures.${kind}`, { unit })}
+            value={value}
+          />
+        ))}
+      </FigureRow>
+      {session.sport !== 'strength' && (
+        <Text variant="caption" tone="second">
+          {remarks.join(' · ')}
+        </Text>
+      )}
+    </Stack>
+  );
+}

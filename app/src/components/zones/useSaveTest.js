@@ -1,0 +1,29 @@
+import { zoneKindOfTest } from '@tercet/core';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useRun } from '../../hooks/useRun.js';
+import { addTest, selectZoneSets } from '../../store/zones/index.js';
+import { useConfirm } from '../ui/index.js';
+
+/** Saves a result and resolves to whether it did. Zones set by hand give way only if asked to. */
+export function useSaveTest() {
+  const { t } = useTranslation();
+  const run = useRun();
+  const confirm = useConfirm();
+  const zones = useSelector(selectZoneSets);
+
+  const askAboutOwnZones = () =>
+    confirm({
+      title: t('zones.replace.title'),
+      message: t('zones.replace.message'),
+      choices: [
+        { label: t('zones.replace.useTest'), value: { dropCustomZones: true } },
+        { label: t('zones.replace.keepMine'), value: {}, variant: 'secondary' },
+      ],
+    });
+
+  return async function saveTest(result) {
+    const options = zones[zoneKindOfTest(result)].custom ? await askAboutOwnZones() : {};
+    return options && (await run(addTest(result, options), t('zones.testSaved'))).ok;
+  };
+}

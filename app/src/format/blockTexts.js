@@ -1,0 +1,40 @@
+import { blockTargets, MINUTE_S } from '@tercet/core';
+import { poolUnitOf, targetFigure } from './zoneFigures.js';
+
+function timeText(durationS, { t, format }) {
+  if (durationS % MINUTE_S === 0) return format.duration(durationS).text;
+  if (durationS < 2 * MINUTE_S) return t('session.seconds', { seconds: durationS });
+  return t('session.minutesAndSeconds', { clock: format.clock(durationS) });
+}
+
+function nameKey({ label, allOut, racePace, zone }) {
+  if (label) return `blockLabels.${label}`;
+  if (allOut) return 'session.allOut';
+  return racePace ? 'session.racePace' : `zones.names.${zone}`;
+}
+
+/** A block in words and figures, for the screen, the watch and the calendar alike. */
+export function describeBlock(block, context, { t, format }) {
+  const sport = block.sport ?? context.sport;
+  const poolUnit = poolUnitOf(context);
+  const once = block.distanceM
+    ? format.distance(block.distanceM, sport, poolUnit).text
+    : timeText(block.durationS, { t, format });
+  const recoveryName = t(
+    block.recovery?.label ? `blockLabels.${block.recovery.label}` : `session.recoveries.${sport}`,
+  );
+
+  return {
+    name: t(nameKey(block)),
+    length: block.repeat > 1 ? `${block.repeat}\u00a0×\u00a0${once}` : once,
+    recoveryName,
+    recovery:
+      block.recovery && `${recoveryName} ${timeText(block.recovery.durationS, { t, format })}`,
+    targets: blockTargets(block, context).map(target => {
+      const figure = targetFigure(format, target, poolUnit);
+      const text =
+        target.kind === 'effort' ? t('session.effort', { effort: figure.value }) : figure.text;
+      return { ...target, ...figure, text };
+    }),
+  };
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../components/ui/index.js';
+
+/** A field for a measure, which words a refusal's limits in that same measure. */
+export function MeasureField({ measure, refusal, ...field }) {
+  const { t } = useTranslation();
+  const { min, max, ...values } = refusal?.values ?? {};
+  const limit = value => (refusal.values.field === undefined ? value : measure.show(value).text);
+  return (
+    <TextField
+      unit={measure.unit}
+      keyboardType={measure.isTime ? 'numbers-and-punctuation' : 'number-pad'}
+      error={
+        refusal && t(`refusals.${refusal.code}`, { ...values, min: limit(min), max: limit(max) })
+      }
+      {...field}
+    />
+  );
+}
