@@ -5,6 +5,13 @@ import { workoutFields } from './workoutFields.js';
 
 const bySport = value => z.partialRecord(z.enum(ENDURANCE_SPORTS), value);
 
+const tuneUp = record({
+  date,
+  type: z.enum(PLAN_TYPES),
+  raceDistanceM: z.number().positive().nullish(),
+  name: name.nullish(),
+});
+
 const goalFields = {
   type: z.enum(PLAN_TYPES),
   raceDate: date,
@@ -28,11 +35,17 @@ const goalFields = {
   dayMinutes: z.array(z.int().positive().nullable()).length(7).optional(),
   longDays: bySport(weekday).optional(),
   strength: z.boolean().optional(),
+  tuneUps: z.array(tuneUp).max(52).optional(),
 };
+
+export const goal = z.looseObject(goalFields);
 
 export const plan = record({
   ...goalFields,
   startDate: date,
+  // Set where training began anew too near the race for new phases.
+  restartDate: date.optional(),
+  revision: z.int().nonnegative().optional(),
   status: z.enum(['active', 'archived', 'completed']),
   createdAt: instant,
 });

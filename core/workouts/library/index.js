@@ -1,0 +1,71 @@
+// Each workout is listed under its title, which is also the key of its texts.
+//
+//   kind         its job in a week: learn, recovery, easy, steady (zone 3), hard, long, test, and
+//                in race week sharpener and opener
+//   steps        its main sets (see notation.js), from a beginner's first to an expert's last
+//   setAt        how much of the easy time comes before the main set, from 0 to 1
+//   phases       where it belongs, if not everywhere. The taper uses Peak's workouts
+//   racePace     only for races at threshold or above (fast), or below it (steady)
+//   experienced  not for beginners
+//   rehearses    practises the race, as any set at race pace does, and so comes first in Peak
+//   drill        the drill that ends a swim's warm-up
+import { groupBy, mapValues } from 'es-toolkit';
+import { MINUTE_S } from '../../calendar/index.js';
+import { parseSet } from '../notation.js';
+import { bike } from './bike.js';
+import { brick } from './brick.js';
+import { run } from './run.js';
+import { strength } from './strength.js';
+import { swim } from './swim.js';
+
+function readWorkout(entry, title, sport) {
+  const steps = (entry.steps ?? []).map(parseSet);
+  const legs = mapValues(entry.legs ?? {}, (leg, legSport) =>
+    readWorkout({ ...leg, kind: 'leg' }, title, legSport),
+  );
+  const efforts = [steps, ...Object.values(legs).map(leg => leg.steps)].flat(2);
+  const zones = efforts.map(effort => effort.zone);
+  return {
+    title,
+    sport,
+    kind: entry.kind,
+    steps,
+    legs,
+    lastStep: Math.max(0, steps.length - 1, legs.bike?.lastStep ?? 0),
+    topZone: ['Z2', ...zones].sort().pop(),
+    usesRacePace: zones.includes('RP'),
+    rehearses: entry.rehearses ?? zones.includes('RP'),
+    phases: entry.phases ?? ['base', 'build', 'peak'],
+    racePace: entry.racePace,
+    experienced: entry.experienced ?? false,
+    openWater: entry.openWater ?? false,
+    minS: (entry.minMinutes ?? 0) * MINUTE_S,
+    setAt: entry.setAt ?? 0.5,
+    easyZone: entry.easyZone ?? 'Z2',
+    frameLabel: entry.frameLabel,
+    drill: entry.drill && parseSet(`50 Z1 r15s ${entry.drill}`)[0],
+    test: entry.test,
+  };
+}
+
+const BY_SPORT = mapValues({ swim, bike, run, brick, strength }, (entries, sport) =>
+  Object.entries(entries).map(([title, entry]) => readWorkout(entry, title, sport)),
+);
+
+export const WORKOUTS = Object.fromEntries(
+  Object.values(BY_SPORT)
+    .flat()
+    .map(workout => [workout.title, workout]),
+);
+
+/** The workouts by sport, then by kind. */
+export const MENUS = mapValues(BY_SPORT, workouts => groupBy(workouts, workout => workout.kind));
+
+/** Each sport's easy workout, which fits any length of session. */
+export const PLAIN_WORKOUTS = {
+  swim: WORKOUTS.swimEasy,
+  bike: WORKOUTS.bikeEndurance,
+  run: WORKOUTS.runEasy,
+  brick: WORKOUTS.brickEasy,
+  strength: WORKOUTS.strengthCore,
+};

@@ -1,0 +1,46 @@
+import { sumBy } from 'es-toolkit';
+import { HOUR_S, MINUTE_S } from '../calendar/index.js';
+import { INTENSITIES } from '../model/vocabulary.js';
+import { ZONE_LOAD_FACTORS } from '../zones/loadFactors.js';
+
+// A minute above threshold takes more out of an athlete than a minute at it.
+const STRAIN = { Z1: 0, Z2: 0, Z3: 0, Z4: 1, Z5: 1.5, Z6: 2 };
+const HARD_FROM_S = 8 * MINUTE_S;
+const MODERATE_FROM_S = 5 * MINUTE_S;
+
+export const blockSeconds = block =>
+  block.repeat * (block.durationS + (block.recovery?.durationS ?? 0));
+
+/** A session's time in one sport, which for a brick is that leg. */
+export function sportSeconds(session, sport) {
+  if (session.sport !== 'brick') return session.sport === sport ? session.plannedDurationS : 0;
+  return sumBy(session.blocks, block => (block.sport === sport ? blockSeconds(block) : 0));
+}
+
+export const sessionDistanceM = ({ blocks }) =>
+  sumBy(blocks, block => block.repeat * (block.distanceM ?? 0));
+
+export const isNoHarder = (intensity, than) =>
+  INTENSITIES.indexOf(intensity) <= INTENSITIES.indexOf(than);
+
+export const strainSeconds = block => block.repeat * block.durationS * STRAIN[block.zone];
+
+/** How hard some blocks are, and the load that they score. */
+export function weighBlocks(blocks, sport) {
+  const recoveryFactor = sport === 'swim' ? 0 : ZONE_LOAD_FACTORS.Z1;
+  let strainS = 0;
+  let tempoS = 0;
+  let loadS = 0;
+  for (const block of blocks) {
+    const workS = block.repeat * block.durationS;
+    strainS += strainSeconds(block);
+    if (block.zone === 'Z3') tempoS += workS;
+    loadS += workS * ZONE_LOAD_FACTORS[block.zone] ** 2;
+    if (block.recovery) loadS += block.repeat * block.recovery.durationS * recoveryFactor ** 2;
+  }
+  const gentler = strainS + tempoS >= MODERATE_FROM_S ? 'moderate' : 'easy';
+  return {
+    intensity: strainS >= HARD_FROM_S ? 'hard' : gentler,
+    plannedTss: Math.round((100 * loadS) / HOUR_S),
+  };
+}

@@ -1,0 +1,46 @@
+// The library writes a set as a coach would on a whiteboard, its efforts parted by commas:
+//
+//   4x5min Z4 r90s         four times five minutes in zone 4, each with 90 s of recovery
+//   8x50 Z1 r15s catchUp   a bare number is a swim distance in the pool's unit; a last word, a label
+//   *x200 Z2 r20s          as many repeats as there is time for
+//   25% RP                 a quarter of the session at race pace
+//   20min MAX              a test's best effort
+import { MINUTE_S } from '../calendar/index.js';
+
+const EFFORT = /^(?:(\d+|\*)x)?(\d+)(min|s|%)? (Z[1-6]|RP|MAX)(?: r(\d+)(min|s))?(?: (\w+))?$/;
+const UNIT_S = { min: MINUTE_S, s: 1 };
+
+// Any other label names a drill or a skill, where a pace would mean nothing.
+const PACED_LABELS = new Set([
+  'aero',
+  'bilateral',
+  'climb',
+  'countStrokes',
+  'lowCadence',
+  'negativeSplit',
+  'pull',
+  'sighting',
+]);
+
+function parseEffort(text) {
+  const match = EFFORT.exec(text);
+  if (!match) throw new SyntaxError(`Not an effort: "${text}"`);
+  const [, repeat = '1', amount, unit, zone, recovery, recoveryUnit, label] = match;
+  return {
+    fills: repeat === '*',
+    repeat: Number(repeat) || 1,
+    durationS: amount * (UNIT_S[unit] ?? 0),
+    share: unit === '%' ? amount / 100 : 0,
+    distance: unit ? 0 : Number(amount),
+    zone: zone === 'MAX' ? 'Z4' : zone,
+    allOut: zone === 'MAX',
+    recoveryS: recovery ? recovery * UNIT_S[recoveryUnit] : 0,
+    label,
+    byFeel: label !== undefined && !PACED_LABELS.has(label),
+  };
+}
+
+export const parseSet = text => text.split(', ').map(parseEffort);
+
+/** A set that goes through several efforts a number of times. */
+export const rounds = (count, set) => Array(count).fill(set).join(', ');

@@ -1,0 +1,27 @@
+import { memoize } from 'es-toolkit';
+import { POOL_LENGTHS_M, YARD_M } from '../model/vocabulary.js';
+import { thresholdsOn } from '../zones/thresholds.js';
+
+const SECONDS_PER_100_OFF_CSS = { Z1: 20, Z2: 11, Z3: 5, Z4: 0, Z5: -4, Z6: -8 };
+const DRILL_SLOWNESS = 1.15;
+const ANY_DATE = '2000-01-01';
+
+function measurePool(name, level) {
+  const lengthM = POOL_LENGTHS_M[name];
+  const unitM = name.endsWith('yd') ? YARD_M : 1;
+  const cssSPer100 = 100 / thresholdsOn([], ANY_DATE, { level }).cssMps;
+  return {
+    /** A distance in this pool's unit, as the metres of whole lengths. */
+    metres: distance => Math.ceil((distance * unitM) / lengthM - 1e-9) * lengthM,
+    seconds(distanceM, zone, byFeel) {
+      const slowness = byFeel && zone <= 'Z2' ? DRILL_SLOWNESS : 1;
+      const paceSPer100 = (cssSPer100 + SECONDS_PER_100_OFF_CSS[zone]) * slowness;
+      return Math.round((distanceM * paceSPer100) / 100);
+    },
+  };
+}
+
+const poolsOf = memoize(name => memoize(level => measurePool(name, level)));
+
+/** Distances in a pool, and the time that a swimmer of a level is expected to take over them. */
+export const poolFor = ({ pool = '25m', level }) => poolsOf(pool)(level);

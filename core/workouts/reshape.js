@@ -1,0 +1,87 @@
+// Changes to one session. Each keeps the session's id, date and place in the plan.
+import { clamp } from 'es-toolkit';
+import { levelInSport } from '../zones/thresholds.js';
+import { buildWorkout } from './buildWorkout.js';
+import { MENUS, PLAIN_WORKOUTS, WORKOUTS } from './library/index.js';
+import {
+  DURATION_STEP_S,
+  MIN_SESSION_S,
+  roundToStepS,
+  SAFE_SWIM_M,
+  sessionCapS,
+} from './limits.js';
+import { isNoHarder } from './measures.js';
+
+const TEMPO_WORKOUTS = {
+  swim: WORKOUTS.swimTempo,
+  bike: WORKOUTS.bikeTempo,
+  run: WORKOUTS.runTempoBlocks,
+  brick: WORKOUTS.brickTempo,
+};
+
+const allowedS = (session, durationS) =>
+  clamp(roundToStepS(durationS), MIN_SESSION_S, sessionCapS(session));
+
+/** The session as the first of these workouts that fits and is no harder than `intensity`. */
+function rebuilt(session, workouts, { durationS, recipe, intensity, tight }) {
+  const { test, ...place } = session;
+  for (const workout of workouts.filter(Boolean)) {
+    const fields = buildWorkout(workout, durationS, recipe, tight);
+    if (fields && isNoHarder(fields.intensity, intensity)) return { ...place, ...fields };
+  }
+  return null;
+}
+
+function resizing(session, wantedS) {
+  const { recipe, intensity, plannedDurationS } = session;
+  const durationS = allowedS(session, wantedS);
+  if (session.sport !== 'brick') return { durationS, recipe, intensity };
+  const scaledS = roundToStepS((recipe.runS * durationS) / plannedDurationS);
+  const longestS = Math.min(recipe.runS, durationS - 2 * DURATION_STEP_S);
+  const runS = clamp(scaledS, DURATION_STEP_S, longestS);
+  return { durationS, recipe: { ...recipe, runS }, intensity };
+}
+
+/** The same workout at another length or, where it no longer fits, an easy one. A race stays. */
+export function resizeWorkout(session, durationS) {
+  const options = resizing(session, durationS);
+  if (session.tuneUpId || options.durationS === session.plannedDurationS) return session;
+  const own = WORKOUTS[session.title];
+  return (
+    rebuilt(session, [own], options) ??
+    rebuilt(session, [own, PLAIN_WORKOUTS[session.sport]], { ...options, tight: true })
+  );
+}
+
+/** Takes the time from the easy parts first, and from the main set only when it must. */
+export function shortenWorkout(session, durationS) {
+  const resized = resizeWorkout(session, durationS);
+  if (resized === session || resized.recipe.step === session.recipe.step) return resized;
+  const options = { ...resizing(session, durationS), tight: true };
+  return rebuilt(session, [WORKOUTS[session.title]], options) ?? resized;
+}
+
+/** Swaps in a zone 3 workout (`moderate`) or an easy one, unless the session is no harder. */
+export function easeWorkout(session, intensity) {
+  if (isNoHarder(session.intensity, intensity)) return session;
+  const { tuneUpId, ...training } = session;
+  const workouts = [TEMPO_WORKOUTS[session.sport], PLAIN_WORKOUTS[session.sport]];
+  const options = { ...resizing(session, session.plannedDurationS), intensity };
+  return rebuilt(training, intensity === 'easy' ? workouts.slice(1) : workouts, options);
+}
+
+/** An easy session of another sport, as long as this one where that sport allows. */
+export function swapWorkoutSport(session, sport, plan) {
+  const { long, downgraded, tuneUpId, ...place } = session;
+  const isLearner = sport === 'swim' && plan.longestRecent?.swimM < SAFE_SWIM_M;
+  return rebuilt(place, [isLearner && MENUS.swim.learn[0], PLAIN_WORKOUTS[sport]], {
+    durationS: allowedS({ sport }, session.plannedDurationS),
+    recipe: {
+      step: isLearner ? 0 : 2,
+      level: levelInSport(plan, sport),
+      pool: plan.pool,
+      raceZones: session.recipe.raceZones,
+    },
+    intensity: 'easy',
+  });
+}

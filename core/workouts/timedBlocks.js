@@ -1,0 +1,90 @@
+import { sumBy } from 'es-toolkit';
+import { MINUTE_S } from '../calendar/index.js';
+import { DURATION_STEP_S, floorToStepS } from './limits.js';
+import { blockOf, fitMainSet } from './mainSet.js';
+import { blockSeconds } from './measures.js';
+import { parseSet } from './notation.js';
+
+// The most of a session that may be spent at threshold. Running's pounding allows less.
+const STRAIN_SHARES = { run: 0.38, bike: 0.55, strength: 0 };
+const PRIMERS = {
+  run: parseSet('3x20s Z3 r40s strides')[0],
+  bike: parseSet('3x30s Z3 r30s highCadence')[0],
+};
+const LONGEST_BUILD_UP_S = 10 * MINUTE_S;
+
+const isDemanding = ({ kind }) => kind === 'hard' || kind === 'test';
+
+/** The least warm-up and cool-down, in minutes. */
+function frameMinutes(workout, sessionS, tight) {
+  if (isDemanding(workout)) return tight ? [8, 2] : [10, 5];
+  if (tight || sessionS <= 20 * MINUTE_S) return [3, 2];
+  return workout.sport === 'bike' && sessionS >= 60 * MINUTE_S ? [10, 5] : [5, 5];
+}
+
+const steady = (durationS, zone, part) => ({ repeat: 1, durationS, zone, part });
+
+function gentle(workout, durationS, part) {
+  const block = steady(durationS, 'Z1', part);
+  return workout.frameLabel ? { ...block, label: workout.frameLabel, byFeel: true } : block;
+}
+
+/** Hard work comes early, on fresh legs, after a warm-up that takes what time it can get. */
+function leadUpToHardWork(workout, warmUpS, spareS, setting) {
+  const primer = blockOf(PRIMERS[workout.sport], setting);
+  primer.part = 'warmUp';
+  const easyS = warmUpS - blockSeconds(primer);
+  const buildUpS = Math.min(floorToStepS(spareS), LONGEST_BUILD_UP_S);
+  return buildUpS
+    ? [steady(easyS, 'Z1', 'warmUp'), steady(buildUpS, 'Z2', 'warmUp'), primer]
+    : [steady(easyS, 'Z1', 'warmUp'), primer];
+}
+
+function leadUp(workout, warmUpS, spareS) {
+  const blocks = warmUpS ? [gentle(workout, warmUpS, 'warmUp')] : [];
+  const beforeS = floorToStepS(spareS * (workout.steps.length ? workout.setAt : 0));
+  if (beforeS) blocks.push(steady(beforeS, workout.easyZone, 'main'));
+  return blocks;
+}
+
+/**
+ * A ride, run or strength session of exactly `sessionS`: the main set, with easy time around it.
+ * The legs of a brick have no cool-down or warm-up between them.
+ */
+export function timedBlocks(workout, sessionS, recipe, tight) {
+  const { sport, kind } = workout;
+  const frame = frameMinutes(workout, sessionS, tight);
+  const warmUpS = kind === 'leg' && sport === 'run' ? 0 : frame[0] * MINUTE_S;
+  const coolDownS = kind === 'leg' && sport === 'bike' ? 0 : frame[1] * MINUTE_S;
+  const setting = {
+    sessionS,
+    raceZone: recipe.raceZones[sport],
+    pool: null,
+    roomS: sessionS - warmUpS - coolDownS,
+    mostStrainS: tight || kind === 'test' ? Infinity : sessionS * STRAIN_SHARES[sport],
+    mostRepeats: Infinity,
+    tight,
+  };
+  const set = fitMainSet(workout.steps, recipe.step, setting);
+  if (!set) return null;
+
+  const spareS = setting.roomS - sumBy(set.blocks, blockSeconds);
+  const lead = isDemanding(workout) ? leadUpToHardWork : leadUp;
+  const blocks = lead(workout, warmUpS, spareS, setting).concat(set.blocks);
+  const leftS = sessionS - sumBy(blocks, blockSeconds);
+  const afterS = leftS - coolDownS;
+  const easyS = coolDownS && set.blocks.length ? afterS - (afterS % DURATION_STEP_S) : afterS;
+  if (easyS) blocks.push(steady(easyS, workout.easyZone, 'main'));
+  if (coolDownS) blocks.push(gentle(workout, leftS - easyS, 'coolDown'));
+  return { blocks, step: set.step };
+}
+
+/** A ride and the run straight after it, which takes `recipe.runS` of the time. */
+export function brickBlocks({ legs }, sessionS, recipe, tight) {
+  const ride = timedBlocks(legs.bike, sessionS - recipe.runS, recipe, tight);
+  const run = timedBlocks(legs.run, recipe.runS, recipe, tight);
+  if (!ride || !run) return null;
+  for (const block of ride.blocks) block.sport = 'bike';
+  for (const block of run.blocks) block.sport = 'run';
+  return { blocks: ride.blocks.concat(run.blocks), step: Math.max(ride.step, run.step) };
+}
