@@ -1,0 +1,94 @@
+import { isUndefined, omitBy, range } from 'es-toolkit';
+import { addDays, dayNumber, MINUTE_S, mondayOf } from '../../calendar/index.js';
+import { refuseIfBlocked } from '../goal/problems.js';
+import { SESSIONS_PER_WEEK, WORTHWHILE_SESSION_S } from '../limits.js';
+import { notice, readinessNotice } from '../planNotices.js';
+import { inCalendarOrder } from '../records.js';
+import { phasesOf } from '../season/phases.js';
+import { byWeek, planSeason, totalS } from '../season/planSeason.js';
+import { refuseUnreadyTuneUps } from '../tuneUps.js';
+import { QUIET_DAYS_AROUND_TUNE_UP } from '../week/days.js';
+import { changeNotices, hasShrunk } from './changeNotices.js';
+import { changeProblems, tuneUpsOnlyIn } from './changeProblems.js';
+import { nextRevision, sortOutSessions } from './keptSessions.js';
+
+const LIGHT_WEEK_MEAN_S = 16 * MINUTE_S;
+
+/** Gives each week exactly the time that it had, so that no number of changes makes it drift. */
+function sameVolume(before, { kept, replaced }, runsMayJump) {
+  const replacedByWeek = byWeek(replaced);
+  const keptByWeek = byWeek(kept);
+  return ({ firstDay }, { monday, kind }) => {
+    const gone = replacedByWeek[monday] ?? [];
+    const staying = (keptByWeek[monday] ?? []).filter(({ date }) => dayNumber(date) >= firstDay);
+    const weekS = totalS(gone) + totalS(staying);
+    return {
+      wantedS: weekS,
+      leastS: weekS,
+      leastMeanS: kind === 'loading' ? WORTHWHILE_SESSION_S : LIGHT_WEEK_MEAN_S,
+      shareOfSessions: gone.length / before.sessionsPerWeek,
+      runsMayJump,
+    };
+  };
+}
+
+function rearrange(before, plan, today, sorted, lighter) {
+  const seasonWith = (changes, runsMayJump) =>
+    planSeason({ ...plan, ...changes }, today, {
+      kept: sorted.kept,
+      volumeOf: sameVolume(before, sorted, runsMayJump),
+    });
+  const season = seasonWith({}, !lighter);
+  if (!hasShrunk(season, today)) return { season };
+  if (lighter) return { season, notice: notice('weeksLightened') };
+  const count = range(plan.sessionsPerWeek + 1, SESSIONS_PER_WEEK.max + 1).find(
+    sessionsPerWeek =>
+      !changeProblems(plan, { sessionsPerWeek }, today).some(({ blocking }) => blocking) &&
+      !hasShrunk(seasonWith({ sessionsPerWeek }, true), today),
+  );
+  return {
+    season,
+    notice: count ? notice('weeksShrink', { count }) : notice('weeksShrinkForTime'),
+  };
+}
+
+function regrow(before, plan, fromDate, { kept }) {
+  const season = planSeason(plan, fromDate, { kept });
+  refuseUnreadyTuneUps(tuneUpsOnlyIn(plan, before), season);
+  const isSooner = plan.raceDate < before.raceDate;
+  return {
+    season,
+    notice: isSooner && readinessNotice(season.athlete, [...kept, ...season.sessions]),
+  };
+}
+
+/** A change to tune-ups alone leaves the weeks before the first of them as they are. */
+function firstDateAffected(changes, changedTuneUps, today) {
+  if (!changedTuneUps.length || Object.keys(changes).length > 1) return today;
+  const [first] = changedTuneUps.map(({ date }) => date).sort();
+  const monday = mondayOf(addDays(first, -QUIET_DAYS_AROUND_TUNE_UP));
+  return monday > today ? monday : today;
+}
+
+/**
+ * Rebuilds a plan from today, around the past and the `fixed` sessions. Weeks keep their volume
+ * unless the races change; with `lighter`, they shrink sooner than let a run jump past its limit.
+ */
+export function reschedulePlan(current, edits, today, { fixed = [], lighter = false } = {}) {
+  const before = current.plan;
+  const changes = omitBy(edits, isUndefined);
+  refuseIfBlocked(changeProblems(before, changes, today));
+  const plan = { ...before, ...changes, revision: nextRevision(before, fixed) };
+  const changedTuneUps = [...tuneUpsOnlyIn(plan, before), ...tuneUpsOnlyIn(before, plan)];
+  const fromDate = firstDateAffected(changes, changedTuneUps, today);
+  const sorted = sortOutSessions(current, plan, fromDate, fixed);
+  const racesChange = changedTuneUps.length > 0 || plan.raceDate !== before.raceDate;
+  const outcome = (racesChange ? regrow : rearrange)(before, plan, fromDate, sorted, lighter);
+  return {
+    plan,
+    phases: phasesOf(plan),
+    sessions: inCalendarOrder([...sorted.stored, ...outcome.season.sessions]),
+    notices: [outcome.notice, ...changeNotices(outcome.season, fromDate)].filter(Boolean),
+    released: sorted.released,
+  };
+}

@@ -1,0 +1,27 @@
+import { goal as goalSchema } from '../model/planRecords.js';
+import { Refusal } from '../model/Refusal.js';
+import { goalProblems, refuseIfBlocked } from './goal/problems.js';
+import { planNotices } from './planNotices.js';
+import { inCalendarOrder } from './records.js';
+import { phasesOf } from './season/phases.js';
+import { planSeason } from './season/planSeason.js';
+import { refuseUnreadyTuneUps, tuneUpProblems } from './tuneUps.js';
+
+/** A plan from today to the goal's race. The same input always gives the same plan. */
+export function generatePlan(goal, today, options = {}) {
+  const { planId = 'plan', createdAt = `${today}T00:00:00.000Z` } = options;
+  const plan = { ...goal, id: planId, startDate: today, status: 'active', createdAt };
+  const tuneUps = goal.tuneUps ?? [];
+  refuseIfBlocked(goalProblems(goal, today));
+  if (!goalSchema.safeParse(goal).success) throw new Refusal('goalIncomplete');
+  refuseIfBlocked(tuneUpProblems(tuneUps, plan, today));
+
+  const season = planSeason(plan, today);
+  refuseUnreadyTuneUps(tuneUps, season);
+  return {
+    plan,
+    phases: phasesOf(plan),
+    sessions: inCalendarOrder(season.sessions),
+    notices: planNotices(season),
+  };
+}

@@ -1,0 +1,71 @@
+import { clamp, mapValues } from 'es-toolkit';
+import { dayNumber, HOUR_S, MINUTE_S } from '../../calendar/index.js';
+import { isTriathlon, sportsOfPlan } from '../../model/vocabulary.js';
+import { floorToStepS, MIN_SESSION_S, SAFE_SWIM_M } from '../../workouts/limits.js';
+import { levelInSport } from '../../zones/thresholds.js';
+import { WORTHWHILE_SESSION_S } from '../limits.js';
+import { demandsOf, swimSessionS } from './demands.js';
+
+const GENTLE_WEEKS = 4;
+const LONGEST_FIRST_RUN_MIN = { beginner: 75, intermediate: 105, advanced: 120 };
+
+export const isStartingOut = ({ weeklyHours }) => weeklyHours <= 1;
+
+/** Weeks of short supervised repeats, which end with an unbroken swim of the safe distance. */
+function swimLearningWeeks({ longestRecent }) {
+  if (longestRecent?.swimM < 100) return 10;
+  return longestRecent?.swimM < SAFE_SWIM_M ? 4 : 0;
+}
+
+/** Weeks of run/walk. */
+function runLearningWeeks(goal) {
+  const recentMin = goal.longestRecent?.runS / MINUTE_S;
+  if (recentMin < 10) return 8;
+  if (recentMin < 25) return 4;
+  if (recentMin >= 25 || levelInSport(goal, 'run') !== 'beginner') return 0;
+  if (isStartingOut(goal)) return 8;
+  return goal.weeklyHours < (isTriathlon(goal.type) ? 4 : 2) ? 4 : 0;
+}
+
+/** The longest session of each sport before the plan. Only a run is too risky to leave open. */
+function recentLongestS(goal) {
+  const { swimM, bikeS = Infinity, runS } = goal.longestRecent ?? {};
+  const level = levelInSport(goal, 'run');
+  // A fit cyclist's hours say little of what their legs can take on foot.
+  const triathlonShare = level === 'beginner' && goal.level !== 'beginner' ? 0.08 : 0.22;
+  const likelyRunS = goal.weeklyHours * HOUR_S * (isTriathlon(goal.type) ? triathlonShare : 0.4);
+  return mapValues(
+    {
+      // With rests, a session covers well over what the athlete can swim in one go.
+      swim: swimM == null ? Infinity : swimSessionS(1.5 * swimM, levelInSport(goal, 'swim')),
+      bike: bikeS,
+      run: runS ?? clamp(likelyRunS, 20 * MINUTE_S, LONGEST_FIRST_RUN_MIN[level] * MINUTE_S),
+    },
+    seconds => Math.max(seconds, MIN_SESSION_S),
+  );
+}
+
+/** All that the coach reads from a plan's goal, worked out once. */
+export function athleteOf(plan) {
+  return {
+    plan,
+    ...demandsOf(plan),
+    sports: sportsOfPlan(plan),
+    firstDay: dayNumber(plan.restartDate ?? plan.startDate),
+    raceDay: dayNumber(plan.raceDate),
+    tuneUpDays: (plan.tuneUps ?? []).map(tuneUp => dayNumber(tuneUp.date)),
+    startS: Math.max(
+      floorToStepS(plan.weeklyHours * HOUR_S),
+      plan.sessionsPerWeek * WORTHWHILE_SESSION_S,
+    ),
+    recentS: recentLongestS(plan),
+    gentleWeeks: isStartingOut(plan) ? GENTLE_WEEKS : 0,
+    learningWeeks: { swim: swimLearningWeeks(plan), run: runLearningWeeks(plan) },
+  };
+}
+
+export const isLearning = (athlete, sport, week) =>
+  Math.max(week.age, 1) <= athlete.learningWeeks[sport];
+
+/** In a gentle week nothing reaches threshold. */
+export const isGentle = (athlete, week) => Math.max(week.age, 1) <= athlete.gentleWeeks;

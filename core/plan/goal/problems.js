@@ -1,0 +1,90 @@
+import { clamp } from 'es-toolkit';
+import { daysBetween } from '../../calendar/index.js';
+import { Refusal } from '../../model/Refusal.js';
+import { isTriathlon, sportsOfPlan } from '../../model/vocabulary.js';
+import { allows, canHold, roomOf, usualDays } from '../rhythm/availability.js';
+import { FEWEST_SESSIONS_WITH_STRENGTH } from '../rhythm/sportMix.js';
+import { RACE_WEEKS_AHEAD, SESSIONS_PER_WEEK, WEEKLY_HOURS } from '../limits.js';
+import { isStartingOut } from './athlete.js';
+
+const MOST_SESSIONS_STARTING_OUT = 4;
+
+export const problem = (field, code, values = {}) => ({ field, code, values, blocking: true });
+const warning = (field, code, values = {}) => ({ field, code, values, blocking: false });
+const isWithin = (value, { min, max }) => value >= min && value <= max;
+
+function rangeProblems({ raceDate, weeklyHours, sessionsPerWeek }, today) {
+  const isCount = Number.isInteger(sessionsPerWeek) && isWithin(sessionsPerWeek, SESSIONS_PER_WEEK);
+  return [
+    raceDate &&
+      !isWithin(daysBetween(today, raceDate) / 7, RACE_WEEKS_AHEAD) &&
+      problem('raceDate', 'raceDateOutOfRange', RACE_WEEKS_AHEAD),
+    weeklyHours != null &&
+      !isWithin(weeklyHours, WEEKLY_HOURS) &&
+      problem('weeklyHours', 'weeklyHoursOutOfRange', WEEKLY_HOURS),
+    sessionsPerWeek != null &&
+      !isCount &&
+      problem('sessionsPerWeek', 'sessionsOutOfRange', SESSIONS_PER_WEEK),
+  ];
+}
+
+function availabilityProblems(goal) {
+  const days = usualDays(goal);
+  const sports = sportsOfPlan(goal);
+  const homeless = sports.filter(sport => !days.some(day => day.room && allows(day, sport)));
+  if (homeless.length) {
+    return homeless.map(sport => problem('sportDays', 'noDayForSport', { context: sport }));
+  }
+  if (!canHold(days, sports)) return [problem('sportDays', 'sportsShareTooFewDays')];
+  if (roomOf(days) < SESSIONS_PER_WEEK.min) return [problem('sportDays', 'tooFewDays')];
+  if (goal.sessionsPerWeek > roomOf(days)) {
+    return [problem('sessionsPerWeek', 'tooManySessions', { count: roomOf(days) })];
+  }
+  return sports
+    .filter(sport =>
+      days.some(day => day.weekday === goal.longDays?.[sport] && !(day.room && allows(day, sport))),
+    )
+    .map(sport => warning('longDays', 'longDayUnavailable', { context: sport }));
+}
+
+const advice = goal => [
+  goal.weeklyHours != null &&
+    isStartingOut(goal) &&
+    goal.sessionsPerWeek > MOST_SESSIONS_STARTING_OUT &&
+    warning('sessionsPerWeek', 'manySessionsToStart', { count: MOST_SESSIONS_STARTING_OUT }),
+  goal.strength &&
+    goal.sessionsPerWeek < FEWEST_SESSIONS_WITH_STRENGTH &&
+    warning('strength', 'noRoomForStrength', { count: FEWEST_SESSIONS_WITH_STRENGTH }),
+];
+
+/** What is wrong with a goal (`blocking`) or unwise about it. Absent fields are not judged. */
+export function goalProblems(goal, today) {
+  const needsDistance = goal.type && !isTriathlon(goal.type) && !(goal.raceDistanceM > 0);
+  return [
+    needsDistance && problem('raceDistanceM', 'raceDistanceMissing'),
+    ...rangeProblems(goal, today),
+    ...(goal.type && goal.sportDays ? availabilityProblems(goal) : []),
+    ...advice(goal),
+  ].filter(Boolean);
+}
+
+export function refuseIfBlocked(problems) {
+  const blocking = problems.find(each => each.blocking);
+  if (blocking) throw new Refusal(blocking.code, blocking.values);
+}
+
+const USUAL_SESSIONS = {
+  sprint: { beginner: 5, intermediate: 6, advanced: 8 },
+  olympic: { beginner: 6, intermediate: 6, advanced: 9 },
+  half: { beginner: 6, intermediate: 8, advanced: 9 },
+  ironman: { beginner: 7, intermediate: 9, advanced: 10 },
+  run: { beginner: 3, intermediate: 5, advanced: 6 },
+  bike: { beginner: 3, intermediate: 4, advanced: 5 },
+  swim: { beginner: 3, intermediate: 4, advanced: 5 },
+};
+
+/** What such an athlete usually does, but no more than their hours fill at half an hour each. */
+export function defaultSessionsPerWeek({ type, level, weeklyHours = Infinity }) {
+  const usual = USUAL_SESSIONS[type]?.[level] ?? SESSIONS_PER_WEEK.min;
+  return clamp(Math.floor(weeklyHours * 2), SESSIONS_PER_WEEK.min, usual);
+}

@@ -1,0 +1,54 @@
+// What an athlete should know about a new plan, above all what it can't do for them.
+import { HOUR_S, MINUTE_S } from '../calendar/index.js';
+import { SAFE_SWIM_M } from '../workouts/limits.js';
+import { allows, usualDays } from './rhythm/availability.js';
+import { totalS } from './season/planSeason.js';
+import { longestS } from './summary.js';
+import { testWorkoutFor } from './week/tests.js';
+
+// Below this share of a first-timer's longest session, the distance is out of safe reach.
+const READY_SHARE = 0.75;
+const BRIEF_PLAN_SHARE = 0.6;
+const NOTABLE_CHANGE = 0.15;
+
+export const notice = (code, values = {}) => ({ code, values });
+
+export function readinessNotice(athlete, sessions) {
+  const { plan, sports, toFinishS, usualWeeks, learningWeeks } = athlete;
+  const weeks = Math.round((athlete.raceDay - athlete.firstDay) / 7);
+  const neededS = sport => toFinishS[sport] * READY_SHARE;
+  const unready = sports.filter(sport => longestS(sessions, sport) < neededS(sport));
+  const days = usualDays(plan);
+  const cramped = unready.find(
+    sport => !days.some(day => allows(day, sport) && day.limitS >= neededS(sport)),
+  );
+  if (cramped) {
+    return notice('daysTooShort', { context: cramped, minutes: toFinishS[cramped] / MINUTE_S });
+  }
+  const stillLearning = sports.includes('swim') && weeks <= learningWeeks.swim + 1;
+  if (unready.length || stillLearning) {
+    return notice(weeks < usualWeeks ? 'tooShort' : 'tooFar', { weeks });
+  }
+  return weeks < usualWeeks * BRIEF_PLAN_SHARE && notice('briefPlan', { weeks, usualWeeks });
+}
+
+function startNotice({ plan, startS }, reports) {
+  const first = reports.find(({ week }) => week.kind === 'loading' && week.age === 1);
+  if (!first) return null;
+  const firstS = totalS(first.sessions) + totalS(first.standing);
+  const currentS = plan.weeklyHours * HOUR_S;
+  if (firstS < Math.min(currentS, startS) * (1 - NOTABLE_CHANGE)) return notice('startsBelowHours');
+  return firstS > currentS * (1 + NOTABLE_CHANGE) && notice('startsAboveHours');
+}
+
+export function planNotices({ athlete, sessions, reports }) {
+  const { plan, sports, learningWeeks, gentleWeeks } = athlete;
+  return [
+    readinessNotice(athlete, sessions),
+    sports.includes('swim') &&
+      learningWeeks.swim > 0 &&
+      notice('learnToSwim', { weeks: learningWeeks.swim, metres: SAFE_SWIM_M }),
+    gentleWeeks ? notice('gentleStart', { weeks: gentleWeeks }) : startNotice(athlete, reports),
+    sports.includes('bike') && !testWorkoutFor(plan, 'bike') && notice('noBikeTest'),
+  ].filter(Boolean);
+}

@@ -1,0 +1,30 @@
+import { MINUTE_S } from '../../calendar/index.js';
+import { MIN_SESSION_S } from '../../workouts/limits.js';
+
+const SHORTEST_RUN_OFF_THE_BIKE_S = 10 * MINUTE_S;
+
+/**
+ * A session in the making. Its `role` is long, quality, easy or recovery; near a race sharpener or
+ * opener; and `runOff` for the run that turns a ride into a brick. Planning a week fills in its
+ * day, its length and its effort, in that order.
+ */
+export function newSlot(athlete, { sport, role, isAlone = false, isLast = false, index = -1 }) {
+  // In a triathlon, swimming spares the legs.
+  const tires = sport !== 'swim' || athlete.sports.length === 1;
+  return {
+    sport,
+    role,
+    isAlone,
+    isLast,
+    tires,
+    isBig: tires && role === 'long',
+    isQuality: role === 'quality',
+    index,
+    runOff: null,
+    wishS: 0,
+    leastS: role === 'runOff' ? SHORTEST_RUN_OFF_THE_BIKE_S : MIN_SESSION_S,
+    mostS: 0,
+    durationS: 0,
+    effort: null,
+  };
+}

@@ -1,0 +1,49 @@
+import { range, sumBy } from 'es-toolkit';
+import { floorToStepS, MIN_SESSION_S, roundToStepS } from '../../workouts/limits.js';
+import { hasLongTaper } from '../goal/demands.js';
+import { MAX_WEEKLY_GROWTH, RECOVERY_WEEK_SHARE, WORTHWHILE_SESSION_S } from '../limits.js';
+
+// A taper day's training as a share of a day in the biggest week, by whole weeks before the race.
+const TAPER_SHARES = { short: [0.55, 0.7], long: [0.42, 0.65, 0.8] };
+// Race week's short sessions may hold less than that, but below this much the athlete goes stale.
+const LEAST_OF_TAPER = 0.7;
+const TUNE_UP_WEEK_SHARE = 0.9;
+
+function loadingS({ startS }, week, { peakS, lastLoadingS }) {
+  if (!lastLoadingS) return startS;
+  const evenRiseS = roundToStepS(Math.max(peakS - lastLoadingS, 0) / week.rises);
+  return Math.min(lastLoadingS + evenRiseS, floorToStepS(lastLoadingS * MAX_WEEKLY_GROWTH));
+}
+
+function taperS({ plan, raceDay, firstDay }, { monday }, biggestS) {
+  const shares = TAPER_SHARES[hasLongTaper(plan) ? 'long' : 'short'];
+  const days = range(Math.max(monday, firstDay), Math.min(monday + 7, raceDay));
+  const share = sumBy(days, day => shares[Math.floor((raceDay - day) / 7)]) / 7;
+  return Math.max(roundToStepS(biggestS * share), MIN_SESSION_S);
+}
+
+/**
+ * A week's volume, from the weeks as they were really planned before it. It gets `wantedS` if its
+ * sessions hold that comfortably, and they stretch as far as is safe to reach `leastS`.
+ */
+export function growingVolume(athlete, week, history) {
+  const { startS, firstDay, plan, tuneUpDays } = athlete;
+  if (week.kind === 'taper') {
+    const wantedS = taperS(athlete, week, history.biggestS || startS);
+    return { wantedS, leastS: roundToStepS(wantedS * LEAST_OF_TAPER) };
+  }
+  if (week.age === 0) {
+    const shareS = roundToStepS((startS * (week.monday + 7 - firstDay)) / 7);
+    return { wantedS: Math.max(shareS, MIN_SESSION_S), leastS: 0 };
+  }
+  if (week.kind === 'recovery') {
+    const wantedS = roundToStepS((history.lastLoadingS || startS) * RECOVERY_WEEK_SHARE);
+    return { wantedS, leastS: wantedS };
+  }
+  const wantedS = loadingS(athlete, week, history);
+  if (tuneUpDays.some(day => day >= week.monday && day < week.monday + 7)) {
+    const easedS = roundToStepS(wantedS * TUNE_UP_WEEK_SHARE);
+    return { wantedS: easedS, leastS: roundToStepS(easedS * TUNE_UP_WEEK_SHARE) };
+  }
+  return { wantedS, leastS: Math.min(wantedS, plan.sessionsPerWeek * WORTHWHILE_SESSION_S) };
+}

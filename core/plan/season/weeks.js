@@ -1,0 +1,59 @@
+import { clamp, range } from 'es-toolkit';
+import { dateOfDay, dayNumber } from '../../calendar/index.js';
+import { PHASES } from '../../model/vocabulary.js';
+import { isRecoveryNumber, mondayOfDay, phaseStartDays, weekNumber } from './phases.js';
+
+function kindOf(number, phase) {
+  if (phase === 'taper') return 'taper';
+  if (number === 0) return 'leadIn';
+  return isRecoveryNumber(number) ? 'recovery' : 'loading';
+}
+
+/**
+ * Every week from the plan's start to its race. `age` is the week's number since the athlete last
+ * (re)started; `rises` counts the loading weeks from this one to the biggest; `progress` runs from
+ * 0 to 1 over that climb, and `phaseProgress` over the week's phase.
+ */
+export function seasonWeeks(plan) {
+  const starts = [...phaseStartDays(plan), dayNumber(plan.raceDate) + 1];
+  const firstDay = dayNumber(plan.restartDate ?? plan.startDate);
+  const weeks = range(mondayOfDay(starts[0]), starts[4], 7).map(monday => {
+    // A short plan changes phase in midweek; its week goes by the weekend.
+    const index = Math.max(
+      0,
+      PHASES.findLastIndex((_name, at) => starts[at] <= monday + 5),
+    );
+    const number = weekNumber(monday, starts[0]);
+    const phaseDays = Math.max(starts[index + 1] - starts[index] - 7, 7);
+    return {
+      monday,
+      number,
+      age: weekNumber(monday, firstDay),
+      phase: PHASES[index],
+      kind: kindOf(number, PHASES[index]),
+      phaseProgress: clamp((monday - starts[index]) / phaseDays, 0, 1),
+      progress: 0,
+      rises: 0,
+    };
+  });
+
+  const loading = weeks.filter(week => week.kind === 'loading');
+  // Where Peak has room for it, the biggest week comes twice.
+  const summit = loading.length - (loading.at(-2)?.phase === 'peak' ? 1 : 0);
+  let climbed = 0;
+  for (const week of weeks) {
+    if (week.kind === 'loading') climbed += 1;
+    week.progress = clamp((climbed - 1) / Math.max(summit - 1, 1), 0, 1);
+    week.rises = Math.max(summit - climbed + 1, 1);
+  }
+  return weeks;
+}
+
+/** A plan's calendar weeks. Week 0 is the lead-in: the days before the first Monday. */
+export const planWeeks = plan =>
+  seasonWeeks(plan).map(({ monday, number, phase, kind }) => ({
+    monday: dateOfDay(monday),
+    number,
+    phase,
+    kind,
+  }));

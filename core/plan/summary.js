@@ -1,0 +1,30 @@
+import { dayNumber } from '../calendar/index.js';
+import { sessionDistanceM, sportSeconds } from '../workouts/measures.js';
+import { byWeek, totalS } from './season/planSeason.js';
+import { planWeeks } from './season/weeks.js';
+
+const most = (items, measure) => items.reduce((best, item) => Math.max(best, measure(item)), 0);
+
+export const longestS = (sessions, sport) =>
+  most(sessions, session => sportSeconds(session, sport));
+
+/** The figures that tell an athlete what a plan will ask of them. */
+export function summarisePlan({ plan, sessions }) {
+  const sessionsByWeek = byWeek(sessions);
+  const weeks = planWeeks(plan).map(week => ({
+    ...week,
+    durationS: totalS(sessionsByWeek[dayNumber(week.monday)] ?? []),
+  }));
+  const swims = sessions.filter(session => session.sport === 'swim');
+  return {
+    weeks,
+    weekCount: weeks.at(-1).number,
+    startS: weeks.find(week => week.number === 1).durationS,
+    peakS: most(weeks, week => week.durationS),
+    longest: {
+      swimM: most(swims, sessionDistanceM),
+      bikeS: longestS(sessions, 'bike'),
+      runS: longestS(sessions, 'run'),
+    },
+  };
+}

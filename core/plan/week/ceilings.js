@@ -1,0 +1,93 @@
+// The longest that each session may be. A week reaches for a higher ceiling only when it must.
+import { sumBy } from 'es-toolkit';
+import { MINUTE_S } from '../../calendar/index.js';
+import { floorToStepS, MAX_SESSION_S } from '../../workouts/limits.js';
+import { isLearning } from '../goal/athlete.js';
+import { RUN_LOOKBACK_DAYS, runLimitS } from '../limits.js';
+
+const COMFORTABLE_MINUTES = {
+  swim: { long: 90, quality: 90, easy: 75, recovery: 45, sharpener: 50 },
+  bike: { long: 240, quality: 90, easy: 180, recovery: 75, sharpener: 80 },
+  run: { long: 120, quality: 90, easy: 80, recovery: 45, sharpener: 50, runOff: 40 },
+  strength: { easy: 40 },
+};
+const LONGEST_LEARNERS_SWIM_S = 40 * MINUTE_S;
+const LONGEST_RUN_OFF_S = 60 * MINUTE_S;
+const OTHER_RUNS_SHARE = 0.8;
+const SHORT_RUN_S = 30 * MINUTE_S;
+
+const GROWTH = {
+  swim: longestS => longestS + 15 * MINUTE_S,
+  bike: longestS => Math.max(longestS * 1.15, longestS + 30 * MINUTE_S),
+  run: runLimitS,
+};
+
+/** How long each sport's longest session may be in this week, given the weeks before it. */
+export function growthLimitsS({ athlete, logbook, fromDay }, week) {
+  const limitOf = sport => {
+    // Counted back from Sunday, so that the limit holds on every day of the week.
+    const from = week.monday + 6 - RUN_LOOKBACK_DAYS;
+    const plannedS = logbook.longestS(sport, from, Math.max(week.monday, fromDay));
+    const isNew = week.age <= 1 || !plannedS;
+    return floorToStepS(GROWTH[sport](Math.max(plannedS, isNew ? athlete.recentS[sport] : 0)));
+  };
+  const learnersS = isLearning(athlete, 'swim', week) ? LONGEST_LEARNERS_SWIM_S : Infinity;
+  return {
+    swim: Math.min(limitOf('swim'), learnersS),
+    bike: limitOf('bike'),
+    run: limitOf('run'),
+    strength: Infinity,
+  };
+}
+
+function comfortableS({ sport, role }, { longS }, growthS) {
+  const usualS = (COMFORTABLE_MINUTES[sport][role] ?? Infinity) * MINUTE_S;
+  if (role === 'long') return Math.min(Math.max(usualS, longS[sport]), growthS[sport]);
+  const shareS = sport === 'run' ? Math.max(growthS.run * OTHER_RUNS_SHARE, SHORT_RUN_S) : Infinity;
+  return floorToStepS(Math.min(usualS, shareS, growthS[sport]));
+}
+
+const onTheBikeS = (slot, athlete, growthS) =>
+  slot.sport === 'bike' ? Infinity : comfortableS(slot, athlete, growthS);
+const safeS = ({ sport }, _athlete, growthS) => (sport === 'run' ? growthS.run : Infinity);
+
+/** From the lowest up. Those that `ease` keep sessions short in the days around a race. */
+export const CEILINGS = {
+  comfortable: { ownS: comfortableS, eases: true },
+  longerRides: { ownS: onTheBikeS, eases: true },
+  fresh: { ownS: safeS, eases: true },
+  safe: { ownS: safeS, eases: false },
+  runsJump: { ownS: () => Infinity, eases: false },
+};
+
+/** Splits a day's time between its sessions by their wishes, leaving none below its least. */
+function shareDay(slots, limitS) {
+  let leftS = limitS;
+  const queue = [...slots].sort((a, b) => a.wishS - b.wishS);
+  queue.forEach((slot, turn) => {
+    const rest = queue.slice(turn + 1);
+    const fairS = (leftS * slot.wishS) / (slot.wishS + sumBy(rest, other => other.wishS));
+    const unwantedS = leftS - sumBy(rest, other => other.mostS);
+    const freeS = leftS - sumBy(rest, other => other.leastS);
+    const shareS = Math.min(Math.max(floorToStepS(fairS), unwantedS), freeS);
+    slot.mostS = Math.max(slot.leastS, Math.min(slot.mostS, shareS));
+    leftS -= slot.mostS;
+  });
+}
+
+/** Sets each slot's `mostS` under a ceiling, and returns the time that they hold together. */
+export function applyCeiling(ceiling, athlete, { slots, days, growthS }) {
+  for (const slot of slots) {
+    const { capsS, isEve } = days[slot.index];
+    const capS = slot.role === 'runOff' ? LONGEST_RUN_OFF_S : MAX_SESSION_S[slot.sport];
+    const easedS = capsS && (ceiling.eases || isEve) ? capsS[slot.sport] : capS;
+    const mostS = Math.min(capS, easedS, ceiling.ownS(slot, athlete, growthS));
+    slot.mostS = Math.max(mostS, slot.leastS);
+  }
+  for (const { index, limitS } of days) {
+    if (limitS === Infinity) continue;
+    const onDay = slots.filter(slot => slot.index === index);
+    shareDay(onDay, limitS);
+  }
+  return sumBy(slots, slot => slot.mostS);
+}

@@ -1,0 +1,74 @@
+// The days of one calendar week: the usual ones, less what races and standing sessions take.
+import { mapValues } from 'es-toolkit';
+import { dayNumber, MINUTE_S, weekdayOfDay } from '../../calendar/index.js';
+import { floorToStepS } from '../../workouts/limits.js';
+import { sessionsWithin } from '../rhythm/availability.js';
+
+const RACE_WEEK_DAYS = 6;
+export const QUIET_DAYS_AROUND_TUNE_UP = 3;
+
+const minutes = caps => mapValues(caps, count => count * MINUTE_S);
+const OPENER_CAPS_S = minutes({ swim: 20, bike: 30, run: 20, strength: 15 });
+
+// The longest session of each sport within so many days of the race.
+const EASING = [
+  { days: 3, capsS: minutes({ swim: 40, bike: 60, run: 35, strength: 20 }) },
+  { days: 6, capsS: minutes({ swim: 50, bike: 80, run: 50, strength: 20 }) },
+  { days: 8, capsS: minutes({ swim: 75, bike: 180, run: 90, strength: 25 }) },
+  { days: 13, capsS: minutes({ swim: 100, bike: 240, run: 120, strength: 30 }) },
+  { days: 19, capsS: minutes({ swim: 120, bike: 330, run: 145, strength: 45 }) },
+];
+
+function makeOpenerDay(day) {
+  Object.assign(day, { isEve: true, room: Math.min(day.room, 1), capsS: OPENER_CAPS_S });
+}
+
+function easeForTuneUp(day, daysToGo) {
+  if (Math.abs(daysToGo) > QUIET_DAYS_AROUND_TUNE_UP) return;
+  day.isQuiet = true;
+  if (daysToGo === 0) day.room = 0;
+  else if (daysToGo === 1) makeOpenerDay(day);
+  else if (!day.isEve) day.capsS = EASING[Math.abs(daysToGo) < 3 ? 0 : 1].capsS;
+}
+
+/** Of the last two days, one is rest and the other, the eve if possible, has an opener. */
+function easeForRace(day, { athlete, days }) {
+  const daysToGo = athlete.raceDay - day.number;
+  if (daysToGo > EASING.at(-1).days) return;
+  day.capsS = EASING.find(row => daysToGo <= row.days).capsS;
+  day.inRaceWeek = daysToGo <= RACE_WEEK_DAYS;
+  day.isQuiet = day.inRaceWeek;
+  const eve = days.find(({ weekday }) => weekday === weekdayOfDay(athlete.raceDay - 1));
+  if (daysToGo === (eve.room ? 1 : 2)) makeOpenerDay(day);
+  else if (daysToGo <= 2) day.room = 0;
+}
+
+/** On a quiet day nothing is hard or long. `nextOrder` follows the sessions that stand there. */
+export function daysOfWeek(season, week, standing) {
+  const days = season.days.map(({ index, weekday, sports, limitS, room }) => {
+    const number = week.monday + index;
+    const day = {
+      index,
+      weekday,
+      sports,
+      limitS,
+      room: number < season.fromDay ? 0 : room,
+      number,
+      nextOrder: 0,
+      capsS: null,
+      isEve: false,
+      isQuiet: false,
+      inRaceWeek: false,
+    };
+    easeForRace(day, season);
+    for (const tuneUpDay of season.athlete.tuneUpDays) easeForTuneUp(day, tuneUpDay - number);
+    return day;
+  });
+  for (const session of standing) {
+    const day = days[dayNumber(session.date) - week.monday];
+    day.nextOrder = Math.max(day.nextOrder, session.order + 1);
+    day.limitS = floorToStepS(day.limitS - session.plannedDurationS);
+    day.room = Math.max(0, Math.min(day.room - 1, sessionsWithin(day.limitS)));
+  }
+  return days;
+}

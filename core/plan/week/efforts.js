@@ -1,0 +1,113 @@
+// Which of a week's sessions are tests, which are hard, and which steady.
+import { sumBy } from 'es-toolkit';
+import { MINUTE_S } from '../../calendar/index.js';
+import { isGentle, isLearning } from '../goal/athlete.js';
+import { HARD_GAP_DAYS } from '../limits.js';
+import { shareTime } from './lengths.js';
+import { isTestDue, testWorkoutFor } from './tests.js';
+
+const HARD_SESSIONS = {
+  beginner: { base: 0, build: 1, peak: 2, taper: 1, recovery: 0 },
+  intermediate: { base: 1, build: 2, peak: 2, taper: 1, recovery: 1 },
+  advanced: { base: 2, build: 3, peak: 3, taper: 2, recovery: 1 },
+};
+const MOST_TESTS = { beginner: 1, intermediate: 2, advanced: 2 };
+const HARD_SESSION_S = { min: 30 * MINUTE_S, max: 90 * MINUTE_S };
+// A sport's only session of the week, and a brick, are hard every other week at most.
+const DAYS_BETWEEN_HARD_LONG = 10;
+const MOST_BORROWED_SHARE = 0.12;
+
+function hardQuota({ plan, sports }, week, sessionCount) {
+  const quota = HARD_SESSIONS[plan.level][week.kind === 'recovery' ? 'recovery' : week.phase];
+  const share = sports.length > 1 || plan.level === 'beginner' ? 0.45 : 0.7;
+  return Math.min(quota, Math.max(1, Math.floor(sessionCount * share)));
+}
+
+const hardKey = slot => (slot.runOff ? 'brick' : slot.sport);
+
+/** The slots that could take hard work, the sport that has waited longest first. */
+function candidatesOf({ athlete, logbook }, week, { slots, days }) {
+  const lastHardWeek = slot => {
+    const day = logbook.lastHardDay[hardKey(slot)] ?? 0;
+    return Math.floor((day - week.monday) / 7);
+  };
+  const racesOffTheBike = week.phase === 'peak' && athlete.raceZones.run >= 'Z4';
+  return slots
+    .filter(
+      slot =>
+        (slot.runOff ? racesOffTheBike : slot.isQuality || slot.isAlone) &&
+        !days[slot.index].isQuiet &&
+        !isLearning(athlete, slot.sport, week),
+    )
+    .sort((a, b) => lastHardWeek(a) - lastHardWeek(b) || b.tires - a.tires);
+}
+
+/** Lengthens a slot with time from the others, if that is safe and they can spare it. */
+function borrowTime(slot, neededS, { slots, days, growthS }) {
+  if (slot.durationS >= neededS) return true;
+  const totalS = sumBy(slots, each => each.durationS);
+  const others = slots.filter(other => other !== slot);
+  const mates = others.filter(other => other.index === slot.index);
+  const freeS = days[slot.index].limitS - sumBy(mates, mate => mate.durationS);
+  const canSpare =
+    neededS - slot.durationS <= Math.max(totalS * MOST_BORROWED_SHARE, 10 * MINUTE_S) &&
+    neededS + sumBy(others, other => other.leastS) <= totalS;
+  if (!canSpare || neededS > Math.min(freeS, growthS[slot.sport])) return false;
+  for (const mate of mates) mate.mostS = mate.durationS;
+  slot.leastS = neededS;
+  slot.mostS = neededS;
+  shareTime(slots, totalS);
+  return true;
+}
+
+function suitsHardWork({ logbook }, slot, day) {
+  if (slot.isQuality && !slot.runOff) return slot.durationS <= HARD_SESSION_S.max;
+  const daysSince = day - (logbook.lastHardDay[hardKey(slot)] ?? 0);
+  const fits = slot.runOff !== null || slot.durationS <= HARD_SESSION_S.max;
+  return fits && daysSince >= DAYS_BETWEEN_HARD_LONG;
+}
+
+/** Sets `effort` to test, hard, or downgraded where only the 48 hours keep a slot from being hard. */
+function setHardEfforts(season, week, draft) {
+  const { athlete, logbook } = season;
+  const candidates = candidatesOf(season, week, draft);
+  const standing = draft.standing.filter(session => session.intensity === 'hard').length;
+  const chosen = [];
+  const isRested = slot =>
+    logbook.isRestedOn(week.monday + slot.index) &&
+    chosen.every(other => Math.abs(other.index - slot.index) >= HARD_GAP_DAYS);
+  const choose = (slot, effort, neededS) => {
+    if (!isRested(slot) || !borrowTime(slot, neededS, draft)) return;
+    slot.effort = effort;
+    slot.leastS = neededS;
+    chosen.push(slot);
+  };
+
+  for (const slot of candidates) {
+    const hasRoom = standing + chosen.length < MOST_TESTS[athlete.plan.level];
+    if (hasRoom && !slot.runOff && isTestDue(season, week, slot.sport, week.monday + slot.index)) {
+      choose(slot, 'test', testWorkoutFor(athlete.plan, slot.sport).minS);
+    }
+  }
+
+  const quota = hardQuota(athlete, week, draft.rhythm.length) - standing;
+  const suited = candidates.filter(
+    slot => !slot.effort && suitsHardWork(season, slot, week.monday + slot.index),
+  );
+  for (const slot of suited) if (chosen.length < quota) choose(slot, 'hard', HARD_SESSION_S.min);
+  const crowdedOut = suited.filter(slot => !slot.effort && slot.isQuality && !isRested(slot));
+  for (const slot of crowdedOut.slice(0, Math.max(quota - chosen.length, 0))) {
+    slot.effort = 'downgraded';
+  }
+}
+
+export function setEfforts(season, week, draft) {
+  const { athlete } = season;
+  if (week.age === 0 || isGentle(athlete, week)) return;
+  setHardEfforts(season, week, draft);
+  if (week.kind === 'recovery') return;
+
+  const steady = draft.slots.filter(slot => slot.isQuality && !slot.effort);
+  if (athlete.plan.level !== 'beginner') for (const slot of steady) slot.effort = 'steady';
+  else if (steady.length && week.age > 1) steady[week.number % steady.length].effort = 'steady';
+}
