@@ -1,26 +1,5 @@
 const path = require('node:path');
 
-// Libraries that ship Flow, TypeScript or ES modules, as Metro lets them.
-const UNCOMPILED = [
-  '@?react-native[^/]*',
-  '@formatjs',
-  '@gorhom',
-  '@invertase',
-  '@kingstinct',
-  '@op-engineering',
-  '@react-navigation',
-  '@reduxjs',
-  'd3-[^/]+',
-  'fit-file-parser',
-  'immer',
-  'internmap',
-  'lucide-react-native',
-  'nanoid',
-  'react-redux',
-  'standard-navigation',
-  'uuid',
-];
-
 const project = (platform, other, testMatch) => ({
   displayName: platform,
   rootDir: path.resolve(__dirname, '..'),
@@ -32,7 +11,8 @@ const project = (platform, other, testMatch) => ({
   transform: {
     '\\.(m?js|tsx?)$': ['babel-jest', { configFile: require.resolve('../app/babel.config.cjs') }],
   },
-  transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
+  // Metro compiles every library, so they may ship Flow, TypeScript or ES modules.
+  transformIgnorePatterns: ['node_modules/(@babel|react|react-test-renderer|sql\\.js)/'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   testMatch: testMatch.map(pattern => `<rootDir>/app/${pattern}`),
   testPathIgnorePatterns: ['/node_modules/', `\\.${other}\\.test\\.js$`],

@@ -1,0 +1,50 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+import { Platform } from 'react-native';
+import config from '../../config.json';
+import { createBilling } from './billing/index.js';
+import { clock } from './clock.js';
+import { startCrashReports } from './crashReports.js';
+import { database } from './database.js';
+import { haptics } from './haptics.js';
+import { keychain } from './keychain.js';
+import { links } from './links.js';
+import { locale } from './locale.js';
+import { network } from './network.js';
+import { createNotifier } from './notifier.js';
+import { pickers } from './pickers.js';
+import { captureView, sharing } from './sharing.js';
+import { signIn } from './signIn.js';
+import { stravaAuth } from './stravaAuth.js';
+// With no extension, Metro takes the .ios.js or the .android.js file.
+import { DatePicker } from './DatePicker';
+import { health } from './health';
+import { createWidget } from './widget';
+
+/** Everything that touches the phone or the outside. Call it once, as the app starts. */
+export const createServices = () => ({
+  crashReports: startCrashReports(),
+  notifier: createNotifier(),
+  widget: createWidget(),
+  platform: Platform.OS,
+  addresses: config.addresses,
+  http: axios,
+  storage: AsyncStorage,
+  SheetTextInput: BottomSheetTextInput,
+  DatePicker,
+  captureView,
+  clock,
+  createBilling,
+  database,
+  haptics,
+  health,
+  keychain,
+  links,
+  locale,
+  network,
+  pickers,
+  sharing,
+  signIn,
+  stravaAuth,
+});

@@ -1,0 +1,28 @@
+import { shareSheet, viewShot } from '../../../test/fakes/modules/files.js';
+import { captureView, sharing } from './sharing.js';
+
+const WORKOUT = { name: 'Run/walk.fit', type: 'application/vnd.ant.fit', base64: 'AQID' };
+
+test('shares a file under a name that is no path, from the app’s private cache', async () => {
+  shareSheet.open.mockResolvedValue({ success: true, message: 'OK' });
+  await sharing.shareFile(WORKOUT);
+  expect(shareSheet.open.mock.lastCall[0]).toMatchObject({
+    urls: ['data:application/vnd.ant.fit;base64,AQID'],
+    filenames: ['Run-walk.fit'],
+    useInternalStorage: true,
+  });
+});
+
+test('closing the share sheet is no error', async () => {
+  shareSheet.open.mockResolvedValue({ success: false, message: 'CANCELED' });
+  await expect(sharing.shareFile(WORKOUT)).resolves.toBeUndefined();
+});
+
+test('captures a view as base64 PNG', async () => {
+  viewShot.captureRef.mockResolvedValue('iVBOR');
+  expect(await captureView({ current: 12 })).toBe('iVBOR');
+  expect(viewShot.captureRef.mock.lastCall).toMatchObject([
+    12,
+    { format: 'png', result: 'base64' },
+  ]);
+});

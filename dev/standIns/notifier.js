@@ -1,0 +1,37 @@
+import { omit, orderBy, partition } from 'es-toolkit';
+import { remembered } from './remembered.js';
+import { createTaps } from './taps.js';
+
+/** A phone's notification centre. A notification is delivered once the dev clock reaches its time. */
+export async function createNotifier({ storage, clock }) {
+  const [notifications, permission, exactAlarms] = await Promise.all([
+    remembered(storage, 'notifications', {}),
+    remembered(storage, 'notificationPermission', 'unasked'),
+    remembered(storage, 'exactAlarms', true),
+  ]);
+
+  return {
+    state: { notifications, permission, exactAlarms },
+
+    tray() {
+      const byTime = orderBy(Object.values(notifications.get()), ['atMs'], ['asc']);
+      const [delivered, waiting] = partition(byTime, ({ atMs }) => atMs <= clock.now());
+      return { delivered: delivered.reverse(), waiting };
+    },
+
+    async schedule(id, at, title, body) {
+      await notifications.set({ ...notifications.get(), [id]: { id, atMs: +at, title, body } });
+    },
+    cancel: id => notifications.set(omit(notifications.get(), [id])),
+    ids: async () => Object.keys(notifications.get()),
+
+    permission: async () => permission.get(),
+    async requestPermission() {
+      if (permission.get() === 'unasked') await permission.set('granted');
+      return permission.get();
+    },
+    isPunctual: async () => exactAlarms.get(),
+    openAlarmSettings: () => exactAlarms.set(true),
+    ...createTaps(),
+  };
+}

@@ -1,0 +1,17 @@
+import { jest } from '@jest/globals';
+import { DeviceEventEmitter } from 'react-native';
+import { install } from './install.js';
+
+const STATUS_AVAILABLE = 2;
+
+export const backgroundFetch = install('RNBackgroundFetch', {
+  configure: jest.fn(async () => STATUS_AVAILABLE),
+  finish: jest.fn(),
+});
+
+/** Resolves to the id of the task that the app finishes. */
+export const wakeInBackground = event =>
+  new Promise(resolve => {
+    backgroundFetch.finish.mockImplementationOnce(resolve);
+    DeviceEventEmitter.emit('fetch', event);
+  });
