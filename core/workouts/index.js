@@ -1,4 +1,11 @@
-export { DURATION_STEP_S, MAX_SESSION_S, MIN_SESSION_S, sessionCapS } from './limits.js';
+export {
+  DURATION_STEP_S,
+  floorToStepS,
+  MAX_SESSION_S,
+  MIN_SESSION_S,
+  roundToStepS,
+  sessionCapS,
+} from './limits.js';
 export { blockSeconds, sessionDistanceM, sportSeconds } from './measures.js';
 export { easeWorkout, resizeWorkout, shortenWorkout, swapWorkoutSport } from './reshape.js';
 export { sampleWorkouts } from './samples.js';

@@ -5,12 +5,13 @@ import { buildWorkout } from './buildWorkout.js';
 import { MENUS, PLAIN_WORKOUTS, WORKOUTS } from './library/index.js';
 import {
   DURATION_STEP_S,
+  floorToStepS,
   MIN_SESSION_S,
   roundToStepS,
   SAFE_SWIM_M,
   sessionCapS,
 } from './limits.js';
-import { isNoHarder } from './measures.js';
+import { isNoHarder, sportSeconds } from './measures.js';
 
 const TEMPO_WORKOUTS = {
   swim: WORKOUTS.swimTempo,
@@ -59,6 +60,19 @@ export function shortenWorkout(session, durationS) {
   if (resized === session || resized.recipe.step === session.recipe.step) return resized;
   const options = { ...resizing(session, durationS), tight: true };
   return rebuilt(session, [WORKOUTS[session.title]], options) ?? resized;
+}
+
+/** The session with at most so much running. A brick keeps its ride. */
+export function limitWorkoutRun(session, limitS) {
+  const runningS = sportSeconds(session, 'run');
+  if (runningS <= limitS || session.tuneUpId) return session;
+  const runS = Math.max(floorToStepS(limitS), DURATION_STEP_S);
+  if (session.sport === 'run') return resizeWorkout(session, runS);
+  return rebuilt(session, [WORKOUTS[session.title], PLAIN_WORKOUTS.brick], {
+    durationS: session.plannedDurationS - runningS + runS,
+    recipe: { ...session.recipe, runS },
+    intensity: session.intensity,
+  });
 }
 
 /** Swaps in a zone 3 workout (`moderate`) or an easy one, unless the session is no harder. */
