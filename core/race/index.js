@@ -3,4 +3,4 @@ export { longestRecentS, recentTrainingStart } from './endurance.js';
 export { raceFuelling } from './fuelling.js';
 export { raceOfSession, racePacing } from './pacing.js';
 export { predictRace } from './prediction.js';
-export { judgeTargetTime } from './targetTime.js';
+export { judgeTargetTime, parseTargetTime } from './targetTime.js';

@@ -1,6 +1,8 @@
 import { clamp } from 'es-toolkit';
 import { daysBetween } from '../calendar/index.js';
-import { THRESHOLD_FIELDS } from '../zones/thresholds.js';
+import { Refusal } from '../model/Refusal.js';
+import { parseDuration } from '../typed/index.js';
+import { THRESHOLD_FIELDS, thresholdsOn } from '../zones/thresholds.js';
 import { ZONE_KIND_OF_SPORT } from '../zones/zoneSets.js';
 import { POWER_PER_SPEED_EXPONENT } from './bikeSpeed.js';
 import { speedRatioFor, supportedRace } from './legs.js';
@@ -9,6 +11,17 @@ import { speedRatioFor, supportedRace } from './legs.js';
 const GAIN = { fromTaper: 0.02, perWeek: 0.004, most: 0.12 };
 // Beyond this ratio the thresholds that a target needs are no longer worth naming.
 const FANCIFUL_SPEED_RATIO = 1.3;
+
+/** Seconds from a typed target time, or null from an empty field. The race tells 3:30 from 3:30:00. */
+export function parseTargetTime(text, { type, raceDistanceM, raceDate }) {
+  if (!text.trim()) return null;
+  const race = { type, raceDistanceM, level: 'intermediate' };
+  const typicalS = supportedRace(race, thresholdsOn([], raceDate, race)).finishS;
+  const targetS = parseDuration(text, { typicalS });
+  if (targetS < 0.35 * typicalS || targetS > 3 * typicalS)
+    throw new Refusal('impossibleTargetTime');
+  return targetS;
+}
 
 const faster = ({ ftpW, runSpeedMps, cssMps }, ratio) => ({
   ftpW: ftpW * ratio ** POWER_PER_SPEED_EXPONENT,
