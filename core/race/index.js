@@ -2,5 +2,5 @@ export { raceChecklist } from './checklist.js';
 export { longestRecentS, recentTrainingStart } from './endurance.js';
 export { raceFuelling } from './fuelling.js';
 export { raceOfSession, racePacing } from './pacing.js';
-export { predictRace } from './prediction.js';
+export { predictRace, raceCheckpoints } from './prediction.js';
 export { judgeTargetTime, parseTargetTime } from './targetTime.js';

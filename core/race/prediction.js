@@ -1,4 +1,4 @@
-import { sum, sumBy } from 'es-toolkit';
+import { range, sum, sumBy } from 'es-toolkit';
 import { ZONE_KIND_OF_SPORT } from '../zones/zoneSets.js';
 import { enduranceFor } from './endurance.js';
 import { supportedRace } from './legs.js';
@@ -6,6 +6,9 @@ import { supportedRace } from './legs.js';
 const SPREAD = { tested: 0.03, estimated: 0.07 };
 // On a good day, missing endurance costs only this much of what it can.
 const GOOD_DAY_FADE = 0.25;
+
+const ROUND_STEPS = [1, 2, 5, 10, 20, 40, 250, 500, 1000];
+const MOST_CHECKPOINTS = 5;
 
 /** The range of finishes to expect today. `longestS` holds each sport's longest recent session. */
 export function predictRace(race, thresholds, longestS) {
@@ -29,4 +32,15 @@ export function predictRace(race, thresholds, longestS) {
     fastS: sumBy(legs, leg => leg.fastS) + standingS,
     slowS: sumBy(legs, leg => leg.slowS) + standingS,
   };
+}
+
+/** When to expect a few round distances along a predicted leg, counted in units of `unitM`. */
+export function raceCheckpoints({ distanceM, fastS, slowS }, unitM) {
+  const stepM = ROUND_STEPS.map(step => step * unitM).find(
+    metres => distanceM / metres <= MOST_CHECKPOINTS + 1,
+  );
+  return range(1, Math.ceil(distanceM / stepM)).map(count => {
+    const share = (count * stepM) / distanceM;
+    return { distanceM: count * stepM, fastS: fastS * share, slowS: slowS * share };
+  });
 }

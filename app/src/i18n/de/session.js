@@ -4,8 +4,6 @@ export default {
     goneTitle: 'Diese Einheit ist nicht mehr geplant',
     goneMessage:
       'Dein Plan hat sich inzwischen geändert. Im Tab Plan siehst du, was jetzt ansteht.',
-    openPlan: 'Plan öffnen',
-    excused: 'Auszeit',
     parts: {
       warmUp: 'Aufwärmen',
       main: 'Hauptteil',
@@ -36,8 +34,6 @@ export default {
     cues: 'Tipp vom Coach',
     estimatedTitle: 'Diese Vorgaben sind geschätzt',
     estimatedDetail: 'Geh nach Gefühl, bis du einen Test eingetragen hast.',
-    enterResult: 'Ergebnis eintragen',
-    enterResultDetail: 'Daraus folgen deine Zonen und nächsten Vorgaben.',
   },
   exports: {
     title: 'Zum Mitnehmen',

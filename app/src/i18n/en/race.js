@@ -1,1 +1,132 @@
-export default {};
+export default {
+  race: {
+    title: 'Your race',
+    none: {
+      title: 'No race ahead',
+      message: 'With a plan you get a forecast, pacing and a checklist for your race.',
+      create: 'Create a plan',
+    },
+    daysToGo_one: 'Tomorrow',
+    daysToGo_other: '{{count}} days to go',
+    today: 'Today',
+    pages: {
+      forecast: 'Forecast',
+      raceDay: 'Race day',
+      checklist: 'Checklist',
+    },
+    predicted: 'Predicted finish',
+    transition: 'Transition {{number}}',
+    basis: 'If you raced today, on a gentle course in mild weather.',
+    bikeBasis: 'The ride assumes an average build.',
+    estimated: {
+      title: 'This rests on estimated zones',
+      message:
+        'Not tested yet: {{sports}}. A test narrows the range and makes the pacing your own.',
+    },
+    target: {
+      title: 'Target time',
+      none: 'Set a target to see how it compares, and what it would take.',
+      set: 'Set a target time',
+      change: 'Change target time',
+      field: 'Finish in',
+      shape: 'h:mm:ss',
+      hint: 'Leave it empty to race without a target.',
+      verdicts: {
+        comfortable: 'Comfortable',
+        onTrack: 'On track',
+        stretch: 'A stretch',
+        unlikely: 'Unlikely',
+      },
+      advice: {
+        comfortable:
+          'Your thresholds support a finish {{gap}} faster. Race pace is eased towards your target.',
+        onTrack:
+          'Your thresholds support this time, and race pace is set for it. The long sessions do the rest.',
+        stretch:
+          'That is {{gap}} faster than your thresholds support today. Good training and a taper can close the gap; race pace rises only as your tests do.',
+        unlikely:
+          'That is {{gap}} faster than your thresholds support, more than training usually adds in the time left. Race pace stays at what you can hold.',
+      },
+      needs: 'What it would take',
+      now: 'Now {{figure}}',
+    },
+    endurance: {
+      title: 'Longest in the last six weeks',
+      progress: '{{longest}} · aim {{needed}}',
+      building: 'As your long sessions near these aims, the slow end of the forecast comes down.',
+      ready: 'You have the endurance for this distance.',
+    },
+    effort: 'Effort',
+    advice: {
+      triathlon: {
+        swim: 'Start calmly, at the side if crowds bother you. Sight every six to eight strokes.',
+        bike: 'Ride the low end for the first ten minutes and don’t chase on climbs. What you save here, you run with.',
+        run: 'Off the bike you run faster than it feels. Begin at the slow end, with short, quick steps.',
+      },
+      single: {
+        swim: 'Settle your breathing in the first minutes, keep the stroke long, and build over the last quarter.',
+        bike: 'Start at the low end, stay steady on climbs, and spend what is left in the last quarter.',
+        run: 'Run the first quarter at the slow end, however easy it feels. Speed up only after halfway.',
+      },
+    },
+    fuel: {
+      title: 'Food and drink by the hour',
+      hour: 'Hour {{fromHour}}',
+      hours: 'Each of hours {{fromHour}}–{{toHour}}',
+      carbohydrate: '{{grams}}\u00a0g carbs',
+      fluid: {
+        metric: '{{low}}–{{high}}\u00a0ml',
+        imperial: '{{low}}–{{high}}\u00a0fl\u00a0oz',
+      },
+      nothing: 'Nothing yet',
+      hint: 'Drink to thirst within the range, with {{low}}–{{high}}\u00a0mg of sodium an hour. Above 60\u00a0g, mix glucose and fructose. Practise it all in long sessions first.',
+      noneTitle: 'No food needed',
+      noneDetail:
+        'Breakfast covers a race this short. Sip water or a sports drink if you are thirsty.',
+    },
+    stages: {
+      week: 'In race week',
+      eve: 'The day before',
+      morning: 'On race morning',
+    },
+    checklist: {
+      course: 'Study the course, cut-offs and aid stations',
+      travel: 'Settle travel, parking and your start time',
+      bikeCheck: 'Check brakes, gears, helmet and repair kit',
+      swimKit: 'Check the wetsuit rule; find spare goggles',
+      shoes: 'Choose shoes and socks you have run in',
+      sleep: 'Go to bed early, above all two nights before',
+      register: 'Collect your number and timing chip',
+      carbs: 'Eat familiar food, rich in carbs, low in fibre',
+      pack: 'Lay out kit and food for the weather',
+      charge: 'Charge your watch and set two alarms',
+      transitionWalk: 'Walk the ways into and out of transition',
+      breakfast: 'Eat your usual breakfast three hours before',
+      tyres: 'Pump the tyres, fill bottles, pick an easy gear',
+      transitionSetUp: 'Set out helmet, shoes and number belt',
+      warmUp: 'Warm up gently, and try nothing new',
+    },
+  },
+  tuneUps: {
+    title: 'Tune-up races',
+    detail: 'Practise on a shorter race',
+    emptyTitle: 'Rehearse before the big day',
+    intro:
+      'A shorter race tests your pacing, kit and nerves. It counts as a hard session, and the days around it ease off.',
+    add: 'Add a race',
+    distance: 'Distance',
+    date: 'Date of the race',
+    dateHint: 'Three to six weeks before your goal race works best.',
+    name: 'Name (optional)',
+    preview: 'Preview',
+    around: 'The days around it',
+    dayOff: 'No training',
+    confirm: 'Add to my plan',
+    added: 'Race added to your plan',
+    remove: 'Remove {{name}}',
+    removeTitle: 'Remove {{name}}?',
+    removeMessage: 'The coming weeks are rebuilt, with normal training in its place.',
+    removeConfirm: 'Remove',
+    removed: 'Race removed from your plan',
+  },
+};

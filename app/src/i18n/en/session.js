@@ -3,8 +3,6 @@ export default {
     title: 'Session',
     goneTitle: 'This session is no longer planned',
     goneMessage: 'Your plan has changed since. The Plan tab shows what is coming now.',
-    openPlan: 'Open the plan',
-    excused: 'Time off',
     parts: {
       warmUp: 'Warm-up',
       main: 'Main set',
@@ -35,8 +33,6 @@ export default {
     cues: 'From your coach',
     estimatedTitle: 'These targets are estimated',
     estimatedDetail: 'Go by effort until you have added a test.',
-    enterResult: 'Enter the result',
-    enterResultDetail: 'Your zones and coming targets follow from it.',
   },
   exports: {
     title: 'Take it with you',

@@ -1,1 +1,135 @@
-export default {};
+export default {
+  race: {
+    title: 'Votre course',
+    none: {
+      title: 'Aucune course en vue',
+      message:
+        'Avec un plan, vous obtenez une prévision, des allures et une check-list pour votre course.',
+      create: 'Créer un plan',
+    },
+    daysToGo_one: 'Demain',
+    daysToGo_other: 'Dans {{count}} jours',
+    today: 'Aujourd’hui',
+    pages: {
+      forecast: 'Prévision',
+      raceDay: 'Jour J',
+      checklist: 'Check-list',
+    },
+    predicted: 'Temps prévu',
+    transition: 'Transition {{number}}',
+    basis: 'Si la course avait lieu aujourd’hui, sur un parcours facile et par temps doux.',
+    bikeBasis: 'Le vélo suppose un gabarit moyen.',
+    estimated: {
+      title: 'Basé sur des zones estimées',
+      message:
+        'Pas encore de test\u00a0: {{sports}}. Un test resserre la fourchette et ajuste vos allures.',
+    },
+    target: {
+      title: 'Temps visé',
+      none: 'Fixez un objectif pour le comparer à la prévision et savoir ce qu’il demande.',
+      set: 'Fixer un temps',
+      change: 'Modifier le temps visé',
+      field: 'Terminer en',
+      shape: 'h:mm:ss',
+      hint: 'Laissez vide pour courir sans objectif de temps.',
+      verdicts: {
+        comfortable: 'Confortable',
+        onTrack: 'En bonne voie',
+        stretch: 'Ambitieux',
+        unlikely: 'Peu probable',
+      },
+      advice: {
+        comfortable:
+          'Vos seuils permettent {{gap}} de moins. L’allure de course est adoucie en fonction de votre objectif.',
+        onTrack:
+          'Vos seuils permettent ce temps, et l’allure de course y correspond. Les séances longues feront le reste.',
+        stretch:
+          'C’est {{gap}} de moins que ce que vos seuils permettent aujourd’hui. L’entraînement et l’affûtage peuvent combler l’écart\u00a0; l’allure ne montera qu’avec vos tests.',
+        unlikely:
+          'C’est {{gap}} de moins que ce que vos seuils permettent, plus que l’on ne gagne d’habitude dans le temps restant. L’allure reste celle que vous pouvez tenir.',
+      },
+      needs: 'Ce qu’il faudrait',
+      now: 'Actuellement {{figure}}',
+    },
+    endurance: {
+      title: 'Plus longues séances sur six semaines',
+      progress: '{{longest}} · objectif {{needed}}',
+      building:
+        'Plus vos séances longues approchent ces objectifs, plus la fourchette se resserre.',
+      ready: 'Vous avez l’endurance pour cette distance.',
+    },
+    effort: 'Effort',
+    advice: {
+      triathlon: {
+        swim: 'Partez calmement, sur le côté si la foule vous gêne. Orientez-vous tous les six à huit mouvements.',
+        bike: 'Restez en bas de la fourchette les dix premières minutes et ne forcez pas dans les côtes. Vous le retrouverez à pied.',
+        run: 'Après le vélo, on court plus vite qu’on ne le croit. Partez à l’allure la plus lente, à petites foulées rapides.',
+      },
+      single: {
+        swim: 'Posez votre respiration dès les premières minutes, gardez de l’amplitude et accélérez dans le dernier quart.',
+        bike: 'Partez en bas de la fourchette, lissez l’effort dans les côtes et donnez le reste dans le dernier quart.',
+        run: 'Courez le premier quart à l’allure la plus lente, même si cela semble facile. N’accélérez qu’après la mi-course.',
+      },
+    },
+    fuel: {
+      title: 'Ravitaillement heure par heure',
+      hour: 'Heure {{fromHour}}',
+      hours: 'Heures {{fromHour}} à {{toHour}}, chacune',
+      carbohydrate: '{{grams}}\u00a0g de glucides',
+      fluid: {
+        metric: '{{low}}–{{high}}\u00a0ml',
+        imperial: '{{low}}–{{high}}\u00a0fl\u00a0oz',
+      },
+      nothing: 'Rien encore',
+      hint: 'Buvez à votre soif dans cette fourchette, avec {{low}} à {{high}}\u00a0mg de sodium par heure. Au-delà de 60\u00a0g, associez glucose et fructose. Testez d’abord le tout en séance longue.',
+      noneTitle: 'Pas besoin de manger',
+      noneDetail:
+        'Le petit-déjeuner suffit pour une course aussi courte. Buvez quelques gorgées si vous avez soif.',
+    },
+    stages: {
+      week: 'La semaine de la course',
+      eve: 'La veille',
+      morning: 'Le matin de la course',
+    },
+    checklist: {
+      course: 'Étudier parcours, barrières horaires et ravitaillements',
+      travel: 'Régler trajet, stationnement et heure de départ',
+      bikeCheck: 'Vérifier freins, vitesses, casque et kit de réparation',
+      swimKit: 'Vérifier si la combinaison est permise, prévoir des lunettes de rechange',
+      shoes: 'Choisir des chaussures et chaussettes déjà portées',
+      sleep: 'Se coucher tôt, surtout l’avant-veille',
+      register: 'Retirer dossard et puce',
+      carbs: 'Manger comme d’habitude, riche en glucides et pauvre en fibres',
+      pack: 'Préparer tenue et ravitaillement selon la météo',
+      charge: 'Charger la montre et régler deux réveils',
+      transitionWalk: 'Repérer les entrées et sorties du parc à vélos',
+      breakfast: 'Prendre le petit-déjeuner habituel trois heures avant',
+      tyres: 'Gonfler les pneus, remplir les bidons, mettre un petit braquet',
+      transitionSetUp: 'Disposer casque, chaussures et porte-dossard',
+      warmUp: 'S’échauffer doucement, sans rien tenter de nouveau',
+    },
+  },
+  tuneUps: {
+    title: 'Courses de préparation',
+    detail: 'S’entraîner sur une course plus courte',
+    emptyTitle: 'Une répétition avant le grand jour',
+    intro:
+      'Une course plus courte teste votre allure, votre matériel et vos nerfs. Elle compte comme une séance intense, et les jours voisins sont allégés.',
+    add: 'Ajouter une course',
+    distance: 'Distance',
+    date: 'Date de la course',
+    dateHint: 'L’idéal\u00a0: trois à six semaines avant votre objectif.',
+    name: 'Nom (facultatif)',
+    preview: 'Aperçu',
+    around: 'Les jours voisins',
+    dayOff: 'Pas d’entraînement',
+    confirm: 'Ajouter à mon plan',
+    added: 'Course ajoutée à votre plan',
+    remove: 'Retirer {{name}}',
+    removeTitle: 'Retirer {{name}}\u00a0?',
+    removeMessage:
+      'Les semaines à venir sont reconstruites, avec un entraînement normal à la place.',
+    removeConfirm: 'Retirer',
+    removed: 'Course retirée de votre plan',
+  },
+};

@@ -3,8 +3,6 @@ export default {
     title: 'Séance',
     goneTitle: 'Cette séance n’est plus prévue',
     goneMessage: 'Votre plan a changé depuis. L’onglet Plan montre la suite.',
-    openPlan: 'Ouvrir le plan',
-    excused: 'Pause',
     parts: {
       warmUp: 'Échauffement',
       main: 'Corps de séance',
@@ -35,8 +33,6 @@ export default {
     cues: 'Le mot du coach',
     estimatedTitle: 'Ces cibles sont estimées',
     estimatedDetail: 'Fiez-vous à l’effort ressenti en attendant un test.',
-    enterResult: 'Saisir le résultat',
-    enterResultDetail: 'Vos zones et vos prochaines cibles en découlent.',
   },
   exports: {
     title: 'À emporter',

@@ -8,8 +8,9 @@ import {
   thresholdsOn,
   zoneSets,
 } from '@tercet/core';
+import { describeBlock } from '../../format/blockTexts.js';
 import { selectActivitiesBetween } from '../activities/index.js';
-import { selectToday } from '../device/selectors.js';
+import { selectFormat, selectToday } from '../device/selectors.js';
 import { selectIsPremium } from '../premium/index.js';
 import { selectAll } from '../records/selectors.js';
 import { selectFollowedPlan, selectPlans } from '../training/index.js';
@@ -46,6 +47,18 @@ export const selectTargetContext = createSelector(
     equipment: plan.equipment,
     pool: plan.pool,
   }),
+);
+
+/** The function that describes each of a session's blocks in this athlete's zones and units. */
+export const selectBlockDescriber = createSelector(
+  [
+    selectTargetContext,
+    (state, _session, i18n) => selectFormat(state, i18n),
+    (_state, _session, i18n) => i18n,
+  ],
+  (context, format, { t }) =>
+    block =>
+      describeBlock(block, context, { t, format }),
 );
 
 export const selectThresholdOffer = createSelector(

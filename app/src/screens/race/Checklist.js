@@ -1,0 +1,41 @@
+import { raceChecklist } from '@tercet/core';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Group, Row } from '../../components/ui/index.js';
+import { useRun } from '../../hooks/useRun.js';
+import { selectIsTicked, setTicked } from '../../store/race/index.js';
+import { useColors } from '../../theme/index.js';
+
+function Item({ planId, item }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const run = useRun();
+  const ticked = useSelector(state => selectIsTicked(state, planId, item));
+  const Mark = ticked ? CircleCheck : Circle;
+  return (
+    <Row
+      role="checkbox"
+      aria-checked={ticked}
+      leading={
+        <Mark aria-hidden size={24} color={ticked ? colors.successText : colors.secondText} />
+      }
+      title={t(`race.checklist.${item}`)}
+      tone={ticked ? 'second' : 'main'}
+      chevron={false}
+      onPress={() => run(setTicked(planId, item, !ticked))}
+    />
+  );
+}
+
+export function Checklist({ plan }) {
+  const { t } = useTranslation();
+  return raceChecklist(plan).map(({ stage, items }) => (
+    <Group key={stage} label={t(`race.stages.${stage}`)}>
+      {items.map(item => (
+        <Item key={item} planId={plan.id} item={item} />
+      ))}
+    </Group>
+  ));
+}

@@ -1,0 +1,52 @@
+import Route from 'lucide-react-native/icons/route';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, CardHeader, Stack, Text } from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { RADIUS, themedStyles, useColors } from '../../theme/index.js';
+
+function LongestSession({ sport, longestS, neededS }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const fill = {
+    width: `${Math.min(longestS / neededS, 1) * 100}%`,
+    backgroundColor: useColors().sport[sport],
+  };
+  return (
+    <Stack accessible gap={6} testID={`longest-${sport}`}>
+      <Stack row wrap gap={4} justify="space-between">
+        <Text variant="rowTitle">{t(`sports.${sport}`)}</Text>
+        <Text variant="caption" tone="second">
+          {t('race.endurance.progress', {
+            longest: format.duration(longestS).text,
+            needed: format.duration(neededS).text,
+          })}
+        </Text>
+      </Stack>
+      <View style={styles.bar}>
+        <View style={[styles.bar, fill]} />
+      </View>
+    </Stack>
+  );
+}
+
+export function EnduranceCard({ legs }) {
+  const { t } = useTranslation();
+  const isReady = legs.every(leg => leg.longestS >= leg.neededS);
+  return (
+    <Card>
+      <CardHeader icon={Route} label={t('race.endurance.title')} />
+      {legs.map(leg => (
+        <LongestSession key={leg.sport} {...leg} />
+      ))}
+      <Text variant="caption" tone="second">
+        {isReady ? t('race.endurance.ready') : t('race.endurance.building')}
+      </Text>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  bar: { height: 8, borderRadius: RADIUS.round, backgroundColor: colors.inset },
+}));

@@ -1,0 +1,81 @@
+import { daysBetween } from '@tercet/core';
+import Medal from 'lucide-react-native/icons/medal';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Chips, Group, PageGlow, Pill, Row, Screen, Stack } from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { selectToday } from '../../store/device/selectors.js';
+import { selectForecast } from '../../store/race/index.js';
+import { selectFollowedPlan } from '../../store/training/index.js';
+import { Checklist } from './Checklist.js';
+import { EnduranceCard } from './EnduranceCard.js';
+import { EstimateNotice } from './EstimateNotice.js';
+import { Fuelling } from './Fuelling.js';
+import { LegPacing } from './LegPacing.js';
+import { PredictionCard } from './PredictionCard.js';
+import { TargetCard } from './TargetCard.js';
+
+function Forecast({ plan, navigation }) {
+  const { t } = useTranslation();
+  const { prediction, target } = useSelector(state => selectForecast(state, plan.id));
+  return (
+    <>
+      <PredictionCard prediction={prediction} />
+      <EstimateNotice legs={prediction.legs} />
+      <TargetCard plan={plan} prediction={prediction} target={target} />
+      <EnduranceCard legs={prediction.legs} />
+      <Group>
+        <Row
+          icon={Medal}
+          title={t('tuneUps.title')}
+          detail={t('tuneUps.detail')}
+          value={plan.tuneUps?.length || null}
+          onPress={() => navigation.navigate('TuneUps')}
+        />
+      </Group>
+    </>
+  );
+}
+
+function RaceDay({ plan }) {
+  const { prediction } = useSelector(state => selectForecast(state, plan.id));
+  return (
+    <>
+      {prediction.legs.map(leg => (
+        <LegPacing key={leg.sport} plan={plan} leg={leg} />
+      ))}
+      <EstimateNotice legs={prediction.legs} />
+      <Fuelling prediction={prediction} />
+    </>
+  );
+}
+
+const PAGES = { forecast: Forecast, raceDay: RaceDay, checklist: Checklist };
+
+export function RaceScreen({ navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const plan = useSelector(selectFollowedPlan);
+  const today = useSelector(selectToday);
+  const [page, setPage] = useState(today === plan?.raceDate ? 'raceDay' : 'forecast');
+  if (!plan) return <NoRace />;
+
+  const count = daysBetween(today, plan.raceDate);
+  const options = Object.keys(PAGES).map(value => ({ value, label: t(`race.pages.${value}`) }));
+  const Page = PAGES[page];
+  return (
+    <Screen
+      backdrop={<PageGlow />}
+      label={plan.raceName ? format.raceKind(plan) : t('race.title')}
+      title={format.raceName(plan)}
+    >
+      <Stack row wrap gap={8}>
+        <Pill label={format.date(plan.raceDate, 'full')} />
+        <Pill tone="accent" label={count ? t('race.daysToGo', { count }) : t('race.today')} />
+      </Stack>
+      <Chips fill label={t('race.title')} options={options} value={page} onChange={setPage} />
+      <Page plan={plan} navigation={navigation} />
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { raceCheckpoints } from '@tercet/core';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SportTile, Stack, Text } from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { RADIUS, useColors } from '../../theme/index.js';
+import { timeRange } from './raceTimes.js';
+
+function Split({ leg }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Stack row accessible testID="split">
+      <SportTile sport={leg.sport} />
+      <Stack gap={0} grow>
+        <Text variant="rowTitle">{t(`sports.${leg.sport}`)}</Text>
+        <Text variant="caption" tone="second">
+          {format.distance(leg.distanceM, leg.sport).text}
+        </Text>
+      </Stack>
+      <Text variant="button">{timeRange(format, leg).text}</Text>
+    </Stack>
+  );
+}
+
+function Transition({ number, durationS }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Stack row accessible style={styles.transition}>
+      <Text variant="caption" tone="second" grow>
+        {t('race.transition', { number })}
+      </Text>
+      <Text variant="caption" tone="second">
+        {format.duration(durationS).text}
+      </Text>
+    </Stack>
+  );
+}
+
+export function TriathlonSplits({ legs, transitionsS }) {
+  const colors = useColors();
+  return (
+    <>
+      <Stack row gap={3} aria-hidden>
+        {legs.map(({ sport, durationS }) => (
+          <View
+            key={sport}
+            style={[styles.share, { flexGrow: durationS, backgroundColor: colors.sport[sport] }]}
+          />
+        ))}
+      </Stack>
+      <Stack gap={6}>
+        {legs.map((leg, index) => (
+          <Fragment key={leg.sport}>
+            {index > 0 && <Transition number={index} durationS={transitionsS[index - 1]} />}
+            <Split leg={leg} />
+          </Fragment>
+        ))}
+      </Stack>
+    </>
+  );
+}
+
+export function Checkpoints({ leg }) {
+  const format = useFormat();
+  return (
+    <Stack gap={8}>
+      {raceCheckpoints(leg, format.distanceUnit(leg.sport).metres).map(point => (
+        <Stack key={point.distanceM} row accessible testID="split">
+          <Text tone="second" grow>
+            {format.distance(point.distanceM, leg.sport).text}
+          </Text>
+          <Text variant="rowTitle">{timeRange(format, point).text}</Text>
+        </Stack>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  share: { height: 10, borderRadius: RADIUS.round },
+  transition: { paddingLeft: 46 },
+});

@@ -1,0 +1,84 @@
+import { sortBy, without } from 'es-toolkit';
+import Medal from 'lucide-react-native/icons/medal';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import {
+  Button,
+  EmptyState,
+  Group,
+  IconButton,
+  Row,
+  Screen,
+  useConfirm,
+} from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useRun } from '../../hooks/useRun.js';
+import { selectToday } from '../../store/device/selectors.js';
+import { applyScheduleChange, selectFollowedPlan } from '../../store/training/index.js';
+import { NoRace } from './NoRace.js';
+
+function TuneUpRow({ tuneUp, plan }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const run = useRun();
+  const confirm = useConfirm();
+  const today = useSelector(selectToday);
+  const name = tuneUp.name || format.raceKind(tuneUp);
+
+  async function remove() {
+    const isSure = await confirm({
+      title: t('tuneUps.removeTitle', { name }),
+      message: t('tuneUps.removeMessage'),
+      confirmLabel: t('tuneUps.removeConfirm'),
+      danger: true,
+    });
+    const changes = { tuneUps: without(plan.tuneUps, tuneUp) };
+    if (isSure) await run(applyScheduleChange({ changes }), t('tuneUps.removed'));
+  }
+
+  return (
+    <Row
+      testID="tune-up"
+      icon={Medal}
+      title={name}
+      detail={[tuneUp.name && format.raceKind(tuneUp), format.date(tuneUp.date, 'full')]
+        .filter(Boolean)
+        .join(' · ')}
+    >
+      {tuneUp.date >= today && (
+        <IconButton icon={Trash} label={t('tuneUps.remove', { name })} onPress={remove} />
+      )}
+    </Row>
+  );
+}
+
+export function TuneUpsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const plan = useSelector(selectFollowedPlan);
+  if (!plan) return <NoRace />;
+
+  return (
+    <Screen
+      title={t('tuneUps.title')}
+      footer={
+        <Button
+          icon={Plus}
+          label={t('tuneUps.add')}
+          onPress={() => navigation.navigate('AddTuneUp')}
+        />
+      }
+    >
+      {plan.tuneUps?.length ? (
+        <Group hint={t('tuneUps.intro')}>
+          {sortBy(plan.tuneUps, ['date']).map(tuneUp => (
+            <TuneUpRow key={tuneUp.id} tuneUp={tuneUp} plan={plan} />
+          ))}
+        </Group>
+      ) : (
+        <EmptyState icon={Medal} title={t('tuneUps.emptyTitle')} message={t('tuneUps.intro')} />
+      )}
+    </Screen>
+  );
+}

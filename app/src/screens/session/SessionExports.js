@@ -1,0 +1,44 @@
+import { uniq } from 'es-toolkit';
+import MonitorPlay from 'lucide-react-native/icons/monitor-play';
+import Watch from 'lucide-react-native/icons/watch';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Group, Row } from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useRun } from '../../hooks/useRun.js';
+import { shareFitWorkout, shareZwiftWorkout } from '../../store/exports/index.js';
+import { selectThresholds } from '../../store/zones/index.js';
+
+export function SessionExports({ session }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const run = useRun();
+  const { ftpW } = useSelector(state => selectThresholds(state, session.planId));
+  const sports = uniq(session.blocks.map(block => block.sport ?? session.sport));
+
+  return (
+    <Group label={t('exports.title')}>
+      {sports.map(sport => (
+        <Row
+          key={sport}
+          icon={Watch}
+          title={
+            sports.length > 1
+              ? t('exports.fitLeg', { sport: t(`sports.${sport}`) })
+              : t('exports.fit')
+          }
+          detail={t('exports.fitDetail')}
+          onPress={() => run(shareFitWorkout(session, sport))}
+        />
+      ))}
+      {sports.includes('bike') && (
+        <Row
+          icon={MonitorPlay}
+          title={t('exports.zwift')}
+          detail={t('exports.zwiftDetail', { ftp: format.power(ftpW).text })}
+          onPress={() => run(shareZwiftWorkout(session))}
+        />
+      )}
+    </Group>
+  );
+}

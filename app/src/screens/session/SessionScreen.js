@@ -1,0 +1,72 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { PlannedVsActual } from '../../components/activities/PlannedVsActual.js';
+import { SessionActions } from '../../components/training/SessionActions.js';
+import {
+  Button,
+  Card,
+  CardHeader,
+  EmptyState,
+  HeroCard,
+  Pill,
+  Screen,
+  SPORT_ICONS,
+  Text,
+} from '../../components/ui/index.js';
+import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/workout/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { selectSession } from '../../store/training/index.js';
+import { useColors } from '../../theme/index.js';
+import { SessionExports } from './SessionExports.js';
+import { TestPrompt } from './TestPrompt.js';
+
+export function SessionScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const colors = useColors();
+  const session = useSelector(state => selectSession(state, route.params.sessionId));
+
+  if (!session) {
+    return (
+      <Screen title={t('session.title')}>
+        <EmptyState
+          icon={CalendarX}
+          title={t('session.goneTitle')}
+          message={t('session.goneMessage')}
+        >
+          <Button label={t('common.back')} onPress={() => navigation.goBack()} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const { sport, title, intensity } = session;
+  const tint = colors.sport[sport];
+  return (
+    <Screen label={format.date(session.date, 'long')} title={t(`workouts.${title}.title`)}>
+      <Text tone="second">{t(`workouts.${title}.purpose`)}</Text>
+      <HeroCard tint={tint}>
+        <CardHeader
+          icon={SPORT_ICONS[sport]}
+          tint={tint}
+          label={`${t(`sports.${sport}`)} · ${t(`intensities.${intensity}`)}`}
+        >
+          <Pill label={t(`statuses.${session.status}`)} />
+        </CardHeader>
+        <WorkoutProfile blocks={session.blocks} height={88} />
+        <KeyTargets session={session} />
+      </HeroCard>
+      <SessionActions session={session} />
+      <PlannedVsActual session={session} />
+      <WorkoutBlocks session={session} />
+      <TestPrompt session={session} navigation={navigation} />
+      <Card tint={colors.accent}>
+        <CardHeader icon={Lightbulb} label={t('session.cues')} />
+        <Text>{t(`workouts.${title}.cues`)}</Text>
+      </Card>
+      <SessionExports session={session} />
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { shareCalendar } from './shareCalendar.js';
+export { shareFitWorkout, shareZwiftWorkout } from './shareWorkout.js';

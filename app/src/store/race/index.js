@@ -1,0 +1,39 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { judgeTargetTime, longestRecentS, predictRace, recentTrainingStart } from '@tercet/core';
+import { selectActivitiesBetween } from '../activities/index.js';
+import { selectToday } from '../device/selectors.js';
+import { write } from '../records/write.js';
+import { selectSessionsBetween } from '../training/index.js';
+import { selectThresholds } from '../zones/index.js';
+
+const recent = selectBetween => state =>
+  selectBetween(state, recentTrainingStart(selectToday(state)), selectToday(state));
+
+/** `{prediction, target}`, where `target` is absent if the plan has no target time. */
+export const selectForecast = createSelector(
+  [
+    (state, planId) => state.records.plan[planId],
+    selectThresholds,
+    recent(selectActivitiesBetween),
+    recent(selectSessionsBetween),
+    selectToday,
+  ],
+  (plan, thresholds, activities, sessions, today) => {
+    const longestS = longestRecentS({ plan, activities, sessions, thresholds }, today);
+    const prediction = predictRace(plan, thresholds, longestS);
+    const target = plan.targetTime
+      ? judgeTargetTime(plan, { prediction, thresholds }, today)
+      : undefined;
+    return { prediction, target };
+  },
+);
+
+export const setTargetTime = (planId, targetTime) => (dispatch, getState) =>
+  dispatch(write({ put: { plan: [{ ...getState().records.plan[planId], targetTime }] } }));
+
+const tickKey = (planId, item) => `raceChecklist/${planId}/${item}`;
+
+export const selectIsTicked = (state, planId, item) => state.local[tickKey(planId, item)] === true;
+
+export const setTicked = (planId, item, ticked) =>
+  write({ local: { [tickKey(planId, item)]: ticked } });
