@@ -13,7 +13,7 @@ export function devStrava({ url, clock }) {
     settings: {
       STRAVA_CLIENT_ID: '1234',
       STRAVA_CLIENT_SECRET: 'dev',
-      STRAVA_REDIRECT_URI: 'tercet-auth://localhost/strava',
+      STRAVA_REDIRECT_URI: 'app.tercet://localhost/strava',
       STRAVA_OAUTH_URL: `${url}/dev/strava/oauth`,
     },
   };

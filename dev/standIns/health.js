@@ -1,33 +1,23 @@
 import { Refusal } from '@tercet/core';
 import { noop } from 'es-toolkit';
+import { remembered } from './remembered.js';
 
-const LOG_KEY = 'dev.health.log';
-const ACCESS_KEY = 'dev.health.access';
 const PAGE_SIZE = 20;
 
-/**
- * A health store kept in `storage`. Its access is `granted`, `denied` as Android reports it, or
- * `hidden`: refused as on iOS, where the store just looks empty.
- */
-export function createHealth({ storage }) {
-  const listeners = new Set();
-  const storedLog = async () => JSON.parse(await storage.getItem(LOG_KEY)) ?? [];
-  const access = async () => (await storage.getItem(ACCESS_KEY)) ?? 'granted';
-  const setAccess = value => storage.setItem(ACCESS_KEY, value);
-  const workoutsOf = entries => entries.flatMap(({ workout }) => workout ?? []);
+const workoutsOf = entries => entries.flatMap(({ workout }) => workout ?? []);
+
+/** Access is `granted`, `denied` as Android reports it, or `hidden`: iOS's refusal looks empty. */
+export async function createHealth(storage) {
+  const log = await remembered(storage, 'healthLog', []);
+  const access = await remembered(storage, 'healthAccess', 'granted');
 
   async function readLog() {
-    if ((await access()) === 'denied') throw new Refusal('healthDenied');
-    return (await access()) === 'hidden' ? [] : storedLog();
-  }
-
-  async function changeLog(change) {
-    await storage.setItem(LOG_KEY, JSON.stringify(change(await storedLog())));
-    listeners.forEach(listener => listener());
+    if (access.get() === 'denied') throw new Refusal('healthDenied');
+    return access.get() === 'hidden' ? [] : log.get();
   }
 
   return {
-    connect: () => readLog().then(noop),
+    connect: readLog,
     disconnect: noop,
     listSince: async instant => workoutsOf(await readLog()).filter(w => w.endAt >= instant),
 
@@ -42,22 +32,19 @@ export function createHealth({ storage }) {
     },
 
     readRecordings: async ({ workoutId }) =>
-      (await readLog()).find(({ workout }) => workout?.workoutId === workoutId)?.recordings ?? {},
+      (await readLog()).findLast(({ workout }) => workout?.workoutId === workoutId)?.recordings ??
+      {},
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: log.subscribe,
 
     // Plays an athlete who goes to the settings and allows access.
-    openSettings: () => setAccess('granted'),
+    openSettings: () => access.set('granted'),
 
     access,
-    setAccess,
-    add: (...entries) => changeLog(log => [...log, ...entries]),
+    add: (...entries) => log.set([...log.get(), ...entries]),
     delete: deletedId =>
-      changeLog(log => [
-        ...log.map(entry => (entry.workout?.workoutId === deletedId ? {} : entry)),
+      log.set([
+        ...log.get().map(entry => (entry.workout?.workoutId === deletedId ? {} : entry)),
         { deletedId },
       ]),
   };

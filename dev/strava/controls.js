@@ -1,9 +1,11 @@
+import { unionBy } from 'es-toolkit';
 import { json, Router } from 'express';
 import { countReads } from './quota.js';
 
 /** What an athlete, or bad luck, can do on Strava's side. The dev panel posts these by name. */
 const CONTROLS = {
-  upload: (athlete, activities) => athlete.activities.push(...activities),
+  upload: (athlete, activities) =>
+    (athlete.activities = unionBy(athlete.activities, activities, ({ id }) => id)),
   deleteLast: athlete => athlete.activities.pop(),
   revoke: athlete => (athlete.grant = null),
   useUpQuota: (athlete, _, now) => countReads(athlete, now, athlete.readLimits[0]),

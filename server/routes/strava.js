@@ -21,7 +21,7 @@ const tokenRequest = z.object({ rejectedToken: short.optional() }).default({});
 function describe(grant) {
   if (!grant) return { status: 'disconnected' };
   const { athleteId, athleteName, readsPrivate, accessToken, refused } = grant;
-  if (refused) return { status: 'expired', athleteName };
+  if (refused) return { status: 'expired', athleteId, athleteName };
   return { status: 'connected', athleteId, athleteName, readsPrivate, accessToken };
 }
 

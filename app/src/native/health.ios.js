@@ -26,6 +26,17 @@ async function checkAccess() {
   if (status === AuthorizationRequestStatus.shouldRequest) throw new Refusal('healthUnasked');
 }
 
+async function withAccess(read) {
+  await checkAccess();
+  try {
+    return await read();
+  } catch (error) {
+    // The phone may have been locked meanwhile.
+    await checkAccess();
+    throw error;
+  }
+}
+
 async function queryPage(anchor) {
   try {
     return await queryWorkoutSamplesWithAnchor({ limit: PAGE_SIZE, anchor });
@@ -44,24 +55,24 @@ export const health = {
 
   disconnect: () => clearBackgroundTypes(),
 
-  async listSince(instant) {
-    await checkAccess();
-    const filter = { date: { startDate: new Date(instant) } };
-    return readWorkouts(await queryWorkoutSamples({ limit: 0, ascending: false, filter }));
-  },
+  listSince: instant =>
+    withAccess(async () => {
+      const filter = { date: { startDate: new Date(instant) } };
+      return readWorkouts(await queryWorkoutSamples({ limit: 0, ascending: false, filter }));
+    }),
 
-  async listChanges(cursor) {
-    await checkAccess();
-    const { workouts, deletedSamples, newAnchor } = await queryPage(cursor);
-    return {
-      workouts: await readWorkouts(workouts),
-      deletedIds: deletedSamples.map(({ uuid }) => uuid),
-      cursor: newAnchor,
-      hasMore: workouts.length + deletedSamples.length > 0,
-    };
-  },
+  listChanges: cursor =>
+    withAccess(async () => {
+      const { workouts, deletedSamples, newAnchor } = await queryPage(cursor);
+      return {
+        workouts: await readWorkouts(workouts),
+        deletedIds: deletedSamples.map(({ uuid }) => uuid),
+        cursor: newAnchor,
+        hasMore: workouts.length + deletedSamples.length > 0,
+      };
+    }),
 
-  readRecordings,
+  readRecordings: workout => withAccess(() => readRecordings(workout)),
   subscribe: listener => subscribeToChanges(WORKOUT, () => listener()).remove,
   openSettings: () => Linking.openURL('x-apple-health://'),
 };

@@ -10,29 +10,28 @@ import { health as healthKit } from './health.ios.js';
 jest.mock('@kingstinct/react-native-healthkit', () => require('../../../test/fakes/healthKit.js'));
 jest.mock('react-native-health-connect', () => require('../../../test/fakes/healthConnect.js'));
 
-const stored = new Map();
-const standIn = createHealth({
-  storage: { getItem: key => stored.get(key) ?? null, setItem: stored.set.bind(stored) },
-});
+let standIn;
 const writeToStandIn = ({ id, parts }) => standIn.add(healthEntry({ workoutId: id, ...parts[0] }));
 
 const PHONES = [
-  ['HealthKit', healthKit, writeToHealthKit, iphone.delete],
-  ['Health Connect', healthConnect, writeToHealthConnect, android.delete],
+  ['HealthKit', () => healthKit, writeToHealthKit, iphone.delete],
+  ['Health Connect', () => healthConnect, writeToHealthConnect, android.delete],
 ];
-const ALL = [...PHONES, ['the stand-in', standIn, writeToStandIn, standIn.delete]];
+const ALL = [...PHONES, ['the stand-in', () => standIn, writeToStandIn, id => standIn.delete(id)]];
 
 const RUN = { sport: 'run', startAt: '2027-01-05T17:00:00.000Z', durationS: 2000, speedMps: 4 };
 const runOn = day => ({ ...RUN, durationS: 200, startAt: new Date(2026, 0, day).toISOString() });
 
-beforeEach(() => {
+let health;
+
+beforeEach(async () => {
   iphone.reset();
   android.reset();
-  stored.clear();
+  standIn = await createHealth({ getItem: () => null, setItem: () => {} });
 });
 
-describe.each(ALL)('%s', (_name, health, write, remove) => {
-  beforeEach(() => health.connect());
+describe.each(ALL)('%s', (_name, open, write, remove) => {
+  beforeEach(() => (health = open()).connect());
 
   test('describes a ride and gives its recordings', async () => {
     await write({ id: 'a', parts: [{ ...RUN, sport: 'bike', speedMps: 8, hr: 140, powerW: 200 }] });
@@ -88,8 +87,8 @@ describe.each(ALL)('%s', (_name, health, write, remove) => {
   });
 });
 
-describe.each(PHONES)('%s', (_name, health, write) => {
-  beforeEach(() => health.connect());
+describe.each(PHONES)('%s', (_name, open, write) => {
+  beforeEach(() => (health = open()).connect());
 
   test.each(['swim', 'run', 'strength', 'other'])('knows %s, without power', async sport => {
     write({ id: 'a', parts: [{ ...RUN, sport, powerW: 330 }] });

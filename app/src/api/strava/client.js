@@ -1,26 +1,37 @@
 import { Refusal } from '@tercet/core';
-import axios from 'axios';
-import { fetchStravaAccess } from './connection.js';
+import { fetchStravaAccess, knownStravaAccess } from './connection.js';
 import { exhaustedUntil, scarceUntil } from './quota.js';
 import { readActivity, readRecording, STREAM_KEYS } from './replies.js';
+
+const REFUSALS = {
+  401: 'stravaRejectsApp',
+  403: 'stravaRejectsApp',
+  502: 'stravaUnreachable',
+  503: 'stravaUnreachable',
+  504: 'stravaUnreachable',
+};
 
 const lacksScope = ({ data }) => data?.errors?.[0]?.code === 'missing';
 const activityPath = ({ externalId }) => `/activities/${encodeURIComponent(externalId)}`;
 
 /** Reads one athlete's activities. Every failure is a Refusal that names its cause. */
-export function createStravaClient(services, { athleteId, readsPrivate, accessToken }) {
-  const { addresses, clock } = services;
-  const http = axios.create({
+export async function openStravaClient(services) {
+  const { athleteId, readsPrivate, accessToken } = await knownStravaAccess(services);
+  if (!accessToken) throw new Refusal('stravaExpired');
+
+  const { addresses, clock, http, signal } = services;
+  const strava = http.create({
     baseURL: addresses.stravaApi,
     timeout: 30_000,
     validateStatus: null,
+    signal,
   });
   let token = accessToken;
   let pauseEnd = null;
 
   async function send(path, params) {
     const headers = { Authorization: `Bearer ${token}` };
-    const response = await http.get(path, { params, headers }).catch(() => null);
+    const response = await strava.get(path, { params, headers }).catch(() => null);
     if (!response) throw new Refusal('stravaUnreachable');
     pauseEnd = scarceUntil(response.headers, clock.now());
     if (response.status === 401 && lacksScope(response)) throw new Refusal('stravaScope');
@@ -30,6 +41,10 @@ export function createStravaClient(services, { athleteId, readsPrivate, accessTo
   async function renewToken() {
     const renewed = await fetchStravaAccess(services, token);
     if (!renewed.accessToken) throw new Refusal('stravaExpired');
+    // Reconnected on another phone as someone else, or with less access: 404s would mislead.
+    if (renewed.athleteId !== athleteId || renewed.readsPrivate !== readsPrivate) {
+      throw new Refusal('stravaFailing');
+    }
     token = renewed.accessToken;
   }
 
@@ -46,7 +61,7 @@ export function createStravaClient(services, { athleteId, readsPrivate, accessTo
     if (status === 429) {
       throw new Refusal('stravaBusy', { until: exhaustedUntil(headers, clock.now()) });
     }
-    throw new Refusal(status === 401 || status === 403 ? 'stravaRejectsApp' : 'stravaFailing');
+    throw new Refusal(REFUSALS[status] ?? 'stravaFailing');
   }
 
   return {

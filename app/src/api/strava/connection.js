@@ -1,9 +1,6 @@
 // Our server's side of Strava: it holds the secret and the refresh token.
 import { Refusal } from '@tercet/core';
 
-// Never persisted, since the answer holds the access token.
-const queryKey = ['stravaAccess'];
-
 const REFUSALS = {
   strava_scope: 'stravaScope',
   strava_state: 'stravaTooSlow',
@@ -16,16 +13,18 @@ function refuse({ response }) {
 
 const post = (backend, path, body) => backend.post(path, body).then(({ data }) => data, refuse);
 
+const accessQuery = (backend, rejectedToken) => ({
+  // Not among the persisted keys, since the answer holds the access token.
+  queryKey: ['stravaAccess'],
+  queryFn: () => post(backend, '/strava/token', { rejectedToken }),
+});
+
 /** `{status}` and, when connected, the athlete and an access token other than `rejectedToken`. */
 export const fetchStravaAccess = ({ backend, queryClient }, rejectedToken) =>
-  queryClient.fetchQuery({
-    queryKey,
-    queryFn: () => post(backend, '/strava/token', { rejectedToken }),
-    staleTime: 0,
-    gcTime: 0,
-    retry: false,
-    networkMode: 'always',
-  });
+  queryClient.fetchQuery(accessQuery(backend, rejectedToken));
+
+export const knownStravaAccess = ({ backend, queryClient }) =>
+  queryClient.ensureQueryData(accessQuery(backend));
 
 /** Takes the athlete through Strava's consent page. Null if they turn back. */
 export async function authorizeStrava({ backend, stravaAuth }) {

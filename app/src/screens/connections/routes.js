@@ -1,1 +1,3 @@
-export const routes = {};
+import { ConnectionsScreen } from './ConnectionsScreen.js';
+
+export const routes = { Connections: ConnectionsScreen };

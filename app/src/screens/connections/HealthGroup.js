@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { useRun } from '../../hooks/useRun.js';
+import { disconnect } from '../../store/imports/index.js';
+import { ProblemNotice } from './ProblemNotice.js';
+import { ProviderGroup } from './ProviderGroup.js';
+import { useProvider } from './useProvider.js';
+import { Working } from './Working.js';
+
+export function HealthGroup() {
+  const { t } = useTranslation();
+  const run = useRun();
+  const health = useProvider('health');
+  return (
+    <ProviderGroup
+      provider={health}
+      detail={t('connections.health.about')}
+      hint={!health.isOn && t('connections.health.hint')}
+      onSwitchOff={() => run(disconnect('health'))}
+    >
+      {!health.hasHistory && (
+        <Working title={t('connections.history.title')} detail={t('connections.history.detail')} />
+      )}
+      {health.hasHistory && !health.foundAt && (
+        <ProblemNotice
+          provider={health}
+          problem="healthEmpty"
+          title={t('connections.health.empty')}
+        />
+      )}
+    </ProviderGroup>
+  );
+}

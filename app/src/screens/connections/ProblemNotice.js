@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { Button, Notice } from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useRun } from '../../hooks/useRun.js';
+import { useServices } from '../../hooks/useServices.js';
+import { connect } from '../../store/imports/index.js';
+
+const REMEDIES = {
+  stravaExpired: 'reconnect',
+  stravaScope: 'reconnect',
+  healthUnasked: 'reconnect',
+  healthDenied: 'settings',
+  healthEmpty: 'settings',
+  healthOutdated: 'install',
+};
+
+/** What went wrong and, where the athlete can put it right, the button that does. */
+export function ProblemNotice({ provider: { id, name, status, resumeAt }, problem, title }) {
+  const { t } = useTranslation();
+  const { health, platform } = useServices();
+  const format = useFormat();
+  const run = useRun();
+  const remedy = REMEDIES[problem];
+  const message = t(`refusals.${problem}`, {
+    name,
+    moment: resumeAt && format.moment(resumeAt),
+    directions: t(`connections.health.directions.${platform}`),
+  });
+  return (
+    <>
+      <Notice
+        tone={status === 'connected' ? 'accent' : 'warning'}
+        title={title}
+        message={message}
+      />
+      {remedy && (
+        <Button
+          small
+          variant={remedy === 'reconnect' ? 'primary' : 'secondary'}
+          label={t(`connections.remedies.${remedy}`)}
+          onPress={() => run(remedy === 'reconnect' ? connect(id) : () => health.openSettings())}
+        />
+      )}
+    </>
+  );
+}

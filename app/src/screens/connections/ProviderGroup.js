@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Group, Pill, Row, Stack, SwitchRow, Text, useConfirm } from '../../components/ui/index.js';
+import { useRun } from '../../hooks/useRun.js';
+import { connect, removeImported, selectSourcesFrom } from '../../store/imports/index.js';
+import { GUTTER } from '../../theme/index.js';
+import { ProblemNotice } from './ProblemNotice.js';
+
+const TONES = { connected: 'success', syncing: 'accent', expired: 'warning', error: 'danger' };
+
+function Status({ provider, count }) {
+  const { t } = useTranslation();
+  const status = provider.isSyncing ? 'syncing' : provider.status;
+  return (
+    <Stack row wrap justify="space-between">
+      <Pill label={t(`connections.status.${status}`)} tone={TONES[status]} />
+      <Text variant="rowTitle">{t('connections.imported', { count })}</Text>
+    </Stack>
+  );
+}
+
+function RemoveRow({ provider: { id, name }, count }) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const run = useRun();
+
+  async function remove() {
+    const isSure = await confirm({
+      title: t('connections.remove.question', { name }),
+      message: t(`connections.${id}.removal`),
+      confirmLabel: t('connections.remove.confirm'),
+      danger: true,
+    });
+    if (isSure) await run(removeImported(id), t('connections.remove.done'));
+  }
+
+  return (
+    <Row
+      title={t('connections.remove.title')}
+      detail={t('connections.imported', { count })}
+      tone="danger"
+      chevron={false}
+      onPress={remove}
+    />
+  );
+}
+
+/** A provider's switch and state. Children show while it is on and nothing is wrong. */
+export function ProviderGroup({ provider, detail, hint, onSwitchOff, children }) {
+  const { id, name, icon, tint, isOn, problem } = provider;
+  const run = useRun();
+  const count = useSelector(state => selectSourcesFrom(state, id).length);
+  const [switchingTo, setSwitchingTo] = useState(null);
+
+  async function flip(on) {
+    setSwitchingTo(on);
+    await (on ? run(connect(id)) : onSwitchOff(count));
+    setSwitchingTo(null);
+  }
+
+  return (
+    <Group hint={hint}>
+      <SwitchRow
+        icon={icon}
+        tint={tint}
+        title={name}
+        detail={detail}
+        value={switchingTo ?? isOn}
+        disabled={switchingTo !== null}
+        onChange={flip}
+      />
+      {(isOn || problem) && (
+        <Stack style={styles.state}>
+          {isOn && <Status provider={provider} count={count} />}
+          {problem ? <ProblemNotice provider={provider} problem={problem} /> : children}
+        </Stack>
+      )}
+      {!isOn && count > 0 && <RemoveRow provider={provider} count={count} />}
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { padding: GUTTER },
+});

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Ring } from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { selectDetailProgress } from '../../store/imports/index.js';
+import { Working } from './Working.js';
+
+export function StravaProgress({ provider: { hasHistory, resumeAt, tint } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { done, total } = useSelector(selectDetailProgress);
+  if (!hasHistory) {
+    return (
+      <Working title={t('connections.history.title')} detail={t('connections.history.detail')} />
+    );
+  }
+  if (done === total) return null;
+  return (
+    <Working
+      title={t('connections.details.title', { done, total })}
+      detail={
+        resumeAt
+          ? t('connections.details.paused', { moment: format.moment(resumeAt) })
+          : t('connections.details.running')
+      }
+      gauge={<Ring progress={done / total} size={40} thickness={6} color={tint} />}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { Refusal } from '@tercet/core';
+import dayjs from 'dayjs';
+import { resetConnection, syncedAt, updateConnection } from '../connection.js';
+import { isOn, selectConnection } from '../selectors.js';
+import { saveWorkouts } from './saveWorkouts.js';
+
+const RECENT_DAYS = 28;
+// On Android a workout's figures can arrive after the workout, and are not announced as changes.
+const REREAD_DAYS = 2;
+
+export const connect =
+  () =>
+  async (dispatch, _getState, { health }) => {
+    try {
+      await health.connect();
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      await dispatch(resetConnection('health', { status: 'disconnected', problem: error.code }));
+      return false;
+    }
+    await dispatch(resetConnection('health', { status: 'connected' }));
+    return true;
+  };
+
+export const disconnect =
+  () =>
+  (_dispatch, _getState, { health }) =>
+    health.disconnect();
+
+/** Imports one page of the history or, once that is in, of later changes. True if more wait. */
+export const backfillStep =
+  () =>
+  async (dispatch, getState, { health, clock }) => {
+    const connection = selectConnection(getState(), 'health');
+    const page = await health.listChanges(connection.cursor ?? undefined);
+    await dispatch(saveWorkouts(page));
+
+    const foundAt = connection.foundAt ?? (page.workouts.length ? clock.now().toISOString() : null);
+    // A store that looks empty may be hiding everything, so its cursor is not worth keeping.
+    const cursor = foundAt || page.hasMore ? page.cursor : null;
+    const hasHistory = connection.hasHistory || !page.hasMore;
+    await dispatch(updateConnection('health', { cursor, foundAt, hasHistory }));
+    return page.hasMore;
+  };
+
+export const importRecent =
+  () =>
+  async (dispatch, getState, { health, clock }) => {
+    const connection = selectConnection(getState(), 'health');
+    if (!isOn(connection)) return;
+    const now = clock.now();
+    const since = connection.foundAt
+      ? dayjs(connection.foundAt).subtract(REREAD_DAYS, 'day')
+      : dayjs(now).subtract(RECENT_DAYS, 'day');
+    const workouts = await health.listSince(since.toISOString());
+    await dispatch(saveWorkouts({ workouts }));
+    if (connection.hasHistory) await dispatch(backfillStep());
+
+    const found = workouts.length > 0 && { foundAt: now.toISOString() };
+    await dispatch(updateConnection('health', { ...syncedAt(now), ...found }));
+  };

@@ -1,0 +1,42 @@
+import { sourceId, summariseRecording } from '@tercet/core';
+import dayjs from 'dayjs';
+import { compact } from 'es-toolkit';
+import { label, measured } from '../../../api/providerValues.js';
+
+const externalIdOf = ({ workoutId, leg }) => (leg == null ? workoutId : `${workoutId}#${leg}`);
+
+export const healthSourceId = workout => sourceId('health', externalIdOf(workout));
+
+export function toSource(workout) {
+  const start = dayjs(workout.startAt);
+  const utcOffsetS = workout.utcOffsetS ?? (start.utcOffset() * 60 || 0);
+  const elapsedS = dayjs(workout.endAt).diff(start, 'second');
+  return {
+    id: healthSourceId(workout),
+    provider: 'health',
+    externalId: externalIdOf(workout),
+    sport: workout.sport,
+    name: label(workout.name),
+    device: label(workout.device),
+    startAt: workout.startAt,
+    localDate: start.add(utcOffsetS, 'second').toISOString().slice(0, 10),
+    utcOffsetS,
+    durationS: Math.min(measured(workout.durationS) ?? elapsedS, elapsedS),
+    elapsedS,
+    distanceM: measured(workout.distanceM, 1),
+    elevationM: measured(workout.elevationM),
+    avgHr: measured(workout.avgHr),
+    avgPowerW: measured(workout.avgPowerW),
+  };
+}
+
+/** A health store keeps each sensor on its own time axis. Measured distance beats summed speed. */
+export function summariseRecordings(sport, { speed, distance, power }) {
+  const summaries = compact([distance ?? speed, power]).map(recording =>
+    summariseRecording({ sport, ...recording }),
+  );
+  return {
+    speedSeries: summaries[0]?.speedSeries ?? [],
+    bests: Object.assign({}, ...summaries.map(({ bests }) => bests)),
+  };
+}

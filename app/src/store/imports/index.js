@@ -1,0 +1,13 @@
+export { connect, disconnect, importActivities, removeImported } from './importActivities.js';
+export {
+  isOn,
+  selectConnection,
+  selectHasConnection,
+  selectIsAtWork,
+  selectIsBackfilling,
+  selectIsStalled,
+  selectLastImportAt,
+  selectSourcesFrom,
+} from './selectors.js';
+export { importDetails } from './strava/importDetails.js';
+export { selectDetailProgress } from './strava/selectors.js';

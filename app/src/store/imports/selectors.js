@@ -1,0 +1,47 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { compact, groupBy } from 'es-toolkit';
+import { selectAll } from '../records/selectors.js';
+
+export const CONNECTIONS = ['health', 'strava'];
+
+const DISCONNECTED = { status: 'disconnected' };
+const NONE = [];
+
+/**
+ * `status` is disconnected, connected, expired or error. `problem` is the code of the refusal that
+ * ended the last attempt, and `resumeAt` the instant at which the work goes on by itself.
+ */
+export const selectConnection = (state, provider) =>
+  state.local[`${provider}Connection`] ?? DISCONNECTED;
+
+export const isOn = connection => connection.status !== 'disconnected';
+
+const connectionsOf = state => CONNECTIONS.map(provider => selectConnection(state, provider));
+
+export const selectHasConnection = state => connectionsOf(state).some(isOn);
+export const selectLastImportAt = state =>
+  compact(connectionsOf(state).map(({ lastSyncAt }) => lastSyncAt))
+    .sort()
+    .at(-1);
+
+/** Whether a connection has stopped in a way that only the athlete can mend. */
+export const selectIsStalled = state =>
+  connectionsOf(state).some(
+    connection => isOn(connection) && Boolean(connection.problem) && !connection.resumeAt,
+  );
+
+export const selectIsAtWork = (state, stage, provider) => state.imports[stage][provider] > 0;
+
+/** Whether recent weeks are still arriving, so that nothing should be concluded from them yet. */
+export const selectIsBackfilling = state =>
+  CONNECTIONS.some(provider => {
+    const { status, lastSyncAt } = selectConnection(state, provider);
+    return selectIsAtWork(state, 'recent', provider) || (status === 'connected' && !lastSyncAt);
+  });
+
+const selectSourcesByProvider = createSelector([selectAll('source')], sources =>
+  groupBy(sources, source => source.provider),
+);
+
+export const selectSourcesFrom = (state, provider) =>
+  selectSourcesByProvider(state)[provider] ?? NONE;

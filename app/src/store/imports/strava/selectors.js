@@ -1,0 +1,23 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { selectConnection, selectSourcesFrom } from '../selectors.js';
+
+/** What came from the Strava athlete who is connected now, less what was deleted in Tercet. */
+export const selectFollowedSources = createSelector(
+  [
+    state => selectSourcesFrom(state, 'strava'),
+    state => selectConnection(state, 'strava').athleteId,
+    state => state.records.sourceDecision,
+  ],
+  (sources, athleteId, decisions) =>
+    sources.filter(
+      ({ id, ownerId }) => athleteId && ownerId === athleteId && !decisions[id]?.deleted,
+    ),
+);
+
+export const selectDetailProgress = createSelector(
+  [selectFollowedSources, state => state.records.sourceDetail],
+  (sources, details) => ({
+    total: sources.length,
+    done: sources.filter(({ id }) => details[id]).length,
+  }),
+);

@@ -1,0 +1,103 @@
+import { Refusal } from '@tercet/core';
+import { range } from 'es-toolkit';
+import { beforeEachPhone } from './eachPhone.js';
+import { healthEntry } from './healthSamples.js';
+
+let phone;
+beforeEachPhone(given => (phone = given));
+
+const RUN = { startAt: '2027-01-06T18:00:00.000Z', durationS: 1800 };
+const oldRuns = count =>
+  range(count).map(day =>
+    healthEntry({ startAt: new Date(2025, 0, day).toISOString(), durationS: 600 }),
+  );
+const connection = () => phone.connection('health');
+
+test('a ride arrives with its curve and best power, also offline', async () => {
+  phone.network.online.set(false);
+  await phone.health.add(healthEntry({ ...RUN, sport: 'bike', speedMps: 8, powerW: 210, hr: 0 }));
+  await phone.connect('health');
+  expect(phone.activities()).toMatchObject([
+    {
+      calories: 360,
+      avgHr: null,
+      curveSourceId: expect.any(String),
+      bests: { best20minPower: 210 },
+    },
+  ]);
+});
+
+test("a run just after Berlin's midnight counts in the new year", async () => {
+  await phone.health.add(healthEntry({ ...RUN, startAt: '2026-12-31T23:30:00.000Z' }));
+  await phone.connect('health');
+  expect(phone.activities()).toMatchObject([{ localDate: '2027-01-01' }]);
+});
+
+test('a hidden refusal shows as an empty store, and the history comes once it is lifted', async () => {
+  await phone.health.add(...oldRuns(3));
+  phone.health.access.set('hidden');
+  await phone.connect('health');
+  expect(connection()).toMatchObject({ hasHistory: true, foundAt: null, cursor: null });
+  phone.health.access.set('granted');
+  await phone.sync();
+  expect(phone.activities()).toHaveLength(3);
+});
+
+test('denied access leaves the switch off, or shows as an error once it is on', async () => {
+  phone.health.access.set('denied');
+  await phone.connect('health');
+  expect(connection()).toEqual({ status: 'disconnected', problem: 'healthDenied' });
+  phone.health.access.set('granted');
+  await phone.connect('health');
+  phone.health.access.set('denied');
+  await phone.sync();
+  expect(connection()).toMatchObject({ status: 'error', problem: 'healthDenied' });
+});
+
+test('a history that runs into the quota goes on from its page', async () => {
+  const { listChanges } = phone.health;
+  const cursors = [];
+  phone.health.listChanges = cursor =>
+    cursors.push(cursor) === 2 ? Promise.reject(new Refusal('healthBusy')) : listChanges(cursor);
+  await phone.health.add(...oldRuns(50));
+  await phone.connect('health');
+  expect([connection().status, phone.activities().length]).toEqual(['connected', 20]);
+  await phone.restart();
+  expect(phone.activities()).toHaveLength(50);
+  expect(cursors).toEqual([undefined, 20, 20, 40]);
+});
+
+test('deleting a triathlon in the health store takes all its legs', async () => {
+  const legs = ['swim', 'bike', 'run'].map((sport, leg) =>
+    healthEntry({
+      ...RUN,
+      workoutId: 'race',
+      leg,
+      sport,
+      startAt: `2027-01-03T1${leg}:00:00.000Z`,
+    }),
+  );
+  await phone.health.add(...legs, healthEntry(RUN));
+  await phone.connect('health');
+  expect(phone.activities()).toHaveLength(4);
+  await phone.health.delete('race');
+  await phone.sync();
+  expect(phone.activities()).toHaveLength(1);
+});
+
+test('figures that arrive after their workout, unannounced, are picked up', async () => {
+  const entry = healthEntry(RUN);
+  await phone.health.add(entry);
+  await phone.connect('health');
+  entry.workout.avgHr = 151.4;
+  await phone.sync();
+  expect(phone.activities()).toMatchObject([{ avgHr: 151 }]);
+});
+
+test('a recording that cannot be read is reported, and its workout kept', async () => {
+  phone.health.readRecordings = () => Promise.reject(new Error('Unexpected empty response'));
+  await phone.health.add(...oldRuns(1));
+  await phone.connect('health');
+  expect(phone.activities()).toMatchObject([{ distanceM: 1800 }]);
+  expect(phone.crashReports.errors.splice(0)).toHaveLength(1);
+});
