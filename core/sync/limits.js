@@ -1,4 +1,5 @@
-const MB = 1024 * 1024;
-
 export const MAX_SYNC_ENTRIES = 50;
-export const MAX_IMAGE_BYTES = 5 * MB;
+export const MAX_IMAGE_BYTES = 5 * 1024 * 1024;
+
+// Not SVG, which can hold scripts.
+export const IMAGE_TYPES = ['image/png', 'image/jpeg', 'image/webp', 'image/heic', 'image/gif'];

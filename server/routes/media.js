@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_IMAGE_BYTES } from '@tercet/core';
+import { IMAGE_TYPES, MAX_IMAGE_BYTES } from '@tercet/core';
 import { sumBy } from 'es-toolkit';
 import { Router } from 'express';
 import { fileTypeFromBuffer } from 'file-type';
@@ -10,8 +10,6 @@ import { inTransaction } from '../db/pool.js';
 import { lockAthlete } from '../db/users.js';
 import { HttpError } from '../HttpError.js';
 
-// Not SVG, which can hold scripts.
-const IMAGE_TYPES = ['image/png', 'image/jpeg', 'image/webp', 'image/heic', 'image/gif'];
 const MAX_IMAGES = 1000;
 
 const fieldsSchema = z.object({

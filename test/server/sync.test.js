@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { RECORD_KINDS } from '@tercet/core';
 import { range } from 'es-toolkit';
-import { sampleRecord } from '../support/sampleRecords.js';
+import { sampleRecord, sampleReplan } from '../support/sampleRecords.js';
 import { startTestServer } from '../support/server.js';
 import { entryPutting, pullAll, sync } from './syncCalls.js';
 
@@ -15,15 +15,7 @@ beforeEach(async () => {
 });
 afterAll(() => server.close());
 
-const replan = (raceName, sessionIds) => ({
-  id: randomUUID(),
-  replan: 'plan',
-  put: {
-    session: sessionIds.map(id => sampleRecord('session', { id })),
-    phase: [sampleRecord('phase', { id: raceName })],
-    plan: [sampleRecord('plan', { raceName })],
-  },
-});
+const replan = (raceName, ids) => ({ id: randomUUID(), ...sampleReplan(raceName, ids) });
 
 test("every kind of record comes back as it was sent, with a newer app's fields", async () => {
   const entries = RECORD_KINDS.map(kind => entryPutting(kind, { newer: { field: [1, null] } }));

@@ -62,6 +62,15 @@ const SAMPLES = {
 /** A valid record of any kind. Its id is the kind's name unless `fields` gives another. */
 export const sampleRecord = (kind, fields) => ({ id: kind, ...SAMPLES[kind], ...fields });
 
+export const sampleReplan = (raceName, sessionIds) => ({
+  replan: 'plan',
+  put: {
+    session: sessionIds.map(id => sampleRecord('session', { id })),
+    phase: [sampleRecord('phase', { id: raceName })],
+    plan: [sampleRecord('plan', { raceName })],
+  },
+});
+
 export const SAMPLE_PNG = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVR4nGP4ulAOAARDAbWtTjxDAAAAAElFTkSuQmCC',
   'base64',

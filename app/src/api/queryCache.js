@@ -8,13 +8,17 @@ const PERSISTED_QUERIES = ['profile', 'premium', 'connections'];
 const isPersisted = query =>
   PERSISTED_QUERIES.includes(query.queryKey[0]) && query.state.data !== undefined;
 
+const keyOf = userId => `queries:${userId}`;
+
+export const removeQueryCache = (storage, userId) => storage.removeItem(keyOf(userId));
+
 export async function openQueryCache(storage, userId) {
   const queryClient = new QueryClient({
     defaultOptions: { queries: { gcTime: Infinity, networkMode: 'always', retry: false } },
   });
   const persister = createAsyncStoragePersister({
     storage,
-    key: `queries:${userId}`,
+    key: keyOf(userId),
     throttleTime: 0,
   });
   const [stopPersisting, restored] = persistQueryClient({

@@ -1,8 +1,11 @@
+import { limitAsync } from 'es-toolkit';
 import { changeStatements } from './changeStatements.js';
+import { imagesIn } from './images.js';
 import { migrate } from './migrations.js';
+import { outboxIn } from './outbox.js';
 
 export async function openAccountDatabase(driver, userId) {
-  const connection = await driver.open(`tercet-${userId}.sqlite`);
+  const connection = await driver.open(`tercet-${userId}`);
   await migrate(connection);
 
   return {
@@ -29,6 +32,10 @@ export async function openAccountDatabase(driver, userId) {
     },
 
     write: change => connection.batch(changeStatements(change)),
+    /** For work that reads, then writes, and must see no other write in between. */
+    inTurn: limitAsync(work => work(), 1),
+    outbox: outboxIn(connection),
+    images: imagesIn(connection),
     close: () => connection.close(),
     destroy: () => connection.destroy(),
   };

@@ -1,25 +1,41 @@
+import { splitChange, touchesRecords } from '@tercet/core';
 import { v4 as uuid } from 'uuid';
 
 const PUT = 'INSERT OR REPLACE INTO records (kind, id, body) VALUES (?, ?, ?)';
 const REMOVE = 'DELETE FROM records WHERE kind = ? AND id = ?';
 const SET_LOCAL = 'INSERT OR REPLACE INTO local_values (key, value) VALUES (?, ?)';
-const ENQUEUE = 'INSERT INTO outbox (id, change) VALUES (?, ?)';
+const ENQUEUE = 'INSERT INTO outbox (id, size, change) VALUES (?, ?, ?)';
+const PUT_IMAGE = `INSERT OR REPLACE INTO images (id, state, purpose, type, base64)
+                   VALUES (?, ?, ?, ?, ?)`;
+const DROP_OLD_AVATARS = "DELETE FROM images WHERE purpose = 'avatar' AND id IS NOT ?";
+
+const LARGE_ENTRY_SIZE = 1_000_000;
 
 const forEachKind = (itemsByKind, statement) =>
   Object.entries(itemsByKind).flatMap(([kind, items]) => items.map(item => statement(kind, item)));
 
-/** The rows of a change and, where it touches records, its outbox entry. */
-export function changeStatements({ put = {}, remove = {}, local = {}, replan }) {
-  const rows = [
-    ...forEachKind(remove, (kind, id) => [REMOVE, [kind, id]]),
-    ...forEachKind(put, (kind, record) => [PUT, [kind, record.id, JSON.stringify(record)]]),
-  ];
-  return [
-    ...rows,
-    ...(rows.length ? [[ENQUEUE, [uuid(), JSON.stringify({ put, remove, replan })]]] : []),
-    ...Object.entries(local).map(([key, value]) => [
-      SET_LOCAL,
-      [key, JSON.stringify(value ?? null)],
-    ]),
-  ];
+export const imageStatement = ({ id, purpose, type, base64 }, state) => [
+  PUT_IMAGE,
+  [id, state, purpose, type, base64],
+];
+
+export const rowStatements = ({ put = {}, remove = {}, local = {}, image }) => [
+  ...forEachKind(remove, (kind, id) => [REMOVE, [kind, id]]),
+  ...forEachKind(put, (kind, record) => [PUT, [kind, record.id, JSON.stringify(record)]]),
+  ...Object.entries(local).map(([key, value]) => [SET_LOCAL, [key, JSON.stringify(value ?? null)]]),
+  ...(image ? [imageStatement(image, 'unsent')] : []),
+  ...(put.avatar || remove.avatar ? [[DROP_OLD_AVATARS, [put.avatar?.[0]?.mediaId ?? null]]] : []),
+];
+
+export function entryStatements({ put, remove, replan }) {
+  const change = { put, remove, replan };
+  if (!touchesRecords(change)) return [];
+  const whole = JSON.stringify(change);
+  const texts =
+    whole.length > LARGE_ENTRY_SIZE
+      ? splitChange(change).map(piece => JSON.stringify(piece))
+      : [whole];
+  return texts.map(text => [ENQUEUE, [uuid(), text.length, text]]);
 }
+
+export const changeStatements = change => [...rowStatements(change), ...entryStatements(change)];

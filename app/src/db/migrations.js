@@ -10,7 +10,19 @@ export const MIGRATIONS = [
     `CREATE TABLE outbox (
        position INTEGER PRIMARY KEY AUTOINCREMENT,
        id TEXT NOT NULL UNIQUE,
+       state TEXT NOT NULL DEFAULT 'unsent' CHECK (state IN ('unsent', 'sent', 'refused')),
+       answered_at TEXT,
+       size INTEGER NOT NULL,
        change TEXT NOT NULL
+     )`,
+    'CREATE INDEX outbox_state ON outbox (state, answered_at)',
+    'CREATE TABLE held_changes (position INTEGER PRIMARY KEY, change TEXT NOT NULL)',
+    `CREATE TABLE images (
+       id TEXT PRIMARY KEY,
+       state TEXT NOT NULL CHECK (state IN ('unsent', 'sent', 'refused')),
+       purpose TEXT NOT NULL,
+       type TEXT NOT NULL,
+       base64 TEXT NOT NULL
      )`,
     'CREATE TABLE local_values (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
   ],

@@ -4,7 +4,9 @@ import { RECORD_KINDS } from '@tercet/core';
 /** Speed curves stay in the database until they are shown. */
 export const LOADED_KINDS = RECORD_KINDS.filter(kind => kind !== 'sourceCurve');
 
+/** A change made here or, with `pulled`, on another phone. */
 export const changeWritten = createAction('records/changeWritten');
+export const changeQueued = createAction('records/changeQueued');
 
 const NO_RECORDS = Object.fromEntries(LOADED_KINDS.map(kind => [kind, {}]));
 

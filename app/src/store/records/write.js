@@ -1,40 +1,26 @@
-import { Refusal, recordSchemas } from '@tercet/core';
-import { mapValues } from 'es-toolkit';
-import { LOADED_KINDS, changeWritten } from './recordsSlice.js';
-
-function leftOutOfReplan(records, kind, { put, replan }) {
-  const kept = new Set(put[kind].map(record => record.id));
-  return Object.values(records[kind])
-    .filter(record => record.planId === replan && !kept.has(record.id))
-    .map(record => record.id);
-}
-
-function completed(change, records) {
-  const put = mapValues(change.put ?? {}, (items, kind) =>
-    items.map(item => recordSchemas[kind].parse(item)),
-  );
-  if (!change.replan) return { ...change, put };
-  const phase = leftOutOfReplan(records, 'phase', change);
-  const session = leftOutOfReplan(records, 'session', change);
-  return { ...change, put, remove: { ...change.remove, phase, session } };
-}
+import { Refusal, touchesRecords } from '@tercet/core';
+import { completed } from './completed.js';
+import { LOADED_KINDS, changeQueued, changeWritten } from './recordsSlice.js';
 
 /**
  * The one write path: rows and their outbox entry in one transaction, and only then Redux.
- * A change is `{put: {kind: records}, remove: {kind: ids}, local: {key: value}, replan: planId}`.
+ * A change is `{put: {kind: records}, remove: {kind: ids}, local: {key: value}, replan: planId}`,
+ * and may bring an `image` to upload.
  */
 export const write =
   draft =>
-  async (dispatch, getState, { db, crashReports }) => {
-    const change = completed(draft, getState().records);
-    try {
-      await db.write(change);
-    } catch (error) {
-      crashReports.record(error);
-      throw new Refusal('writeFailed');
-    }
-    dispatch(changeWritten(change));
-  };
+  (dispatch, getState, { db, crashReports }) =>
+    db.inTurn(async () => {
+      const change = completed(draft, getState().records);
+      try {
+        await db.write(change);
+      } catch (error) {
+        crashReports.record(error);
+        throw new Refusal('writeFailed');
+      }
+      dispatch(changeWritten(change));
+      if (touchesRecords(change) || change.image) dispatch(changeQueued());
+    });
 
 function inverseOf({ put = {}, remove = {} }, records) {
   const inverse = { put: {}, remove: {} };

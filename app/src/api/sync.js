@@ -1,0 +1,23 @@
+import { Refusal } from '@tercet/core';
+import * as z from 'zod';
+import { LONG_TIMEOUT_MS } from './backend.js';
+
+// Records are not held to this app's schemas, since a newer app may have written them.
+const identified = z.custom(record => typeof record?.id === 'string');
+
+const replySchema = z.object({
+  cursor: z.int(),
+  latest: z.int(),
+  lastEntryId: z.string().nullable(),
+  refused: z.array(identified),
+  put: z.record(z.string(), z.array(identified)),
+  remove: z.record(z.string(), z.array(z.string())),
+});
+
+export async function postSync(backend, request) {
+  const response = await backend.post('/sync', request, { timeout: LONG_TIMEOUT_MS });
+  const { data: reply } = replySchema.safeParse(response.data);
+  // A hotel's login page answers 200 too.
+  if (!reply) throw new Refusal('serverUnreachable');
+  return reply;
+}

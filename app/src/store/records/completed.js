@@ -1,0 +1,28 @@
+import { PLAN_PART_KINDS, recordSchemas } from '@tercet/core';
+import { difference, mapValues, omitBy, union } from 'es-toolkit';
+
+export const idsOf = (records = []) => records.map(record => record.id);
+
+export const idsInPlans = (byId, planIds) =>
+  idsOf(Object.values(byId).filter(record => planIds.includes(record.planId)));
+
+/** An edit keeps the fields that a newer app wrote. A re-planned session is a new one. */
+function checked(kind, record, stored) {
+  const schema = recordSchemas[kind];
+  if (!stored || PLAN_PART_KINDS.includes(kind)) return schema.parse(record);
+  return schema.parse({ ...omitBy(stored, (_, field) => field in schema.shape), ...record });
+}
+
+/** A draft with its records checked, and with all that it removes spelled out. */
+export function completed(draft, records) {
+  const put = mapValues(draft.put ?? {}, (items, kind) =>
+    items.map(item => checked(kind, item, records[kind]?.[item.id])),
+  );
+  const remove = { ...draft.remove };
+  const planIds = (remove.plan ?? []).concat(draft.replan ?? []);
+  for (const kind of planIds.length ? PLAN_PART_KINDS : []) {
+    const leftOut = difference(idsInPlans(records[kind], planIds), idsOf(put[kind]));
+    remove[kind] = union(remove[kind] ?? [], leftOut);
+  }
+  return { ...draft, put, remove };
+}

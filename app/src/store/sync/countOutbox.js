@@ -1,0 +1,24 @@
+import { pickBy, uniq } from 'es-toolkit';
+import { outboxCounted } from './syncSlice.js';
+
+const kindsOf = ({ put = {}, remove = {} }) =>
+  [put, remove].flatMap(itemsByKind => Object.keys(pickBy(itemsByKind, items => items.length)));
+
+export const countOutbox =
+  () =>
+  (dispatch, _getState, { db }) =>
+    db.inTurn(async () => {
+      const [unsentCount, unsentImages, refused, refusedImages] = await Promise.all([
+        db.outbox.countUnsent(),
+        db.images.list('unsent'),
+        db.outbox.readRefused(),
+        db.images.list('refused'),
+      ]);
+      dispatch(
+        outboxCounted({
+          unsentCount: unsentCount + unsentImages.length,
+          refusedCount: refused.length + refusedImages.length,
+          refusedKinds: uniq([...refused.flatMap(kindsOf), ...refusedImages.map(() => 'image')]),
+        }),
+      );
+    });

@@ -1,0 +1,65 @@
+import { write } from '../../app/src/store/records/write.js';
+import {
+  selectRefusedKinds,
+  selectSyncStatus,
+  syncEverything,
+} from '../../app/src/store/sync/index.js';
+import { sampleReplan } from '../support/sampleRecords.js';
+import { setUpPhones, statusError } from './phones.js';
+
+const world = setUpPhones();
+
+/** Acts as a server too old to know a kind. */
+const notKnowing = kind => (request, send) =>
+  send({ ...request, data: request.data?.replaceAll(`"${kind}":[{`, '"unknown":[{') });
+
+test('a refused entry is kept and shown, holds up no other, and is taken later', async () => {
+  const phone = await world.newPhone();
+  phone.wire = notKnowing('timeOff');
+  await phone.put('timeOff');
+  await phone.put('test');
+  await phone.sync();
+  const tablet = await world.newPhone();
+
+  expect(tablet.state().records).toEqual({ ...phone.state().records, timeOff: {} });
+  expect(selectRefusedKinds(phone.state())).toEqual(['timeOff']);
+
+  await phone.close();
+  phone.mend();
+  await phone.launch();
+  await phone.dispatch(syncEverything());
+  await tablet.sync();
+  expect(selectSyncStatus(phone.state())).toBe('synced');
+  expect(tablet.state().records.timeOff).toHaveProperty('timeOff');
+});
+
+test("the server's older copy does not overwrite a refused edit", async () => {
+  const [phone, tablet] = [await world.newPhone(), await world.newPhone()];
+  await tablet.dispatch(write(sampleReplan('Old', ['a', 'b'])));
+  await tablet.sync();
+  phone.wire = notKnowing('plan');
+  await phone.dispatch(write(sampleReplan('New', ['b', 'c'])));
+  const { records } = phone.state();
+  await phone.sync();
+  expect(phone.state().records).toEqual(records);
+
+  phone.mend();
+  await phone.dispatch(syncEverything());
+  await tablet.sync();
+  expect(tablet.state().records).toEqual(records);
+});
+
+test('an entry that is taken late does not undo the edits after it', async () => {
+  const phone = await world.newPhone();
+  phone.wire = (request, send) =>
+    request.data.includes('Refused') ? Promise.reject(statusError(request, 413)) : send(request);
+  for (const displayName of ['Refused', 'Taken']) {
+    await phone.put('profile', { displayName });
+    await phone.sync();
+  }
+  expect(selectSyncStatus(phone.state())).toBe('refused');
+
+  phone.mend();
+  await phone.dispatch(syncEverything());
+  expect((await world.newPhone()).state().records.profile.profile.displayName).toBe('Taken');
+});
