@@ -1,1 +1,3 @@
-export const routes = {};
+import { AccountScreen } from './AccountScreen.js';
+
+export const routes = { Account: AccountScreen };

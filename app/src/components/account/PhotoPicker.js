@@ -1,0 +1,35 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useRun } from '../../hooks/useRun.js';
+import { chooseAvatar, removeAvatar, selectAvatarId } from '../../store/media/index.js';
+import { Button, IconButton, Stack } from '../ui/index.js';
+import { Avatar } from './Avatar.js';
+
+export function PhotoPicker() {
+  const { t } = useTranslation();
+  const run = useRun();
+  const hasPhoto = Boolean(useSelector(selectAvatarId));
+  return (
+    <Stack align="center">
+      <Avatar size={88} />
+      <Stack row wrap gap={8} justify="center">
+        <Button
+          small
+          variant="secondary"
+          icon={Camera}
+          label={hasPhoto ? t('account.photo.change') : t('account.photo.add')}
+          onPress={() => run(chooseAvatar())}
+        />
+        {hasPhoto && (
+          <IconButton
+            icon={Trash2}
+            label={t('account.photo.remove')}
+            onPress={() => run(removeAvatar(), t('account.photo.removed'))}
+          />
+        )}
+      </Stack>
+    </Stack>
+  );
+}

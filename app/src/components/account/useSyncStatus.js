@@ -1,0 +1,30 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { selectRefusedCount, selectSyncStatus, selectUnsentCount } from '../../store/sync/index.js';
+
+const ICONS = {
+  synced: CloudCheck,
+  sending: CloudUpload,
+  offline: CloudOff,
+  failing: CloudOff,
+  refused: CloudAlert,
+};
+
+export function useSyncStatus() {
+  const { t } = useTranslation();
+  const status = useSelector(selectSyncStatus);
+  const unsentCount = useSelector(selectUnsentCount);
+  const refusedCount = useSelector(selectRefusedCount);
+
+  function summarise() {
+    if (refusedCount) return t('account.sync.refused', { count: refusedCount });
+    if (unsentCount) return t('account.sync.unsent', { count: unsentCount });
+    return t('account.sync.synced');
+  }
+
+  return { status, icon: ICONS[status], summary: summarise() };
+}

@@ -1,0 +1,33 @@
+import { localDateOf } from '@tercet/core';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { BackupCard } from '../../components/account/BackupCard.js';
+import { DataGroup } from '../../components/account/DataGroup.js';
+import { LeaveAccount } from '../../components/account/LeaveAccount.js';
+import { NameForm } from '../../components/account/NameForm.js';
+import { PhotoPicker } from '../../components/account/PhotoPicker.js';
+import { Card, Screen, Text } from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { selectUser } from '../../store/account/selectors.js';
+import { useColors } from '../../theme/index.js';
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { provider, createdAt } = useSelector(selectUser);
+  const month = format.date(localDateOf(createdAt), 'monthYear');
+  return (
+    <Screen title={t('account.title')}>
+      <Card tint={useColors().accent}>
+        <PhotoPicker />
+        <NameForm />
+      </Card>
+      <BackupCard />
+      <DataGroup />
+      <LeaveAccount />
+      <Text variant="caption" tone="second" center>
+        {t(`account.since.${provider}`, { month })}
+      </Text>
+    </Screen>
+  );
+}

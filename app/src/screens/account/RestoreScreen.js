@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { Button, Notice, PageGlow, Ring, Screen, Stack, Text } from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useRun } from '../../hooks/useRun.js';
+import { signOut } from '../../store/account/signOut.js';
+import { selectRestoreProgress, selectSyncStatus, syncEverything } from '../../store/sync/index.js';
+import { DarkTheme } from '../../theme/index.js';
+
+export function RestoreScreen() {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const format = useFormat();
+  const run = useRun();
+  const progress = useSelector(selectRestoreProgress);
+  const isStalled = ['offline', 'failing'].includes(useSelector(selectSyncStatus));
+
+  return (
+    <DarkTheme>
+      <Screen backdrop={<PageGlow />}>
+        <Stack gap={28} align="center" style={styles.middle}>
+          <Stack
+            accessible
+            role="progressbar"
+            aria-label={t('account.restore.message')}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={Math.round(progress * 100)}
+          >
+            <Ring progress={progress} size={148} thickness={12}>
+              <Text variant="figure">{format.percent(progress)}</Text>
+            </Ring>
+          </Stack>
+          <Stack gap={8}>
+            <Text variant="title" center>
+              {t('account.restore.title')}
+            </Text>
+            <Text tone="second" center>
+              {t('account.restore.message')}
+            </Text>
+          </Stack>
+        </Stack>
+        <Stack style={{ paddingBottom: bottom }}>
+          {isStalled && <Notice tone="warning" message={t('account.restore.stalled')} />}
+          {isStalled && <Button label={t('common.retry')} onPress={() => run(syncEverything())} />}
+          <Button
+            small
+            variant="plain"
+            label={t('account.signOut.action')}
+            onPress={() => run(signOut())}
+          />
+        </Stack>
+      </Screen>
+    </DarkTheme>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1, justifyContent: 'center' },
+});
