@@ -1,8 +1,8 @@
-import { sumBy } from 'es-toolkit';
 import { addDays, HOUR_S } from '../calendar/index.js';
+import { roundToStepS } from '../workouts/limits.js';
+import { sportSeconds } from '../workouts/measures.js';
 
 const RECENT_DAYS = 42;
-const ROUND_S = 300;
 
 // Nobody trains the whole of a long leg: past the hour, the long session that prepares for it
 // grows more slowly than the leg. With no such session, the leg slows by `fadePerHour`.
@@ -13,9 +13,6 @@ const PREPARATION = {
 };
 
 export const recentTrainingStart = today => addDays(today, -RECENT_DAYS);
-
-const blockS = ({ repeat, durationS, recovery }) =>
-  repeat * (durationS + (recovery?.durationS ?? 0));
 
 /**
  * The longest time in each sport, among recent `activities`, recent `sessions` that were marked
@@ -29,10 +26,9 @@ export function longestRecentS({ plan, activities, sessions, thresholds }, today
     Math.max(
       toldS[sport] ?? 0,
       ...activities.map(activity => (activity.sport === sport ? activity.durationS : 0)),
-      ...doneByHand.map(session => {
-        const own = session.blocks.filter(block => (block.sport ?? session.sport) === sport);
-        return (session.doneS * sumBy(own, blockS)) / sumBy(session.blocks, blockS);
-      }),
+      ...doneByHand.map(
+        session => (session.doneS * sportSeconds(session, sport)) / session.plannedDurationS,
+      ),
     );
   return { swim: longestIn('swim'), bike: longestIn('bike'), run: longestIn('run') };
 }
@@ -41,7 +37,6 @@ export function longestRecentS({ plan, activities, sessions, thresholds }, today
 export function enduranceFor({ sport, durationS }, longestS) {
   const { exponent, mostHours, fadePerHour } = PREPARATION[sport];
   const hours = durationS / HOUR_S;
-  const exactS = HOUR_S * Math.min(hours, hours ** exponent, mostHours);
-  const neededS = Math.round(exactS / ROUND_S) * ROUND_S;
+  const neededS = roundToStepS(HOUR_S * Math.min(hours, hours ** exponent, mostHours));
   return { longestS, neededS, fade: Math.max(1 - longestS / neededS, 0) * fadePerHour * hours };
 }

@@ -1,4 +1,5 @@
 import { clamp } from 'es-toolkit';
+import { demandsOf } from '../plan/goal/demands.js';
 import { ZONE_KIND_OF_SPORT } from '../zones/zoneSets.js';
 import { POWER_PER_SPEED_EXPONENT } from './bikeSpeed.js';
 import { speedRatioFor, supportedRace } from './legs.js';
@@ -16,11 +17,12 @@ export function racePacing(race, thresholds) {
   const ease = race.targetTime
     ? clamp(speedRatioFor(race.targetTime, supported), GENTLEST_SPEED_RATIO, 1)
     : 1;
+  const { raceZones } = demandsOf(race);
   return Object.fromEntries(
     supported.legs.map(({ sport, speedMps, powerW }) => {
       const middle = powerW ? powerW * ease ** POWER_PER_SPEED_EXPONENT : speedMps * ease;
       const [low, high] = [middle * (1 - LEEWAY[sport]), middle * (1 + LEEWAY[sport])];
-      return [sport, { kind: ZONE_KIND_OF_SPORT[sport], low, high }];
+      return [sport, { kind: ZONE_KIND_OF_SPORT[sport], low, high, zone: raceZones[sport] }];
     }),
   );
 }

@@ -30,8 +30,11 @@ function zoneTarget({ kind, bounds }, zone) {
 }
 
 /** A block's target in its sport's own measure: watts, pace or swim pace. */
-export const sportTarget = ({ zone, racePace }, sport, { zones, pacing }) =>
-  (racePace && pacing?.[sport]) || zoneTarget(zones[ZONE_KIND_OF_SPORT[sport]], zone);
+export function sportTarget({ zone, racePace }, sport, { zones, pacing }) {
+  // In a newcomer's first weeks the plan holds race-pace blocks below the race's own zone.
+  const isAtRacePace = racePace && zone >= pacing[sport]?.zone;
+  return isAtRacePace ? pacing[sport] : zoneTarget(zones[ZONE_KIND_OF_SPORT[sport]], zone);
+}
 
 /**
  * What to aim for in a block, as `{kind, low, high}`, the best guide first. `kind` is a kind of

@@ -13,6 +13,7 @@ import { EnduranceCard } from './EnduranceCard.js';
 import { EstimateNotice } from './EstimateNotice.js';
 import { Fuelling } from './Fuelling.js';
 import { LegPacing } from './LegPacing.js';
+import { NoRace } from './NoRace.js';
 import { PredictionCard } from './PredictionCard.js';
 import { TargetCard } from './TargetCard.js';
 

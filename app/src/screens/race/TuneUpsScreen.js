@@ -59,6 +59,7 @@ export function TuneUpsScreen({ navigation }) {
   const plan = useSelector(selectFollowedPlan);
   if (!plan) return <NoRace />;
 
+  const tuneUps = sortBy(plan.tuneUps ?? [], ['date']);
   return (
     <Screen
       title={t('tuneUps.title')}
@@ -70,9 +71,9 @@ export function TuneUpsScreen({ navigation }) {
         />
       }
     >
-      {plan.tuneUps?.length ? (
+      {tuneUps.length > 0 ? (
         <Group hint={t('tuneUps.intro')}>
-          {sortBy(plan.tuneUps, ['date']).map(tuneUp => (
+          {tuneUps.map(tuneUp => (
             <TuneUpRow key={tuneUp.id} tuneUp={tuneUp} plan={plan} />
           ))}
         </Group>

@@ -9,7 +9,7 @@ function workoutOf(state, session, sport, i18n) {
   const title = i18n.t(`workouts.${session.title}.title`);
   const isLeg = sport !== session.sport;
   return {
-    id: session.id,
+    ...session,
     sport,
     pool: selectTargetContext(state, session).pool,
     name: isLeg ? `${i18n.t(`sports.${sport}`)}: ${title}` : title,
