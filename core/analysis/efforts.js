@@ -1,24 +1,12 @@
-import { groupBy, sumBy } from 'es-toolkit';
-
-const blockTimeS = ({ repeat, durationS, recovery }) =>
-  repeat * (durationS + (recovery?.durationS ?? 0));
-
-function sportShares({ sport, blocks }) {
-  if (sport !== 'brick') return [[sport, 1]];
-  const totalS = sumBy(blocks, blockTimeS);
-  return Object.entries(groupBy(blocks, block => block.sport)).map(([legSport, leg]) => [
-    legSport,
-    sumBy(leg, blockTimeS) / totalS,
-  ]);
-}
+import { ACTIVITY_SPORTS } from '../model/index.js';
+import { sportSeconds } from '../workouts/measures.js';
 
 const effortsOfSession = session =>
-  sportShares(session).map(([sport, share]) => ({
-    sport,
-    localDate: session.date,
-    durationS: session.doneS * share,
-    tss: session.plannedTss * (session.doneS / session.plannedDurationS) * share,
-  }));
+  ACTIVITY_SPORTS.filter(sport => sportSeconds(session, sport) > 0).map(sport => {
+    const { date, doneS, plannedDurationS, plannedTss } = session;
+    const durationS = (doneS * sportSeconds(session, sport)) / plannedDurationS;
+    return { sport, localDate: date, durationS, tss: (plannedTss * durationS) / plannedDurationS };
+  });
 
 const isDoneByHand = ({ status, activityId }) => status === 'done' && !activityId;
 

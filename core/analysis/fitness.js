@@ -52,7 +52,7 @@ export function fitnessHistory({ efforts, firstPlan, today }) {
 export function fitnessForecast({ current, sessions, raceDate }) {
   if (raceDate <= current.date) return [];
   const loads = sumByDate(
-    sessions.filter(({ status, excused }) => status === 'planned' && !excused),
+    sessions.filter(session => session.status === 'planned'),
     session => session.date,
     session => session.plannedTss,
   );
@@ -67,10 +67,13 @@ export function fitnessForecast({ current, sessions, raceDate }) {
   return [...days, { date: raceDate, load: 0, fitness, fatigue, form: fitness - fatigue }];
 }
 
+export const FORM_RANGES = { fresh: { from: 5, to: 25 }, productive: { from: -30, to: -10 } };
+
 export function formState(form) {
+  const { fresh, productive } = FORM_RANGES;
   const shown = Math.round(form);
-  if (shown > 25) return 'rested';
-  if (shown >= 5) return 'fresh';
-  if (shown > -10) return 'balanced';
-  return shown >= -30 ? 'productive' : 'overloaded';
+  if (shown > fresh.to) return 'rested';
+  if (shown >= fresh.from) return 'fresh';
+  if (shown > productive.to) return 'balanced';
+  return shown >= productive.from ? 'productive' : 'overloaded';
 }

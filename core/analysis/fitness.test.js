@@ -62,11 +62,10 @@ describe('forecast', () => {
     expect(days.at(-1).form).toBeCloseTo(eve.form, 8);
   });
 
-  test('done, skipped and excused sessions add nothing', () => {
+  test('done and skipped sessions add nothing', () => {
     const sessions = [
       { ...planned(0, 30), status: 'done' },
       { ...planned(1, 90), status: 'skipped' },
-      { ...planned(2, 90), excused: true },
     ];
     expect(fitnessForecast({ current, sessions, raceDate })).toEqual(
       fitnessForecast({ current, sessions: [], raceDate }),

@@ -1,5 +1,5 @@
 export { effortsOf } from './efforts.js';
-export { fitnessForecast, fitnessHistory, formState } from './fitness.js';
+export { fitnessForecast, fitnessHistory, FORM_RANGES, formState } from './fitness.js';
 export { loadTrend } from './loadTrend.js';
 export { periodStart, sportTotals, TOTAL_PERIODS } from './totals.js';
 export { CHART_WEEKS, weeklyLoad } from './weeklyLoad.js';

@@ -19,10 +19,7 @@ function shownMondays(usedMondays, today) {
 /** Twelve weeks around today: the load done in each sport, and the load that was planned. */
 export function weeklyLoad({ efforts, sessions, today }) {
   const effortsByWeek = groupBy(efforts, effort => mondayOf(effort.localDate));
-  const sessionsByWeek = groupBy(
-    sessions.filter(session => !session.excused),
-    session => mondayOf(session.date),
-  );
+  const sessionsByWeek = groupBy(sessions, session => mondayOf(session.date));
 
   return shownMondays(Object.keys({ ...effortsByWeek, ...sessionsByWeek }), today).map(monday => {
     const done = effortsByWeek[monday] ?? [];

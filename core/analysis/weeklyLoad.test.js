@@ -14,10 +14,10 @@ test('a week that crosses the new year stays one week', () => {
   expect(weeks.slice(-2).map(week => week.load)).toEqual([110, 70]);
 });
 
-test('load is split by sport and set against the plan, less time off', () => {
+test('load is split by sport and set against the plan', () => {
   const [week] = weeklyLoad({
     efforts: [effort(today, 40, 'swim'), effort(today, 80, 'bike'), effort(today, 20, 'bike')],
-    sessions: [...weeklySessions(16), { date: today, plannedTss: 70, excused: true }],
+    sessions: weeklySessions(16),
     today,
   });
   expect(week).toMatchObject({
