@@ -1,0 +1,25 @@
+import { localDateOf } from '@tercet/core';
+import { chunk } from 'es-toolkit';
+import { v4 as uuid } from 'uuid';
+import { sampleAthlete } from './index.js';
+
+const RECORDS_PER_ENTRY = 500;
+
+/** Gives a login's new account its sample athlete, as that athlete's previous phone would have. */
+export async function seedAccount({ http, addresses, clock }, { subject, name, sample }) {
+  const api = http.create({ baseURL: addresses.api });
+  const post = async (path, body) => (await api.post(path, body)).data;
+  const identity = await post('/dev/identity', { provider: 'apple', subject, name });
+  const { token, isNew } = await post('/auth/session', identity);
+  if (!isNew) return;
+  api.defaults.headers.Authorization = `Bearer ${token}`;
+
+  const athlete = sampleAthlete({ today: localDateOf(clock.now()), ...sample });
+  for (const [kind, records] of Object.entries(athlete)) {
+    for (const batch of chunk(records, RECORDS_PER_ENTRY)) {
+      const entries = [{ id: uuid(), put: { [kind]: batch } }];
+      const { refused } = await post('/sync', { cursor: 0, pull: false, entries });
+      if (refused.length) throw new Error(`Sample data refused: ${JSON.stringify(refused)}`);
+    }
+  }
+}
