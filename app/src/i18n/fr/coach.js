@@ -1,1 +1,84 @@
-export default {};
+export default {
+  notices: {
+    tooShort:
+      '{{weeks}} semaines ne suffisent pas pour atteindre cette distance sans risque. Ce plan est le plus sûr dans ce délai, mais une course plus courte ou plus tardive vous conviendrait mieux.',
+    tooFar:
+      'Même en {{weeks}} semaines, vos sorties longues ne peuvent pas atteindre sans risque ce que demande cette distance. Envisagez d’abord une course plus courte.',
+    briefPlan:
+      'Cette course se prépare d’ordinaire en {{usualWeeks}} semaines. En {{weeks}}, le plan affûte votre forme sans pouvoir beaucoup l’augmenter.',
+    daysTooShort_swim:
+      'Cette course demande des séances de natation d’environ {{minutes}} minutes. Prévoyez plus de temps un jour de natation.',
+    daysTooShort_bike:
+      'Cette course demande des sorties à vélo d’environ {{minutes}} minutes. Prévoyez plus de temps un jour de vélo.',
+    daysTooShort_run:
+      'Cette course demande des sorties à pied d’environ {{minutes}} minutes. Prévoyez plus de temps un jour de course.',
+    learnToSwim:
+      'Vos {{weeks}} premières semaines de natation se font en courtes répétitions, sous surveillance ; des cours vous aideront beaucoup. Ni test ni eau libre avant de nager {{metres}} m sans arrêt.',
+    gentleStart:
+      'Vos {{weeks}} premières semaines sont faciles et sans test, le temps que le corps s’habitue.',
+    startsBelowHours:
+      'Le plan démarre sous votre volume actuel, que ces séances ne peuvent pas contenir sans risque. Il faudrait plus de séances ou plus de temps par jour.',
+    startsAboveHours:
+      'Autant de séances dépassent votre volume actuel. En choisir moins ferait un début plus doux.',
+    noBikeTest:
+      'Sans capteur de puissance ni cardio, il n’y a pas de test à vélo : vous roulez à la sensation.',
+    runsJump:
+      'Pour garder votre volume, une sortie à pied passerait à {{minutes}} minutes, pour une limite sûre de {{limit}}. Des semaines allégées évitent ce risque de blessure.',
+    weeksLightened:
+      'Certaines semaines sont allégées pour qu’aucune sortie à pied n’augmente trop vite.',
+    weeksShrink:
+      'Si peu de séances ne peuvent contenir vos plus grosses semaines, qui diminueraient. Il en faut {{count}} par semaine pour les garder.',
+    weeksShrinkForTime:
+      'Vos journées ne peuvent contenir vos plus grosses semaines, qui diminueraient. Prévoyez plus de jours ou plus de temps.',
+    fewerSessions:
+      'Certaines semaines manquent de temps ou de place pour {{wanted}} séances. Elles gardent leur volume, parfois en {{fewest}} seulement.',
+    hardDowngraded_one:
+      'Une séance dure devient modérée, pour garder 48 heures entre les jours durs.',
+    hardDowngraded_other:
+      '{{count}} séances dures deviennent modérées, pour garder 48 heures entre les jours durs.',
+    fewerHardSessions:
+      'La suite du plan compte {{to}} séances dures au lieu de {{from}}, pour que l’essentiel reste facile.',
+  },
+  refusals: {
+    goalIncomplete: 'Il manque quelque chose à votre objectif. Revenez vérifier chaque étape.',
+    raceDistanceMissing: 'Choisissez la distance de votre course.',
+    raceDateOutOfRange: 'Choisissez une date de course dans {{min}} à {{max}} semaines.',
+    raceIsOver: 'La course de ce plan est passée. Créez un plan pour la prochaine.',
+    weeklyHoursOutOfRange:
+      'Le volume doit être compris entre {{min}} et {{max}} heures par semaine.',
+    sessionsOutOfRange: 'Choisissez de {{min}} à {{max}} séances par semaine.',
+    noDayForSport_swim:
+      'Choisissez un jour de natation, hors jour de repos, avec au moins 15 minutes.',
+    noDayForSport_bike: 'Choisissez un jour de vélo, hors jour de repos, avec au moins 15 minutes.',
+    noDayForSport_run:
+      'Choisissez un jour de course, hors jour de repos, avec au moins 15 minutes.',
+    sportsShareTooFewDays:
+      'Ces jours ne peuvent pas accueillir les trois sports. Ajoutez un jour pour l’un d’eux.',
+    tooFewDays: 'Ces jours ne peuvent pas accueillir trois séances par semaine. Ajoutez un jour.',
+    tooManySessions:
+      'Vos jours accueillent {{count}} séances au plus : deux par jour, ou une sous 40 minutes. Choisissez-en moins, ou ajoutez des jours ou du temps.',
+    manySessionsToStart:
+      'C’est un grand saut depuis une heure par semaine ou moins. Jusqu’à {{count}} séances, le début est plus sûr.',
+    noRoomForStrength:
+      'Le renforcement occupe une de vos séances : il en faut au moins {{count}} par semaine.',
+    longDayUnavailable_swim:
+      'Vous ne pouvez pas nager le jour choisi pour la séance longue : elle ira un autre jour.',
+    longDayUnavailable_bike:
+      'Vous ne pouvez pas rouler le jour choisi pour la sortie longue : elle ira un autre jour.',
+    longDayUnavailable_run:
+      'Vous ne pouvez pas courir le jour choisi pour la sortie longue : elle ira un autre jour.',
+    tuneUpOutsidePlan:
+      'Une course de préparation doit se situer entre aujourd’hui et votre objectif. Changez la date ou retirez-la.',
+    tuneUpInTaper:
+      'Une course de préparation pendant l’affûtage vous fatiguerait avant votre objectif. Changez la date ou retirez-la.',
+    tuneUpOnRestDay:
+      'Une course de préparation ne peut pas tomber le jour de repos. Changez l’un des deux.',
+    tuneUpNotShorter:
+      'Une course de préparation doit être plus courte, dans un sport de votre plan.',
+    tuneUpsTooClose: 'Laissez au moins {{days}} jours entre deux courses de préparation.',
+    tuneUpTooSoon:
+      'Votre entraînement ne suffira pas encore pour cette course. Choisissez-en une plus courte ou plus tardive.',
+    tuneUpRunTooLong:
+      'Cette course représente environ {{minutes}} minutes à pied, pour une limite sûre de {{limit}} à cette date. Choisissez-en une plus courte ou plus tardive.',
+  },
+};

@@ -1,0 +1,27 @@
+export const brick = {
+  brickEasy: {
+    title: 'Lockeres Koppeln',
+    purpose: 'Deine Beine lernen, direkt nach dem Radfahren zu laufen.',
+    cues: 'Stell die Laufschuhe vorher bereit. Die schweren Beine vergehen nach ein paar Minuten.',
+  },
+  brickQuickFeet: {
+    title: 'Koppeln mit Frequenz',
+    purpose: 'Trägt eine flotte Frequenz von den Pedalen in den Laufschritt.',
+    cues: 'Kurble am Ende im leichten Gang und lauf mit kurzen, schnellen Schritten los.',
+  },
+  brickTempo: {
+    title: 'Koppeln mit Tempo',
+    purpose: 'Übt den Wechsel unter Belastung.',
+    cues: 'Wechsle zügig. Prüfe früh dein Tempo, denn es ist meist höher als gefühlt.',
+  },
+  brickRehearsal: {
+    title: 'Generalprobe',
+    purpose: 'Zeigt, ob du nach deinem Radtempo und deiner Verpflegung noch laufen kannst.',
+    cues: 'Kleidung, Frühstück und Verpflegung wie im Rennen. Bricht der Lauf ein, plane ein ruhigeres Radtempo.',
+  },
+  brickRacePace: {
+    title: 'Koppeln im Renntempo',
+    purpose: 'Näher kommt das Training dem Rennen nicht.',
+    cues: 'Bau einen Wechselplatz auf und stopp die Zeit. Finde dein Lauftempo in der ersten Minute.',
+  },
+};

@@ -1,0 +1,137 @@
+export const run = {
+  runWalk: {
+    title: 'Laufen und Gehen',
+    purpose: 'Gehpausen geben Knochen und Sehnen Zeit, sich ans Laufen zu gewöhnen.',
+    cues: 'Trabe so langsam, dass du reden kannst. Nimm jede Pause, auch wenn du sie nicht brauchst.',
+  },
+  runWalkWaves: {
+    title: 'Lauf-Geh-Wellen',
+    purpose: 'Längere Abschnitte, solange du frisch bist, danach kürzere.',
+    cues: 'Mach kurze, leise Schritte. Geh dazwischen zügig.',
+  },
+  runRecovery: {
+    title: 'Erholungslauf',
+    purpose: 'Lockert müde Beine, ohne sie weiter zu ermüden.',
+    cues: 'Es darf sich zu langsam anfühlen. Wähle flachen, weichen Boden.',
+  },
+  runEasy: {
+    title: 'Lockerer Lauf',
+    purpose: 'Schafft die Ausdauer, auf der alles schnellere Laufen aufbaut.',
+    cues: 'Lauf so, dass du in ganzen Sätzen sprechen kannst. Nimm bergauf Tempo heraus.',
+  },
+  runStrides: {
+    title: 'Lauf mit Steigerungen',
+    purpose: 'Ein paar kurze Antritte halten den Schritt lebendig und kosten kaum Kraft.',
+    cues: 'Steigere gleichmäßig, ohne zu sprinten. Gesicht und Schultern bleiben locker.',
+  },
+  runCadence: {
+    title: 'Leichte Füße',
+    purpose: 'Schnellere, kürzere Schritte dämpfen die Landung und sparen Energie.',
+    cues: 'Erhöhe die Schrittfrequenz etwas, aber nicht das Tempo. Lande unter der Hüfte.',
+  },
+  runHillSprints: {
+    title: 'Bergsprints',
+    purpose: 'Sehr kurze Sprints bergauf kräftigen Waden und Hüfte.',
+    cues: 'Such dir einen steilen Anstieg und halte dich beim ersten zurück. Geh langsam wieder hinunter.',
+  },
+  runTempoBlocks: {
+    title: 'Tempoblöcke',
+    purpose: 'Gleichmäßige Abschnitte unter der Schwelle heben dein Wohlfühltempo.',
+    cues: 'Ein paar Worte gehen noch. Lauf den letzten Block wie den ersten.',
+  },
+  runProgression: {
+    title: 'Gesteigerter Lauf',
+    purpose: 'Du lernst, geduldig zu beginnen und stark zu enden.',
+    cues: 'Gleite in den schnelleren Teil hinein. Am Ende solltest du noch Reserven haben.',
+  },
+  runTempo: {
+    title: 'Tempolauf',
+    purpose: 'Eine Belastung am Stück schult Stehvermögen und Konzentration.',
+    cues: 'Wähle eine Strecke ohne Stopps. Finde deinen Rhythmus und halte ihn.',
+  },
+  runRaceRhythm: {
+    title: 'Lauf im Renntempo',
+    purpose: 'Dein Renntempo wird so vertraut, dass du es ohne Uhr findest.',
+    cues: 'Trag deine Wettkampfschuhe. Heute fühlt es sich leicht an; werde nicht schneller.',
+  },
+  runFartlek: {
+    title: 'Fahrtspiel',
+    purpose: 'Spielerische Tempowechsel bereiten dich auf längere Belastungen vor.',
+    cues: 'Lauf die Abschnitte flott, aber kontrolliert. Trabe dazwischen weiter.',
+  },
+  runHills: {
+    title: 'Bergläufe',
+    purpose: 'Bringt Kraft und Ausdauer mit weniger Stößen als Tempo in der Ebene.',
+    cues: 'Bleib aufrecht und nimm die Arme mit. Trabe sanft zurück.',
+  },
+  runCruise: {
+    title: 'Intervalle an der Schwelle',
+    purpose: 'Kurze Pausen erlauben dir mehr Zeit an der Schwelle.',
+    cues: 'Angenehm hart, kein Rennen. Wirken die Pausen zu kurz, lauf langsamer.',
+  },
+  runLadder: {
+    title: 'Treppe abwärts',
+    purpose: 'Schwellentraining, bei dem jeder Abschnitt kürzer ist als der vorige.',
+    cues: 'Bleib beim ersten geduldig. Heb dir den saubersten Schritt für den letzten auf.',
+  },
+  runThreshold: {
+    title: 'Schwellenlauf',
+    purpose: 'Zwei lange Abschnitte heben das Tempo, das du eine Stunde halten kannst.',
+    cues: 'Beginne am langsamen Ende des Bereichs. Atme tief und gleichmäßig.',
+  },
+  runVo2: {
+    title: 'VO₂max-Intervalle',
+    purpose: 'Hebt deine aerobe Obergrenze, sodass jedes andere Tempo leichter fällt.',
+    cues: 'Lauf alle gleich schnell. Hör früher auf, wenn der Laufstil zerfällt.',
+  },
+  runSpeed: {
+    title: 'Kurz und schnell',
+    purpose: 'Kurze, schnelle Läufe mit voller Pause machen deinen Schritt ökonomischer.',
+    cues: 'Schnell und locker, auf der Bahn oder einem glatten Weg. Nutze die ganze Pause.',
+  },
+  runRaceRepeats: {
+    title: 'Intervalle im Renntempo',
+    purpose: 'Übt genau dein Renntempo, in Stücken, von denen du dich gut erholst.',
+    cues: 'Triff das Tempo, statt es zu unterbieten. Stell dir das letzte Renndrittel vor.',
+  },
+  runLong: {
+    title: 'Langer Lauf',
+    purpose: 'Zeit auf den Beinen bringt Ausdauer und macht sie belastbar.',
+    cues: 'Beginne langsamer, als du möchtest. Nimm ab 75 Minuten Getränk und Verpflegung mit.',
+  },
+  runLongHills: {
+    title: 'Langer Hügellauf',
+    purpose: 'Anstiege geben deiner Ausdauer Kraft.',
+    cues: 'Lauf bergauf nach Gefühl, nicht nach Tempo. Bergab bleibst du leichtfüßig.',
+  },
+  runLongSurges: {
+    title: 'Langer Lauf mit Wechseln',
+    purpose: 'Kurze Tempowechsel halten den Schritt wach.',
+    cues: 'Schalte weich hoch und kehre ganz ins lockere Tempo zurück.',
+  },
+  runLongFinish: {
+    title: 'Langer Lauf, starkes Ende',
+    purpose: 'Übt, Stil und Tempo mit müden Beinen zu halten.',
+    cues: 'Lauf den ersten Teil wirklich locker. Verpflege dich, bevor du anziehst.',
+  },
+  runLongRacePace: {
+    title: 'Langer Lauf mit Renntempo',
+    purpose: 'Erprobt Tempo, Verpflegung und Ausrüstung, wenn du schon müde bist.',
+    cues: 'Iss und trink wie im Rennen und merk dir, was funktioniert.',
+  },
+  runSharpener: {
+    title: 'Lauf in der Rennwoche',
+    purpose: 'Erinnert die Beine ans Renntempo, während sie sich erholen.',
+    cues: 'Hör auf, solange du noch Lust hast. Schwere Beine sind diese Woche normal.',
+  },
+  runOpener: {
+    title: 'Auftaktlauf',
+    purpose: 'Weckt die Beine fürs Rennen, ohne sie zu ermüden.',
+    cues: 'Ein paar leichte Antritte, dann leg die Füße hoch.',
+  },
+  runTest: {
+    title: 'Lauftest',
+    purpose: 'Ermittelt dein Schwellentempo und damit deine Laufzonen.',
+    cues: 'Lauf 30 Minuten flach, so schnell du es gleichmäßig kannst. Notiere das mittlere Tempo und den mittleren Puls der letzten 20.',
+  },
+};

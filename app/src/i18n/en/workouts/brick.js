@@ -1,0 +1,27 @@
+export const brick = {
+  brickEasy: {
+    title: 'Easy brick',
+    purpose: 'Teaches your legs to run straight after riding.',
+    cues: 'Lay out your shoes beforehand. Heavy legs pass after a few minutes.',
+  },
+  brickQuickFeet: {
+    title: 'Quick-feet brick',
+    purpose: 'Carries a lively cadence from the pedals into your stride.',
+    cues: 'Spin a light gear at the end of the ride, then set off with short, quick steps.',
+  },
+  brickTempo: {
+    title: 'Tempo brick',
+    purpose: 'Practises the change of sport while you are working.',
+    cues: 'Change quickly. Check your pace early, since it is usually faster than it feels.',
+  },
+  brickRehearsal: {
+    title: 'Race rehearsal',
+    purpose: 'Shows whether your bike pacing and fuel leave you able to run.',
+    cues: 'Use your race kit, breakfast and food. If the run falls apart, plan to ride easier.',
+  },
+  brickRacePace: {
+    title: 'Race-pace brick',
+    purpose: 'The nearest that training comes to the race itself.',
+    cues: 'Set up a transition and time it. Find your running pace in the first minute.',
+  },
+};

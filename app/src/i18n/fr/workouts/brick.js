@@ -1,0 +1,27 @@
+export const brick = {
+  brickEasy: {
+    title: 'Enchaînement facile',
+    purpose: 'Apprend aux jambes à courir juste après le vélo.',
+    cues: 'Préparez vos chaussures à l’avance. Les jambes lourdes passent en quelques minutes.',
+  },
+  brickQuickFeet: {
+    title: 'Enchaînement en cadence',
+    purpose: 'Transmet une cadence vive des pédales à la foulée.',
+    cues: 'Moulinez en fin de vélo, puis partez à petits pas rapides.',
+  },
+  brickTempo: {
+    title: 'Enchaînement tempo',
+    purpose: 'Travaille le changement de sport en plein effort.',
+    cues: 'Changez-vous vite. Vérifiez tôt l’allure : elle est souvent plus rapide qu’il n’y paraît.',
+  },
+  brickRehearsal: {
+    title: 'Répétition générale',
+    purpose: 'Montre si votre allure et votre ravitaillement à vélo permettent de bien courir.',
+    cues: 'Tenue, petit-déjeuner et alimentation du jour J. Si la course à pied coince, prévoyez de rouler moins fort.',
+  },
+  brickRacePace: {
+    title: 'Enchaînement à allure course',
+    purpose: 'La séance la plus proche de la course elle-même.',
+    cues: 'Installez une transition et chronométrez-la. Trouvez votre allure dès la première minute.',
+  },
+};
