@@ -17,12 +17,17 @@ export const mark = record({
 /** From `startDate` until the next such record, the athlete follows this plan, or none. */
 export const following = record({ planId: id.nullable(), startDate: date });
 
+/** One week's factor, and the figures of the `days` before `date` that called for it. */
 export const adaptation = record({
   planId: id,
   weekStart: date,
   factor: z.literal([0.9, 1, 1.05]),
   doneS: seconds,
   plannedS: seconds,
+  days: z.int().nonnegative(),
+  date,
+  // Set where the week had begun before the app could judge it.
+  caughtUpOn: date.nullish(),
 });
 
 export const timeOff = record({
@@ -36,9 +41,14 @@ export const timeOff = record({
 export const planChange = record({
   planId: id,
   at: instant,
+  date,
   reason: name,
   figures: z.looseObject({}),
 });
 
-/** The athlete's answer to the change with the same id. */
-export const changeReply = record({ seen: z.boolean(), keepOriginal: z.boolean() });
+/** The athlete's answer to the change, or the question, with the same id. */
+export const changeReply = record({
+  seen: z.boolean(),
+  keepOriginal: z.boolean(),
+  date: date.optional(),
+});

@@ -1,1 +1,18 @@
-export {};
+export { parseActualTime } from './actualTime.js';
+export { adaptationChangeId, dueAdaptations } from './adaptation.js';
+export { automaticChanges } from './changes.js';
+export { comebackRamp } from './comeback.js';
+export { CURRENT_HOURS_DAYS, currentWeeklyHours } from './currentHours.js';
+export { derivePlan, inSessionOrder } from './derivePlan.js';
+export { followedPeriods, nextFollowing, withPlanStatus } from './following.js';
+export { canMove, moveJudge } from './moves.js';
+export { seasonSummary, talliedWeeks } from './seasonSummary.js';
+export { unexplainedSilence } from './silence.js';
+export {
+  CONSISTENCY_DAYS,
+  consistencyOf,
+  countsAsTraining,
+  sessionsBetween,
+  tallySessions,
+} from './tally.js';
+export { TIME_OFF_REASONS, checkedTimeOff, timeOffCovers } from './timeOff.js';

@@ -1,0 +1,59 @@
+import { MIN_SESSION_S, roundToStepS, sportSeconds } from '../workouts/index.js';
+import {
+  easeWorkout,
+  limitWorkoutRun,
+  resizeWorkout,
+  swapWorkoutSport,
+} from '../workouts/reshape.js';
+import { hindranceOn } from './timeOff.js';
+
+const resized = (session, durationS) =>
+  durationS === session.plannedDurationS ? session : resizeWorkout(session, durationS);
+
+/**
+ * Rounds the sessions of a comeback so that they add up to their share. Half of a short session is
+ * less than any session can be, so some of those become rest: a length of 0.
+ */
+export function createComebackRounding() {
+  let owedS = 0;
+  return wantedS => {
+    owedS += wantedS;
+    const lengthS = owedS < MIN_SESSION_S / 2 ? 0 : Math.max(MIN_SESSION_S, roundToStepS(owedS));
+    owedS -= lengthS;
+    return lengthS;
+  };
+}
+
+function aroundTimeOff({ plan, timeOff }, date, coached) {
+  const hindrance = hindranceOn(date, coached, timeOff);
+  if (!hindrance) return undefined;
+  const [sport] = hindrance.openSports;
+  if (!sport || coached.tuneUpId) return { coached, excused: hindrance.reason };
+  const leg = resized(swapWorkoutSport(coached, sport, plan), sportSeconds(coached, sport));
+  return { coached: leg, adjustment: 'oneLeg' };
+}
+
+function afterTimeOff({ comebackSteps, roundComeback }, { coached, excused }) {
+  const step = comebackSteps.get(coached.id);
+  if (!step || excused) return undefined;
+  if (coached.tuneUpId) return { coached, excused: 'comeback' };
+  const lengthS = roundComeback(step.share * coached.plannedDurationS);
+  if (!lengthS) return { coached, excused: 'comeback' };
+  const eased = resized(easeWorkout(coached, 'easy'), Math.min(lengthS, coached.plannedDurationS));
+  return { coached: eased, adjustment: 'comeback' };
+}
+
+/** `{coached, adjustment?, excused?}`: the session that the coach now asks for, and why. */
+export function coachSession(context, { prescribed, mark, date }, lengthS) {
+  if (mark.status === 'done') return { coached: mark.session };
+
+  const limitS = context.runLog.limitS(prescribed, date);
+  const safe = limitWorkoutRun(prescribed, limitS);
+  const coached = limitWorkoutRun(resized(safe, lengthS), limitS);
+  const isHeldBack = safe !== prescribed && sportSeconds(coached, 'run') >= limitS;
+  const change = Math.sign(coached.plannedDurationS - prescribed.plannedDurationS);
+  const adjustment = isHeldBack ? 'runLimit' : ['lighter', undefined, 'longer'][change + 1];
+
+  const result = aroundTimeOff(context, date, coached) ?? { coached, adjustment };
+  return afterTimeOff(context, result) ?? result;
+}

@@ -1,0 +1,51 @@
+import { keyBy } from 'es-toolkit';
+import { dayNumber } from '../calendar/index.js';
+import { followPeriod } from './followPeriod.js';
+import { plannedSession, withOutcome } from './outcome.js';
+import { sessionsBetween } from './tally.js';
+
+const UNMARKED = {};
+
+export const inSessionOrder = (a, b) =>
+  dayNumber(a.date) - dayNumber(b.date) || a.prescribed.order - b.prescribed.order;
+
+/** Each prescribed session with its mark and its date, and finished ones that a re-plan dropped. */
+function slotsOf({ sessions, marks }) {
+  const sessionOf = keyBy(sessions, session => session.id);
+  const markOf = keyBy(marks, mark => mark.id);
+  const dropped = marks
+    .filter(mark => !sessionOf[mark.id] && (mark.status === 'done' || mark.linkedSourceIds?.length))
+    .map(mark => mark.session);
+  return [...sessions, ...dropped]
+    .map(prescribed => {
+      const mark = markOf[prescribed.id] ?? UNMARKED;
+      return { prescribed, mark, date: mark.movedTo ?? prescribed.date };
+    })
+    .sort((a, b) => inSessionOrder(a, b) || (a.prescribed.id < b.prescribed.id ? -1 : 1));
+}
+
+function unfollowed(slot) {
+  const coached = slot.mark.status === 'done' ? slot.mark.session : slot.prescribed;
+  return withOutcome({ ...plannedSession(slot, { coached }), followed: false });
+}
+
+/**
+ * A plan as the athlete lives it: its sessions adapted, moved and settled, and the volume of each
+ * followed week before and after its factor.
+ *
+ * @param facts `{plan, sessions, marks, periods, adaptations, timeOff, activities, today}`
+ */
+export function derivePlan(facts) {
+  const { periods } = facts;
+  const slots = slotsOf(facts);
+  const weeks = periods.flatMap(period =>
+    followPeriod(facts, period, sessionsBetween(slots, period.from, period.to)),
+  );
+  const outside = slots.filter(({ date }) => !periods.some(p => p.from <= date && date <= p.to));
+  return {
+    sessions: [...weeks.flatMap(week => week.sessions), ...outside.map(unfollowed)].sort(
+      inSessionOrder,
+    ),
+    weeks: weeks.map(({ sessions, ...week }) => week),
+  };
+}

@@ -1,0 +1,68 @@
+import { memoize, sumBy } from 'es-toolkit';
+import { daysBetween, mondayOf, weekdayOf } from '../calendar/index.js';
+import { sportsOfSession } from '../model/index.js';
+import { HARD_GAP_DAYS, MAX_SESSIONS_PER_DAY, dayLimitS, planWeeks } from '../plan/index.js';
+import { hindranceOn } from './timeOff.js';
+
+const LONG_RUN_GAP_DAYS = 4;
+
+export const isLongRun = session => session.sport === 'run' && Boolean(session.long);
+
+/** A tune-up race has its own date, and what is done stays where it was done. */
+export const canMove = session =>
+  session.followed && session.status !== 'done' && !session.tuneUpId;
+
+const REFUSALS = {
+  moveIntoPast: ({ date, today }) => date < today,
+  moveOntoRaceDay: ({ date, plan }) => date === plan.raceDate,
+  movePastRace: ({ date, plan }) => date > plan.raceDate,
+  moveOntoRestDay: ({ date, plan }) => weekdayOf(date) === plan.restDay,
+  moveIntoTimeOff: ({ date, session, timeOff }) => hindranceOn(date, session, timeOff),
+};
+
+const WARNINGS = {
+  hardBeforeRace: ({ isHard, daysTo, plan }) => isHard && daysTo(plan.raceDate) < HARD_GAP_DAYS,
+  hardTooClose: ({ isHard, daysTo, others }) =>
+    isHard && others.some(each => each.intensity === 'hard' && daysTo(each.date) < HARD_GAP_DAYS),
+  sportNotPossible: ({ session, date, plan }) =>
+    sportsOfSession(session).some(
+      sport => plan.sportDays[sport]?.includes(weekdayOf(date)) === false,
+    ),
+  crowdedDay: ({ sameDay }) => sameDay.length >= MAX_SESSIONS_PER_DAY,
+  dayTooLong: ({ session, sameDay, date, plan }) =>
+    sumBy([session, ...sameDay], each => each.plannedDurationS) > dayLimitS(plan, date),
+  longRunsTooClose: ({ session, daysTo, others }) =>
+    isLongRun(session) &&
+    others.some(each => isLongRun(each) && daysTo(each.date) <= LONG_RUN_GAP_DAYS),
+  addsToRecovery: ({ addsTo }) => addsTo === 'recovery',
+  addsToTaper: ({ addsTo }) => addsTo === 'taper',
+};
+
+const broken = (rules, move) => Object.keys(rules).filter(code => rules[code](move));
+
+/**
+ * Gives a function that says, for a date, why a session can't move there or what to ask first:
+ * `{refusal, warnings}`, as codes.
+ */
+export function moveJudge(session, { plan, sessions, timeOff, today }) {
+  const others = sessions.filter(
+    each => each.id !== session.id && ['planned', 'done'].includes(each.status),
+  );
+  // A session that was eased for a comeback is hard again once it moves out of it.
+  const isHard = session.prescribed.intensity === 'hard';
+  const weeks = planWeeks(plan);
+
+  return memoize(date => {
+    const move = { session, date, plan, timeOff, today, others, isHard };
+    const [refusal = null] = broken(REFUSALS, move);
+    if (refusal) return { refusal, warnings: [] };
+    const monday = mondayOf(date);
+    const warnings = broken(WARNINGS, {
+      ...move,
+      daysTo: other => Math.abs(daysBetween(date, other)),
+      sameDay: others.filter(each => each.date === date),
+      addsTo: monday !== mondayOf(session.date) && weeks.find(w => w.monday === monday)?.kind,
+    });
+    return { refusal, warnings };
+  });
+}

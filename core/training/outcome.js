@@ -1,0 +1,56 @@
+import { sumBy } from 'es-toolkit';
+import { matchDay } from '../activities/index.js';
+import { shortenWorkout, sportSeconds } from '../workouts/index.js';
+
+const NONE = [];
+
+/** A session as the athlete sees it, before anything is known of its outcome. */
+export function plannedSession({ prescribed, mark, date }, { coached, adjustment, excused }) {
+  const isShortened = Boolean(mark.shortenedToS) && mark.shortenedToS < coached.plannedDurationS;
+  return {
+    ...(isShortened ? shortenWorkout(coached, mark.shortenedToS) : coached),
+    date,
+    prescribed,
+    coached,
+    adjustment: isShortened ? 'shortened' : (adjustment ?? null),
+    excused: excused ?? null,
+    followed: true,
+    status: mark.status ?? 'planned',
+    actualDurationS: mark.actualDurationS ?? null,
+    linkedSourceIds: mark.linkedSourceIds ?? NONE,
+    unlinkedSourceIds: mark.unlinkedSourceIds ?? NONE,
+    activities: NONE,
+    activityId: null,
+    doneS: 0,
+  };
+}
+
+export function withOutcome(session, activities, today) {
+  if (activities) {
+    const doneS = sumBy(activities, activity => activity.durationS);
+    const activityId = activities[0].id;
+    return { ...session, status: 'done', excused: null, activities, activityId, doneS };
+  }
+  if (session.status === 'done') {
+    return { ...session, doneS: session.actualDurationS ?? session.plannedDurationS };
+  }
+  if (session.excused) return { ...session, status: 'skipped' };
+  const isMissed = session.followed && session.status === 'planned' && session.date < today;
+  return isMissed ? { ...session, status: 'missed' } : session;
+}
+
+/** What became of one day's sessions. Training done in spite of time off counts. */
+export function settleDay(sessions, activities, today) {
+  const open = sessions.filter(session => session.status !== 'skipped');
+  const matches = matchDay(open, activities);
+  return sessions.map(session => withOutcome(session, matches.get(session.id), today));
+}
+
+/** The time done in one sport. A brick without a recording divides as it was planned. */
+export function doneSportS(session, sport) {
+  const { activities, doneS, plannedDurationS } = session;
+  if (session.sport !== 'brick' || !activities.length) {
+    return (doneS * sportSeconds(session, sport)) / plannedDurationS;
+  }
+  return sumBy(activities, activity => (activity.sport === sport ? activity.durationS : 0));
+}

@@ -1,0 +1,31 @@
+// How one week's volume bears on the next. The progress is `{levelS, scale, holds}`: the last
+// loading week's volume, its share of what was prescribed, and whether the next may not grow.
+import { MAX_WEEKLY_GROWTH } from '../plan/index.js';
+import { DURATION_STEP_S, roundToStepS } from '../workouts/index.js';
+
+export const NO_PROGRESS = { levelS: Infinity, scale: 1, holds: false };
+
+// Under 50 minutes a week, 10% is less than one step, and the plan could never grow back.
+const growthLimitS = levelS => Math.max(MAX_WEEKLY_GROWTH * levelS, levelS + DURATION_STEP_S);
+
+/** A week's volume before its own factor. */
+export function baseVolumeS({ kind, prescribedS }, { levelS, scale, holds }) {
+  if (kind === 'loading') return Math.min(prescribedS, holds ? levelS : growthLimitS(levelS));
+  const share = kind === 'taper' ? Math.min(scale, 1) : scale;
+  return prescribedS + roundToStepS(prescribedS * (share - 1));
+}
+
+export function adaptedVolumeS({ kind }, { levelS }, baseS, factor) {
+  const mostS = kind === 'taper' ? baseS : Math.max(baseS, growthLimitS(levelS));
+  return Math.min(baseS + roundToStepS(baseS * (factor - 1)), mostS);
+}
+
+export function progressAfter(week, progress, { volumeS, wasCut, isInterrupted, isComeback }) {
+  const holds = wasCut || isComeback;
+  if (week.kind !== 'loading' || !week.prescribedS) {
+    return { ...progress, holds: holds || progress.holds };
+  }
+  // Time off kept the athlete from a week's volume, so the next one can't build on it.
+  const levelS = isInterrupted ? Math.min(volumeS, progress.levelS) : volumeS;
+  return { levelS, scale: levelS / week.prescribedS, holds };
+}

@@ -1,0 +1,54 @@
+import { sum, sumBy } from 'es-toolkit';
+import { dayLimitS } from '../plan/index.js';
+import { MIN_SESSION_S, sessionCapS, sportSeconds } from '../workouts/index.js';
+import { fitDurations } from './fitDurations.js';
+import { adaptedVolumeS, baseVolumeS } from './progression.js';
+import { runOn } from './runLog.js';
+
+/** In a week that has shrunk further than this, a test gives way to ordinary training. */
+const LEAST_SHARE_FOR_TESTS = 0.7;
+
+/** A session's part of the time that its day has left. */
+function spareS(plan, slots, date) {
+  const day = slots.filter(slot => slot.date === date);
+  const usedS = sumBy(day, slot => slot.prescribed.plannedDurationS);
+  return Math.max(0, dayLimitS(plan, date) - usedS) / day.length;
+}
+
+function leewayOf({ plan, runLog }, slots, keepsTests) {
+  const expected = [];
+  return slots.map(({ prescribed, date }) => {
+    const { plannedDurationS, sport, test, tuneUpId } = prescribed;
+    const runS = sportSeconds(prescribed, 'run');
+    const limitS = tuneUpId ? runS : runLog.limitS(prescribed, date, expected);
+    expected.push(runOn(date, Math.min(runS, limitS)));
+
+    const durationS = plannedDurationS - Math.max(0, runS - limitS);
+    if (tuneUpId || (test && keepsTests)) return { durationS, minS: durationS, maxS: durationS };
+    const capS = Math.min(sessionCapS(prescribed), sport === 'run' ? limitS : Infinity);
+    const maxS = Math.max(durationS, Math.min(capS, durationS + spareS(plan, slots, date)));
+    return { durationS, minS: MIN_SESSION_S, maxS };
+  });
+}
+
+/** Each session's length in a week, and the week's volume before and after its factor. */
+export function sizeWeek(context, week, progress) {
+  const { slots, adaptation } = week;
+  const baseS = baseVolumeS(week, progress);
+  const leeway = leewayOf(context, slots, baseS >= LEAST_SHARE_FOR_TESTS * week.prescribedS);
+
+  // Time that runs lose to their limit goes to no other session.
+  const heldBackS = week.prescribedS - sumBy(leeway, each => each.durationS);
+  const mostS = Math.max(baseS, week.prescribedS) - heldBackS;
+  const before = fitDurations(leeway, Math.min(baseS, mostS));
+  const adaptedS = adaptedVolumeS(week, progress, sum(before), adaptation?.factor ?? 1);
+  const after = fitDurations(leeway, adaptedS);
+
+  const lengths = adaptation?.keepOriginal ? before : after;
+  return {
+    beforeS: sum(before),
+    afterS: sum(after),
+    scale: week.prescribedS ? sum(lengths) / week.prescribedS : 1,
+    lengths: new Map(slots.map((slot, index) => [slot.prescribed.id, lengths[index]])),
+  };
+}
