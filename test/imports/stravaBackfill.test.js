@@ -1,4 +1,8 @@
-import { importDetails, selectDetailProgress } from '../../app/src/store/imports/index.js';
+import {
+  importDetails,
+  selectDetailProgress,
+  selectIsHistoryArriving,
+} from '../../app/src/store/imports/index.js';
 import { countReads } from '../../dev/strava/quota.js';
 import { beforeEachPhone } from './eachPhone.js';
 import { dailyRuns, stravaActivity } from './stravaSamples.js';
@@ -41,6 +45,7 @@ test('details come newest first, stop at half the quota, and at once when opened
   await phone.connect('strava');
   expect(usage()).toEqual([50, 50]);
   expect(phone.select(selectDetailProgress)).toEqual({ done: 24, total: 40 });
+  expect(phone.select(selectIsHistoryArriving)).toBe(true);
   expect(hasCurves().indexOf(false)).toBe(24);
 
   const oldest = () => phone.activities().at(-1);
@@ -96,4 +101,5 @@ test('a sync with nothing new costs one read', async () => {
   await phone.sync();
   expect(usage()[0] - before).toBe(1);
   expect(phone.activities()).toBe(activities);
+  expect(phone.select(selectIsHistoryArriving)).toBe(false);
 });

@@ -1,6 +1,6 @@
 // Strava's replies, checked and turned into our own shapes.
 import { sourceId } from '@tercet/core';
-import { keyBy } from 'es-toolkit';
+import { keyBy, round } from 'es-toolkit';
 import * as z from 'zod';
 import { label, measured } from '../providerValues.js';
 
@@ -71,8 +71,12 @@ export function readActivity(reply, ownerId) {
   return { source, calories: measured(data.calories), isRecorded };
 }
 
-// The samples themselves are checked as they are summarised.
-const stream = optional(z.object({ data: z.custom(Array.isArray) }));
+const LARGEST_SAMPLE = 1e7;
+const sample = value =>
+  typeof value === 'number' && value < LARGEST_SAMPLE ? round(value, 3) : null;
+const stream = optional(
+  z.object({ data: z.array(z.unknown()).transform(data => data.map(sample)) }),
+);
 
 const streamsReply = z
   .preprocess(

@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { Refusal } from '@tercet/core';
 import dayjs from 'dayjs';
-import { Mutex } from 'es-toolkit';
+import { isEqual, Mutex } from 'es-toolkit';
 import { write } from '../records/write.js';
 import { isOn, selectConnection } from './selectors.js';
 
@@ -33,9 +33,11 @@ export const inTurn =
     }
   };
 
-/** Starts a connection afresh, so that its history is read again from the start. */
-export const resetConnection = (provider, connection) =>
-  write({ local: { [`${provider}Connection`]: connection } });
+/** Replaces all that is known of a connection, its place in the history included. */
+export const resetConnection = (provider, connection) => async (dispatch, getState) => {
+  if (isEqual(connection, selectConnection(getState(), provider))) return;
+  await dispatch(write({ local: { [`${provider}Connection`]: connection } }));
+};
 
 export const updateConnection = (provider, changes) => (dispatch, getState) =>
   dispatch(resetConnection(provider, { ...selectConnection(getState(), provider), ...changes }));

@@ -33,7 +33,7 @@ export const importActivities = () => dispatch =>
   Promise.all(CONNECTIONS.map(provider => dispatch(importFrom(provider))));
 
 export const connect = provider => async dispatch => {
-  const isAllowed = await dispatch(inTurn(provider, IMPORTERS[provider].connect()));
+  const isAllowed = await dispatch(IMPORTERS[provider].connect());
   if (isAllowed) await dispatch(importFrom(provider));
 };
 

@@ -9,5 +9,6 @@ export {
   selectLastImportAt,
   selectSourcesFrom,
 } from './selectors.js';
+export { selectIsHistoryArriving } from './selectIsHistoryArriving.js';
 export { importDetails } from './strava/importDetails.js';
 export { selectDetailProgress } from './strava/selectors.js';

@@ -36,7 +36,8 @@ export const selectIsAtWork = (state, stage, provider) => state.imports[stage][p
 export const selectIsBackfilling = state =>
   CONNECTIONS.some(provider => {
     const { status, lastSyncAt } = selectConnection(state, provider);
-    return selectIsAtWork(state, 'recent', provider) || (status === 'connected' && !lastSyncAt);
+    if (status === 'connected' && !lastSyncAt) return true;
+    return isOn({ status }) && selectIsAtWork(state, 'recent', provider);
   });
 
 const selectSourcesByProvider = createSelector([selectAll('source')], sources =>

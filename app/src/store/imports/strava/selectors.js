@@ -14,10 +14,12 @@ export const selectFollowedSources = createSelector(
     ),
 );
 
-export const selectDetailProgress = createSelector(
+export const selectUndetailed = createSelector(
   [selectFollowedSources, state => state.records.sourceDetail],
-  (sources, details) => ({
-    total: sources.length,
-    done: sources.filter(({ id }) => details[id]).length,
-  }),
+  (sources, details) => sources.filter(({ id }) => !details[id]),
+);
+
+export const selectDetailProgress = createSelector(
+  [selectFollowedSources, selectUndetailed],
+  (sources, undetailed) => ({ total: sources.length, done: sources.length - undetailed.length }),
 );
