@@ -7,5 +7,11 @@ export {
   sessionCapS,
 } from './limits.js';
 export { blockSeconds, sessionDistanceM, sportSeconds } from './measures.js';
-export { easeWorkout, resizeWorkout, shortenWorkout, swapWorkoutSport } from './reshape.js';
+export {
+  easeWorkout,
+  limitWorkoutRun,
+  resizeWorkout,
+  shortenWorkout,
+  swapWorkoutSport,
+} from './reshape.js';
 export { sampleWorkouts } from './samples.js';
