@@ -6,10 +6,13 @@ import { sampleAthlete } from './index.js';
 const RECORDS_PER_ENTRY = 500;
 
 /** Gives a login's new account its sample athlete, as that athlete's previous phone would have. */
-export async function seedAccount({ http, addresses, clock }, { subject, name, sample }) {
+export async function seedAccount(
+  { http, addresses, clock },
+  { provider = 'apple', subject, name, sample },
+) {
   const api = http.create({ baseURL: addresses.api });
   const post = async (path, body) => (await api.post(path, body)).data;
-  const identity = await post('/dev/identity', { provider: 'apple', subject, name });
+  const identity = await post('/dev/identity', { provider, subject, name });
   const { token, isNew } = await post('/auth/session', identity);
   if (!isNew) return;
   api.defaults.headers.Authorization = `Bearer ${token}`;

@@ -73,7 +73,7 @@ export function readActivity(reply, ownerId) {
 
 const LARGEST_SAMPLE = 1e7;
 const sample = value =>
-  typeof value === 'number' && value < LARGEST_SAMPLE ? round(value, 3) : null;
+  typeof value === 'number' && Math.abs(value) < LARGEST_SAMPLE ? round(value, 3) : null;
 const stream = optional(
   z.object({ data: z.array(z.unknown()).transform(data => data.map(sample)) }),
 );

@@ -1,7 +1,7 @@
 import { addListener } from '@reduxjs/toolkit';
-import { selectIsOnline } from '../device/selectors.js';
 import { importFrom } from './importActivities.js';
 import { CONNECTIONS, isOn, selectConnection } from './selectors.js';
+import { selectMayAskStrava } from './strava/selectors.js';
 
 // So that a timer that fires early doesn't find the quota still used up.
 const SLACK_MS = 5000;
@@ -45,7 +45,8 @@ export const watchImports =
       () => health.subscribe(() => dispatch(importFrom('health'))),
     );
     const backOnline = addListener({
-      predicate: (_action, state, previous) => selectIsOnline(state) && !selectIsOnline(previous),
+      predicate: (_action, state, previous) =>
+        selectMayAskStrava(state) && !selectMayAskStrava(previous),
       effect: () => dispatch(importFrom('strava')),
     });
 

@@ -5,10 +5,10 @@ import {
   fetchStravaAccess,
   revokeStrava,
 } from '../../../api/strava/connection.js';
-import { selectIsOnline } from '../../device/selectors.js';
 import { resetConnection, syncedAt, updateConnection } from '../connection.js';
 import { isOn, selectConnection } from '../selectors.js';
 import { epochS, importPage } from './listing.js';
+import { selectMayAskStrava } from './selectors.js';
 import { withStrava } from './withStrava.js';
 
 export { backfillStep } from './backfill.js';
@@ -66,7 +66,7 @@ const listRecent =
   };
 
 export const importRecent = () => async (dispatch, getState) => {
-  if (selectIsOnline(getState()) && (await dispatch(followAccount()))) {
+  if (selectMayAskStrava(getState()) && (await dispatch(followAccount()))) {
     await dispatch(withStrava(listRecent));
   }
 };

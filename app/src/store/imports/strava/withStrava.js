@@ -1,15 +1,15 @@
 import dayjs from 'dayjs';
 import { openStravaClient } from '../../../api/strava/client.js';
-import { selectIsOnline } from '../../device/selectors.js';
 import { updateConnection } from '../connection.js';
 import { selectConnection } from '../selectors.js';
+import { selectMayAskStrava } from './selectors.js';
 
 /** Runs `work(client)` unless Strava can't be asked now, and notes how much quota it left. */
 export const withStrava = work => async (dispatch, getState, services) => {
   const { problem, resumeAt } = selectConnection(getState(), 'strava');
   // A refused call still counts against the day's quota.
   const mustWait = problem === 'stravaBusy' && dayjs(services.clock.now()).isBefore(resumeAt);
-  if (mustWait || !selectIsOnline(getState())) return false;
+  if (mustWait || !selectMayAskStrava(getState())) return false;
 
   const strava = await openStravaClient(services);
   const result = await dispatch(work(strava));
