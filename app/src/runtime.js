@@ -18,7 +18,7 @@ async function openAccount(account, shared) {
       ])
     : [];
   const [db, cache] = files;
-  const billing = user && shared.createBilling?.({ backend, user });
+  const billing = user && shared.createBilling({ backend, user });
   const context = { ...shared, signal, backend, db, billing, queryClient: cache?.queryClient };
 
   return {

@@ -1,10 +1,10 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
-import CircleUser from 'lucide-react-native/icons/circle-user';
 import Route from 'lucide-react-native/icons/route';
 import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../components/account/Avatar.js';
 import { Text, Touchable } from '../components/ui/index.js';
 import { PALETTES } from '../theme/index.js';
 
@@ -15,7 +15,7 @@ const ICONS = {
   PlanTab: CalendarDays,
   ActivitiesTab: Route,
   ProgressTab: ChartColumn,
-  ProfileTab: CircleUser,
+  ProfileTab: Avatar,
 };
 
 export function TabBar({ state, navigation, insets }) {

@@ -1,8 +1,13 @@
+import { addListener } from '@reduxjs/toolkit';
 import { Refusal } from '@tercet/core';
 import { readDevice } from './device/watchDevice.js';
 import { FEATURES } from './features.js';
+import { changesPulled } from './sync/index.js';
 
-/** Runs at launch, on foreground, at midnight and in the background. Twice is the same as once. */
+/**
+ * Runs at launch, on foreground, at midnight, in the background and when another phone's changes
+ * arrive. Twice is the same as once.
+ */
 export const catchUp =
   () =>
   async (dispatch, getState, { signal, crashReports }) => {
@@ -17,7 +22,10 @@ export const catchUp =
     }
   };
 
-export const watchClock =
+export const watchForCatchUps =
   () =>
-  (dispatch, _getState, { clock }) =>
-    clock.subscribe(() => dispatch(catchUp()));
+  (dispatch, _getState, { clock }) => {
+    const effect = () => dispatch(catchUp());
+    dispatch(addListener({ actionCreator: changesPulled, effect }));
+    return clock.subscribe(effect);
+  };

@@ -1,6 +1,6 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { keyBy } from 'es-toolkit';
-import { watchClock } from './catchUp.js';
+import { watchForCatchUps } from './catchUp.js';
 import { deviceReducer } from './device/deviceSlice.js';
 import { readDevice, watchLanguage, watchNetwork } from './device/watchDevice.js';
 import { FEATURES } from './features.js';
@@ -19,7 +19,7 @@ const reducer = Object.assign(
 const WATCHERS = [
   watchLanguage,
   watchNetwork,
-  watchClock,
+  watchForCatchUps,
   ...FEATURES.flatMap(feature => feature.watch ?? []),
 ];
 
@@ -52,5 +52,6 @@ export async function createStore(account, context) {
     const stop = await store.dispatch(watch());
     context.signal.addEventListener('abort', () => stop());
   }
+  context.signal.addEventListener('abort', () => listeners.clearListeners());
   return store;
 }

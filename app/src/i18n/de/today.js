@@ -1,1 +1,27 @@
-export default {};
+export default {
+  today: {
+    greeting: {
+      morning: 'Guten Morgen, ',
+      afternoon: 'Guten Tag, ',
+      evening: 'Guten Abend, ',
+    },
+    athlete: 'Athlet',
+    daysToRace_one: 'Morgen ist Renntag',
+    daysToRace_other: 'Noch {{count}} Tage',
+    raceDay: 'Renntag',
+    raceMessage:
+      'Die Arbeit ist getan. Starte lockerer, als es sich richtig anfühlt, iss und trink früh, und genieß es.',
+    racePlan: 'Rennplan öffnen',
+    restDay: 'Ruhetag',
+    restMessage:
+      'Training wirkt erst, wenn du dich davon erholst. Schlaf, iss gut und leg die Beine hoch.',
+    freeDay: 'Heute keine Einheit',
+    freeMessage: 'Deine Woche lässt heute frei. Ein Spaziergang oder etwas Dehnen genügt.',
+    recovery: 'Erholung',
+    week: 'Diese Woche',
+    sessionsDone: '{{done}} von {{planned}} Einheiten erledigt',
+    timeDone: 'Zeit',
+    consistency: 'Beständigkeit',
+    tomorrow: 'Morgen',
+  },
+};

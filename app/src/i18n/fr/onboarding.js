@@ -1,1 +1,113 @@
-export default {};
+export default {
+  onboarding: {
+    step: 'Étape {{step}} sur {{steps}}',
+    showPreview: 'Voir mon plan',
+    type: {
+      title: 'Que préparez-vous\u00a0?',
+      run: 'Du premier 5\u00a0km au marathon',
+      bike: 'Du contre-la-montre à la cyclosportive',
+      swim: 'En piscine ou en eau libre',
+    },
+    race: {
+      title: 'Quand a lieu votre course\u00a0?',
+    },
+    level: {
+      title: 'Où en êtes-vous\u00a0?',
+      beginner: 'Vous débutez, ou reprenez après une longue pause',
+      intermediate: 'Entraînement régulier, déjà une ou deux courses',
+      advanced: 'Des années d’entraînement structuré, un chrono en vue',
+    },
+    week: {
+      title: 'Que permet votre semaine\u00a0?',
+    },
+    preview: {
+      title: 'Votre plan',
+      weeks: 'Semaines',
+      start: 'Première semaine',
+      peak: 'Plus grosse semaine',
+      longest: {
+        swim: 'Plus longue nage',
+        bike: 'Plus longue sortie vélo',
+        run: 'Plus longue course',
+      },
+      follow: 'Suivre ce plan dès aujourd’hui',
+      followDetail: 'Vous suivez un seul plan à la fois. Actuellement\u00a0: {{race}}.',
+      caution:
+        'Consultez d’abord un médecin en cas de problème de santé, et arrêtez en cas de douleur thoracique ou de vertige.',
+      generate: 'Générer',
+    },
+  },
+  goal: {
+    distance: 'Distance',
+    raceDate: 'Date de la course',
+    weeksAway_one: 'Dans une semaine environ',
+    weeksAway_other: 'Dans {{count}} semaines environ',
+    targetTime: 'Temps visé (facultatif)',
+    targetTimePlaceholder: 'h:mm:ss',
+    targetTimeRead: 'Objectif\u00a0: {{time}}',
+    raceName: 'Nom de la course (facultatif)',
+    weeklyHours: 'Heures par semaine',
+    weeklyHoursHint: 'Votre moyenne du dernier mois. Le plan part de là et progresse peu à peu.',
+    fineTune: 'Affiner',
+    fineTuneLevel: 'Niveau par sport, plus longues séances, matériel',
+    fineTuneWeek: 'Temps par jour, sorties longues, renforcement',
+    longestRecent: {
+      swim: 'Plus longue nage du mois',
+      bike: 'Plus longue sortie vélo du mois',
+      run: 'Plus longue course du mois',
+    },
+    notSure: 'Je ne sais pas',
+    equipment: 'Matériel',
+    powerMeter: 'Capteur de puissance ou home-trainer connecté',
+    heartRate: 'Capteur cardiaque',
+    pool: 'Longueur du bassin',
+    pools: {
+      '25m': '25\u00a0m',
+      '50m': '50\u00a0m',
+      '25yd': '25\u00a0yd',
+    },
+    sessionsPerWeek: 'Séances par semaine',
+    restDay: 'Jour de repos',
+    sportDays: {
+      swim: 'Jours où vous pouvez nager',
+      bike: 'Jours où vous pouvez rouler',
+      run: 'Jours où vous pouvez courir',
+    },
+    dayMinutes: 'Temps maximal par jour',
+    noLimit: 'Sans limite',
+    longDays: {
+      swim: 'Jour de la nage longue',
+      bike: 'Jour de la sortie vélo longue',
+      run: 'Jour de la course longue',
+    },
+    strength: 'Renforcement musculaire',
+    strengthDetail: 'Occupe l’une de vos séances de la semaine',
+    noPlanTitle: 'Une course, un plan',
+    noPlanMessage:
+      'Répondez à quatre questions et Tercet planifie chaque séance jusqu’au jour\u00a0J.',
+    createPlan: 'Créer un plan',
+  },
+  schedule: {
+    title: 'Modifier le planning',
+    intro:
+      'Les semaines à venir sont reconstruites selon vos changements. Ce que vous avez fait reste.',
+    preview: 'Voir les changements',
+    previewTitle: 'Votre nouvelle semaine',
+    weekOf: 'Semaine du {{date}}',
+    before: 'Avant',
+    after: 'Après',
+    merged: 'Fusionnées en séances plus longues',
+    mergedSport: '{{sport}}\u00a0: de {{from}} à {{to}} par semaine',
+    downgraded: 'Séances intenses devenues modérées',
+    remedies: {
+      runsJump: 'Alléger plutôt les semaines',
+      weeksShrink: 'Passer à {{sessions}} séances par semaine',
+    },
+    apply: 'Reconstruire mon plan',
+    applied: 'Votre plan est reconstruit à partir d’aujourd’hui.',
+  },
+  refusals: {
+    impossibleTargetTime:
+      'Ce temps n’est pas possible sur cette distance. Écrivez-le sous la forme h:mm:ss.',
+  },
+};

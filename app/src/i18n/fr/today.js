@@ -1,1 +1,27 @@
-export default {};
+export default {
+  today: {
+    greeting: {
+      morning: 'Bonjour, ',
+      afternoon: 'Bonjour, ',
+      evening: 'Bonsoir, ',
+    },
+    athlete: 'athlète',
+    daysToRace_one: 'Course demain',
+    daysToRace_other: 'Encore {{count}} jours',
+    raceDay: 'Jour\u00a0J',
+    raceMessage:
+      'Le travail est fait. Partez plus doucement que vous n’en avez envie, mangez et buvez tôt, et profitez.',
+    racePlan: 'Ouvrir le plan de course',
+    restDay: 'Jour de repos',
+    restMessage:
+      'L’entraînement ne paie qu’une fois assimilé. Dormez, mangez bien et levez le pied.',
+    freeDay: 'Pas de séance aujourd’hui',
+    freeMessage: 'Votre semaine laisse ce jour libre. Une marche ou quelques étirements suffisent.',
+    recovery: 'Récupération',
+    week: 'Cette semaine',
+    sessionsDone: '{{done}} séances faites sur {{planned}}',
+    timeDone: 'Durée',
+    consistency: 'Régularité',
+    tomorrow: 'Demain',
+  },
+};

@@ -6,6 +6,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { Group, Row, Screen } from '../../components/ui/index.js';
+import { AthleteCard } from './AthleteCard.js';
 
 const GROUPS = {
   training: { Zones: Gauge, Plans: CalendarRange, Connections: Link2 },
@@ -16,6 +17,7 @@ export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   return (
     <Screen title={t('tabs.ProfileTab')}>
+      <AthleteCard onPress={() => navigation.navigate('Account')} />
       {Object.entries(GROUPS).map(([group, icons]) => (
         <Group key={group} label={t(`profile.groups.${group}`)}>
           {Object.entries(icons).map(([route, icon]) => (

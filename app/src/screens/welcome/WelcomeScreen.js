@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SignedOutNotice } from '../../components/account/SignedOutNotice.js';
 import { Button, Logo, PageGlow, Screen, Stack, Text } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -34,6 +35,7 @@ export function WelcomeScreen() {
           </Text>
         </Text>
         <Text tone="second">{t('welcome.promise')}</Text>
+        <SignedOutNotice />
         <Stack gap={10} style={[styles.buttons, { paddingBottom: bottom }]}>
           <Button
             variant="inverse"

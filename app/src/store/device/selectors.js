@@ -2,6 +2,7 @@ import { LANGUAGES } from '@tercet/core';
 import { createFormat } from '../../format/createFormat.js';
 
 export const selectToday = state => state.device.today;
+export const selectHour = state => state.device.hour;
 export const selectIsOnline = state => state.device.online;
 export const selectRequestedScreen = state => state.device.requestedScreen;
 

@@ -6,7 +6,13 @@ import { selectLanguage } from './selectors.js';
 export const readDevice =
   () =>
   (dispatch, _getState, { clock, locale }) =>
-    dispatch(deviceChanged({ today: localDateOf(clock.now()), locale: locale() }));
+    dispatch(
+      deviceChanged({
+        today: localDateOf(clock.now()),
+        hour: clock.now().getHours(),
+        locale: locale(),
+      }),
+    );
 
 export const watchNetwork =
   () =>

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Avatar } from '../../components/account/Avatar.js';
+import { SyncStatus } from '../../components/account/SyncStatus.js';
+import { HeroCard, Pill, Stack, Text } from '../../components/ui/index.js';
+import { selectDisplayName } from '../../store/account/selectors.js';
+import { selectIsPremium } from '../../store/premium/index.js';
+import { COBALT } from '../../theme/index.js';
+
+export function AthleteCard({ onPress }) {
+  const { t } = useTranslation();
+  const name = useSelector(selectDisplayName);
+  const isPremium = useSelector(selectIsPremium);
+  return (
+    <HeroCard tint={COBALT} glow={0.5} onPress={onPress}>
+      <Stack row gap={16}>
+        <Avatar size={64} />
+        <Stack grow gap={6} align="flex-start">
+          <Text variant="figureSmall">{name || t('profile.athlete')}</Text>
+          <Pill
+            tone={isPremium ? 'accent' : 'second'}
+            label={isPremium ? t('profile.rows.Paywall.title') : t('profile.free')}
+          />
+        </Stack>
+      </Stack>
+      <SyncStatus />
+    </HeroCard>
+  );
+}
