@@ -9,6 +9,7 @@ import { testWorkoutFor } from './week/tests.js';
 // Below this share of a first-timer's longest session, the distance is out of safe reach.
 const READY_SHARE = 0.75;
 const BRIEF_PLAN_SHARE = 0.6;
+const NEARLY_A_YEAR_WEEKS = 46;
 const NOTABLE_CHANGE = 0.15;
 
 export const notice = (code, values = {}) => ({ code, values });
@@ -27,7 +28,7 @@ export function readinessNotice(athlete, sessions) {
   }
   const stillLearning = sports.includes('swim') && weeks <= learningWeeks.swim + 1;
   if (unready.length || stillLearning) {
-    return notice(weeks < usualWeeks ? 'tooShort' : 'tooFar', { weeks });
+    return notice(weeks < NEARLY_A_YEAR_WEEKS ? 'tooShort' : 'tooFar', { weeks });
   }
   return weeks < usualWeeks * BRIEF_PLAN_SHARE && notice('briefPlan', { weeks, usualWeeks });
 }

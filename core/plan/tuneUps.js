@@ -107,12 +107,13 @@ function tuneUpSession({ plan, raceZones }, tuneUp, order) {
   const sport = isTriathlon(tuneUp.type) ? 'brick' : tuneUp.type;
   const recipe = { step: 0, level: plan.level, raceZones };
   if (sport === 'brick') recipe.runS = floorToStepS(sportSeconds({ sport, blocks }, 'run'));
+  const plannedDurationS = sumBy(blocks, block => block.durationS);
   const session = newSession(plan, tuneUp.date, order, {
     sport,
     title: TITLES[sport] ?? 'tuneUpTriathlon',
     intensity: 'hard',
-    plannedDurationS: sumBy(blocks, block => block.durationS),
-    plannedTss: weighBlocks(blocks, sport).plannedTss,
+    plannedDurationS,
+    plannedTss: weighBlocks(blocks, sport, plannedDurationS).plannedTss,
     blocks,
     recipe,
   });

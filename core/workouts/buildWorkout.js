@@ -19,7 +19,7 @@ export function buildWorkout(workout, durationS, recipe, tight = false) {
   const { sport } = workout;
   const built = BUILDERS[sport](workout, durationS, recipe, tight);
   if (!built) return null;
-  const { intensity, plannedTss } = weighBlocks(built.blocks, sport);
+  const { intensity, plannedTss } = weighBlocks(built.blocks, sport, durationS);
   const fields = {
     sport,
     title: workout.title,

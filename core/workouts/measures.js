@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { clamp, sumBy } from 'es-toolkit';
 import { HOUR_S, MINUTE_S } from '../calendar/index.js';
 import { INTENSITIES } from '../model/vocabulary.js';
 import { ZONE_LOAD_FACTORS } from '../zones/loadFactors.js';
@@ -6,7 +6,8 @@ import { ZONE_LOAD_FACTORS } from '../zones/loadFactors.js';
 // A minute above threshold takes more out of an athlete than a minute at it.
 const STRAIN = { Z1: 0, Z2: 0, Z3: 0, Z4: 1, Z5: 1.5, Z6: 2 };
 const HARD_FROM_S = 8 * MINUTE_S;
-const MODERATE_FROM_S = 5 * MINUTE_S;
+// A few brisk minutes leave a long session easy.
+const MODERATE_FROM = { share: 0.12, minS: 5 * MINUTE_S, maxS: 10 * MINUTE_S };
 
 export const blockSeconds = block =>
   block.repeat * (block.durationS + (block.recovery?.durationS ?? 0));
@@ -26,7 +27,7 @@ export const isNoHarder = (intensity, than) =>
 export const strainSeconds = block => block.repeat * block.durationS * STRAIN[block.zone];
 
 /** How hard some blocks are, and the load that they score. */
-export function weighBlocks(blocks, sport) {
+export function weighBlocks(blocks, sport, sessionS) {
   const recoveryFactor = sport === 'swim' ? 0 : ZONE_LOAD_FACTORS.Z1;
   let strainS = 0;
   let tempoS = 0;
@@ -38,7 +39,8 @@ export function weighBlocks(blocks, sport) {
     loadS += workS * ZONE_LOAD_FACTORS[block.zone] ** 2;
     if (block.recovery) loadS += block.repeat * block.recovery.durationS * recoveryFactor ** 2;
   }
-  const gentler = strainS + tempoS >= MODERATE_FROM_S ? 'moderate' : 'easy';
+  const { share, minS, maxS } = MODERATE_FROM;
+  const gentler = strainS + tempoS >= clamp(sessionS * share, minS, maxS) ? 'moderate' : 'easy';
   return {
     intensity: strainS >= HARD_FROM_S ? 'hard' : gentler,
     plannedTss: Math.round((100 * loadS) / HOUR_S),

@@ -77,7 +77,9 @@ export function limitWorkoutRun(session, limitS) {
 
 /** Swaps in a zone 3 workout (`moderate`) or an easy one, unless the session is no harder. */
 export function easeWorkout(session, intensity) {
-  if (isNoHarder(session.intensity, intensity)) return session;
+  const topZone = intensity === 'easy' ? 'Z2' : 'Z6';
+  const hasSurges = session.blocks.some(block => block.zone > topZone);
+  if (isNoHarder(session.intensity, intensity) && !hasSurges) return session;
   const { tuneUpId, ...training } = session;
   const workouts = [TEMPO_WORKOUTS[session.sport], PLAIN_WORKOUTS[session.sport]];
   const options = { ...resizing(session, session.plannedDurationS), intensity };

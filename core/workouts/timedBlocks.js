@@ -6,7 +6,7 @@ import { blockSeconds } from './measures.js';
 import { parseSet } from './notation.js';
 
 // The most of a session that may be spent at threshold. Running's pounding allows less.
-const STRAIN_SHARES = { run: 0.38, bike: 0.55, strength: 0 };
+const STRAIN_SHARES = { run: 0.38, bike: 0.55 };
 const PRIMERS = {
   run: parseSet('3x20s Z3 r40s strides')[0],
   bike: parseSet('3x30s Z3 r30s highCadence')[0],
@@ -14,6 +14,7 @@ const PRIMERS = {
 const LONGEST_BUILD_UP_S = 10 * MINUTE_S;
 
 const isDemanding = ({ kind }) => kind === 'hard' || kind === 'test';
+const isRideOfBrick = ({ kind, sport }) => kind === 'leg' && sport === 'bike';
 
 /** The least warm-up and cool-down, in minutes. */
 function frameMinutes(workout, sessionS, tight) {
@@ -42,7 +43,9 @@ function leadUpToHardWork(workout, warmUpS, spareS, setting) {
 
 function leadUp(workout, warmUpS, spareS) {
   const blocks = warmUpS ? [gentle(workout, warmUpS, 'warmUp')] : [];
-  const beforeS = floorToStepS(spareS * (workout.steps.length ? workout.setAt : 0));
+  // A brick's ride has no cool-down to take the odd minutes, so they come before its set.
+  const oddS = isRideOfBrick(workout) ? spareS % DURATION_STEP_S : 0;
+  const beforeS = workout.steps.length ? floorToStepS(spareS * workout.setAt) + oddS : 0;
   if (beforeS) blocks.push(steady(beforeS, workout.easyZone, 'main'));
   return blocks;
 }
@@ -55,13 +58,13 @@ export function timedBlocks(workout, sessionS, recipe, tight) {
   const { sport, kind } = workout;
   const frame = frameMinutes(workout, sessionS, tight);
   const warmUpS = kind === 'leg' && sport === 'run' ? 0 : frame[0] * MINUTE_S;
-  const coolDownS = kind === 'leg' && sport === 'bike' ? 0 : frame[1] * MINUTE_S;
+  const coolDownS = isRideOfBrick(workout) ? 0 : frame[1] * MINUTE_S;
   const setting = {
     sessionS,
     raceZone: recipe.raceZones[sport],
     pool: null,
     roomS: sessionS - warmUpS - coolDownS,
-    mostStrainS: tight || kind === 'test' ? Infinity : sessionS * STRAIN_SHARES[sport],
+    mostStrainS: kind === 'hard' && !tight ? sessionS * STRAIN_SHARES[sport] : Infinity,
     mostRepeats: Infinity,
     tight,
   };

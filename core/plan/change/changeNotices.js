@@ -3,9 +3,10 @@ import { maxBy } from 'es-toolkit';
 import { dayNumber, MINUTE_S } from '../../calendar/index.js';
 import { sportSeconds } from '../../workouts/measures.js';
 import { notice } from '../planNotices.js';
-import { totalS } from '../season/planSeason.js';
+import { byWeek, totalS } from '../season/planSeason.js';
 
 const VOLUME_TOLERANCE = 0.05;
+const NOTABLY_FEWER = 0.85;
 
 const wholeWeeks = ({ reports, athlete }, fromDate) =>
   reports.filter(
@@ -38,11 +39,28 @@ function fewerSessionsNotice(season, fromDate) {
   return fewest < wanted && notice('fewerSessions', { fewest, wanted });
 }
 
-export function changeNotices(season, fromDate) {
-  const count = season.sessions.filter(session => session.downgraded).length;
-  return [
-    runsJumpNotice(season),
-    fewerSessionsNotice(season, fromDate),
-    count > 0 && notice('hardDowngraded', { count }),
-  ].filter(Boolean);
+/** The sessions that only the 48 hours keep from being hard, beyond those their weeks had before. */
+export function newDowngrades(before, after) {
+  const [had, has] = [before, after].map(sessions =>
+    byWeek(sessions.filter(session => session.downgraded)),
+  );
+  return Object.entries(has).flatMap(([monday, sessions]) => sessions.slice(had[monday]?.length));
 }
+
+function hardWorkNotice(before, after) {
+  const count = newDowngrades(before, after).length;
+  if (count) return notice('hardDowngraded', { count });
+  const [from, to] = [before, after].map(
+    sessions => sessions.filter(session => session.intensity === 'hard').length,
+  );
+  return to < from * NOTABLY_FEWER - 1 && notice('fewerHardSessions', { from, to });
+}
+
+export const changeNotices = (season, fromDate, replaced) => [
+  runsJumpNotice(season),
+  fewerSessionsNotice(season, fromDate),
+  hardWorkNotice(
+    replaced.filter(({ date }) => date < season.athlete.plan.raceDate),
+    season.sessions,
+  ),
+];

@@ -3,6 +3,7 @@ import { dayNumber, mondayOf } from '../../calendar/index.js';
 import { sportsOfSession } from '../../model/vocabulary.js';
 import { byWeek, totalS } from '../season/planSeason.js';
 import { planWeeks } from '../season/weeks.js';
+import { newDowngrades } from './changeNotices.js';
 
 const outline = sessions =>
   sessions.map(({ date, sport, plannedDurationS }) => [date, sport, plannedDurationS]);
@@ -34,7 +35,7 @@ export function previewReschedule(before, after, today) {
     beforeS: totalS(week.before),
     afterS: totalS(week.after),
     merged: mergedSports(week.before, week.after),
-    downgraded: after.sessions.filter(session => session.downgraded && session.date >= today),
+    downgraded: newDowngrades(before.sessions, after.sessions),
     notices: after.notices,
   };
 }

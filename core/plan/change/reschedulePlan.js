@@ -88,7 +88,9 @@ export function reschedulePlan(current, edits, today, { fixed = [], lighter = fa
     plan,
     phases: phasesOf(plan),
     sessions: inCalendarOrder([...sorted.stored, ...outcome.season.sessions]),
-    notices: [outcome.notice, ...changeNotices(outcome.season, fromDate)].filter(Boolean),
+    notices: [outcome.notice, ...changeNotices(outcome.season, fromDate, sorted.replaced)].filter(
+      Boolean,
+    ),
     released: sorted.released,
   };
 }

@@ -7,6 +7,8 @@ import { WORTHWHILE_SESSION_S } from '../limits.js';
 import { demandsOf, swimSessionS } from './demands.js';
 
 const GENTLE_WEEKS = 4;
+const SETTLING_WEEKS = { swim: 1, bike: 1, run: 2 };
+const WEEKS_AFTER_LEARNING = 2;
 const LONGEST_FIRST_RUN_MIN = { beginner: 75, intermediate: 105, advanced: 120 };
 
 export const isStartingOut = ({ weeklyHours }) => weeklyHours <= 1;
@@ -66,6 +68,13 @@ export function athleteOf(plan) {
 
 export const isLearning = (athlete, sport, week) =>
   Math.max(week.age, 1) <= athlete.learningWeeks[sport];
+
+/** Hard work in a sport waits until a beginner has settled into it. */
+export function isSettling(athlete, sport, week) {
+  const learningWeeks = athlete.learningWeeks[sport];
+  if (learningWeeks) return week.age <= learningWeeks + WEEKS_AFTER_LEARNING;
+  return levelInSport(athlete.plan, sport) === 'beginner' && week.age <= SETTLING_WEEKS[sport];
+}
 
 /** In a gentle week nothing reaches threshold. */
 export const isGentle = (athlete, week) => Math.max(week.age, 1) <= athlete.gentleWeeks;

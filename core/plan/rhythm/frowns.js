@@ -12,13 +12,19 @@ const FROWNS = {
   twoLongInADay: 40,
   twoQualityInADay: 14,
   besideLong: 6,
+  qualityBesideLong: 30,
+  swimQualityBesideLong: 3,
   legsTwice: 3,
+  noRoomForBrick: 8,
+  nextDay: 0.5,
+  twoDaysOn: 0.25,
   sameSportNextDay: 5,
   sameSportTwoDaysOn: 1,
-  legQualityNextDay: 14,
+  qualityTwoDaysBeforeLong: 2,
+  qualityNextDay: 14,
   swimQualityNextDay: 4,
   qualityAfterLong: 14,
-  qualityBeforeLong: 5,
+  qualityBeforeLong: 9,
   workAfterLong: 2,
 };
 
@@ -37,21 +43,29 @@ function longDayFrown({ plan }, slot, weekday) {
 const cutFrown = (seconds, day) =>
   seconds > day.limitS ? (FROWNS.fiveMinutesCut * (seconds - day.limitS)) / (5 * MINUTE_S) : 0;
 
+const isLongRide = slot => slot.isBig && slot.sport === 'bike';
+
 function sameDayFrown(a, b, day) {
   let frown = FROWNS.twoInADay + cutFrown(a.wishS + b.wishS, day);
   if (a.sport === b.sport) frown += FROWNS.sameSportTwice;
   if (a.tires && b.tires) frown += FROWNS.legsTwice;
   if (a.isBig || b.isBig) frown += FROWNS.besideLong;
   if (a.isBig && b.isBig) frown += FROWNS.twoLongInADay;
-  else if ((a.isQuality || a.isBig) && (b.isQuality || b.isBig)) frown += FROWNS.twoQualityInADay;
+  if ((isLongRide(a) && b.sport === 'run') || (isLongRide(b) && a.sport === 'run'))
+    frown += FROWNS.noRoomForBrick;
+  if (a.isQuality && b.isQuality) frown += FROWNS.twoQualityInADay;
+  if ((a.isQuality && b.isBig) || (a.isBig && b.isQuality)) {
+    frown += a.tires && b.tires ? FROWNS.qualityBesideLong : FROWNS.swimQualityBesideLong;
+  }
   return frown;
 }
 
 function nextDayFrown(first, second) {
   const bothTire = first.tires && second.tires;
-  let frown = first.sport === second.sport ? FROWNS.sameSportNextDay : 0;
+  let frown = first.sport === second.sport ? FROWNS.sameSportNextDay : FROWNS.nextDay;
   if (first.isQuality && second.isQuality) {
-    frown += bothTire ? FROWNS.legQualityNextDay : FROWNS.swimQualityNextDay;
+    frown +=
+      first.needsSpace && second.needsSpace ? FROWNS.qualityNextDay : FROWNS.swimQualityNextDay;
   }
   if (!bothTire) return frown;
   if (first.isBig && second.role !== 'recovery') frown += FROWNS.workAfterLong;
@@ -60,6 +74,13 @@ function nextDayFrown(first, second) {
     frown += FROWNS.qualityBeforeLong;
   }
   return frown;
+}
+
+function twoDaysOnFrown(first, second) {
+  if (first.sport !== second.sport) return FROWNS.twoDaysOn;
+  return first.isQuality && second.isBig
+    ? FROWNS.qualityTwoDaysBeforeLong
+    : FROWNS.sameSportTwoDaysOn;
 }
 
 /** The frown for a slot on a day, among the other slots of a week that repeats. */
@@ -73,9 +94,8 @@ export function frownAt(athlete, slot, day, others) {
     if (daysOn === 0) frown += sameDayFrown(slot, other, day);
     else if (daysOn === 1) frown += nextDayFrown(slot, other);
     else if (daysOn === 6) frown += nextDayFrown(other, slot);
-    else if ((daysOn === 2 || daysOn === 5) && other.sport === slot.sport) {
-      frown += FROWNS.sameSportTwoDaysOn;
-    }
+    else if (daysOn === 2) frown += twoDaysOnFrown(slot, other);
+    else if (daysOn === 5) frown += twoDaysOnFrown(other, slot);
   }
   return frown;
 }

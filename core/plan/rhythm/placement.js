@@ -1,9 +1,14 @@
+import { partition } from 'es-toolkit';
+import { MINUTE_S } from '../../calendar/index.js';
 import { roundToStepS } from '../../workouts/limits.js';
 import { usualLengthS } from '../week/wishes.js';
 import { allows, canHold } from './availability.js';
 import { frownAt } from './frowns.js';
 import { newSlot } from './slot.js';
 import { sportMix } from './sportMix.js';
+
+// On a busy day, any session but a long one makes do with this.
+const ENOUGH_FOR_A_SESSION_S = 40 * MINUTE_S;
 
 /** The days that have room for a slot, the best first. */
 export const bestDaysFor = (athlete, slot, days, others) =>
@@ -57,8 +62,12 @@ function swapIfBetter(athlete, a, b, slots, days) {
 export function weeklyRhythm(athlete, usualDays, count) {
   const days = usualDays.map(day => ({ ...day }));
   const slots = sportMix(athlete, days, count).map(job => newSlot(athlete, job));
-  for (const slot of slots) slot.wishS = roundToStepS(usualLengthS(slot, athlete.longS));
-  placeInTurn(athlete, slots, days);
+  for (const slot of slots) {
+    const usualS = roundToStepS(usualLengthS(slot, athlete.longS));
+    slot.wishS = slot.role === 'long' ? usualS : Math.min(usualS, ENOUGH_FOR_A_SESSION_S);
+  }
+  const isKey = slot => slot.isBig || (slot.tires && slot.isQuality);
+  placeInTurn(athlete, partition(slots, isKey).flat(), days);
   for (let improved = true; improved;) {
     improved = false;
     for (const [turn, slot] of slots.entries()) {

@@ -9,10 +9,10 @@ const TRIATHLON_WEIGHTS = { swim: 0.25, bike: 0.4, run: 0.35 };
 const ROLES = {
   triathlon: ['long', 'quality', 'easy', 'recovery'],
   swim: ['long', 'quality', 'easy', 'quality', 'easy', 'recovery', 'quality', 'recovery'],
-  bike: ['long', 'quality', 'quality', 'easy', 'recovery', 'easy', 'quality', 'recovery'],
-  run: ['long', 'quality', 'easy', 'quality', 'easy', 'recovery'],
+  bike: ['long', 'quality', 'quality', 'medium', 'easy', 'recovery', 'quality', 'recovery'],
+  run: ['long', 'quality', 'easy', 'quality', 'easy', 'recovery', 'medium'],
 };
-const ROLES_BY_IMPORTANCE = ['long', 'quality', 'easy', 'recovery'];
+const ROLES_BY_IMPORTANCE = ['long', 'quality', 'medium', 'easy', 'recovery'];
 
 function strengthCount({ strength }, count) {
   if (!strength || count < FEWEST_SESSIONS_WITH_STRENGTH) return 0;
@@ -34,7 +34,7 @@ function shareSessions(sports, days, count) {
   return chosen;
 }
 
-/** A week's sessions as `{sport, role, isAlone, isLast}`, the most important first. */
+/** A week's sessions by sport and role, the most important first. */
 export function sportMix({ plan, sports }, days, count) {
   const strength = strengthCount(plan, count);
   const chosen = shareSessions(sports, days, count - strength);
@@ -46,12 +46,12 @@ export function sportMix({ plan, sports }, days, count) {
         sport,
         role: roles[index] ?? (index % 2 ? 'recovery' : 'easy'),
         isAlone: all.length === 1,
-        isLast: index === all.length - 1,
+        sharesTechnique: sport === 'swim' && all.length <= 2 && index === all.length - 1,
       })),
   );
   const importance = slot => ROLES_BY_IMPORTANCE.indexOf(slot.role);
   return [
     ...slots.sort((a, b) => importance(a) - importance(b)),
-    ...Array(strength).fill({ sport: 'strength', role: 'easy', isAlone: false, isLast: false }),
+    ...Array(strength).fill({ sport: 'strength', role: 'easy' }),
   ];
 }

@@ -1,4 +1,5 @@
 import { range, sumBy } from 'es-toolkit';
+import { MINUTE_S } from '../../calendar/index.js';
 import { floorToStepS, MIN_SESSION_S, roundToStepS } from '../../workouts/limits.js';
 import { hasLongTaper } from '../goal/demands.js';
 import { MAX_WEEKLY_GROWTH, RECOVERY_WEEK_SHARE, WORTHWHILE_SESSION_S } from '../limits.js';
@@ -7,6 +8,7 @@ import { MAX_WEEKLY_GROWTH, RECOVERY_WEEK_SHARE, WORTHWHILE_SESSION_S } from '..
 const TAPER_SHARES = { short: [0.55, 0.7], long: [0.42, 0.65, 0.8] };
 // Race week's short sessions may hold less than that, but below this much the athlete goes stale.
 const LEAST_OF_TAPER = 0.7;
+const TAPER_SESSION_S = 20 * MINUTE_S;
 const TUNE_UP_WEEK_SHARE = 0.9;
 
 function loadingS({ startS }, week, { peakS, lastLoadingS }) {
@@ -24,13 +26,14 @@ function taperS({ plan, raceDay, firstDay }, { monday }, biggestS) {
 
 /**
  * A week's volume, from the weeks as they were really planned before it. It gets `wantedS` if its
- * sessions hold that comfortably, and they stretch as far as is safe to reach `leastS`.
+ * sessions hold that comfortably, and they stretch as far as is safe to reach `leastS`. It has
+ * fewer sessions if they would average less than `leastMeanS`.
  */
 export function growingVolume(athlete, week, history) {
   const { startS, firstDay, plan, tuneUpDays } = athlete;
   if (week.kind === 'taper') {
     const wantedS = taperS(athlete, week, history.biggestS || startS);
-    return { wantedS, leastS: roundToStepS(wantedS * LEAST_OF_TAPER) };
+    return { wantedS, leastS: roundToStepS(wantedS * LEAST_OF_TAPER), leastMeanS: TAPER_SESSION_S };
   }
   if (week.age === 0) {
     const shareS = roundToStepS((startS * (week.monday + 7 - firstDay)) / 7);

@@ -7,8 +7,8 @@ import { newSlot } from '../rhythm/slot.js';
 const SHORTEST_BRICK_DAY_S = 45 * MINUTE_S;
 
 /** Weekly from Build, fortnightly for a beginner; before that, monthly for the experienced. */
-function isBrickWeek({ plan }, { kind, phase, number }) {
-  if (kind === 'leadIn' || kind === 'recovery') return false;
+function isBrickWeek({ plan }, { kind, phase, number, age }) {
+  if (age <= 1 || kind === 'recovery') return false;
   if (plan.level === 'beginner') return phase === 'peak' || (phase !== 'base' && number % 2 === 1);
   return phase !== 'base' || number % 4 === 3;
 }
@@ -21,7 +21,7 @@ export function addBrick(athlete, week, { slots, days, openS }) {
     const day = days[index];
     return (
       sport === 'bike' &&
-      role !== 'recovery' &&
+      (role === 'long' || (role !== 'recovery' && week.kind !== 'taper')) &&
       !day.isQuiet &&
       day.limitS >= SHORTEST_BRICK_DAY_S &&
       allows(day, 'run') &&

@@ -7,8 +7,8 @@ import { RUN_LOOKBACK_DAYS, runLimitS } from '../limits.js';
 
 const COMFORTABLE_MINUTES = {
   swim: { long: 90, quality: 90, easy: 75, recovery: 45, sharpener: 50 },
-  bike: { long: 240, quality: 90, easy: 180, recovery: 75, sharpener: 80 },
-  run: { long: 120, quality: 90, easy: 80, recovery: 45, sharpener: 50, runOff: 40 },
+  bike: { long: 240, quality: 90, medium: 180, easy: 150, recovery: 75, sharpener: 80 },
+  run: { long: 120, quality: 90, medium: 90, easy: 80, recovery: 45, sharpener: 50, runOff: 40 },
   strength: { easy: 40 },
 };
 const LONGEST_LEARNERS_SWIM_S = 40 * MINUTE_S;

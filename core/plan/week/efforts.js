@@ -1,16 +1,20 @@
 // Which of a week's sessions are tests, which are hard, and which steady.
 import { sumBy } from 'es-toolkit';
 import { MINUTE_S } from '../../calendar/index.js';
-import { isGentle, isLearning } from '../goal/athlete.js';
+import { levelInSport } from '../../zones/thresholds.js';
+import { isGentle, isSettling } from '../goal/athlete.js';
 import { HARD_GAP_DAYS } from '../limits.js';
 import { shareTime } from './lengths.js';
 import { isTestDue, testWorkoutFor } from './tests.js';
+import { isTechniqueTurn } from './turns.js';
 
 const HARD_SESSIONS = {
   beginner: { base: 0, build: 1, peak: 2, taper: 1, recovery: 0 },
   intermediate: { base: 1, build: 2, peak: 2, taper: 1, recovery: 1 },
   advanced: { base: 2, build: 3, peak: 3, taper: 2, recovery: 1 },
 };
+// Hard and steady sessions together.
+const BEGINNERS_QUALITY_SESSIONS = { base: 1, build: 2, peak: 2, taper: 1 };
 const MOST_TESTS = { beginner: 1, intermediate: 2, advanced: 2 };
 const HARD_SESSION_S = { min: 30 * MINUTE_S, max: 90 * MINUTE_S };
 // A sport's only session of the week, and a brick, are hard every other week at most.
@@ -37,7 +41,8 @@ function candidatesOf({ athlete, logbook }, week, { slots, days }) {
       slot =>
         (slot.runOff ? racesOffTheBike : slot.isQuality || slot.isAlone) &&
         !days[slot.index].isQuiet &&
-        !isLearning(athlete, slot.sport, week),
+        !isSettling(athlete, slot.sport, week) &&
+        !(slot.runOff && isSettling(athlete, 'run', week)),
     )
     .sort((a, b) => lastHardWeek(a) - lastHardWeek(b) || b.tires - a.tires);
 }
@@ -60,9 +65,10 @@ function borrowTime(slot, neededS, { slots, days, growthS }) {
   return true;
 }
 
-function suitsHardWork({ logbook }, slot, day) {
+function suitsHardWork({ athlete, logbook }, week, slot) {
+  if (!HARD_SESSIONS[levelInSport(athlete.plan, slot.sport)][week.phase]) return false;
   if (slot.isQuality && !slot.runOff) return slot.durationS <= HARD_SESSION_S.max;
-  const daysSince = day - (logbook.lastHardDay[hardKey(slot)] ?? 0);
+  const daysSince = week.monday + slot.index - (logbook.lastHardDay[hardKey(slot)] ?? 0);
   const fits = slot.runOff !== null || slot.durationS <= HARD_SESSION_S.max;
   return fits && daysSince >= DAYS_BETWEEN_HARD_LONG;
 }
@@ -84,16 +90,16 @@ function setHardEfforts(season, week, draft) {
   };
 
   for (const slot of candidates) {
-    const hasRoom = standing + chosen.length < MOST_TESTS[athlete.plan.level];
+    const hasRoom =
+      standing + chosen.length < MOST_TESTS[athlete.plan.level] &&
+      chosen.every(test => test.sport !== slot.sport);
     if (hasRoom && !slot.runOff && isTestDue(season, week, slot.sport, week.monday + slot.index)) {
       choose(slot, 'test', testWorkoutFor(athlete.plan, slot.sport).minS);
     }
   }
 
   const quota = hardQuota(athlete, week, draft.rhythm.length) - standing;
-  const suited = candidates.filter(
-    slot => !slot.effort && suitsHardWork(season, slot, week.monday + slot.index),
-  );
+  const suited = candidates.filter(slot => !slot.effort && suitsHardWork(season, week, slot));
   for (const slot of suited) if (chosen.length < quota) choose(slot, 'hard', HARD_SESSION_S.min);
   const crowdedOut = suited.filter(slot => !slot.effort && slot.isQuality && !isRested(slot));
   for (const slot of crowdedOut.slice(0, Math.max(quota - chosen.length, 0))) {
@@ -107,7 +113,14 @@ export function setEfforts(season, week, draft) {
   setHardEfforts(season, week, draft);
   if (week.kind === 'recovery') return;
 
-  const steady = draft.slots.filter(slot => slot.isQuality && !slot.effort);
-  if (athlete.plan.level !== 'beginner') for (const slot of steady) slot.effort = 'steady';
-  else if (steady.length && week.age > 1) steady[week.number % steady.length].effort = 'steady';
+  const free = draft.slots.filter(
+    slot => slot.isQuality && !slot.effort && !isTechniqueTurn(slot, week),
+  );
+  const taken = draft.slots.filter(slot => slot.effort).length;
+  const most =
+    athlete.plan.level === 'beginner' ? BEGINNERS_QUALITY_SESSIONS[week.phase] : Infinity;
+  const count = Math.min(most - taken, free.length);
+  for (let turn = 0; turn < count; turn += 1) {
+    free[(week.number + turn) % free.length].effort = 'steady';
+  }
 }

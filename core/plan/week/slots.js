@@ -83,14 +83,18 @@ function place(athlete, slots, days, standing) {
   return placed;
 }
 
-/** The eve of a race gets an opener, unless that would cost the week one of its sports. */
-function takeOpener(athlete, days, count) {
+/** The eve of a race gets an opener, unless the week has just one session for each sport. */
+function takeEve(athlete, days, count) {
   const eve = days.find(day => day.isEve && day.room);
-  if (!eve) return [];
+  if (!eve) return null;
   eve.room = 0;
-  if (count <= Math.min(athlete.sports.length, openCount(days))) return [];
-  const sport = GENTLEST_FIRST.find(each => allows(eve, each));
-  return [newSlot(athlete, { sport, role: 'opener', index: eve.index })];
+  return count > Math.min(athlete.sports.length, openCount(days)) ? eve : null;
+}
+
+function openerOn(eve, athlete, others) {
+  const sports = GENTLEST_FIRST.filter(sport => allows(eve, sport));
+  const missing = sports.find(sport => others.every(slot => slot.sport !== sport));
+  return newSlot(athlete, { sport: missing ?? sports[0], role: 'opener', index: eve.index });
 }
 
 function quieten(athlete, slots, days) {
@@ -100,7 +104,8 @@ function quieten(athlete, slots, days) {
     if (!isQuiet || slot.role === 'recovery') return slot;
     const sharpens = inRaceWeek && !sharpened.has(slot.sport);
     if (sharpens) sharpened.add(slot.sport);
-    return newSlot(athlete, { ...slot, role: sharpens ? 'sharpener' : 'easy' });
+    const otherRole = inRaceWeek ? 'recovery' : 'easy';
+    return newSlot(athlete, { ...slot, role: sharpens ? 'sharpener' : otherRole });
   });
 }
 
@@ -116,7 +121,7 @@ export function slotsOfWeek(season, week, { days, rhythm, standing, volume, open
   const count = Math.min(wanted, Math.floor(openS / MIN_SESSION_S));
   if (count <= 0) return [];
 
-  const opener = takeOpener(athlete, days, count);
+  const eve = takeEve(athlete, days, count);
   const spares = rhythm.map(slot => newSlot(athlete, { ...slot, role: 'easy' }));
   const queue = [jobs, spares].map(slots =>
     sortBy(slots, [slot => Number(!days[slot.index].room)]).filter(
@@ -124,9 +129,10 @@ export function slotsOfWeek(season, week, { days, rhythm, standing, volume, open
     ),
   );
   const eachSport = days[0].number >= fromDay ? uniqBy(queue[0], slot => slot.sport) : [];
-  let chosen = union(eachSport, queue.flat()).slice(0, count - opener.length);
+  let chosen = union(eachSport, queue.flat()).slice(0, eve ? count - 1 : count);
   if (fromDay === athlete.firstDay && chosen.length && !standing.length) {
     chosen = startToday(athlete, chosen, days[fromDay - week.monday]);
   }
-  return [...quieten(athlete, place(athlete, chosen, days, standingSlots), days), ...opener];
+  const slots = quieten(athlete, place(athlete, chosen, days, standingSlots), days);
+  return eve ? [...slots, openerOn(eve, athlete, [...standingSlots, ...slots])] : slots;
 }

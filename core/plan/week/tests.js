@@ -2,7 +2,8 @@ import { WORKOUTS } from '../../workouts/library/index.js';
 
 // A recovery week, with its fresh legs, gets a test a week sooner.
 const DAYS_BETWEEN_TESTS = { recovery: 42, loading: 49 };
-const FEWEST_DAYS_TO_RACE = 10;
+// A late test is worth its fatigue only if there has been none before.
+const FEWEST_DAYS_TO_RACE = { first: 14, repeat: 25 };
 
 /** The test that the athlete's equipment allows in a sport, if there is one. */
 export function testWorkoutFor({ equipment }, sport) {
@@ -13,10 +14,10 @@ export function testWorkoutFor({ equipment }, sport) {
 }
 
 export function isTestDue({ athlete, logbook }, week, sport, day) {
-  const daysSince = day - (logbook.lastTestDay[sport] ?? -Infinity);
+  const lastDay = logbook.lastTestDay[sport];
   return (
-    daysSince >= DAYS_BETWEEN_TESTS[week.kind] &&
-    athlete.raceDay - day >= FEWEST_DAYS_TO_RACE &&
+    day - (lastDay ?? 0) >= DAYS_BETWEEN_TESTS[week.kind] &&
+    athlete.raceDay - day >= FEWEST_DAYS_TO_RACE[lastDay ? 'repeat' : 'first'] &&
     testWorkoutFor(athlete.plan, sport) !== undefined
   );
 }

@@ -2,29 +2,39 @@
 import { clamp, lerp, mapValues, sumBy } from 'es-toolkit';
 import { MINUTE_S } from '../../calendar/index.js';
 import { floorToStepS, MAX_SESSION_S } from '../../workouts/limits.js';
+import { isKeyLongTurn } from './turns.js';
 
 const USUAL_MINUTES = {
   swim: { quality: 65, easy: 55, recovery: 35, sharpener: 35, opener: 15 },
-  bike: { quality: 90, easy: 135, recovery: 50, sharpener: 60, opener: 25 },
-  run: { quality: 70, easy: 60, recovery: 35, sharpener: 35, opener: 15, runOff: 35 },
+  bike: { quality: 90, medium: 170, easy: 85, recovery: 50, sharpener: 60, opener: 25 },
+  run: { quality: 70, medium: 80, easy: 55, recovery: 35, sharpener: 35, opener: 15, runOff: 35 },
   strength: { easy: 35 },
 };
 
 // The most that another session takes, as a share of its sport's long one.
-const SHARES_OF_LONG = { quality: 0.8, easy: 0.7, recovery: 0.5, sharpener: 0.6, runOff: 0.22 };
-const SWIM_SHARE_OF_LONG = 0.9;
+const SHARES_OF_LONG = {
+  swim: { quality: 0.9, easy: 0.85, recovery: 0.65, sharpener: 0.9 },
+  bike: { quality: 0.65, medium: 0.7, easy: 0.6, recovery: 0.45, sharpener: 0.7 },
+  run: { quality: 0.85, medium: 0.8, easy: 0.7, recovery: 0.5, sharpener: 0.7, runOff: 0.22 },
+};
 
+const USEFUL_QUALITY_S = 40 * MINUTE_S;
 const LONGEST_START_SHARE = 0.7;
 // With few sessions a week, each may run this far over its usual length.
-const STRETCH = 1.08;
+const STRETCH = 1.12;
+// Long sessions grow faster than the week does, so they start further below their peak.
+const LONG_START_EXPONENT = 1.3;
+const SHORTEST_LONG_MINUTES = { swim: 30, bike: 50, run: 30 };
+const LIGHT_WEEK_SHARE = 0.68;
+const VERY_LONG_MINUTES = { swim: 80, bike: 240, run: 120 };
+const STEP_BACK_SHARE = 0.85;
 
 /** A slot's usual length, in a week whose long sessions last `longS`. */
 export function usualLengthS({ sport, role }, longS) {
   if (role === 'long') return longS[sport];
   const usualS = USUAL_MINUTES[sport][role] * MINUTE_S;
   if (sport === 'strength' || role === 'opener') return usualS;
-  const share = sport === 'swim' ? SWIM_SHARE_OF_LONG : SHARES_OF_LONG[role];
-  return Math.min(usualS, longS[sport] * share);
+  return Math.min(usualS, longS[sport] * SHARES_OF_LONG[sport][role]);
 }
 
 /** The race's peak volume, or as much of it as the athlete's sessions and days hold in comfort. */
@@ -39,14 +49,21 @@ export function comfortablePeakS(athlete, rhythm, days) {
 }
 
 /** Long sessions climb from what the athlete does now to what the race asks. */
-export function longSessionsS({ plan, longS, startS, peakS, recentS }, { progress }) {
+function longSessionsS(athlete, week) {
+  const { plan, longS, startS, peakS, recentS } = athlete;
   const { bikeS, runS } = plan.longestRecent ?? {};
   const isKnown = { bike: bikeS != null, run: runS != null };
   return mapValues(longS, (targetS, sport) => {
     const firstS = isKnown[sport]
       ? Math.min(recentS[sport], targetS)
-      : targetS * Math.min(startS / peakS, LONGEST_START_SHARE);
-    return lerp(firstS, targetS, progress);
+      : targetS * Math.min((startS / peakS) ** LONG_START_EXPONENT, LONGEST_START_SHARE);
+    const climbedS = Math.max(
+      lerp(firstS, targetS, week.progress),
+      SHORTEST_LONG_MINUTES[sport] * MINUTE_S,
+    );
+    if (week.kind === 'recovery' || week.kind === 'taper') return climbedS * LIGHT_WEEK_SHARE;
+    if (week.phase === 'peak' || isKeyLongTurn(athlete, sport, week)) return climbedS;
+    return clamp(VERY_LONG_MINUTES[sport] * MINUTE_S, climbedS * STEP_BACK_SHARE, climbedS);
   });
 }
 
@@ -61,8 +78,10 @@ export function setWishes(athlete, week, { slots, days, openS }) {
     if (slot.role === 'long') longTotalS += slot.wishS;
     else otherTotalS += slot.wishS;
   }
-  if (week.kind !== 'loading' || !otherTotalS) return;
-  const leastShare = clamp(4 / slots.length, 0.4, 0.65);
-  const share = clamp((openS - longTotalS) / otherTotalS, leastShare, 1.15);
-  for (const slot of slots) if (slot.role !== 'long') slot.wishS *= share;
+  const leastShare = clamp(5 / slots.length, 0.45, 0.65);
+  const share = clamp((openS - longTotalS) / otherTotalS, leastShare, 1);
+  for (const slot of slots) {
+    const keptS = slot.isQuality ? Math.min(slot.wishS, USEFUL_QUALITY_S) : 0;
+    if (slot.role !== 'long') slot.wishS = Math.max(slot.wishS * share, keptS);
+  }
 }

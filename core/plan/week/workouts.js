@@ -1,11 +1,12 @@
 // Picks a slot's workout from the library, and the step of it that the athlete has reached.
-import { clamp, lerp, mapValues } from 'es-toolkit';
+import { clamp, lerp } from 'es-toolkit';
 import { MINUTE_S } from '../../calendar/index.js';
 import { buildWorkout } from '../../workouts/buildWorkout.js';
 import { MENUS, PLAIN_WORKOUTS } from '../../workouts/library/index.js';
 import { levelInSport } from '../../zones/thresholds.js';
 import { isGentle, isLearning } from '../goal/athlete.js';
 import { testWorkoutFor } from './tests.js';
+import { isKeyLongTurn, isTechniqueTurn } from './turns.js';
 
 // The part of every workout's steps that each level climbs in a season.
 const STAGES = { beginner: [0, 0.55], intermediate: [0.2, 0.85], advanced: [0.45, 1] };
@@ -15,17 +16,16 @@ const FULL_COURSE_WEEKS = { swim: 10, run: 8 };
 // In Peak, a rehearsal counts as that much longer ago, so that its turn comes more often.
 const REHEARSAL_HEAD_START_DAYS = 10;
 
-const FALLBACK_KINDS = { hard: 'steady', steady: 'easy', sharpener: 'opener' };
+const KINDS_OF_ROLES = { quality: 'easy', medium: 'easy' };
+const FALLBACK_KINDS = { hard: 'steady', steady: 'easy', long: 'easy', sharpener: 'opener' };
 
 function kindOf(athlete, week, slot) {
   if (isLearning(athlete, slot.sport, week)) return 'learn';
   if (slot.effort === 'hard') return 'hard';
   if (slot.runOff) return 'long';
   if (slot.effort === 'downgraded') return 'steady';
-  // With no swim of its own, technique takes every other turn of the last one.
-  const sharesTechnique = slot.isQuality || (slot.role === 'long' && week.phase === 'base');
-  if (slot.sport === 'swim' && slot.isLast && sharesTechnique && week.number % 2) return 'easy';
-  return slot.effort ?? (slot.isQuality ? 'easy' : slot.role);
+  if (isTechniqueTurn(slot, week)) return 'easy';
+  return slot.effort ?? KINDS_OF_ROLES[slot.role] ?? slot.role;
 }
 
 /** How far up a workout's steps the athlete is, from 0 to 1. */
@@ -48,8 +48,11 @@ function stageOf(athlete, week, slot, kind, level) {
 function menuFor({ athlete, logbook }, week, sport, kind, level) {
   const phase = week.phase === 'taper' ? 'peak' : week.phase;
   const racePace = athlete.raceZones[sport === 'brick' ? 'run' : sport] >= 'Z4' ? 'fast' : 'steady';
-  const isLight = week.kind === 'recovery' || week.age <= 1;
-  const staysEasy = kind === 'long' ? isLight || isGentle(athlete, week) : isGentle(athlete, week);
+  const isPlainLong =
+    kind === 'long' && !isKeyLongTurn(athlete, sport === 'brick' ? 'bike' : sport, week);
+  const rehearsing = phase === 'peak' && week.kind !== 'recovery' && week.age > 1;
+  const staysEasy = workout =>
+    isGentle(athlete, week) || (isPlainLong && !(rehearsing && workout.rehearses));
   const lastUsed = workout =>
     (logbook.lastUsedDay.get(workout.title) ?? 0) -
     (phase === 'peak' && workout.rehearses ? REHEARSAL_HEAD_START_DAYS : 0);
@@ -59,16 +62,14 @@ function menuFor({ athlete, logbook }, week, sport, kind, level) {
         workout.phases.includes(phase) &&
         (!workout.racePace || workout.racePace === racePace) &&
         !(workout.experienced && level === 'beginner') &&
-        !(staysEasy && (workout.topZone > 'Z2' || workout.racePace)),
+        (workout.topZone < 'Z6' || week.kind === 'loading') &&
+        !((workout.topZone > 'Z2' || workout.rehearses) && staysEasy(workout)),
     )
     .sort((a, b) => lastUsed(a) - lastUsed(b));
 }
 
-function recipeFor(athlete, week, slot, level, step) {
-  const raceZones = isGentle(athlete, week)
-    ? mapValues(athlete.raceZones, zone => (zone > 'Z3' ? 'Z3' : zone))
-    : athlete.raceZones;
-  const recipe = { step, level, raceZones };
+function recipeFor(athlete, slot, level, step) {
+  const recipe = { step, level, raceZones: athlete.raceZones };
   if (slot.sport === 'swim' && athlete.plan.pool) recipe.pool = athlete.plan.pool;
   if (slot.runOff) recipe.runS = slot.runOff.durationS;
   return recipe;
@@ -80,7 +81,7 @@ export function workoutFor(season, week, slot) {
   const durationS = slot.durationS + (slot.runOff?.durationS ?? 0);
   const level = levelInSport(athlete.plan, slot.sport);
   const build = (workout, step, tight) =>
-    buildWorkout(workout, durationS, recipeFor(athlete, week, slot, level, step), tight);
+    buildWorkout(workout, durationS, recipeFor(athlete, slot, level, step), tight);
   if (slot.effort === 'test') {
     const test = testWorkoutFor(athlete.plan, sport);
     return build(test, 0) ?? build(test, 0, true);

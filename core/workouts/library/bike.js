@@ -108,7 +108,7 @@ export const bike = {
   },
   bikeSustained: {
     kind: 'hard',
-    phases: ['build'],
+    phases: FROM_BUILD,
     steps: [
       '10min Z4',
       '2x8min Z4 r4min',
@@ -119,7 +119,7 @@ export const bike = {
   },
   bikeVo2: {
     kind: 'hard',
-    phases: FROM_BUILD,
+    phases: ['build'],
     experienced: true,
     steps: [
       '4x2min Z5 r2min',
@@ -159,7 +159,7 @@ export const bike = {
     ],
   },
 
-  bikeLong: { kind: 'long' },
+  bikeLong: { kind: 'long', minMinutes: 45 },
   bikeLongHills: {
     kind: 'long',
     phases: UNTIL_PEAK,
@@ -186,8 +186,11 @@ export const bike = {
     steps: ['3x10% RP r5min', '3x12% RP r10min', '3x15% RP r10min'],
   },
 
-  bikeSharpener: { kind: 'sharpener', steps: ['2x90s RP r3min', '4x90s RP r3min'] },
-  bikeOpener: { kind: 'opener', setAt: 1, steps: ['3x30s RP r70s'] },
+  bikeSharpener: {
+    kind: 'sharpener',
+    steps: ['2x90s RP r90s, 2x30s Z5 r90s', '4x90s RP r150s, 2x30s Z5 r90s'],
+  },
+  bikeOpener: { kind: 'opener', setAt: 1, steps: ['3x30s Z4 r70s'] },
   bikePowerTest: {
     kind: 'test',
     test: 'ftp20',

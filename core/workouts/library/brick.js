@@ -1,8 +1,10 @@
+import { FROM_BUILD, UNTIL_PEAK } from './phases.js';
+
 export const brick = {
   brickEasy: { kind: 'long', legs: { bike: {}, run: {} } },
   brickQuickFeet: {
     kind: 'long',
-    phases: ['base', 'build'],
+    phases: UNTIL_PEAK,
     legs: {
       bike: { setAt: 1, steps: ['2x8% Z3 r5min, 5min Z2 highCadence'] },
       run: { setAt: 0, steps: ['3x1min Z2 r1min quickFeet', '5x1min Z2 r1min quickFeet'] },
@@ -10,7 +12,7 @@ export const brick = {
   },
   brickTempo: {
     kind: 'long',
-    phases: ['build', 'peak'],
+    phases: FROM_BUILD,
     legs: {
       bike: { setAt: 1, steps: ['12% Z3', '15% Z3', '20% Z3'] },
       run: { setAt: 0, steps: ['30% Z3', '40% Z3', '50% Z3'] },
@@ -18,7 +20,7 @@ export const brick = {
   },
   brickRehearsal: {
     kind: 'long',
-    phases: ['build', 'peak'],
+    phases: FROM_BUILD,
     racePace: 'steady',
     minMinutes: 60,
     legs: {
@@ -35,7 +37,7 @@ export const brick = {
         setAt: 1,
         steps: ['2x5min RP r3min', '2x8min RP r4min', '3x10min RP r4min', '3x12min RP r4min'],
       },
-      run: { setAt: 0, steps: ['3min RP', '5min RP', '7min RP', '10min RP'] },
+      run: { setAt: 0, steps: ['5min RP', '8min RP', '10min RP', '12min RP'] },
     },
   },
 };

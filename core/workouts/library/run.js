@@ -124,7 +124,7 @@ export const run = {
   },
   runVo2: {
     kind: 'hard',
-    phases: FROM_BUILD,
+    phases: ['build'],
     experienced: true,
     steps: [
       '4x2min Z5 r2min',
@@ -154,7 +154,7 @@ export const run = {
     ],
   },
 
-  runLong: { kind: 'long' },
+  runLong: { kind: 'long', minMinutes: 30 },
   runLongHills: {
     kind: 'long',
     phases: UNTIL_PEAK,
@@ -183,7 +183,10 @@ export const run = {
     steps: ['2x10% RP r5min', '2x12% RP r5min', '3x10% RP r5min', '2x20% RP r5min'],
   },
 
-  runSharpener: { kind: 'sharpener', steps: ['2x90s RP r2min', '3x90s RP r2min'] },
-  runOpener: { kind: 'opener', setAt: 1, steps: ['3x30s RP r70s'] },
+  runSharpener: {
+    kind: 'sharpener',
+    steps: ['2x90s RP r90s, 2x20s Z5 r40s strides', '3x90s RP r2min, 2x20s Z5 r70s strides'],
+  },
+  runOpener: { kind: 'opener', setAt: 1, steps: ['3x20s Z4 r80s strides'] },
   runTest: { kind: 'test', test: 'threshold_pace', minMinutes: 40, steps: ['30min MAX'] },
 };

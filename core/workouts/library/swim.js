@@ -209,7 +209,7 @@ export const swim = {
     kind: 'long',
     phases: ['peak'],
     rehearses: true,
-    openWater: true,
+
     steps: [200, 300, 500, 800].map(
       distance => `2x100 Z3 r30s deepStart, *x${distance} Z2 r30s sighting`,
     ),
@@ -218,9 +218,9 @@ export const swim = {
   swimSharpener: {
     kind: 'sharpener',
     drill: 'headUp',
-    steps: ['2x50 RP r30s sighting', '4x50 RP r30s sighting'],
+    steps: ['2x50 Z4 r30s sighting', '2x50 Z5 r30s deepStart, 3x50 RP r20s sighting'],
   },
-  swimOpener: { kind: 'opener', steps: ['3x50 RP r40s'] },
+  swimOpener: { kind: 'opener', steps: ['3x50 Z4 r40s'] },
   swimTest: {
     kind: 'test',
     test: 'css',
