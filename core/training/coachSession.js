@@ -1,10 +1,12 @@
-import { MIN_SESSION_S, roundToStepS, sportSeconds } from '../workouts/index.js';
 import {
+  MIN_SESSION_S,
   easeWorkout,
   limitWorkoutRun,
   resizeWorkout,
+  roundToStepS,
+  sportSeconds,
   swapWorkoutSport,
-} from '../workouts/reshape.js';
+} from '../workouts/index.js';
 import { hindranceOn } from './timeOff.js';
 
 const resized = (session, durationS) =>

@@ -2,6 +2,7 @@ import { keyBy } from 'es-toolkit';
 import { dayNumber } from '../calendar/index.js';
 import { followPeriod } from './followPeriod.js';
 import { plannedSession, withOutcome } from './outcome.js';
+import { isFinished } from './rebuild.js';
 import { sessionsBetween } from './tally.js';
 
 const UNMARKED = {};
@@ -14,7 +15,7 @@ function slotsOf({ sessions, marks }) {
   const sessionOf = keyBy(sessions, session => session.id);
   const markOf = keyBy(marks, mark => mark.id);
   const dropped = marks
-    .filter(mark => !sessionOf[mark.id] && (mark.status === 'done' || mark.linkedSourceIds?.length))
+    .filter(mark => !sessionOf[mark.id] && isFinished(mark))
     .map(mark => mark.session);
   return [...sessions, ...dropped]
     .map(prescribed => {

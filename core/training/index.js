@@ -6,6 +6,7 @@ export { CURRENT_HOURS_DAYS, currentWeeklyHours } from './currentHours.js';
 export { derivePlan, inSessionOrder } from './derivePlan.js';
 export { followedPeriods, nextFollowing, withPlanStatus } from './following.js';
 export { canMove, moveJudge } from './moves.js';
+export { fixedSessions, withRebuild } from './rebuild.js';
 export { seasonSummary, talliedWeeks } from './seasonSummary.js';
 export { unexplainedSilence } from './silence.js';
 export {

@@ -32,7 +32,9 @@ export const selectPlans = createSelector([selectAll('plan'), selectToday], (pla
   orderBy(plans, ['createdAt'], ['desc']).map(plan => withPlanStatus(plan, today)),
 );
 
-const selectFollowing = createSelector([selectAll('following')], all => sortBy(all, ['startDate']));
+export const selectFollowing = createSelector([selectAll('following')], all =>
+  sortBy(all, ['startDate']),
+);
 
 export const selectNextFollowing = (state, planId) =>
   nextFollowing(selectFollowing(state), planId, selectToday(state));

@@ -1,1 +1,1 @@
-export {};
+export { adaptPlan as catchUp, watchTraining as watch } from './adapt.js';
