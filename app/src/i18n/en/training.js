@@ -253,7 +253,7 @@ export default {
     sessionGone: 'That session is no longer in your plan.',
     actualTimeOutOfRange: 'Enter a time between 1 minute and 24 hours.',
     noPlanFollowed: 'You aren’t following a plan at the moment.',
-    planIsOver: 'This plan’s race day has come, so there is nothing left to follow.',
+
     timeOffEndsFirst: 'The last day can’t be before the first.',
     timeOffBlocksNothing: 'At least one sport has to pause, or there is nothing to take off.',
   },

@@ -1,0 +1,100 @@
+import { canMove } from '@tercet/core';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat.js';
+import { RADIUS, faded, themedStyles, useColors } from '../../theme/index.js';
+import { SessionCard } from '../training/SessionCard.js';
+import { verdictLook } from '../training/verdictLook.js';
+import { Stack, Text } from '../ui/index.js';
+import { DraggableSession } from './DraggableSession.js';
+import { FreeDay, RaceDay } from './SessionlessDay.js';
+
+/**
+ * During a drag, `verdict` says whether the session may be dropped here, and the day that it came
+ * from has `lifted`: its id, and the verdict of the day under it.
+ */
+export const DayRow = memo(function Day({
+  plan,
+  isFollowed,
+  day,
+  drag,
+  verdict,
+  isHovered,
+  lifted,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const format = useFormat();
+  const { date, number, sessions, isToday, isRaceDay } = day;
+  const look = verdict && verdictLook(verdict, t);
+  const tone = look?.tone ?? (isToday ? 'accent' : 'second');
+  const tinted = look && {
+    backgroundColor: faded(colors[tone], isHovered ? 0.24 : 0.11),
+    borderColor: faded(colors[tone], Number(isHovered)),
+  };
+
+  return (
+    <View
+      ref={view => drag.placeDay(date, view)}
+      collapsable={false}
+      testID={`day-${date}`}
+      style={[styles.row, tinted, lifted && styles.onTop]}
+    >
+      <View accessible role="heading" aria-label={format.date(date, 'long')} style={styles.date}>
+        <Text variant="figureSmall" tone={tone}>
+          {number}
+        </Text>
+        <Text variant="label" tone={tone} maxFontSizeMultiplier={1.3}>
+          {format.date(date, 'weekdayShort')}
+        </Text>
+      </View>
+      <Stack gap={6} grow justify="center">
+        {sessions.map(session =>
+          isFollowed && canMove(session) ? (
+            <DraggableSession
+              key={session.id}
+              session={session}
+              drag={drag}
+              isDragged={session.id === lifted?.id}
+              verdict={lifted?.verdict}
+            />
+          ) : (
+            <SessionCard key={session.id} session={session} />
+          ),
+        )}
+        {isRaceDay && <RaceDay plan={plan} isFollowed={isFollowed} />}
+        {!isRaceDay && sessions.length === 0 && <FreeDay plan={plan} date={date} />}
+      </Stack>
+      {look && (
+        <View role="img" aria-label={look.label} style={styles.verdict}>
+          <look.Icon aria-hidden size={20} color={colors[`${tone}Text`]} />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    gap: 8,
+    marginHorizontal: -5,
+    padding: 3,
+    borderRadius: RADIUS.field,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  onTop: { zIndex: 1 },
+  date: { width: 48, minHeight: 48, maxHeight: 60, alignItems: 'center', justifyContent: 'center' },
+  verdict: {
+    position: 'absolute',
+    right: 10,
+    top: '50%',
+    marginTop: -15,
+    padding: 5,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarCog from 'lucide-react-native/icons/calendar-cog';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
+import { useFormat } from '../../hooks/useFormat.js';
+import { selectToday } from '../../store/device/selectors.js';
+import { selectFollowedPlan, selectSeasonWeeks } from '../../store/training/index.js';
+import { GUTTER } from '../../theme/index.js';
+import { SeasonSummary } from '../training/RaceSummaryCard.js';
+import { WeekPager } from '../training/WeekPager.js';
+import { Button, IconButton, Notice, Screen, ScreenHeader, Stack, Text } from '../ui/index.js';
+import { PlanLinks } from './PlanLinks.js';
+import { SeasonCard } from './SeasonCard.js';
+import { WeekDays } from './WeekDays.js';
+import { useWeekDrag } from './useWeekDrag.js';
+
+export function PlanCalendar({ plan }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const today = useSelector(selectToday);
+  const isFollowed = useSelector(selectFollowedPlan) === plan;
+  const weeks = useSelector(state => selectSeasonWeeks(state, plan.id));
+  const [chosenMonday, setChosenMonday] = useState(null);
+  const { scroller, ...dragging } = useWeekDrag();
+
+  const current = weeks.findLast(({ monday }) => monday <= today) ?? weeks[0];
+  const week = weeks.find(({ monday }) => monday === chosenMonday) ?? current;
+  const volume = t(week.monday > today ? 'training.week.planned' : 'training.week.progress', {
+    done: format.hours(week.doneS).value,
+    planned: format.hours(week.plannedS).text,
+  });
+  const actions = (
+    <>
+      {isFollowed && week !== current && (
+        <Button
+          small
+          variant="secondary"
+          label={t('training.week.current')}
+          onPress={() => setChosenMonday(null)}
+        />
+      )}
+      {isFollowed && (
+        <IconButton
+          icon={CalendarCog}
+          label={t('training.links.EditSchedule.title')}
+          onPress={() => navigation.navigate('EditSchedule')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen scroll={false}>
+      <Animated.ScrollView ref={scroller} testID="plan" contentContainerStyle={styles.content}>
+        <ScreenHeader title={t('training.plan.title')} actions={actions} />
+        {plan.status === 'completed' ? (
+          <SeasonSummary plan={plan} />
+        ) : (
+          !isFollowed && <Notice message={t('training.plan.readOnly')} />
+        )}
+        <SeasonCard plan={plan} weeks={weeks} week={week} onChange={setChosenMonday} />
+        <Stack gap={8}>
+          <WeekPager
+            monday={week.monday}
+            first={weeks[0].monday}
+            last={weeks.at(-1).monday}
+            detail={volume}
+            onChange={setChosenMonday}
+          />
+          <WeekDays plan={plan} isFollowed={isFollowed} week={week} {...dragging} />
+          {isFollowed && (
+            <Text variant="caption" tone="second" center>
+              {t('training.plan.dragHint')}
+            </Text>
+          )}
+        </Stack>
+        {isFollowed && <PlanLinks plan={plan} />}
+      </Animated.ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: GUTTER, padding: GUTTER, paddingBottom: 2 * GUTTER },
+});

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarCog from 'lucide-react-native/icons/calendar-cog';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Flag from 'lucide-react-native/icons/flag';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat.js';
+import { ExportCalendarRow } from '../exports/ExportCalendarRow.js';
+import { Group, Row } from '../ui/index.js';
+
+const LINKS = {
+  EditSchedule: CalendarCog,
+  TimeOff: CirclePause,
+  PlanChanges: ListChecks,
+  Race: Flag,
+};
+
+export const PlanLinks = memo(function Links({ plan }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const schedule = { sessions: plan.sessionsPerWeek, day: useFormat().weekday(plan.restDay) };
+  return (
+    <Group label={t('training.plan.manage')}>
+      {Object.entries(LINKS).map(([route, icon]) => (
+        <Row
+          key={route}
+          icon={icon}
+          title={t(`training.links.${route}.title`)}
+          detail={t(`training.links.${route}.detail`, schedule)}
+          onPress={() => navigation.navigate(route)}
+        />
+      ))}
+      <ExportCalendarRow planId={plan.id} />
+    </Group>
+  );
+});

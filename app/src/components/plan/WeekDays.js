@@ -1,0 +1,52 @@
+import { addDays, datesBetween } from '@tercet/core';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectToday } from '../../store/device/selectors.js';
+import { selectMoveJudge } from '../../store/training/index.js';
+import { DayRow } from './DayRow.js';
+import { WeekStrip } from './WeekStrip.js';
+
+const daysOf = (plan, { monday, sessions }, today) =>
+  datesBetween(monday, addDays(monday, 6)).map(date => {
+    const own = sessions.filter(session => session.date === date);
+    return {
+      date,
+      number: Number(date.slice(-2)),
+      sessions: own,
+      isToday: date === today,
+      isRaceDay: date === plan.raceDate,
+      isInPlan: own.length > 0 || (plan.startDate <= date && date <= plan.raceDate),
+    };
+  });
+
+export function WeekDays({ plan, isFollowed, week, drag, dragged, hovered }) {
+  const today = useSelector(selectToday);
+  const judge = useSelector(state => dragged && selectMoveJudge(state, dragged));
+  const days = useMemo(() => daysOf(plan, week, today), [plan, week, today]);
+  const verdictOn = date => (judge && date && date !== dragged.date ? judge(date) : null);
+
+  return (
+    <>
+      <WeekStrip days={days} onPress={drag.showDay} />
+      <View>
+        {days
+          .filter(day => day.isInPlan)
+          .map(day => (
+            <DayRow
+              key={day.date}
+              plan={plan}
+              isFollowed={isFollowed}
+              day={day}
+              drag={drag}
+              verdict={verdictOn(day.date)}
+              isHovered={day.date === hovered}
+              lifted={
+                day.date === dragged?.date ? { id: dragged.id, verdict: verdictOn(hovered) } : null
+              }
+            />
+          ))}
+      </View>
+    </>
+  );
+}

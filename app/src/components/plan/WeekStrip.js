@@ -1,0 +1,70 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat.js';
+import { RADIUS, themedStyles, useColors } from '../../theme/index.js';
+import { Stack, Text, Touchable } from '../ui/index.js';
+
+/** The week at a glance: a dot for each session, filled once it is done. */
+export function WeekStrip({ days, onPress }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const format = useFormat();
+
+  function dotOf({ id, sport, status }) {
+    const color = ['planned', 'done'].includes(status) ? colors.sport[sport] : colors.track;
+    return (
+      <View
+        key={id}
+        style={[
+          styles.dot,
+          { borderColor: color },
+          status === 'done' && { backgroundColor: color },
+        ]}
+      />
+    );
+  }
+
+  return (
+    <Stack row gap={0}>
+      {days.map(({ date, number, sessions, isToday, isRaceDay, isInPlan }) => (
+        <Touchable
+          key={date}
+          aria-label={format.date(date, 'long')}
+          disabled={!isInPlan}
+          onPress={() => onPress(date)}
+          style={styles.day}
+        >
+          <Text variant="caption" tone="second" maxFontSizeMultiplier={1.2}>
+            {format.date(date, 'weekdayShort')}
+          </Text>
+          <View style={[styles.circle, isToday && styles.today]}>
+            <Text variant="button" tone={isToday ? 'onAccent' : 'main'} maxFontSizeMultiplier={1.2}>
+              {number}
+            </Text>
+          </View>
+          <View style={styles.dots}>
+            {isRaceDay ? (
+              <Flag aria-hidden size={12} strokeWidth={3} color={colors.accentText} />
+            ) : (
+              sessions.map(dotOf)
+            )}
+          </View>
+        </Touchable>
+      ))}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  day: { flex: 1, alignItems: 'center', gap: 2 },
+  circle: {
+    width: 34,
+    height: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+  today: { backgroundColor: colors.accent },
+  dots: { height: 12, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  dot: { width: 8, height: 8, borderRadius: 4, borderWidth: 2 },
+}));

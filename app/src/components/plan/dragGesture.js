@@ -1,0 +1,31 @@
+import { Gesture, PointerType } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+
+const HOLD_MS = 220;
+const MOUSE_SLOP = 6;
+
+/** A finger holds the card first, so that a swipe still scrolls the week. A mouse just drags. */
+export function dragGesture(session, { pressedAt, pointerY, scrollY, lift, drop }) {
+  const liftSession = () => lift(session);
+  const dropSession = y => drop(session, y);
+  const pan = () =>
+    Gesture.Pan()
+      .onBegin(({ absoluteY }) => {
+        pressedAt.set({ y: absoluteY, scrollY: scrollY.get() });
+        pointerY.set(absoluteY);
+      })
+      .onStart(() => scheduleOnRN(liftSession))
+      .onUpdate(({ absoluteY }) => pointerY.set(absoluteY))
+      .onEnd(({ absoluteY }, wasReleased) =>
+        scheduleOnRN(dropSession, wasReleased ? absoluteY : null),
+      );
+
+  const byMouse = pan()
+    .manualActivation(true)
+    .onTouchesMove(({ pointerType, allTouches }, state) => {
+      'worklet';
+      if (pointerType !== PointerType.MOUSE) state.fail();
+      else if (Math.abs(allTouches[0].absoluteY - pressedAt.get().y) > MOUSE_SLOP) state.activate();
+    });
+  return Gesture.Race(pan().activateAfterLongPress(HOLD_MS), byMouse);
+}

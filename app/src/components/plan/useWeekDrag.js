@@ -1,0 +1,111 @@
+import { delay, sortBy } from 'es-toolkit';
+import { useMemo, useState } from 'react';
+import {
+  useAnimatedReaction,
+  useAnimatedRef,
+  useDerivedValue,
+  useReducedMotion,
+  useScrollOffset,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useServices } from '../../hooks/useServices.js';
+import { useMove } from '../training/useMove.js';
+import { useEdgeScroll } from './useEdgeScroll.js';
+
+const RETURN_MS = 160;
+
+const frameOf = view =>
+  new Promise(resolve =>
+    view.measureInWindow((_x, top, _width, height) => resolve({ top, bottom: top + height })),
+  );
+
+function dateAt(frames, y) {
+  'worklet';
+  return frames?.days.find(day => day.top <= y && y < day.bottom)?.date ?? null;
+}
+
+/**
+ * Dragging between the days of a scrolling week. The days are measured once, when a card is
+ * lifted; after that the UI thread alone follows the pointer, and React hears only of a new day.
+ */
+export function useWeekDrag() {
+  const { haptics } = useServices();
+  const move = useMove();
+  const animated = !useReducedMotion();
+  const scroller = useAnimatedRef();
+  const scrollY = useScrollOffset(scroller);
+  const pressedAt = useSharedValue({ y: 0, scrollY: 0 });
+  const pointerY = useSharedValue(0);
+  const frames = useSharedValue(null);
+  const scrolled = useDerivedValue(() => scrollY.get() - pressedAt.get().scrollY);
+  const offsetY = useDerivedValue(() => pointerY.get() - pressedAt.get().y + scrolled.get());
+  const [dayViews] = useState(() => new Map());
+  const [dragged, setDragged] = useState(null);
+  const [hovered, setHovered] = useState(null);
+
+  useEdgeScroll({ scroller, scrollY, pressedAt, pointerY, frames }, Boolean(dragged));
+  useAnimatedReaction(
+    () => dateAt(frames.get(), pointerY.get() + scrolled.get()),
+    (date, previous) => {
+      if (date !== previous) scheduleOnRN(setHovered, date);
+    },
+  );
+
+  const drag = useMemo(() => {
+    let measuring;
+    async function measure() {
+      const days = [...dayViews].map(async ([date, view]) => ({ date, ...(await frameOf(view)) }));
+      const view = await frameOf(scroller.current.getNativeScrollRef());
+      frames.set({ view, days: sortBy(await Promise.all(days), ['date']) });
+    }
+
+    return {
+      pressedAt,
+      pointerY,
+      scrollY,
+      offsetY,
+      placeDay(date, view) {
+        if (view) dayViews.set(date, view);
+        else dayViews.delete(date);
+      },
+      async showDay(date) {
+        const [view, day] = await Promise.all(
+          [scroller.current.getNativeScrollRef(), dayViews.get(date)].map(frameOf),
+        );
+        const offCentre = (day.top + day.bottom - view.top - view.bottom) / 2;
+        scroller.current.scrollTo({ y: scrollY.get() + offCentre, animated });
+      },
+      lift(session) {
+        haptics.select();
+        setDragged(session);
+        measuring = measure();
+      },
+      async drop(session, y) {
+        await measuring;
+        const date = y === null ? null : dateAt(frames.get(), y + scrolled.get());
+        frames.set(null);
+        if (!date || date === session.date || !(await move(session, date))) {
+          pointerY.set(withTiming(pressedAt.get().y - scrolled.get(), { duration: RETURN_MS }));
+          await delay(RETURN_MS);
+        }
+        setDragged(current => (current === session ? null : current));
+      },
+    };
+  }, [
+    animated,
+    dayViews,
+    frames,
+    haptics,
+    move,
+    offsetY,
+    pointerY,
+    pressedAt,
+    scrollY,
+    scrolled,
+    scroller,
+  ]);
+
+  return { scroller, drag, dragged, hovered };
+}

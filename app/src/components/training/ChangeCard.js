@@ -1,0 +1,87 @@
+import CalendarCog from 'lucide-react-native/icons/calendar-cog';
+import Footprints from 'lucide-react-native/icons/footprints';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Sprout from 'lucide-react-native/icons/sprout';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useRun } from '../../hooks/useRun.js';
+import { selectToday } from '../../store/device/selectors.js';
+import { acknowledgeChange, describeChange, keepOriginalWeek } from '../../store/training/index.js';
+import { useColors } from '../../theme/index.js';
+import { Button, Card, CardHeader, Figure, Pill, Stack, Text } from '../ui/index.js';
+
+const ICONS = {
+  cut: TrendingDown,
+  raise: TrendingUp,
+  runLimit: Footprints,
+  comeback: Sprout,
+  schedule: CalendarCog,
+  restart: RotateCcw,
+};
+
+export function ChangeCard({ change, label }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const colors = useColors();
+  const run = useRun();
+  const today = useSelector(selectToday);
+  const { reason, weekStart, figures, seen, keepOriginal } = change;
+  const { title, message } = describeChange(change, { t, format, today });
+  const canChoose = Boolean(weekStart) && change.until >= today;
+  const choice = keepOriginal ? 'adapt' : 'keep';
+
+  return (
+    <Card testID="plan-change" tint={seen ? undefined : colors.accent}>
+      <CardHeader icon={ICONS[reason]} label={label}>
+        {keepOriginal && <Pill label={t('training.change.kept')} />}
+      </CardHeader>
+      <Stack gap={4}>
+        <Text variant="section">{title}</Text>
+        <Text tone="second">{message}</Text>
+      </Stack>
+      {weekStart && (
+        <Stack row wrap gap={24}>
+          <Figure
+            size="small"
+            tone={keepOriginal ? 'main' : 'second'}
+            label={t('training.change.original')}
+            {...format.hours(figures.beforeS)}
+          />
+          <Figure
+            size="small"
+            tone={keepOriginal ? 'second' : 'main'}
+            label={t('training.change.adapted')}
+            {...format.hours(figures.afterS)}
+          />
+        </Stack>
+      )}
+      {(canChoose || !seen) && (
+        <Stack row wrap gap={8}>
+          {!seen && (
+            <Button
+              small
+              grow
+              variant="inverse"
+              label={t('training.change.accept')}
+              onPress={() => run(acknowledgeChange(change))}
+            />
+          )}
+          {canChoose && (
+            <Button
+              small
+              grow
+              variant="secondary"
+              label={t(`training.change.${choice}`)}
+              onPress={() =>
+                run(keepOriginalWeek(change, !keepOriginal), t(`training.change.${choice}Toast`))
+              }
+            />
+          )}
+        </Stack>
+      )}
+    </Card>
+  );
+}

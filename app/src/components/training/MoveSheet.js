@@ -1,0 +1,77 @@
+import { addDays, datesBetween, mondayOf } from '@tercet/core';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useFormat } from '../../hooks/useFormat.js';
+import { selectToday } from '../../store/device/selectors.js';
+import { selectMoveJudge, selectPlan, selectSessionsOn } from '../../store/training/index.js';
+import { useColors } from '../../theme/index.js';
+import { Group, Row, Sheet } from '../ui/index.js';
+import { WeekPager } from './WeekPager.js';
+import { useMove } from './useMove.js';
+import { verdictLook } from './verdictLook.js';
+
+function DayChoice({ session, date, onChoose }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const title = useFormat().date(date, 'long');
+  const verdict = useSelector(state => selectMoveJudge(state, session))(date);
+  const others = useSelector(state => selectSessionsOn(state, date));
+  if (date === session.date)
+    return <Row icon={MapPin} title={title} detail={t('training.move.here')} />;
+
+  const { tone, Icon, label } = verdictLook(verdict, t);
+  const planned = others
+    .filter(each => each.status !== 'skipped')
+    .map(each => t(`workouts.${each.title}.title`));
+  const remarks = tone === 'success' ? planned : [label, ...planned];
+  return (
+    <Row
+      testID={`move-to-${date}`}
+      icon={Icon}
+      tint={colors[`${tone}Text`]}
+      title={title}
+      tone={verdict.refusal ? 'second' : 'main'}
+      detail={remarks.join(' · ') || t('training.move.free')}
+      chevron={!verdict.refusal}
+      onPress={() => onChoose(date)}
+    />
+  );
+}
+
+export function MoveSheet({ session, onClose }) {
+  const { t } = useTranslation();
+  const move = useMove();
+  const today = useSelector(selectToday);
+  const { raceDate } = useSelector(state => selectPlan(state, session.planId));
+  const tomorrow = addDays(today, 1);
+  const [monday, setMonday] = useState(mondayOf(session.date > today ? session.date : tomorrow));
+
+  async function choose(date) {
+    if (await move(session, date)) onClose();
+  }
+
+  return (
+    <Sheet
+      label={t('training.move.title')}
+      title={t(`workouts.${session.title}.title`)}
+      onClose={onClose}
+    >
+      <WeekPager
+        monday={monday}
+        first={mondayOf(today)}
+        last={mondayOf(raceDate)}
+        detail={monday === mondayOf(today) && t('training.week.current')}
+        onChange={setMonday}
+      />
+      <Group>
+        {datesBetween(monday, addDays(monday, 6))
+          .filter(date => today <= date && date <= raceDate)
+          .map(date => (
+            <DayChoice key={date} session={session} date={date} onChoose={choose} />
+          ))}
+      </Group>
+    </Sheet>
+  );
+}

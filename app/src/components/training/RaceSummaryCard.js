@@ -1,0 +1,85 @@
+import Medal from 'lucide-react-native/icons/medal';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useNewPlan } from '../../hooks/useNewPlan.js';
+import { selectLastPlan, selectSeasonSummary } from '../../store/training/index.js';
+import { useColors } from '../../theme/index.js';
+import {
+  Button,
+  CardHeader,
+  Figure,
+  FigureRow,
+  HeroCard,
+  SportTile,
+  Stack,
+  Text,
+} from '../ui/index.js';
+
+function SportTotal({ sport, doneS, longestS }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Stack row accessible>
+      <SportTile sport={sport} />
+      <Stack gap={1} grow>
+        <Text variant="rowTitle">{t(`sports.${sport}`)}</Text>
+        <Text variant="caption" tone="second">
+          {t('training.summary.longest', { duration: format.duration(longestS).text })}
+        </Text>
+      </Stack>
+      <Figure size="small" {...format.hours(doneS)} />
+    </Stack>
+  );
+}
+
+/** What went into a completed plan. The latest one also leads on to the next goal. */
+export function SeasonSummary({ plan }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const newPlan = useNewPlan();
+  const isLatest = useSelector(selectLastPlan) === plan;
+  const summary = useSelector(state => selectSeasonSummary(state, plan.id));
+
+  return (
+    <HeroCard testID="race-summary" tint={useColors().accent}>
+      <CardHeader icon={Medal} label={t('training.summary.label')} />
+      <Stack gap={4}>
+        <Text variant="sheetTitle">{format.raceName(plan)}</Text>
+        <Text tone="second">
+          {t('training.summary.message', {
+            weeks: summary.weekCount,
+            date: format.date(plan.raceDate, 'dated'),
+          })}
+        </Text>
+      </Stack>
+      <FigureRow>
+        <Figure size="small" label={t('training.summary.time')} {...format.hours(summary.doneS)} />
+        <Figure
+          size="small"
+          label={t('training.summary.sessions')}
+          value={format.number(summary.doneCount)}
+          unit={t('training.summary.ofPlanned', { planned: summary.plannedCount })}
+        />
+        <Figure
+          size="small"
+          label={t('training.summary.consistency')}
+          value={format.percent(summary.consistency)}
+        />
+      </FigureRow>
+      <Stack>
+        {summary.sports.map(total => (
+          <SportTotal key={total.sport} {...total} />
+        ))}
+      </Stack>
+      {isLatest && <Text tone="second">{t('training.summary.recover')}</Text>}
+      {isLatest && <Button label={t('training.summary.next')} onPress={newPlan} />}
+    </HeroCard>
+  );
+}
+
+/** Nothing, unless the plan that was followed last is completed. */
+export function RaceSummaryCard() {
+  const plan = useSelector(selectLastPlan);
+  return plan?.status === 'completed' && <SeasonSummary plan={plan} />;
+}

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat.js';
+import { RADIUS, themedStyles, useColors } from '../../theme/index.js';
+import { Pill, Stack, Text, Touchable } from '../ui/index.js';
+
+function Outcome({ status, label }) {
+  const colors = useColors();
+  if (status === 'planned') return <ChevronRight aria-hidden size={18} color={colors.secondText} />;
+  if (status === 'done')
+    return <Check aria-hidden size={20} strokeWidth={3} color={colors.successText} />;
+  return <Pill label={label} tone={status === 'missed' ? 'danger' : 'second'} />;
+}
+
+/** Opens the session, unless given an `onPress`. */
+export const SessionCard = memo(function Card({ session, onPress }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const colors = useColors();
+  const styles = useStyles();
+  const { id, sport, status, excused, intensity } = session;
+
+  const title = t(`workouts.${session.title}.title`);
+  const duration = format.duration(status === 'done' ? session.doneS : session.plannedDurationS);
+  const detail = `${t(`sports.${sport}`)} · ${duration.text} · `;
+  const effort = t(`intensities.${intensity}`);
+  const outcome = excused ? t(`training.excused.${excused}`) : t(`statuses.${status}`);
+  const isOver = status === 'skipped' || status === 'missed';
+
+  return (
+    <Touchable
+      testID="session-card"
+      aria-label={`${title}, ${detail}${effort}, ${outcome}`}
+      onPress={onPress ?? (() => navigation.navigate('Session', { sessionId: id }))}
+      style={styles.card}
+    >
+      <View
+        style={[styles.edge, { backgroundColor: isOver ? colors.track : colors.sport[sport] }]}
+      />
+      <Stack row wrap grow gap={6}>
+        <Stack gap={1} style={styles.words}>
+          <Text variant="rowTitle" tone={isOver ? 'second' : 'main'}>
+            {title}
+          </Text>
+          <Text variant="caption" tone="second">
+            {detail}
+            <Text
+              variant="caption"
+              tone="second"
+              style={intensity === 'hard' && !isOver && styles.hard}
+            >
+              {effort}
+            </Text>
+          </Text>
+        </Stack>
+        <Outcome status={status} label={outcome} />
+      </Stack>
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  card: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    borderRadius: RADIUS.row,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  edge: { width: 5, alignSelf: 'stretch', borderRadius: 3 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  hard: { fontWeight: '700', color: colors.text },
+}));

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat.js';
+import { Notice } from '../ui/index.js';
+
+/** Says how a session ended, or why it differs from what was first planned. */
+export function SessionNote({ session }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { status, excused, adjustment, coached, prescribed } = session;
+
+  if (status === 'done') {
+    const duration = format.duration(session.doneS).text;
+    return <Notice tone="success" message={t('training.actions.doneIn', { duration })} />;
+  }
+  if (excused) return <Notice message={t('training.excused.note')} />;
+  if (!adjustment || status !== 'planned') return null;
+
+  const full = format.duration(
+    (adjustment === 'shortened' ? coached : prescribed).plannedDurationS,
+  );
+  return <Notice message={t(`training.adjustment.${adjustment}`, { full: full.text })} />;
+}

@@ -1,0 +1,66 @@
+import { DURATION_STEP_S, MIN_SESSION_S, roundToStepS, shortenWorkout } from '@tercet/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useRun } from '../../hooks/useRun.js';
+import { shortenSession } from '../../store/training/index.js';
+import { Button, Notice, Sheet, Stepper, Text } from '../ui/index.js';
+import { WorkoutProfile } from '../workout/WorkoutProfile.js';
+
+const SUGGESTED_SHARE = 0.75;
+
+export function ShortenSheet({ session, onClose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const run = useRun();
+  const { coached } = session;
+  const fullS = coached.plannedDurationS;
+  const isShortened = session.adjustment === 'shortened';
+  const [durationS, setDurationS] = useState(
+    isShortened ? session.plannedDurationS : roundToStepS(SUGGESTED_SHARE * fullS),
+  );
+  const shortened = shortenWorkout(coached, durationS);
+  const duration = format.duration(durationS);
+
+  async function save(lengthS, message) {
+    if ((await run(shortenSession(session.id, lengthS), message)).ok) onClose();
+  }
+
+  return (
+    <Sheet
+      label={t(`workouts.${coached.title}.title`)}
+      title={t('training.actions.shorten')}
+      onClose={onClose}
+    >
+      <WorkoutProfile blocks={shortened.blocks} height={64} />
+      {shortened.title === coached.title ? (
+        <Text tone="second">{t('training.shorten.message')}</Text>
+      ) : (
+        <Notice
+          message={t('training.shorten.swapped', { title: t(`workouts.${shortened.title}.title`) })}
+        />
+      )}
+      <Stepper
+        label={t('training.shorten.label')}
+        size="large"
+        figure={duration}
+        value={durationS}
+        min={MIN_SESSION_S}
+        max={fullS - DURATION_STEP_S}
+        step={DURATION_STEP_S}
+        onChange={setDurationS}
+      />
+      <Button
+        label={t('training.shorten.confirm', { duration: duration.text })}
+        onPress={() => save(durationS, t('training.toasts.shortened', { duration: duration.text }))}
+      />
+      {isShortened && (
+        <Button
+          variant="secondary"
+          label={t('training.shorten.restore', { duration: format.duration(fullS).text })}
+          onPress={() => save(null, t('training.toasts.restored'))}
+        />
+      )}
+    </Sheet>
+  );
+}

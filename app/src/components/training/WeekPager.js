@@ -1,0 +1,38 @@
+import { addDays } from '@tercet/core';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat.js';
+import { IconButton, Stack, Text } from '../ui/index.js';
+
+/** A week's dates between two arrows, which go as far as the Mondays `first` and `last`. */
+export function WeekPager({ monday, first, last, detail, onChange }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Stack row gap={8}>
+      <IconButton
+        icon={ChevronLeft}
+        label={t('training.week.previous')}
+        disabled={monday <= first}
+        onPress={() => onChange(addDays(monday, -7))}
+      />
+      <Stack gap={0} grow aria-live="polite">
+        <Text variant="section" center>
+          {[monday, addDays(monday, 6)].map(date => format.date(date, 'short')).join(' – ')}
+        </Text>
+        {Boolean(detail) && (
+          <Text testID="week-detail" variant="caption" tone="second" center>
+            {detail}
+          </Text>
+        )}
+      </Stack>
+      <IconButton
+        icon={ChevronRight}
+        label={t('training.week.next')}
+        disabled={monday >= last}
+        onPress={() => onChange(addDays(monday, 7))}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,36 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { ChangeCard } from '../../components/training/ChangeCard.js';
+import { EmptyState, Screen, ScreenHeader } from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { selectPlanChanges } from '../../store/training/index.js';
+import { GUTTER } from '../../theme/index.js';
+
+export function PlanChangesScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Screen scroll={false}>
+      <FlatList
+        data={useSelector(selectPlanChanges)}
+        initialNumToRender={5}
+        renderItem={({ item }) => <ChangeCard change={item} label={format.date(item.date)} />}
+        ListHeaderComponent={<ScreenHeader title={t('training.links.PlanChanges.title')} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon={ListChecks}
+            title={t('training.change.emptyTitle')}
+            message={t('training.change.emptyMessage')}
+          />
+        }
+        contentContainerStyle={styles.content}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: GUTTER, padding: GUTTER },
+});
