@@ -1,1 +1,4 @@
-export const routes = {};
+import { PaywallScreen } from './PaywallScreen.js';
+import { PlansScreen } from './PlansScreen.js';
+
+export const routes = { Paywall: PaywallScreen, Plans: PlansScreen };

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Button, Card, Stack, Text, useConfirm } from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useRun } from '../../hooks/useRun.js';
+import { archivePlans, selectActivePlans } from '../../store/plans/index.js';
+
+export function ArchiveInstead({ keptPlanId, onArchived }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const run = useRun();
+  const confirm = useConfirm();
+  const plans = useSelector(selectActivePlans).filter(plan => plan.id !== keptPlanId);
+  const count = plans.length;
+  if (count === 0) return null;
+
+  async function archive() {
+    const agreed = await confirm({
+      title: t('plans.archiveTitle', { names: plans.map(format.raceName).join(', ') }),
+      message: t('plans.archiveMessage'),
+      confirmLabel: t('plans.archive'),
+    });
+    if (agreed && (await run(archivePlans(plans.map(plan => plan.id)))).ok) onArchived();
+  }
+
+  return (
+    <Card>
+      <Stack gap={2}>
+        <Text variant="rowTitle">{t('premium.stayFreeTitle')}</Text>
+        <Text variant="caption" tone="second">
+          {t('premium.stayFreeMessage')}
+        </Text>
+      </Stack>
+      <Button
+        small
+        variant="secondary"
+        label={t('premium.archiveInstead', { count })}
+        onPress={archive}
+      />
+    </Card>
+  );
+}

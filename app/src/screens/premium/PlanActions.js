@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Button, Stack, useConfirm } from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useRun } from '../../hooks/useRun.js';
+import { archivePlans, selectCanFollowPlan } from '../../store/plans/index.js';
+import { usePlanSwitch } from './usePlanSwitch.js';
+
+export function PlanActions({ plan, canTakeOver }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const run = useRun();
+  const confirm = useConfirm();
+  const switchTo = usePlanSwitch();
+  const isAllowed = useSelector(state => selectCanFollowPlan(state, plan.id));
+  const isActive = plan.status === 'active';
+
+  async function follow() {
+    if (!isAllowed) return navigation.navigate('Paywall', { reason: 'plans', planId: plan.id });
+    const agreed = await confirm({
+      title: t('plans.followTitle', { name: format.raceName(plan) }),
+      message: t('plans.followMessage'),
+      confirmLabel: t('plans.followConfirm'),
+    });
+    if (agreed) await switchTo(plan.id);
+  }
+
+  return (
+    <Stack row wrap gap={8}>
+      {canTakeOver && (
+        <Button
+          small
+          grow
+          variant={isActive ? 'inverse' : 'secondary'}
+          label={isActive ? t('plans.follow') : t('plans.reactivate')}
+          onPress={follow}
+        />
+      )}
+      {isActive && (
+        <Button
+          small
+          grow
+          variant="secondary"
+          icon={Archive}
+          label={t('plans.archive')}
+          onPress={() => run(archivePlans([plan.id]), t('plans.archived'))}
+        />
+      )}
+    </Stack>
+  );
+}

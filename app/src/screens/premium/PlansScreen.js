@@ -1,0 +1,52 @@
+import { groupBy } from 'es-toolkit';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Button, EmptyState, Notice, Screen, Stack, Text } from '../../components/ui/index.js';
+import { useNewPlan } from '../../hooks/useNewPlan.js';
+import { selectIsPremium } from '../../store/premium/index.js';
+import { selectFollowedPlan, selectPlans } from '../../store/training/index.js';
+import { PlanCard } from './PlanCard.js';
+
+const SECTIONS = ['followed', 'active', 'archived', 'completed'];
+
+export function PlansScreen() {
+  const { t } = useTranslation();
+  const newPlan = useNewPlan();
+  const plans = useSelector(selectPlans);
+  const followedId = useSelector(selectFollowedPlan)?.id;
+  const isPremium = useSelector(selectIsPremium);
+  const sections = groupBy(plans, plan => (plan.id === followedId ? 'followed' : plan.status));
+
+  return (
+    <Screen
+      title={t('plans.title')}
+      footer={<Button icon={Plus} label={t('plans.new')} onPress={newPlan} />}
+    >
+      {plans.length === 0 && (
+        <EmptyState
+          icon={CalendarRange}
+          title={t('plans.emptyTitle')}
+          message={t('plans.emptyMessage')}
+        />
+      )}
+      {sections.active && !followedId && <Notice message={t('plans.chooseOne')} />}
+      {SECTIONS.filter(standing => sections[standing]).map(standing => (
+        <Stack key={standing} gap={8}>
+          <Text role="heading" variant="label" tone="second">
+            {t(`plans.sections.${standing}`)}
+          </Text>
+          {sections[standing].map(plan => (
+            <PlanCard key={plan.id} plan={plan} standing={standing} />
+          ))}
+        </Stack>
+      ))}
+      {plans.length > 0 && (
+        <Text variant="caption" tone="second" center>
+          {isPremium ? t('plans.premiumHint') : t('plans.freeHint')}
+        </Text>
+      )}
+    </Screen>
+  );
+}

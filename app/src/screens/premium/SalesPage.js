@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SeasonArtwork } from '../../components/charts/index.js';
+import { Button, PageGlow, Screen, Text, useToast } from '../../components/ui/index.js';
+import { useRun } from '../../hooks/useRun.js';
+import { buyPremium, restorePremium } from '../../store/premium/index.js';
+import { ArchiveInstead } from './ArchiveInstead.js';
+import { Benefits } from './Benefits.js';
+import { Offers, offerTerms } from './Offers.js';
+import { SmallPrint } from './SmallPrint.js';
+import { useOffers } from './useOffers.js';
+
+export function SalesPage({ reason = 'any', planId, onUnlocked }) {
+  const { t } = useTranslation();
+  const run = useRun();
+  const toast = useToast();
+  const { offers, retry } = useOffers();
+  const [plan, setPlan] = useState('yearly');
+  const [isPending, setIsPending] = useState(false);
+  const offer = offers?.find(each => each.plan === plan) ?? offers?.[0];
+
+  async function subscribe() {
+    const { result } = await run(buyPremium(offer.plan));
+    if (result === 'pending') setIsPending(true);
+    if (result !== 'purchased') return;
+    toast({ message: t('premium.welcome') });
+    onUnlocked();
+  }
+
+  async function restore() {
+    const { ok } = await run(restorePremium(), t('premium.restored'));
+    if (ok) onUnlocked();
+  }
+
+  const footer = offer && (
+    <>
+      <Button label={t('premium.subscribe')} disabled={isPending} onPress={subscribe} />
+      <Text aria-live="polite" variant="caption" tone={isPending ? 'warning' : 'second'} center>
+        {isPending ? t('premium.pending') : offerTerms(offer, t)}
+      </Text>
+    </>
+  );
+
+  return (
+    <Screen
+      label={t('premium.name')}
+      title={t(`premium.headlines.${reason}`)}
+      backdrop={<PageGlow />}
+      footer={footer}
+    >
+      <SeasonArtwork height={64} />
+      <Benefits />
+      <Offers offers={offers} chosen={offer} onChoose={setPlan} onRetry={retry} />
+      {reason === 'plans' && <ArchiveInstead keptPlanId={planId} onArchived={onUnlocked} />}
+      <Button variant="secondary" label={t('premium.restore')} onPress={restore} />
+      <SmallPrint />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+import { useServices } from '../../hooks/useServices.js';
+
+export const useStoreName = () => (useServices().platform === 'ios' ? 'apple' : 'google');
