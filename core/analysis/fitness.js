@@ -69,11 +69,13 @@ export function fitnessForecast({ current, sessions, raceDate }) {
 
 export const FORM_RANGES = { fresh: { from: 5, to: 25 }, productive: { from: -30, to: -10 } };
 
+/** Form as the difference of the two whole numbers that are shown beside it. */
+export const roundedForm = ({ fitness, fatigue }) => Math.round(fitness) - Math.round(fatigue);
+
 export function formState(form) {
   const { fresh, productive } = FORM_RANGES;
-  const shown = Math.round(form);
-  if (shown > fresh.to) return 'rested';
-  if (shown >= fresh.from) return 'fresh';
-  if (shown > productive.to) return 'balanced';
-  return shown >= productive.from ? 'productive' : 'overloaded';
+  if (form > fresh.to) return 'rested';
+  if (form >= fresh.from) return 'fresh';
+  if (form > productive.to) return 'balanced';
+  return form >= productive.from ? 'productive' : 'overloaded';
 }

@@ -81,8 +81,8 @@ describe('forecast', () => {
 
 test.each([
   [26, 'rested'],
-  [25.4, 'fresh'],
-  [4.6, 'fresh'],
+  [25, 'fresh'],
+  [5, 'fresh'],
   [-9, 'balanced'],
   [-10, 'productive'],
   [-30, 'productive'],

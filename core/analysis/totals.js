@@ -20,9 +20,9 @@ const totalOf = efforts => ({
   elevationM: sumBy(efforts, effort => effort.elevationM ?? 0),
 });
 
-/** Totals since a date, overall and by sport. Strength is listed only where there was some. */
-export function sportTotals(efforts, from) {
-  const counted = efforts.filter(({ localDate, sport }) => localDate >= from && sport !== 'other');
+/** Totals overall and by sport. Strength is listed only where there was some. */
+export function sportTotals(efforts) {
+  const counted = efforts.filter(effort => effort.sport !== 'other');
   const bySport = groupBy(counted, effort => effort.sport);
   const sports = bySport.strength ? [...ENDURANCE_SPORTS, 'strength'] : ENDURANCE_SPORTS;
   return {

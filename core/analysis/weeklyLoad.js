@@ -3,16 +3,15 @@ import { addDays, daysBetween, mondayOf } from '../calendar/index.js';
 import { ACTIVITY_SPORTS } from '../model/index.js';
 
 export const CHART_WEEKS = 12;
-const WEEKS_AHEAD = 3;
 
 const loadOf = efforts => sumBy(efforts, effort => effort.tss);
 
 /** A young history leaves room, which goes to the plan's coming weeks instead of to empty ones. */
-function shownMondays(usedMondays, today) {
+export function chartMondays(usedMondays, today, weeksAhead = 3) {
   const thisMonday = mondayOf(today);
   const offsets = usedMondays.map(monday => daysBetween(thisMonday, monday) / 7);
   const room = CHART_WEEKS - 1 + Math.min(0, ...offsets);
-  const last = clamp(Math.max(...offsets), 0, Math.max(WEEKS_AHEAD, room));
+  const last = clamp(Math.max(...offsets), 0, Math.max(weeksAhead, room));
   return range(last - CHART_WEEKS + 1, last + 1).map(offset => addDays(thisMonday, offset * 7));
 }
 
@@ -21,7 +20,7 @@ export function weeklyLoad({ efforts, sessions, today }) {
   const effortsByWeek = groupBy(efforts, effort => mondayOf(effort.localDate));
   const sessionsByWeek = groupBy(sessions, session => mondayOf(session.date));
 
-  return shownMondays(Object.keys({ ...effortsByWeek, ...sessionsByWeek }), today).map(monday => {
+  return chartMondays(Object.keys({ ...effortsByWeek, ...sessionsByWeek }), today).map(monday => {
     const done = effortsByWeek[monday] ?? [];
     const bySport = groupBy(done, effort => effort.sport);
     return {

@@ -44,7 +44,7 @@ export function BarChart({
   describe,
   bars,
   parts,
-  target,
+  target = () => 0,
   formatX,
   selected,
   onSelect,
@@ -78,7 +78,7 @@ export function BarChart({
         height={plot.bottom + 3}
         rx={RADIUS.row}
         fill={colors.accentText}
-        opacity={0.12}
+        opacity={colors.isDark ? 0.14 : 0.08}
       />
       {bars.map((bar, index) => (
         <Bar

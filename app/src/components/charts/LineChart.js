@@ -35,7 +35,7 @@ const Band = ({ plot, from, to, color }) => (
     y={plot.y(to)}
     height={plot.y(from) - plot.y(to)}
     fill={color}
-    opacity={0.12}
+    opacity={0.18}
   />
 );
 

@@ -14,10 +14,15 @@ export function usePlot({ values, height = 180, formatY, invertY }) {
   const y = scaleLinear()
     .domain([low, high > low ? high : low + 10])
     .range(invertY ? [top, bottom] : [bottom, top])
-    .nice(TICK_COUNT);
+    .nice(2 * TICK_COUNT);
 
-  const ticks = y.ticks(TICK_COUNT).map(value => ({ at: y(value), text: formatY(value) }));
-  const yTicks = uniqBy(ticks, tick => tick.text);
+  // Where rounding would give two lines the same label, only the ends are labelled.
+  const ticks = y.ticks(TICK_COUNT);
+  const isDistinct = uniqBy(ticks, value => formatY(value)).length === ticks.length;
+  const yTicks = (isDistinct ? ticks : y.domain()).map(value => ({
+    at: y(value),
+    text: formatY(value),
+  }));
   const labelWidth = CHARACTER_WIDTH * Math.max(3, ...yTicks.map(tick => tick.text.length));
   const [left, right] = [labelWidth + MARGIN.label, width - MARGIN.right];
   return { width, height, onLayout, top, bottom, left, right, labelWidth, y, yTicks };

@@ -143,7 +143,7 @@ export default {
       },
       forecast: {
         title: 'Prognose',
-        text: 'Fitness und Ermüdung von heute, fortgeschrieben über alle restlichen Einheiten: die gestrichelten Linien im Diagramm. Sie ändert sich mit deinem Training und deinem Plan.',
+        text: 'Fitness und Ermüdung von heute, fortgeschrieben über alle restlichen Einheiten: die gestrichelte Linie im Diagramm. Sie ändert sich mit deinem Training und deinem Plan.',
       },
       trend: {
         title: 'Trend',

@@ -141,7 +141,7 @@ export default {
       },
       forecast: {
         title: 'Forecast',
-        text: 'Today’s fitness and fatigue, carried through every session left in your plan: the dashed lines in the chart. It changes whenever your training or your plan does.',
+        text: 'Today’s fitness and fatigue, carried through every session left in your plan: the dashed line in the chart. It changes whenever your training or your plan does.',
       },
       trend: {
         title: 'Trend',

@@ -1,0 +1,46 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Sheet, Stack, Text, Touchable } from '../../components/ui/index.js';
+import { TOUCH_SIZE, useColors } from '../../theme/index.js';
+
+/** A "?" that opens a short explanation of each of a card's `terms`. */
+export function Explainer({ title, terms }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label={t('progress.explain', { title })}
+        style={styles.button}
+        onPress={() => setIsOpen(true)}
+      >
+        <CircleQuestionMark aria-hidden size={20} color={colors.secondText} />
+      </Touchable>
+      {isOpen && (
+        <Sheet title={title} onClose={() => setIsOpen(false)}>
+          {terms.map(term => (
+            <Stack key={term} gap={4}>
+              <Text role="heading" variant="label" tone="accent">
+                {t(`progress.glossary.${term}.title`)}
+              </Text>
+              <Text>{t(`progress.glossary.${term}.text`)}</Text>
+            </Stack>
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    margin: -10,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

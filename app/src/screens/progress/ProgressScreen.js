@@ -1,0 +1,50 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Button, Chips, EmptyState, IconButton, Screen } from '../../components/ui/index.js';
+import { useNewPlan } from '../../hooks/useNewPlan.js';
+import { selectHasProgress } from '../../store/progress/index.js';
+import { Analyses } from './analyses/Analyses.js';
+import { Overview } from './overview/Overview.js';
+
+const VIEWS = { overview: Overview, analyses: Analyses };
+
+export function ProgressScreen({ navigation }) {
+  const { t } = useTranslation();
+  const newPlan = useNewPlan();
+  const [view, setView] = useState('overview');
+  const Cards = VIEWS[view];
+
+  if (!useSelector(selectHasProgress)) {
+    return (
+      <Screen title={t('progress.title')}>
+        <EmptyState
+          icon={ChartColumn}
+          title={t('progress.emptyTitle')}
+          message={t('progress.emptyMessage')}
+        >
+          <Button label={t('progress.createPlan')} onPress={newPlan} />
+          <Button
+            variant="secondary"
+            label={t('progress.connect')}
+            onPress={() => navigation.navigate('Connections')}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const share = () => navigation.navigate('ShareProgress');
+  const options = Object.keys(VIEWS).map(value => ({ value, label: t(`progress.views.${value}`) }));
+  return (
+    <Screen
+      title={t('progress.title')}
+      actions={<IconButton icon={Share} label={t('progress.share.title')} onPress={share} />}
+    >
+      <Chips fill label={t('progress.title')} options={options} value={view} onChange={setView} />
+      <Cards />
+    </Screen>
+  );
+}

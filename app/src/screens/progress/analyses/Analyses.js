@@ -1,0 +1,22 @@
+import { useSelector } from 'react-redux';
+import { selectIsPremium } from '../../../store/premium/index.js';
+import { BelowTheFold } from '../BelowTheFold.js';
+import { AnalysesPreview } from './AnalysesPreview.js';
+import { ConsistencyBreakdownCard } from './ConsistencyBreakdownCard.js';
+import { FitnessCard } from './FitnessCard.js';
+import { LoadTrendCard } from './LoadTrendCard.js';
+import { RaceDayCard } from './RaceDayCard.js';
+
+export function Analyses() {
+  if (!useSelector(selectIsPremium)) return <AnalysesPreview />;
+  return (
+    <>
+      <FitnessCard />
+      <BelowTheFold>
+        <RaceDayCard />
+        <LoadTrendCard />
+        <ConsistencyBreakdownCard />
+      </BelowTheFold>
+    </>
+  );
+}

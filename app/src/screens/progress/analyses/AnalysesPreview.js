@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Flag from 'lucide-react-native/icons/flag';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useTranslation } from 'react-i18next';
+import { SeasonArtwork } from '../../../components/charts/index.js';
+import { FeatureList } from '../../../components/premium/FeatureList.js';
+import { Button, CardHeader, HeroCard, Text } from '../../../components/ui/index.js';
+import { useColors } from '../../../theme/index.js';
+
+const ICONS = { fitness: HeartPulse, raceDay: Flag, trend: TrendingUp, consistency: CalendarCheck };
+
+export function AnalysesPreview() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const navigation = useNavigation();
+  const openPaywall = () => navigation.navigate('Paywall', { reason: 'analyses' });
+  return (
+    <HeroCard tint={colors.accent}>
+      <CardHeader icon={Sparkles} label={t('premium.name')} />
+      <Text variant="sheetTitle">{t('progress.preview.title')}</Text>
+      <SeasonArtwork height={104} />
+      <FeatureList texts="progress.preview" icons={ICONS} />
+      <Button label={t('progress.preview.unlock')} onPress={openPaywall} />
+    </HeroCard>
+  );
+}

@@ -1,0 +1,36 @@
+import { formState, roundedForm } from '@tercet/core';
+import { useTranslation } from 'react-i18next';
+import { Figure, FigureRow, Pill, Stack, Text } from '../../../components/ui/index.js';
+import { useFormat } from '../../../hooks/useFormat.js';
+
+const TONES = {
+  rested: 'second',
+  fresh: 'success',
+  balanced: 'second',
+  productive: 'accent',
+  overloaded: 'danger',
+};
+
+/** A day's fitness, fatigue and form under its `name`, with what that form means. */
+export function FormFigures({ name, day }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const form = roundedForm(day);
+  const state = formState(form);
+  return (
+    <Stack gap={8}>
+      <Stack row justify="space-between">
+        <Text variant="rowTitle">{name}</Text>
+        <Pill tone={TONES[state]} label={t(`progress.formStates.${state}`)} />
+      </Stack>
+      <FigureRow>
+        <Figure label={t('progress.glossary.fitness.title')} value={format.number(day.fitness)} />
+        <Figure label={t('progress.glossary.fatigue.title')} value={format.number(day.fatigue)} />
+        <Figure
+          label={t('progress.glossary.form.title')}
+          value={(form > 0 ? '+' : '') + format.number(form)}
+        />
+      </FigureRow>
+    </Stack>
+  );
+}

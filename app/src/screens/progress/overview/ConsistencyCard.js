@@ -1,0 +1,45 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Ring, Stack, Text } from '../../../components/ui/index.js';
+import { useFormat } from '../../../hooks/useFormat.js';
+import { selectRecentTally } from '../../../store/progress/index.js';
+import { useColors } from '../../../theme/index.js';
+import { ProgressCard } from '../ProgressCard.js';
+
+const TERMS = ['consistency'];
+
+export function ConsistencyCard() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const colors = useColors();
+  const { consistency, done, missed, verdict } = useSelector(selectRecentTally);
+  const tint = verdict === 'low' ? colors.warning : colors.success;
+
+  return (
+    <ProgressCard
+      testID="progress-consistency"
+      icon={CalendarCheck}
+      tint={tint}
+      title={t('progress.consistency.title')}
+      terms={TERMS}
+    >
+      <Stack row gap={16}>
+        <Ring progress={consistency} size={96} color={tint}>
+          <Text variant="figureSmall">{format.percent(consistency)}</Text>
+        </Ring>
+        <Stack gap={2} grow>
+          <Text variant="caption" tone="second">
+            {t('progress.consistency.window')}
+          </Text>
+          <Text variant="button">{t(`progress.consistency.verdicts.${verdict}`)}</Text>
+          {verdict !== 'none' && (
+            <Text variant="caption" tone="second">
+              {t('progress.consistency.tally', { done, missed })}
+            </Text>
+          )}
+        </Stack>
+      </Stack>
+    </ProgressCard>
+  );
+}

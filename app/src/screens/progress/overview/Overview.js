@@ -1,0 +1,16 @@
+import { BelowTheFold } from '../BelowTheFold.js';
+import { RecordsCard } from '../records/RecordsCard.js';
+import { ConsistencyCard } from './ConsistencyCard.js';
+import { TotalsCard } from './TotalsCard.js';
+import { WeeklyLoadCard } from './WeeklyLoadCard.js';
+
+export const Overview = () => (
+  <>
+    <WeeklyLoadCard />
+    <ConsistencyCard />
+    <BelowTheFold>
+      <TotalsCard />
+      <RecordsCard />
+    </BelowTheFold>
+  </>
+);

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { LineChart } from '../../../components/charts/index.js';
+import { Button, Figure } from '../../../components/ui/index.js';
+import { recordFigure } from '../../../format/recordFigure.js';
+import { useFormat } from '../../../hooks/useFormat.js';
+import { useColors } from '../../../theme/index.js';
+import { useDateNames } from '../useDateNames.js';
+import { useScrubbed } from '../useScrubbed.js';
+
+export function RecordChart({ record: { metric, sport, history }, onOpen }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const colors = useColors();
+  const { dayName, dateAxis } = useDateNames();
+  const bests = history.map(each => ({ ...each, date: each.localDate }));
+  const axis = dateAxis(bests, 'dated');
+  const [best, scrubber] = useScrubbed(bests, 'activityId');
+  const figure = recordFigure({ metric, ...best }, format);
+
+  return (
+    <>
+      <Figure size="large" label={dayName(best.date)} {...figure} />
+      {bests.length > 1 && (
+        <LineChart
+          label={t('progress.records.history')}
+          describe={() => `${dayName(best.date)}: ${figure.text}`}
+          lines={[
+            { key: metric, y: ({ value }) => value, color: colors.sport[sport], stepped: true },
+          ]}
+          formatY={value => recordFigure({ metric, value }, format).value}
+          {...axis}
+          {...scrubber}
+        />
+      )}
+      <Button label={t('progress.records.open')} onPress={() => onOpen(best)} />
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { addDays, mondayOf } from '@tercet/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Logo, SPORT_ICONS, Stack, Text } from '../../../components/ui/index.js';
+import { useFormat } from '../../../hooks/useFormat.js';
+import { selectToday } from '../../../store/device/selectors.js';
+import { selectTotals } from '../../../store/progress/index.js';
+import { selectFollowedPlan } from '../../../store/training/index.js';
+import { faded } from '../../../theme/index.js';
+import { PosterStrokes } from './PosterStrokes.js';
+
+// The picture is the same whatever the phone's text size.
+const Print = ({ ink, ...props }) => (
+  <Text allowFontScaling={false} role={undefined} style={{ color: ink }} {...props} />
+);
+
+function SportTotal({ total: { sport, distanceM, durationS }, ink }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const Icon = SPORT_ICONS[sport];
+  return (
+    <Stack gap={6} grow>
+      <Icon aria-hidden size={22} color={ink} />
+      <View>
+        <Print ink={ink} variant="section">
+          {format.duration(durationS).text}
+        </Print>
+        <Print ink={ink} variant="caption">
+          {distanceM ? format.distance(distanceM, sport).text : t(`sports.${sport}`)}
+        </Print>
+      </View>
+    </Stack>
+  );
+}
+
+export function Poster({ ref, period, look: { ground, ink, strokes } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useSelector(selectToday);
+  const plan = useSelector(selectFollowedPlan);
+  const totals = useSelector(state => selectTotals(state, period));
+  const monday = mondayOf(today);
+  const periodNames = {
+    week: `${format.date(monday, 'short')} – ${format.date(addDays(monday, 6), 'short')}`,
+    month: format.date(today, 'monthYear'),
+    year: today.slice(0, 4),
+    all: t('progress.periods.all'),
+  };
+  const sports = totals.sports.filter(total => total.count > 0).slice(0, 3);
+
+  return (
+    <View
+      ref={ref}
+      collapsable={false}
+      accessible
+      testID="poster"
+      style={[styles.poster, { backgroundColor: ground }]}
+    >
+      <PosterStrokes color={strokes} />
+      <Stack row gap={8}>
+        <Logo size={28} />
+        <Print ink={ink} variant="section" grow>
+          {t('progress.share.brand')}
+        </Print>
+        <Print ink={ink} variant="label">
+          {periodNames[period]}
+        </Print>
+      </Stack>
+      <View>
+        <Print ink={ink} variant="label">
+          {t('progress.totals.workouts', { count: totals.count })}
+        </Print>
+        <Print ink={ink} variant="figureLarge">
+          {format.duration(totals.durationS).text}
+        </Print>
+        {plan && (
+          <Print ink={ink} variant="rowTitle" numberOfLines={2}>
+            {t('progress.share.goal', { race: format.raceName(plan) })}
+          </Print>
+        )}
+      </View>
+      <Stack row gap={4} style={[styles.sports, { borderColor: faded(ink, 0.25) }]}>
+        {sports.map(total => (
+          <SportTotal key={total.sport} total={total} ink={ink} />
+        ))}
+      </Stack>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  poster: { aspectRatio: 1, justifyContent: 'space-between', padding: 20, overflow: 'hidden' },
+  sports: { paddingTop: 14, borderTopWidth: 1 },
+});

@@ -1,0 +1,58 @@
+import Share from 'lucide-react-native/icons/share';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Button, Chips, Screen } from '../../../components/ui/index.js';
+import { useRun } from '../../../hooks/useRun.js';
+import { selectTotals, shareProgressImage } from '../../../store/progress/index.js';
+import { RADIUS, useColors } from '../../../theme/index.js';
+import { PeriodChips } from '../PeriodChips.js';
+import { Poster } from './Poster.js';
+import { POSTER_LOOKS } from './posterLooks.js';
+
+export function ShareScreen() {
+  const { t } = useTranslation();
+  const run = useRun();
+  const colors = useColors();
+  const poster = useRef(null);
+  const hasWeek = useSelector(state => selectTotals(state, 'week').count > 0);
+  const [period, setPeriod] = useState(hasWeek ? 'week' : 'month');
+  const [look, setLook] = useState('cobalt');
+  const looks = Object.keys(POSTER_LOOKS).map(value => ({
+    value,
+    label: t(`progress.share.looks.${value}`),
+  }));
+
+  return (
+    <Screen
+      title={t('progress.share.title')}
+      footer={
+        <Button
+          icon={Share}
+          label={t('progress.share.action')}
+          onPress={() => run(shareProgressImage(poster))}
+        />
+      }
+    >
+      <View style={[styles.frame, { borderColor: colors.hairline }]}>
+        <Poster ref={poster} period={period} look={POSTER_LOOKS[look]} />
+      </View>
+      <View style={styles.choices}>
+        <PeriodChips value={period} onChange={setPeriod} />
+        <Chips
+          fill
+          label={t('progress.share.look')}
+          options={looks}
+          value={look}
+          onChange={setLook}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', borderRadius: RADIUS.card, borderWidth: 1 },
+  choices: { gap: 8 },
+});

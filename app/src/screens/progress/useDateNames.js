@@ -1,0 +1,36 @@
+import { addDays, dateOfDay, dayNumber, mondayOf } from '@tercet/core';
+import { uniq } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useFormat } from '../../hooks/useFormat.js';
+import { selectToday } from '../../store/device/selectors.js';
+
+/** How the charts name days and weeks, in their readouts and along their axes. */
+export function useDateNames() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useSelector(selectToday);
+  const short = date => format.date(date, 'short');
+
+  return {
+    today,
+    dayName: date => (date === today ? t('progress.today') : format.date(date, 'dated')),
+    weekName: monday =>
+      monday === mondayOf(today)
+        ? t('progress.thisWeek')
+        : `${short(monday)} – ${short(addDays(monday, 6))}`,
+    weekTick: week => short(week.monday),
+
+    /** A LineChart's horizontal axis for `points` that each have a `date`. */
+    dateAxis(points, style = 'short') {
+      const [first, last] = [points[0], points.at(-1)].map(point => dayNumber(point.date));
+      const shares = style === 'short' ? [0, 0.5, 1] : [0, 1];
+      return {
+        points,
+        x: point => dayNumber(point.date),
+        xTicks: uniq(shares.map(share => Math.round(first + share * (last - first)))),
+        formatX: day => format.date(dateOfDay(day), style),
+      };
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { addDays, fitnessForecast, fitnessHistory, loadTrend } from '@tercet/core';
+import { selectToday } from '../device/selectors.js';
+import { selectFollowedPlan, selectPlans, selectSessionsBetween } from '../training/index.js';
+import { selectEffortsSince } from './volume.js';
+
+// A year is shown at most, and older training than this moves none of it by 0.01.
+const DAYS_THAT_COUNT = 800;
+
+export const selectFitnessHistory = createSelector(
+  [
+    state => selectEffortsSince(state, addDays(selectToday(state), -DAYS_THAT_COUNT)),
+    state => selectPlans(state).at(-1),
+    selectToday,
+  ],
+  (efforts, firstPlan, today) => fitnessHistory({ efforts, firstPlan, today }),
+);
+
+const selectRaceDate = state => selectFollowedPlan(state)?.raceDate ?? selectToday(state);
+
+export const selectFitnessForecast = createSelector(
+  [
+    state => selectFitnessHistory(state).at(-1),
+    state => selectSessionsBetween(state, selectToday(state), selectRaceDate(state)),
+    selectRaceDate,
+  ],
+  (current, sessions, raceDate) => fitnessForecast({ current, sessions, raceDate }),
+);
+
+export const selectLoadTrend = createSelector([selectFitnessHistory], loadTrend);

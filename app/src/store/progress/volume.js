@@ -1,0 +1,44 @@
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  addDays,
+  CHART_WEEKS,
+  effortsOf,
+  mondayOf,
+  periodStart,
+  sportTotals,
+  weeklyLoad,
+} from '@tercet/core';
+import { selectActivitiesBetween } from '../activities/index.js';
+import { selectToday } from '../device/selectors.js';
+import { selectAll } from '../records/selectors.js';
+import { selectSessionsBetween } from '../training/index.js';
+
+const selectMonday = (state, weeksAhead) => addDays(mondayOf(selectToday(state)), 7 * weeksAhead);
+
+export const selectSessionsSince = (state, from) =>
+  selectSessionsBetween(state, from, selectToday(state));
+
+export const selectChartSessions = state =>
+  selectSessionsBetween(state, selectMonday(state, -CHART_WEEKS), selectMonday(state, CHART_WEEKS));
+
+export const selectEffortsSince = createSelector(
+  [(state, from) => selectActivitiesBetween(state, from, selectToday(state)), selectSessionsSince],
+  effortsOf,
+);
+
+export const selectWeeklyLoad = createSelector(
+  [
+    state => selectEffortsSince(state, selectMonday(state, -CHART_WEEKS)),
+    selectChartSessions,
+    selectToday,
+  ],
+  (efforts, sessions, today) => weeklyLoad({ efforts, sessions, today }),
+);
+
+export const selectTotals = createSelector(
+  [(state, period) => selectEffortsSince(state, periodStart(period, selectToday(state)))],
+  sportTotals,
+);
+
+export const selectHasProgress = state =>
+  ['plan', 'source'].some(kind => selectAll(kind)(state).length > 0);
