@@ -18,6 +18,7 @@ export default {
     freeDay: 'Heute keine Einheit',
     freeMessage: 'Deine Woche lässt heute frei. Ein Spaziergang oder etwas Dehnen genügt.',
     recovery: 'Erholung',
+    steps: 'Schritt für Schritt',
     week: 'Diese Woche',
     sessionsDone: '{{done}} von {{planned}} Einheiten erledigt',
     timeDone: 'Zeit',

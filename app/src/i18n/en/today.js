@@ -18,6 +18,7 @@ export default {
     freeDay: 'No session today',
     freeMessage: 'Your week leaves today free. A walk or some stretching is plenty.',
     recovery: 'Recovery',
+    steps: 'Step by step',
     week: 'This week',
     sessionsDone: '{{done}} of {{planned}} sessions done',
     timeDone: 'Time',

@@ -18,6 +18,7 @@ export default {
     freeDay: 'Pas de séance aujourd’hui',
     freeMessage: 'Votre semaine laisse ce jour libre. Une marche ou quelques étirements suffisent.',
     recovery: 'Récupération',
+    steps: 'Étape par étape',
     week: 'Cette semaine',
     sessionsDone: '{{done}} séances faites sur {{planned}}',
     timeDone: 'Durée',

@@ -1,0 +1,109 @@
+import { usePreventRemove } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
+import { AvailabilityFields } from '../../components/goal/AvailabilityFields.js';
+import {
+  Button,
+  IconButton,
+  PageGlow,
+  Screen,
+  Stack,
+  Text,
+  useToast,
+} from '../../components/ui/index.js';
+import { useDiscardQuestion } from '../../hooks/useDiscardGuard.js';
+import { screenRequested } from '../../store/device/deviceSlice.js';
+import { DarkTheme } from '../../theme/index.js';
+import { LevelStep } from './LevelStep.js';
+import { PlanPreviewSheet } from './PlanPreviewSheet.js';
+import { RaceStep } from './RaceStep.js';
+import { StepBar } from './StepBar.js';
+import { TypeStep } from './TypeStep.js';
+import { useGoalForm } from './useGoalForm.js';
+
+// A step with no `fields` answers for every problem that is left.
+const STEPS = [
+  { name: 'type', Fields: TypeStep, fields: [] },
+  { name: 'race', Fields: RaceStep, fields: ['raceDate', 'raceDistanceM', 'targetTime'] },
+  { name: 'level', Fields: LevelStep, fields: ['weeklyHours'] },
+  { name: 'week', Fields: AvailabilityFields },
+];
+
+export function OnboardingScreen({ navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const toast = useToast();
+  const { bottom } = useSafeAreaInsets();
+  const form = useGoalForm();
+  const [step, setStep] = useState(0);
+  const [previewing, setPreviewing] = useState(false);
+  const { name, Fields, fields } = STEPS[step];
+  const isLast = step === STEPS.length - 1;
+
+  // The system's Back goes to the step before, and loses no answer.
+  usePreventRemove(step > 0, ({ data: { action } }) => {
+    if (['GO_BACK', 'POP'].includes(action.type)) setStep(step - 1);
+    else navigation.dispatch(action);
+  });
+
+  const askToDiscard = useDiscardQuestion();
+  async function close() {
+    if (step === 0 || (await askToDiscard())) navigation.popToTop();
+  }
+
+  function next() {
+    const problem = form.problems.find(
+      ({ field, blocking }) => blocking && (fields?.includes(field) ?? true),
+    );
+    toast(problem && { message: t(`refusals.${problem.code}`, problem.values), isError: true });
+    if (problem) return;
+    if (isLast) setPreviewing(true);
+    else setStep(step + 1);
+  }
+
+  const showPlan = ({ follow }) =>
+    dispatch(screenRequested(follow ? { tab: 'Today' } : { tab: 'Profile', name: 'Plans' }));
+
+  const footer = (
+    <Stack row style={{ paddingBottom: bottom }}>
+      {step > 0 && (
+        <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => setStep(step - 1)} />
+      )}
+      <Button
+        grow
+        testID="next-step"
+        label={isLast ? t('onboarding.showPreview') : t('common.next')}
+        onPress={next}
+      />
+    </Stack>
+  );
+
+  return (
+    <DarkTheme>
+      <Screen key={name} backdrop={<PageGlow />} footer={footer}>
+        <Stack row gap={16}>
+          <StepBar step={step} count={STEPS.length} />
+          <IconButton icon={X} label={t('common.close')} onPress={close} />
+        </Stack>
+        <Stack gap={4}>
+          <Text variant="label" tone="accent">
+            {t('onboarding.step', { step: step + 1, steps: STEPS.length })}
+          </Text>
+          <Text variant="title">{t(`onboarding.${name}.title`)}</Text>
+        </Stack>
+        <Fields {...form} />
+      </Screen>
+      {previewing && (
+        <PlanPreviewSheet
+          goal={form.goal}
+          onClose={() => setPreviewing(false)}
+          onCreated={showPlan}
+        />
+      )}
+    </DarkTheme>
+  );
+}

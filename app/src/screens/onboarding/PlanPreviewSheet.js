@@ -1,0 +1,79 @@
+import { generatePlan, sportsOfPlan, summarisePlan } from '@tercet/core';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { PlanNotice } from '../../components/goal/PlanNotice.js';
+import {
+  Button,
+  Figure,
+  FigureRow,
+  Group,
+  Sheet,
+  SwitchRow,
+  Text,
+} from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useRun } from '../../hooks/useRun.js';
+import { selectToday } from '../../store/device/selectors.js';
+import { createPlan } from '../../store/plans/index.js';
+import { selectFollowedPlan } from '../../store/training/index.js';
+import { VolumeSketch } from './VolumeSketch.js';
+
+export function PlanPreviewSheet({ goal, onClose, onCreated }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const run = useRun();
+  const today = useSelector(selectToday);
+  const [followedPlan] = useState(useSelector(selectFollowedPlan));
+  const [follow, setFollow] = useState(true);
+  const draft = useMemo(() => generatePlan(goal, today), [goal, today]);
+  const { weekCount, startS, peakS, longest, weeks } = summarisePlan(draft);
+  const longestFigures = {
+    swim: format.distance(longest.swimM, 'swim', goal.pool === '25yd' ? 'yd' : 'm'),
+    bike: format.duration(longest.bikeS),
+    run: format.duration(longest.runS),
+  };
+
+  async function generate() {
+    const { ok } = await run(createPlan(goal, { follow }));
+    if (ok) onCreated({ follow });
+  }
+
+  return (
+    <Sheet label={format.raceName(goal)} title={t('onboarding.preview.title')} onClose={onClose}>
+      <VolumeSketch weeks={weeks} peakS={peakS} />
+      <FigureRow>
+        <Figure label={t('onboarding.preview.weeks')} value={format.number(weekCount)} />
+        <Figure label={t('onboarding.preview.start')} {...format.hours(startS)} />
+        <Figure label={t('onboarding.preview.peak')} {...format.hours(peakS)} />
+      </FigureRow>
+      <FigureRow>
+        {sportsOfPlan(goal).map(sport => (
+          <Figure
+            key={sport}
+            size="small"
+            label={t(`onboarding.preview.longest.${sport}`)}
+            {...longestFigures[sport]}
+          />
+        ))}
+      </FigureRow>
+      {draft.notices.map((notice, index) => (
+        <PlanNotice key={index} notice={notice} />
+      ))}
+      {followedPlan && (
+        <Group>
+          <SwitchRow
+            title={t('onboarding.preview.follow')}
+            detail={t('onboarding.preview.followDetail', { race: format.raceName(followedPlan) })}
+            value={follow}
+            onChange={setFollow}
+          />
+        </Group>
+      )}
+      <Text variant="caption" tone="second">
+        {t('onboarding.preview.caution')}
+      </Text>
+      <Button testID="generate" label={t('onboarding.preview.generate')} onPress={generate} />
+    </Sheet>
+  );
+}

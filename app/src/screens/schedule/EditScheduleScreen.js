@@ -1,0 +1,85 @@
+import { changeProblems } from '@tercet/core';
+import { isEqual, pickBy } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { AvailabilityFields } from '../../components/goal/AvailabilityFields.js';
+import { NoPlan } from '../../components/goal/NoPlan.js';
+import { Problems } from '../../components/goal/Problems.js';
+import { RaceDateField } from '../../components/goal/RaceDateField.js';
+import { Button, Screen, Text } from '../../components/ui/index.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useRun } from '../../hooks/useRun.js';
+import { selectToday } from '../../store/device/selectors.js';
+import {
+  applyScheduleChange,
+  previewScheduleChange,
+  selectFollowedPlan,
+} from '../../store/training/index.js';
+import { SchedulePreviewSheet } from './SchedulePreviewSheet.js';
+
+export function EditScheduleScreen({ navigation }) {
+  const { t } = useTranslation();
+  const run = useRun();
+  const today = useSelector(selectToday);
+  const plan = useSelector(selectFollowedPlan);
+  const [edits, setEdits] = useState({});
+  const [preview, setPreview] = useState(null);
+  const changes = pickBy(edits, (value, field) => !isEqual(value, plan?.[field]));
+  const hasChanges = Object.keys(changes).length > 0;
+  const markSaved = useDiscardGuard(hasChanges);
+
+  if (!plan) {
+    return (
+      <Screen title={t('schedule.title')}>
+        <NoPlan />
+      </Screen>
+    );
+  }
+
+  const form = {
+    goal: { ...plan, ...changes },
+    problems: changeProblems(plan, changes, today),
+    onChange: more => setEdits({ ...edits, ...more }),
+  };
+
+  async function showPreview(more, options) {
+    form.onChange(more);
+    const { result } = await run(previewScheduleChange({ ...changes, ...more }, options));
+    setPreview(result);
+  }
+
+  async function apply() {
+    const { ok } = await run(applyScheduleChange(preview), t('schedule.applied'));
+    if (!ok) return;
+    markSaved();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={t('schedule.title')}
+      footer={
+        <Button
+          testID="preview-schedule"
+          label={t('schedule.preview')}
+          disabled={!hasChanges}
+          onPress={showPreview}
+        />
+      }
+    >
+      <Text tone="second">{t('schedule.intro')}</Text>
+      <AvailabilityFields {...form} />
+      <RaceDateField {...form} />
+      <Problems problems={form.problems} field="tuneUps" />
+      {preview && (
+        <SchedulePreviewSheet
+          preview={preview}
+          onRevise={showPreview}
+          onApply={apply}
+          onClose={() => setPreview(null)}
+        />
+      )}
+    </Screen>
+  );
+}

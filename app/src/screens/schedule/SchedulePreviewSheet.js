@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { PlanNotice } from '../../components/goal/PlanNotice.js';
+import {
+  Button,
+  Disclosure,
+  Group,
+  Notice,
+  Row,
+  Sheet,
+  SportTile,
+} from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { WeekComparison } from './WeekComparison.js';
+
+/** The other way out that a notice offers, if it has one. */
+function Remedy({ notice: { code, values }, onRevise }) {
+  const { t } = useTranslation();
+  const revise = {
+    runsJump: () => onRevise({}, { lighter: true }),
+    weeksShrink: () => onRevise({ sessionsPerWeek: values.count }),
+  }[code];
+  return (
+    revise && (
+      <Button
+        small
+        variant="secondary"
+        label={t(`schedule.remedies.${code}`, { sessions: values?.count })}
+        onPress={revise}
+      />
+    )
+  );
+}
+
+export function SchedulePreviewSheet({ preview, onRevise, onApply, onClose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { weekStart, merged, downgraded, notices } = preview;
+  return (
+    <Sheet
+      label={t('schedule.weekOf', { date: format.date(weekStart, 'short') })}
+      title={t('schedule.previewTitle')}
+      onClose={onClose}
+    >
+      <WeekComparison {...preview} />
+      {merged.length > 0 && (
+        <Notice
+          title={t('schedule.merged')}
+          message={merged
+            .map(({ sport, from, to }) =>
+              t('schedule.mergedSport', { sport: t(`sports.${sport}`), from, to }),
+            )
+            .join('\n')}
+        />
+      )}
+      {notices.map((notice, index) => (
+        <PlanNotice key={index} notice={notice}>
+          <Remedy notice={notice} onRevise={onRevise} />
+        </PlanNotice>
+      ))}
+      {downgraded.length > 0 && (
+        <Disclosure title={t('schedule.downgraded')} value={format.number(downgraded.length)}>
+          <Group>
+            {downgraded.map(({ id, sport, title, date }) => (
+              <Row
+                key={id}
+                leading={<SportTile sport={sport} />}
+                title={t(`workouts.${title}.title`)}
+                detail={format.date(date)}
+              />
+            ))}
+          </Group>
+        </Disclosure>
+      )}
+      <Button testID="apply-schedule" label={t('schedule.apply')} onPress={onApply} />
+    </Sheet>
+  );
+}

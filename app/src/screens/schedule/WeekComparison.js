@@ -1,0 +1,78 @@
+import { addDays, datesBetween } from '@tercet/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Figure, Stack, Text } from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { RADIUS, useColors } from '../../theme/index.js';
+
+function DaySessions({ sessions }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const colors = useColors();
+  return (
+    <Stack
+      grow
+      gap={6}
+      style={[
+        styles.day,
+        {
+          backgroundColor: sessions.length ? colors.inset : colors.card,
+          borderColor: colors.inset,
+        },
+      ]}
+    >
+      {sessions.map(({ id, sport, title, plannedDurationS }) => (
+        <View key={id} style={[styles.session, { borderColor: colors.sport[sport] }]}>
+          <Text variant="caption">{t(`workouts.${title}.title`)}</Text>
+          <Text variant="caption" tone="second">
+            {t(`sports.${sport}`)}, {format.duration(plannedDurationS).text}
+          </Text>
+        </View>
+      ))}
+    </Stack>
+  );
+}
+
+export function WeekComparison({ weekStart, before, after, beforeS, afterS }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Stack gap={6}>
+      <Stack row gap={6}>
+        <View style={styles.weekday} />
+        <Stack grow>
+          <Figure size="small" label={t('schedule.before')} {...format.hours(beforeS)} />
+        </Stack>
+        <Stack grow>
+          <Figure
+            size="small"
+            tone="accent"
+            label={t('schedule.after')}
+            {...format.hours(afterS)}
+          />
+        </Stack>
+      </Stack>
+      {datesBetween(weekStart, addDays(weekStart, 6)).map(date => (
+        <Stack key={date} row gap={6} align="stretch">
+          <Text variant="label" tone="second" maxFontSizeMultiplier={1.2} style={styles.weekday}>
+            {format.date(date, 'weekdayShort')}
+          </Text>
+          <DaySessions sessions={before.filter(session => session.date === date)} />
+          <DaySessions sessions={after.filter(session => session.date === date)} />
+        </Stack>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  weekday: { width: 36, alignSelf: 'center' },
+  day: {
+    minHeight: 28,
+    justifyContent: 'center',
+    padding: 6,
+    borderRadius: RADIUS.row,
+    borderWidth: 1,
+  },
+  session: { paddingLeft: 6, borderLeftWidth: 3 },
+});
