@@ -34,6 +34,20 @@ export function appDriver(page, url) {
         ...login,
       }),
 
+    /** Takes Onboarding's defaults from the present step on, in any language. */
+    async finishOnboarding(stepsLeft) {
+      for (let step = 0; step < stepsLeft; step += 1) await phone.getByTestId('next-step').click();
+      await phone.getByTestId('generate').click();
+      await phone.getByTestId('race-countdown').waitFor();
+      await phone.getByRole('dialog').waitFor({ state: 'detached' });
+    },
+
+    /** A new athlete on Today: Olympic distance in 16 weeks, six sessions, Mondays off. */
+    async startWithPlan(login) {
+      await app.signIn(login);
+      await app.finishOnboarding(4);
+    },
+
     /** Goes straight to a screen, as a notification does. */
     show: (tab, name, params) =>
       page.evaluate(

@@ -3,12 +3,20 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memoize } from 'es-toolkit';
 import { useSelector } from 'react-redux';
 import { Overlays } from '../components/overlays/Overlays.js';
+import { RestoreScreen } from '../screens/account/RestoreScreen.js';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen.js';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen.js';
-import { selectUser } from '../store/account/selectors.js';
+import { selectIsNewUser, selectUser } from '../store/account/selectors.js';
+import { selectIsRestoring } from '../store/sync/index.js';
 import { useColors } from '../theme/index.js';
 import { MainTabs } from './MainTabs.js';
 
 const Root = createNativeStackNavigator();
+
+const SIGNED_OUT = { Welcome: WelcomeScreen };
+const RESTORING = { Restore: RestoreScreen };
+const SIGNED_IN = { Main: MainTabs, Onboarding: OnboardingScreen };
+const FIRST_VISIT = { index: 1, routes: [{ name: 'Main' }, { name: 'Onboarding' }] };
 
 const navigationTheme = memoize(colors => ({
   ...DefaultTheme,
@@ -16,17 +24,25 @@ const navigationTheme = memoize(colors => ({
   colors: { ...DefaultTheme.colors, background: colors.page },
 }));
 
+function selectScreens(state) {
+  if (!selectUser(state)) return SIGNED_OUT;
+  return selectIsRestoring(state) ? RESTORING : SIGNED_IN;
+}
+
 export function RootNavigator() {
-  const user = useSelector(selectUser);
+  const screens = useSelector(selectScreens);
+  const isNewUser = useSelector(selectIsNewUser);
   return (
-    <NavigationContainer theme={navigationTheme(useColors())} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={navigationTheme(useColors())}
+      initialState={isNewUser ? FIRST_VISIT : undefined}
+      documentTitle={{ enabled: false }}
+    >
       <Overlays>
         <Root.Navigator screenOptions={{ headerShown: false }}>
-          {user ? (
-            <Root.Screen name="Main" component={MainTabs} />
-          ) : (
-            <Root.Screen name="Welcome" component={WelcomeScreen} />
-          )}
+          {Object.entries(screens).map(([name, component]) => (
+            <Root.Screen key={name} name={name} component={component} />
+          ))}
         </Root.Navigator>
       </Overlays>
     </NavigationContainer>

@@ -6,6 +6,7 @@ import { routes as premium } from '../screens/premium/routes.js';
 import { ProfileScreen } from '../screens/profile/ProfileScreen.js';
 import { routes as progress } from '../screens/progress/routes.js';
 import { routes as race } from '../screens/race/routes.js';
+import { EditScheduleScreen } from '../screens/schedule/EditScheduleScreen.js';
 import { routes as session } from '../screens/session/routes.js';
 import { routes as settings } from '../screens/settings/routes.js';
 import { TodayScreen } from '../screens/today/TodayScreen.js';
@@ -15,6 +16,7 @@ import { routes as zones } from '../screens/zones/routes.js';
 export const ROUTES = {
   Today: TodayScreen,
   Profile: ProfileScreen,
+  EditSchedule: EditScheduleScreen,
   ...account,
   ...activities,
   ...connections,

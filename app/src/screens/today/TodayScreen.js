@@ -1,7 +1,53 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/ui/index.js';
+import { useSelector } from 'react-redux';
+import { StalledImportRow } from '../../components/connections/StalledImportRow.js';
+import { NoPlan } from '../../components/goal/NoPlan.js';
+import { CoachCards } from '../../components/training/CoachCards.js';
+import { RaceSummaryCard } from '../../components/training/RaceSummaryCard.js';
+import { PageGlow, Screen } from '../../components/ui/index.js';
+import { ThresholdOffer } from '../../components/zones/ThresholdOffer.js';
+import { selectToday } from '../../store/device/selectors.js';
+import {
+  selectFollowedPlan,
+  selectSessionsOn,
+  selectTimeOffOn,
+} from '../../store/training/index.js';
+import { Greeting } from './Greeting.js';
+import { OpenDayHero } from './OpenDayHero.js';
+import { RaceCountdown } from './RaceCountdown.js';
+import { SessionHero } from './SessionHero.js';
+import { Tomorrow } from './Tomorrow.js';
+import { WeekCard } from './WeekCard.js';
+
+function PlannedDay({ plan }) {
+  const today = useSelector(selectToday);
+  const sessions = useSelector(state => selectSessionsOn(state, today));
+  const timeOff = useSelector(state => selectTimeOffOn(state, today));
+  const isBeforeRace = today < plan.raceDate;
+  return (
+    <>
+      {isBeforeRace && <RaceCountdown plan={plan} today={today} />}
+      <CoachCards />
+      {sessions.map(session => (
+        <SessionHero key={session.id} session={session} />
+      ))}
+      {sessions.length === 0 && !(timeOff && isBeforeRace) && (
+        <OpenDayHero plan={plan} today={today} />
+      )}
+      <WeekCard today={today} />
+      <ThresholdOffer />
+      {isBeforeRace && <Tomorrow plan={plan} today={today} />}
+    </>
+  );
+}
 
 export function TodayScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.TodayTab')} />;
+  const plan = useSelector(selectFollowedPlan);
+  return (
+    <Screen backdrop={<PageGlow />}>
+      <Greeting />
+      <StalledImportRow />
+      <RaceSummaryCard />
+      {plan ? <PlannedDay plan={plan} /> : <NoPlan />}
+    </Screen>
+  );
 }

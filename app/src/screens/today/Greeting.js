@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Stack, Text } from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { selectDisplayName } from '../../store/account/selectors.js';
+import { selectHour, selectToday } from '../../store/device/selectors.js';
+
+function partOfDay(hour) {
+  if (hour < 12) return 'morning';
+  return hour < 18 ? 'afternoon' : 'evening';
+}
+
+export function Greeting() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useSelector(selectToday);
+  const hour = useSelector(selectHour);
+  const firstName = useSelector(selectDisplayName)?.split(' ')[0];
+  return (
+    <Stack gap={4}>
+      <Text variant="label" tone="second">
+        {format.date(today, 'long')}
+      </Text>
+      <Text variant="title">
+        {t(`today.greeting.${partOfDay(hour)}`)}
+        <Text variant="title" role={undefined} tone="accent">
+          {firstName || t('today.athlete')}
+        </Text>
+      </Text>
+    </Stack>
+  );
+}

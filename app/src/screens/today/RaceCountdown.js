@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { daysBetween } from '@tercet/core';
+import Flag from 'lucide-react-native/icons/flag';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Group, Row } from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { selectPhases } from '../../store/training/index.js';
+
+export function RaceCountdown({ plan, today }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const phase = useSelector(selectPhases).find(({ endDate }) => today <= endDate);
+  return (
+    <Group>
+      <Row
+        icon={Flag}
+        testID="race-countdown"
+        title={t('today.daysToRace', { count: daysBetween(today, plan.raceDate) })}
+        detail={[format.raceName(plan), phase && t(`phases.${phase.name}`)]
+          .filter(Boolean)
+          .join(' · ')}
+        onPress={() => navigation.navigate('Race')}
+      />
+    </Group>
+  );
+}

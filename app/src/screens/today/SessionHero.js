@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import { useTranslation } from 'react-i18next';
+import { SessionActions } from '../../components/training/SessionActions.js';
+import {
+  CardHeader,
+  Disclosure,
+  HeroCard,
+  Pill,
+  SPORT_ICONS,
+  Stack,
+  Text,
+  Touchable,
+} from '../../components/ui/index.js';
+import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/workout/index.js';
+import { PALETTES } from '../../theme/index.js';
+
+const colors = PALETTES.dark;
+const TONES = { easy: 'success', moderate: 'warning', hard: 'danger' };
+
+export function SessionHero({ session }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { sport, intensity } = session;
+  return (
+    <>
+      <HeroCard testID="today-session" tint={colors.sport[sport]}>
+        <CardHeader
+          icon={SPORT_ICONS[sport]}
+          tint={colors.sport[sport]}
+          label={t(`sports.${sport}`)}
+        >
+          <Pill tone={TONES[intensity]} label={t(`intensities.${intensity}`)} />
+        </CardHeader>
+        <Touchable
+          testID="open-session"
+          onPress={() => navigation.navigate('Session', { sessionId: session.id })}
+        >
+          <Stack row>
+            <Stack grow gap={4}>
+              <Text variant="sheetTitle">{t(`workouts.${session.title}.title`)}</Text>
+              <Text tone="second">{t(`workouts.${session.title}.purpose`)}</Text>
+            </Stack>
+            <ChevronRight aria-hidden size={22} color={colors.secondText} />
+          </Stack>
+        </Touchable>
+        <WorkoutProfile blocks={session.blocks} height={64} />
+        <KeyTargets session={session} />
+        <SessionActions session={session} />
+      </HeroCard>
+      {session.status === 'planned' && (
+        <Disclosure icon={ListOrdered} tint={colors.sport[sport]} title={t('today.steps')}>
+          <WorkoutBlocks session={session} />
+        </Disclosure>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { addDays } from '@tercet/core';
+import Flag from 'lucide-react-native/icons/flag';
+import Moon from 'lucide-react-native/icons/moon';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { SessionCard } from '../../components/training/SessionCard.js';
+import { Group, Row, Stack, Text } from '../../components/ui/index.js';
+import { selectSessionsOn } from '../../store/training/index.js';
+import { kindOfOpenDay } from './OpenDayHero.js';
+
+export function Tomorrow({ plan, today }) {
+  const { t } = useTranslation();
+  const date = addDays(today, 1);
+  const sessions = useSelector(state => selectSessionsOn(state, date));
+  const kind = kindOfOpenDay(plan, date);
+  return (
+    <Stack gap={8}>
+      <Text variant="section">{t('today.tomorrow')}</Text>
+      {sessions.map(session => (
+        <SessionCard key={session.id} session={session} />
+      ))}
+      {sessions.length === 0 && (
+        <Group>
+          <Row icon={date === plan.raceDate ? Flag : Moon} title={t(`today.${kind}Day`)} />
+        </Group>
+      )}
+    </Stack>
+  );
+}

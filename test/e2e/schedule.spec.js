@@ -1,0 +1,49 @@
+import { mondayOf, weekdayOf } from '@tercet/core';
+import { groupBy, sumBy } from 'es-toolkit';
+import { expect, test } from './fixtures.js';
+
+const weeksOf = async app =>
+  groupBy(await app.records('session'), session => mondayOf(session.date));
+const totalS = sessions => sumBy(sessions, session => session.plannedDurationS);
+
+async function editSchedule(app, edit) {
+  await app.tab('Plan');
+  await app.phone.getByRole('button', { name: 'Edit schedule' }).first().click();
+  await edit();
+  await app.button('Preview changes').click();
+}
+
+async function rebuild(app) {
+  await app.button('Rebuild my plan').click();
+  await expect(app.toast).toContainText('rebuilt');
+}
+
+test('check 2: going from six sessions to four keeps each remaining week within 5%', async ({
+  app,
+}) => {
+  await app.startWithPlan();
+  const before = await weeksOf(app);
+  await editSchedule(app, () => app.button('Sessions a week: less').click({ clickCount: 2 }));
+  await expect(app.text('Merged into longer sessions')).toBeVisible();
+  await rebuild(app);
+
+  const after = await weeksOf(app);
+  expect([before['2027-02-01'].length, after['2027-02-01'].length]).toEqual([6, 4]);
+  for (const [monday, sessions] of Object.entries(before)) {
+    expect(Math.abs(totalS(after[monday]) / totalS(sessions) - 1)).toBeLessThanOrEqual(0.05);
+  }
+});
+
+test('a new rest day and race date rebuild the weeks ahead', async ({ app }) => {
+  await app.startWithPlan();
+  await editSchedule(app, async () => {
+    await app.phone.getByRole('radio', { name: 'Friday' }).click();
+    await app.phone.getByLabel('Race date').fill('2027-06-06');
+  });
+  await rebuild(app);
+
+  const sessions = await app.records('session');
+  expect(sessions.filter(session => weekdayOf(session.date) === 5)).toEqual([]);
+  await app.tab('Today');
+  await expect(app.text('145 days to go')).toBeVisible();
+});
