@@ -13,9 +13,9 @@ export function VolumeSketch({ weeks, peakS }) {
   return (
     <Stack gap={8} aria-hidden>
       <Stack row gap={weeks.length > 30 ? 1 : 3} align="flex-end">
-        {weeks.map(({ weekStart, phase, durationS }) => (
+        {weeks.map(({ monday, phase, durationS }) => (
           <View
-            key={weekStart}
+            key={monday}
             style={[
               styles.bar,
               { height: (HEIGHT * durationS) / peakS, backgroundColor: colors.phase[phase] },

@@ -34,10 +34,10 @@ function Remedy({ notice: { code, values }, onRevise }) {
 export function SchedulePreviewSheet({ preview, onRevise, onApply, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { weekStart, merged, downgraded, notices } = preview;
+  const { monday, merged, downgraded, notices } = preview;
   return (
     <Sheet
-      label={t('schedule.weekOf', { date: format.date(weekStart, 'short') })}
+      label={t('schedule.weekOf', { date: format.date(monday, 'short') })}
       title={t('schedule.previewTitle')}
       onClose={onClose}
     >

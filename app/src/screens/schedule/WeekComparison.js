@@ -33,7 +33,7 @@ function DaySessions({ sessions }) {
   );
 }
 
-export function WeekComparison({ weekStart, before, after, beforeS, afterS }) {
+export function WeekComparison({ monday, before, after, beforeS, afterS }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -52,7 +52,7 @@ export function WeekComparison({ weekStart, before, after, beforeS, afterS }) {
           />
         </Stack>
       </Stack>
-      {datesBetween(weekStart, addDays(weekStart, 6)).map(date => (
+      {datesBetween(monday, addDays(monday, 6)).map(date => (
         <Stack key={date} row gap={6} align="stretch">
           <Text variant="label" tone="second" maxFontSizeMultiplier={1.2} style={styles.weekday}>
             {format.date(date, 'weekdayShort')}
