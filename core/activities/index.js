@@ -1,10 +1,11 @@
 export { decideDeleted, decideRestored, decideUnmerged } from './decisions.js';
 export { activityLoad } from './load.js';
 export { manualRecords, startClockOf } from './manualEntry.js';
-export { isDoubtfulMatch, matchDay } from './match.js';
-export { mergeSources } from './merge.js';
+export { canMatch, isDoubtfulMatch, matchDay } from './match.js';
+export { mergeSources, mergeWeek } from './merge.js';
 export { believableSpeedMps } from './metrics.js';
 export { personalRecords } from './personalRecords.js';
 export { summariseRecording } from './recording.js';
 export { sourceId } from './sourceId.js';
 export { entryFieldsOf, readTypedEntry } from './typedEntry.js';
+export { sourcesByWeek, weekNumberOf } from './weeks.js';

@@ -4,6 +4,8 @@ import { byId, oldestFirst } from './order.js';
 const MOST_PAIRINGS = 200;
 const DOUBTFUL_SHARE = 0.6;
 
+export const canMatch = activity => activity.sport !== 'other';
+
 const isAmong = (activity, sourceIds) =>
   sourceIds?.length > 0 && activity.sources.some(source => sourceIds.includes(source.id));
 
@@ -53,7 +55,7 @@ export function matchDay(sessions, activities) {
   const matches = new Map();
   if (!sessions.length || !activities.length) return matches;
   const ordered = sessions.slice().sort(byId);
-  let free = activities.filter(activity => activity.sport !== 'other').sort(byId);
+  let free = activities.filter(canMatch).sort(byId);
 
   ordered.forEach(({ id, linkedSourceIds }) => {
     const linked = linkedSourceIds && free.filter(activity => isAmong(activity, linkedSourceIds));

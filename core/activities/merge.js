@@ -2,6 +2,7 @@ import { PROVIDERS } from '../model/vocabulary.js';
 import { activityBests } from './bests.js';
 import { groupSources } from './groupSources.js';
 import { byId, newestFirst } from './order.js';
+import { sourcesByWeek, weekNumberOf } from './weeks.js';
 
 const byTrust = (a, b) =>
   PROVIDERS.indexOf(a.provider) - PROVIDERS.indexOf(b.provider) || byId(a, b);
@@ -15,7 +16,7 @@ function firstMeasured(records, field) {
 }
 
 function activityOf(sources, detailsById) {
-  const lead = sources.sort(byTrust)[0];
+  const lead = sources[0];
   const timed = sources.find(source => !source.startHidden) ?? lead;
   const details = sources.map(source => detailsById[source.id]);
   const activity = {
@@ -43,11 +44,18 @@ function activityOf(sources, detailsById) {
 }
 
 /**
- * One activity for each workout, newest first, whatever the order of `sources`.
+ * One activity for each workout of a week, newest first, whatever the order of `sources`.
  * `details` and `decisions` are keyed by source id.
  */
-export const mergeSources = ({ sources, details = {}, decisions = {} }) =>
+export const mergeWeek = (week, sources, { details = {}, decisions = {} }) =>
   groupSources(sources, decisions)
     .filter(group => !group.some(source => decisions[source.id]?.deleted))
+    .map(group => group.sort(byTrust))
+    .filter(group => weekNumberOf(group[0].localDate) === week)
     .map(group => activityOf(group, details))
     .sort(newestFirst);
+
+export const mergeSources = ({ sources, ...facts }) =>
+  [...sourcesByWeek(sources)]
+    .sort((a, b) => b[0] - a[0])
+    .flatMap(([week, ofWeek]) => mergeWeek(week, ofWeek, facts));

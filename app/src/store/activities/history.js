@@ -1,34 +1,24 @@
 // Activities are merged and scored a week at a time, and only when asked for, so that neither a
 // tap nor an import recomputes ten years. Whatever came out the same keeps its identity.
-import { activityLoad, dayNumber, mergeSources } from '@tercet/core';
+import { activityLoad, mergeWeek, sourcesByWeek, weekNumberOf } from '@tercet/core';
 import { isEqual } from 'es-toolkit';
 
 const NONE = [];
 const weeks = new Map();
 const ranges = new Map();
 
-const weekOfDay = day => Math.floor((day + 3) / 7);
 const sameItems = (a, b) => a?.length === b.length && a.every((item, index) => item === b[index]);
 
-/** A week also gets the days that touch it, since twins can lie either side of midnight. */
 export function indexByWeek(sourcesById) {
-  const byWeek = new Map();
-  const add = (week, source) => byWeek.get(week)?.push(source) ?? byWeek.set(week, [source]);
-  Object.values(sourcesById).forEach(source => {
-    const day = dayNumber(source.localDate);
-    add(weekOfDay(day - 1), source);
-    if (weekOfDay(day + 1) !== weekOfDay(day - 1)) add(weekOfDay(day + 1), source);
-  });
+  const byWeek = sourcesByWeek(Object.values(sourcesById));
   return { byWeek, first: Math.min(...byWeek.keys()), last: Math.max(...byWeek.keys()) };
 }
 
-function deriveWeek(week, sources, { details, decisions, thresholdsAt }, previous) {
-  return mergeSources({ sources, details, decisions })
-    .filter(activity => weekOfDay(dayNumber(activity.localDate)) === week)
-    .map(merged => {
-      const activity = { ...merged, tss: activityLoad(merged, thresholdsAt(merged.localDate)) };
-      return previous?.find(old => old.id === activity.id && isEqual(old, activity)) ?? activity;
-    });
+function deriveWeek(week, sources, facts, previous) {
+  return mergeWeek(week, sources, facts).map(merged => {
+    const activity = { ...merged, tss: activityLoad(merged, facts.thresholdsAt(merged.localDate)) };
+    return previous?.find(old => old.id === activity.id && isEqual(old, activity)) ?? activity;
+  });
 }
 
 function activitiesOfWeek(facts, week) {
@@ -52,8 +42,8 @@ export function activitiesBetween(facts, from, to) {
   if (known?.version === facts.version) return known.activities;
 
   const found = [];
-  const first = Math.max(facts.index.first, weekOfDay(dayNumber(from)));
-  for (let week = Math.min(facts.index.last, weekOfDay(dayNumber(to))); week >= first; week--) {
+  const first = Math.max(facts.index.first, weekNumberOf(from));
+  for (let week = Math.min(facts.index.last, weekNumberOf(to)); week >= first; week--) {
     activitiesOfWeek(facts, week).forEach(activity => {
       if (activity.localDate >= from && activity.localDate <= to) found.push(activity);
     });

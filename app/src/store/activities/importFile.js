@@ -27,7 +27,7 @@ function paced(onProgress) {
 
 /**
  * Imports a picked file, or throws a Refusal. `sport` answers an earlier `needsSport`.
- * @returns `{status: 'added' | 'known' | 'deleted', sourceIds}` or `{status: 'needsSport', leg}`
+ * @returns `{status: 'added' | 'known', sourceIds}` or `{status: 'needsSport', leg}`
  */
 export const importFile =
   (file, { sport, onProgress } = {}) =>
@@ -47,8 +47,6 @@ export const importFile =
     if (unnamed) return { status: 'needsSport', leg: unnamed.source };
     await dispatch(saveSources(fresh));
     const sourceIds = items.map(({ source }) => source.id);
-    if (sourceIds.some(id => !selectActivity(getState(), id)))
-      return { status: 'deleted', sourceIds };
     return { status: fresh.length ? 'added' : 'known', sourceIds };
   };
 

@@ -1,12 +1,12 @@
 import { recordSchemas } from '@tercet/core';
-import { compact, isEqual, isNil, omit, omitBy } from 'es-toolkit';
+import { compact, isEqual, isNil, omitBy, pick } from 'es-toolkit';
 import { write } from '../records/write.js';
 
-/** The record to store, or null when it says nothing new. A newer app's fields are kept. */
+/** The record to store, or null when it says nothing new. */
 function ifChanged(kind, record, stored) {
   if (!record || !stored) return record;
-  const next = { ...omit(stored, Object.keys(recordSchemas[kind].shape)), ...record };
-  return isEqual(omitBy(next, isNil), omitBy(stored, isNil)) ? null : next;
+  const said = each => omitBy(pick(each, Object.keys(recordSchemas[kind].shape)), isNil);
+  return isEqual(said(record), said(stored)) ? null : record;
 }
 
 export const readCurve =

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { uniq } from 'es-toolkit';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat.js';
+import { Row, SportTile, Stack, Text } from '../ui/index.js';
+import { activityTitle } from './activityTitle.js';
+
+/** Opens the activity, unless `onPress` says otherwise. */
+export const ActivityRow = memo(function ActivityRow({ activity, onPress }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const { sport, distanceM, durationS } = activity;
+  const origins = uniq(activity.sources.map(each => t(`activities.providers.${each.provider}`)));
+  const time = format.duration(durationS).text;
+  return (
+    <Row
+      testID="activity"
+      leading={<SportTile sport={sport} size={40} />}
+      title={activityTitle(activity, t)}
+      detail={`${format.date(activity.localDate)} · ${origins.join(' + ')}`}
+      chevron={false}
+      onPress={onPress ?? (() => navigate('Activity', { activityId: activity.id }))}
+    >
+      <Stack gap={1} align="flex-end">
+        <Text variant="button">{distanceM ? format.distance(distanceM, sport).text : time}</Text>
+        {distanceM > 0 && (
+          <Text variant="caption" tone="second">
+            {time}
+          </Text>
+        )}
+      </Stack>
+    </Row>
+  );
+});

@@ -1,0 +1,91 @@
+import { sessionDistanceM } from '@tercet/core';
+import { sumBy } from 'es-toolkit';
+import Scale from 'lucide-react-native/icons/scale';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat.js';
+import { RADIUS, themedStyles, useColors } from '../../theme/index.js';
+import { Card, CardHeader, Figure, Pill, Stack, Text } from '../ui/index.js';
+
+const ON_TARGET = 0.2;
+
+/** A bar for what was done, with a mark where the plan was. */
+function Measure({ label, planned, actual, figureOf, color }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const along = value => `${(100 * value) / Math.max(1.15 * planned, actual)}%`;
+  return (
+    <Stack gap={8}>
+      <Stack row wrap gap={4} align="flex-end" justify="space-between">
+        <Figure size="small" label={label} {...figureOf(actual)} />
+        <Text tone="second">
+          {t('activities.plannedAmount', { amount: figureOf(planned).text })}
+        </Text>
+      </Stack>
+      <View aria-hidden style={styles.track}>
+        <View style={[styles.fill, { width: along(actual), backgroundColor: color }]} />
+        <View style={[styles.mark, { left: along(planned) }]} />
+      </View>
+    </Stack>
+  );
+}
+
+export function ComparisonCard({ session, children }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const color = useColors().sport[session.sport];
+  const total = field => sumBy(session.activities, activity => activity[field]);
+  const share = total('durationS') / session.plannedDurationS;
+  const isSwum = [session, ...session.activities].every(({ sport }) => sport === 'swim');
+  const measures = [
+    {
+      label: t('activities.figures.time'),
+      planned: session.plannedDurationS,
+      actual: total('durationS'),
+      figureOf: format.duration,
+    },
+    {
+      label: t('activities.figures.distance'),
+      planned: isSwum && sessionDistanceM(session),
+      actual: total('distanceM'),
+      figureOf: metres => format.distance(metres, 'swim'),
+    },
+    {
+      label: t('activities.figures.load'),
+      planned: session.plannedTss,
+      actual: total('tss'),
+      figureOf: load => ({ value: format.number(load), text: format.number(load) }),
+    },
+  ];
+  return (
+    <Card tint={color} testID="comparison">
+      <CardHeader icon={Scale} tint={color} label={t('activities.comparison')}>
+        <Pill
+          tone={Math.abs(share - 1) <= ON_TARGET ? 'success' : 'warning'}
+          label={format.percent(share)}
+        />
+      </CardHeader>
+      <Stack gap={16}>
+        {measures
+          .filter(({ planned, actual }) => planned && actual)
+          .map(measure => (
+            <Measure key={measure.label} color={color} {...measure} />
+          ))}
+        {children}
+      </Stack>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  track: { height: 8, borderRadius: RADIUS.round, backgroundColor: colors.inset },
+  fill: { height: 8, borderRadius: RADIUS.round },
+  mark: {
+    position: 'absolute',
+    top: -4,
+    width: 3,
+    height: 16,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.text,
+  },
+}));

@@ -1,0 +1,72 @@
+import { canMatch } from '@tercet/core';
+import Link from 'lucide-react-native/icons/link';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual, useSelector } from 'react-redux';
+import { useRun } from '../../hooks/useRun.js';
+import { selectActivitiesBetween } from '../../store/activities/index.js';
+import { linkActivity, selectSessionOfActivity } from '../../store/training/index.js';
+import { Button, Group, Sheet } from '../ui/index.js';
+import { ActivityRow } from './ActivityRow.js';
+import { ComparisonCard } from './ComparisonCard.js';
+import { UnlinkOffer } from './UnlinkOffer.js';
+
+const selectUnmatchedOn = (state, date) =>
+  selectActivitiesBetween(state, date, date).filter(
+    activity => canMatch(activity) && !selectSessionOfActivity(state, activity),
+  );
+
+function LinkOffer({ session }) {
+  const { t } = useTranslation();
+  const run = useRun();
+  const [choosing, setChoosing] = useState(false);
+  const unmatched = useSelector(state => selectUnmatchedOn(state, session.date), shallowEqual);
+  if (!unmatched.length) return null;
+
+  function link(activity) {
+    setChoosing(false);
+    run(linkActivity(session.id, activity), t('activities.linked'));
+  }
+  return (
+    <>
+      <Button
+        small
+        variant="secondary"
+        icon={Link}
+        label={t('activities.linkActivity')}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <Sheet title={t('activities.whichActivity')} onClose={() => setChoosing(false)}>
+          <Group>
+            {unmatched.map(activity => (
+              <ActivityRow key={activity.id} activity={activity} onPress={() => link(activity)} />
+            ))}
+          </Group>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** What was done beside what was planned, with the ways to correct the match. */
+export function PlannedVsActual({ session }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {session.activities.length > 0 && (
+        <>
+          <ComparisonCard session={session}>
+            <UnlinkOffer session={session} />
+          </ComparisonCard>
+          <Group label={t('activities.recordedAs')}>
+            {session.activities.map(activity => (
+              <ActivityRow key={activity.id} activity={activity} />
+            ))}
+          </Group>
+        </>
+      )}
+      {session.followed && <LinkOffer session={session} />}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { startClockOf } from '@tercet/core';
+import { compact } from 'es-toolkit';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { activityTitle } from '../../../components/activities/activityTitle.js';
+import { Button, EmptyState, IconButton, Screen } from '../../../components/ui/index.js';
+import { useFormat } from '../../../hooks/useFormat.js';
+import { useRun } from '../../../hooks/useRun.js';
+import { deleteActivity, selectActivity } from '../../../store/activities/index.js';
+import { BestEfforts } from './BestEfforts.js';
+import { CurveCard } from './CurveCard.js';
+import { LinkedSession } from './LinkedSession.js';
+import { Sources } from './Sources.js';
+import { SummaryCard } from './SummaryCard.js';
+
+function Details({ activity, navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const run = useRun();
+  // The figures are drawn first, so that opening never waits for records over ten years.
+  const isOpen = useDeferredValue(true, false);
+  const clock = startClockOf(activity);
+  const edit = () => navigation.navigate('ActivityForm', { sourceId: activity.id });
+
+  function remove() {
+    navigation.goBack();
+    run(deleteActivity(activity), t('activities.deleted'));
+  }
+  return (
+    <Screen
+      title={activityTitle(activity, t)}
+      label={compact([format.date(activity.localDate, 'full'), clock && format.time(clock)]).join(
+        ' · ',
+      )}
+      actions={
+        <>
+          {activity.isManual && (
+            <IconButton icon={Pencil} label={t('common.edit')} onPress={edit} />
+          )}
+          <IconButton icon={Trash} label={t('common.delete')} onPress={remove} />
+        </>
+      }
+    >
+      <SummaryCard activity={activity} />
+      {isOpen && (
+        <>
+          <CurveCard activity={activity} />
+          <LinkedSession activity={activity} />
+          <BestEfforts activity={activity} />
+          <Sources activity={activity} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export function ActivityScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const isInStack = () => navigation.getState().routes.some(({ key }) => key === route.key);
+  // A screen that is sliding away keeps showing the activity that it has just deleted.
+  const activity = useSelector(
+    state => selectActivity(state, route.params.activityId),
+    (shown, next) => shown === next || (!next && !isInStack()),
+  );
+  if (activity) return <Details activity={activity} navigation={navigation} />;
+  return (
+    <Screen>
+      <EmptyState
+        icon={Trash}
+        title={t('activities.goneTitle')}
+        message={t('activities.goneMessage')}
+      >
+        <Button variant="secondary" label={t('common.back')} onPress={navigation.goBack} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import Timer from 'lucide-react-native/icons/timer';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Figure, Group, Row } from '../../../components/ui/index.js';
+import { recordFigure } from '../../../format/recordFigure.js';
+import { useFormat } from '../../../hooks/useFormat.js';
+import { selectPersonalRecords } from '../../../store/activities/index.js';
+import { useColors } from '../../../theme/index.js';
+
+function EffortRow({ record, value, holdsIt }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const colors = useColors();
+  const best = recordFigure(record, format).text;
+  return (
+    <Row
+      icon={holdsIt ? Trophy : Timer}
+      tint={holdsIt ? colors.warning : colors.secondText}
+      title={t(`records.${record.metric}`)}
+      detail={holdsIt ? t('activities.personalRecord') : t('activities.yourBest', { best })}
+    >
+      <Figure size="small" {...recordFigure({ ...record, value }, format)} />
+    </Row>
+  );
+}
+
+export function BestEfforts({ activity }) {
+  const { t } = useTranslation();
+  const efforts = useSelector(selectPersonalRecords)
+    .map(record => ({
+      record,
+      value: activity.bests[record.metric],
+      holdsIt: record.activityId === activity.id,
+    }))
+    // Every ride has a length; it is news only when it is the longest.
+    .filter(({ record, value, holdsIt }) => value && (holdsIt || record.metric !== 'longestRide'));
+  if (!efforts.length) return null;
+  return (
+    <Group label={t('activities.bestEfforts')}>
+      {efforts.map(effort => (
+        <EffortRow key={effort.record.metric} {...effort} />
+      ))}
+    </Group>
+  );
+}

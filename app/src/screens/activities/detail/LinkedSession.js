@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { canMatch } from '@tercet/core';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { ComparisonCard } from '../../../components/activities/ComparisonCard.js';
+import { UnlinkOffer } from '../../../components/activities/UnlinkOffer.js';
+import { Button, Group, Row, SportTile } from '../../../components/ui/index.js';
+import { useFormat } from '../../../hooks/useFormat.js';
+import { useRun } from '../../../hooks/useRun.js';
+import {
+  linkActivity,
+  selectSessionOfActivity,
+  selectSessionsOn,
+} from '../../../store/training/index.js';
+
+function SessionRow({ session, ...row }) {
+  const { t } = useTranslation();
+  const length = useFormat().duration(session.plannedDurationS).text;
+  return (
+    <Row
+      leading={<SportTile sport={session.sport} />}
+      title={t(`workouts.${session.title}.title`)}
+      detail={`${length} · ${t(`statuses.${session.status}`)}`}
+      {...row}
+    />
+  );
+}
+
+/** The session that an activity counts for or, without one, those of its day that it could. */
+export function LinkedSession({ activity }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const run = useRun();
+  const linked = useSelector(state => selectSessionOfActivity(state, activity));
+  const ofTheDay = useSelector(state => selectSessionsOn(state, activity.localDate));
+
+  if (linked) {
+    return (
+      <>
+        <Group label={t('activities.linkedSession')}>
+          <SessionRow
+            testID="linked-session"
+            session={linked}
+            onPress={() => navigate('Session', { sessionId: linked.id })}
+          />
+        </Group>
+        <ComparisonCard session={linked}>
+          <UnlinkOffer session={linked} activity={activity} />
+        </ComparisonCard>
+      </>
+    );
+  }
+  if (!ofTheDay.length || !canMatch(activity)) return null;
+  return (
+    <Group label={t('activities.plannedThatDay')} hint={t('activities.unplanned')}>
+      {ofTheDay.map(session => (
+        <SessionRow key={session.id} session={session}>
+          <Button
+            small
+            variant="secondary"
+            label={t('activities.link')}
+            onPress={() => run(linkActivity(session.id, activity), t('activities.linked'))}
+          />
+        </SessionRow>
+      ))}
+    </Group>
+  );
+}

@@ -1,0 +1,85 @@
+import { ACTIVITY_SPORTS } from '@tercet/core';
+import { compact, uniq } from 'es-toolkit';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import CopyCheck from 'lucide-react-native/icons/copy-check';
+import Trash from 'lucide-react-native/icons/trash';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import { ActivityRow } from '../../../components/activities/ActivityRow.js';
+import { Button, Chips, Group, Ring, Row, Text } from '../../../components/ui/index.js';
+import { useFormat } from '../../../hooks/useFormat.js';
+import { useRun } from '../../../hooks/useRun.js';
+import { restoreSources, selectActivity } from '../../../store/activities/index.js';
+import { GUTTER, useColors } from '../../../theme/index.js';
+
+const looksOf = colors => ({
+  added: { icon: CircleCheck, tint: colors.success },
+  known: { icon: CopyCheck, tint: colors.secondText },
+  deleted: { icon: Trash, tint: colors.secondText },
+  needsSport: { icon: CircleQuestionMark, tint: colors.accent },
+  refused: { icon: CircleAlert, tint: colors.danger },
+});
+
+function SportQuestion({ leg, onAnswer }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const clues = [
+    format.date(leg.localDate, 'dated'),
+    format.duration(leg.elapsedS).text,
+    leg.distanceM && format.distance(leg.distanceM).text,
+  ];
+  const options = ACTIVITY_SPORTS.map(value => ({ value, label: t(`sports.${value}`) }));
+  return (
+    <View style={styles.question}>
+      <Text>{compact(clues).join(' · ')}</Text>
+      <Chips label={t('activities.files.needsSport')} options={options} onChange={onAnswer} />
+    </View>
+  );
+}
+
+/** One picked file: how its import went, and the activities that it gave. */
+export const FileCard = memo(function FileCard({ item, onSport }) {
+  const { t } = useTranslation();
+  const run = useRun();
+  const { file, sourceIds = [] } = item;
+  const activities = useSelector(
+    state => uniq(compact(sourceIds.map(id => selectActivity(state, id)))),
+    shallowEqual,
+  );
+  const status = sourceIds.length && !activities.length ? 'deleted' : item.status;
+  return (
+    <View testID="picked-file">
+      <Group>
+        <Row
+          {...looksOf(useColors())[status]}
+          leading={<Ring size={34} thickness={4} progress={item.share} />}
+          title={file.name}
+          detail={item.reason ?? t(`activities.files.${status}`)}
+        >
+          {status === 'deleted' && (
+            <Button
+              small
+              variant="secondary"
+              label={t('activities.files.restore')}
+              onPress={() => run(restoreSources(sourceIds))}
+            />
+          )}
+        </Row>
+        {status === 'needsSport' && (
+          <SportQuestion leg={item.leg} onAnswer={sport => onSport(item, sport)} />
+        )}
+        {activities.map(activity => (
+          <ActivityRow key={activity.id} activity={activity} />
+        ))}
+      </Group>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  question: { gap: 12, padding: GUTTER },
+});

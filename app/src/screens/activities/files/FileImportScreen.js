@@ -1,0 +1,66 @@
+import Watch from 'lucide-react-native/icons/watch';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import {
+  Button,
+  EmptyState,
+  Screen,
+  ScreenHeader,
+  Stack,
+  Text,
+} from '../../../components/ui/index.js';
+import { useRun } from '../../../hooks/useRun.js';
+import { useServices } from '../../../hooks/useServices.js';
+import { GUTTER } from '../../../theme/index.js';
+import { FileCard } from './FileCard.js';
+import { useFileQueue } from './useFileQueue.js';
+
+export function FileImportScreen() {
+  const { t } = useTranslation();
+  const { pickers } = useServices();
+  const run = useRun();
+  const { items, pendingCount, add, read } = useFileQueue();
+
+  async function choose() {
+    const { ok, result } = await run(() => pickers.files());
+    if (ok) add(result);
+  }
+  const header = (
+    <Stack gap={4}>
+      <ScreenHeader title={t('activities.files.title')} />
+      {items.length > 0 && (
+        <Text tone="second" aria-live="polite">
+          {t('activities.files.progress', {
+            done: items.length - pendingCount,
+            count: items.length,
+          })}
+        </Text>
+      )}
+    </Stack>
+  );
+  return (
+    <Screen
+      scroll={false}
+      footer={<Button label={t('activities.files.choose')} onPress={choose} />}
+    >
+      <FlatList
+        data={items}
+        renderItem={({ item }) => <FileCard item={item} onSport={read} />}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Watch}
+            title={t('activities.files.introTitle')}
+            message={t('activities.files.intro')}
+          />
+        }
+        windowSize={5}
+        contentContainerStyle={styles.content}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: 12, padding: GUTTER },
+});

@@ -1,0 +1,45 @@
+import { ACTIVITY_SPORTS } from '@tercet/core';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button, Chips, Field, Screen } from '../../../components/ui/index.js';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard.js';
+import { useRun } from '../../../hooks/useRun.js';
+import { saveManualEntry } from '../../../store/activities/index.js';
+import { FigureFields } from './FigureFields.js';
+import { StartFields } from './StartFields.js';
+import { useEntryForm } from './useEntryForm.js';
+
+export function ActivityFormScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const run = useRun();
+  const form = useEntryForm(route.params ?? {});
+  const markSaved = useDiscardGuard(form.hasInput);
+  const sports = ACTIVITY_SPORTS.map(value => ({ value, label: t(`sports.${value}`) }));
+
+  async function save() {
+    // The keyboard could be covering the field that is at fault.
+    Keyboard.dismiss();
+    if (!form.check()) return;
+    const { ok } = await run(saveManualEntry(form.entry, form.source), t('activities.form.saved'));
+    if (!ok) return;
+    markSaved();
+    navigation.goBack();
+  }
+  return (
+    <Screen
+      title={form.source ? t('activities.form.edit') : t('activities.form.add')}
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
+      <Field label={t('activities.form.sport')}>
+        <Chips
+          label={t('activities.form.sport')}
+          options={sports}
+          value={form.typed.sport}
+          onChange={form.set('sport')}
+        />
+      </Field>
+      <StartFields form={form} />
+      <FigureFields form={form} />
+    </Screen>
+  );
+}

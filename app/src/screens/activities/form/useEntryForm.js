@@ -1,0 +1,51 @@
+import { readTypedEntry } from '@tercet/core';
+import { isEqual, omit } from 'es-toolkit';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { useErrorText } from '../../../hooks/useErrorText.js';
+import { useFormat } from '../../../hooks/useFormat.js';
+import { selectToday } from '../../../store/device/selectors.js';
+import { blankFields, fieldsOf } from './typedFields.js';
+
+/** A new entry, or the manual source `sourceId`. A fault shows once its field has been left. */
+export function useEntryForm({ sourceId, sport }) {
+  const format = useFormat();
+  const errorText = useErrorText();
+  const today = useSelector(selectToday);
+  const source = useSelector(state => state.records.source[sourceId]);
+  const detail = useSelector(state => state.records.sourceDetail[sourceId]);
+  const [initial] = useState(() =>
+    source ? fieldsOf(source, detail, format) : blankFields(sport ?? 'run', today),
+  );
+  const [typed, setTyped] = useState(initial);
+  const [checked, setChecked] = useState([]);
+
+  const units = {
+    distanceUnit: format.distanceUnit(typed.sport),
+    elevationUnit: format.elevationUnit(),
+  };
+  const { entry, refusals } = readTypedEntry(typed, { today, ...units });
+  const set = field => value => setTyped(fields => ({ ...fields, [field]: value }));
+  const errorOf = field => checked.includes(field) && refusals[field] && errorText(refusals[field]);
+
+  return {
+    ...units,
+    source,
+    typed,
+    entry,
+    set,
+    errorOf,
+    hasInput: !isEqual(omit(typed, ['sport']), omit(initial, ['sport'])),
+    textField: field => ({
+      value: typed[field],
+      error: errorOf(field),
+      onChangeText: set(field),
+      onBlur: () => typed[field] && setChecked(fields => [...fields, field]),
+    }),
+    /** Shows every fault, and says whether there was none. */
+    check() {
+      setChecked(Object.keys(typed));
+      return Object.keys(refusals).length === 0;
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import { memo, useMemo, useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { ActivityRow } from '../../../components/activities/ActivityRow.js';
+import { selectLatestWeeks } from '../../../store/activities/index.js';
+import { GUTTER, RADIUS, themedStyles } from '../../../theme/index.js';
+import { NoActivities } from './NoActivities.js';
+import { WeekHeading } from './WeekHeading.js';
+
+const PAGE_SIZE = 60;
+
+/** Each line draws its own part of its week's card, so that the list can drop any of them. */
+const Line = memo(function Line({ activity, opens, closes }) {
+  const styles = useStyles();
+  return (
+    <>
+      {opens && <WeekHeading activities={opens} />}
+      <View style={[styles.line, opens && styles.first, closes && styles.last]}>
+        <ActivityRow activity={activity} />
+      </View>
+    </>
+  );
+});
+
+const linesOf = week =>
+  week.map((activity, index) => ({
+    activity,
+    opens: index === 0 && week,
+    closes: index === week.length - 1,
+  }));
+
+const renderLine = ({ item }) => <Line {...item} />;
+const keyOf = line => line.activity.id;
+
+export const ActivityList = memo(function ActivityList({ sport }) {
+  const styles = useStyles();
+  const [count, setCount] = useState(PAGE_SIZE);
+  const weeks = useSelector(state => selectLatestWeeks(state, sport, count));
+  const lines = useMemo(() => weeks.flatMap(linesOf), [weeks]);
+  return (
+    <FlatList
+      testID="activities"
+      data={lines}
+      renderItem={renderLine}
+      keyExtractor={keyOf}
+      initialNumToRender={8}
+      maxToRenderPerBatch={8}
+      windowSize={7}
+      onEndReached={() => setCount(lines.length + PAGE_SIZE)}
+      onEndReachedThreshold={4}
+      ListEmptyComponent={<NoActivities sport={sport} />}
+      contentContainerStyle={styles.content}
+    />
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: 2 * GUTTER },
+  line: {
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+}));

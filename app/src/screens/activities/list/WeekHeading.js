@@ -1,0 +1,42 @@
+import { addDays, mondayOf } from '@tercet/core';
+import { compact, sumBy } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Stack, Text } from '../../../components/ui/index.js';
+import { useFormat } from '../../../hooks/useFormat.js';
+import { selectToday } from '../../../store/device/selectors.js';
+
+function weekName(monday, { today, t, format }) {
+  if (monday === mondayOf(today)) return t('activities.thisWeek');
+  if (monday === mondayOf(addDays(today, -7))) return t('activities.lastWeek');
+  const sunday = addDays(monday, 6);
+  const isThisYear = sunday.slice(0, 4) === today.slice(0, 4);
+  return `${format.date(monday, 'short')} – ${format.date(sunday, isThisYear ? 'short' : 'dated')}`;
+}
+
+export function WeekHeading({ activities }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useSelector(selectToday);
+  const [{ sport, localDate }] = activities;
+  const total = field => sumBy(activities, activity => activity[field]);
+  const distanceM = activities.every(activity => activity.sport === sport) && total('distanceM');
+  const totals = compact([
+    distanceM && format.distance(distanceM, sport).text,
+    format.duration(total('durationS')).text,
+    t('activities.weekLoad', { load: format.number(total('tss')) }),
+  ]);
+  return (
+    <Stack row wrap gap={2} align="baseline" justify="space-between" style={styles.heading}>
+      <Text variant="section">{weekName(mondayOf(localDate), { today, t, format })}</Text>
+      <Text variant="caption" tone="second" testID="week-totals">
+        {totals.join(' · ')}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: 4, paddingTop: 20, paddingBottom: 8 },
+});
