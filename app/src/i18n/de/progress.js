@@ -5,7 +5,6 @@ export default {
     emptyTitle: 'Hier beginnt dein Fortschritt',
     emptyMessage:
       'Folge einem Plan oder importiere Trainings, um Belastung, Summen und Rekorde zu sehen.',
-    createPlan: 'Plan erstellen',
     connect: 'Trainings importieren',
     explain: 'Erklärung: {{title}}',
     today: 'Heute',

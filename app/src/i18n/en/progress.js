@@ -4,7 +4,6 @@ export default {
     views: { overview: 'Overview', analyses: 'Analyses' },
     emptyTitle: 'Your progress starts here',
     emptyMessage: 'Follow a plan or bring in your workouts to see your load, totals and records.',
-    createPlan: 'Create a plan',
     connect: 'Import workouts',
     explain: 'Explain: {{title}}',
     today: 'Today',

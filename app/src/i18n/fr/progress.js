@@ -5,7 +5,6 @@ export default {
     emptyTitle: 'Vos progrès commencent ici',
     emptyMessage:
       'Suivez un plan ou importez vos entraînements pour voir charge, totaux et records.',
-    createPlan: 'Créer un plan',
     connect: 'Importer des entraînements',
     explain: 'Explication\u00a0: {{title}}',
     today: 'Aujourd’hui',

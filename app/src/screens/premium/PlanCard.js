@@ -15,6 +15,7 @@ import {
 import { useFormat } from '../../hooks/useFormat.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { useColors } from '../../theme/index.js';
+import { PhaseStrip } from './PhaseStrip.js';
 import { PlanActions } from './PlanActions.js';
 
 function PlanLink({ plan }) {
@@ -63,6 +64,7 @@ export function PlanCard({ plan, standing }) {
         )}
       </Stack>
       <PlanLink plan={plan} />
+      {isFollowed && <PhaseStrip />}
       {daysLeft >= 0 && <PlanActions plan={plan} canTakeOver={!isFollowed && daysLeft > 0} />}
     </Surface>
   );

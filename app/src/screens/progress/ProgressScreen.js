@@ -25,7 +25,7 @@ export function ProgressScreen({ navigation }) {
           title={t('progress.emptyTitle')}
           message={t('progress.emptyMessage')}
         >
-          <Button label={t('progress.createPlan')} onPress={newPlan} />
+          <Button label={t('goal.createPlan')} onPress={newPlan} />
           <Button
             variant="secondary"
             label={t('progress.connect')}

@@ -1,3 +1,4 @@
+import { MINUTE_S } from '@tercet/core';
 import { useTranslation } from 'react-i18next';
 import { LineChart } from '../../../components/charts/index.js';
 import { Button, Figure } from '../../../components/ui/index.js';
@@ -16,6 +17,9 @@ export function RecordChart({ record: { metric, sport, history }, onOpen }) {
   const axis = dateAxis(bests, 'dated');
   const [best, scrubber] = useScrubbed(bests, 'activityId');
   const figure = recordFigure({ metric, ...best }, format);
+  // Plotted in the unit that is shown, so that the axis falls on round figures.
+  const unit =
+    { longestRide: format.distanceUnit(sport).metres, best20minPower: 1 }[metric] ?? MINUTE_S;
 
   return (
     <>
@@ -25,9 +29,14 @@ export function RecordChart({ record: { metric, sport, history }, onOpen }) {
           label={t('progress.records.history')}
           describe={() => `${dayName(best.date)}: ${figure.text}`}
           lines={[
-            { key: metric, y: ({ value }) => value, color: colors.sport[sport], stepped: true },
+            {
+              key: metric,
+              y: ({ value }) => value / unit,
+              color: colors.sport[sport],
+              stepped: true,
+            },
           ]}
-          formatY={value => recordFigure({ metric, value }, format).value}
+          formatY={tick => recordFigure({ metric, value: tick * unit }, format).value}
           {...axis}
           {...scrubber}
         />

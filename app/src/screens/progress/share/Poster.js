@@ -7,7 +7,6 @@ import { useFormat } from '../../../hooks/useFormat.js';
 import { selectToday } from '../../../store/device/selectors.js';
 import { selectTotals } from '../../../store/progress/index.js';
 import { selectFollowedPlan } from '../../../store/training/index.js';
-import { faded } from '../../../theme/index.js';
 import { PosterStrokes } from './PosterStrokes.js';
 
 // The picture is the same whatever the phone's text size.
@@ -57,7 +56,6 @@ export function Poster({ ref, period, look: { ground, ink, strokes } }) {
       testID="poster"
       style={[styles.poster, { backgroundColor: ground }]}
     >
-      <PosterStrokes color={strokes} />
       <Stack row gap={8}>
         <Logo size={28} />
         <Print ink={ink} variant="section" grow>
@@ -80,7 +78,8 @@ export function Poster({ ref, period, look: { ground, ink, strokes } }) {
           </Print>
         )}
       </View>
-      <Stack row gap={4} style={[styles.sports, { borderColor: faded(ink, 0.25) }]}>
+      <PosterStrokes color={strokes} />
+      <Stack row gap={4}>
         {sports.map(total => (
           <SportTotal key={total.sport} total={total} ink={ink} />
         ))}
@@ -90,6 +89,5 @@ export function Poster({ ref, period, look: { ground, ink, strokes } }) {
 }
 
 const styles = StyleSheet.create({
-  poster: { aspectRatio: 1, justifyContent: 'space-between', padding: 20, overflow: 'hidden' },
-  sports: { paddingTop: 14, borderTopWidth: 1 },
+  poster: { aspectRatio: 4 / 5, justifyContent: 'space-between', padding: 20 },
 });

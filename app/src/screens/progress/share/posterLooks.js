@@ -3,7 +3,7 @@ import { PALETTES } from '../../../theme/index.js';
 const { light, dark } = PALETTES;
 
 export const POSTER_LOOKS = {
-  cobalt: { ground: light.accent, ink: light.onAccent, strokes: dark.accentText },
+  cobalt: { ground: light.accent, ink: light.onAccent, strokes: light.onAccent },
   night: { ground: dark.page, ink: dark.text, strokes: dark.sport.swim },
-  paper: { ground: light.card, ink: light.text, strokes: dark.accentText },
+  paper: { ground: light.card, ink: light.text, strokes: light.accent },
 };
