@@ -1,0 +1,87 @@
+import assert from 'node:assert/strict';
+import { statSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { attempt } from 'es-toolkit';
+import { defineOnBareEngine } from './bareEngine.js';
+import { OUTPUT, inApp, reactNative, read, readJson, run } from './project.js';
+
+const HERMESC = inApp(
+  '../node_modules/hermes-compiler/hermesc',
+  { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[process.platform],
+  'hermesc',
+);
+
+const NEEDS_NATIVE_CODE = /node_modules\/(@[^/]+\/)?(@?react-native|@gorhom|@op-engineering)/;
+
+const GOAL = {
+  type: 'olympic',
+  raceDate: '2027-05-09',
+  level: 'intermediate',
+  weeklyHours: 6,
+  sessionsPerWeek: 6,
+  restDay: 1,
+  sportDays: { swim: [2, 4], bike: [3, 6], run: [0, 5] },
+};
+
+const GPX = `<gpx><trk><type>running</type><trkseg>
+  <trkpt lat="45.9" lon="6.1"><time>2027-01-12T07:00:00Z</time></trkpt>
+  <trkpt lat="45.9001" lon="6.1"><time>2027-01-12T07:00:04Z</time></trkpt>
+</trkseg></trk></gpx>`;
+
+for (const platform of ['ios', 'android']) {
+  test(`the ${platform} release bundle`, async t => {
+    const file = path.join(OUTPUT, `${platform}.js`);
+    const options = {
+      platform,
+      dev: false,
+      minify: false,
+      'entry-file': 'index.js',
+      'bundle-output': file,
+      'sourcemap-output': `${file}.map`,
+      'max-workers': 2,
+    };
+    reactNative('bundle', ...Object.entries(options).map(([name, value]) => `--${name}=${value}`));
+    const { sources } = readJson(`${file}.map`);
+    const modules = defineOnBareEngine(read(file), sources, source =>
+      NEEDS_NATIVE_CODE.test(source),
+    );
+    const load = source => modules.get(inApp(source))();
+
+    await t.test('holds no stand-in or test', () => {
+      const folders = ['dev', 'test', 'bench', 'node_modules/sql.js'].map(
+        folder => inApp('..', folder) + path.sep,
+      );
+      assert.ok(sources.includes(inApp('App.js')));
+      assert.deepEqual(
+        sources.filter(source => folders.some(folder => source.startsWith(folder))),
+        [],
+      );
+    });
+
+    await t.test('compiles to Hermes bytecode', () => {
+      run(HERMESC, '-O', '-w', '-emit-binary', '-out', `${file}.hbc`, file);
+      t.diagnostic(`${(statSync(`${file}.hbc`).size / 1e6).toFixed(1)} MB of bytecode`);
+    });
+
+    await t.test('loads with only the globals that Hermes has', () => {
+      load('src/native/polyfills.js');
+      const failures = [...modules].flatMap(([source, loadModule]) => {
+        const [error] = attempt(loadModule);
+        return error ? [`${source}: ${error.message}`] : [];
+      });
+      assert.deepEqual(failures, []);
+    });
+
+    await t.test('counts in French, makes a plan and reads a file with only those', async () => {
+      const { pluralResolver } = load('src/i18n/createI18n.js').createI18n().services;
+      assert.equal(pluralResolver.getSuffix('fr', 0), '_one');
+
+      const core = load('../core/index.js');
+      const [session] = core.generatePlan(GOAL, '2027-01-12').sessions;
+      assert.equal(core.recordSchemas.session.parse(session).date, '2027-01-12');
+      const [activity] = await core.readActivityFile(new TextEncoder().encode(GPX), 'run.gpx');
+      assert.equal(activity.elapsedS, 4);
+    });
+  });
+}

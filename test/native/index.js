@@ -1,0 +1,6 @@
+// All that can be checked of the phone builds without Xcode or the Android SDK, quickest first.
+import './libraries.js';
+import './xcodeProject.js';
+import './androidProject.js';
+import './sources.js';
+import './bundles.js';
