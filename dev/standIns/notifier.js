@@ -1,4 +1,4 @@
-import { omit, orderBy, partition } from 'es-toolkit';
+import { omit, omitBy, orderBy, partition } from 'es-toolkit';
 import { remembered } from './remembered.js';
 import { createTaps } from './taps.js';
 
@@ -9,6 +9,7 @@ export async function createNotifier({ storage, clock }) {
     remembered(storage, 'notificationPermission', 'unasked'),
     remembered(storage, 'exactAlarms', true),
   ]);
+  const put = held => notifications.set({ ...notifications.get(), [held.id]: held });
 
   return {
     state: { notifications, permission, exactAlarms },
@@ -19,11 +20,14 @@ export async function createNotifier({ storage, clock }) {
       return { delivered: delivered.reverse(), waiting };
     },
 
-    async schedule(id, at, title, body) {
-      await notifications.set({ ...notifications.get(), [id]: { id, atMs: +at, title, body } });
+    schedule: (id, at, title, body) => put({ id, atMs: at.getTime(), title, body }),
+    cancel(id) {
+      const held = notifications.get()[id];
+      // One that was delivered stays in the dev panel's list.
+      if (held?.atMs <= clock.now()) return put({ ...held, cleared: true });
+      return notifications.set(omit(notifications.get(), [id]));
     },
-    cancel: id => notifications.set(omit(notifications.get(), [id])),
-    ids: async () => Object.keys(notifications.get()),
+    ids: async () => Object.keys(omitBy(notifications.get(), ({ cleared }) => cleared)),
 
     permission: async () => permission.get(),
     async requestPermission() {

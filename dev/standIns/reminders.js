@@ -4,7 +4,7 @@ import { createTaps } from './taps.js';
 
 async function createWidget(storage) {
   const timeline = await remembered(storage, 'widgetTimeline', null);
-  const isPlaced = await remembered(storage, 'widgetPlaced', false);
+  const isPlaced = await remembered(storage, 'widgetPlaced', true);
   return { timeline, isPlaced, publish: timeline.set, ...createTaps() };
 }
 

@@ -1,5 +1,5 @@
 import { open } from '@op-engineering/op-sqlite';
-import { Mutex } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit';
 
 // AppDelegate.swift keeps this folder out of iCloud backups.
 const FOLDER = 'Training';
@@ -7,28 +7,17 @@ const FOLDER = 'Training';
 export const database = {
   async open(name) {
     const db = open({ name: `${name}.sqlite`, location: FOLDER });
-    const mutex = new Mutex();
-
     // op-sqlite starts a batch a tick late and interrupts running work on close. Unless calls take
     // turns, a query overtakes the batch before it and closing loses it.
-    const inTurn =
-      work =>
-      async (...args) => {
-        await mutex.acquire();
-        try {
-          return await work(...args);
-        } finally {
-          mutex.release();
-        }
-      };
+    const inTurn = limitAsync(async work => work(), 1);
 
     return {
-      query: inTurn(async (sql, params) => (await db.execute(sql, params)).rows),
-      batch: inTurn(async statements => {
-        if (statements.length > 0) await db.executeBatch(statements);
-      }),
-      close: inTurn(() => db.close()),
-      destroy: inTurn(() => db.delete()),
+      query: async (sql, params) => (await inTurn(() => db.execute(sql, params))).rows,
+      async batch(statements) {
+        if (statements.length > 0) await inTurn(() => db.executeBatch(statements));
+      },
+      close: () => inTurn(() => db.close()),
+      destroy: () => inTurn(() => db.delete()),
     };
   },
 };

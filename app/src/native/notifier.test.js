@@ -44,7 +44,7 @@ test('what is still to come waits for its time, and what is due shows at once', 
   expect([...centre.showing.keys()]).toEqual(['now']);
 });
 
-test('a race’s name stays text', async () => {
+test('text is never read as markup', async () => {
   await real.schedule('race', inHours(0), 'Race day', '<b>Sea & Summit', CHANNEL);
   expect(centre.showing.get('race').body).toBe(
     Platform.select({ ios: '<b>Sea & Summit', android: '&lt;b&gt;Sea &amp; Summit' }),

@@ -1,4 +1,5 @@
 import { addDays, datesBetween, mondayOf } from '@tercet/core';
+import { sessionLine } from '../format/sessionLine.js';
 import { COBALT, PALETTES } from '../theme/tokens.js';
 
 const DAYS_AHEAD = 27;
@@ -16,24 +17,26 @@ const message = (t, name) => ({
 function sessionFace(sessions, { t, format }) {
   const toDo = sessions.filter(({ status }) => status === 'planned');
   const session = toDo[0] ?? sessions.findLast(({ status }) => status === 'done') ?? sessions[0];
-  const { status, sport, title, doneS, plannedDurationS } = session;
+  const { status, sport, title } = session;
   const today =
     toDo.length > 1 ? t('widget.todayAndMore', { more: toDo.length - 1 }) : t('widget.today');
   return {
     label: status === 'planned' ? today : t(`statuses.${status}`),
     title: t(`workouts.${title}.title`),
-    detail: `${t(`sports.${sport}`)} · ${format.duration(doneS || plannedDurationS).text}`,
+    detail: sessionLine(session, { t, format }),
     color: colors.sport[sport],
   };
 }
 
-function dayFace(date, { plan, sessionsOn, isTimeOff }, words) {
-  const { t, format } = words;
-  const today = (name, values) => ({ ...message(t, name), label: t('widget.today'), ...values });
+function dayFace(date, { plan, sessionsOn, isTimeOff }, wording) {
+  const { t, format } = wording;
+  const label = t('widget.today');
+  if (date === plan.raceDate) {
+    return { label, title: t('widget.raceDay'), detail: format.raceName(plan), color: COBALT };
+  }
   const sessions = sessionsOn(date);
-  if (date === plan.raceDate) return today('race', { detail: format.raceName(plan) });
-  if (sessions.length > 0) return sessionFace(sessions, words);
-  return today(isTimeOff(date) ? 'timeOff' : 'rest');
+  if (sessions.length > 0) return sessionFace(sessions, wording);
+  return { ...message(t, isTimeOff(date) ? 'timeOff' : 'rest'), label };
 }
 
 function weekOf({ doneCount: done, plannedCount: planned }, { t }) {
@@ -53,19 +56,19 @@ export const signedOutTimeline = t => ({ days: {}, otherwise: message(t, 'signed
  * What both widgets show: a finished face for each coming day, so that they turn over at midnight
  * without the app, and one for any other day.
  */
-export function widgetTimeline(training, words) {
+export function widgetTimeline(training, wording) {
   const { today, plan, weekOn } = training;
-  if (!plan) return { days: {}, otherwise: message(words.t, 'noPlan') };
+  if (!plan) return { days: {}, otherwise: message(wording.t, 'noPlan') };
 
   const horizon = addDays(today, DAYS_AHEAD);
   const endsSooner = plan.raceDate <= horizon;
   const days = datesBetween(today, endsSooner ? plan.raceDate : horizon).map(date => [
     date,
-    { ...dayFace(date, training, words), week: weekOf(weekOn(mondayOf(date)), words) },
+    { ...dayFace(date, training, wording), week: weekOf(weekOn(mondayOf(date)), wording) },
   ]);
   return {
     days: Object.fromEntries(days),
-    otherwise: message(words.t, endsSooner ? 'noPlan' : 'outOfDate'),
+    otherwise: message(wording.t, endsSooner ? 'noPlan' : 'outOfDate'),
   };
 }
 

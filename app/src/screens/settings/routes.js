@@ -1,1 +1,3 @@
-export const routes = {};
+import { SettingsScreen } from './SettingsScreen.js';
+
+export const routes = { Settings: SettingsScreen };

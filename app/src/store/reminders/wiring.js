@@ -1,1 +1,38 @@
-export {};
+import { addListener } from '@reduxjs/toolkit';
+import { debounce } from 'es-toolkit';
+import { selectUser } from '../account/selectors.js';
+import { deviceChanged, screenRequested } from '../device/deviceSlice.js';
+import { selectIsRestoring } from '../sync/index.js';
+import { readNotificationId } from './notificationIds.js';
+import { phoneReducer } from './phoneSlice.js';
+import { publishToPhone } from './publishToPhone.js';
+
+// Long enough for the screen to answer a tap first.
+const SETTLE_MS = 150;
+
+export const reducers = { phone: phoneReducer };
+
+export const catchUp = publishToPhone;
+
+export const watch =
+  () =>
+  (dispatch, getState, { notifier, widget, signal }) => {
+    // A signed-out store never catches up, yet must clear what the last account left behind.
+    if (!selectUser(getState())) dispatch(publishToPhone());
+
+    const stops = [
+      notifier.subscribe(id => dispatch(screenRequested(readNotificationId(id).screen))),
+      widget.subscribe(() => dispatch(screenRequested({ tab: 'Today' }))),
+      dispatch(
+        addListener({
+          predicate: (action, state, previous) =>
+            // Back from the system's settings, a new permission must not wait for the server.
+            deviceChanged.match(action) ||
+            state.records !== previous.records ||
+            selectIsRestoring(state) !== selectIsRestoring(previous),
+          effect: debounce(() => dispatch(publishToPhone()), SETTLE_MS, { signal }),
+        }),
+      ),
+    ];
+    return () => stops.forEach(stop => stop());
+  };

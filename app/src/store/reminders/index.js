@@ -1,0 +1,2 @@
+export * from './permission.js';
+export { selectIsNotifying, selectIsPunctual, selectPermission } from './phoneSlice.js';

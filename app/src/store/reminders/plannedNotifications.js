@@ -1,0 +1,75 @@
+import { addDays, datesBetween, mondayOf } from '@tercet/core';
+import dayjs from 'dayjs';
+import { sessionLine } from '../../format/sessionLine.js';
+import { selectToday } from '../device/selectors.js';
+import { selectReminderSettings } from '../settings/index.js';
+import {
+  describeChange,
+  selectPlanChanges,
+  selectSessionsOn,
+  selectWeek,
+} from '../training/index.js';
+import { notificationId } from './notificationIds.js';
+import { selectIsNotifying } from './phoneSlice.js';
+
+// One a day leaves ample room within the 64 that iOS holds.
+const DAYS_AHEAD = 30;
+
+// Next week's factor can change until Monday, and often at night, so its news waits for Sunday.
+const CHANGE_TIME = '18:00';
+const SUMMARY_TIME = '20:00';
+
+function notification(kind, date, time, texts) {
+  const at = dayjs(`${date}T${time}`).toDate();
+  return { id: notificationId(kind, at), ...texts };
+}
+
+function sessionReminders(state, wording) {
+  const { t } = wording;
+  const today = selectToday(state);
+  const { dailyTime } = selectReminderSettings(state);
+  return datesBetween(today, addDays(today, DAYS_AHEAD)).flatMap(date => {
+    const sessions = selectSessionsOn(state, date).filter(({ status }) => status === 'planned');
+    if (sessions.length === 0) return [];
+    const titles = sessions.map(({ title }) => t(`workouts.${title}.title`)).join(' + ');
+    return notification('session', date, dailyTime, {
+      title: t('notifications.session', { titles }),
+      body: sessions.map(session => sessionLine(session, wording)).join(', '),
+    });
+  });
+}
+
+function weekSummary(state, { t, format }) {
+  const monday = mondayOf(selectToday(state));
+  const { doneCount, plannedCount, doneS } = selectWeek(state, monday);
+  if (doneCount === 0) return [];
+  return notification('week', addDays(monday, 6), SUMMARY_TIME, {
+    title: t(doneCount === plannedCount ? 'notifications.fullWeek' : 'notifications.week'),
+    body: t('notifications.weekFigures', {
+      done: doneCount,
+      count: plannedCount,
+      time: format.duration(doneS).text,
+    }),
+  });
+}
+
+const adaptedWeeks = (state, wording) =>
+  selectPlanChanges(state)
+    .filter(change => ['cut', 'raise'].includes(change.reason) && !change.seen)
+    .filter(change => change.weekStart > selectToday(state))
+    .map(change => {
+      const sunday = addDays(change.weekStart, -1);
+      const { title, message } = describeChange(change, { ...wording, today: sunday });
+      return notification('change', sunday, CHANGE_TIME, { title, body: message });
+    });
+
+const PLANNERS = {
+  sessionReminders: [sessionReminders],
+  progressNotifications: [weekSummary, adaptedWeeks],
+};
+
+/** `{id, title, body}` for all that the phone should deliver from today on, if nothing changes. */
+export const plannedNotifications = (state, wording) =>
+  Object.keys(PLANNERS)
+    .filter(setting => selectIsNotifying(state, setting))
+    .flatMap(setting => PLANNERS[setting].flatMap(plan => plan(state, wording)));

@@ -1,0 +1,24 @@
+import { limitAsync } from 'es-toolkit';
+import { selectFormat, selectLanguage } from '../device/selectors.js';
+import { selectIsRestoring } from '../sync/index.js';
+import { announceRecords } from './announceRecords.js';
+import { publishNotifications } from './publishNotifications.js';
+import { publishWidget } from './publishWidget.js';
+
+// Shared by all stores, so that what one account began can't land after the next has cleared up.
+const inTurn = limitAsync(work => work(), 1);
+
+/** Brings the widget and the notifications up to date. Never rejects. */
+export const publishToPhone =
+  () =>
+  (dispatch, getState, { i18n, signal, crashReports }) =>
+    inTurn(async () => {
+      for (const publish of [publishWidget, publishNotifications, announceRecords]) {
+        const state = getState();
+        if (signal.aborted || selectIsRestoring(state)) return;
+        const t = i18n.getFixedT(selectLanguage(state));
+        await dispatch(publish({ t, format: selectFormat(state, i18n) })).catch(
+          crashReports.record,
+        );
+      }
+    });

@@ -1,0 +1,32 @@
+import { isEqual } from 'es-toolkit';
+import { signedOutTimeline, widgetTimeline } from '../../widget/timeline.js';
+import { selectUser } from '../account/selectors.js';
+import { selectToday } from '../device/selectors.js';
+import {
+  selectFollowedPlan,
+  selectSessionsOn,
+  selectTimeOffOn,
+  selectWeek,
+} from '../training/index.js';
+import { phoneChanged } from './phoneSlice.js';
+
+const trainingOf = state => ({
+  today: selectToday(state),
+  plan: selectFollowedPlan(state),
+  sessionsOn: date => selectSessionsOn(state, date),
+  weekOn: monday => selectWeek(state, monday),
+  isTimeOff: date => Boolean(selectTimeOffOn(state, date)),
+});
+
+export const publishWidget =
+  wording =>
+  async (dispatch, getState, { widget }) => {
+    const state = getState();
+    const timeline = selectUser(state)
+      ? widgetTimeline(trainingOf(state), wording)
+      : signedOutTimeline(wording.t);
+    // iOS rations how often a widget may be redrawn.
+    if (isEqual(timeline, state.phone.timeline)) return;
+    await widget.publish(timeline);
+    dispatch(phoneChanged({ timeline }));
+  };

@@ -1,0 +1,22 @@
+import { write } from '../records/write.js';
+
+const DEFAULT_REMINDERS = {
+  id: 'reminders',
+  dailyTime: '07:00',
+  sessionReminders: true,
+  progressNotifications: true,
+};
+
+export const selectReminderSettings = state =>
+  state.records.reminders.reminders ?? DEFAULT_REMINDERS;
+
+/** Null while the app follows the phone's language. */
+export const selectChosenLanguage = state => state.records.profile.profile?.locale ?? null;
+
+export const changeReminderSettings = changes => (dispatch, getState) =>
+  dispatch(write({ put: { reminders: [{ ...selectReminderSettings(getState()), ...changes }] } }));
+
+export const changeProfile = changes => (dispatch, getState) => {
+  const profile = { ...getState().records.profile.profile, id: 'profile', ...changes };
+  return dispatch(write({ put: { profile: [profile] } }));
+};
