@@ -5,7 +5,7 @@ import { poolUnitOf } from '../../format/zoneFigures.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { selectTargetContext } from '../../store/zones/index.js';
 import { Figure, FigureRow, Stack, Text } from '../ui/index.js';
-import { keyBlock } from './outline.js';
+import { keyBlock } from '../../format/workoutOutline.js';
 import { useBlockTexts } from './useBlockTexts.js';
 
 const BIG_FIGURES = 3;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GUTTER } from '../../theme/index.js';
 import { Group, Stack, Text } from '../ui/index.js';
-import { sectionsOf } from './outline.js';
+import { sectionsOf } from '../../format/workoutOutline.js';
 import { useBlockTexts } from './useBlockTexts.js';
 import { ZoneBadge } from './ZoneBadge.js';
 

@@ -1,1 +1,3 @@
-export const routes = {};
+import { SessionScreen } from './SessionScreen.js';
+
+export const routes = { Session: SessionScreen };

@@ -12,7 +12,7 @@ import { selectLevelPlan, selectZoneSets } from '../../store/zones/index.js';
 import { KindChips } from './KindChips.js';
 import { MeasureField } from './MeasureField.js';
 import { ProtocolCard } from './ProtocolCard.js';
-import { readTest, testFields } from './typedInput.js';
+import { readTest, testFields } from '../../format/zoneInput.js';
 import { WayChips, WAYS } from './WayChips.js';
 
 function Outcome({ test }) {

@@ -8,7 +8,7 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { saveCustomZones, selectZoneSets } from '../../store/zones/index.js';
 import { MeasureField } from './MeasureField.js';
-import { boundFields, readBounds } from './typedInput.js';
+import { boundFields, readBounds } from '../../format/zoneInput.js';
 
 export function EditZonesScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 // Turns what is typed on the zone screens into the units that records hold.
 import { checkTest, checkZoneBounds, parseDuration, parseNumber } from '@tercet/core';
 import { attempt } from 'es-toolkit';
-import { isPaceKind, zoneFigure } from '../../format/zoneFigures.js';
+import { isPaceKind, zoneFigure } from './zoneFigures.js';
 
 // A measure is `{unit, isTime, read(text), show(value)}`.
 const amountOf = (format, kind) => {

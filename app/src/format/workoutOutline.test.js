@@ -1,4 +1,4 @@
-import { keyBlock, sectionsOf } from './outline.js';
+import { keyBlock, sectionsOf } from './workoutOutline.js';
 
 const block = (zone, minutes, more) => ({
   part: 'main',
