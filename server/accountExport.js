@@ -1,7 +1,9 @@
 import { RECORD_KINDS } from '@tercet/core';
+import { omit } from 'es-toolkit';
 import { listMedia, readMedia } from './db/media.js';
 import { recordBatches } from './db/records.js';
-import { readUser } from './db/users.js';
+import { listSubscriptions } from './db/subscriptions.js';
+import { readStravaAthlete, readUser } from './db/users.js';
 
 async function* imageBatches(db, userId) {
   for (const image of await listMedia(db, userId)) {
@@ -22,8 +24,13 @@ async function* arrayMember(name, batches) {
 
 /** All of an athlete's data as one JSON object, in pieces, so that ten years never sit in memory. */
 export async function* exportAccount(db, userId, now) {
-  const user = await readUser(db, userId, now);
-  yield `{"exportedAt": ${JSON.stringify(now)},\n"user": ${JSON.stringify(user)}`;
+  const account = {
+    exportedAt: now,
+    user: await readUser(db, userId, now),
+    strava: await readStravaAthlete(db, userId),
+    subscriptions: (await listSubscriptions(db, userId)).map(each => omit(each, ['checkedAt'])),
+  };
+  yield JSON.stringify(account).slice(0, -1);
   for (const kind of RECORD_KINDS) yield* arrayMember(kind, recordBatches(db, userId, kind));
   yield* arrayMember('media', imageBatches(db, userId));
   yield '}\n';

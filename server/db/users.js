@@ -22,6 +22,14 @@ export async function readUser(db, userId, now) {
   return rows[0];
 }
 
+export async function readStravaAthlete(db, userId) {
+  const { rows } = await db.query(
+    'SELECT athlete_id AS id, athlete_name AS name FROM strava_grants WHERE user_id = $1',
+    [userId],
+  );
+  return rows[0] ?? null;
+}
+
 /** Makes this athlete's transactions take turns. */
 export async function lockAthlete(db, userId) {
   const { rowCount } = await db.query({
