@@ -74,9 +74,9 @@ test('what cannot work is refused in the form, and the other answers stay', asyn
   await swimDays.getByRole('checkbox', { name: 'Thursday' }).click();
   await swimDays.getByRole('checkbox', { name: 'Tuesday' }).click();
   await app.finishOnboarding(1);
-  expect(await app.records('plan')).toMatchObject([
-    { targetTime: 9900, sportDays: { swim: [4, 2] } },
-  ]);
+  expect(await app.records('plan')).toMatchObject([{ targetTime: 9900 }]);
+  const swims = (await app.records('session')).filter(session => session.sport === 'swim');
+  expect(uniq(swims.map(swim => weekdayOf(swim.date))).sort()).toEqual([2, 4]);
 });
 
 test('the plan survives a restart with the server down', async ({ app, page }) => {
