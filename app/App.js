@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { Provider } from 'react-redux';
 import { AppProviders } from './src/components/AppProviders.js';
+import { ErrorBoundary } from './src/components/ErrorBoundary.js';
 import { StartFailure } from './src/components/StartFailure.js';
 import { RootNavigator } from './src/navigation/RootNavigator.js';
 import { selectUser } from './src/store/account/selectors.js';
@@ -27,7 +28,9 @@ export function App({ runtime }) {
     <AppProviders runtime={runtime}>
       {store && (
         <Provider key={selectUser(store.getState())?.id} store={store}>
-          <RootNavigator />
+          <ErrorBoundary>
+            <RootNavigator />
+          </ErrorBoundary>
         </Provider>
       )}
       {!store && failed && <StartFailure onRetry={start} />}

@@ -15,7 +15,7 @@ const STYLES = {
   weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
   weekdayNarrow: { weekday: 'narrow' },
-  time: { hour: 'numeric', minute: '2-digit' },
+  time: { timeStyle: 'short' },
 };
 
 /** Plain dates and wall-clock times are formatted as UTC, so that no time zone can shift them. */

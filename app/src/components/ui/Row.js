@@ -49,12 +49,13 @@ export function Row({
 export function SwitchRow({ value, onChange, disabled, ...row }) {
   const colors = useColors();
   return (
-    <Row {...row}>
+    <Row tone={disabled ? 'second' : 'main'} {...row}>
       <Switch
         aria-label={row.title}
         value={value}
         onValueChange={onChange}
         disabled={disabled}
+        style={disabled && styles.disabled}
         trackColor={{ false: colors.track, true: colors.accent }}
         thumbColor={colors.onAccent}
         activeThumbColor={colors.onAccent}
@@ -72,5 +73,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: 10,
   },
+  disabled: { opacity: 0.45 },
   value: { maxWidth: '50%', textAlign: 'right' },
 });

@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { StalledImportRow } from '../../components/connections/StalledImportRow.js';
 import { NoPlan } from '../../components/goal/NoPlan.js';
+import { ReminderOffer } from '../../components/reminders/ReminderOffer.js';
 import { CoachCards } from '../../components/training/CoachCards.js';
 import { RaceSummaryCard } from '../../components/training/RaceSummaryCard.js';
 import { PageGlow, Screen } from '../../components/ui/index.js';
@@ -35,6 +36,7 @@ function PlannedDay({ plan }) {
       )}
       <WeekCard today={today} />
       <ThresholdOffer />
+      <ReminderOffer />
       {isBeforeRace && <Tomorrow plan={plan} today={today} />}
     </>
   );
