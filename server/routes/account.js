@@ -37,6 +37,8 @@ export function accountRoutes(deps) {
         ),
       );
       await deleteUser(pool, userId);
+      // Whoever restores a backup must delete it again.
+      log.warn({ userId }, 'Account deleted');
       response.sendStatus(204);
     });
 }

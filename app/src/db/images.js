@@ -12,5 +12,6 @@ export const imagesIn = ({ query, batch }) => ({
       ["DELETE FROM images WHERE state = 'sent' AND purpose <> 'avatar'", []],
     ]),
 
+  requeueRefused: () => batch([["UPDATE images SET state = 'unsent' WHERE state = 'refused'", []]]),
   removeAll: purpose => batch([['DELETE FROM images WHERE purpose = ?', [purpose]]]),
 });

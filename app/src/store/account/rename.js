@@ -1,7 +1,3 @@
-import { write } from '../records/write.js';
+import { changeProfile } from '../settings/index.js';
 
-export const rename = typedName => (dispatch, getState) => {
-  const displayName = typedName.replace(/\s+/g, ' ').trim();
-  const profile = { ...getState().records.profile.profile, id: 'profile', displayName };
-  return dispatch(write({ put: { profile: [profile] } }));
-};
+export const rename = typed => changeProfile({ displayName: typed.replace(/\s+/g, ' ').trim() });

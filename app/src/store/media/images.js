@@ -2,8 +2,8 @@ import { IMAGE_TYPES, MAX_IMAGE_BYTES, Refusal } from '@tercet/core';
 import { byteLength } from 'base64-js';
 import { v4 as uuid } from 'uuid';
 import { storedImagesQuery, uploadImage } from '../../api/media.js';
+import { changeQueued } from '../records/recordsSlice.js';
 import { write } from '../records/write.js';
-import { countOutbox } from '../sync/countOutbox.js';
 import { avatarLoaded, imagesListed } from './mediaSlice.js';
 
 // Too large, over the quota, or not an image.
@@ -51,5 +51,8 @@ export const deleteProgressImages =
   async (dispatch, _getState, { db, backend }) => {
     await backend.delete('/media/progress');
     await db.images.removeAll('progress');
-    await Promise.all([dispatch(countOutbox()), dispatch(listStoredImages())]);
+    // There is room now for a photo that was refused.
+    await db.images.requeueRefused();
+    dispatch(changeQueued());
+    await dispatch(listStoredImages());
   };

@@ -42,5 +42,4 @@ export const requeueRefused =
       for (const entry of await db.outbox.readRefused()) {
         await db.outbox.replace(entry.id, await asItStands(entry, getState().records, db));
       }
-      for (const { id } of await db.images.list('refused')) await db.images.mark(id, 'unsent');
     });

@@ -41,8 +41,11 @@ const syncerOf = weakMapMemoize(dispatch => {
 export const syncNow = () => dispatch => syncerOf(dispatch)();
 
 /** Also offers the server again what it has refused. */
-export const syncEverything = () => async dispatch => {
-  await dispatch(requeueRefused());
-  await dispatch(countOutbox());
-  if (!(await dispatch(syncNow()))) throw new Refusal('serverUnreachable');
-};
+export const syncEverything =
+  () =>
+  async (dispatch, _getState, { db }) => {
+    await db.images.requeueRefused();
+    await dispatch(requeueRefused());
+    await dispatch(countOutbox());
+    if (!(await dispatch(syncNow()))) throw new Refusal('serverUnreachable');
+  };
