@@ -14,10 +14,10 @@ import { selectIsPremium } from '../../app/src/store/premium/index.js';
 import { useRemembered } from './useRemembered.js';
 
 const OUTCOMES = [
-  { value: 'purchased', label: 'Succeeds' },
-  { value: 'failed', label: 'Fails' },
+  { value: 'purchased', label: 'Is paid' },
+  { value: 'failed', label: 'Is declined' },
   { value: 'pending', label: 'Stays pending' },
-  { value: 'cancelled', label: 'Is cancelled' },
+  { value: 'cancelled', label: 'Is abandoned' },
 ];
 
 export function BillingSection() {
