@@ -1,6 +1,6 @@
 import { goal as goalSchema } from '../model/planRecords.js';
 import { Refusal } from '../model/Refusal.js';
-import { goalProblems, refuseIfBlocked } from './goal/problems.js';
+import { goalProblems, rangeProblems, refuseIfBlocked } from './goal/problems.js';
 import { planNotices } from './planNotices.js';
 import { inCalendarOrder } from './records.js';
 import { phasesOf } from './season/phases.js';
@@ -12,8 +12,9 @@ export function generatePlan(goal, today, options = {}) {
   const { planId = 'plan', createdAt = `${today}T00:00:00.000Z` } = options;
   const plan = { ...goal, id: planId, startDate: today, status: 'active', createdAt };
   const tuneUps = goal.tuneUps ?? [];
-  refuseIfBlocked(goalProblems(goal, today));
+  refuseIfBlocked(rangeProblems(goal, today));
   if (!goalSchema.safeParse(goal).success) throw new Refusal('goalIncomplete');
+  refuseIfBlocked(goalProblems(goal, today));
   refuseIfBlocked(tuneUpProblems(tuneUps, plan, today));
 
   const season = planSeason(plan, today);

@@ -13,7 +13,7 @@ export const problem = (field, code, values = {}) => ({ field, code, values, blo
 const warning = (field, code, values = {}) => ({ field, code, values, blocking: false });
 const isWithin = (value, { min, max }) => value >= min && value <= max;
 
-function rangeProblems({ raceDate, weeklyHours, sessionsPerWeek }, today) {
+export function rangeProblems({ raceDate, weeklyHours, sessionsPerWeek }, today) {
   const isCount = Number.isInteger(sessionsPerWeek) && isWithin(sessionsPerWeek, SESSIONS_PER_WEEK);
   return [
     raceDate &&
@@ -25,7 +25,7 @@ function rangeProblems({ raceDate, weeklyHours, sessionsPerWeek }, today) {
     sessionsPerWeek != null &&
       !isCount &&
       problem('sessionsPerWeek', 'sessionsOutOfRange', SESSIONS_PER_WEEK),
-  ];
+  ].filter(Boolean);
 }
 
 function availabilityProblems(goal) {

@@ -1,0 +1,152 @@
+import { intersection, range } from 'es-toolkit';
+import { A_MONDAY, ANY_DAY, planFor } from '../../../test/support/goals.js';
+import { minutesOf, runJumps, trainingWeeks } from '../../../test/support/planRules.js';
+import { addDays, weekdayOf } from '../../calendar/index.js';
+import { previewReschedule } from './previewReschedule.js';
+import { reschedulePlan } from './reschedulePlan.js';
+import { restartPlan } from './restartPlan.js';
+
+const A_THURSDAY = addDays(A_MONDAY, 31);
+
+const weeklyMinutes = result => trainingWeeks(result).map(minutesOf);
+const noticeOf = ({ notices }, code) => notices.find(notice => notice.code === code);
+const idsFrom = ({ sessions }, from) =>
+  sessions.filter(({ date }) => date >= from).map(({ id }) => id);
+const withCount = (result, sessionsPerWeek, options) =>
+  reschedulePlan(result, { sessionsPerWeek }, A_THURSDAY, options);
+
+test('going between 6 and 4 sessions, day after day, never shifts a minute', () => {
+  const original = planFor();
+  const last = range(40).reduce(
+    (result, day) =>
+      reschedulePlan(result, { sessionsPerWeek: day % 2 ? 6 : 4 }, addDays(A_MONDAY, day)),
+    original,
+  );
+  expect(weeklyMinutes(last)).toEqual(weeklyMinutes(original));
+});
+
+test('with fewer sessions, a triathlete rides the time that their runs cannot hold', () => {
+  const before = planFor({ type: 'half', weeks: 20, weeklyHours: 8, sessionsPerWeek: 8 });
+  const after = withCount(before, 4);
+  expect(weeklyMinutes(after)).toEqual(weeklyMinutes(before));
+  expect(runJumps(after)).toEqual([]);
+  expect(noticeOf(after, 'runsJump')).toBeUndefined();
+});
+
+test('a runner chooses between runs that jump and lighter weeks', () => {
+  const before = planFor({ type: 'run', raceDistanceM: 10000, sessionsPerWeek: 7 });
+  const [same, lighter] = [withCount(before, 3), withCount(before, 3, { lighter: true })];
+  const { minutes, limit } = noticeOf(same, 'runsJump').values;
+  expect(minutes).toBeGreaterThan(limit);
+  expect(weeklyMinutes(same)).toEqual(weeklyMinutes(before));
+  expect(runJumps(lighter)).toEqual([]);
+  expect(noticeOf(lighter, 'weeksLightened')).toBeDefined();
+});
+
+test('when the caps cannot hold a week, the lowest count that can is named', () => {
+  const before = planFor({
+    type: 'swim',
+    raceDistanceM: 5000,
+    weeklyHours: 10,
+    sessionsPerWeek: 9,
+  });
+  const { count } = noticeOf(withCount(before, 3), 'weeksShrink').values;
+  expect(count).toBe(5);
+  expect(weeklyMinutes(withCount(before, count)).slice(5)).toEqual(weeklyMinutes(before).slice(5));
+});
+
+test('more sessions than a week can fill keep its volume in fewer', () => {
+  const before = planFor({ type: 'sprint', weeklyHours: 2, sessionsPerWeek: 4 });
+  const after = withCount(before, 12);
+  expect(weeklyMinutes(after)).toEqual(weeklyMinutes(before));
+  expect(noticeOf(after, 'fewerSessions').values.wanted).toBe(12);
+});
+
+test('the preview shows the next whole week, with what is merged', () => {
+  const before = planFor();
+  const preview = previewReschedule(before, withCount(before, 4), A_THURSDAY);
+  expect(preview.monday).toBe(addDays(A_THURSDAY, 4));
+  expect([preview.before.length, preview.after.length]).toEqual([6, 4]);
+  expect(preview.afterS).toBe(preview.beforeS);
+  expect(preview.merged).toEqual([
+    { sport: 'swim', from: 2, to: 1 },
+    { sport: 'run', from: 2, to: 1 },
+  ]);
+});
+
+test('hard sessions that cannot be 48 hours apart become zone 3, and the athlete is told', () => {
+  const before = planFor({ type: 'bike', raceDistanceM: 100000, sessionsPerWeek: 3 });
+  const after = reschedulePlan(before, { sportDays: { bike: [2, 3, 6] } }, A_THURSDAY);
+  const { downgraded } = previewReschedule(before, after, A_THURSDAY);
+  expect(noticeOf(after, 'hardDowngraded').values.count).toBe(downgraded.length);
+  for (const { intensity, blocks } of downgraded) {
+    expect([
+      intensity,
+      blocks
+        .map(({ zone }) => zone)
+        .sort()
+        .pop(),
+    ]).toEqual(['moderate', 'Z3']);
+  }
+});
+
+describe('a session moved by hand', () => {
+  const before = planFor({ sessionsPerWeek: 4 });
+  const friday = addDays(A_THURSDAY, 8);
+  const swim = before.sessions.find(
+    each => each.sport === 'swim' && each.date > addDays(friday, -5),
+  );
+  const options = { fixed: [{ ...swim, date: friday, status: 'planned' }] };
+  const changed = changes => reschedulePlan(before, changes, A_THURSDAY, options);
+
+  test('stays on its day, and counts in its week', () => {
+    const after = changed({ sessionsPerWeek: 5 });
+    const [week] = trainingWeeks(after, A_THURSDAY);
+    expect(week.filter(session => session.sport === 'swim')).toEqual([{ ...swim, date: friday }]);
+    expect(week).toHaveLength(5);
+    expect(weeklyMinutes(after)).toEqual(weeklyMinutes(before));
+    expect(after.released).toEqual([]);
+  });
+
+  test.each([{ restDay: weekdayOf(friday) }, { sportDays: { ...ANY_DAY, swim: [2] } }])(
+    'is planned afresh once %j rules its day out',
+    changes => {
+      const after = changed(changes);
+      expect(after.released).toEqual([swim.id]);
+      expect(idsFrom(after, A_THURSDAY)).not.toContain(swim.id);
+    },
+  );
+});
+
+test('new sessions take no earlier id, not even one that another phone gave out', () => {
+  const before = planFor();
+  const elsewhere = withCount(before, 5).sessions.find(({ date }) => date >= A_THURSDAY);
+  const fixed = [{ ...elsewhere, date: addDays(A_THURSDAY, 20), status: 'planned' }];
+  const ids = idsFrom(withCount(before, 5, { fixed }), A_THURSDAY);
+  expect(intersection(ids, [elsewhere.id, ...idsFrom(before, A_MONDAY)])).toEqual([]);
+});
+
+test('a race date too close is refused, but other changes are taken up to the last day', () => {
+  const before = planFor();
+  const lastWeek = addDays(before.plan.raceDate, -5);
+  expect(() => reschedulePlan(before, { raceDate: addDays(lastWeek, 9) }, lastWeek)).toThrow(
+    'raceDateOutOfRange',
+  );
+  expect(reschedulePlan(before, { restDay: 3 }, lastWeek).plan.restDay).toBe(3);
+});
+
+describe('a restart', () => {
+  const before = planFor();
+
+  test('begins with Base again when there is time for all four phases', () => {
+    const after = restartPlan(before, { weeklyHours: 3 }, A_THURSDAY);
+    expect(after.phases[0]).toMatchObject({ name: 'base', startDate: A_THURSDAY });
+    expect(weeklyMinutes(after)[0]).toBe(180);
+  });
+
+  test('joins the old phases near the race, and is refused after it', () => {
+    const on = days => restartPlan(before, { weeklyHours: 3 }, addDays(before.plan.raceDate, days));
+    expect(on(-20).phases).toEqual(before.phases);
+    expect(() => on(1)).toThrow('raceIsOver');
+  });
+});

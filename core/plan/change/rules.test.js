@@ -1,0 +1,96 @@
+import fc from 'fast-check';
+import {
+  anyAthlete,
+  anyChange,
+  anyShare,
+  forAll,
+  plainAthlete,
+  plainChange,
+} from '../../../test/support/goals.js';
+import {
+  minutesOf,
+  runJumps,
+  scheduleBreaches,
+  trainingWeeks,
+  volumeBreaches,
+} from '../../../test/support/planRules.js';
+import { addDays, daysBetween } from '../../calendar/index.js';
+import { generatePlan } from '../generatePlan.js';
+import { changeProblems } from './changeProblems.js';
+import { previewReschedule } from './previewReschedule.js';
+import { reschedulePlan } from './reschedulePlan.js';
+import { restartPlan } from './restartPlan.js';
+
+function underWay({ goal, today }, share) {
+  const day = Math.floor(daysBetween(today, goal.raceDate) * share);
+  return { before: generatePlan(goal, today), today: addDays(today, day) };
+}
+
+const pastOf = ({ sessions }, today) => JSON.stringify(sessions.filter(({ date }) => date < today));
+const tells = ({ notices }, code) => notices.some(notice => notice.code.startsWith(code));
+
+test('any change keeps the past and the rules, and says what else it could not keep', () =>
+  forAll(anyAthlete, anyChange, anyShare, (athlete, changes, share) => {
+    const { before, today } = underWay(athlete, share);
+    fc.pre(!changeProblems(before.plan, changes, today).some(problem => problem.blocking));
+    const after = reschedulePlan(before, changes, today);
+    const [had, has] = [before, after].map(result => trainingWeeks(result, today));
+
+    expect(pastOf(after, today)).toBe(pastOf(before, today));
+    expect(scheduleBreaches(after, today)).toEqual([]);
+    expect(tells(after, 'runsJump') ? [] : runJumps(after, today)).toEqual([]);
+    has.forEach((week, index) => {
+      const kept = minutesOf(week) / minutesOf(had[index]);
+      expect(kept).toBeLessThanOrEqual(1);
+      expect(kept >= 0.95 || tells(after, 'weeksShrink')).toBe(true);
+      expect(week.length === after.plan.sessionsPerWeek || tells(after, 'fewerSessions')).toBe(
+        true,
+      );
+    });
+    expect(previewReschedule(before, after, today).notices).toBe(after.notices);
+  }));
+
+test('lighter weeks never let a run jump', () =>
+  forAll(plainAthlete, plainChange, anyShare, (athlete, changes, share) => {
+    const { before, today } = underWay(athlete, share);
+    const after = reschedulePlan(before, changes, today, { lighter: true });
+    expect(runJumps(after)).toEqual([]);
+    expect(tells(after, 'runsJump')).toBe(false);
+  }));
+
+test('sessions done or skipped stay as they are, and the others keep their distance', () =>
+  forAll(plainAthlete, plainChange, anyShare, (athlete, { sessionsPerWeek }, share) => {
+    const { before, today } = underWay(athlete, share);
+    const done = before.sessions.filter(({ date }, index) => date >= today && index % 5 === 0);
+    const fixed = done.map(session => ({ ...session, status: 'done' }));
+    const after = reschedulePlan(before, { sessionsPerWeek }, today, { fixed });
+    expect(done.filter(session => !after.sessions.includes(session))).toEqual([]);
+    expect(scheduleBreaches(after, today)).toEqual([]);
+  }));
+
+test('a new race date keeps every rule', () =>
+  forAll(plainAthlete, anyShare, anyShare, (athlete, share, distance) => {
+    const { before, today } = underWay(athlete, share);
+    const raceDate = addDays(today, 28 + Math.round(distance * 200));
+    const after = reschedulePlan(before, { raceDate }, today);
+    const firstNewWeek = trainingWeeks(after).length - trainingWeeks(after, today).length + 1;
+    expect(pastOf(after, today)).toBe(pastOf(before, today));
+    expect(after.phases[3].endDate).toBe(raceDate);
+    expect([
+      ...scheduleBreaches(after, today),
+      ...runJumps(after, today),
+      ...volumeBreaches(after, Math.max(firstNewWeek, 2)),
+    ]).toEqual([]);
+  }));
+
+test('a restart on any day keeps the rules, and starts from the hours given', () =>
+  forAll(anyAthlete, anyShare, anyShare, (athlete, share, fitness) => {
+    const { before, today } = underWay(athlete, share);
+    const weeklyHours = 12 * fitness;
+    const after = restartPlan(before, { weeklyHours }, today);
+    expect(pastOf(after, today)).toBe(pastOf(before, today));
+    expect([...scheduleBreaches(after, today), ...runJumps(after, today)]).toEqual([]);
+    expect(minutesOf(trainingWeeks(after, today)[0] ?? [])).toBeLessThanOrEqual(
+      Math.max(60 * weeklyHours + 0.01, 25 * after.plan.sessionsPerWeek),
+    );
+  }));
