@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import {
   MIN_SESSION_S,
   easeWorkout,
@@ -9,8 +10,11 @@ import {
 } from '../workouts/index.js';
 import { hindranceOn } from './timeOff.js';
 
-const resized = (session, durationS) =>
-  durationS === session.plannedDurationS ? session : resizeWorkout(session, durationS);
+// Building workouts is most of the work of deriving a season, and few change from tap to tap.
+const sizesOf = memoize(session => memoize(durationS => resizeWorkout(session, durationS)), {
+  cache: new WeakMap(),
+});
+const resized = (session, durationS) => sizesOf(session)(durationS);
 
 /**
  * Rounds the sessions of a comeback so that they add up to their share. Half of a short session is
@@ -40,9 +44,12 @@ function afterTimeOff({ comebackSteps, roundComeback }, { coached, excused }) {
   if (!step || excused) return undefined;
   if (coached.tuneUpId) return { coached, excused: 'comeback' };
   const lengthS = roundComeback(step.share * coached.plannedDurationS);
-  if (!lengthS) return { coached, excused: 'comeback' };
-  const eased = resized(easeWorkout(coached, 'easy'), Math.min(lengthS, coached.plannedDurationS));
-  return { coached: eased, adjustment: 'comeback' };
+  const eased = easeWorkout(coached, 'easy');
+  if (!lengthS) return { coached: eased, excused: 'comeback' };
+  return {
+    coached: resized(eased, Math.min(lengthS, coached.plannedDurationS)),
+    adjustment: 'comeback',
+  };
 }
 
 /** `{coached, adjustment?, excused?}`: the session that the coach now asks for, and why. */

@@ -1,7 +1,13 @@
-import { memoize, sumBy } from 'es-toolkit';
+import { memoize, sumBy, windowed } from 'es-toolkit';
 import { daysBetween, mondayOf, weekdayOf } from '../calendar/index.js';
 import { sportsOfSession } from '../model/index.js';
-import { HARD_GAP_DAYS, MAX_SESSIONS_PER_DAY, dayLimitS, planWeeks } from '../plan/index.js';
+import {
+  HARD_GAP_DAYS,
+  MAX_SESSIONS_PER_DAY,
+  MAX_WEEKLY_GROWTH,
+  dayLimitS,
+} from '../plan/index.js';
+import { talliedWeeks } from './seasonSummary.js';
 import { hindranceOn } from './timeOff.js';
 
 const LONG_RUN_GAP_DAYS = 4;
@@ -20,6 +26,16 @@ const REFUSALS = {
   moveIntoTimeOff: ({ date, session, timeOff }) => hindranceOn(date, session, timeOff),
 };
 
+function steepensGrowth({ session: { plannedDurationS }, weeks, addsTo, takesFrom }) {
+  const shiftS = week => plannedDurationS * (Number(week === addsTo) - Number(week === takesFrom));
+  const afterS = week => week.plannedS + shiftS(week);
+  const loading = weeks.filter(week => week.kind === 'loading');
+  return windowed(loading, 2).some(
+    ([last, next]) =>
+      shiftS(next) > shiftS(last) && afterS(next) > MAX_WEEKLY_GROWTH * afterS(last),
+  );
+}
+
 const WARNINGS = {
   hardBeforeRace: ({ isHard, daysTo, plan }) => isHard && daysTo(plan.raceDate) < HARD_GAP_DAYS,
   hardTooClose: ({ isHard, daysTo, others }) =>
@@ -34,8 +50,9 @@ const WARNINGS = {
   longRunsTooClose: ({ session, daysTo, others }) =>
     isLongRun(session) &&
     others.some(each => isLongRun(each) && daysTo(each.date) <= LONG_RUN_GAP_DAYS),
-  addsToRecovery: ({ addsTo }) => addsTo === 'recovery',
-  addsToTaper: ({ addsTo }) => addsTo === 'taper',
+  steepWeek: steepensGrowth,
+  addsToRecovery: ({ addsTo }) => addsTo?.kind === 'recovery',
+  addsToTaper: ({ addsTo }) => addsTo?.kind === 'taper',
 };
 
 const broken = (rules, move) => Object.keys(rules).filter(code => rules[code](move));
@@ -45,23 +62,26 @@ const broken = (rules, move) => Object.keys(rules).filter(code => rules[code](mo
  * `{refusal, warnings}`, as codes.
  */
 export function moveJudge(session, { plan, sessions, timeOff, today }) {
-  const others = sessions.filter(
-    each => each.id !== session.id && ['planned', 'done'].includes(each.status),
-  );
+  // Time off can end early, and its sessions are then due again.
+  const isStanding = ({ status, excused, date }) =>
+    ['planned', 'done'].includes(status) || (excused && date >= today);
+  const others = sessions.filter(each => each.id !== session.id && isStanding(each));
   // A session that was eased for a comeback is hard again once it moves out of it.
   const isHard = session.prescribed.intensity === 'hard';
-  const weeks = planWeeks(plan);
+  const weeks = talliedWeeks(plan, sessions);
 
   return memoize(date => {
-    const move = { session, date, plan, timeOff, today, others, isHard };
+    const move = { session, date, plan, timeOff, today, others, isHard, weeks };
     const [refusal = null] = broken(REFUSALS, move);
     if (refusal) return { refusal, warnings: [] };
-    const monday = mondayOf(date);
+    const [origin, target] = [session.date, date].map(each =>
+      weeks.find(week => week.monday === mondayOf(each)),
+    );
     const warnings = broken(WARNINGS, {
       ...move,
       daysTo: other => Math.abs(daysBetween(date, other)),
       sameDay: others.filter(each => each.date === date),
-      addsTo: monday !== mondayOf(session.date) && weeks.find(w => w.monday === monday)?.kind,
+      ...(origin !== target && { takesFrom: origin, addsTo: target }),
     });
     return { refusal, warnings };
   });

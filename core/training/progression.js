@@ -10,7 +10,11 @@ const growthLimitS = levelS => Math.max(MAX_WEEKLY_GROWTH * levelS, levelS + DUR
 
 /** A week's volume before its own factor. */
 export function baseVolumeS({ kind, prescribedS }, { levelS, scale, holds }) {
-  if (kind === 'loading') return Math.min(prescribedS, holds ? levelS : growthLimitS(levelS));
+  if (kind === 'loading') {
+    // A rebuild around moved sessions can leave a dip in the prescription, which is no setback.
+    const fromS = Math.max(levelS, (scale * prescribedS) / MAX_WEEKLY_GROWTH);
+    return Math.min(prescribedS, holds ? fromS : growthLimitS(fromS));
+  }
   const share = kind === 'taper' ? Math.min(scale, 1) : scale;
   return prescribedS + roundToStepS(prescribedS * (share - 1));
 }

@@ -17,12 +17,11 @@ export function fixedSessions(derivedSessions, marks) {
 /** A plan's facts after a rebuild, without the marks of sessions that are gone. */
 export function withRebuild(facts, { plan, sessions, released }) {
   const kept = new Set(sessions.map(({ id }) => id).filter(id => !released.includes(id)));
-  const stored = keyBy(facts.sessions, session => session.id);
+
   return {
     ...facts,
     plan,
-    // A moved session stays stored in the week that prescribed it, whose volume the next builds on.
-    sessions: sessions.map(session => stored[session.id] ?? session),
+    sessions,
     marks: facts.marks.filter(mark => kept.has(mark.id) || isFinished(mark)),
   };
 }

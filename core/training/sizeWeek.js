@@ -35,13 +35,18 @@ function leewayOf({ plan, runLog }, slots, keepsTests) {
 export function sizeWeek(context, week, progress) {
   const { slots, adaptation } = week;
   const baseS = baseVolumeS(week, progress);
-  const leeway = leewayOf(context, slots, baseS >= LEAST_SHARE_FOR_TESTS * week.prescribedS);
+  const factor = adaptation?.factor ?? 1;
+  const leeway = leewayOf(
+    context,
+    slots,
+    factor * baseS >= LEAST_SHARE_FOR_TESTS * week.prescribedS,
+  );
 
   // Time that runs lose to their limit goes to no other session.
   const heldBackS = week.prescribedS - sumBy(leeway, each => each.durationS);
   const mostS = Math.max(baseS, week.prescribedS) - heldBackS;
   const before = fitDurations(leeway, Math.min(baseS, mostS));
-  const adaptedS = adaptedVolumeS(week, progress, sum(before), adaptation?.factor ?? 1);
+  const adaptedS = adaptedVolumeS(week, progress, sum(before), factor);
   const after = fitDurations(leeway, adaptedS);
 
   const lengths = adaptation?.keepOriginal ? before : after;

@@ -44,7 +44,7 @@ export const moveSession = (id, date) =>
   markSession(id, (session, state) => {
     const refusal = canMove(session) ? selectMoveJudge(state, session)(date).refusal : 'moveFixed';
     if (refusal) throw new Refusal(refusal);
-    return { movedTo: date === session.prescribed.date ? null : date, status: null };
+    return { movedTo: date, status: null };
   });
 
 const sourceIdsOf = activities => activities.flatMap(({ sources }) => sources.map(({ id }) => id));
