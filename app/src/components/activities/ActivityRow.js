@@ -7,7 +7,7 @@ import { Row, SportTile, Stack, Text } from '../ui/index.js';
 import { activityTitle } from './activityTitle.js';
 
 /** Opens the activity, unless `onPress` says otherwise. */
-export const ActivityRow = memo(function ActivityRow({ activity, onPress }) {
+export const ActivityRow = memo(function ActivityRow({ activity, dateStyle, onPress }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const format = useFormat();
@@ -19,7 +19,7 @@ export const ActivityRow = memo(function ActivityRow({ activity, onPress }) {
       testID="activity"
       leading={<SportTile sport={sport} size={40} />}
       title={activityTitle(activity, t)}
-      detail={`${format.date(activity.localDate)} · ${origins.join(' + ')}`}
+      detail={`${format.date(activity.localDate, dateStyle)} · ${origins.join(' + ')}`}
       chevron={false}
       onPress={onPress ?? (() => navigate('Activity', { activityId: activity.id }))}
     >

@@ -105,6 +105,7 @@ export default {
       optional: 'Optional',
       tooFast:
         '{{velocity}} wäre schneller als der Weltrekord. Prüfe Distanz und Dauer; so zählt es für keinen Rekord.',
+      check: 'Bitte prüfe: {{fields}}',
       saved: 'Aktivität gespeichert',
     },
     files: {

@@ -98,6 +98,7 @@ export default {
       optional: 'Optional',
       tooFast:
         '{{velocity}} would beat the world’s best. Check the distance and duration; as it is, it sets no record.',
+      check: 'Please check: {{fields}}',
       saved: 'Activity saved',
     },
     files: {

@@ -106,6 +106,7 @@ export default {
       optional: 'Facultatif',
       tooFast:
         '{{velocity}}, c’est mieux que le record du monde. Vérifiez la distance et la durée ; en l’état, aucun record ne sera retenu.',
+      check: 'À vérifier : {{fields}}',
       saved: 'Activité enregistrée',
     },
     files: {

@@ -11,7 +11,8 @@ import { useColors } from '../../../theme/index.js';
 import { useSpeedSeries } from './useSpeedSeries.js';
 import { isPaced, velocityAxis } from './velocityAxis.js';
 
-const TICK_STEPS_S = [1, 2, 5, 10, 15, 30, 60, 120, 240].map(minutes => minutes * MINUTE_S);
+const STANDSTILL_MPS = 0.3;
+const TICK_STEPS_S = [1, 2, 5, 10, 15, 20, 30, 60, 120, 240].map(minutes => minutes * MINUTE_S);
 
 function timeTicks(series) {
   const endS = series.at(-1).t;
@@ -32,7 +33,7 @@ function Curve({ sport, series, color, name }) {
   const stopped = t('activities.curve.stopped');
   const when = point => t('activities.curve.at', { time: format.clock(point.t) });
   const figureAt = point =>
-    y(point) ? format.velocity(point.v, sport) : { value: stopped, text: stopped };
+    point.v > STANDSTILL_MPS ? format.velocity(point.v, sport) : { value: stopped, text: stopped };
   return (
     <>
       <Figure
@@ -52,7 +53,7 @@ function Curve({ sport, series, color, name }) {
         x={point => point.t}
         xTicks={timeTicks(series)}
         formatX={seconds => format.duration(seconds).text}
-        lines={[{ key: 'velocity', y, color, area: true }]}
+        lines={[{ key: 'velocity', y, color, area: true, thin: true }]}
         describe={point => `${when(point)}, ${figureAt(point).text}`}
         selected={selected}
         onSelect={setSelected}

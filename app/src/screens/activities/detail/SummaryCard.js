@@ -2,25 +2,16 @@ import { MINUTE_S } from '@tercet/core';
 import { uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Figure,
-  FigureRow,
-  HeroCard,
-  Pill,
-  SportTile,
-  Stack,
-  Text,
-} from '../../../components/ui/index.js';
+import { Figure, HeroCard, Pill, SportTile, Stack, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { PALETTES } from '../../../theme/index.js';
 import { providerLook } from './providerLook.js';
 import { isPaced } from './velocityAxis.js';
 
-const HEADLINE_COUNT = 3;
 const colors = PALETTES.dark;
 
-/** `[name, figure]` for all that was measured, the most telling first. */
-function figuresOf(activity, format) {
+/** A figure for all that was measured, the most telling first. */
+function figuresOf(activity, t, format) {
   const { sport, distanceM, durationS, elapsedS, elevationM, avgPowerW, avgHr, calories } =
     activity;
   return Object.entries({
@@ -30,15 +21,27 @@ function figuresOf(activity, format) {
     load: { value: format.number(activity.tss) },
     power: avgPowerW && format.power(avgPowerW),
     heartRate: avgHr && format.heartRate(avgHr),
-    elevation: elevationM && format.elevation(elevationM),
-    calories: calories && format.calories(calories),
+    elevation: distanceM && sport !== 'swim' && format.elevation(elevationM),
+    calories: format.calories(calories),
     elapsed: elapsedS - durationS >= MINUTE_S && { value: format.clock(elapsedS) },
-  }).filter(([, figure]) => figure);
+  })
+    .filter(([, figure]) => figure)
+    .map(([name, figure]) => ({ ...figure, label: t(`activities.figures.${name}`) }));
 }
+
+const Cells = ({ figures, size, style }) => (
+  <View style={[styles.cells, style]}>
+    {figures.map(figure => (
+      <View key={figure.label} style={styles[size]}>
+        <Figure size={size} {...figure} />
+      </View>
+    ))}
+  </View>
+);
 
 export function SummaryCard({ activity }) {
   const { t } = useTranslation();
-  const figures = figuresOf(activity, useFormat());
+  const [lead, ...others] = figuresOf(activity, t, useFormat());
   const { sport, sources } = activity;
   const badges = uniq(sources.map(source => source.provider)).map(provider => (
     <View key={provider} testID="source-badge">
@@ -61,33 +64,17 @@ export function SummaryCard({ activity }) {
           {badges}
         </Stack>
       </Stack>
-      <FigureRow>
-        {figures.slice(0, HEADLINE_COUNT).map(([name, figure]) => (
-          <Figure key={name} label={t(`activities.figures.${name}`)} {...figure} />
-        ))}
-      </FigureRow>
-      {figures.length > HEADLINE_COUNT && (
-        <View style={styles.grid}>
-          {figures.slice(HEADLINE_COUNT).map(([name, figure]) => (
-            <View key={name} style={styles.cell}>
-              <Figure size="small" label={t(`activities.figures.${name}`)} {...figure} />
-            </View>
-          ))}
-        </View>
-      )}
+      <Figure size="large" {...lead} />
+      <Cells figures={others.slice(0, 2)} size="medium" />
+      <Cells figures={others.slice(2)} size="small" style={styles.divided} />
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
   badges: { flexShrink: 1 },
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: 12,
-    paddingTop: 16,
-    borderTopWidth: 1,
-    borderColor: colors.hairline,
-  },
-  cell: { minWidth: '33.3%', paddingRight: 8 },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12 },
+  divided: { paddingTop: 16, borderTopWidth: 1, borderColor: colors.hairline },
+  medium: { minWidth: '50%', paddingRight: 8 },
+  small: { minWidth: '33.3%', paddingRight: 8 },
 });

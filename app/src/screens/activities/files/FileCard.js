@@ -36,7 +36,7 @@ function SportQuestion({ leg, onAnswer }) {
   return (
     <View style={styles.question}>
       <Text>{compact(clues).join(' · ')}</Text>
-      <Chips label={t('activities.files.needsSport')} options={options} onChange={onAnswer} />
+      <Chips fill label={t('activities.files.needsSport')} options={options} onChange={onAnswer} />
     </View>
   );
 }
@@ -73,7 +73,7 @@ export const FileCard = memo(function FileCard({ item, onSport }) {
           <SportQuestion leg={item.leg} onAnswer={sport => onSport(item, sport)} />
         )}
         {activities.map(activity => (
-          <ActivityRow key={activity.id} activity={activity} />
+          <ActivityRow key={activity.id} activity={activity} dateStyle="dated" />
         ))}
       </Group>
     </View>

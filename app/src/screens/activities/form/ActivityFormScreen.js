@@ -1,7 +1,7 @@
 import { ACTIVITY_SPORTS } from '@tercet/core';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { Button, Chips, Field, Screen } from '../../../components/ui/index.js';
+import { Button, Chips, Field, Screen, Text } from '../../../components/ui/index.js';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard.js';
 import { useRun } from '../../../hooks/useRun.js';
 import { saveManualEntry } from '../../../store/activities/index.js';
@@ -28,10 +28,22 @@ export function ActivityFormScreen({ route, navigation }) {
   return (
     <Screen
       title={form.source ? t('activities.form.edit') : t('activities.form.add')}
-      footer={<Button label={t('common.save')} onPress={save} />}
+      footer={
+        <>
+          {form.faultyFields.length > 0 && (
+            <Text variant="caption" tone="danger" center>
+              {t('activities.form.check', {
+                fields: form.faultyFields.map(field => t(`activities.form.${field}`)).join(', '),
+              })}
+            </Text>
+          )}
+          <Button label={t('common.save')} onPress={save} />
+        </>
+      }
     >
       <Field label={t('activities.form.sport')}>
         <Chips
+          fill
           label={t('activities.form.sport')}
           options={sports}
           value={form.typed.sport}

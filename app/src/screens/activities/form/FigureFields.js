@@ -54,5 +54,5 @@ export function FigureFields({ form }) {
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexBasis: 150 },
+  half: { flexGrow: 1, flexBasis: 130 },
 });

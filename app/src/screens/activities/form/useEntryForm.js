@@ -35,6 +35,7 @@ export function useEntryForm({ sourceId, sport }) {
     entry,
     set,
     errorOf,
+    faultyFields: Object.keys(refusals).filter(field => checked.includes(field)),
     hasInput: !isEqual(omit(typed, ['sport']), omit(initial, ['sport'])),
     textField: field => ({
       value: typed[field],
