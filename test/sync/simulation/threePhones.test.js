@@ -1,4 +1,4 @@
-// SYNC_SEEDS=1000 npm run test:node -- threePhones
+// SYNC_SEEDS=1-1000 npm run test:node -- threePhones
 import { jest } from '@jest/globals';
 import { range } from 'es-toolkit';
 import { createRandom } from '../../../dev/athletes/random.js';
@@ -7,7 +7,8 @@ import { checkOutcome } from './checks.js';
 import { takeAnyStep } from './steps.js';
 import { createWorld } from './world.js';
 
-const SEEDS = range(Number(process.env.SYNC_SEEDS ?? 6));
+const [firstSeed, lastSeed = firstSeed] = (process.env.SYNC_SEEDS ?? '1-6').split('-').map(Number);
+const SEEDS = range(firstSeed, lastSeed + 1);
 const STEPS = 120;
 
 const counts = {};
