@@ -45,11 +45,13 @@ export function perform({ sport, blocks }, ability, random, sampleS = 15) {
   const total = { timeS: 0, distanceM: 0, workJ: 0, beats: 0 };
 
   for (const { zone, still, ...stretch } of stretchesOf(sport, blocks)) {
-    const speedMps = still ? 0 : speedIn(sport, zone, ability) * random.around(form, 0.01);
-    const durationS = stretch.distanceM ? stretch.distanceM / speedMps : stretch.durationS;
-    const samples = Math.ceil(durationS / sampleS);
-    const stepS = durationS / samples;
-    for (let sample = 0; sample < samples; sample++) {
+    const aimMps = still ? 0 : speedIn(sport, zone, ability) * random.around(form, 0.01);
+    const durationS = Math.round(
+      stretch.distanceM ? stretch.distanceM / aimMps : stretch.durationS,
+    );
+    const speedMps = stretch.distanceM ? stretch.distanceM / durationS : aimMps;
+    for (let leftS = durationS; leftS > 0; leftS -= sampleS) {
+      const stepS = Math.min(leftS, sampleS);
       const slope = slopeAt(total.timeS);
       const ground = stretch.distanceM
         ? 1
@@ -59,7 +61,7 @@ export function perform({ sport, blocks }, ability, random, sampleS = 15) {
       total.distanceM += speedMps * ground * stepS;
       total.workJ += powerW * stepS;
       total.beats += (ability.lthrBpm * SHARES.hr[zone] - HR_BELOW_RUNNING[sport]) * stepS;
-      recording.timeS.push(Math.round(total.timeS));
+      recording.timeS.push(total.timeS);
       recording.distanceM.push(Math.round(total.distanceM * 10) / 10);
       recording.powerW.push(Math.round(powerW));
     }
@@ -70,7 +72,7 @@ export function perform({ sport, blocks }, ability, random, sampleS = 15) {
     sport,
     recording,
     avgHr,
-    durationS: Math.round(total.timeS),
+    durationS: total.timeS,
     distanceM: Math.round(total.distanceM) || null,
     elevationM: Math.round(random.around(total.distanceM * CLIMB_PER_M[sport], 0.5)) || null,
     avgPowerW: sport === 'bike' ? Math.round(total.workJ / total.timeS) : null,

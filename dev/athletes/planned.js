@@ -1,5 +1,6 @@
 // The sample athlete's plan, and what they made of it.
 import { addDays, generatePlan, mondayOf, sportsOfSession } from '@tercet/core';
+import { nameOf } from './routine.js';
 
 const WEEKS_DONE = 9;
 const WEEKS_IN_ALL = 20;
@@ -30,6 +31,13 @@ const loosely = (block, random) =>
     ? { ...block, durationS: random.around(block.durationS, 0.07) }
     : block;
 
+function kindOf(sport, { long, intensity }) {
+  if (sport === 'bike') return long ? 'longRide' : 'shortRide';
+  if (sport === 'swim') return 'swim';
+  if (long) return 'longRun';
+  return intensity === 'easy' ? 'easyRun' : 'fastRun';
+}
+
 /** An outing for most past sessions, and two for a brick. */
 export const outingsOf = (sessions, today, random) =>
   sessions
@@ -41,6 +49,7 @@ export const outingsOf = (sessions, today, random) =>
         order,
         test,
         sport,
+        name: leg > 0 ? 'Off the bike' : nameOf(kindOf(sport, session), random),
         followsOn: leg > 0,
         blocks: session.blocks
           .filter(block => (block.sport ?? sport) === sport)

@@ -9,16 +9,16 @@ const repeats = (repeat, block, restS) => ({ ...block, repeat, recovery: { durat
 const lengths = (distanceM, zone) => ({ distanceM, zone });
 
 const OUTINGS = {
-  easyRun: ['run', ['River loop', 'Easy before work', 'Park laps'], [steady(45)]],
+  easyRun: ['run', ['River loop', 'Vineyard trail', 'Park laps'], [steady(45)]],
   fastRun: [
     'run',
-    ['Track night', 'Tempo by the canal'],
+    ['On the track', 'Tempo by the canal'],
     [steady(15), repeats(4, steady(5, 'Z4'), 120), steady(10, 'Z1')],
   ],
   longRun: ['run', ['Forest long run', 'Sunday miles'], [steady(75)]],
   shortRide: [
     'bike',
-    ['Hill repeats', 'After-work loop'],
+    ['Back roads', 'Valley loop'],
     [steady(20), repeats(3, steady(10, 'Z3'), 240), steady(10, 'Z1')],
   ],
   longRide: [
@@ -28,7 +28,7 @@ const OUTINGS = {
   ],
   swim: [
     'swim',
-    ['Masters swim', 'Early lengths'],
+    ['Masters swim', 'Lido lengths'],
     [lengths(400, 'Z1'), repeats(7, lengths(200, 'Z3'), 20), lengths(200, 'Z1')],
   ],
   gym: ['strength', ['Gym'], [steady(40, 'Z1')]],
@@ -53,10 +53,12 @@ function scaled(block, factor) {
   return block.durationS ? { ...block, durationS: block.durationS * factor } : block;
 }
 
+export const nameOf = (kind, random) => random.oneOf(OUTINGS[kind][1]);
+
 export function outing(kind, random, factor = 1) {
-  const [sport, names, blocks] = OUTINGS[kind];
+  const [sport, , blocks] = OUTINGS[kind];
   const length = random.around(factor, 0.2);
-  return { sport, name: random.oneOf(names), blocks: blocks.map(block => scaled(block, length)) };
+  return { sport, name: nameOf(kind, random), blocks: blocks.map(block => scaled(block, length)) };
 }
 
 /** Exactly `count` outings over `days` days. The more there are, the shorter each is. */

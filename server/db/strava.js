@@ -1,3 +1,5 @@
+import { attempt } from 'es-toolkit';
+
 export const saveStravaState = (db, userId, state, expiresAt) =>
   db.query(
     `INSERT INTO strava_authorizations (user_id, state, expires_at) VALUES ($1, $2, $3)
@@ -44,13 +46,13 @@ export async function lockStravaGrant(client, cipher, userId) {
     [userId],
   );
   const [row] = rows;
-  return (
-    row && {
-      ...row,
-      refreshToken: cipher.decrypt(row.refreshToken),
-      accessToken: cipher.decrypt(row.accessToken),
-    }
-  );
+  if (!row) return null;
+  // Tokens stored under another encryption key are as good as refused: reconnecting mends it.
+  const [unreadable, tokens] = attempt(() => ({
+    refreshToken: cipher.decrypt(row.refreshToken),
+    accessToken: cipher.decrypt(row.accessToken),
+  }));
+  return { ...row, ...tokens, refused: row.refused || Boolean(unreadable) };
 }
 
 export const deleteStravaGrant = (db, userId) =>

@@ -86,6 +86,15 @@ test('only a refused refresh means expired', async () => {
   expect(await access()).not.toHaveProperty('accessToken');
 });
 
+test('tokens that no longer decrypt ask for a reconnection', async () => {
+  const { access, user } = await connected();
+  await server.pool.query(
+    'UPDATE strava_grants SET encrypted_refresh_token = $2 WHERE user_id = $1',
+    [user.id, Buffer.alloc(60)],
+  );
+  expect(await access()).toMatchObject({ status: 'expired' });
+});
+
 test('disconnecting revokes, and keeps the grant until it could', async () => {
   const { api, access, atStrava } = await connected();
   atStrava.outage = 503;

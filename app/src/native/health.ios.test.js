@@ -41,7 +41,9 @@ test("takes a ride's speed from its route on iOS 16, and frees every native obje
     date: new Date(Date.parse(RIDE.startAt) + second * 1000),
     speed: second ? 7 : -1,
   }));
-  const { speed } = await health.readRecordings(await readRide({ routes: [{ locations }] }));
+  const { speed } = await health.readRecordings(
+    await readRide({ samples: [], routes: [{ locations }] }),
+  );
   expect(speed).toEqual({ timeS: range(1, 12), speedMps: Array(11).fill(7) });
   expect(device.openProxies.size).toBe(0);
 });

@@ -27,13 +27,11 @@ export async function readRecordings(workout) {
     isReadable(type) ? (await queryQuantitySamples(type, { ...options, unit })).map(convert) : [];
 
   try {
-    return {
-      speed:
-        speedRecording(workout, await read(SPEED, 'm/s', toSample)) ??
-        speedRecording(workout, await routeSpeeds(proxy)),
-      distance: distanceRecording(workout, await read(DISTANCE, 'm', toStretch)),
-      power: powerRecording(workout, await read(POWER, 'W', toSample)),
-    };
+    const speed = speedRecording(workout, await read(SPEED, 'm/s', toSample));
+    const distance = distanceRecording(workout, await read(DISTANCE, 'm', toStretch));
+    const power = powerRecording(workout, await read(POWER, 'W', toSample));
+    if (speed || distance) return { speed, distance, power };
+    return { speed: speedRecording(workout, await routeSpeeds(proxy)), distance, power };
   } finally {
     proxy.dispose();
   }

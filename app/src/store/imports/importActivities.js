@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { removeSources } from '../activities/index.js';
 import { inTurn, resetConnection, tryStep } from './connection.js';
 import * as health from './health/importer.js';
@@ -17,7 +18,8 @@ const backfillStep = provider => (dispatch, getState) => {
 const backfill = provider => async (dispatch, getState) => {
   if (selectIsAtWork(getState(), 'backfill', provider)) return;
   dispatch(workBegan({ stage: 'backfill', provider }));
-  while (await dispatch(tryStep(provider, backfillStep(provider))));
+  // The pause lets the screen draw and answer taps.
+  while (await dispatch(tryStep(provider, backfillStep(provider)))) await delay(0);
   dispatch(workEnded({ stage: 'backfill', provider }));
 };
 

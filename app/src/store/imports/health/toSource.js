@@ -1,6 +1,6 @@
 import { sourceId, summariseRecording } from '@tercet/core';
 import dayjs from 'dayjs';
-import { compact } from 'es-toolkit';
+import { compact, maxBy, memoize } from 'es-toolkit';
 import { label, measured } from '../../../api/providerValues.js';
 
 const externalIdOf = ({ workoutId, leg }) => (leg == null ? workoutId : `${workoutId}#${leg}`);
@@ -30,13 +30,15 @@ export function toSource(workout) {
   };
 }
 
-/** A health store keeps each sensor on its own time axis. Measured distance beats summed speed. */
+/**
+ * A health store keeps each sensor on its own time axis. Measured distance gives truer best efforts
+ * than summed speed; the curve comes from whichever was sampled more often.
+ */
 export function summariseRecordings(sport, { speed, distance, power }) {
-  const summaries = compact([distance ?? speed, power]).map(recording =>
-    summariseRecording({ sport, ...recording }),
-  );
+  const summarise = memoize(recording => recording && summariseRecording({ sport, ...recording }));
+  const finest = maxBy(compact([distance, speed]), ({ timeS }) => timeS.length);
   return {
-    speedSeries: summaries[0]?.speedSeries ?? [],
-    bests: Object.assign({}, ...summaries.map(({ bests }) => bests)),
+    speedSeries: summarise(finest)?.speedSeries,
+    bests: { ...summarise(distance ?? speed)?.bests, ...summarise(power)?.bests },
   };
 }
