@@ -1,6 +1,6 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button, Chips, EmptyState, IconButton, Screen } from '../../components/ui/index.js';
@@ -9,13 +9,13 @@ import { selectHasProgress } from '../../store/progress/index.js';
 import { Analyses } from './analyses/Analyses.js';
 import { Overview } from './overview/Overview.js';
 
-const VIEWS = { overview: Overview, analyses: Analyses };
+const VIEWS = { overview: memo(Overview), analyses: memo(Analyses) };
 
 export function ProgressScreen({ navigation }) {
   const { t } = useTranslation();
   const newPlan = useNewPlan();
   const [view, setView] = useState('overview');
-  const Cards = VIEWS[view];
+  const Cards = VIEWS[useDeferredValue(view)];
 
   if (!useSelector(selectHasProgress)) {
     return (

@@ -1,78 +1,44 @@
-import { useNavigation } from '@react-navigation/native';
 import Trophy from 'lucide-react-native/icons/trophy';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
-import { Figure, SportTile, Stack, Text, Touchable } from '../../../components/ui/index.js';
-import { recordFigure } from '../../../format/recordFigure.js';
-import { useFormat } from '../../../hooks/useFormat.js';
+import { ActivityIndicator } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Stack, Text } from '../../../components/ui/index.js';
 import { selectPersonalRecords } from '../../../store/activities/index.js';
-import { RADIUS, themedStyles, useColors } from '../../../theme/index.js';
+import { prepareHistory } from '../../../store/progress/index.js';
+import { useColors } from '../../../theme/index.js';
 import { ProgressCard } from '../ProgressCard.js';
-import { gainText } from './gainText.js';
+import { RecordTile } from './RecordTile.js';
 
 const TERMS = ['records'];
 
-function RecordTile({ record }) {
+function Records() {
   const { t } = useTranslation();
-  const format = useFormat();
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const { metric, sport, value, localDate, history } = record;
+  const records = useSelector(selectPersonalRecords);
+  if (records.length === 0) return <Text tone="second">{t('progress.records.none')}</Text>;
   return (
-    <Touchable style={styles.tile} onPress={() => navigation.navigate('Record', { metric })}>
-      <Stack row gap={4} justify="space-between">
-        <SportTile sport={sport} size={28} />
-        {history.length > 1 && (
-          <Text variant="rowTitle" tone="success">
-            {gainText(format, metric, value, history.at(-2).value)}
-          </Text>
-        )}
-      </Stack>
-      <Stack gap={2}>
-        <Figure
-          size="small"
-          label={t(`records.${metric}`)}
-          {...recordFigure({ metric, value }, format)}
-        />
-        <Text variant="caption" tone="second">
-          {format.date(localDate, 'dated')}
-        </Text>
-      </Stack>
-    </Touchable>
+    <Stack row wrap gap={8} align="stretch">
+      {records.map(record => (
+        <RecordTile key={record.metric} record={record} />
+      ))}
+    </Stack>
   );
 }
 
 export function RecordsCard() {
   const { t } = useTranslation();
   const colors = useColors();
-  const records = useSelector(selectPersonalRecords);
+  const dispatch = useDispatch();
+  const [isReady, setIsReady] = useState(false);
+  const title = t('progress.records.title');
+
+  useEffect(() => {
+    dispatch(prepareHistory()).finally(() => setIsReady(true));
+  }, [dispatch]);
+
   return (
-    <ProgressCard
-      icon={Trophy}
-      tint={colors.warning}
-      title={t('progress.records.title')}
-      terms={TERMS}
-    >
-      {records.length > 0 ? (
-        <Stack row wrap gap={8} align="stretch">
-          {records.map(record => (
-            <RecordTile key={record.metric} record={record} />
-          ))}
-        </Stack>
-      ) : (
-        <Text tone="second">{t('progress.records.none')}</Text>
-      )}
+    <ProgressCard icon={Trophy} tint={colors.warning} title={title} terms={TERMS}>
+      {isReady ? <Records /> : <ActivityIndicator aria-label={title} color={colors.secondText} />}
     </ProgressCard>
   );
 }
-
-const useStyles = themedStyles(colors => ({
-  tile: {
-    flexGrow: 1,
-    flexBasis: '40%',
-    gap: 10,
-    padding: 12,
-    borderRadius: RADIUS.field,
-    backgroundColor: colors.inset,
-  },
-}));
