@@ -29,7 +29,7 @@ test.each(range(1, MIGRATIONS.length + 1))(
     const db = await openAccountDatabase(driver, 'athlete');
     expect(await db.readRecords('profile')).toEqual([{ id: 'profile', units: 'imperial' }]);
     expect(await db.outbox.readOldest()).toEqual([{ id: 'entry', remove: { test: ['1'] } }]);
-    expect(await db.images.list('unsent')).toEqual([{ id: 'photo' }]);
+    expect(await db.images.list('unsent')).toEqual([{ id: 'photo', purpose: 'avatar' }]);
     expect(await db.readLocalValues()).toEqual({ syncPosition: { cursor: 7 } });
   },
 );

@@ -3,7 +3,7 @@ import { imageStatement } from './changeStatements.js';
 /** Images that wait to be uploaded, and this phone's copy of the avatar. */
 export const imagesIn = ({ query, batch }) => ({
   read: async id => (await query('SELECT * FROM images WHERE id = ?', [id]))[0],
-  list: state => query('SELECT id FROM images WHERE state = ? ORDER BY rowid', [state]),
+  list: state => query('SELECT id, purpose FROM images WHERE state = ? ORDER BY rowid', [state]),
   keepCopy: image => batch([imageStatement(image, 'sent')]),
 
   mark: (id, state) =>

@@ -14,9 +14,11 @@ export const countOutbox =
         db.outbox.readRefused(),
         db.images.list('refused'),
       ]);
+      // A new photo is an entry and an image, but one change to the athlete.
+      const isOwnChange = image => image.purpose !== 'avatar' || unsentCount === 0;
       dispatch(
         outboxCounted({
-          unsentCount: unsentCount + unsentImages.length,
+          unsentCount: unsentCount + unsentImages.filter(isOwnChange).length,
           refusedCount: refused.length + refusedImages.length,
           refusedKinds: uniq([...refused.flatMap(kindsOf), ...refusedImages.map(() => 'image')]),
         }),
