@@ -55,12 +55,15 @@ test('a hidden refusal shows as an empty store, and the history comes once it is
   expect(phone.activities()).toHaveLength(3);
 });
 
-test('denied access leaves the switch off, or shows as an error once it is on', async () => {
+test('denied access leaves the switch off until it is allowed, and is an error later', async () => {
   phone.health.access.set('denied');
   await phone.connect('health');
   expect(connection()).toEqual({ status: 'disconnected', problem: 'healthDenied' });
+  await phone.sync();
+  expect(connection().status).toBe('disconnected');
   phone.health.access.set('granted');
-  await phone.connect('health');
+  await phone.sync();
+  expect(connection().status).toBe('connected');
   phone.health.access.set('denied');
   await phone.sync();
   expect(connection()).toMatchObject({ status: 'error', problem: 'healthDenied' });

@@ -47,7 +47,8 @@ export const importRecent =
   () =>
   async (dispatch, getState, { health, clock }) => {
     const connection = selectConnection(getState(), 'health');
-    if (!isOn(connection)) return;
+    // An athlete who was sent to the settings, and allowed access there, needn't switch on again.
+    if (!isOn(connection) && connection.problem !== 'healthDenied') return;
     const now = clock.now();
     const since = connection.foundAt
       ? dayjs(connection.foundAt).subtract(REREAD_DAYS, 'day')
