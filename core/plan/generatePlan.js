@@ -1,6 +1,4 @@
-import { goal as goalSchema } from '../model/planRecords.js';
-import { Refusal } from '../model/Refusal.js';
-import { goalProblems, rangeProblems, refuseIfBlocked } from './goal/problems.js';
+import { goalProblems, refuseIfBlocked, refuseIfMalformed } from './goal/problems.js';
 import { planNotices } from './planNotices.js';
 import { inCalendarOrder } from './records.js';
 import { phasesOf } from './season/phases.js';
@@ -12,8 +10,7 @@ export function generatePlan(goal, today, options = {}) {
   const { planId = 'plan', createdAt = `${today}T00:00:00.000Z` } = options;
   const plan = { ...goal, id: planId, startDate: today, status: 'active', createdAt };
   const tuneUps = goal.tuneUps ?? [];
-  refuseIfBlocked(rangeProblems(goal, today));
-  if (!goalSchema.safeParse(goal).success) throw new Refusal('goalIncomplete');
+  refuseIfMalformed(goal, today);
   refuseIfBlocked(goalProblems(goal, today));
   refuseIfBlocked(tuneUpProblems(tuneUps, plan, today));
 

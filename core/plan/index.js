@@ -3,7 +3,8 @@ export { previewReschedule } from './change/previewReschedule.js';
 export { reschedulePlan } from './change/reschedulePlan.js';
 export { restartPlan } from './change/restartPlan.js';
 export { generatePlan } from './generatePlan.js';
-export { defaultSessionsPerWeek, goalProblems } from './goal/problems.js';
+export { defaultSessionsPerWeek } from './goal/defaults.js';
+export { goalProblems } from './goal/problems.js';
 export {
   dayLimitS,
   HARD_GAP_DAYS,

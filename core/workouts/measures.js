@@ -1,10 +1,11 @@
-import { clamp, sumBy } from 'es-toolkit';
+import { clamp, mapValues, sumBy } from 'es-toolkit';
 import { HOUR_S, MINUTE_S } from '../calendar/index.js';
 import { INTENSITIES } from '../model/vocabulary.js';
 import { ZONE_LOAD_FACTORS } from '../zones/loadFactors.js';
 
 // A minute above threshold takes more out of an athlete than a minute at it.
 const STRAIN = { Z1: 0, Z2: 0, Z3: 0, Z4: 1, Z5: 1.5, Z6: 2 };
+const LOAD = mapValues(ZONE_LOAD_FACTORS, factor => factor ** 2);
 const HARD_FROM_S = 8 * MINUTE_S;
 // A few brisk minutes leave a long session easy.
 const MODERATE_FROM = { share: 0.12, minS: 5 * MINUTE_S, maxS: 10 * MINUTE_S };
@@ -28,16 +29,16 @@ export const strainSeconds = block => block.repeat * block.durationS * STRAIN[bl
 
 /** How hard some blocks are, and the load that they score. */
 export function weighBlocks(blocks, sport, sessionS) {
-  const recoveryFactor = sport === 'swim' ? 0 : ZONE_LOAD_FACTORS.Z1;
+  const recoveryLoad = sport === 'swim' ? 0 : LOAD.Z1;
   let strainS = 0;
   let tempoS = 0;
   let loadS = 0;
   for (const block of blocks) {
     const workS = block.repeat * block.durationS;
-    strainS += strainSeconds(block);
+    strainS += workS * STRAIN[block.zone];
     if (block.zone === 'Z3') tempoS += workS;
-    loadS += workS * ZONE_LOAD_FACTORS[block.zone] ** 2;
-    if (block.recovery) loadS += block.repeat * block.recovery.durationS * recoveryFactor ** 2;
+    loadS += workS * LOAD[block.zone];
+    if (block.recovery) loadS += block.repeat * block.recovery.durationS * recoveryLoad;
   }
   const { share, minS, maxS } = MODERATE_FROM;
   const gentler = strainS + tempoS >= clamp(sessionS * share, minS, maxS) ? 'moderate' : 'easy';

@@ -2,10 +2,11 @@
 import { clamp } from 'es-toolkit';
 import { levelInSport } from '../zones/thresholds.js';
 import { buildWorkout } from './buildWorkout.js';
-import { MENUS, PLAIN_WORKOUTS, WORKOUTS } from './library/index.js';
+import { PLAIN_WORKOUTS, WORKOUTS } from './library/index.js';
 import {
   DURATION_STEP_S,
   floorToStepS,
+  LONGEST_LEARNERS_SWIM_S,
   MIN_SESSION_S,
   roundToStepS,
   SAFE_SWIM_M,
@@ -89,15 +90,17 @@ export function easeWorkout(session, intensity) {
 /** An easy session of another sport, as long as this one where that sport allows. */
 export function swapWorkoutSport(session, sport, plan) {
   const { long, downgraded, tuneUpId, ...place } = session;
-  const isLearner = sport === 'swim' && plan.longestRecent?.swimM < SAFE_SWIM_M;
-  return rebuilt(place, [isLearner && MENUS.swim.learn[0], PLAIN_WORKOUTS[sport]], {
-    durationS: allowedS({ sport }, session.plannedDurationS),
-    recipe: {
-      step: isLearner ? 0 : 2,
-      level: levelInSport(plan, sport),
-      pool: plan.pool,
-      raceZones: session.recipe.raceZones,
-    },
+  const level = levelInSport(plan, sport);
+  const learnsToSwim = sport === 'swim' && plan.longestRecent?.swimM < SAFE_SWIM_M;
+  const workouts = [
+    learnsToSwim && WORKOUTS.swimFirstLengths,
+    sport === 'run' && level === 'beginner' && WORKOUTS.runWalk,
+    PLAIN_WORKOUTS[sport],
+  ];
+  const longestS = learnsToSwim ? LONGEST_LEARNERS_SWIM_S : sessionCapS({ sport });
+  return rebuilt(place, workouts, {
+    durationS: Math.min(session.plannedDurationS, longestS),
+    recipe: { step: learnsToSwim ? 0 : 2, level, pool: plan.pool, raceZones: {} },
     intensity: 'easy',
   });
 }

@@ -19,7 +19,8 @@ const isRideOfBrick = ({ kind, sport }) => kind === 'leg' && sport === 'bike';
 /** The least warm-up and cool-down, in minutes. */
 function frameMinutes(workout, sessionS, tight) {
   if (isDemanding(workout)) return tight ? [8, 2] : [10, 5];
-  if (tight || sessionS <= 20 * MINUTE_S) return [3, 2];
+  const shortS = (workout.kind === 'leg' ? 10 : 20) * MINUTE_S;
+  if (tight || sessionS <= shortS) return [3, 2];
   return workout.sport === 'bike' && sessionS >= 60 * MINUTE_S ? [10, 5] : [5, 5];
 }
 
@@ -42,10 +43,11 @@ function leadUpToHardWork(workout, warmUpS, spareS, setting) {
 }
 
 function leadUp(workout, warmUpS, spareS) {
-  const blocks = warmUpS ? [gentle(workout, warmUpS, 'warmUp')] : [];
-  // A brick's ride has no cool-down to take the odd minutes, so they come before its set.
-  const oddS = isRideOfBrick(workout) ? spareS % DURATION_STEP_S : 0;
-  const beforeS = workout.steps.length ? floorToStepS(spareS * workout.setAt) + oddS : 0;
+  const hasSet = workout.steps.length > 0;
+  // A brick's ride has no cool-down to take the odd minutes, so its warm-up does.
+  const oddS = isRideOfBrick(workout) && hasSet ? spareS % DURATION_STEP_S : 0;
+  const blocks = warmUpS ? [gentle(workout, warmUpS + oddS, 'warmUp')] : [];
+  const beforeS = hasSet ? floorToStepS(spareS * workout.setAt) : 0;
   if (beforeS) blocks.push(steady(beforeS, workout.easyZone, 'main'));
   return blocks;
 }

@@ -1,6 +1,6 @@
 import { isUndefined, omitBy, range } from 'es-toolkit';
 import { addDays, dayNumber, MINUTE_S, mondayOf } from '../../calendar/index.js';
-import { refuseIfBlocked } from '../goal/problems.js';
+import { refuseIfBlocked, refuseIfMalformed } from '../goal/problems.js';
 import { SESSIONS_PER_WEEK, WORTHWHILE_SESSION_S } from '../limits.js';
 import { notice, readinessNotice } from '../planNotices.js';
 import { inCalendarOrder } from '../records.js';
@@ -77,8 +77,10 @@ function firstDateAffected(changes, changedTuneUps, today) {
 export function reschedulePlan(current, edits, today, { fixed = [], lighter = false } = {}) {
   const before = current.plan;
   const changes = omitBy(edits, isUndefined);
-  refuseIfBlocked(changeProblems(before, changes, today));
   const plan = { ...before, ...changes, revision: nextRevision(before, fixed) };
+  refuseIfMalformed(plan, today);
+  refuseIfBlocked(changeProblems(before, changes, today));
+
   const changedTuneUps = [...tuneUpsOnlyIn(plan, before), ...tuneUpsOnlyIn(before, plan)];
   const fromDate = firstDateAffected(changes, changedTuneUps, today);
   const sorted = sortOutSessions(current, plan, fromDate, fixed);

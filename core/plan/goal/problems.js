@@ -1,5 +1,5 @@
-import { clamp } from 'es-toolkit';
 import { daysBetween } from '../../calendar/index.js';
+import { goal as goalSchema } from '../../model/planRecords.js';
 import { Refusal } from '../../model/Refusal.js';
 import { isTriathlon, sportsOfPlan } from '../../model/vocabulary.js';
 import { allows, canHold, roomOf, usualDays } from '../rhythm/availability.js';
@@ -13,7 +13,7 @@ export const problem = (field, code, values = {}) => ({ field, code, values, blo
 const warning = (field, code, values = {}) => ({ field, code, values, blocking: false });
 const isWithin = (value, { min, max }) => value >= min && value <= max;
 
-export function rangeProblems({ raceDate, weeklyHours, sessionsPerWeek }, today) {
+function rangeProblems({ raceDate, weeklyHours, sessionsPerWeek }, today) {
   const isCount = Number.isInteger(sessionsPerWeek) && isWithin(sessionsPerWeek, SESSIONS_PER_WEEK);
   return [
     raceDate &&
@@ -73,18 +73,8 @@ export function refuseIfBlocked(problems) {
   if (blocking) throw new Refusal(blocking.code, blocking.values);
 }
 
-const USUAL_SESSIONS = {
-  sprint: { beginner: 5, intermediate: 6, advanced: 8 },
-  olympic: { beginner: 6, intermediate: 6, advanced: 9 },
-  half: { beginner: 6, intermediate: 8, advanced: 9 },
-  ironman: { beginner: 7, intermediate: 9, advanced: 10 },
-  run: { beginner: 3, intermediate: 5, advanced: 6 },
-  bike: { beginner: 3, intermediate: 4, advanced: 5 },
-  swim: { beginner: 3, intermediate: 4, advanced: 5 },
-};
-
-/** What such an athlete usually does, but no more than their hours fill at half an hour each. */
-export function defaultSessionsPerWeek({ type, level, weeklyHours = Infinity }) {
-  const usual = USUAL_SESSIONS[type]?.[level] ?? SESSIONS_PER_WEEK.min;
-  return clamp(Math.floor(weeklyHours * 2), SESSIONS_PER_WEEK.min, usual);
+/** Refuses a goal that no form could have made, before anything else tries to read it. */
+export function refuseIfMalformed(goal, today) {
+  if (goalSchema.safeParse(goal).success) return;
+  refuseIfBlocked([...rangeProblems(goal, today), problem('type', 'goalIncomplete')]);
 }

@@ -1,6 +1,7 @@
 import { A_MONDAY, aGoal, ANY_DAY, planFor } from '../../../test/support/goals.js';
 import { addDays } from '../../calendar/index.js';
-import { defaultSessionsPerWeek, goalProblems } from './problems.js';
+import { defaultSessionsPerWeek } from './defaults.js';
+import { goalProblems } from './problems.js';
 
 test.each([
   [{ raceDate: addDays(A_MONDAY, 27) }, 'raceDate', 'raceDateOutOfRange'],

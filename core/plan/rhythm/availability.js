@@ -34,6 +34,7 @@ export const usualDays = goal =>
 
 export const allows = (day, sport) => sport === 'strength' || day.sports.includes(sport);
 export const roomOf = days => sumBy(days, day => day.room);
+export const openDayCount = days => days.filter(day => day.room).length;
 
 /**
  * Whether the days have a place for each of these sessions, given by their sports. By Hall's

@@ -6,7 +6,7 @@ const FROWNS = {
   longRideInWeek: 40,
   longRunInWeek: 22,
   otherWeekendDay: 4,
-  fiveMinutesCut: 1.5,
+  fiveMinutesCut: 3,
   twoInADay: 12,
   sameSportTwice: 60,
   twoLongInADay: 40,
@@ -26,6 +26,7 @@ const FROWNS = {
   qualityAfterLong: 14,
   qualityBeforeLong: 9,
   workAfterLong: 2,
+  longRunBeforeLongRide: 12,
 };
 
 const SATURDAY = 6;
@@ -69,6 +70,7 @@ function nextDayFrown(first, second) {
   }
   if (!bothTire) return frown;
   if (first.isBig && second.role !== 'recovery') frown += FROWNS.workAfterLong;
+  if (first.isBig && isLongRide(second)) frown += FROWNS.longRunBeforeLongRide;
   if (first.isBig && second.isQuality) frown += FROWNS.qualityAfterLong;
   if (second.isBig && (first.isQuality || first.sport === 'strength')) {
     frown += FROWNS.qualityBeforeLong;
@@ -86,7 +88,7 @@ function twoDaysOnFrown(first, second) {
 /** The frown for a slot on a day, among the other slots of a week that repeats. */
 export function frownAt(athlete, slot, day, others) {
   let frown = cutFrown(slot.wishS, day);
-  if (slot.role === 'long') frown = 2 * frown + longDayFrown(athlete, slot, day.weekday);
+  if (slot.role === 'long') frown += longDayFrown(athlete, slot, day.weekday);
   for (let at = 0; at < others.length; at += 1) {
     const other = others[at];
     if (other === slot) continue;

@@ -4,8 +4,9 @@ import { athleteOf } from '../goal/athlete.js';
 import { usualDays } from '../rhythm/availability.js';
 import { weeklyRhythm } from '../rhythm/placement.js';
 import { tuneUpSessions } from '../tuneUps.js';
-import { comfortablePeakS } from '../week/wishes.js';
+import { repertoireOf } from '../week/menu.js';
 import { planWeek } from '../week/planWeek.js';
+import { comfortablePeakS } from '../week/wishes.js';
 import { Logbook } from './logbook.js';
 import { mondayOfDay } from './phases.js';
 import { growingVolume } from './volume.js';
@@ -26,6 +27,8 @@ export function planSeason(plan, fromDate, { kept = [], volumeOf = growingVolume
     days,
     fromDay: dayNumber(fromDate),
     logbook: new Logbook(athlete.firstDay),
+    repertoire: repertoireOf(athlete),
+    buildsOf: memoize(() => new Map()),
     rhythmOf: memoize(count => weeklyRhythm(athlete, days, count)),
   };
   const tuneUps = tuneUpSessions(athlete, fromDate, kept);

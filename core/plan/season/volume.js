@@ -9,10 +9,11 @@ const TAPER_SHARES = { short: [0.55, 0.7], long: [0.42, 0.65, 0.8] };
 // Race week's short sessions may hold less than that, but below this much the athlete goes stale.
 const LEAST_OF_TAPER = 0.7;
 const TAPER_SESSION_S = 20 * MINUTE_S;
-const TUNE_UP_WEEK_SHARE = 0.9;
+const EASED_WEEK_SHARE = 0.9;
 
 function loadingS({ startS }, week, { peakS, lastLoadingS }) {
   if (!lastLoadingS) return startS;
+  if (week.easesOff && lastLoadingS >= peakS) return roundToStepS(lastLoadingS * EASED_WEEK_SHARE);
   const evenRiseS = roundToStepS(Math.max(peakS - lastLoadingS, 0) / week.rises);
   return Math.min(lastLoadingS + evenRiseS, floorToStepS(lastLoadingS * MAX_WEEKLY_GROWTH));
 }
@@ -45,8 +46,8 @@ export function growingVolume(athlete, week, history) {
   }
   const wantedS = loadingS(athlete, week, history);
   if (tuneUpDays.some(day => day >= week.monday && day < week.monday + 7)) {
-    const easedS = roundToStepS(wantedS * TUNE_UP_WEEK_SHARE);
-    return { wantedS: easedS, leastS: roundToStepS(easedS * TUNE_UP_WEEK_SHARE) };
+    const easedS = roundToStepS(wantedS * EASED_WEEK_SHARE);
+    return { wantedS: easedS, leastS: roundToStepS(easedS * EASED_WEEK_SHARE) };
   }
   return { wantedS, leastS: Math.min(wantedS, plan.sessionsPerWeek * WORTHWHILE_SESSION_S) };
 }

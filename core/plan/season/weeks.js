@@ -1,6 +1,7 @@
 import { clamp, range } from 'es-toolkit';
 import { dateOfDay, dayNumber } from '../../calendar/index.js';
 import { PHASES } from '../../model/vocabulary.js';
+import { hasLongTaper } from '../goal/demands.js';
 import { isRecoveryNumber, mondayOfDay, phaseStartDays, weekNumber } from './phases.js';
 
 function kindOf(number, phase) {
@@ -12,7 +13,8 @@ function kindOf(number, phase) {
 /**
  * Every week from the plan's start to its race. `age` is the week's number since the athlete last
  * (re)started; `rises` counts the loading weeks from this one to the biggest; `progress` runs from
- * 0 to 1 over that climb, and `phaseProgress` over the week's phase.
+ * 0 to 1 over that climb, and `phaseProgress` over the week's phase. Between the biggest week and a
+ * short taper, a week `easesOff`.
  */
 export function seasonWeeks(plan) {
   const starts = [...phaseStartDays(plan), dayNumber(plan.raceDate) + 1];
@@ -34,17 +36,19 @@ export function seasonWeeks(plan) {
       phaseProgress: clamp((monday - starts[index]) / phaseDays, 0, 1),
       progress: 0,
       rises: 0,
+      easesOff: false,
     };
   });
 
   const loading = weeks.filter(week => week.kind === 'loading');
-  // Where Peak has room for it, the biggest week comes twice.
+  // Where Peak has room for it, the biggest week is its last but one.
   const summit = loading.length - (loading.at(-2)?.phase === 'peak' ? 1 : 0);
   let climbed = 0;
   for (const week of weeks) {
     if (week.kind === 'loading') climbed += 1;
     week.progress = clamp((climbed - 1) / Math.max(summit - 1, 1), 0, 1);
     week.rises = Math.max(summit - climbed + 1, 1);
+    week.easesOff = climbed > summit && !hasLongTaper(plan);
   }
   return weeks;
 }

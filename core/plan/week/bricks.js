@@ -14,9 +14,13 @@ function isBrickWeek({ plan }, { kind, phase, number, age }) {
 }
 
 /** Gives the week's longest suitable ride a run straight after it. Returns that run, if any. */
-export function addBrick(athlete, week, { slots, days, openS }) {
+export function addBrick(athlete, week, { slots, days, openS, standing }) {
   if (athlete.sports.length === 1 || !isBrickWeek(athlete, week)) return [];
-  if (isLearning(athlete, 'run', week)) return [];
+  if (
+    isLearning(athlete, 'run', week) ||
+    standing.some(session => session.tuneUpId || session.sport === 'brick')
+  )
+    return [];
   const rides = slots.filter(({ sport, role, index }) => {
     const day = days[index];
     return (

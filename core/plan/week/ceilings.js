@@ -1,7 +1,7 @@
 // The longest that each session may be. A week reaches for a higher ceiling only when it must.
-import { sumBy } from 'es-toolkit';
+import { clamp, sumBy } from 'es-toolkit';
 import { MINUTE_S } from '../../calendar/index.js';
-import { floorToStepS, MAX_SESSION_S } from '../../workouts/limits.js';
+import { floorToStepS, LONGEST_LEARNERS_SWIM_S, MAX_SESSION_S } from '../../workouts/limits.js';
 import { isLearning } from '../goal/athlete.js';
 import { RUN_LOOKBACK_DAYS, runLimitS } from '../limits.js';
 
@@ -11,7 +11,6 @@ const COMFORTABLE_MINUTES = {
   run: { long: 120, quality: 90, medium: 90, easy: 80, recovery: 45, sharpener: 50, runOff: 40 },
   strength: { easy: 40 },
 };
-const LONGEST_LEARNERS_SWIM_S = 40 * MINUTE_S;
 const LONGEST_RUN_OFF_S = 60 * MINUTE_S;
 const OTHER_RUNS_SHARE = 0.8;
 const SHORT_RUN_S = 30 * MINUTE_S;
@@ -62,17 +61,20 @@ export const CEILINGS = {
 
 /** Splits a day's time between its sessions by their wishes, leaving none below its least. */
 function shareDay(slots, limitS) {
+  let mostS = sumBy(slots, slot => slot.mostS);
+  if (mostS <= limitS) return;
+  let wishS = sumBy(slots, slot => slot.wishS);
+  let leastS = sumBy(slots, slot => slot.leastS);
   let leftS = limitS;
-  const queue = [...slots].sort((a, b) => a.wishS - b.wishS);
-  queue.forEach((slot, turn) => {
-    const rest = queue.slice(turn + 1);
-    const fairS = (leftS * slot.wishS) / (slot.wishS + sumBy(rest, other => other.wishS));
-    const unwantedS = leftS - sumBy(rest, other => other.mostS);
-    const freeS = leftS - sumBy(rest, other => other.leastS);
-    const shareS = Math.min(Math.max(floorToStepS(fairS), unwantedS), freeS);
-    slot.mostS = Math.max(slot.leastS, Math.min(slot.mostS, shareS));
+  for (const slot of slots.sort((a, b) => a.wishS - b.wishS)) {
+    const fairS = floorToStepS((leftS * slot.wishS) / wishS);
+    wishS -= slot.wishS;
+    mostS -= slot.mostS;
+    leastS -= slot.leastS;
+    const shareS = clamp(fairS, leftS - mostS, leftS - leastS);
+    slot.mostS = clamp(shareS, slot.leastS, slot.mostS);
     leftS -= slot.mostS;
-  });
+  }
 }
 
 /** Sets each slot's `mostS` under a ceiling, and returns the time that they hold together. */

@@ -17,7 +17,9 @@ const HARD_SESSIONS = {
 const BEGINNERS_QUALITY_SESSIONS = { base: 1, build: 2, peak: 2, taper: 1 };
 const MOST_TESTS = { beginner: 1, intermediate: 2, advanced: 2 };
 const HARD_SESSION_S = { min: 30 * MINUTE_S, max: 90 * MINUTE_S };
-// A sport's only session of the week, and a brick, are hard every other week at most.
+const LONGEST_HARD_BRICK_RIDE_S = 200 * MINUTE_S;
+const BIG_DAY_S = 150 * MINUTE_S;
+// A sport's only session of the week is hard every other week at most.
 const DAYS_BETWEEN_HARD_LONG = 10;
 const MOST_BORROWED_SHARE = 0.12;
 
@@ -27,15 +29,19 @@ function hardQuota({ plan, sports }, week, sessionCount) {
   return Math.min(quota, Math.max(1, Math.floor(sessionCount * share)));
 }
 
-const hardKey = slot => (slot.runOff ? 'brick' : slot.sport);
-
-/** The slots that could take hard work, the sport that has waited longest first. */
+/**
+ * The slots that could take hard work, the sport that has waited longest first. Before a short
+ * triathlon, the brick comes first of all and is the week's hard ride.
+ */
 function candidatesOf({ athlete, logbook }, week, { slots, days }) {
+  const racesOffTheBike =
+    week.phase === 'peak' &&
+    athlete.raceZones.run >= 'Z4' &&
+    slots.some(slot => slot.runOff && slot.durationS <= LONGEST_HARD_BRICK_RIDE_S);
   const lastHardWeek = slot => {
-    const day = logbook.lastHardDay[hardKey(slot)] ?? 0;
-    return Math.floor((day - week.monday) / 7);
+    if (racesOffTheBike && slot.sport === 'bike') return slot.runOff ? -Infinity : 0;
+    return Math.floor(((logbook.lastHardDay[slot.sport] ?? 0) - week.monday) / 7);
   };
-  const racesOffTheBike = week.phase === 'peak' && athlete.raceZones.run >= 'Z4';
   return slots
     .filter(
       slot =>
@@ -65,12 +71,17 @@ function borrowTime(slot, neededS, { slots, days, growthS }) {
   return true;
 }
 
-function suitsHardWork({ athlete, logbook }, week, slot) {
+function suitsHardWork({ athlete, logbook }, week, slot, slots) {
   if (!HARD_SESSIONS[levelInSport(athlete.plan, slot.sport)][week.phase]) return false;
-  if (slot.isQuality && !slot.runOff) return slot.durationS <= HARD_SESSION_S.max;
-  const daysSince = week.monday + slot.index - (logbook.lastHardDay[hardKey(slot)] ?? 0);
-  const fits = slot.runOff !== null || slot.durationS <= HARD_SESSION_S.max;
-  return fits && daysSince >= DAYS_BETWEEN_HARD_LONG;
+  if (slot.runOff) return true;
+  const followsBigDay = slots.some(
+    other => other.index === slot.index - 1 && other.durationS >= BIG_DAY_S,
+  );
+  if (slot.tires && followsBigDay) return false;
+  const daysSince = week.monday + slot.index - (logbook.lastHardDay[slot.sport] ?? 0);
+  return (
+    slot.durationS <= HARD_SESSION_S.max && (slot.isQuality || daysSince >= DAYS_BETWEEN_HARD_LONG)
+  );
 }
 
 /** Sets `effort` to test, hard, or downgraded where only the 48 hours keep a slot from being hard. */
@@ -99,7 +110,9 @@ function setHardEfforts(season, week, draft) {
   }
 
   const quota = hardQuota(athlete, week, draft.rhythm.length) - standing;
-  const suited = candidates.filter(slot => !slot.effort && suitsHardWork(season, week, slot));
+  const suited = candidates.filter(
+    slot => !slot.effort && suitsHardWork(season, week, slot, draft.slots),
+  );
   for (const slot of suited) if (chosen.length < quota) choose(slot, 'hard', HARD_SESSION_S.min);
   const crowdedOut = suited.filter(slot => !slot.effort && slot.isQuality && !isRested(slot));
   for (const slot of crowdedOut.slice(0, Math.max(quota - chosen.length, 0))) {

@@ -1,55 +1,43 @@
 // Fits the weekly rhythm to one calendar week, which may have begun, or hold a race.
-import { minBy, sortBy, sumBy, union, uniqBy } from 'es-toolkit';
-import { dayNumber } from '../../calendar/index.js';
-import { sportsOfSession } from '../../model/vocabulary.js';
+import { clamp, partition, union, uniqBy } from 'es-toolkit';
 import { MIN_SESSION_S } from '../../workouts/limits.js';
 import { SESSIONS_PER_WEEK } from '../limits.js';
-import { allows } from '../rhythm/availability.js';
+import { openDayCount } from '../rhythm/availability.js';
 import { bestDaysFor } from '../rhythm/placement.js';
 import { newSlot } from '../rhythm/slot.js';
+import { GENTLEST_FIRST, openerOn, quieten, reserveEve } from './quietDays.js';
+import { jobsLeft, slotOfSession } from './standing.js';
 
-const GENTLEST_FIRST = ['bike', 'swim', 'run'];
+const hasItsDay = (slot, days) => days[slot.index]?.room > 0;
 
-const openCount = days => sumBy(days, day => (day.room ? 1 : 0));
-
-function slotOfSession(athlete, session, week) {
-  const effort = session.intensity === 'easy' ? 'easy' : 'quality';
-  return newSlot(athlete, {
-    sport: sportsOfSession(session)[0],
-    role: session.long || session.tuneUpId ? 'long' : effort,
-    index: dayNumber(session.date) - week.monday,
-  });
+function raceWeekCount({ athlete, days: usual }, { days, rhythm }) {
+  const open = openDayCount(days);
+  // A triathlete keeps more of their sessions, since two sports can share a day.
+  const shared = athlete.sports.length > 1 && open > 2 ? 1 : 0;
+  const inProportion = Math.ceil((rhythm.length * open) / openDayCount(usual)) + shared;
+  return clamp(inProportion, Math.min(open, SESSIONS_PER_WEEK.min), rhythm.length);
 }
 
-/** The rhythm's slots whose job no standing session does. */
-function unserved(rhythm, standing) {
-  const left = [...rhythm];
-  for (const session of sortBy(standing, [({ role }) => Number(role !== 'long')])) {
-    const unlikeness = slot =>
-      8 * (slot.sport !== session.sport) +
-      4 * ((slot.role === 'long') !== (session.role === 'long')) +
-      2 * (slot.index !== session.index) +
-      (slot.role !== session.role);
-    if (left.length) left.splice(left.indexOf(minBy(left, unlikeness)), 1);
-  }
-  return left;
-}
-
-function countFor({ athlete, days: usual, fromDay }, days, rhythm, jobs, volume) {
-  const open = openCount(days);
-  if (days[6].number >= athlete.raceDay - 2) {
-    const inProportion = Math.ceil((rhythm.length * open) / openCount(usual));
-    return Math.min(Math.max(inProportion, Math.min(open, SESSIONS_PER_WEEK.min)), rhythm.length);
-  }
-  if (days[0].number >= fromDay) return jobs.length;
-  const toCome = jobs.filter(slot => days[slot.index].room).length;
+function wantedCount(season, draft, jobs) {
+  const { days, rhythm, standing, volume } = draft;
+  if (days[6].number >= season.athlete.raceDay - 2) return raceWeekCount(season, draft);
+  if (days[0].number >= season.fromDay) return rhythm.length - standing.length;
+  const toCome = jobs.filter(slot => hasItsDay(slot, days)).length;
   return Math.max(toCome, Math.round(rhythm.length * (volume.shareOfSessions ?? 0)));
 }
 
-function settle(slot, day, placed) {
-  slot.index = day.index;
-  day.room -= 1;
-  placed.push(slot);
+/**
+ * The order in which a short week takes its sessions: in a whole week one of each missing sport,
+ * then the jobs whose day is open, then the others, and last some easy extras.
+ */
+function inOrderOfNeed({ athlete, fromDay }, { days, rhythm }, jobs, standing) {
+  const queue = partition(jobs, slot => hasItsDay(slot, days)).flat();
+  const missing = queue.filter(slot => standing.every(other => other.sport !== slot.sport));
+  const first = days[0].number >= fromDay ? uniqBy(missing, slot => slot.sport) : [];
+  const extras = rhythm.map(({ sport }) => newSlot(athlete, { sport, role: 'easy' }));
+  return union(first, [...queue, ...extras]).filter(
+    slot => slot.sport !== 'strength' || !days[6].inRaceWeek,
+  );
 }
 
 /** A new athlete trains on the first day: with a session that was due later, if need be. */
@@ -64,75 +52,44 @@ function startToday(athlete, slots, today) {
 /** Slots keep their usual day if it is open. The others take the best one left, in any sport. */
 function place(athlete, slots, days, standing) {
   const placed = [];
-  const displaced = [];
-  for (const slot of slots) {
-    if (days[slot.index].room) settle(slot, days[slot.index], placed);
-    else displaced.push(slot);
-  }
+  const settle = (slot, day) => {
+    slot.index = day.index;
+    day.room -= 1;
+    placed.push(slot);
+  };
+  for (const slot of slots) if (hasItsDay(slot, days)) settle(slot, days[slot.index]);
+
   const isRacing = days.some(day => day.isQuiet);
-  for (const { sport, role } of displaced) {
-    for (const option of [sport, ...GENTLEST_FIRST]) {
-      const keepsRole = option === sport && !isRacing;
-      const slot = newSlot(athlete, { sport: option, role: keepsRole ? role : 'easy' });
+  for (const displaced of slots.filter(slot => !placed.includes(slot))) {
+    for (const sport of [displaced.sport, ...GENTLEST_FIRST]) {
+      const role = sport === displaced.sport && !isRacing ? displaced.role : 'easy';
+      const slot = newSlot(athlete, { sport, role });
       const [day] = bestDaysFor(athlete, slot, days, [...standing, ...placed]);
       if (!day) continue;
-      settle(slot, day, placed);
+      settle(slot, day);
       break;
     }
   }
   return placed;
 }
 
-/** The eve of a race gets an opener, unless the week has just one session for each sport. */
-function takeEve(athlete, days, count) {
-  const eve = days.find(day => day.isEve && day.room);
-  if (!eve) return null;
-  eve.room = 0;
-  return count > Math.min(athlete.sports.length, openCount(days)) ? eve : null;
-}
-
-function openerOn(eve, athlete, others) {
-  const sports = GENTLEST_FIRST.filter(sport => allows(eve, sport));
-  const missing = sports.find(sport => others.every(slot => slot.sport !== sport));
-  return newSlot(athlete, { sport: missing ?? sports[0], role: 'opener', index: eve.index });
-}
-
-function quieten(athlete, slots, days) {
-  const sharpened = new Set();
-  return sortBy(slots, ['index']).map(slot => {
-    const { isQuiet, inRaceWeek } = days[slot.index];
-    if (!isQuiet || slot.role === 'recovery') return slot;
-    const sharpens = inRaceWeek && !sharpened.has(slot.sport);
-    if (sharpens) sharpened.add(slot.sport);
-    const otherRole = inRaceWeek ? 'recovery' : 'easy';
-    return newSlot(athlete, { ...slot, role: sharpens ? 'sharpener' : otherRole });
-  });
-}
-
-export function slotsOfWeek(season, week, { days, rhythm, standing, volume, openS }) {
+export function slotsOfWeek(season, week, draft) {
   const { athlete, fromDay } = season;
-  const copies = rhythm.map(slot => newSlot(athlete, slot));
+  const { days, openS } = draft;
+  const usual = draft.rhythm.map(slot => newSlot(athlete, slot));
+  const standing = draft.standing.map(session => slotOfSession(athlete, session, week));
+  const affordable = Math.floor(openS / MIN_SESSION_S);
   const isUsual = !standing.length && week.monday > fromDay && !days.some(day => day.isQuiet);
-  if (isUsual && openS >= rhythm.length * MIN_SESSION_S) return copies;
+  if (isUsual && affordable >= usual.length) return usual;
+  if (affordable <= 0) return [];
 
-  const standingSlots = standing.map(session => slotOfSession(athlete, session, week));
-  const jobs = unserved(copies, standingSlots);
-  const wanted = Math.max(countFor(season, days, rhythm, jobs, volume), 1);
-  const count = Math.min(wanted, Math.floor(openS / MIN_SESSION_S));
-  if (count <= 0) return [];
-
-  const eve = takeEve(athlete, days, count);
-  const spares = rhythm.map(slot => newSlot(athlete, { ...slot, role: 'easy' }));
-  const queue = [jobs, spares].map(slots =>
-    sortBy(slots, [slot => Number(!days[slot.index].room)]).filter(
-      slot => slot.sport !== 'strength' || !days[6].inRaceWeek,
-    ),
-  );
-  const eachSport = days[0].number >= fromDay ? uniqBy(queue[0], slot => slot.sport) : [];
-  let chosen = union(eachSport, queue.flat()).slice(0, eve ? count - 1 : count);
+  const jobs = jobsLeft(usual, standing);
+  const count = clamp(wantedCount(season, draft, jobs), 1, affordable);
+  const eve = reserveEve(athlete, days, count);
+  let chosen = inOrderOfNeed(season, draft, jobs, standing).slice(0, eve ? count - 1 : count);
   if (fromDay === athlete.firstDay && chosen.length && !standing.length) {
     chosen = startToday(athlete, chosen, days[fromDay - week.monday]);
   }
-  const slots = quieten(athlete, place(athlete, chosen, days, standingSlots), days);
-  return eve ? [...slots, openerOn(eve, athlete, [...standingSlots, ...slots])] : slots;
+  const slots = quieten(athlete, place(athlete, chosen, days, standing), days);
+  return eve ? [...slots, openerOn(eve, athlete, [...standing, ...slots])] : slots;
 }

@@ -62,6 +62,7 @@ function longSessionsS(athlete, week) {
       SHORTEST_LONG_MINUTES[sport] * MINUTE_S,
     );
     if (week.kind === 'recovery' || week.kind === 'taper') return climbedS * LIGHT_WEEK_SHARE;
+    if (week.easesOff) return climbedS * STEP_BACK_SHARE;
     if (week.phase === 'peak' || isKeyLongTurn(athlete, sport, week)) return climbedS;
     return clamp(VERY_LONG_MINUTES[sport] * MINUTE_S, climbedS * STEP_BACK_SHARE, climbedS);
   });

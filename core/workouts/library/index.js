@@ -57,7 +57,9 @@ export const WORKOUTS = Object.fromEntries(
 );
 
 /** The workouts by sport, then by kind. */
-export const MENUS = mapValues(BY_SPORT, workouts => groupBy(workouts, workout => workout.kind));
+export const WORKOUTS_BY_KIND = mapValues(BY_SPORT, workouts =>
+  groupBy(workouts, workout => workout.kind),
+);
 
 /** Each sport's easy workout, which fits any length of session. */
 export const PLAIN_WORKOUTS = {

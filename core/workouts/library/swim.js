@@ -211,7 +211,7 @@ export const swim = {
     rehearses: true,
 
     steps: [200, 300, 500, 800].map(
-      distance => `2x100 Z3 r30s deepStart, *x${distance} Z2 r30s sighting`,
+      distance => `100 Z3 r30s deepStart, 2x100 RP r20s sighting, *x${distance} Z2 r30s sighting`,
     ),
   },
 

@@ -1,0 +1,36 @@
+// The sessions of the days around a race.
+import { sortBy } from 'es-toolkit';
+import { allows, openDayCount } from '../rhythm/availability.js';
+import { newSlot } from '../rhythm/slot.js';
+
+export const GENTLEST_FIRST = ['bike', 'swim', 'run'];
+
+/**
+ * Closes the eve of a race to ordinary sessions. Returns it if it is to have an opener, which it
+ * does unless the week has just one session for each sport.
+ */
+export function reserveEve(athlete, days, count) {
+  const eve = days.find(day => day.isEve && day.room);
+  if (!eve) return null;
+  eve.room = 0;
+  return count > Math.min(athlete.sports.length, openDayCount(days)) ? eve : null;
+}
+
+export function openerOn(eve, athlete, others) {
+  const sports = GENTLEST_FIRST.filter(sport => allows(eve, sport));
+  const missing = sports.find(sport => others.every(slot => slot.sport !== sport));
+  return newSlot(athlete, { sport: missing ?? sports[0], role: 'opener', index: eve.index });
+}
+
+/** In race week each sport gets one sharpener, and then recovers. Around a tune-up all is easy. */
+export function quieten(athlete, slots, days) {
+  const sharpened = new Set();
+  return sortBy(slots, ['index']).map(slot => {
+    const { isQuiet, inRaceWeek } = days[slot.index];
+    if (!isQuiet || slot.role === 'recovery') return slot;
+    if (!inRaceWeek) return newSlot(athlete, { ...slot, role: 'easy' });
+    const role = sharpened.has(slot.sport) ? 'recovery' : 'sharpener';
+    sharpened.add(slot.sport);
+    return newSlot(athlete, { ...slot, role });
+  });
+}
