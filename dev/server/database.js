@@ -13,8 +13,11 @@ export function defaultDatabaseUrl() {
 }
 
 /** The address of another database on the same server. */
-export const withDatabase = (databaseUrl, name) =>
-  databaseUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
+export function withDatabase(databaseUrl, name) {
+  const [, server, query] = databaseUrl.match(/^(postgres(?:ql)?:\/\/[^/?]*)[^?]*(.*)/) ?? [];
+  if (!server) throw new Error('DATABASE_URL must begin with postgres://');
+  return `${server}/${name}${query}`;
+}
 
 async function runOnce(connectionString, sql) {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
