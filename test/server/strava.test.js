@@ -110,7 +110,11 @@ test('deleting the account revokes', async () => {
   expect(atStrava.grant).toBeNull();
 });
 
-test('a server runs without Strava, but not with half its credentials', () => {
-  expect(createStrava({})).toBeNull();
+test('a server runs without Strava, but not with half its credentials', async () => {
+  const settings = { STRAVA_CLIENT_ID: '', STRAVA_CLIENT_SECRET: '', STRAVA_REDIRECT_URI: '' };
+  const without = await startTestServer({ settings });
+  const { body } = await (await without.signIn()).api.post('/strava/token');
+  await without.close();
+  expect(body).toEqual({ status: 'absent' });
   expect(() => createStrava({ STRAVA_CLIENT_ID: '1' })).toThrow('STRAVA_CLIENT_SECRET');
 });
