@@ -24,7 +24,9 @@ export const entryFieldsOf = sport => [
 ];
 
 function readDuration(text, sport) {
-  const durationS = parseDuration(text, { typicalS: TYPICAL_MINUTES[sport] * MINUTE_S });
+  // A bare 15 is a commute, never a fifteen-hour ride.
+  const spelled = /^\s*\d{2,}\s*$/.test(text) ? `${text} min` : text;
+  const durationS = parseDuration(spelled, { typicalS: TYPICAL_MINUTES[sport] * MINUTE_S });
   if (durationS < MINUTE_S || durationS > 24 * HOUR_S) throw new Refusal('entryDuration');
   return durationS;
 }

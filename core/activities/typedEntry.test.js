@@ -12,6 +12,8 @@ const read = (typed, distanceUnit = { name: 'km', metres: 1000 }) =>
 
 test.each([
   ['durationS', '1 min', 60],
+  ['durationS', '15', 900],
+  ['durationS', '2', 7200],
   ['durationS', '1:30', 5400],
   ['durationS', '24:00:00', 86400],
   ['distanceM', '7,5', 7500],
