@@ -1,8 +1,8 @@
 import { FREE_STATUS, PREMIUM_PRODUCTS } from '@tercet/core';
-import { findKey } from 'es-toolkit';
+import { findKey, withTimeout } from 'es-toolkit';
 import * as z from 'zod';
-import { endSubscription, listSubscriptions, saveSubscription } from './db/subscriptions.js';
-import { storeUnavailable } from './providers/storeErrors.js';
+import { retireSubscription, listSubscriptions, saveSubscription } from './db/subscriptions.js';
+import { STORE_TIMEOUT_MS, storeUnavailable } from './providers/storeErrors.js';
 
 const RECHECK_MS = 24 * 3_600_000;
 
@@ -11,12 +11,13 @@ const accountId = z.uuid().nullable().catch(null);
 /** Asks the store about a purchase and records the answer. Null if it is none of Premium. */
 export async function checkPurchase({ pool, stores, clock }, { store, purchaseId }, claimantId) {
   const check = { store, purchaseId, checkedAt: clock.now() };
-  const found = await stores[store].lookUp(purchaseId).catch(error => {
+  const lookUp = () => stores[store].lookUp(purchaseId);
+  const found = await withTimeout(lookUp, STORE_TIMEOUT_MS).catch(error => {
     throw storeUnavailable(error);
   });
   const plan = findKey(PREMIUM_PRODUCTS, productId => productId === found?.productId);
   if (!plan) {
-    await endSubscription(pool, check);
+    await retireSubscription(pool, check);
     return null;
   }
   const subscription = { ...found, ...check, plan, accountId: accountId.parse(found.accountId) };

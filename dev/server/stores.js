@@ -29,6 +29,7 @@ export function devStores({ url, clock }) {
     routes: Router().use('/dev/stores', failWhileDown, apple.routes, google.routes),
     createProvider: settings =>
       createStores(settings, clock, { apple: apple.trust, google: google.trust }),
+    forget: ({ id }) => purchases.delete(id),
     setDown: down => (isDown = down),
 
     /** Gives the store's own record of the sale: change it to renew, cancel or refund. */

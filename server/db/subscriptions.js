@@ -65,12 +65,10 @@ export const saveSubscription = (pool, subscription, claimantId) =>
     return ownerId;
   });
 
-export const endSubscription = (pool, { store, purchaseId, checkedAt }) =>
-  inTransaction(pool, async db => {
-    const { rows } = await db.query(
-      `UPDATE subscriptions SET entitled_until = NULL, renews = false, checked_at = $3
-       WHERE store = $1 AND purchase_id = $2 RETURNING user_id`,
-      [store, purchaseId, checkedAt],
-    );
-    await updatePremium(db, [rows[0]?.user_id]);
-  });
+/** For a purchase that its store no longer knows. Time that was paid for is never taken away. */
+export const retireSubscription = (db, { store, purchaseId, checkedAt }) =>
+  db.query(
+    `UPDATE subscriptions SET entitled_until = NULL, renews = false
+     WHERE store = $1 AND purchase_id = $2 AND (entitled_until > $3) IS NOT TRUE`,
+    [store, purchaseId, checkedAt],
+  );

@@ -7,10 +7,9 @@ import {
   Status,
   VerificationStatus,
 } from '@apple/app-store-server-library';
-import { withTimeout } from 'es-toolkit';
 import { count, privateKey, text } from '../settingFields.js';
 import { APPLE_ROOT_CERTIFICATE } from './appleRootCertificate.js';
-import { invalidReceipt, STORE_TIMEOUT_MS, storeUnavailable } from './storeErrors.js';
+import { invalidReceipt, storeUnavailable } from './storeErrors.js';
 
 export const appStoreSettings = {
   APP_STORE_APP_ID: count.min(1),
@@ -80,10 +79,7 @@ export function createAppStore(settings, { rootCertificate, checksRevocation, Ap
     async lookUp(purchaseId) {
       const [environment, originalId] = purchaseId.split(':');
       const { api, verifier } = environments.find(({ name }) => name === environment);
-      const { data: groups } = await withTimeout(
-        () => api.getAllSubscriptionStatuses(originalId),
-        STORE_TIMEOUT_MS,
-      );
+      const { data: groups } = await api.getAllSubscriptionStatuses(originalId);
       const latest = groups
         .flatMap(group => group.lastTransactions)
         .find(item => item.originalTransactionId === originalId);

@@ -1,5 +1,6 @@
 import { FREE_STATUS } from '@tercet/core';
 import fc from 'fast-check';
+import { listSubscriptions, saveSubscription } from '../../server/db/subscriptions.js';
 import { DAY_MS, startShop } from '../support/shop.js';
 
 describe.each(['apple', 'google'])('a purchase from %s', store => {
@@ -107,6 +108,16 @@ describe.each(['apple', 'google'])('a purchase from %s', store => {
 
     purchase.state = 'refunded';
     shop.clock.advance(DAY_MS + 1);
+    expect(await athlete.status()).toEqual(FREE_STATUS);
+  });
+
+  test('stays refunded when an answer from before the refund arrives late', async () => {
+    const purchase = await athlete.subscribe();
+    const [earlierAnswer] = await listSubscriptions(shop.pool, athlete.user.id);
+    shop.clock.advance(1000);
+    await shop.change(purchase, { state: 'refunded' });
+
+    await saveSubscription(shop.pool, earlierAnswer);
     expect(await athlete.status()).toEqual(FREE_STATUS);
   });
 

@@ -1,4 +1,4 @@
-import { startShop } from '../support/shop.js';
+import { DAY_MS, startShop } from '../support/shop.js';
 
 let shop, athlete;
 beforeAll(async () => (shop = await startShop('google')));
@@ -33,6 +33,14 @@ test('a change of plan stays with the account, and the token that it replaces is
   await shop.change(yearly, { state: 'refunded' });
   const { body } = await athlete.claim(shop.receiptOf(monthly));
   expect(body.premium).toBe(false);
+});
+
+test('a purchase that Play no longer knows runs to the end of what was paid', async () => {
+  shop.standIns.stores.forget(await athlete.subscribe());
+  shop.clock.advance(2 * DAY_MS);
+  expect(await athlete.status()).toMatchObject({ premium: true });
+  shop.clock.advance(29 * DAY_MS);
+  expect(await athlete.status()).toMatchObject({ premium: false });
 });
 
 test.each([
