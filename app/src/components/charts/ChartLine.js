@@ -31,9 +31,9 @@ export function ChartLine({ plot, points, xOf, y, color, area, dashed, thin, ste
         d={line}
         fill="none"
         stroke={color}
-        strokeWidth={thin ? 1.25 : 2.5}
+        strokeWidth={thin ? 1.25 : 2}
         strokeLinejoin="round"
-        strokeDasharray={dashed ? [4, 2.5] : undefined}
+        strokeDasharray={dashed ? [5, 2] : undefined}
       />
     </>
   );

@@ -25,7 +25,7 @@ export function ConsistencyCard() {
       terms={TERMS}
     >
       <Stack row gap={16}>
-        <Ring progress={consistency} size={96} color={tint}>
+        <Ring progress={consistency} size={104} color={tint}>
           <Text variant="figureSmall">{format.percent(consistency)}</Text>
         </Ring>
         <Stack gap={2} grow>

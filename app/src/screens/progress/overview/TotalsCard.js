@@ -9,6 +9,7 @@ import { selectTotals } from '../../../store/progress/index.js';
 import { PeriodChips } from '../PeriodChips.js';
 import { ProgressCard } from '../ProgressCard.js';
 import { SportShare } from '../SportShare.js';
+import { totalDistance, totalTime } from '../totalFigures.js';
 
 const TERMS = ['totals'];
 
@@ -19,18 +20,18 @@ export function TotalsCard() {
   const shownPeriod = useDeferredValue(period);
   const totals = useSelector(state => selectTotals(state, shownPeriod));
 
-  const detailOf = ({ sport, count, distanceM, elevationM }) =>
+  const detailOf = total =>
     compact([
-      t('progress.totals.workouts', { count }),
-      distanceM && format.distance(distanceM, sport).text,
-      elevationM && `↑\u00a0${format.elevation(elevationM).text}`,
+      t('progress.totals.workouts', { count: total.count }),
+      total.distanceM && totalDistance(total, format).text,
+      total.elevationM && `↑\u00a0${format.elevation(total.elevationM).text}`,
     ]).join(' · ');
 
   return (
     <ProgressCard testID="totals" icon={Sigma} title={t('progress.totals.title')} terms={TERMS}>
       <PeriodChips value={period} onChange={setPeriod} />
       <FigureRow>
-        <Figure label={t('progress.totals.time')} {...format.duration(totals.durationS)} />
+        <Figure label={t('progress.totals.time')} {...totalTime(totals, format)} />
         <Figure label={t('progress.totals.count')} value={format.number(totals.count)} />
       </FigureRow>
       {totals.sports.map(total => (
@@ -39,7 +40,7 @@ export function TotalsCard() {
           testID={`total-${total.sport}`}
           sport={total.sport}
           share={total.durationS / totals.durationS}
-          value={format.duration(total.durationS).text}
+          value={totalTime(total, format).text}
           detail={detailOf(total)}
         />
       ))}

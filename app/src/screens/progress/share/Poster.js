@@ -7,6 +7,7 @@ import { useFormat } from '../../../hooks/useFormat.js';
 import { selectToday } from '../../../store/device/selectors.js';
 import { selectTotals } from '../../../store/progress/index.js';
 import { selectFollowedPlan } from '../../../store/training/index.js';
+import { totalDistance, totalTime } from '../totalFigures.js';
 import { PosterStrokes } from './PosterStrokes.js';
 
 // The picture is the same whatever the phone's text size.
@@ -14,19 +15,19 @@ const Print = ({ ink, ...props }) => (
   <Text allowFontScaling={false} role={undefined} style={{ color: ink }} {...props} />
 );
 
-function SportTotal({ total: { sport, distanceM, durationS }, ink }) {
+function SportTotal({ total, ink }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const Icon = SPORT_ICONS[sport];
+  const Icon = SPORT_ICONS[total.sport];
   return (
     <Stack gap={6} grow>
       <Icon aria-hidden size={22} color={ink} />
       <View>
         <Print ink={ink} variant="section">
-          {format.duration(durationS).text}
+          {totalTime(total, format).text}
         </Print>
         <Print ink={ink} variant="caption">
-          {distanceM ? format.distance(distanceM, sport).text : t(`sports.${sport}`)}
+          {total.distanceM ? totalDistance(total, format).text : t(`sports.${total.sport}`)}
         </Print>
       </View>
     </Stack>
@@ -70,7 +71,7 @@ export function Poster({ ref, period, look: { ground, ink, strokes } }) {
           {t('progress.totals.workouts', { count: totals.count })}
         </Print>
         <Print ink={ink} variant="figureLarge">
-          {format.duration(totals.durationS).text}
+          {totalTime(totals, format).text}
         </Print>
         {plan && (
           <Print ink={ink} variant="rowTitle" numberOfLines={2}>
