@@ -36,10 +36,10 @@ export const removeOthersOfPlan = (db, userId, kind, keptIds, planId) =>
 
 export async function readRecords(db, userId, kind, ids) {
   const { rows } = await db.query(
-    `SELECT data FROM ${TABLES[kind]} WHERE user_id = $1 AND id = ANY ($2)`,
+    `SELECT id, data::text AS json FROM ${TABLES[kind]} WHERE user_id = $1 AND id = ANY ($2)`,
     [userId, ids],
   );
-  return rows.map(row => row.data);
+  return rows;
 }
 
 /** Every record of a kind as JSON text, a batch at a time. */

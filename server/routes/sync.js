@@ -38,8 +38,15 @@ async function sync(db, userId, { cursor, lastEntryId, entries, pull }) {
   return pull ? { ...reply, ...(await readPage(db, userId, cursor)) } : reply;
 }
 
+/** Records stay text: parsing a page only to print it again would hold up other athletes' requests. */
+function replyText({ put, ...rest }) {
+  const kinds = Object.entries(put).map(([kind, texts]) => `"${kind}":[${texts.join()}]`);
+  return `{"put":{${kinds.join()}},${JSON.stringify(rest).slice(1)}`;
+}
+
 export const syncRoutes = ({ pool }) =>
   Router().post('/sync', json({ limit: '5mb' }), async ({ userId, body }, response) => {
     const request = requestSchema.parse(body);
-    response.json(await inTransaction(pool, db => sync(db, userId, request)));
+    const reply = await inTransaction(pool, db => sync(db, userId, request));
+    response.type('json').send(replyText(reply));
   });

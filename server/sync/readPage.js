@@ -6,7 +6,7 @@ const PAGE = { maxRecords: 1000, maxBytes: 1_000_000 };
 
 const idsOf = items => items.map(item => item.id);
 
-/** The oldest changes above a cursor, and the cursor that follows them. */
+/** The oldest changes above a cursor, each record as JSON text, and the cursor after them. */
 export async function readPage(db, userId, cursor) {
   const versions = await readVersionsAfter(db, userId, cursor, PAGE);
   const page = { put: {}, remove: {}, cursor: versions.at(-1)?.version ?? cursor };
@@ -14,7 +14,7 @@ export async function readPage(db, userId, cursor) {
   for (const [kind, changed] of Object.entries(groupBy(versions, version => version.kind))) {
     const records = await readRecords(db, userId, kind, idsOf(changed));
     const removedIds = difference(idsOf(changed), idsOf(records));
-    if (records.length) page.put[kind] = records;
+    if (records.length) page.put[kind] = records.map(record => record.json);
     if (removedIds.length) page.remove[kind] = removedIds;
   }
   return page;
