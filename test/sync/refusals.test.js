@@ -49,15 +49,13 @@ test("the server's older copy does not overwrite a refused edit", async () => {
   expect(tablet.state().records).toEqual(records);
 });
 
-test('an entry that is taken late does not undo the edits after it', async () => {
+test('an entry too large for a proxy is refused alone and, taken late, undoes no edit', async () => {
   const phone = await world.newPhone();
   phone.wire = (request, send) =>
     request.data.includes('Refused') ? Promise.reject(statusError(request, 413)) : send(request);
-  for (const displayName of ['Refused', 'Taken']) {
-    await phone.put('profile', { displayName });
-    await phone.sync();
-  }
-  expect(selectSyncStatus(phone.state())).toBe('refused');
+  for (const displayName of ['Refused', 'Taken']) await phone.put('profile', { displayName });
+  await phone.sync();
+  expect(phone.state().sync).toMatchObject({ refusedCount: 1, unsentCount: 0 });
 
   phone.mend();
   await phone.dispatch(syncEverything());

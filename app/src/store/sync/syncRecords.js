@@ -10,9 +10,9 @@ const TOO_LARGE = 413;
 
 /** One request: the oldest entries go up, and the next page comes down. */
 const exchange =
-  () =>
+  entryLimit =>
   async (dispatch, getState, { db, backend }) => {
-    const entries = await db.outbox.readOldest();
+    const entries = (await db.outbox.readOldest()).slice(0, entryLimit);
     const pull = entries.length === (await db.outbox.countUnsent());
     const { cursor, lastEntryId } = selectSyncPosition(getState());
     try {
@@ -24,8 +24,8 @@ const exchange =
         await db.outbox.startOver(change);
         dispatch(changeWritten(change));
       } else if (error.response?.status === TOO_LARGE && entries.length) {
-        const answers = entries.map(({ id }) => ({ id, state: 'refused' }));
-        await db.outbox.settle({ answers, change: {} });
+        if (entries.length > 1) return dispatch(exchange(1));
+        await db.outbox.settle({ answers: [{ id: entries[0].id, state: 'refused' }], change: {} });
       } else throw error;
       return { isDone: false };
     }
