@@ -15,7 +15,8 @@ export function ProgressScreen({ navigation }) {
   const { t } = useTranslation();
   const newPlan = useNewPlan();
   const [view, setView] = useState('overview');
-  const Cards = VIEWS[useDeferredValue(view)];
+  // The cards follow a frame behind, so that a tap on the tab or a chip never waits for them.
+  const Cards = VIEWS[useDeferredValue(view, null)];
 
   if (!useSelector(selectHasProgress)) {
     return (
@@ -44,7 +45,7 @@ export function ProgressScreen({ navigation }) {
       actions={<IconButton icon={Share} label={t('progress.share.title')} onPress={share} />}
     >
       <Chips fill label={t('progress.title')} options={options} value={view} onChange={setView} />
-      <Cards />
+      {Cards && <Cards />}
     </Screen>
   );
 }

@@ -5,6 +5,8 @@ import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
 import { selectToday } from '../../store/device/selectors.js';
 
+const LONGEST_YEARLESS_DAYS = 300;
+
 /** How the charts name days and weeks, in their readouts and along their axes. */
 export function useDateNames() {
   const { t } = useTranslation();
@@ -22,8 +24,9 @@ export function useDateNames() {
     weekTick: week => short(week.monday),
 
     /** A LineChart's horizontal axis for `points` that each have a `date`. */
-    dateAxis(points, style = 'short') {
+    dateAxis(points, { withYear } = {}) {
       const [first, last] = [points[0], points.at(-1)].map(point => dayNumber(point.date));
+      const style = withYear || last - first > LONGEST_YEARLESS_DAYS ? 'dated' : 'short';
       const shares = style === 'short' ? [0, 0.5, 1] : [0, 1];
       return {
         points,

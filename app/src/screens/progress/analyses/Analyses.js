@@ -1,6 +1,5 @@
 import { useSelector } from 'react-redux';
 import { selectIsPremium } from '../../../store/premium/index.js';
-import { BelowTheFold } from '../BelowTheFold.js';
 import { AnalysesPreview } from './AnalysesPreview.js';
 import { ConsistencyBreakdownCard } from './ConsistencyBreakdownCard.js';
 import { FitnessCard } from './FitnessCard.js';
@@ -12,11 +11,9 @@ export function Analyses() {
   return (
     <>
       <FitnessCard />
-      <BelowTheFold>
-        <RaceDayCard />
-        <LoadTrendCard />
-        <ConsistencyBreakdownCard />
-      </BelowTheFold>
+      <RaceDayCard />
+      <LoadTrendCard />
+      <ConsistencyBreakdownCard />
     </>
   );
 }

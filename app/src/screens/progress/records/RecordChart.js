@@ -14,7 +14,7 @@ export function RecordChart({ record: { metric, sport, history }, onOpen }) {
   const colors = useColors();
   const { dayName, dateAxis } = useDateNames();
   const bests = history.map(each => ({ ...each, date: each.localDate }));
-  const axis = dateAxis(bests, 'dated');
+  const axis = dateAxis(bests, { withYear: true });
   const [best, scrubber] = useScrubbed(bests, 'activityId');
   const figure = recordFigure({ metric, ...best }, format);
   // Plotted in the unit that is shown, so that the axis falls on round figures.

@@ -32,5 +32,5 @@ export function PosterStrokes({ color }) {
 }
 
 const styles = StyleSheet.create({
-  strokes: { aspectRatio: WIDTH / HEIGHT },
+  strokes: { height: HEIGHT, flexShrink: 1 },
 });
