@@ -25,7 +25,7 @@ function runLearningWeeks(goal) {
   if (recentMin < 10) return 8;
   if (recentMin < 25) return 4;
   if (recentMin >= 25 || levelInSport(goal, 'run') !== 'beginner') return 0;
-  if (isStartingOut(goal)) return 8;
+  if (isStartingOut(goal)) return goal.weeklyHours < 1 || isTriathlon(goal.type) ? 8 : 6;
   return goal.weeklyHours < (isTriathlon(goal.type) ? 4 : 2) ? 4 : 0;
 }
 

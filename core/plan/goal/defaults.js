@@ -1,6 +1,8 @@
 import { clamp } from 'es-toolkit';
+import { RACE_DISTANCES_M } from '../../model/vocabulary.js';
 import { SESSIONS_PER_WEEK } from '../limits.js';
 
+const FEWEST_FOR_A_LONG_RACE = 4;
 const USUAL_SESSIONS = {
   sprint: { beginner: 5, intermediate: 6, advanced: 8 },
   olympic: { beginner: 6, intermediate: 6, advanced: 9 },
@@ -12,7 +14,9 @@ const USUAL_SESSIONS = {
 };
 
 /** What such an athlete usually does, but no more than their hours fill at half an hour each. */
-export function defaultSessionsPerWeek({ type, level, weeklyHours = Infinity }) {
-  const usual = USUAL_SESSIONS[type]?.[level] ?? SESSIONS_PER_WEEK.min;
+export function defaultSessionsPerWeek({ type, level, raceDistanceM, weeklyHours = Infinity }) {
+  const fewest =
+    raceDistanceM >= RACE_DISTANCES_M[type]?.[2] ? FEWEST_FOR_A_LONG_RACE : SESSIONS_PER_WEEK.min;
+  const usual = Math.max(USUAL_SESSIONS[type]?.[level] ?? 0, fewest);
   return clamp(Math.floor(weeklyHours * 2), SESSIONS_PER_WEEK.min, usual);
 }

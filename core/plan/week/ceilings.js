@@ -2,6 +2,7 @@
 import { clamp, sumBy } from 'es-toolkit';
 import { MINUTE_S } from '../../calendar/index.js';
 import { floorToStepS, LONGEST_LEARNERS_SWIM_S, MAX_SESSION_S } from '../../workouts/limits.js';
+import { levelInSport } from '../../zones/thresholds.js';
 import { isLearning } from '../goal/athlete.js';
 import { RUN_LOOKBACK_DAYS, runLimitS } from '../limits.js';
 
@@ -12,7 +13,8 @@ const COMFORTABLE_MINUTES = {
   strength: { easy: 40 },
 };
 const LONGEST_RUN_OFF_S = 60 * MINUTE_S;
-const OTHER_RUNS_SHARE = 0.8;
+const OTHER_RUNS_SHARE = 0.75;
+const BEGINNERS_OTHER_RUNS_S = 70 * MINUTE_S;
 const SHORT_RUN_S = 30 * MINUTE_S;
 
 const GROWTH = {
@@ -39,10 +41,18 @@ export function growthLimitsS({ athlete, logbook, fromDay }, week) {
   };
 }
 
-function comfortableS({ sport, role }, { longS }, growthS) {
+/** However full the week, the other runs stay well short of the long one. */
+function otherRunS(plan, limitS) {
+  const shareS = Math.max(limitS * OTHER_RUNS_SHARE, SHORT_RUN_S);
+  return levelInSport(plan, 'run') === 'beginner'
+    ? Math.min(shareS, BEGINNERS_OTHER_RUNS_S)
+    : shareS;
+}
+
+function comfortableS({ sport, role }, { plan, longS }, growthS) {
   const usualS = (COMFORTABLE_MINUTES[sport][role] ?? Infinity) * MINUTE_S;
   if (role === 'long') return Math.min(Math.max(usualS, longS[sport]), growthS[sport]);
-  const shareS = sport === 'run' ? Math.max(growthS.run * OTHER_RUNS_SHARE, SHORT_RUN_S) : Infinity;
+  const shareS = sport === 'run' ? otherRunS(plan, growthS.run) : Infinity;
   return floorToStepS(Math.min(usualS, shareS, growthS[sport]));
 }
 

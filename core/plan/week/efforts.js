@@ -127,7 +127,11 @@ export function setEfforts(season, week, draft) {
   if (week.kind === 'recovery') return;
 
   const free = draft.slots.filter(
-    slot => slot.isQuality && !slot.effort && !isTechniqueTurn(slot, week),
+    slot =>
+      slot.isQuality &&
+      !slot.effort &&
+      !isTechniqueTurn(slot, week) &&
+      !isSettling(athlete, slot.sport, week),
   );
   const taken = draft.slots.filter(slot => slot.effort).length;
   const most =

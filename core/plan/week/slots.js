@@ -1,7 +1,6 @@
 // Fits the weekly rhythm to one calendar week, which may have begun, or hold a race.
 import { clamp, partition, union, uniqBy } from 'es-toolkit';
 import { MIN_SESSION_S } from '../../workouts/limits.js';
-import { SESSIONS_PER_WEEK } from '../limits.js';
 import { openDayCount } from '../rhythm/availability.js';
 import { bestDaysFor } from '../rhythm/placement.js';
 import { newSlot } from '../rhythm/slot.js';
@@ -15,7 +14,7 @@ function raceWeekCount({ athlete, days: usual }, { days, rhythm }) {
   // A triathlete keeps more of their sessions, since two sports can share a day.
   const shared = athlete.sports.length > 1 && open > 2 ? 1 : 0;
   const inProportion = Math.ceil((rhythm.length * open) / openDayCount(usual)) + shared;
-  return clamp(inProportion, Math.min(open, SESSIONS_PER_WEEK.min), rhythm.length);
+  return clamp(inProportion, open, rhythm.length);
 }
 
 function wantedCount(season, draft, jobs) {

@@ -52,7 +52,8 @@ export function comfortablePeakS(athlete, rhythm, days) {
 function longSessionsS(athlete, week) {
   const { plan, longS, startS, peakS, recentS } = athlete;
   const { bikeS, runS } = plan.longestRecent ?? {};
-  const isKnown = { bike: bikeS != null, run: runS != null };
+  // A runner's hours are all running, so they tell the long run well enough.
+  const isKnown = { bike: bikeS != null, run: runS != null || plan.type === 'run' };
   return mapValues(longS, (targetS, sport) => {
     const firstS = isKnown[sport]
       ? Math.min(recentS[sport], targetS)
@@ -82,7 +83,9 @@ export function setWishes(athlete, week, { slots, days, openS }) {
   const leastShare = clamp(5 / slots.length, 0.45, 0.65);
   const share = clamp((openS - longTotalS) / otherTotalS, leastShare, 1);
   for (const slot of slots) {
-    const keptS = slot.isQuality ? Math.min(slot.wishS, USEFUL_QUALITY_S) : 0;
+    // Short runs are still useful, and a runner's long run has no week to lose.
+    const keptS =
+      slot.isQuality && athlete.plan.type !== 'run' ? Math.min(slot.wishS, USEFUL_QUALITY_S) : 0;
     if (slot.role !== 'long') slot.wishS = Math.max(slot.wishS * share, keptS);
   }
 }

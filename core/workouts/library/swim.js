@@ -4,8 +4,8 @@ export const swim = {
   swimFirstLengths: {
     kind: 'learn',
     steps: [
-      '*x25 Z1 r45s kick, *x25 Z2 r45s relaxed',
-      '*x25 Z1 r30s sideKick, *x25 Z2 r30s relaxed',
+      '*x25 Z1 r75s kick, *x25 Z2 r90s relaxed',
+      '*x25 Z1 r45s sideKick, *x25 Z2 r1min relaxed',
       '*x25 Z1 r30s sideKick, *x50 Z2 r45s relaxed',
       '4x25 Z1 r30s catchUp, *x100 Z2 r1min relaxed, *x50 Z2 r30s relaxed',
       '4x25 Z1 r20s catchUp, 200 Z2 r1min relaxed, *x50 Z2 r30s relaxed',
@@ -16,8 +16,8 @@ export const swim = {
   swimWaterConfidence: {
     kind: 'learn',
     steps: [
-      '*x25 Z1 r45s glide, *x25 Z1 r45s sideKick',
-      '*x25 Z1 r30s glide, *x25 Z1 r30s singleArm, *x25 Z2 r30s relaxed',
+      '*x25 Z1 r75s glide, *x25 Z1 r75s sideKick',
+      '*x25 Z1 r45s glide, *x25 Z1 r45s singleArm, *x25 Z2 r45s relaxed',
       '*x25 Z1 r30s singleArm, *x50 Z2 r30s relaxed',
       '*x50 Z1 r30s sixKickSwitch, *x100 Z2 r40s relaxed',
       '2x50 Z1 r30s sixKickSwitch, *x200 Z2 r45s relaxed, *x50 Z2 r20s relaxed',
@@ -51,7 +51,7 @@ export const swim = {
   swimKickAndPull: {
     kind: 'easy',
     phases: UNTIL_PEAK,
-    steps: ['2x50 Z2 r20s kick, *x100 Z2 r20s pull', '6x50 Z2 r20s kick, *x200 Z2 r20s pull'],
+    steps: ['2x50 Z2 r20s kick, *x100 Z2 r20s pull', '6x50 Z2 r20s kick, *x300 Z2 r20s pull'],
   },
   swimEasy: {
     kind: 'easy',
