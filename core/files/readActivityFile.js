@@ -53,6 +53,7 @@ async function legOf(track, sport, pause) {
   const points = track.points.filter(point => point.atMs).sort((a, b) => a.atMs - b.atMs);
   const startMs = track.startMs || points[0]?.atMs;
   if (!startMs) return null;
+  await pause();
   const recording = recordingOf(sport, points, startMs);
   await pause();
   const totals = completeTotals(track.totals, recording);

@@ -21,7 +21,7 @@ function deriveWeek(week, sources, facts, previous) {
   });
 }
 
-function activitiesOfWeek(facts, week) {
+export function activitiesOfWeek(facts, week) {
   const sources = facts.index.byWeek.get(week);
   if (!sources) return NONE;
   const known = weeks.get(week);

@@ -6,24 +6,11 @@ import {
   fileRecords,
   readActivityFile,
 } from '@tercet/core';
-import { delay } from 'es-toolkit';
 import { selectToday } from '../device/selectors.js';
 import { write } from '../records/write.js';
+import { paced } from './paced.js';
 import { selectActivity } from './selectors.js';
 import { saveSources } from './sources.js';
-
-const LONGEST_STRETCH_MS = 30;
-
-/** Reports progress, and lets taps and drawing through, whenever reading has run for a while. */
-function paced(onProgress) {
-  let sinceMs = Date.now();
-  return async share => {
-    if (Date.now() - sinceMs < LONGEST_STRETCH_MS) return;
-    onProgress?.(share);
-    await delay(0);
-    sinceMs = Date.now();
-  };
-}
 
 /**
  * Imports a picked file, or throws a Refusal. `sport` answers an earlier `needsSport`.

@@ -1,5 +1,6 @@
 export { deleteActivity, saveManualEntry, unmergeActivity } from './edits.js';
 export { importFile, restoreSources } from './importFile.js';
+export { prepareHistory } from './prepareHistory.js';
 export {
   selectActivities,
   selectActivitiesBetween,

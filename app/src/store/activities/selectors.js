@@ -24,7 +24,7 @@ const selectThresholdsAt = createSelector(
   },
 );
 
-const selectFacts = createSelector(
+export const selectFacts = createSelector(
   [
     createSelector([state => state.records.source], indexByWeek),
     state => state.records.sourceDetail,

@@ -8,6 +8,7 @@ import { useSelector } from 'react-redux';
 import { activityTitle } from '../../../components/activities/activityTitle.js';
 import { Button, EmptyState, IconButton, Screen } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useHistoryReady } from '../../../hooks/useHistoryReady.js';
 import { useRun } from '../../../hooks/useRun.js';
 import { deleteActivity, selectActivity } from '../../../store/activities/index.js';
 import { BestEfforts } from './BestEfforts.js';
@@ -20,8 +21,9 @@ function Details({ activity, navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const run = useRun();
-  // The figures are drawn first, so that opening never waits for records over ten years.
+  // The figures are drawn first, so that the tap is answered at once.
   const isOpen = useDeferredValue(true, false);
+  const isHistoryReady = useHistoryReady();
   const clock = startClockOf(activity);
   const edit = () => navigation.navigate('ActivityForm', { sourceId: activity.id });
 
@@ -49,7 +51,7 @@ function Details({ activity, navigation }) {
         <>
           <CurveCard activity={activity} />
           <LinkedSession activity={activity} />
-          <BestEfforts activity={activity} />
+          {isHistoryReady && <BestEfforts activity={activity} />}
           <Sources activity={activity} />
         </>
       )}

@@ -14,7 +14,8 @@ export function ActivitiesScreen({ navigation: { navigate } }) {
   const { t } = useTranslation();
   const [sport, setSport] = useState(null);
   const hasHistory = useSelector(state => selectLatestWeeks(state, null, 1).length > 0);
-  // The chip answers at once, and its list follows.
+  // The tab or the chip answers at once, and its list follows.
+  const isOpen = useDeferredValue(true, false);
   const listed = useDeferredValue(hasHistory ? sport : null);
   const filters = [
     { value: null, label: t('activities.allSports') },
@@ -58,7 +59,7 @@ export function ActivitiesScreen({ navigation: { navigate } }) {
           </ScrollView>
         </View>
       )}
-      <ActivityList key={listed} sport={listed} />
+      {isOpen && <ActivityList key={listed} sport={listed} />}
     </Screen>
   );
 }

@@ -1,0 +1,17 @@
+import { delay } from 'es-toolkit';
+
+const LONGEST_STRETCH_MS = 24;
+
+/**
+ * A function for long work to await between its steps. Whenever the work has run for a while, it
+ * passes its argument to `onBreak` and lets taps and drawing through.
+ */
+export function paced(onBreak) {
+  let sinceMs = Date.now();
+  return async progress => {
+    if (Date.now() - sinceMs < LONGEST_STRETCH_MS) return;
+    onBreak?.(progress);
+    await delay(0);
+    sinceMs = Date.now();
+  };
+}

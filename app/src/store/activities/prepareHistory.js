@@ -1,0 +1,12 @@
+import { activitiesOfWeek } from './history.js';
+import { paced } from './paced.js';
+import { selectFacts } from './selectors.js';
+
+/** Merges every week ahead of a selector that needs them all, without freezing the screen. */
+export const prepareHistory = () => async (_dispatch, getState) => {
+  const pause = paced();
+  for (const week of selectFacts(getState()).index.byWeek.keys()) {
+    activitiesOfWeek(selectFacts(getState()), week);
+    await pause();
+  }
+};
