@@ -6,6 +6,7 @@ import { DevPanel } from '../panel/DevPanel.js';
 import { signInAs } from '../panel/signInAs.js';
 import { createStandIns } from '../standIns/index.js';
 import { browserServices } from './services.js';
+import './touchDrag.js';
 
 const services = {
   ...browserServices,

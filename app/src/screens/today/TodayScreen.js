@@ -9,6 +9,7 @@ import { ThresholdOffer } from '../../components/zones/ThresholdOffer.js';
 import { selectToday } from '../../store/device/selectors.js';
 import {
   selectFollowedPlan,
+  selectLastPlan,
   selectSessionsOn,
   selectTimeOffOn,
 } from '../../store/training/index.js';
@@ -44,12 +45,14 @@ function PlannedDay({ plan }) {
 
 export function TodayScreen() {
   const plan = useSelector(selectFollowedPlan);
+  const lastPlan = useSelector(selectLastPlan);
   return (
     <Screen backdrop={<PageGlow />}>
       <Greeting />
       <StalledImportRow />
       <RaceSummaryCard />
-      {plan ? <PlannedDay plan={plan} /> : <NoPlan />}
+      {plan && <PlannedDay plan={plan} />}
+      {!lastPlan && <NoPlan />}
     </Screen>
   );
 }
