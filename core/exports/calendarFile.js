@@ -8,14 +8,14 @@ const wholeDay = date => ({ date: new Date(date), type: 'DATE' });
 // ts-ics leaves a carriage return unescaped, and one in a race's name would start a new property.
 const oneLine = text => text.replace(/[\s\p{Cc}]+/gu, ' ');
 
-/** All-day events `{id, date, title, description?}` as the text of an iCalendar file. */
+/** All-day events `{id, date, title, description?, cancelled?}` as the text of an iCalendar file. */
 export const writeCalendarFile = (events, exportedAt) =>
   generateIcsCalendar({
     version: '2.0',
     prodId: '-//Tercet//Training plan//EN',
     method: 'PUBLISH',
     name: 'Tercet',
-    events: events.map(({ id, date, title, description }) => ({
+    events: events.map(({ id, date, title, description, cancelled }) => ({
       uid: `${id}@tercet`,
       // A calendar replaces an event that it already has only with one of a higher sequence.
       sequence: Math.floor(exportedAt.getTime() / MINUTE_MS),
@@ -24,6 +24,7 @@ export const writeCalendarFile = (events, exportedAt) =>
       end: wholeDay(addDays(date, 1)),
       summary: oneLine(title),
       description,
+      status: cancelled ? 'CANCELLED' : 'CONFIRMED',
       timeTransparent: 'TRANSPARENT',
     })),
   });

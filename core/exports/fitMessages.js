@@ -41,11 +41,14 @@ const MESSAGES = {
 };
 const BYTES = { Enum: 1, Uint16: 2, Uint32: 4, Uint32z: 4 };
 
+// A watch's font has no subscripts or special spaces.
+const encodeText = text => FitEncoder.string(text.normalize('NFKC'));
+
 export function writeMessage(encoder, name, values) {
   const message = MESSAGES[name];
   const fields = Object.entries(values).map(([key, value]) => {
     const [number, type] = message.fields[key];
-    const encoded = type === 'String' ? FitEncoder.string(value) : Math.round(value);
+    const encoded = type === 'String' ? encodeText(value) : Math.round(value);
     return {
       number,
       baseType: FitBaseType[type],

@@ -1,7 +1,6 @@
 // The codes here are those of the FIT profile.
 import { FitEncoder } from 'fit-file-parser/encoder';
 import { POOL_LENGTHS_M } from '../model/vocabulary.js';
-import { WORKOUTS } from '../workouts/library/index.js';
 import { writeMessage } from './fitMessages.js';
 
 const WORKOUT_FILE = { type: 5, manufacturer: 255, product: 0 };
@@ -27,7 +26,7 @@ const TARGETS = {
 
 function sportFields({ sport, title, tuneUpId, pool = '25m' }) {
   if (sport !== 'swim') return SPORTS[sport];
-  if (tuneUpId || WORKOUTS[title].openWater) return SPORTS.openWaterSwim;
+  if (tuneUpId || title === 'swimOpenWater') return SPORTS.openWaterSwim;
   return {
     ...SPORTS.poolSwim,
     poolLengthCm: POOL_LENGTHS_M[pool] * 100,

@@ -78,6 +78,7 @@ export const readCalendar = bytes =>
       sequence,
       summary,
       description,
+      status: component.getFirstPropertyValue('status'),
       date: startDate.toString(),
       lasts: duration.toString(),
     };

@@ -10,7 +10,8 @@ function timeText(durationS, { t, format }) {
 function nameKey({ label, allOut, racePace, zone }) {
   if (label) return `blockLabels.${label}`;
   if (allOut) return 'session.allOut';
-  return racePace ? 'session.racePace' : `zones.names.${zone}`;
+  if (racePace) return 'session.racePace';
+  return zone === 'Z1' ? 'intensities.easy' : `zones.names.${zone}`;
 }
 
 /** A block in words and figures, for the screen, the watch and the calendar alike. */

@@ -1,19 +1,22 @@
 import { chunkBy, isEqual, maxBy, range, sortBy } from 'es-toolkit';
 
-// A few strides or sprints don't make a session about them.
+// A few strides or a fast finish don't make a session about them.
 const REAL_WORK_S = 180;
 
 const workS = ({ repeat, durationS }) => repeat * durationS;
+const isMain = block => block.part === 'main';
 
-/** The block that a session is about. */
-export const keyBlock = blocks =>
-  sortBy(blocks, [
-    block => block.part === 'main',
-    block => Boolean(block.racePace || block.allOut),
-    block => workS(block) >= REAL_WORK_S,
-    'zone',
-    workS,
-  ]).at(-1);
+const HARDEST_LAST = [
+  isMain,
+  block => Boolean(block.racePace || block.allOut),
+  block => workS(block) >= REAL_WORK_S,
+  'zone',
+  workS,
+];
+
+/** The block that a session is about: an easy session's longest, any other's hardest. */
+export const keyBlock = ({ blocks, intensity }) =>
+  sortBy(blocks, intensity === 'easy' ? [isMain, workS] : HARDEST_LAST).at(-1);
 
 function roundsAt(blocks, start, size) {
   const round = index => blocks.slice(start + index * size, start + (index + 1) * size);

@@ -10,9 +10,10 @@ const block = (zone, minutes, more) => ({
 const warmUp = block('Z1', 10, { part: 'warmUp' });
 const [easy, under, over] = [block('Z2', 30), block('Z4', 3), block('Z5', 1)];
 
-test('a session is about its hardest real work, not its strides', () => {
-  expect(keyBlock([warmUp, easy, under])).toBe(under);
-  expect(keyBlock([warmUp, easy, block('Z6', 0.25, { repeat: 6 })])).toBe(easy);
+test('a session is about its hardest real work, unless it is easy', () => {
+  const blocks = [warmUp, easy, under, block('Z6', 0.25, { repeat: 6 })];
+  expect(keyBlock({ blocks, intensity: 'moderate' })).toBe(under);
+  expect(keyBlock({ blocks, intensity: 'easy' })).toBe(easy);
 });
 
 test('a sequence that comes round again is given once', () => {

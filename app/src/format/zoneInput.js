@@ -23,7 +23,7 @@ function speedNear(format, kind, typicalMps) {
   const { unit } = show(1);
   const bare = text => text.replace(/\s/g, '').toLowerCase();
   const withoutUnit = text =>
-    text.replace(/\/.*/, typed => (bare(typed) === bare(unit) ? '' : typed));
+    text.replace(/(?:min\s*)?(\/.*)/i, (typed, per) => (bare(per) === bare(unit) ? '' : typed));
   return {
     unit,
     show,

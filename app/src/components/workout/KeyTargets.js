@@ -15,7 +15,8 @@ export function KeyTargets({ session }) {
   const { t } = useTranslation();
   const format = useFormat();
   const poolUnit = useSelector(state => poolUnitOf(selectTargetContext(state, session)));
-  const { name, length, targets } = useBlockTexts(session)(keyBlock(session.blocks));
+  const block = keyBlock(session);
+  const { name, length, targets } = useBlockTexts(session)(block);
 
   const figures = [
     { kind: 'time', ...format.duration(session.plannedDurationS) },
@@ -25,7 +26,11 @@ export function KeyTargets({ session }) {
     },
     ...targets,
   ].filter(Boolean);
-  const remarks = [length, name, ...figures.slice(BIG_FIGURES).map(({ text }) => text)];
+  const remarks = [
+    session.intensity === 'easy' ? block.zone : length,
+    name,
+    ...figures.slice(BIG_FIGURES).map(({ text }) => text),
+  ];
 
   return (
     <Stack gap={8} testID="key-targets">

@@ -1,41 +1,23 @@
+import { compact, zip } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { GUTTER } from '../../theme/index.js';
-import { Group, Stack, Text } from '../ui/index.js';
 import { sectionsOf } from '../../format/workoutOutline.js';
+import { Group } from '../ui/index.js';
+import { PairedLines } from './PairedLines.js';
 import { useBlockTexts } from './useBlockTexts.js';
 import { ZoneBadge } from './ZoneBadge.js';
 
-function Lines({ lines: [first, ...rest], ...stack }) {
-  return (
-    <Stack gap={1} {...stack}>
-      <Text variant="button">{first}</Text>
-      {rest.filter(Boolean).map(line => (
-        <Text key={line} variant="caption" tone="second">
-          {line}
-        </Text>
-      ))}
-    </Stack>
-  );
-}
-
 function BlockRow({ zone, name, length, recovery, targets }) {
-  return (
-    <Stack row accessible align="flex-start" testID="block" style={styles.row}>
-      <ZoneBadge zone={zone} />
-      <Lines grow lines={[length, name, recovery]} />
-      <Lines align="flex-end" style={styles.end} lines={targets.map(({ text }) => text)} />
-    </Stack>
+  const details = compact([name, recovery]);
+  const words = targets.length > 1 ? details : [details.join(' · ')];
+  const lines = zip(
+    [length, ...words],
+    targets.map(({ text }) => text),
   );
+  return <PairedLines padded testID="block" leading={<ZoneBadge zone={zone} />} lines={lines} />;
 }
 
 function ExerciseRow({ name, length, recovery }) {
-  return (
-    <Stack row accessible testID="block" style={styles.row}>
-      <Lines grow lines={[name]} />
-      <Lines align="flex-end" style={styles.end} lines={[length, recovery]} />
-    </Stack>
-  );
+  return <PairedLines padded testID="block" lines={zip(compact([name, recovery]), [length])} />;
 }
 
 /** Each block of a session with its length, zone, recovery and exact targets. */
@@ -55,8 +37,3 @@ export function WorkoutBlocks({ session }) {
     );
   });
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: GUTTER, paddingVertical: 12 },
-  end: { maxWidth: '55%' },
-});

@@ -40,15 +40,19 @@ export default {
       advice: {
         comfortable:
           'Deine Schwellen geben {{gap}} weniger her. Das Wettkampftempo ist in Richtung deines Ziels gelockert.',
-        onTrack:
-          'Deine Schwellen geben diese Zeit her, und das Wettkampftempo passt dazu. Den Rest bringen die langen Einheiten.',
+        onTrack: 'Deine Schwellen geben diese Zeit her, und das Wettkampftempo passt dazu.',
         stretch:
           'Das ist {{gap}} schneller, als deine Schwellen heute hergeben. Training und Tapering können die Lücke schließen; das Wettkampftempo steigt nur mit deinen Tests.',
         unlikely:
           'Das ist {{gap}} schneller, als deine Schwellen hergeben, und mehr, als Training in der restlichen Zeit meist bringt. Das Wettkampftempo bleibt bei dem, was du halten kannst.',
       },
       needs: 'Was es dafür braucht',
-      now: 'Derzeit {{figure}}',
+      now: 'Derzeit',
+      thresholds: {
+        swim: 'CSS',
+        power: 'FTP',
+        pace: 'Schwellenpace',
+      },
     },
     endurance: {
       title: 'Längste Einheiten in sechs Wochen',
@@ -71,10 +75,10 @@ export default {
       },
     },
     fuel: {
-      title: 'Verpflegung Stunde für Stunde',
+      title: 'Kohlenhydrate und Trinken pro Stunde',
       hour: 'Stunde {{fromHour}}',
       hours: 'Stunde {{fromHour}}–{{toHour}}, jeweils',
-      carbohydrate: '{{grams}}\u00a0g Kohlenhydrate',
+      carbohydrate: '{{grams}}\u00a0g',
       fluid: {
         metric: '{{low}}–{{high}}\u00a0ml',
         imperial: '{{low}}–{{high}}\u00a0fl\u00a0oz',
@@ -120,7 +124,7 @@ export default {
     dateHint: 'Am besten drei bis sechs Wochen vor deinem Hauptwettkampf.',
     name: 'Name (optional)',
     preview: 'Vorschau',
-    around: 'Die Tage drumherum',
+    around: 'Davor und danach',
     dayOff: 'Kein Training',
     confirm: 'In meinen Plan aufnehmen',
     added: 'Rennen in den Plan aufgenommen',

@@ -19,7 +19,7 @@ export default {
     seconds: '{{seconds}}\u00a0s',
     minutesAndSeconds: '{{clock}}\u00a0min',
     allOut: 'Gleichmäßig am Limit',
-    racePace: 'Wettkampftempo',
+    racePace: 'Renntempo',
     effort: 'Gefühlt {{effort}}/10',
     profile: 'Profil der Einheit. Zeit je Zone: {{zones}}',
     figures: {
@@ -45,5 +45,6 @@ export default {
     calendar: 'In den Kalender exportieren',
     calendarDetail: 'Kommende Einheiten und Wettkampftag als .ics-Datei',
     raceDay: 'Wettkampftag: {{race}}',
+    event: '{{sport}}: {{title}} · {{duration}}',
   },
 };

@@ -40,15 +40,19 @@ export default {
       advice: {
         comfortable:
           'Your thresholds support a finish {{gap}} faster. Race pace is eased towards your target.',
-        onTrack:
-          'Your thresholds support this time, and race pace is set for it. The long sessions do the rest.',
+        onTrack: 'Your thresholds support this time, and your race pace is set for it.',
         stretch:
           'That is {{gap}} faster than your thresholds support today. Good training and a taper can close the gap; race pace rises only as your tests do.',
         unlikely:
           'That is {{gap}} faster than your thresholds support, more than training usually adds in the time left. Race pace stays at what you can hold.',
       },
       needs: 'What it would take',
-      now: 'Now {{figure}}',
+      now: 'Now',
+      thresholds: {
+        swim: 'Swim CSS',
+        power: 'Bike FTP',
+        pace: 'Run threshold',
+      },
     },
     endurance: {
       title: 'Longest in the last six weeks',
@@ -60,7 +64,7 @@ export default {
     advice: {
       triathlon: {
         swim: 'Start calmly, at the side if crowds bother you. Sight every six to eight strokes.',
-        bike: 'Ride the low end for the first ten minutes and don’t chase on climbs. What you save here, you run with.',
+        bike: 'Ride the low end for the first ten minutes and don’t chase on climbs. What you save here pays off on the run.',
         run: 'Off the bike you run faster than it feels. Begin at the slow end, with short, quick steps.',
       },
       single: {
@@ -70,10 +74,10 @@ export default {
       },
     },
     fuel: {
-      title: 'Food and drink by the hour',
+      title: 'Carbohydrate and fluid in each hour',
       hour: 'Hour {{fromHour}}',
-      hours: 'Each of hours {{fromHour}}–{{toHour}}',
-      carbohydrate: '{{grams}}\u00a0g carbs',
+      hours: 'Hours {{fromHour}}–{{toHour}}, each',
+      carbohydrate: '{{grams}}\u00a0g',
       fluid: {
         metric: '{{low}}–{{high}}\u00a0ml',
         imperial: '{{low}}–{{high}}\u00a0fl\u00a0oz',

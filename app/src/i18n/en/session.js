@@ -44,5 +44,6 @@ export default {
     calendar: 'Export to calendar',
     calendarDetail: 'Coming sessions and race day, as an .ics file',
     raceDay: 'Race day: {{race}}',
+    event: '{{sport}}: {{title}} · {{duration}}',
   },
 };

@@ -41,15 +41,19 @@ export default {
       advice: {
         comfortable:
           'Vos seuils permettent {{gap}} de moins. L’allure de course est adoucie en fonction de votre objectif.',
-        onTrack:
-          'Vos seuils permettent ce temps, et l’allure de course y correspond. Les séances longues feront le reste.',
+        onTrack: 'Vos seuils permettent ce temps, et l’allure de course y correspond.',
         stretch:
           'C’est {{gap}} de moins que ce que vos seuils permettent aujourd’hui. L’entraînement et l’affûtage peuvent combler l’écart\u00a0; l’allure ne montera qu’avec vos tests.',
         unlikely:
           'C’est {{gap}} de moins que ce que vos seuils permettent, plus que l’on ne gagne d’habitude dans le temps restant. L’allure reste celle que vous pouvez tenir.',
       },
       needs: 'Ce qu’il faudrait',
-      now: 'Actuellement {{figure}}',
+      now: 'Actuellement',
+      thresholds: {
+        swim: 'CSS',
+        power: 'FTP',
+        pace: 'Allure au seuil',
+      },
     },
     endurance: {
       title: 'Plus longues séances sur six semaines',
@@ -72,10 +76,10 @@ export default {
       },
     },
     fuel: {
-      title: 'Ravitaillement heure par heure',
+      title: 'Glucides et boisson, par heure',
       hour: 'Heure {{fromHour}}',
       hours: 'Heures {{fromHour}} à {{toHour}}, chacune',
-      carbohydrate: '{{grams}}\u00a0g de glucides',
+      carbohydrate: '{{grams}}\u00a0g',
       fluid: {
         metric: '{{low}}–{{high}}\u00a0ml',
         imperial: '{{low}}–{{high}}\u00a0fl\u00a0oz',

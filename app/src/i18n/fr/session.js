@@ -45,5 +45,6 @@ export default {
     calendar: 'Exporter vers l’agenda',
     calendarDetail: 'Séances à venir et jour de course, en fichier .ics',
     raceDay: 'Jour de course\u00a0: {{race}}',
+    event: '{{sport}}\u00a0: {{title}} · {{duration}}',
   },
 };

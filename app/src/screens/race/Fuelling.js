@@ -1,8 +1,10 @@
 import { raceFuelling } from '@tercet/core';
+import { zip } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { Group, Row, Stack, Text } from '../../components/ui/index.js';
-import { useFormat } from '../../hooks/useFormat.js';
 import { useSelector } from 'react-redux';
+import { Group, Row } from '../../components/ui/index.js';
+import { PairedLines } from '../../components/workout/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
 import { selectUnits } from '../../store/device/selectors.js';
 
 const ML_IN = { metric: 1, imperial: 29.57 };
@@ -12,28 +14,17 @@ function Intake({ fromHour, toHour, sports, carbohydrateG, fluidMl }) {
   const format = useFormat();
   const units = useSelector(selectUnits);
   const [low, high] = fluidMl.map(ml => format.number(ml / ML_IN[units]));
-  return (
-    <Row
-      accessible
-      testID="intake"
-      title={
-        fromHour === toHour
-          ? t('race.fuel.hour', { fromHour })
-          : t('race.fuel.hours', { fromHour, toHour })
-      }
-      detail={sports.map(sport => t(`sports.${sport}`)).join(', ')}
-      value={carbohydrateG ? null : t('race.fuel.nothing')}
-    >
-      {carbohydrateG > 0 && (
-        <Stack gap={1} align="flex-end">
-          <Text variant="rowTitle">{t('race.fuel.carbohydrate', { grams: carbohydrateG })}</Text>
-          <Text variant="caption" tone="second">
-            {t(`race.fuel.fluid.${units}`, { low, high })}
-          </Text>
-        </Stack>
-      )}
-    </Row>
-  );
+  const when = [
+    t(fromHour === toHour ? 'race.fuel.hour' : 'race.fuel.hours', { fromHour, toHour }),
+    sports.map(sport => t(`sports.${sport}`)).join(', '),
+  ];
+  const what = carbohydrateG
+    ? [
+        t('race.fuel.carbohydrate', { grams: carbohydrateG }),
+        t(`race.fuel.fluid.${units}`, { low, high }),
+      ]
+    : [t('race.fuel.nothing')];
+  return <PairedLines padded testID="intake" lines={zip(when, what)} />;
 }
 
 export function Fuelling({ prediction }) {

@@ -2,7 +2,7 @@ import { isTriathlon } from '@tercet/core';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Card, CardHeader, Figure, SPORT_ICONS, Stack, Text } from '../../components/ui/index.js';
-import { useBlockTexts } from '../../components/workout/useBlockTexts.js';
+import { useBlockTexts } from '../../components/workout/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { selectTargetContext } from '../../store/zones/index.js';
 import { useColors } from '../../theme/index.js';

@@ -13,7 +13,7 @@ export function PredictionCard({ prediction }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { accent } = useColors();
-  const finish = timeRange(format, prediction);
+  const finish = timeRange(format, prediction, prediction);
   return (
     <HeroCard tint={accent}>
       <CardHeader icon={Flag} label={t('race.predicted')} />
@@ -23,7 +23,7 @@ export function PredictionCard({ prediction }) {
         {...finish}
       />
       {prediction.legs.length > 1 ? (
-        <TriathlonSplits {...prediction} />
+        <TriathlonSplits prediction={prediction} />
       ) : (
         <Checkpoints leg={prediction.legs[0]} />
       )}

@@ -3,25 +3,19 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SportTile, Stack, Text } from '../../components/ui/index.js';
+import { PairedLines } from '../../components/workout/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { RADIUS, useColors } from '../../theme/index.js';
 import { timeRange } from './raceTimes.js';
 
-function Split({ leg }) {
+function Split({ leg, prediction }) {
   const { t } = useTranslation();
   const format = useFormat();
-  return (
-    <Stack row accessible testID="split">
-      <SportTile sport={leg.sport} />
-      <Stack gap={0} grow>
-        <Text variant="rowTitle">{t(`sports.${leg.sport}`)}</Text>
-        <Text variant="caption" tone="second">
-          {format.distance(leg.distanceM, leg.sport).text}
-        </Text>
-      </Stack>
-      <Text variant="button">{timeRange(format, leg).text}</Text>
-    </Stack>
-  );
+  const lines = [
+    [t(`sports.${leg.sport}`), timeRange(format, leg, prediction).text],
+    [format.distance(leg.distanceM, leg.sport).text],
+  ];
+  return <PairedLines testID="split" leading={<SportTile sport={leg.sport} />} lines={lines} />;
 }
 
 function Transition({ number, durationS }) {
@@ -39,7 +33,8 @@ function Transition({ number, durationS }) {
   );
 }
 
-export function TriathlonSplits({ legs, transitionsS }) {
+export function TriathlonSplits({ prediction }) {
+  const { legs, transitionsS } = prediction;
   const colors = useColors();
   return (
     <>
@@ -55,7 +50,7 @@ export function TriathlonSplits({ legs, transitionsS }) {
         {legs.map((leg, index) => (
           <Fragment key={leg.sport}>
             {index > 0 && <Transition number={index} durationS={transitionsS[index - 1]} />}
-            <Split leg={leg} />
+            <Split leg={leg} prediction={prediction} />
           </Fragment>
         ))}
       </Stack>
@@ -72,7 +67,7 @@ export function Checkpoints({ leg }) {
           <Text tone="second" grow>
             {format.distance(point.distanceM, leg.sport).text}
           </Text>
-          <Text variant="rowTitle">{timeRange(format, point).text}</Text>
+          <Text variant="rowTitle">{timeRange(format, point, leg).text}</Text>
         </Stack>
       ))}
     </Stack>

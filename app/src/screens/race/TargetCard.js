@@ -2,6 +2,7 @@ import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, CardHeader, Figure, Pill, Stack, Text } from '../../components/ui/index.js';
+import { PairedLines } from '../../components/workout/index.js';
 import { zoneFigure } from '../../format/zoneFigures.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useColors } from '../../theme/index.js';
@@ -19,17 +20,11 @@ const TONES = {
 function Need({ kind, now, needed }) {
   const { t } = useTranslation();
   const format = useFormat();
-  return (
-    <Stack row accessible testID="need">
-      <Stack gap={0} grow>
-        <Text variant="rowTitle">{t(`zones.thresholds.${kind}`)}</Text>
-        <Text variant="caption" tone="second">
-          {t('race.target.now', { figure: zoneFigure(format, kind, now).text })}
-        </Text>
-      </Stack>
-      <Text variant="button">{zoneFigure(format, kind, needed).text}</Text>
-    </Stack>
-  );
+  const lines = [
+    [t(`race.target.thresholds.${kind}`), zoneFigure(format, kind, needed).text],
+    [t('race.target.now'), zoneFigure(format, kind, now).text],
+  ];
+  return <PairedLines testID="need" lines={lines} />;
 }
 
 function Verdict({ targetS, prediction, target: { verdict, gapS, needs } }) {
@@ -43,7 +38,9 @@ function Verdict({ targetS, prediction, target: { verdict, gapS, needs } }) {
       </Stack>
       <TargetScale targetS={targetS} fastS={prediction.fastS} slowS={prediction.slowS} />
       <Text>
-        {t(`race.target.advice.${verdict}`, { gap: roughTime(format, Math.abs(gapS)).text })}
+        {t(`race.target.advice.${verdict}`, {
+          gap: roughTime(format, Math.abs(gapS), prediction).text,
+        })}
       </Text>
       {needs.length > 0 && (
         <Text variant="label" tone="second">

@@ -1,14 +1,20 @@
-import { HOUR_S } from '@tercet/core';
+import { HOUR_S, MINUTE_S } from '@tercet/core';
 
 const SHORT_RACE_STEP_S = 10;
 
-/** A predicted time, no more exact than it deserves: in hours and minutes if `longestS` needs them. */
-export function roughTime(format, durationS, longestS = durationS) {
-  if (longestS >= HOUR_S - SHORT_RACE_STEP_S) return format.hours(durationS);
-  const value = format.clock(Math.round(durationS / SHORT_RACE_STEP_S) * SHORT_RACE_STEP_S);
-  const { unit } = format.duration(0);
+const reachesAnHour = durationS => durationS >= HOUR_S - MINUTE_S / 2;
+
+/** A predicted time, no more exact than its race deserves: seconds count only within the hour. */
+export function roughTime(format, durationS, race) {
+  if (reachesAnHour(race.slowS) && durationS >= MINUTE_S) return format.duration(durationS);
+  const value = format.clock(Math.ceil(durationS / SHORT_RACE_STEP_S) * SHORT_RACE_STEP_S);
+  const { unit } = format.duration(durationS);
   return { value, unit, text: `${value}\u00a0${unit}` };
 }
 
-export const timeRange = (format, { fastS, slowS }) =>
-  format.range(roughTime(format, fastS, slowS), roughTime(format, slowS));
+export function timeRange(format, { fastS, slowS }, race) {
+  const show = reachesAnHour(slowS)
+    ? format.hours
+    : durationS => roughTime(format, durationS, race);
+  return format.range(show(fastS), show(slowS));
+}

@@ -22,6 +22,8 @@ import { useColors } from '../../theme/index.js';
 import { SessionExports } from './SessionExports.js';
 import { TestPrompt } from './TestPrompt.js';
 
+const STATUS_TONES = { planned: 'accent', done: 'success', skipped: 'second', missed: 'danger' };
+
 export function SessionScreen({ navigation, route }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -53,7 +55,7 @@ export function SessionScreen({ navigation, route }) {
           tint={tint}
           label={`${t(`sports.${sport}`)} · ${t(`intensities.${intensity}`)}`}
         >
-          <Pill label={t(`statuses.${session.status}`)} />
+          <Pill tone={STATUS_TONES[session.status]} label={t(`statuses.${session.status}`)} />
         </CardHeader>
         <WorkoutProfile blocks={session.blocks} height={88} />
         <KeyTargets session={session} />

@@ -3,7 +3,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Group, Row } from '../../components/ui/index.js';
-import { useBlockTexts } from '../../components/workout/useBlockTexts.js';
+import { useBlockTexts } from '../../components/workout/index.js';
 import { selectZoneSets } from '../../store/zones/index.js';
 import { useColors } from '../../theme/index.js';
 

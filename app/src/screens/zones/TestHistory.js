@@ -26,8 +26,8 @@ export function TestHistory({ kind, tests }) {
           <Row
             key={test.id}
             testID="test"
-            title={threshold}
-            detail={`${date} · ${testResultText(test, { t, format })}`}
+            title={`${threshold} · ${date}`}
+            detail={testResultText(test, { t, format })}
           >
             <IconButton
               icon={Trash}

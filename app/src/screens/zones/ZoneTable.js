@@ -1,7 +1,7 @@
 import { ZONE_EFFORTS, ZONES } from '@tercet/core';
 import { useTranslation } from 'react-i18next';
-import { Group, Row, Text } from '../../components/ui/index.js';
-import { ZoneBadge } from '../../components/workout/index.js';
+import { Group } from '../../components/ui/index.js';
+import { PairedLines, ZoneBadge } from '../../components/workout/index.js';
 import { isPaceKind, targetFigure, zoneFigure } from '../../format/zoneFigures.js';
 import { useFormat } from '../../hooks/useFormat.js';
 
@@ -15,9 +15,12 @@ export function ZoneTable({ kind, bounds, custom }) {
   const { t } = useTranslation();
   const format = useFormat();
 
-  function feelOf(zone) {
+  function linesOf(zone, index) {
     const effort = targetFigure(format, { kind: 'effort', ...ZONE_EFFORTS[zone] }).value;
-    return `${t(`zones.feels.${zone}`)} · ${effort}/10`;
+    return [
+      [t(`zones.names.${zone}`), rangeText(format, kind, bounds[index - 1], bounds[index])],
+      [t(`zones.feels.${zone}`), t('session.effort', { effort })],
+    ];
   }
 
   return (
@@ -26,18 +29,13 @@ export function ZoneTable({ kind, bounds, custom }) {
       hint={kind === 'hr' && t('zones.pulseOnBike')}
     >
       {ZONES.map((zone, index) => (
-        <Row
+        <PairedLines
           key={zone}
-          accessible
+          padded
           testID={`zone-${zone}`}
           leading={<ZoneBadge zone={zone} />}
-          title={t(`zones.names.${zone}`)}
-          detail={feelOf(zone)}
-        >
-          <Text variant="rowTitle">
-            {rangeText(format, kind, bounds[index - 1], bounds[index])}
-          </Text>
-        </Row>
+          lines={linesOf(zone, index)}
+        />
       ))}
     </Group>
   );

@@ -1,5 +1,7 @@
-import { writeCalendarFile } from '@tercet/core';
+import { calendarEventIds, writeCalendarFile } from '@tercet/core';
+import { omit, unionBy } from 'es-toolkit';
 import { selectFormat, selectToday } from '../device/selectors.js';
+import { write } from '../records/write.js';
 import { selectPlan, selectPlanSessions } from '../training/index.js';
 import { selectBlockDescriber } from '../zones/index.js';
 import { shareText } from './share.js';
@@ -7,28 +9,48 @@ import { shareText } from './share.js';
 const lineOf = ({ length, name, targets, recovery }) =>
   [length, name, targets[0].text, recovery].filter(Boolean).join(' · ');
 
+function comingEvents(state, planId, i18n) {
+  const { t } = i18n;
+  const format = selectFormat(state, i18n);
+  const plan = selectPlan(state, planId);
+  const sessions = selectPlanSessions(state, planId);
+  const ids = calendarEventIds(sessions.map(({ prescribed }) => prescribed));
+  const eventOf = session => ({
+    id: ids.get(session.id),
+    date: session.date,
+    title: t('exports.event', {
+      sport: t(`sports.${session.sport}`),
+      title: t(`workouts.${session.title}.title`),
+      duration: format.duration(session.plannedDurationS).text,
+    }),
+    description: session.blocks
+      .map(selectBlockDescriber(state, session, i18n))
+      .map(lineOf)
+      .join('\n'),
+  });
+  const raceDay = t('exports.raceDay', { race: format.raceName(plan) });
+  return [
+    ...sessions
+      .filter(
+        ({ date, status, excused }) =>
+          date >= selectToday(state) && status !== 'skipped' && !excused,
+      )
+      .map(eventOf),
+    { id: `${planId}-race`, date: plan.raceDate, title: raceDay },
+  ];
+}
+
+/** Events of earlier exports that the plan no longer holds go out again as cancelled. */
 export const shareCalendar =
   planId =>
-  (_dispatch, getState, { i18n, clock, sharing }) => {
+  async (dispatch, getState, { i18n, clock, sharing }) => {
     const state = getState();
-    const format = selectFormat(state, i18n);
-    const plan = selectPlan(state, planId);
-    const sessions = selectPlanSessions(state, planId)
-      .filter(({ date, status }) => date >= selectToday(state) && status !== 'skipped')
-      .map(session => ({
-        id: session.id,
-        date: session.date,
-        title: `${i18n.t(`workouts.${session.title}.title`)} · ${format.duration(session.plannedDurationS).text}`,
-        description: session.blocks
-          .map(selectBlockDescriber(state, session, i18n))
-          .map(lineOf)
-          .join('\n'),
-      }));
-    const raceDay = {
-      id: `${plan.id}-race`,
-      date: plan.raceDate,
-      title: i18n.t('exports.raceDay', { race: format.raceName(plan) }),
-    };
+    const key = `exportedEvents/${planId}`;
+    const earlier = (state.local[key] ?? [])
+      .filter(({ date }) => date >= selectToday(state))
+      .map(event => ({ ...event, cancelled: true }));
+    const events = unionBy(comingEvents(state, planId, i18n), earlier, ({ id }) => id);
+    await dispatch(write({ local: { [key]: events.map(event => omit(event, ['description'])) } }));
     const file = { name: 'tercet-plan.ics', type: 'text/calendar' };
-    return shareText(sharing, file, writeCalendarFile([...sessions, raceDay], clock.now()));
+    await shareText(sharing, file, writeCalendarFile(events, clock.now()));
   };
