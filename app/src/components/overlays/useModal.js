@@ -1,17 +1,21 @@
 import { createContext, useContext, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useToast } from './Toasts.js';
 
 export const ModalCountContext = createContext(null);
 
 /** While its caller is mounted, screen readers skip the page beneath and Android's back button calls `onClose`. */
 export function useModal(onClose) {
   const setModalCount = useContext(ModalCountContext);
+  const toast = useToast();
   const close = useEffectEvent(() => {
     onClose();
     return true;
   });
 
   useEffect(() => {
+    // An earlier toast would cover the fields of a short sheet.
+    toast(null);
     setModalCount(count => count + 1);
     const back =
       Platform.OS === 'android'
@@ -21,5 +25,5 @@ export function useModal(onClose) {
       setModalCount(count => count - 1);
       back?.remove();
     };
-  }, [setModalCount]);
+  }, [setModalCount, toast]);
 }
