@@ -18,10 +18,12 @@ export function fixedSessions(derivedSessions, marks) {
 export function withRebuild(facts, { plan, sessions, released }) {
   const kept = new Set(sessions.map(({ id }) => id).filter(id => !released.includes(id)));
 
+  const stored = keyBy(facts.sessions, session => session.id);
   return {
     ...facts,
     plan,
-    sessions,
+    // A moved session stays stored in the week that prescribed it, so no earlier week is sized anew.
+    sessions: sessions.map(session => stored[session.id] ?? session),
     marks: facts.marks.filter(mark => kept.has(mark.id) || isFinished(mark)),
   };
 }

@@ -1,9 +1,10 @@
 import { canMove } from '@tercet/core';
+import { compact } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat.js';
-import { RADIUS, faded, themedStyles, useColors } from '../../theme/index.js';
+import { RADIUS, faded, useColors } from '../../theme/index.js';
 import { SessionCard } from '../training/SessionCard.js';
 import { verdictLook } from '../training/verdictLook.js';
 import { Stack, Text } from '../ui/index.js';
@@ -24,7 +25,6 @@ export const DayRow = memo(function Day({
   lifted,
 }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const colors = useColors();
   const format = useFormat();
   const { date, number, sessions, isToday, isRaceDay } = day;
@@ -42,10 +42,19 @@ export const DayRow = memo(function Day({
       testID={`day-${date}`}
       style={[styles.row, tinted, lifted && styles.onTop]}
     >
-      <View accessible role="heading" aria-label={format.date(date, 'long')} style={styles.date}>
-        <Text variant="figureSmall" tone={tone}>
-          {number}
-        </Text>
+      <View
+        accessible
+        role="heading"
+        aria-label={compact([format.date(date, 'long'), look?.label]).join(', ')}
+        style={styles.date}
+      >
+        {look ? (
+          <look.Icon aria-hidden size={24} color={colors[`${tone}Text`]} />
+        ) : (
+          <Text variant="figureSmall" tone={tone}>
+            {number}
+          </Text>
+        )}
         <Text variant="label" tone={tone} maxFontSizeMultiplier={1.3}>
           {format.date(date, 'weekdayShort')}
         </Text>
@@ -67,16 +76,11 @@ export const DayRow = memo(function Day({
         {isRaceDay && <RaceDay plan={plan} isFollowed={isFollowed} />}
         {!isRaceDay && sessions.length === 0 && <FreeDay plan={plan} date={date} />}
       </Stack>
-      {look && (
-        <View role="img" aria-label={look.label} style={styles.verdict}>
-          <look.Icon aria-hidden size={20} color={colors[`${tone}Text`]} />
-        </View>
-      )}
     </View>
   );
 });
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     gap: 8,
@@ -88,13 +92,4 @@ const useStyles = themedStyles(colors => ({
   },
   onTop: { zIndex: 1 },
   date: { width: 48, minHeight: 48, maxHeight: 60, alignItems: 'center', justifyContent: 'center' },
-  verdict: {
-    position: 'absolute',
-    right: 10,
-    top: '50%',
-    marginTop: -15,
-    padding: 5,
-    borderRadius: RADIUS.round,
-    backgroundColor: colors.card,
-  },
-}));
+});

@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,7 +29,7 @@ export function DraggableSession({ session, drag, isDragged, verdict }) {
         testID={isDragged ? 'dragged' : undefined}
         style={[position, isDragged && styles.lifted]}
       >
-        <SessionCard session={session} onPress={isDragged ? noop : undefined} />
+        <SessionCard session={session} isDragging={drag.isUnderWay} />
         {look && (
           <View style={styles.verdict}>
             <Pill tone={look.tone} label={look.label} />

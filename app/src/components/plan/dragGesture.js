@@ -21,11 +21,10 @@ export function dragGesture(session, { pressedAt, pointerY, scrollY, lift, drop 
       );
 
   const byMouse = pan()
-    .manualActivation(true)
-    .onTouchesMove(({ pointerType, allTouches }, state) => {
+    .minDistance(MOUSE_SLOP)
+    .onTouchesDown(({ pointerType }, state) => {
       'worklet';
       if (pointerType !== PointerType.MOUSE) state.fail();
-      else if (Math.abs(allTouches[0].absoluteY - pressedAt.get().y) > MOUSE_SLOP) state.activate();
     });
   return Gesture.Race(pan().activateAfterLongPress(HOLD_MS), byMouse);
 }

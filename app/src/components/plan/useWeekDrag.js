@@ -54,6 +54,7 @@ export function useWeekDrag() {
   );
 
   const drag = useMemo(() => {
+    let lifted = null;
     let measuring;
     async function measure() {
       const days = [...dayViews].map(async ([date, view]) => ({ date, ...(await frameOf(view)) }));
@@ -77,8 +78,10 @@ export function useWeekDrag() {
         const offCentre = (day.top + day.bottom - view.top - view.bottom) / 2;
         scroller.current.scrollTo({ y: scrollY.get() + offCentre, animated });
       },
+      isUnderWay: () => lifted !== null,
       lift(session) {
         haptics.select();
+        lifted = session;
         setDragged(session);
         measuring = measure();
       },
@@ -90,7 +93,7 @@ export function useWeekDrag() {
           pointerY.set(withTiming(pressedAt.get().y - scrolled.get(), { duration: RETURN_MS }));
           await delay(RETURN_MS);
         }
-        setDragged(current => (current === session ? null : current));
+        if (lifted === session) setDragged((lifted = null));
       },
     };
   }, [

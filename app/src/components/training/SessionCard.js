@@ -16,8 +16,8 @@ function Outcome({ status, label }) {
   return <Pill label={label} tone={status === 'missed' ? 'danger' : 'second'} />;
 }
 
-/** Opens the session, unless given an `onPress`. */
-export const SessionCard = memo(function Card({ session, onPress }) {
+/** Opens the session, unless `isDragging()`: a mouse that lets go of a card also clicks it. */
+export const SessionCard = memo(function Card({ session, isDragging }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -36,7 +36,7 @@ export const SessionCard = memo(function Card({ session, onPress }) {
     <Touchable
       testID="session-card"
       aria-label={`${title}, ${detail}${effort}, ${outcome}`}
-      onPress={onPress ?? (() => navigation.navigate('Session', { sessionId: id }))}
+      onPress={() => isDragging?.() || navigation.navigate('Session', { sessionId: id })}
       style={styles.card}
     >
       <View

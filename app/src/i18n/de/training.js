@@ -232,7 +232,7 @@ export default {
     },
     summary: {
       label: 'Plan abgeschlossen',
-      message: '{{weeks}} Wochen Training führten zum {{date}}.',
+      message: 'Der Wettkampf war am {{date}}, nach {{weeks}} Wochen Training.',
       recover: 'Gönn dir ein paar ruhige Tage, bevor es weitergeht. Du hast sie dir verdient.',
       time: 'Trainiert',
       sessions: 'Einheiten',

@@ -230,7 +230,7 @@ export default {
     },
     summary: {
       label: 'Plan completed',
-      message: '{{weeks}} weeks of training led up to {{date}}.',
+      message: 'Race day was {{date}}, after {{weeks}} weeks of training.',
       recover: 'Take a few easy days before you start again: you’ve earned them.',
       time: 'Trained',
       sessions: 'Sessions',

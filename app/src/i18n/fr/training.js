@@ -233,7 +233,7 @@ export default {
     },
     summary: {
       label: 'Plan terminé',
-      message: '{{weeks}} semaines d’entraînement ont mené au {{date}}.',
+      message: 'La course a eu lieu le {{date}}, après {{weeks}} semaines d’entraînement.',
       recover:
         'Accordez-vous quelques jours tranquilles avant de repartir\u00a0: vous les avez mérités.',
       time: 'Entraînement',

@@ -1,4 +1,4 @@
-import { addDays, checkedTimeOff } from '@tercet/core';
+import { ENDURANCE_SPORTS, addDays, checkedTimeOff } from '@tercet/core';
 import { attempt, isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,7 @@ export function TimeOffScreen({ navigation, route: { params } }) {
     reason: 'illness',
     startDate: today,
     endDate: addDays(today, 2),
-    blockedSports: [],
+    blockedSports: ENDURANCE_SPORTS,
     ...params,
     ...entered.find(record => record.id === params?.id),
   });

@@ -1,0 +1,81 @@
+import { planDriver } from '../support/planDriver.js';
+import { expect, test } from './fixtures.js';
+
+test.beforeEach(({ app }) => app.startWithPlan());
+
+const open = async (app, name) => {
+  await app.tab('Plan');
+  await app.phone.getByRole('button', { name }).click();
+};
+
+test('a lighter week explains itself once, and the athlete can keep the original', async ({
+  app,
+}) => {
+  await app.button('Done').click();
+  await app.setClock('2027-01-20T08:00');
+  await app.button('I trained, but didn’t log it').click();
+  const cut = app.phone
+    .getByTestId('plan-change')
+    .filter({ hasText: 'A lighter week', visible: true });
+  await expect(cut).toContainText(
+    /You did 0:\d\d of \d:\d\d in the last 8 days, so next week is 10% lighter/,
+  );
+  const [original, adapted] = (await cut.innerText()).match(/\d:\d\d(?=\sh)/g);
+  await app.button('Got it').click();
+  await expect(cut).toHaveCount(0);
+
+  await open(app, 'Next week');
+  await expect(app.phone.getByTestId('week-detail')).toContainText(adapted);
+  await app.phone.getByRole('button', { name: 'Plan changes' }).click();
+  await app.button('Keep the original week').click();
+  await expect(cut).toContainText('Original kept');
+  await app.button('Back').click();
+  await expect(app.phone.getByTestId('week-detail')).toContainText(original);
+});
+
+test('open-ended illness misses nothing, and the return is easy', async ({ app, page }) => {
+  await open(app, 'Time off');
+  await app.phone.getByRole('switch').click();
+  await app.button('Save time off').click();
+  await expect(planDriver(app, page).cards('2027-01-13')).toContainText('Ill');
+
+  await app.setClock('2027-01-21T08:00');
+  await app.tab('Today');
+  await expect(app.phone.getByTestId('consistency')).toContainText('–');
+  await app.button('I’m back').click();
+  await expect(app.text('You had 9 days off. You return with an easy week at 50%')).toBeVisible();
+  await expect(app.phone.getByTestId('today-session').first()).toContainText('Kept easy');
+});
+
+test('after a week without training Today asks what happened, and backdates the answer', async ({
+  app,
+}) => {
+  await app.button('Done').click();
+  await app.setClock('2027-01-21T08:00');
+  await expect(app.phone.getByTestId('silence')).toContainText('no training for 8 days');
+  await app.button('Travel').click();
+  await app.button('Save time off').click();
+
+  await expect(app.phone.getByTestId('consistency')).toContainText('100%');
+  expect(await app.records('timeOff')).toMatchObject([
+    { reason: 'travel', startDate: '2027-01-13', endDate: '2027-01-20' },
+  ]);
+});
+
+test('the season’s bars jump to race week, and the day after the race the plan completes', async ({
+  app,
+}) => {
+  const [{ raceDate }] = await app.records('plan');
+  await app.button('Done').click();
+  await app.tab('Plan');
+  const bars = app.phone.getByRole('slider', { name: 'Weeks of the plan' });
+  await bars.click({ position: { x: (await bars.boundingBox()).width - 2, y: 20 } });
+  await expect(app.phone.getByTestId(`day-${raceDate}`)).toContainText('Race day');
+
+  await app.tab('Today');
+  await app.setClock(`${raceDate}T23:59:59`);
+  await expect(app.phone.getByTestId('race-summary').first()).toContainText(/Sessions1\sof \d+/);
+  await app.button('Set your next goal').click();
+  await app.finishOnboarding(4);
+  expect(await app.records('plan')).toHaveLength(2);
+});

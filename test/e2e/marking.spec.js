@@ -1,0 +1,78 @@
+import { planDriver } from '../support/planDriver.js';
+import { expect, test } from './fixtures.js';
+
+test.beforeEach(({ app }) => app.startWithPlan());
+
+test('check 7: a session left unmarked past midnight is missed, and consistency drops', async ({
+  app,
+  page,
+}) => {
+  const consistency = app.phone.getByTestId('consistency');
+  await app.button('Done').click();
+  await expect(consistency).toContainText('100%');
+
+  // The clock runs on from here, so midnight passes with the app open.
+  await app.setClock('2027-01-13T23:59:58');
+  await expect(consistency).toContainText('50%');
+  await app.tab('Progress');
+  await expect(app.phone.getByTestId('progress-consistency')).toContainText('50%');
+  await app.tab('Plan');
+  const card = planDriver(app, page).cards('2027-01-13');
+  await expect(card).toContainText('Missed');
+
+  await card.click();
+  await app.button('Done').click();
+  await app.tab('Today');
+  await expect(consistency).toContainText('100%');
+});
+
+test('Done takes the actual time, and refuses one that makes no sense', async ({ app }) => {
+  await app.button('Done').click();
+  await app.button('Edit time').click();
+  const field = app.phone.getByLabel('Actual time');
+  await field.fill('0');
+  await field.press('Enter');
+  await expect(app.text('between 1 minute and 24 hours')).toBeVisible();
+
+  await field.fill('42');
+  await field.press('Enter');
+  await expect(app.text('Done in 42 min')).toBeVisible();
+  await app.button('Not done').click();
+  await expect(app.button('Done')).toBeVisible();
+});
+
+test('Done and Skip can be undone, and a skipped session put back later', async ({ app }) => {
+  await app.button('Done').click();
+  await app.button('Undo').click();
+  await app.button('Skip').click();
+  await app.button('Undo').click();
+  await expect.poll(() => app.records('mark')).toEqual([]);
+
+  await app.button('Skip').click();
+  await app.button('Put back in the plan').click();
+  await expect(app.button('Done')).toBeVisible();
+});
+
+test('Short on time shortens today’s session, and can give its length back', async ({ app }) => {
+  await app.button('Short on time').click();
+  await app.phone.getByRole('button', { name: /^Shorten to/ }).click();
+  await expect(app.text('You shortened this session')).toBeVisible();
+
+  await app.button('Short on time').click();
+  await app.phone.getByRole('button', { name: /^Back to/ }).click();
+  await expect(app.text('You shortened this session')).toHaveCount(0);
+});
+
+test('finishing a test asks for its result', async ({ app }) => {
+  const [date] = (await app.records('session'))
+    .filter(session => session.test)
+    .map(session => session.date)
+    .sort();
+  await app.setClock(`${date}T08:00`);
+  await app.phone
+    .getByTestId('today-session')
+    .filter({ hasText: 'Hard' })
+    .getByRole('button', { name: 'Done' })
+    .click();
+  await expect(app.phone.getByRole('heading', { name: 'Add test' })).toBeVisible();
+});
