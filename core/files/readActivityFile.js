@@ -9,18 +9,15 @@ import { completeTotals } from './trackTotals.js';
 import { readXml } from './xml/readXml.js';
 
 const LARGEST_MB = 25;
+const LONGEST_LABEL = 100;
 
 const isFit = bytes => String.fromCharCode(...bytes.subarray(8, 12)) === '.FIT';
 
-const label = text =>
-  [
-    ...String(text ?? '')
-      .slice(0, 400)
-      .replace(/[\s\p{Cc}]+/gu, ' '),
-  ]
-    .slice(0, 100)
-    .join('')
-    .trim() || null;
+/** One line that can be stored, cut between whole characters. */
+function label(text) {
+  const line = `${text ?? ''}`.slice(0, 4 * LONGEST_LABEL).replace(/[\s\p{Cc}]+/gu, ' ');
+  return [...line].slice(0, LONGEST_LABEL).join('').trim() || null;
+}
 
 /** Refuses by size alone, so that a huge file need never be opened. */
 export function checkFileSize(byteCount) {

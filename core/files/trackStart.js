@@ -26,8 +26,10 @@ function offsetOf(track, startMs) {
   const guessesS = [...(statedS === 0 ? [0] : []), phoneOffsetS(startMs)];
   const place = track.points.find(hasPosition);
   if (!place || isVirtual(track)) return guessesS[0];
-  const sunH = place.longitude / 15;
-  const fromSunH = offsetS => Math.abs(((offsetS / HOUR_S - sunH + 36) % 24) - 12);
+  // The date line bends east around Tonga and Samoa.
+  const isPastDateLine = place.longitude < -171 && place.latitude < 0;
+  const sunH = place.longitude / 15 + (isPastDateLine ? 24 : 0);
+  const fromSunH = offsetS => Math.abs(offsetS / HOUR_S - sunH);
   return guessesS.find(each => fromSunH(each) <= FURTHEST_FROM_SUN_H) ?? Math.round(sunH) * HOUR_S;
 }
 

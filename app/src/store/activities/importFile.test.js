@@ -1,27 +1,17 @@
 import { jest } from '@jest/globals';
 import { fitBytes, gpxText, steadyPoints } from '../../../../test/support/activityFiles.js';
-import { startOfflinePhone } from '../../../../test/support/phone.js';
+import { activityStore } from '../../../../test/support/activityStore.js';
 import { aSource } from '../../../../test/support/sources.js';
-import {
-  deleteActivity,
-  importFile,
-  restoreSources,
-  saveSources,
-  selectActivities,
-} from './index.js';
+import { deleteActivity, importFile, restoreSources, saveSources } from './index.js';
 
-let runtime;
-let store;
-beforeEach(async () => ({ runtime, store } = await startOfflinePhone()));
-afterEach(() => runtime.close());
+const { dispatch, activities } = activityStore();
 
-const activities = () => selectActivities(store.getState());
 const picked = (name, content) => ({
   name,
   size: content.length,
   read: async () => Buffer.from(content),
 });
-const imported = (file, options) => store.dispatch(importFile(file, options));
+const imported = (file, options) => dispatch(importFile(file, options));
 
 test('the same file twice adds nothing, even under another name', async () => {
   expect(await imported(picked('run.fit', fitBytes()))).toMatchObject({ status: 'added' });
@@ -39,11 +29,11 @@ test('a file without a sport waits for the answer, and asks only once', async ()
 });
 
 test('the twin of a deleted activity stays hidden until it is restored', async () => {
-  await store.dispatch(saveSources([{ source: aSource('strava:a', { durationS: 1800 }) }]));
-  await store.dispatch(deleteActivity(activities()[0]));
+  await dispatch(saveSources([{ source: aSource('strava:a', { durationS: 1800 }) }]));
+  await dispatch(deleteActivity(activities()[0]));
   const { sourceIds } = await imported(picked('run.fit', fitBytes()));
   expect(activities()).toEqual([]);
-  await store.dispatch(restoreSources(sourceIds));
+  await dispatch(restoreSources(sourceIds));
   expect(activities()).toMatchObject([{ id: 'strava:a', curveSourceId: sourceIds[0] }]);
 });
 

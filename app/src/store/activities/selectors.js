@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { addDays, localDateOf, personalRecords, thresholdsOn } from '@tercet/core';
+import { addDays, personalRecords, thresholdsOn } from '@tercet/core';
 import { isEqual, memoize, sortBy } from 'es-toolkit';
 import { activitiesBetween, indexByWeek, latestWeeks } from './history.js';
 
@@ -7,7 +7,7 @@ const selectStatedLevels = createSelector(
   [state => state.records.plan],
   plans =>
     sortBy(Object.values(plans), ['createdAt']).map(({ createdAt, level, sportLevels }) => ({
-      since: localDateOf(createdAt),
+      since: createdAt.slice(0, 10),
       level,
       sportLevels,
     })),

@@ -9,6 +9,7 @@ import {
   Stack,
   Text,
 } from '../../../components/ui/index.js';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard.js';
 import { useRun } from '../../../hooks/useRun.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { GUTTER } from '../../../theme/index.js';
@@ -20,6 +21,7 @@ export function FileImportScreen() {
   const { pickers } = useServices();
   const run = useRun();
   const { items, pendingCount, add, read } = useFileQueue();
+  useDiscardGuard(items.some(({ status }) => status === 'needsSport'));
 
   async function choose() {
     const { ok, result } = await run(() => pickers.files());

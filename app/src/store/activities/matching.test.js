@@ -1,0 +1,56 @@
+import { addDays } from '@tercet/core';
+import { activityStore } from '../../../../test/support/activityStore.js';
+import { aSource } from '../../../../test/support/sources.js';
+import { createPlan } from '../plans/index.js';
+import { markDone, selectSession, selectSessions } from '../training/index.js';
+import { deleteActivity, saveSources } from './index.js';
+
+const { dispatch, activities } = activityStore();
+const select = selector => dispatch((_dispatch, getState) => selector(getState()));
+const now = session => select(state => selectSession(state, session.id));
+const goTo = date => dispatch((_dispatch, _getState, { clock }) => clock.set(`${date}T12:00`));
+
+let first;
+let dayAfter;
+beforeEach(async () => {
+  await dispatch(
+    createPlan(
+      {
+        type: 'run',
+        raceDistanceM: 10000,
+        raceDate: '2027-05-02',
+        level: 'intermediate',
+        weeklyHours: 4,
+        sessionsPerWeek: 6,
+        restDay: 1,
+        sportDays: { run: [0, 2, 3, 4, 5, 6] },
+      },
+      { follow: true },
+    ),
+  );
+  [first, dayAfter] = select(selectSessions);
+});
+
+const importRun = fields =>
+  dispatch(saveSources([{ source: aSource('strava:a', { localDate: first.date, ...fields }) }]));
+
+test('a late import turns missed into done, and deleting it turns that back', async () => {
+  await goTo(addDays(first.date, 2));
+  expect(now(first).status).toBe('missed');
+  await importRun();
+  expect(now(first)).toMatchObject({ status: 'done', activityId: 'strava:a' });
+  await dispatch(deleteActivity(activities()[0]));
+  expect(now(first).status).toBe('missed');
+});
+
+test('an evening run in America counts for its own day, though UTC has moved on', async () => {
+  await goTo(dayAfter.date);
+  await importRun({ startAt: `${dayAfter.date}T02:30:00.000Z`, utcOffsetS: -25200 });
+  expect([now(first).status, now(dayAfter).status]).toEqual(['done', 'planned']);
+});
+
+test('a session marked Done takes its activity without counting twice', async () => {
+  await dispatch(markDone(first.id));
+  await importRun({ durationS: 2000 });
+  expect(now(first)).toMatchObject({ status: 'done', activityId: 'strava:a', doneS: 2000 });
+});

@@ -1,0 +1,14 @@
+import { afterEach, beforeEach } from '@jest/globals';
+import { selectActivities } from '../../app/src/store/activities/index.js';
+import { startOfflinePhone } from './phone.js';
+
+/** Gives each test of the calling file a fresh offline phone. */
+export function activityStore() {
+  let phone;
+  beforeEach(async () => (phone = await startOfflinePhone()));
+  afterEach(() => phone.runtime.close());
+  return {
+    dispatch: thunk => phone.store.dispatch(thunk),
+    activities: () => selectActivities(phone.store.getState()),
+  };
+}
