@@ -50,7 +50,6 @@ export default {
     smallPrint:
       'Dein Konto ({{store}}) wird bei der Bestätigung oder am Ende des Gratistests belastet. Das Abo verlängert sich automatisch, wenn du nicht spätestens 24 Stunden vor Ablauf kündigst. Kündigen kannst du jederzeit unter „Abos“ in diesem Konto.',
     stores: { apple: 'App Store', google: 'Google Play' },
-    links: { terms: 'Nutzungsbedingungen', privacy: 'Datenschutz' },
     memberTitle: 'Du hast Premium',
     active: 'Aktiv',
     onTrial: 'Gratistest',
@@ -93,6 +92,7 @@ export default {
     archiveMessage:
       'Ein archivierter Plan bleibt mit allem Erledigten lesbar und lässt sich vor seinem Rennen reaktivieren.',
   },
+  legal: { terms: 'Nutzungsbedingungen', privacy: 'Datenschutz' },
   refusals: {
     planLimit:
       'Ein aktiver Plan ist kostenlos. Archiviere zuerst deinen oder hol dir Premium für mehrere.',

@@ -49,7 +49,6 @@ export default {
     smallPrint:
       'Your {{store}} account is charged when you confirm, or when the free trial ends. The subscription renews by itself unless you cancel at least 24 hours before the period ends. Cancel at any time under Subscriptions in that account.',
     stores: { apple: 'App Store', google: 'Google Play' },
-    links: { terms: 'Terms of use', privacy: 'Privacy policy' },
     memberTitle: 'You have Premium',
     active: 'Active',
     onTrial: 'Free trial',
@@ -89,6 +88,7 @@ export default {
     archiveMessage:
       'An archived plan stays readable with all you have done, and can be reactivated before its race.',
   },
+  legal: { terms: 'Terms of use', privacy: 'Privacy policy' },
   refusals: {
     planLimit: 'One active plan is free. Archive yours first, or get Premium to keep several.',
     purchaseFailed:

@@ -53,7 +53,6 @@ export default {
     smallPrint:
       'Votre compte {{store}} est débité à la confirmation, ou à la fin de l’essai gratuit. L’abonnement se renouvelle automatiquement, sauf résiliation au moins 24 heures avant l’échéance. Résiliez à tout moment dans les abonnements de ce compte.',
     stores: { apple: 'App Store', google: 'Google Play' },
-    links: { terms: 'Conditions d’utilisation', privacy: 'Confidentialité' },
     memberTitle: 'Vous avez Premium',
     active: 'Actif',
     onTrial: 'Essai gratuit',
@@ -96,6 +95,7 @@ export default {
     archiveMessage:
       'Un plan archivé reste consultable, avec tout ce que vous avez fait, et peut être réactivé avant sa course.',
   },
+  legal: { terms: 'Conditions d’utilisation', privacy: 'Confidentialité' },
   refusals: {
     planLimit:
       'Un plan actif est gratuit. Archivez d’abord le vôtre, ou passez à Premium pour en garder plusieurs.',

@@ -1,11 +1,10 @@
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { Stack, Text } from '../../../components/ui/index.js';
+import { useHistoryReady } from '../../../hooks/useHistoryReady.js';
 import { selectPersonalRecords } from '../../../store/activities/index.js';
-import { prepareHistory } from '../../../store/progress/index.js';
 import { useColors } from '../../../theme/index.js';
 import { ProgressCard } from '../ProgressCard.js';
 import { RecordTile } from './RecordTile.js';
@@ -28,13 +27,8 @@ function Records() {
 export function RecordsCard() {
   const { t } = useTranslation();
   const colors = useColors();
-  const dispatch = useDispatch();
-  const [isReady, setIsReady] = useState(false);
+  const isReady = useHistoryReady();
   const title = t('progress.records.title');
-
-  useEffect(() => {
-    dispatch(prepareHistory()).finally(() => setIsReady(true));
-  }, [dispatch]);
 
   return (
     <ProgressCard icon={Trophy} tint={colors.warning} title={title} terms={TERMS}>
