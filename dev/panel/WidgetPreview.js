@@ -1,5 +1,5 @@
 import { localDateOf } from '@tercet/core';
-import { StyleSheet, Text, View } from 'react-native';
+import { Image, StyleSheet, Text, View } from 'react-native';
 import { Touchable } from '../../app/src/components/ui/index.js';
 import { useServices } from '../../app/src/hooks/useServices.js';
 import { RADIUS, useColors } from '../../app/src/theme/index.js';
@@ -22,7 +22,11 @@ const Label = ({ text, maxLines, style }) => (
   </Text>
 );
 
-const Widget = widgetLayout({ Box, Label });
+const Drawing = ({ svg, style }) => (
+  <Image source={{ uri: `data:image/svg+xml,${encodeURIComponent(svg)}` }} style={style} />
+);
+
+const Widget = widgetLayout({ Box, Label, Drawing });
 
 /** Android's own layout, drawn from nothing but what the app last published. */
 export function WidgetPreview({ now }) {

@@ -3,6 +3,7 @@ import { localDateOf } from '@tercet/core';
 import { mapValues } from 'es-toolkit';
 import {
   FlexWidget,
+  SvgWidget,
   TextWidget,
   registerWidgetTaskHandler,
   requestWidgetUpdate,
@@ -16,7 +17,7 @@ import { WIDGET_URL, subscribeToWidgetTaps } from './widgetTaps.js';
 
 const TIMELINE_KEY = 'widget.timeline';
 
-const Widget = widgetLayout({ Box: FlexWidget, Label: TextWidget });
+const Widget = widgetLayout({ Box: FlexWidget, Label: TextWidget, Drawing: SvgWidget });
 
 /** Android also calls this with the app closed, so it reads only what was published. */
 async function renderWidget({ width, height }) {

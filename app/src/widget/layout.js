@@ -1,46 +1,21 @@
 import { compact, range } from 'es-toolkit';
-import { GUTTER, TYPE } from '../theme/tokens.js';
+import { lookOf } from './look.js';
+import { PROFILE_SIZE } from './timeline.js';
 
-const WIDE_FROM = 260;
-const TALL_FROM = 150;
-const FILL = 'match_parent';
-
-function lookOf(colors, { width, height }) {
-  const [isWide, isTall] = [width >= WIDE_FROM, height >= TALL_FROM];
-  const row = flexGap => ({ flexDirection: 'row', alignItems: 'center', flexGap });
-  const font = ({ fontSize, fontWeight }, color) => ({ fontSize, fontWeight, color });
-  const segment = { flex: 1, width: 0, height: 6, borderRadius: 3 };
-  return {
-    isWide,
-    isTall,
-    widget: {
-      ...(isWide && { ...row(GUTTER), alignItems: 'flex-end' }),
-      width: FILL,
-      height: FILL,
-      padding: isTall ? GUTTER : 10,
-      borderRadius: 22,
-      backgroundColor: colors.card,
-    },
-    session: { flex: 1, flexGap: 3, width: isWide ? 0 : FILL, height: isWide ? FILL : 0 },
-    heading: row(6),
-    dot: { width: 8, height: 8, borderRadius: 4 },
-    label: font(TYPE.label, colors.secondText),
-    title: font(isWide ? TYPE.figureSmall : TYPE.button, colors.text),
-    caption: font(TYPE.caption, colors.secondText),
-    week: { flexGap: 6, width: isWide ? 104 : FILL },
-    tally: isWide ? {} : row(4),
-    count: font(isWide ? TYPE.figure : TYPE.rowTitle, colors.text),
-    segments: { ...row(3), width: FILL },
-    done: { ...segment, backgroundColor: colors.accentText },
-    toDo: { ...segment, backgroundColor: colors.track },
-  };
+function profileSvg(bars) {
+  const rects = bars.map(
+    ({ x, y, width, height, color }) =>
+      `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="2" fill="${color}"/>`,
+  );
+  const { width, height } = PROFILE_SIZE;
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${rects.join('')}</svg>`;
 }
 
 /**
- * Android's widget, in the two primitives of react-native-android-widget, which allows no hooks.
+ * Android's widget, in the primitives of react-native-android-widget, which allows no hooks.
  * They are handed in, so that a browser can draw this same layout. FaceView.swift is its twin.
  */
-export function widgetLayout({ Box, Label }) {
+export function widgetLayout({ Box, Label, Drawing }) {
   const Session = ({ face, look }) => (
     <Box style={look.session}>
       <Box style={look.heading}>
@@ -54,6 +29,10 @@ export function widgetLayout({ Box, Label }) {
         truncate="END"
         style={look.caption}
       />
+      <Box style={look.space} />
+      {look.isWide && look.isTall && face.profile.length > 0 && (
+        <Drawing svg={profileSvg(face.profile)} style={look.profile} />
+      )}
     </Box>
   );
 

@@ -1,15 +1,20 @@
 import { addDays, datesBetween, mondayOf } from '@tercet/core';
+import { profileBars } from '../format/profileBars.js';
 import { sessionLine } from '../format/sessionLine.js';
 import { COBALT, PALETTES } from '../theme/tokens.js';
 
 const DAYS_AHEAD = 27;
 const colors = PALETTES.light;
 
+/** The box that a face's `profile` is drawn in. FaceView.swift knows it too. */
+export const PROFILE_SIZE = { width: 180, height: 30 };
+
 const message = (t, name) => ({
   label: t('widget.name'),
   title: t(`widget.${name}.title`),
   detail: t(`widget.${name}.detail`),
   color: COBALT,
+  profile: [],
   week: null,
 });
 
@@ -17,7 +22,7 @@ const message = (t, name) => ({
 function sessionFace(sessions, { t, format }) {
   const toDo = sessions.filter(({ status }) => status === 'planned');
   const session = toDo[0] ?? sessions.findLast(({ status }) => status === 'done') ?? sessions[0];
-  const { status, sport, title } = session;
+  const { status, sport, title, blocks } = session;
   const today =
     toDo.length > 1 ? t('widget.todayAndMore', { more: toDo.length - 1 }) : t('widget.today');
   return {
@@ -25,6 +30,10 @@ function sessionFace(sessions, { t, format }) {
     title: t(`workouts.${title}.title`),
     detail: sessionLine(session, { t, format }),
     color: colors.sport[sport],
+    profile: profileBars(blocks, PROFILE_SIZE).map(({ zone, ...bar }) => ({
+      ...bar,
+      color: colors.zone[zone],
+    })),
   };
 }
 
@@ -32,7 +41,8 @@ function dayFace(date, { plan, sessionsOn, isTimeOff }, wording) {
   const { t, format } = wording;
   const label = t('widget.today');
   if (date === plan.raceDate) {
-    return { label, title: t('widget.raceDay'), detail: format.raceName(plan), color: COBALT };
+    const detail = format.raceName(plan);
+    return { label, title: t('widget.raceDay'), detail, color: COBALT, profile: [] };
   }
   const sessions = sessionsOn(date);
   if (sessions.length > 0) return sessionFace(sessions, wording);
