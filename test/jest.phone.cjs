@@ -13,7 +13,7 @@ const project = (platform, other, testMatch) => ({
   },
   // Metro compiles every library, so they may ship Flow, TypeScript or ES modules.
   transformIgnorePatterns: ['node_modules/(@babel|react|react-test-renderer|sql\\.js)/'],
-  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/fakes/setup.js'],
   testMatch: testMatch.map(pattern => `<rootDir>/app/${pattern}`),
   testPathIgnorePatterns: ['/node_modules/', `\\.${other}\\.test\\.js$`],
   clearMocks: true,

@@ -3,6 +3,7 @@ import { statSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { attempt } from 'es-toolkit';
+import { aGoal } from '../support/goals.js';
 import { defineOnBareEngine } from './bareEngine.js';
 import { OUTPUT, inApp, reactNative, read, readJson, run } from './project.js';
 
@@ -13,16 +14,6 @@ const HERMESC = inApp(
 );
 
 const NEEDS_NATIVE_CODE = /node_modules\/(@[^/]+\/)?(@?react-native|@gorhom|@op-engineering)/;
-
-const GOAL = {
-  type: 'olympic',
-  raceDate: '2027-05-09',
-  level: 'intermediate',
-  weeklyHours: 6,
-  sessionsPerWeek: 6,
-  restDay: 1,
-  sportDays: { swim: [2, 4], bike: [3, 6], run: [0, 5] },
-};
 
 const GPX = `<gpx><trk><type>running</type><trkseg>
   <trkpt lat="45.9" lon="6.1"><time>2027-01-12T07:00:00Z</time></trkpt>
@@ -78,7 +69,7 @@ for (const platform of ['ios', 'android']) {
       assert.equal(pluralResolver.getSuffix('fr', 0), '_one');
 
       const core = load('../core/index.js');
-      const [session] = core.generatePlan(GOAL, '2027-01-12').sessions;
+      const [session] = core.generatePlan(aGoal(), '2027-01-12').sessions;
       assert.equal(core.recordSchemas.session.parse(session).date, '2027-01-12');
       const [activity] = await core.readActivityFile(new TextEncoder().encode(GPX), 'run.gpx');
       assert.equal(activity.elapsedS, 4);

@@ -1,0 +1,31 @@
+import { expect, test } from './fixtures.js';
+
+async function choose(app, row, option) {
+  await app.show('Profile', 'Settings');
+  await app.text(row, { exact: true }).click();
+  await app.phone.getByRole('radio', { name: option }).click();
+  await app.phone.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+test('units and language reach the whole app, and outlast a restart', async ({ app }) => {
+  await app.startWithPlan();
+  await choose(app, 'Units', 'Imperial');
+  await choose(app, 'Language', 'Deutsch');
+  await expect(app.phone.getByRole('heading', { name: 'Einstellungen' })).toBeVisible();
+
+  await app.reload();
+  await expect(app.phone.getByRole('tab', { name: 'Heute' })).toBeVisible();
+  await app.show('Today', 'Race');
+  await expect(app.text('24,9')).toBeVisible();
+  await expect(app.text(/\bkm\b/)).toHaveCount(0);
+
+  await choose(app, 'Sprache', 'Automatisch');
+  await expect(app.phone.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
+
+test('Settings leads to the subscription', async ({ app }) => {
+  await app.startWithPlan();
+  await app.show('Profile', 'Settings');
+  await app.text('Subscription', { exact: true }).click();
+  await expect(app.phone.getByRole('button', { name: /Restore/ })).toBeVisible();
+});

@@ -1,0 +1,19 @@
+import axios, { AxiosError } from 'axios';
+
+const REPLIES = {
+  '/dev/identity': { provider: 'google', identityToken: 'from the dev issuer' },
+  '/auth/session': { token: 'secret', isNew: true, user: { id: 'alex', displayName: 'Alex' } },
+};
+
+/** Our server as axios sees it: it signs an athlete in, and is out of reach for all else. */
+export function answerOnlySignIn() {
+  const requests = [];
+  axios.defaults.adapter = async request => {
+    const url = axios.getUri(request);
+    requests.push({ url, body: request.data && JSON.parse(request.data) });
+    const data = REPLIES[new URL(url).pathname];
+    if (!data) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, request);
+    return { status: 200, data, headers: {}, config: request };
+  };
+  return requests;
+}

@@ -1,0 +1,6 @@
+import { jest } from '@jest/globals';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
