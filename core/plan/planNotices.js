@@ -2,7 +2,7 @@
 import { HOUR_S, MINUTE_S } from '../calendar/index.js';
 import { SAFE_SWIM_M } from '../workouts/limits.js';
 import { allows, usualDays } from './rhythm/availability.js';
-import { totalS } from './season/planSeason.js';
+import { totalS } from './season/totals.js';
 import { longestS } from './summary.js';
 import { testWorkoutFor } from './week/tests.js';
 

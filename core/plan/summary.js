@@ -1,6 +1,6 @@
 import { dayNumber } from '../calendar/index.js';
 import { sessionDistanceM, sportSeconds } from '../workouts/measures.js';
-import { byWeek, totalS } from './season/planSeason.js';
+import { byWeek, totalS } from './season/totals.js';
 import { planWeeks } from './season/weeks.js';
 
 const most = (items, measure) => items.reduce((best, item) => Math.max(best, measure(item)), 0);

@@ -110,7 +110,10 @@ export function volumeBreaches(result, firstWeek = 2) {
     const lastLoading = minutes[index % 4 === 0 ? index - 2 : index - 1];
     const checks =
       index % 4 === 3
-        ? { notRecovery: Math.abs(total - 0.7 * lastLoading) > 5 }
+        ? {
+            over70Percent: total > 0.7 * lastLoading + 5,
+            under70Percent: total < 0.7 * lastLoading - 5,
+          }
         : { overTenPercent: total * 10 > lastLoading * 11 };
     return named(checks, `week ${index + 1}`);
   });

@@ -3,7 +3,7 @@ import { maxBy } from 'es-toolkit';
 import { dayNumber, MINUTE_S } from '../../calendar/index.js';
 import { sportSeconds } from '../../workouts/measures.js';
 import { notice } from '../planNotices.js';
-import { byWeek, totalS } from '../season/planSeason.js';
+import { byWeek, totalS } from '../season/totals.js';
 
 const VOLUME_TOLERANCE = 0.05;
 const NOTABLY_FEWER = 0.85;
@@ -16,7 +16,7 @@ const wholeWeeks = ({ reports, athlete }, fromDate) =>
 export const hasShrunk = (season, fromDate) =>
   wholeWeeks(season, fromDate).some(
     ({ volume, sessions, standing }) =>
-      totalS(sessions) + totalS(standing) < volume.wantedS * (1 - VOLUME_TOLERANCE),
+      totalS(sessions) + totalS(standing) < volume.hadS * (1 - VOLUME_TOLERANCE),
   );
 
 function runsJumpNotice({ reports }) {

@@ -1,7 +1,7 @@
 import { countBy, isEqual } from 'es-toolkit';
 import { dayNumber, mondayOf } from '../../calendar/index.js';
 import { sportsOfSession } from '../../model/vocabulary.js';
-import { byWeek, totalS } from '../season/planSeason.js';
+import { byWeek, totalS } from '../season/totals.js';
 import { planWeeks } from '../season/weeks.js';
 import { newDowngrades } from './changeNotices.js';
 

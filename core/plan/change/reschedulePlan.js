@@ -1,50 +1,31 @@
 import { isUndefined, omitBy, range } from 'es-toolkit';
-import { addDays, dayNumber, MINUTE_S, mondayOf } from '../../calendar/index.js';
+import { addDays, mondayOf } from '../../calendar/index.js';
 import { refuseIfBlocked, refuseIfMalformed } from '../goal/problems.js';
-import { SESSIONS_PER_WEEK, WORTHWHILE_SESSION_S } from '../limits.js';
+import { SESSIONS_PER_WEEK } from '../limits.js';
 import { notice, readinessNotice } from '../planNotices.js';
 import { inCalendarOrder } from '../records.js';
 import { phasesOf } from '../season/phases.js';
-import { byWeek, planSeason, totalS } from '../season/planSeason.js';
+import { planSeason } from '../season/planSeason.js';
 import { refuseUnreadyTuneUps } from '../tuneUps.js';
 import { QUIET_DAYS_AROUND_TUNE_UP } from '../week/days.js';
 import { changeNotices, hasShrunk } from './changeNotices.js';
 import { changeProblems, tuneUpsOnlyIn } from './changeProblems.js';
 import { nextRevision, sortOutSessions } from './keptSessions.js';
-
-const LIGHT_WEEK_MEAN_S = 16 * MINUTE_S;
-
-/** Gives each week exactly the time that it had, so that no number of changes makes it drift. */
-function sameVolume(before, { kept, replaced }, runsMayJump) {
-  const replacedByWeek = byWeek(replaced);
-  const keptByWeek = byWeek(kept);
-  return ({ firstDay }, { monday, kind }) => {
-    const gone = replacedByWeek[monday] ?? [];
-    const staying = (keptByWeek[monday] ?? []).filter(({ date }) => dayNumber(date) >= firstDay);
-    const weekS = totalS(gone) + totalS(staying);
-    return {
-      wantedS: weekS,
-      leastS: weekS,
-      leastMeanS: kind === 'loading' ? WORTHWHILE_SESSION_S : LIGHT_WEEK_MEAN_S,
-      shareOfSessions: gone.length / before.sessionsPerWeek,
-      runsMayJump,
-    };
-  };
-}
+import { sameVolume } from './sameVolume.js';
 
 function rearrange(before, plan, today, sorted, lighter) {
-  const seasonWith = (changes, runsMayJump) =>
+  const seasonWith = changes =>
     planSeason({ ...plan, ...changes }, today, {
       kept: sorted.kept,
-      volumeOf: sameVolume(before, sorted, runsMayJump),
+      volumeOf: sameVolume(before, sorted, today, lighter),
     });
-  const season = seasonWith({}, !lighter);
+  const season = seasonWith({});
   if (!hasShrunk(season, today)) return { season };
   if (lighter) return { season, notice: notice('weeksLightened') };
   const count = range(plan.sessionsPerWeek + 1, SESSIONS_PER_WEEK.max + 1).find(
     sessionsPerWeek =>
       !changeProblems(plan, { sessionsPerWeek }, today).some(({ blocking }) => blocking) &&
-      !hasShrunk(seasonWith({ sessionsPerWeek }, true), today),
+      !hasShrunk(seasonWith({ sessionsPerWeek }), today),
   );
   return {
     season,

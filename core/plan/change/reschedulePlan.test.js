@@ -1,6 +1,11 @@
 import { intersection, range } from 'es-toolkit';
 import { A_MONDAY, ANY_DAY, planFor } from '../../../test/support/goals.js';
-import { minutesOf, runJumps, trainingWeeks } from '../../../test/support/planRules.js';
+import {
+  minutesOf,
+  runJumps,
+  trainingWeeks,
+  volumeBreaches,
+} from '../../../test/support/planRules.js';
 import { addDays, weekdayOf } from '../../calendar/index.js';
 import { previewReschedule } from './previewReschedule.js';
 import { reschedulePlan } from './reschedulePlan.js';
@@ -53,6 +58,14 @@ test('when the caps cannot hold a week, the lowest count that can is named', () 
   const { count } = noticeOf(withCount(before, 3), 'weeksShrink').values;
   expect(count).toBe(5);
   expect(weeklyMinutes(withCount(before, count)).slice(5)).toEqual(weeklyMinutes(before).slice(5));
+});
+
+test('weeks that new day limits shrink still grow by 10% and recover to 70%', () => {
+  const before = planFor({ type: 'ironman', weeks: 24, weeklyHours: 12, sessionsPerWeek: 9 });
+  const changes = { sessionsPerWeek: 5, dayMinutes: [120, 60, 60, 60, 60, 60, 240] };
+  const after = reschedulePlan(before, changes, A_MONDAY);
+  expect(noticeOf(after, 'weeksShrinkForTime')).toBeDefined();
+  expect(volumeBreaches(after)).toEqual([]);
 });
 
 test('more sessions than a week can fill keep its volume in fewer', () => {

@@ -27,6 +27,8 @@ function underWay({ goal, today }, share) {
 }
 
 const pastOf = ({ sessions }, today) => JSON.stringify(sessions.filter(({ date }) => date < today));
+const firstWholeWeek = (result, today) =>
+  trainingWeeks(result).length - trainingWeeks(result, today).length + 1;
 const tells = ({ notices }, code) => notices.some(notice => notice.code.startsWith(code));
 
 test('any change keeps the past and the rules, and says what else it could not keep', () =>
@@ -50,11 +52,12 @@ test('any change keeps the past and the rules, and says what else it could not k
     expect(previewReschedule(before, after, today).notices).toBe(after.notices);
   }));
 
-test('lighter weeks never let a run jump', () =>
+test('lighter weeks never let a run jump, or a week pass the 10% or the 70%', () =>
   forAll(plainAthlete, plainChange, anyShare, (athlete, changes, share) => {
     const { before, today } = underWay(athlete, share);
     const after = reschedulePlan(before, changes, today, { lighter: true });
-    expect(runJumps(after)).toEqual([]);
+    const weeks = volumeBreaches(after, firstWholeWeek(after, today) + 2);
+    expect([...runJumps(after), ...weeks.filter(breach => breach.startsWith('over'))]).toEqual([]);
     expect(tells(after, 'runsJump')).toBe(false);
   }));
 
@@ -73,13 +76,12 @@ test('a new race date keeps every rule', () =>
     const { before, today } = underWay(athlete, share);
     const raceDate = addDays(today, 28 + Math.round(distance * 200));
     const after = reschedulePlan(before, { raceDate }, today);
-    const firstNewWeek = trainingWeeks(after).length - trainingWeeks(after, today).length + 1;
     expect(pastOf(after, today)).toBe(pastOf(before, today));
     expect(after.phases[3].endDate).toBe(raceDate);
     expect([
       ...scheduleBreaches(after, today),
       ...runJumps(after, today),
-      ...volumeBreaches(after, Math.max(firstNewWeek, 2)),
+      ...volumeBreaches(after, Math.max(firstWholeWeek(after, today), 2)),
     ]).toEqual([]);
   }));
 

@@ -1,4 +1,4 @@
-import { groupBy, memoize, sumBy } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import { dayNumber } from '../../calendar/index.js';
 import { athleteOf } from '../goal/athlete.js';
 import { usualDays } from '../rhythm/availability.js';
@@ -8,12 +8,9 @@ import { repertoireOf } from '../week/menu.js';
 import { planWeek } from '../week/planWeek.js';
 import { comfortablePeakS } from '../week/wishes.js';
 import { Logbook } from './logbook.js';
-import { mondayOfDay } from './phases.js';
+import { byWeek, totalS } from './totals.js';
 import { growingVolume } from './volume.js';
 import { seasonWeeks } from './weeks.js';
-
-export const totalS = sessions => sumBy(sessions, session => session.plannedDurationS);
-export const byWeek = sessions => groupBy(sessions, ({ date }) => mondayOfDay(dayNumber(date)));
 
 /**
  * Plans every week from `fromDate` to the race, around the `kept` sessions. `volumeOf` sets each

@@ -11,11 +11,14 @@ const LEAST_OF_TAPER = 0.7;
 const TAPER_SESSION_S = 20 * MINUTE_S;
 const EASED_WEEK_SHARE = 0.9;
 
+export const growthLimitS = lastLoadingS => floorToStepS(lastLoadingS * MAX_WEEKLY_GROWTH);
+export const recoveryWeekS = lastLoadingS => roundToStepS(lastLoadingS * RECOVERY_WEEK_SHARE);
+
 function loadingS({ startS }, week, { peakS, lastLoadingS }) {
   if (!lastLoadingS) return startS;
   if (week.easesOff && lastLoadingS >= peakS) return roundToStepS(lastLoadingS * EASED_WEEK_SHARE);
   const evenRiseS = roundToStepS(Math.max(peakS - lastLoadingS, 0) / week.rises);
-  return Math.min(lastLoadingS + evenRiseS, floorToStepS(lastLoadingS * MAX_WEEKLY_GROWTH));
+  return Math.min(lastLoadingS + evenRiseS, growthLimitS(lastLoadingS));
 }
 
 function taperS({ plan, raceDay, firstDay }, { monday }, biggestS) {
@@ -41,7 +44,7 @@ export function growingVolume(athlete, week, history) {
     return { wantedS: Math.max(shareS, MIN_SESSION_S), leastS: 0 };
   }
   if (week.kind === 'recovery') {
-    const wantedS = roundToStepS((history.lastLoadingS || startS) * RECOVERY_WEEK_SHARE);
+    const wantedS = recoveryWeekS(history.lastLoadingS || startS);
     return { wantedS, leastS: wantedS };
   }
   const wantedS = loadingS(athlete, week, history);
