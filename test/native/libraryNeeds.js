@@ -107,7 +107,8 @@ export const NEEDS = {
   },
   'react-native-iap': { manifest: ['com.android.vending.BILLING'] },
   'react-native-image-picker': {
-    info: ['NSPhotoLibraryUsageDescription'],
+    // It links the camera's API, and the App Store wants a text for that even if it goes unused.
+    info: ['NSPhotoLibraryUsageDescription', 'NSCameraUsageDescription'],
     appGradle: ['androidx.activity:activity:'],
   },
   'react-native-localize': {
