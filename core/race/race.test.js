@@ -1,12 +1,14 @@
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
-import { LEVELS, RACE_DISTANCES_M, TRIATHLON_TYPES } from '../model/vocabulary.js';
+import { LEVELS, MILE_M, RACE_DISTANCES_M, TRIATHLON_TYPES, YARD_M } from '../model/vocabulary.js';
 import { blockTargets, THRESHOLD_FIELDS, thresholdsOn, zoneSets } from '../zones/index.js';
 import {
   judgeTargetTime,
   longestRecentS,
+  parseTargetTime,
   predictRace,
   raceChecklist,
+  raceCheckpoints,
   raceFuelling,
   raceOfSession,
   racePacing,
@@ -61,6 +63,16 @@ describe('prediction', () => {
     expect(unready.legs[0]).toMatchObject({ longestS: 3600, neededS: hm(2, 15) });
     expect(unready.fastS - ready.fastS).toBeGreaterThan(120);
     expect(unready.slowS - ready.slowS).toBeGreaterThan(900);
+  });
+
+  test('every single-sport race has a few round checkpoints, in either units', () => {
+    const kilometres = raceCheckpoints(predict(marathon).legs[0], 1000);
+    expect(kilometres.map(point => point.distanceM)).toEqual([10000, 20000, 30000, 40000]);
+    for (const race of ALL_RACES.filter(({ raceDistanceM }) => raceDistanceM)) {
+      for (const unitM of race.type === 'swim' ? [1, YARD_M] : [1000, MILE_M]) {
+        expect([2, 3, 4, 5]).toContain(raceCheckpoints(predict(race).legs[0], unitM).length);
+      }
+    }
   });
 
   test('the longest sessions come from activities, from Done and from a new goal', () => {
@@ -160,6 +172,16 @@ describe('target time', () => {
     [60, 'unlikely'],
   ])('%i s is %s', (targetTime, verdict) => {
     expect(judge(targetTime).verdict).toBe(verdict);
+  });
+
+  test('is read in the scale of its race, and refused where nobody could finish so', () => {
+    expect(['2:45', '165', '2h45', ' '].map(text => parseTargetTime(text, olympic))).toEqual([
+      9900,
+      9900,
+      9900,
+      null,
+    ]);
+    expect(() => parseTargetTime('0:20:00', olympic)).toThrow('impossibleTargetTime');
   });
 
   test('a stretch is out of reach by race week', () => {
