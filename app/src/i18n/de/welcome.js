@@ -7,7 +7,5 @@ export default {
       'Ein Plan für dein Rennen und deine Woche, genaue Vorgaben für heute und Anpassungen, wenn etwas dazwischenkommt.',
     apple: 'Mit Apple fortfahren',
     google: 'Mit Google fortfahren',
-    terms: 'Bedingungen',
-    privacy: 'Datenschutz',
   },
 };

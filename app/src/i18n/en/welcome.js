@@ -7,7 +7,5 @@ export default {
       'A plan for your race and your week, exact targets for today, and changes when life gets in the way.',
     apple: 'Continue with Apple',
     google: 'Continue with Google',
-    terms: 'Terms',
-    privacy: 'Privacy',
   },
 };

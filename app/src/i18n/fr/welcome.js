@@ -7,7 +7,5 @@ export default {
       'Un plan fait pour votre course et votre semaine, des cibles précises chaque jour, et des ajustements quand la vie s’en mêle.',
     apple: 'Continuer avec Apple',
     google: 'Continuer avec Google',
-    terms: 'Conditions',
-    privacy: 'Confidentialité',
   },
 };

@@ -2,19 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SignedOutNotice } from '../../components/account/SignedOutNotice.js';
+import { LegalLinks } from '../../components/LegalLinks.js';
 import { Button, Logo, PageGlow, Screen, Stack, Text } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
-import { useServices } from '../../hooks/useServices.js';
 import { signIn } from '../../store/account/signIn.js';
 import { DarkTheme, GUTTER } from '../../theme/index.js';
 import { Courses } from './Courses.js';
 import { AppleMark, GoogleMark } from './ProviderMarks.js';
 
-const DOCUMENTS = ['terms', 'privacy'];
-
 export function WelcomeScreen() {
   const { t } = useTranslation();
-  const { links, addresses } = useServices();
   const { bottom } = useSafeAreaInsets();
   const run = useRun();
   const withApple = () => run(signIn('apple'));
@@ -49,18 +46,7 @@ export function WelcomeScreen() {
             label={t('welcome.google')}
             onPress={withGoogle}
           />
-          <Stack row wrap gap={0} justify="center">
-            {DOCUMENTS.map(name => (
-              <Button
-                key={name}
-                small
-                role="link"
-                variant="plain"
-                label={t(`welcome.${name}`)}
-                onPress={() => run(() => links.open(addresses[name]))}
-              />
-            ))}
-          </Stack>
+          <LegalLinks />
         </Stack>
       </Screen>
     </DarkTheme>
