@@ -46,5 +46,9 @@ test('the store build takes an athlete from sign-in to a finished session', asyn
 
   await settled(() => notificationCentre.tap('week/0/', { inForeground: false }));
   expect(screen.getByRole('tab', { name: 'Progress', selected: true })).toBeTruthy();
+
+  for (const name of ['Plan', 'Activities', 'Profile']) await press(name, 'tab');
+  await press(/^Settings/);
+  expect(screen.getByRole('switch', { name: 'Session reminders' })).toBeTruthy();
   expect(recordError).not.toHaveBeenCalled();
 });

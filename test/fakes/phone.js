@@ -40,4 +40,5 @@ export async function openApp() {
   await settled(() => {});
 }
 
-export const press = name => settled(() => fireEvent.press(screen.getByRole('button', { name })));
+export const press = (name, role = 'button') =>
+  settled(() => fireEvent.press(screen.getByRole(role, { name })));

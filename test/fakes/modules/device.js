@@ -6,7 +6,7 @@ install('RNGetRandomValues', { getRandomBase64: length => randomBytes(length).to
 
 export const hapticEngine = install('RNHapticFeedback', { trigger: jest.fn() });
 
-export const netInfo = install('RNCNetInfo', {
+install('RNCNetInfo', {
   configure() {},
   getCurrentState: jest.fn(async () => ({ type: 'wifi', isConnected: true })),
 });
