@@ -30,7 +30,7 @@ export function describeBlock(block, context, { t, format }) {
     length: block.repeat > 1 ? `${block.repeat}\u00a0×\u00a0${once}` : once,
     recoveryName,
     recovery:
-      block.recovery && `${recoveryName} ${timeText(block.recovery.durationS, { t, format })}`,
+      block.recovery && `${recoveryName}\u00a0${timeText(block.recovery.durationS, { t, format })}`,
     targets: blockTargets(block, context).map(target => {
       const figure = targetFigure(format, target, poolUnit);
       const text =

@@ -1,8 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../theme/index.js';
 import { Stack, Text } from '../ui/index.js';
 
-const FIRST_LINE = { variant: 'button' };
+const FIRST_LINE = { variant: 'rowTitle' };
 const LATER_LINE = { variant: 'caption', tone: 'second' };
 
 /**
@@ -17,10 +17,14 @@ export function PairedLines({ leading, lines, padded, testID }) {
         {lines.map(([words, figure], index) => {
           const look = index === 0 ? FIRST_LINE : LATER_LINE;
           return (
-            <Stack key={index} row wrap gap={0} justify="space-between" style={styles.line}>
+            <View key={index} style={styles.line}>
               <Text {...look}>{words}</Text>
-              {figure && <Text {...look}>{figure}</Text>}
-            </Stack>
+              {figure && (
+                <Text {...look} style={styles.figure}>
+                  {figure}
+                </Text>
+              )}
+            </View>
           );
         })}
       </Stack>
@@ -30,5 +34,6 @@ export function PairedLines({ leading, lines, padded, testID }) {
 
 const styles = StyleSheet.create({
   padded: { paddingHorizontal: GUTTER, paddingVertical: 10 },
-  line: { columnGap: 8 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  figure: { flexGrow: 1, textAlign: 'right' },
 });

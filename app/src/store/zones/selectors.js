@@ -8,6 +8,7 @@ import {
   thresholdsOn,
   zoneSets,
 } from '@tercet/core';
+import { memoize } from 'es-toolkit';
 import { describeBlock } from '../../format/blockTexts.js';
 import { selectActivitiesBetween } from '../activities/index.js';
 import { selectFormat, selectToday } from '../device/selectors.js';
@@ -56,9 +57,9 @@ export const selectBlockDescriber = createSelector(
     (state, _session, i18n) => selectFormat(state, i18n),
     (_state, _session, i18n) => i18n,
   ],
+  // A season's calendar describes thousands of blocks, most of them alike.
   (context, format, { t }) =>
-    block =>
-      describeBlock(block, context, { t, format }),
+    memoize(block => describeBlock(block, context, { t, format }), { getCacheKey: JSON.stringify }),
 );
 
 export const selectThresholdOffer = createSelector(
