@@ -80,6 +80,9 @@ test('phones make good what a server restored from a backup has lost', async () 
   await tablet.put('test', { id: 'lost too' });
   await syncBoth();
 
+  // Servers are stopped for a restore.
+  phone.wire = tablet.wire = request => Promise.reject(networkError(request));
+  await syncBoth();
   await pool.query(`DELETE FROM users; DELETE FROM auth_sessions;
     INSERT INTO users TABLE backup0;
     INSERT INTO auth_sessions TABLE backup1;
@@ -90,6 +93,7 @@ test('phones make good what a server restored from a backup has lost', async () 
   const third = await world.newPhone();
   for (const id of ['a', 'b', 'c']) await third.put('test', { id });
   await third.sync();
+  [phone, tablet].forEach(each => each.mend());
   await syncBoth();
   await third.sync();
 
