@@ -20,14 +20,11 @@ const resized = (session, durationS) => sizesOf(session)(durationS);
  * Rounds the sessions of a comeback so that they add up to their share. Half of a short session is
  * less than any session can be, so some of those become rest: a length of 0.
  */
-export function createComebackRounding() {
-  let owedS = 0;
-  return wantedS => {
-    owedS += wantedS;
-    const lengthS = owedS < MIN_SESSION_S / 2 ? 0 : Math.max(MIN_SESSION_S, roundToStepS(owedS));
-    owedS -= lengthS;
-    return lengthS;
-  };
+function comebackLengthS(wantedS, soFar) {
+  const dueS = soFar.owedS + wantedS;
+  const lengthS = dueS < MIN_SESSION_S / 2 ? 0 : Math.max(MIN_SESSION_S, roundToStepS(dueS));
+  soFar.owedS = dueS - lengthS;
+  return lengthS;
 }
 
 function aroundTimeOff({ plan, timeOff }, date, coached) {
@@ -39,11 +36,11 @@ function aroundTimeOff({ plan, timeOff }, date, coached) {
   return { coached: leg, adjustment: 'oneLeg' };
 }
 
-function afterTimeOff({ comebackSteps, roundComeback }, { coached, excused }) {
-  const step = comebackSteps.get(coached.id);
-  if (!step || excused) return undefined;
+function afterTimeOff({ shares }, { coached, excused }, soFar) {
+  const share = shares.get(coached.id);
+  if (!share || excused) return undefined;
   if (coached.tuneUpId) return { coached, excused: 'comeback' };
-  const lengthS = roundComeback(step.share * coached.plannedDurationS);
+  const lengthS = comebackLengthS(share * coached.plannedDurationS, soFar);
   const eased = easeWorkout(coached, 'easy');
   if (!lengthS) return { coached: eased, excused: 'comeback' };
   return {
@@ -53,16 +50,16 @@ function afterTimeOff({ comebackSteps, roundComeback }, { coached, excused }) {
 }
 
 /** `{coached, adjustment?, excused?}`: the session that the coach now asks for, and why. */
-export function coachSession(context, { prescribed, mark, date }, lengthS) {
-  if (mark.status === 'done') return { coached: mark.session };
-
-  const limitS = context.runLog.limitS(prescribed, date);
+export function coachSession(context, { prescribed, mark, date }, lengthS, soFar) {
+  const limitS = context.mostRunS(prescribed, date, soFar.runs);
   const safe = limitWorkoutRun(prescribed, limitS);
   const coached = limitWorkoutRun(resized(safe, lengthS), limitS);
   const isHeldBack = safe !== prescribed && sportSeconds(coached, 'run') >= limitS;
   const change = Math.sign(coached.plannedDurationS - prescribed.plannedDurationS);
   const adjustment = isHeldBack ? 'runLimit' : ['lighter', undefined, 'longer'][change + 1];
 
-  const result = aroundTimeOff(context, date, coached) ?? { coached, adjustment };
-  return afterTimeOff(context, result) ?? result;
+  const possible = aroundTimeOff(context, date, coached) ?? { coached, adjustment };
+  const asked = afterTimeOff(context, possible, soFar) ?? possible;
+  // What was marked done stays as it was when the athlete did it.
+  return mark.status === 'done' ? { coached: mark.session, adjustment: asked.adjustment } : asked;
 }

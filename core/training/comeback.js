@@ -37,13 +37,13 @@ function rampSteps(absence, slots) {
     const step = isLong ? Math.floor((daysBack - 1) / 7) : trainingDates.indexOf(date);
     // One easy day for each day unwell, even once the sessions are back at their full length.
     const share = ramp.shares[step] ?? (wasUnwell && daysBack <= absence.days ? 1 : undefined);
-    return share ? [{ id: prescribed.id, share, isLong }] : [];
+    return share ? [{ id: prescribed.id, share }] : [];
   });
 }
 
 /** For each session that follows an absence and so turns easy, the share of it that remains. */
-export function comebackSteps(absences, slots) {
+export function comebackShares(absences, slots) {
   const steps = absences.filter(each => each.endDate).flatMap(each => rampSteps(each, slots));
   // Where two comebacks overlap, the gentler is set last and wins.
-  return new Map(steps.sort((a, b) => b.share - a.share).map(step => [step.id, step]));
+  return new Map(steps.sort((a, b) => b.share - a.share).map(step => [step.id, step.share]));
 }

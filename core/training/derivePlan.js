@@ -47,6 +47,6 @@ export function derivePlan(facts) {
     sessions: [...weeks.flatMap(week => week.sessions), ...outside.map(unfollowed)].sort(
       inSessionOrder,
     ),
-    weeks: weeks.map(({ sessions, ...week }) => week),
+    weeks,
   };
 }

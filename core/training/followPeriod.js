@@ -1,105 +1,87 @@
-import { groupBy, keyBy, sumBy } from 'es-toolkit';
+import { groupBy, isEqual, memoize, sumBy } from 'es-toolkit';
 import { addDays, datesBetween, mondayOf } from '../calendar/index.js';
 import { sportsOfPlan } from '../model/index.js';
 import { planWeeks } from '../plan/index.js';
-import { roundToStepS, sportSeconds } from '../workouts/index.js';
-import { coachSession, createComebackRounding } from './coachSession.js';
-import { LONG_ABSENCE_DAYS, comebackEnd, comebackSteps } from './comeback.js';
-import { doneSportS, plannedSession, settleDay } from './outcome.js';
-import { NO_PROGRESS, progressAfter } from './progression.js';
-import { createRunLog } from './runLog.js';
-import { sizeWeek } from './sizeWeek.js';
+import { comebackShares } from './comeback.js';
+import { liveWeek } from './liveWeek.js';
+import { NO_PROGRESS } from './progression.js';
+import { runLimits } from './runLimits.js';
 import { absenceOf, blocksSport } from './timeOff.js';
 
-/** A run that ends a few minutes early still prepares for the next one. */
-const WHOLE_RUN_SHARE = 0.85;
+const NONE = [];
 
-const longestRunS = activities =>
-  Math.max(0, ...activities.map(({ sport, durationS }) => (sport === 'run' ? durationS : 0)));
+const livedWeeksOf = memoize(_prescription => new Map(), { cache: new WeakMap() });
 
-function countedRunS(session) {
-  const plannedS = sportSeconds(session, 'run');
-  if (session.status === 'planned') return plannedS;
-  const ranS = session.activityId ? longestRunS(session.activities) : doneSportS(session, 'run');
-  return ranS >= WHOLE_RUN_SHARE * plannedS ? Math.max(ranS, plannedS) : ranS;
+/** All that `liveWeek` reads. A tap changes it for one week, and seldom for those that follow. */
+function inputsOf({ plan, timeOff, today, shares, slotCount }, week, carried) {
+  const inputs = [
+    carried,
+    plan,
+    timeOff,
+    slotCount,
+    week.adaptation,
+    ...week.slots.map(s => s.mark),
+  ];
+  for (const { date, slots, activities } of week.days) {
+    inputs.push(date < today, ...activities);
+    for (const { prescribed, mark } of slots)
+      inputs.push(prescribed, mark, shares.get(prescribed.id));
+  }
+  return inputs;
 }
 
-function liveDay(context, date, { lengths, scale }) {
-  const activities = context.activitiesOn[date] ?? [];
-  const planned = (context.slotsOn[date] ?? []).map(slot => {
-    const { id, plannedDurationS } = slot.prescribed;
-    // A session moved in from another week is as light as this one.
-    const lengthS = lengths.get(id) ?? roundToStepS(Math.min(scale, 1) * plannedDurationS);
-    return plannedSession(slot, coachSession(context, slot, lengthS));
-  });
-  const sessions = settleDay(planned, activities, context.today);
-  context.runLog.add(date, Math.max(longestRunS(activities), ...sessions.map(countedRunS)));
-  return sessions;
-}
-
-/** What the coach asked for, whatever the athlete moved, shortened or was excused from. */
-function askedVolumeS(lengths, sessions) {
-  const byId = keyBy(sessions, session => session.id);
-  return sumBy([...lengths], ([id, lengthS]) => {
-    const isAsSized = !byId[id] || ['oneLeg', 'comeback'].includes(byId[id].adjustment);
-    return isAsSized ? lengthS : byId[id].coached.plannedDurationS;
-  });
-}
-
-function interruptionOf({ monday }, fullStops) {
-  const touching = fullStops.filter(
-    stop => stop.startDate <= addDays(monday, 6) && (comebackEnd(stop) ?? monday) >= monday,
-  );
-  const isComeback = touching.some(stop => stop.days >= LONG_ABSENCE_DAYS);
-  return { isInterrupted: touching.length > 0, isComeback };
+function weeksOf({ plan, adaptations, activities }, { from, to }, slots) {
+  const slotsOfWeek = groupBy(slots, slot => mondayOf(slot.prescribed.date));
+  const slotsOn = groupBy(slots, slot => slot.date);
+  const activitiesOn = groupBy(activities, activity => activity.localDate);
+  // A plan that was taken up again has a new start date, which its earlier periods lie before.
+  return planWeeks(from < plan.startDate ? { ...plan, startDate: from } : plan)
+    .filter(({ monday }) => mondayOf(from) <= monday && monday <= to)
+    .map(({ monday, kind }) => ({
+      monday,
+      kind: monday < from && kind === 'loading' ? 'leadIn' : kind,
+      adaptation: adaptations.find(each => each.weekStart === monday),
+      slots: slotsOfWeek[monday] ?? NONE,
+      prescribedS: sumBy(slotsOfWeek[monday] ?? NONE, slot => slot.prescribed.plannedDurationS),
+      days: datesBetween(monday < from ? from : monday, addDays(monday, 6)).map(date => ({
+        date,
+        slots: slotsOn[date] ?? NONE,
+        activities: activitiesOn[date] ?? NONE,
+      })),
+    }));
 }
 
 /**
- * Walks through the days on which a plan is followed. It goes in order because each week builds on
- * the one before it, and each run on those that were done.
+ * Walks through the weeks in which a plan is followed. It goes in order because each week builds
+ * on the one before it, and each run on those that were done.
  */
-export function followPeriod(facts, { from, to }, slots) {
-  const { plan, timeOff, adaptations } = facts;
+export function followPeriod(facts, period, slots) {
+  const { plan, timeOff, today } = facts;
   const absences = timeOff.map(record => absenceOf(record, timeOff));
-  const fullStops = absences.filter(each => sportsOfPlan(plan).every(s => blocksSport(each, s)));
-  const prescription = slots.map(slot => slot.prescribed);
-  const slotsOfWeek = groupBy(slots, slot => mondayOf(slot.prescribed.date));
+  const { openingRun, mostRunS } = runLimits(
+    slots.map(slot => slot.prescribed),
+    period.from,
+  );
   const context = {
-    ...facts,
-    slotsOn: groupBy(slots, slot => slot.date),
-    activitiesOn: groupBy(facts.activities, activity => activity.localDate),
-    runLog: createRunLog(prescription, from),
-    comebackSteps: comebackSteps(absences, slots),
-    roundComeback: createComebackRounding(),
+    plan,
+    timeOff,
+    today,
+    mostRunS,
+    slotCount: slots.length,
+    shares: comebackShares(absences, slots),
+    fullStops: absences.filter(each => sportsOfPlan(plan).every(sport => blocksSport(each, sport))),
   };
 
-  let progress = NO_PROGRESS;
-  // A plan that was taken up again has a new start date, which its earlier periods lie before.
-  const season = planWeeks(from < plan.startDate ? { ...plan, startDate: from } : plan);
-  const weeks = season.filter(({ monday }) => mondayOf(from) <= monday && monday <= to);
-  return weeks.map(({ monday, kind }) => {
-    const own = slotsOfWeek[monday] ?? [];
-    const adaptation = adaptations.find(each => each.weekStart === monday);
-    const week = {
-      monday,
-      kind: monday < from && kind === 'loading' ? 'leadIn' : kind,
-      adaptation,
-      prescribedS: sumBy(own, slot => slot.prescribed.plannedDurationS),
-      // One that moved to another week keeps its place here, so that the rest stay as they are.
-      slots: own
-        .map(slot =>
-          mondayOf(slot.date) === monday ? slot : { ...slot, date: slot.prescribed.date },
-        )
-        .sort((a, b) => (a.date < b.date ? -1 : Number(a.date > b.date))),
-    };
-    const size = sizeWeek(context, week, progress);
-    const dates = datesBetween(monday, addDays(monday, 6)).filter(date => date >= from);
-    const sessions = dates.flatMap(date => liveDay(context, date, size));
-    progress = progressAfter(week, progress, {
-      volumeS: askedVolumeS(size.lengths, sessions),
-      wasCut: adaptation?.factor < 1 && !adaptation.keepOriginal,
-      ...interruptionOf(week, fullStops),
-    });
-    return { monday, adaptation, beforeS: size.beforeS, afterS: size.afterS, sessions };
+  const known = livedWeeksOf(facts.sessions);
+  let carried = { progress: NO_PROGRESS, runs: [openingRun], owedS: 0 };
+  return weeksOf(facts, period, slots).map(week => {
+    const key = `${period.from}/${week.monday}`;
+    const inputs = inputsOf(context, week, carried);
+    const lived = isEqual(known.get(key)?.inputs, inputs)
+      ? known.get(key).lived
+      : liveWeek(context, week, carried);
+    known.set(key, { inputs, lived });
+    carried = lived.carried;
+    return { ...lived, adaptation: week.adaptation };
   });
 }

@@ -1,9 +1,10 @@
 import { sum, sumBy } from 'es-toolkit';
+import { daysBetween, mondayOf } from '../calendar/index.js';
 import { dayLimitS } from '../plan/index.js';
 import { MIN_SESSION_S, sessionCapS, sportSeconds } from '../workouts/index.js';
 import { fitDurations } from './fitDurations.js';
 import { adaptedVolumeS, baseVolumeS } from './progression.js';
-import { runOn } from './runLog.js';
+import { runOn } from './runLimits.js';
 
 /** In a week that has shrunk further than this, a test gives way to ordinary training. */
 const LEAST_SHARE_FOR_TESTS = 0.7;
@@ -15,12 +16,18 @@ function spareS(plan, slots, date) {
   return Math.max(0, dayLimitS(plan, date) - usedS) / day.length;
 }
 
-function leewayOf({ plan, runLog }, slots, keepsTests) {
-  const expected = [];
+/** One that moved to another week keeps its place here, so that the rest stay as they are. */
+const slotsInPlace = ({ monday, slots }) =>
+  slots
+    .map(slot => (mondayOf(slot.date) === monday ? slot : { ...slot, date: slot.prescribed.date }))
+    .sort((a, b) => daysBetween(b.date, a.date));
+
+function leewayOf({ plan, mostRunS }, slots, runs, keepsTests) {
+  const expected = [...runs];
   return slots.map(({ prescribed, date }) => {
     const { plannedDurationS, sport, test, tuneUpId } = prescribed;
     const runS = sportSeconds(prescribed, 'run');
-    const limitS = tuneUpId ? runS : runLog.limitS(prescribed, date, expected);
+    const limitS = tuneUpId ? runS : mostRunS(prescribed, date, expected);
     expected.push(runOn(date, Math.min(runS, limitS)));
 
     const durationS = plannedDurationS - Math.max(0, runS - limitS);
@@ -32,13 +39,15 @@ function leewayOf({ plan, runLog }, slots, keepsTests) {
 }
 
 /** Each session's length in a week, and the week's volume before and after its factor. */
-export function sizeWeek(context, week, progress) {
-  const { slots, adaptation } = week;
+export function sizeWeek(context, week, { progress, runs }) {
+  const { adaptation } = week;
+  const slots = slotsInPlace(week);
   const baseS = baseVolumeS(week, progress);
   const factor = adaptation?.factor ?? 1;
   const leeway = leewayOf(
     context,
     slots,
+    runs,
     factor * baseS >= LEAST_SHARE_FOR_TESTS * week.prescribedS,
   );
 

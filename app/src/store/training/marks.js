@@ -52,7 +52,8 @@ const sourceIdsOf = activities => activities.flatMap(({ sources }) => sources.ma
 export const linkActivity = (id, activity) =>
   markSession(id, (session, state) => ({
     status: state.records.mark[id]?.status === 'done' ? 'done' : null,
-    linkedSourceIds: union(session.linkedSourceIds, sourceIdsOf([activity])),
+    // A session with links takes only those, so what it had matched by itself joins them.
+    linkedSourceIds: union(session.linkedSourceIds, sourceIdsOf([...session.activities, activity])),
     unlinkedSourceIds: difference(session.unlinkedSourceIds, sourceIdsOf([activity])),
   }));
 

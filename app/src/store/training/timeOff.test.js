@@ -1,0 +1,123 @@
+import { addDays, sportsOfSession, tallySessions } from '@tercet/core';
+import { startTraining } from '../../../../test/support/training.js';
+import {
+  dismissSilence,
+  endTimeOff,
+  saveTimeOff,
+  selectConsistency,
+  selectSessionsBetween,
+  selectSilence,
+  selectTimeOff,
+  selectWeek,
+} from './index.js';
+
+const WEEK_3 = '2027-01-25';
+const day = offset => addDays(WEEK_3, offset);
+
+let phone;
+const between = (from, to) => phone.select(selectSessionsBetween, day(from), day(to));
+const weekS = from => tallySessions(between(from, from + 6)).plannedS;
+const takeOff = (from, to, fields) =>
+  phone.dispatch(
+    saveTimeOff({
+      reason: 'illness',
+      startDate: day(from),
+      endDate: to === null ? null : day(to),
+      ...fields,
+    }),
+  );
+const isNear = (session, share) =>
+  Math.abs(session.plannedDurationS - share * session.prescribed.plannedDurationS) <= 600;
+
+beforeEach(async () => {
+  phone = await startTraining({ weeklyHours: 9 });
+  await phone.trainUntil(WEEK_3);
+});
+afterEach(() => phone.close());
+
+test('backdated time off turns missed sessions into neither missed nor planned', async () => {
+  await phone.openOn(day(7));
+  expect(phone.select(selectConsistency)).toBeLessThan(1);
+
+  const { undo } = await takeOff(0, 6);
+  expect(phone.select(selectConsistency)).toBe(1);
+  expect(phone.select(selectWeek, WEEK_3)).toMatchObject({ plannedCount: 0, plannedS: 0 });
+  await phone.dispatch(undo);
+  expect(phone.select(selectWeek, WEEK_3).plannedCount).toBe(6);
+});
+
+test('two weeks away are followed by easy weeks at 50% and 75% of the week before', async () => {
+  const beforeS = weekS(-7);
+  await takeOff(0, 13);
+
+  expect(weekS(14) / beforeS).toBeCloseTo(0.5, 1);
+  expect(weekS(21) / beforeS).toBeCloseTo(0.75, 1);
+  expect(weekS(28)).toBeLessThanOrEqual(beforeS);
+  expect(between(14, 27).filter(each => each.test || each.intensity !== 'easy')).toEqual([]);
+});
+
+test('a trip and the cold straight after it are one absence', async () => {
+  await takeOff(0, 3, { reason: 'break' });
+  await takeOff(4, 6);
+  expect(between(14, 20).at(-1).adjustment).toBe('comeback');
+});
+
+test('three days off are followed by one day at half', async () => {
+  await takeOff(2, 4);
+  const [first, second] = between(5, 9);
+  expect([isNear(first, 0.5), isNear(second, 1)]).toEqual([true, true]);
+});
+
+test('five days off are followed by two days at a third and two at two thirds', async () => {
+  await takeOff(0, 4);
+  const back = between(5, 11);
+  expect(
+    [1 / 3, 1 / 3, 2 / 3, 2 / 3, 1].filter((share, index) => !isNear(back[index], share)),
+  ).toEqual([]);
+});
+
+test('an injury stops one sport, and a brick keeps its other leg', async () => {
+  const brick = phone.sessions().find(each => each.sport === 'brick' && each.date > WEEK_3);
+  await takeOff(0, null, { reason: 'injury', blockedSports: ['run'] });
+
+  const coming = between(0, 100);
+  expect(new Set(coming.flatMap(sportsOfSession))).toEqual(new Set(['swim', 'bike']));
+  expect(coming.find(each => each.id === brick.id).sport).toBe('bike');
+});
+
+test('training done in spite of time off still counts', async () => {
+  const [session] = between(0, 6);
+  await takeOff(0, 6);
+  await phone.openOn(session.date);
+  await phone.record(session.sport, 1800);
+  expect(between(0, 6)).toMatchObject([{ id: session.id, status: 'done', doneS: 1800 }]);
+});
+
+test('coming back ends time off yesterday, or removes it on its first day', async () => {
+  await takeOff(0, null);
+  await phone.dispatch(endTimeOff(phone.select(selectTimeOff)[0]));
+  expect(phone.select(selectTimeOff)).toEqual([]);
+
+  await takeOff(0, null);
+  await phone.openOn(day(5));
+  await phone.dispatch(endTimeOff(phone.select(selectTimeOff)[0]));
+  expect(phone.select(selectTimeOff)).toMatchObject([{ endDate: day(4) }]);
+});
+
+test('time off that ends before it starts, or stops no sport, is refused', async () => {
+  await expect(takeOff(3, 2)).rejects.toThrow('timeOffEndsFirst');
+  await expect(takeOff(0, 2, { reason: 'travel', blockedSports: [] })).rejects.toThrow(
+    'timeOffBlocksNothing',
+  );
+});
+
+test('seven days without training raise the question, and an answer rests it for a week', async () => {
+  await phone.openOn(day(6));
+  expect(phone.select(selectSilence)).toBeNull();
+  await phone.openOn(day(7));
+  expect(phone.select(selectSilence)).toEqual({ startDate: day(0), endDate: day(6), days: 7 });
+
+  await phone.dispatch(dismissSilence());
+  await phone.openOn(day(14));
+  expect(phone.select(selectSilence)).toBeNull();
+});
