@@ -1,0 +1,62 @@
+import { MIN_SESSION_S, Refusal, WEEKDAYS, addDays, canMove, mondayOf } from '@tercet/core';
+import {
+  applyScheduleChange,
+  keepOriginalWeek,
+  moveSession,
+  previewScheduleChange,
+  selectFollowedPlan,
+  selectMoveJudge,
+  selectPlanChanges,
+  selectSessionsBetween,
+  selectSessionsOn,
+  shortenSession,
+} from '../../app/src/store/training/index.js';
+
+async function move({ phone, random, confirmed, confirmedWeeks }) {
+  const today = phone.today();
+  const near = phone.select(selectSessionsBetween, addDays(today, -2), addDays(today, 9));
+  const session = random.oneOf(near.filter(canMove));
+  if (!session) return;
+  const date = addDays(session.date, random.oneOf([-3, -1, 1, 2, 6]));
+  if (phone.select(selectMoveJudge, session)(date).warnings.length) {
+    if (random.chance(0.7)) return;
+    confirmed.add(session.id);
+    const [from, to] = [session.date, date].map(mondayOf);
+    if (from !== to) confirmedWeeks.add(from).add(to);
+  }
+  await phone.dispatch(moveSession(session.id, date));
+}
+
+async function shorten({ phone }) {
+  const session = phone.select(selectSessionsOn, phone.today()).find(s => s.status === 'planned');
+  if (session) await phone.dispatch(shortenSession(session.id, 2 * MIN_SESSION_S));
+}
+
+async function reschedule({ phone, random, confirmedWeeks }) {
+  const changes = random.oneOf([
+    { sessionsPerWeek: random.oneOf([3, 4, 6, 9]) },
+    { restDay: random.oneOf(WEEKDAYS) },
+    { sportDays: { swim: [2, 4, 5, 6], bike: [0, 2, 3, 6], run: WEEKDAYS } },
+    { raceDate: addDays(phone.select(selectFollowedPlan).raceDate, random.oneOf([-7, 6])) },
+  ]);
+  const preview = phone.dispatch(previewScheduleChange(changes, { lighter: true }));
+  await phone.dispatch(applyScheduleChange(preview));
+  // What is left of this week may not hold all its training; the next keeps its own volume.
+  confirmedWeeks.add(mondayOf(phone.today()));
+}
+
+async function keepOriginal({ phone }) {
+  const change = phone.select(selectPlanChanges).find(each => each.weekStart > phone.today());
+  if (change) await phone.dispatch(keepOriginalWeek(change, true));
+}
+
+const EDITS = [move, move, move, move, shorten, shorten, reschedule, keepOriginal];
+
+/** Tries one edit, which the app is free to refuse. Resolves to its name. */
+export async function tryEdit(day) {
+  const edit = day.random.oneOf(EDITS);
+  await edit(day).catch(error => {
+    if (!(error instanceof Refusal)) throw error;
+  });
+  return edit.name;
+}

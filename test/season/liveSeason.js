@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict';
+import { addDays, derivePlan, mondayOf } from '@tercet/core';
+import { countBy, isEqual, sumBy } from 'es-toolkit';
+import { selectActivities } from '../../app/src/store/activities/index.js';
+import {
+  adaptPlan,
+  selectPlan,
+  selectPlanChanges,
+  selectSeasonSummary,
+  selectWeek,
+} from '../../app/src/store/training/index.js';
+import { selectFacts } from '../../app/src/store/training/derivedPlan.js';
+import { createRandom } from '../../dev/athletes/random.js';
+import { startTraining } from '../support/training.js';
+import { ATHLETES, randomGoal } from './athletes.js';
+import { tryEdit } from './edits.js';
+import { RULES } from './rules.js';
+
+const SHOWN_FIELDS = [
+  'date',
+  'monday',
+  'title',
+  'status',
+  'intensity',
+  'plannedDurationS',
+  'adjustment',
+];
+
+async function check(day, step) {
+  const { phone } = day;
+  await phone.dispatch(adaptPlan());
+  const [adaptations, sessions] = [phone.records('adaptation'), phone.sessions()];
+  await phone.dispatch(adaptPlan());
+  const where = `after ${step} on ${phone.today()}`;
+  assert(phone.records('adaptation') === adaptations, `adapting again changed something ${where}`);
+
+  const facts = {
+    ...day,
+    sessions,
+    coming: sessions.filter(session => session.status === 'planned'),
+    plan: phone.select(selectPlan, phone.planId),
+    activities: phone.select(selectActivities),
+    timeOff: Object.values(phone.records('timeOff')),
+    today: phone.today(),
+  };
+  for (const [rule, findBreach] of Object.entries(RULES)) {
+    const breach = findBreach(facts);
+    assert(!breach, `"${rule}" broke ${where}: ${JSON.stringify(breach, SHOWN_FIELDS)}`);
+  }
+  day.finished = countBy(
+    sessions.filter(s => s.status === 'done'),
+    s => s.date,
+  );
+}
+
+/** A copy of the prescription is one that nothing was remembered for. */
+function checkMemory({ phone }) {
+  const facts = phone.select(selectFacts, phone.planId);
+  const afresh = derivePlan({ ...facts, sessions: [...facts.sessions] });
+  assert(isEqual(phone.sessions(), afresh.sessions), `stale sessions on ${phone.today()}`);
+}
+
+function checkUnannouncedReturn({ phone }) {
+  const { sessions, plannedS } = phone.select(selectWeek, mondayOf(phone.today()));
+  const fullS = sumBy(sessions, session => session.prescribed.plannedDurationS);
+  assert(
+    plannedS <= Math.max(0.8 * fullS, 900 * sessions.length),
+    `back to a full week on ${phone.today()}`,
+  );
+}
+
+/** Takes one athlete from a new plan to the day after the race, and says how it went. */
+export async function liveSeason(kind, seed) {
+  const { live, isAway = () => false } = ATHLETES[kind];
+  const random = createRandom((seed * 2_654_435_761) % 2 ** 32);
+  // Every season crosses the clock changes of March and April.
+  const start = addDays('2027-01-18', Math.floor(random.between(0, 28)));
+  const phone = await startTraining(randomGoal(random, start), start);
+  const day = { phone, random, confirmed: new Set(), confirmedWeeks: new Set(), finished: {} };
+
+  try {
+    for (let index = 0; ; index++) {
+      if (isAway(index)) continue;
+      await phone.openOn(addDays(start, index), random.oneOf(['00:01', '23:59']));
+      if (phone.select(selectPlan, phone.planId).status === 'completed') break;
+      await check(day, 'waking');
+      if (isAway(index - 1)) checkUnannouncedReturn(day);
+      if (random.chance(0.25)) await check(day, await tryEdit(day));
+      await live(day);
+      await check(day, 'training');
+      if (index % 5 === 0) checkMemory(day);
+    }
+    assert.deepEqual(phone.services.crashReports.errors, []);
+    const { doneS, plannedS, consistency } = phone.select(selectSeasonSummary, phone.planId);
+    const changes = countBy(phone.select(selectPlanChanges), change => change.reason);
+    return { kind, seed, doneS, plannedS, consistency, changes };
+  } catch (error) {
+    return {
+      kind,
+      seed,
+      breach: error instanceof assert.AssertionError ? error.message : error.stack,
+    };
+  } finally {
+    await phone.close();
+  }
+}

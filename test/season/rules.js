@@ -1,0 +1,120 @@
+// What must hold after every step of a season. Each rule gives its first breach, or nothing. The
+// limits are written out again here, so that a wrong constant in the product can't hide.
+import {
+  addDays,
+  blockSeconds,
+  daysBetween,
+  mondayOf,
+  planWeeks,
+  sportSeconds,
+  sportsOfSession,
+  weekdayOf,
+} from '@tercet/core';
+import { groupBy, sumBy, windowed } from 'es-toolkit';
+
+const CAPS_S = { swim: 7200, bike: 21_600, run: 10_800 };
+const STEP_S = 300;
+
+const totalS = sessions => sumBy(sessions, session => session.plannedDurationS);
+const grown = seconds => Math.max(1.1 * seconds, seconds + STEP_S) + 1;
+const isTouchedByTimeOff = s => s.excused || ['comeback', 'oneLeg'].includes(s.adjustment);
+
+export const RULES = {
+  'the rest day and race day stay free': ({ coming, plan }) =>
+    coming.find(({ date }) => weekdayOf(date) === plan.restDay || date >= plan.raceDate),
+
+  '48 hours lie between hard sessions'({ sessions, confirmed, plan, today }) {
+    const hard = sessions.filter(
+      s => s.intensity === 'hard' && ['planned', 'done'].includes(s.status) && !confirmed.has(s.id),
+    );
+    return windowed([...hard, { date: plan.raceDate }], 2).find(
+      ([a, b]) => b.date >= today && b.status !== 'done' && daysBetween(a.date, b.date) < 2,
+    );
+  },
+
+  'sessions keep their caps and add up': ({ coming }) =>
+    coming.find(
+      s =>
+        s.plannedDurationS < 900 ||
+        Math.abs(sumBy(s.blocks, blockSeconds) - s.plannedDurationS) > 60 ||
+        Object.entries(CAPS_S).some(([sport, capS]) => sportSeconds(s, sport) > capS),
+    ),
+
+  'days keep their limits': ({ coming, confirmed, plan }) =>
+    Object.values(
+      groupBy(
+        coming.filter(s => !confirmed.has(s.id)),
+        s => s.date,
+      ),
+    ).find(
+      day =>
+        day.length > 2 ||
+        totalS(day) > 60 * (plan.dayMinutes?.[weekdayOf(day[0].date)] ?? Infinity),
+    ),
+
+  'a loading week is at most 10% above the last'({
+    sessions,
+    plan,
+    today,
+    timeOff,
+    confirmedWeeks,
+  }) {
+    const byWeek = groupBy(sessions, s => mondayOf(s.date));
+    const isNearTimeOff = monday =>
+      timeOff.some(
+        off => off.startDate <= addDays(monday, 6) && addDays(off.endDate ?? monday, 14) >= monday,
+      );
+    let levelS = Infinity;
+    return planWeeks(plan).find(({ monday, kind }) => {
+      if (confirmedWeeks.has(monday)) levelS = Infinity;
+      if (kind !== 'loading' || confirmedWeeks.has(monday)) return false;
+      const own = byWeek[monday] ?? [];
+      const askedS = totalS(own.filter(s => !s.excused).map(s => s.coached));
+      const isTooBig = monday >= mondayOf(today) && askedS > grown(levelS);
+      // A week with time off may have been a whole one for the sports that went on.
+      levelS = isNearTimeOff(monday) || own.some(isTouchedByTimeOff) ? grown(levelS) : askedS;
+      return isTooBig;
+    });
+  },
+
+  'a run builds on those that were done'({ sessions, coming, activities, plan }) {
+    const runs = [
+      ...sessions
+        .filter(s => ['planned', 'done'].includes(s.status))
+        .map(s => [s.date, sportSeconds(s, 'run') * Math.max(1, s.doneS / s.plannedDurationS)]),
+      ...activities.filter(a => a.sport === 'run').map(a => [a.localDate, a.durationS]),
+    ].filter(([, runS]) => runS > 0);
+    return coming.find(s => {
+      if (sportSeconds(s, 'run') <= 1800 || daysBetween(plan.startDate, s.date) < 30) return false;
+      const recent = runs.filter(([date]) => date < s.date && daysBetween(date, s.date) <= 30);
+      return sportSeconds(s, 'run') > grown(Math.max(0, ...recent.map(([, runS]) => runS)));
+    });
+  },
+
+  'a week or more away is followed by easy weeks at 50% and 75%': ({ sessions, timeOff }) =>
+    timeOff
+      .filter(off => off.endDate && daysBetween(off.startDate, off.endDate) >= 6)
+      .flatMap(off =>
+        [0.5, 0.75].map((share, index) => ({
+          share,
+          week: sessions.filter(
+            s =>
+              Math.floor((daysBetween(off.endDate, s.date) - 1) / 7) === index &&
+              sportsOfSession(s).some(sport => off.blockedSports.includes(sport)),
+          ),
+        })),
+      )
+      .find(({ share, week }) => {
+        const coming = week.filter(s => s.status === 'planned');
+        const mostS = share * totalS(week.map(s => s.prescribed)) + 900;
+        return totalS(coming) > mostS || coming.some(s => s.intensity !== 'easy' || s.test);
+      })?.week,
+
+  'no finished session is lost': ({ sessions, finished }) =>
+    Object.keys(finished).find(
+      date => sessions.filter(s => s.date === date && s.status === 'done').length < finished[date],
+    ),
+
+  'only past sessions are missed, and none of them is planned': ({ sessions, today }) =>
+    sessions.find(s => s.status === (s.date < today ? 'planned' : 'missed')),
+};
