@@ -1,18 +1,38 @@
 import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { useRun } from '../../hooks/useRun.js';
 import { shareCalendar } from '../../store/exports/index.js';
+import { useColors } from '../../theme/index.js';
 import { Row } from '../ui/index.js';
+
+const nextPaint = () => new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
 
 export function ExportCalendarRow({ planId }) {
   const { t } = useTranslation();
+  const { accentText } = useColors();
   const run = useRun();
+  const [isBusy, setIsBusy] = useState(false);
+
+  // A year's sessions take a moment to write out, so the spinner is drawn first.
+  async function share() {
+    setIsBusy(true);
+    await nextPaint();
+    await run(shareCalendar(planId));
+    setIsBusy(false);
+  }
+
   return (
     <Row
       icon={CalendarArrowUp}
       title={t('exports.calendar')}
       detail={t('exports.calendarDetail')}
-      onPress={() => run(shareCalendar(planId))}
-    />
+      disabled={isBusy}
+      chevron={!isBusy}
+      onPress={share}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={accentText} />}
+    </Row>
   );
 }

@@ -13,6 +13,7 @@ export function WorkoutProfile({ blocks, height = 64 }) {
   const format = useFormat();
   const colors = useColors();
   const [width, onLayout] = useWidth();
+  const bars = width ? profileBars(blocks, { width, height }) : [];
   const spells = spellsOf(blocks);
   const timeInZones = ZONES.flatMap(zone => {
     const durationS = sumBy(spells, spell => (spell.zone === zone ? spell.durationS : 0));
@@ -28,7 +29,7 @@ export function WorkoutProfile({ blocks, height = 64 }) {
       style={{ height }}
     >
       <Svg width={width} height={height}>
-        {profileBars(blocks, { width, height }).map(({ zone, ...bar }, index) => (
+        {bars.map(({ zone, ...bar }, index) => (
           <Rect key={index} {...bar} rx={Math.min(4, bar.width / 2)} fill={colors.zone[zone]} />
         ))}
       </Svg>
