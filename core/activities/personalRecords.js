@@ -1,19 +1,22 @@
 import { RECORDS, beats } from './metrics.js';
-import { oldestFirst } from './order.js';
 
 function historyOf(record, activities) {
   const history = [];
-  const efforts = activities.filter(activity => activity.bests[record.metric]).sort(oldestFirst);
-  for (const { id, bests, startAt, localDate } of efforts) {
-    const value = bests[record.metric];
-    if (!history.length || beats(record, value, history.at(-1).value)) {
-      history.push({ value, activityId: id, achievedAt: startAt, localDate });
-    }
+  let best;
+  for (let index = activities.length - 1; index >= 0; index--) {
+    const value = activities[index].bests[record.metric];
+    if (!value || (best && !beats(record, value, best))) continue;
+    const { id, startAt, localDate } = activities[index];
+    history.push({ value, activityId: id, achievedAt: startAt, localDate });
+    best = value;
   }
   return history;
 }
 
-/** The records that have been set. `history` holds each time that one fell, oldest first. */
+/**
+ * The records that have been set in `activities`, which come newest first.
+ * `history` holds each time that one fell, oldest first.
+ */
 export const personalRecords = activities =>
   RECORDS.flatMap(record => {
     const { metric, sport } = record;
