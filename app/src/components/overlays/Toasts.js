@@ -13,10 +13,13 @@ const colors = PALETTES.dark;
 
 const ToastContext = createContext(null);
 
+/** Takes the height of what a screen pins below, so that toasts don't cover it. */
+export const ToastLiftContext = createContext(null);
+
 /** `toast({message, isError?, action?: {label, onPress}})` */
 export const useToast = () => useContext(ToastContext);
 
-function Toast({ toast, setToast }) {
+function Toast({ toast, setToast, lift }) {
   const { message, isError, action } = toast;
   const { bottom } = useSafeAreaInsets();
   const Icon = isError ? CircleAlert : CircleCheck;
@@ -36,7 +39,7 @@ function Toast({ toast, setToast }) {
     <View
       role={isError ? 'alert' : 'status'}
       testID="toast"
-      style={[styles.toast, { bottom: bottom + ABOVE_TAB_BAR }]}
+      style={[styles.toast, { bottom: bottom + ABOVE_TAB_BAR + lift }]}
     >
       <View style={styles.message}>
         <Icon aria-hidden size={20} color={isError ? colors.dangerText : colors.successText} />
@@ -49,10 +52,11 @@ function Toast({ toast, setToast }) {
 
 export function Toasts({ children }) {
   const [toast, setToast] = useState(null);
+  const [lift, setLift] = useState(0);
   return (
     <ToastContext value={setToast}>
-      {children}
-      <DarkTheme>{toast && <Toast toast={toast} setToast={setToast} />}</DarkTheme>
+      <ToastLiftContext value={setLift}>{children}</ToastLiftContext>
+      <DarkTheme>{toast && <Toast toast={toast} setToast={setToast} lift={lift} />}</DarkTheme>
     </ToastContext>
   );
 }

@@ -1,9 +1,11 @@
-import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, themedStyles, useColors } from '../../theme/index.js';
+import { ToastLiftContext } from '../overlays/Toasts.js';
 import { IconButton } from './IconButton.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';
@@ -11,6 +13,22 @@ import { Text } from './Text.js';
 function ScreenStatusBar() {
   const { isDark } = useColors();
   return useIsFocused() && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />;
+}
+
+function Footer({ children }) {
+  const liftToasts = useContext(ToastLiftContext);
+  const [height, setHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      liftToasts(height);
+      return () => liftToasts(0);
+    }, [liftToasts, height]),
+  );
+  return (
+    <View style={useStyles().footer} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+      {children}
+    </View>
+  );
 }
 
 /** The title, under a back button on every screen but a tab's first. `actions` are IconButtons. */
@@ -82,7 +100,7 @@ export function Screen({
       ) : (
         children
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <Footer>{footer}</Footer>}
     </KeyboardAvoidingView>
   );
 }
