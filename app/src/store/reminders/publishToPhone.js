@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { limitAsync } from 'es-toolkit';
 import { selectFormat, selectLanguage } from '../device/selectors.js';
 import { selectIsRestoring } from '../sync/index.js';
@@ -16,7 +17,8 @@ export const publishToPhone =
       for (const publish of [publishWidget, publishNotifications, announceRecords]) {
         const state = getState();
         if (signal.aborted || selectIsRestoring(state)) return;
-        const t = i18n.getFixedT(selectLanguage(state));
+        // A month of days asks for the same few texts again and again.
+        const t = weakMapMemoize(i18n.getFixedT(selectLanguage(state)));
         await dispatch(publish({ t, format: selectFormat(state, i18n) })).catch(
           crashReports.record,
         );
