@@ -51,7 +51,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }) {
   return (
     <Row tone={disabled ? 'second' : 'main'} {...row}>
       <Switch
-        aria-label={row.title}
+        accessibilityLabel={row.title}
         value={value}
         onValueChange={onChange}
         disabled={disabled}
