@@ -1,7 +1,6 @@
 export {
   DURATION_STEP_S,
   floorToStepS,
-  MAX_SESSION_S,
   MIN_SESSION_S,
   roundToStepS,
   sessionCapS,

@@ -39,7 +39,7 @@ function fewerSessionsNotice(season, fromDate) {
   return fewest < wanted && notice('fewerSessions', { fewest, wanted });
 }
 
-/** The sessions that only the 48 hours keep from being hard, beyond those their weeks had before. */
+/** The sessions downgraded for the 48 hours, beyond as many as their weeks had before. */
 export function newDowngrades(before, after) {
   const [had, has] = [before, after].map(sessions =>
     byWeek(sessions.filter(session => session.downgraded)),

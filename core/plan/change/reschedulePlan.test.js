@@ -68,6 +68,18 @@ test('weeks that new day limits shrink still grow by 10% and recover to 70%', ()
   expect(volumeBreaches(after)).toEqual([]);
 });
 
+test('fewer sessions never lengthen the swims of someone who is learning', () => {
+  const before = planFor({
+    type: 'swim',
+    raceDistanceM: 750,
+    weeklyHours: 3,
+    longestRecent: { swimM: 0 },
+  });
+  const after = withCount(before, 3);
+  expect(trainingWeeks(after)[5].map(swim => minutesOf([swim]))).toEqual([40, 40, 40]);
+  expect(noticeOf(after, 'weeksShrink').values.count).toBe(5);
+});
+
 test('more sessions than a week can fill keep its volume in fewer', () => {
   const before = planFor({ type: 'sprint', weeklyHours: 2, sessionsPerWeek: 4 });
   const after = withCount(before, 12);

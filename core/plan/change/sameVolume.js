@@ -12,8 +12,9 @@ const LONGEST_MEAN_MINUTES = { swim: 90, run: 120, other: 210 };
  */
 function lightWeekLimitS(plan, loadingS, lighter) {
   const meanS = (LONGEST_MEAN_MINUTES[plan.type] ?? LONGEST_MEAN_MINUTES.other) * MINUTE_S;
-  const promisedS = lighter || plan.dayMinutes?.some(Boolean) ? 0 : plan.sessionsPerWeek * meanS;
-  return Math.max(recoveryWeekS(loadingS), promisedS);
+  const promisedS = plan.sessionsPerWeek * meanS;
+  const onlyCountBinds = !lighter && loadingS > promisedS && !plan.dayMinutes?.some(Boolean);
+  return Math.max(recoveryWeekS(loadingS), onlyCountBinds ? promisedS : 0);
 }
 
 /**

@@ -32,13 +32,15 @@ export function growthLimitsS({ athlete, logbook, fromDay }, week) {
     const isNew = week.age <= 1 || !plannedS;
     return floorToStepS(GROWTH[sport](Math.max(plannedS, isNew ? athlete.recentS[sport] : 0)));
   };
-  const learnersS = isLearning(athlete, 'swim', week) ? LONGEST_LEARNERS_SWIM_S : Infinity;
-  return {
-    swim: Math.min(limitOf('swim'), learnersS),
-    bike: limitOf('bike'),
-    run: limitOf('run'),
-    strength: Infinity,
-  };
+  return { swim: limitOf('swim'), bike: limitOf('bike'), run: limitOf('run'), strength: Infinity };
+}
+
+/** What no ceiling lifts. */
+function capOf({ sport, role }, athlete, week) {
+  if (role === 'runOff') return LONGEST_RUN_OFF_S;
+  return sport === 'swim' && isLearning(athlete, sport, week)
+    ? LONGEST_LEARNERS_SWIM_S
+    : MAX_SESSION_S[sport];
 }
 
 /** However full the week, the other runs stay well short of the long one. */
@@ -88,10 +90,10 @@ function shareDay(slots, limitS) {
 }
 
 /** Sets each slot's `mostS` under a ceiling, and returns the time that they hold together. */
-export function applyCeiling(ceiling, athlete, { slots, days, growthS }) {
+export function applyCeiling(ceiling, athlete, { week, slots, days, growthS }) {
   for (const slot of slots) {
     const { capsS, isEve } = days[slot.index];
-    const capS = slot.role === 'runOff' ? LONGEST_RUN_OFF_S : MAX_SESSION_S[slot.sport];
+    const capS = capOf(slot, athlete, week);
     const easedS = capsS && (ceiling.eases || isEve) ? capsS[slot.sport] : capS;
     const mostS = Math.min(capS, easedS, ceiling.ownS(slot, athlete, growthS));
     slot.mostS = Math.max(mostS, slot.leastS);

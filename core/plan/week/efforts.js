@@ -10,7 +10,7 @@ import { isTechniqueTurn } from './turns.js';
 const BEGINNERS_QUALITY_SESSIONS = { base: 1, build: 2, peak: 2, taper: 1 };
 const MOST_TESTS = { beginner: 1, intermediate: 2, advanced: 2 };
 
-/** Sets `effort` to test, hard, or downgraded where only the 48 hours keep a slot from being hard. */
+/** Sets `effort` to test or hard, or to downgraded where only the 48 hours prevent that. */
 function setHardEfforts(season, week, draft) {
   const { athlete, logbook } = season;
   const candidates = candidatesOf(season, week, draft);

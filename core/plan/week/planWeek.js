@@ -46,6 +46,7 @@ export function planWeek(season, week, volume, standing) {
   const standingS = sumBy(standing, session => session.plannedDurationS);
   const filled = Math.floor(volume.wantedS / (volume.leastMeanS ?? MIN_SESSION_S));
   const draft = {
+    week,
     volume,
     standing,
     openS: volume.wantedS - standingS,

@@ -83,7 +83,7 @@ export function setWishes(athlete, week, { slots, days, openS }) {
   const leastShare = clamp(5 / slots.length, 0.45, 0.65);
   const share = clamp((openS - longTotalS) / otherTotalS, leastShare, 1);
   for (const slot of slots) {
-    // Short runs are still useful, and a runner's long run has no week to lose.
+    // Quality sessions keep a useful length, except where a runner's long run needs the time.
     const keptS =
       slot.isQuality && athlete.plan.type !== 'run' ? Math.min(slot.wishS, USEFUL_QUALITY_S) : 0;
     if (slot.role !== 'long') slot.wishS = Math.max(slot.wishS * share, keptS);
