@@ -60,17 +60,17 @@ export const DayRow = memo(function Day({
         </Text>
       </View>
       <Stack gap={6} grow justify="center">
-        {sessions.map(session =>
+        {sessions.map((session, index) =>
           isFollowed && canMove(session) ? (
             <DraggableSession
-              key={session.id}
+              key={index}
               session={session}
               drag={drag}
               isDragged={session.id === lifted?.id}
               verdict={lifted?.verdict}
             />
           ) : (
-            <SessionCard key={session.id} session={session} />
+            <SessionCard key={index} session={session} />
           ),
         )}
         {isRaceDay && <RaceDay plan={plan} isFollowed={isFollowed} />}

@@ -1,4 +1,4 @@
-import { addDays, datesBetween } from '@tercet/core';
+import { addDays, datesBetween, weekdayOf } from '@tercet/core';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -12,6 +12,8 @@ const daysOf = (plan, { monday, sessions }, today) =>
     const own = sessions.filter(session => session.date === date);
     return {
       date,
+      // Days and cards are keyed by position, so a change of week updates them instead of mounting.
+      weekday: weekdayOf(date),
       number: Number(date.slice(-2)),
       sessions: own,
       isToday: date === today,
@@ -34,7 +36,7 @@ export function WeekDays({ plan, isFollowed, week, drag, dragged, hovered }) {
           .filter(day => day.isInPlan)
           .map(day => (
             <DayRow
-              key={day.date}
+              key={day.weekday}
               plan={plan}
               isFollowed={isFollowed}
               day={day}

@@ -10,11 +10,11 @@ export function WeekStrip({ days, onPress }) {
   const colors = useColors();
   const format = useFormat();
 
-  function dotOf({ id, sport, status }) {
+  function dotOf({ sport, status }, index) {
     const color = ['planned', 'done'].includes(status) ? colors.sport[sport] : colors.track;
     return (
       <View
-        key={id}
+        key={index}
         style={[
           styles.dot,
           { borderColor: color },
@@ -26,9 +26,9 @@ export function WeekStrip({ days, onPress }) {
 
   return (
     <Stack row gap={0}>
-      {days.map(({ date, number, sessions, isToday, isRaceDay, isInPlan }) => (
+      {days.map(({ date, weekday, number, sessions, isToday, isRaceDay, isInPlan }) => (
         <Touchable
-          key={date}
+          key={weekday}
           aria-label={format.date(date, 'long')}
           disabled={!isInPlan}
           onPress={() => onPress(date)}
