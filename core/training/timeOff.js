@@ -1,8 +1,8 @@
 import { sortBy } from 'es-toolkit';
 import { addDays, daysBetween } from '../calendar/index.js';
-import { ENDURANCE_SPORTS, Refusal, sportsOfSession } from '../model/index.js';
+import { ENDURANCE_SPORTS, Refusal, recordSchemas, sportsOfSession } from '../model/index.js';
 
-export const TIME_OFF_REASONS = ['illness', 'injury', 'travel', 'break'];
+export const TIME_OFF_REASONS = recordSchemas.timeOff.shape.reason.options;
 
 const blocksAll = (timeOff, sports) => sports.every(sport => timeOff.blockedSports.includes(sport));
 
