@@ -37,16 +37,20 @@ function thresholdsForTarget(plan, thresholds) {
   return needed;
 }
 
+function verdictWithinThresholds(targetS, { fastS, slowS }) {
+  if (targetS >= slowS) return 'comfortable';
+  // Only missing long sessions put the middle of the range behind what the thresholds support.
+  return targetS >= Math.floor((fastS + slowS) / 2) ? 'onTrack' : 'needsEndurance';
+}
+
 /**
- * How the plan's target time stands against a prediction: `comfortable`, `onTrack`, `stretch` or
- * `unlikely`, with the thresholds that it would take where today's aren't enough.
+ * A verdict on the plan's target time, with the thresholds that it would take where today's
+ * aren't enough.
  */
 export function judgeTargetTime(plan, { prediction, thresholds }, today) {
   const gapS = prediction.finishS - plan.targetTime;
-  if (gapS <= 0) {
-    const verdict = plan.targetTime >= prediction.slowS ? 'comfortable' : 'onTrack';
-    return { verdict, gapS, needs: [] };
-  }
+  if (gapS <= 0)
+    return { verdict: verdictWithinThresholds(plan.targetTime, prediction), gapS, needs: [] };
   const ratio = speedRatioFor(plan.targetTime, prediction);
   if (ratio > FANCIFUL_SPEED_RATIO) return { verdict: 'unlikely', gapS, needs: [] };
 

@@ -13,6 +13,7 @@ import { TargetSheet } from './TargetSheet.js';
 const TONES = {
   comfortable: 'success',
   onTrack: 'success',
+  needsEndurance: 'warning',
   stretch: 'warning',
   unlikely: 'danger',
 };
