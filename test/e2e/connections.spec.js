@@ -3,8 +3,13 @@ import { expect, test } from './fixtures.js';
 const toggle = (app, name) => app.phone.getByRole('switch', { name });
 const status = (app, name) => app.text(name, { exact: true });
 
-const choose = (app, name) =>
-  app.inPanel(panel => panel.getByRole('radio', { name, exact: true }).click());
+const setHealthAccess = (app, name) =>
+  app.inPanel(panel =>
+    panel
+      .getByRole('radiogroup', { name: 'Health access' })
+      .getByRole('radio', { name, exact: true })
+      .click(),
+  );
 
 const press = (app, name) =>
   app.inPanel(async panel => {
@@ -79,12 +84,12 @@ test('a rate limit, an outage and being offline each say so', async ({ app }) =>
 test('refused health access points to the settings, also where it only looks empty', async ({
   app,
 }) => {
-  await choose(app, 'Denied');
+  await setHealthAccess(app, 'Denied');
   await toggle(app, 'Apple Health').click();
   await expect(app.text(/Access was denied.*settings/)).toBeVisible();
   await expect(toggle(app, 'Apple Health')).not.toBeChecked();
 
-  await choose(app, 'Denied silently');
+  await setHealthAccess(app, 'Denied silently');
   await press(app, 'Add to Health');
   await switchOn(app, 'Apple Health');
   await expect(app.text('No workouts found')).toBeVisible();

@@ -1,9 +1,8 @@
 import dayjs from 'dayjs';
-import { maxBy } from 'es-toolkit';
 import { updateConnection } from '../connection.js';
 import { selectConnection } from '../selectors.js';
 import { checkUnlisted, importSourceDetails } from './details.js';
-import { epochS, importPage } from './listing.js';
+import { importPage } from './listing.js';
 import { selectFollowedSources } from './selectors.js';
 import { withStrava } from './withStrava.js';
 
@@ -28,7 +27,7 @@ function newestWithoutDetails(state, now) {
   const due = selectFollowedSources(state).filter(({ id }) =>
     isDue(state.records.sourceDetail[id]),
   );
-  return maxBy(due, ({ startAt }) => epochS(startAt));
+  return due.reduce((newest, each) => (each.startAt > newest.startAt ? each : newest), due[0]);
 }
 
 function nextTask(strava, state, now) {

@@ -9,6 +9,7 @@ const DAY_S = 86_400;
 const RECORDED_FIELDS = ['sport', 'distanceM', 'elapsedS', 'avgPowerW'];
 
 export const epochS = instant => Math.floor(new Date(instant) / 1000);
+const instantOf = seconds => new Date(seconds * 1000).toISOString();
 
 /**
  * Where the next page starts; 0 after an empty one, which alone marks the end. Going by time, no
@@ -43,10 +44,11 @@ export const importPage = (strava, page) => async (dispatch, getState) => {
   await dispatch(saveListed(sources));
 
   const next = nextBefore(sources, page);
+  const [from, until] = [instantOf(next), page.before && instantOf(page.before)];
   const listed = new Set(sources.map(({ id }) => id));
   const missing = selectFollowedSources(getState())
     .filter(({ id }) => strava.readsPrivate && !listed.has(id))
-    .filter(({ startAt }) => epochS(startAt) >= next && epochS(startAt) < (page.before ?? Infinity))
+    .filter(({ startAt }) => startAt >= from && (!until || startAt < until))
     .map(({ id }) => id);
   const { unlistedIds = [] } = selectConnection(getState(), 'strava');
   await dispatch(updateConnection('strava', { unlistedIds: union(unlistedIds, missing) }));
