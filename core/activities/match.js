@@ -34,9 +34,11 @@ const bestFirst = (a, b) => b.taken.length - a.taken.length || a.misfit - b.misf
 
 function extend(pairings, session, options) {
   const targetS = session.actualDurationS ?? session.plannedDurationS;
+  // Between equal fits, a session marked Done goes first, or its training would count twice.
+  const tieBreak = session.status === 'done' ? 0 : 0.1;
   const extended = pairings.slice();
   options.forEach(option => {
-    const misfit = (totalS(option) - targetS) ** 2;
+    const misfit = (totalS(option) - targetS) ** 2 + tieBreak;
     pairings.forEach(previous => {
       if (option.some(activity => previous.taken.includes(activity))) return;
       const taken = previous.taken.concat(option);

@@ -44,6 +44,13 @@ test('the minutes given with Done say which session an activity was', () => {
   expect(matched(day, [did('a', 'run', 40)])).toEqual({ long: 'a' });
 });
 
+test.each(['first', 'second'])('of two equal sessions the %s, marked Done, takes the ride', id => {
+  const day = ['first', 'second'].map(each =>
+    planned(each, 'bike', 60, { status: each === id ? 'done' : 'planned' }),
+  );
+  expect(matched(day, [did('a', 'bike', 58)])).toEqual({ [id]: 'a' });
+});
+
 test('other sports are never matched', () => {
   const session = planned('run', 'run', 45, { linkedSourceIds: ['strava:hike'] });
   expect(matched([session], [did('hike', 'other', 45)])).toEqual({});

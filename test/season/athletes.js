@@ -42,10 +42,11 @@ export function randomGoal(random, today) {
 /** Does each of today's sessions with a chance, for a share of its time, by hand or on a watch. */
 async function train({ phone, random }, chance, share) {
   const due = phone.select(selectSessionsOn, phone.today()).filter(s => s.status === 'planned');
+  const hasWatch = random.chance(0.5);
   for (const session of due) {
     if (!random.chance(chance)) {
       if (random.chance(0.3)) await phone.dispatch(skipSession(session.id));
-    } else if (random.chance(0.5)) {
+    } else if (!hasWatch) {
       await phone.dispatch(markDone(session.id, Math.round(share * session.plannedDurationS)));
     } else {
       for (const sport of sportsOfSession(session)) {

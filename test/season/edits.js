@@ -1,4 +1,12 @@
-import { MIN_SESSION_S, Refusal, WEEKDAYS, addDays, canMove, mondayOf } from '@tercet/core';
+import {
+  MIN_SESSION_S,
+  Refusal,
+  WEEKDAYS,
+  addDays,
+  canMove,
+  mondayOf,
+  tuneUpChoices,
+} from '@tercet/core';
 import {
   applyScheduleChange,
   keepOriginalWeek,
@@ -33,11 +41,18 @@ async function shorten({ phone }) {
 }
 
 async function reschedule({ phone, random, confirmedWeeks }) {
+  const plan = phone.select(selectFollowedPlan);
+  const tuneUp = {
+    id: 'tuneUp',
+    date: addDays(mondayOf(phone.today()), 19),
+    ...tuneUpChoices(plan)[0],
+  };
   const changes = random.oneOf([
+    { tuneUps: tuneUp.type ? [tuneUp] : [] },
     { sessionsPerWeek: random.oneOf([3, 4, 6, 9]) },
     { restDay: random.oneOf(WEEKDAYS) },
     { sportDays: { swim: [2, 4, 5, 6], bike: [0, 2, 3, 6], run: WEEKDAYS } },
-    { raceDate: addDays(phone.select(selectFollowedPlan).raceDate, random.oneOf([-7, 6])) },
+    { raceDate: addDays(plan.raceDate, random.oneOf([-7, 6])) },
   ]);
   const preview = phone.dispatch(previewScheduleChange(changes, { lighter: true }));
   await phone.dispatch(applyScheduleChange(preview));

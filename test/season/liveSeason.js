@@ -37,7 +37,8 @@ async function check(day, step) {
   const facts = {
     ...day,
     sessions,
-    coming: sessions.filter(session => session.status === 'planned'),
+    // A tune-up race takes as long as it takes.
+    coming: sessions.filter(session => session.status === 'planned' && !session.tuneUpId),
     plan: phone.select(selectPlan, phone.planId),
     activities: phone.select(selectActivities),
     timeOff: Object.values(phone.records('timeOff')),
