@@ -48,10 +48,8 @@ export async function createStore(account, context) {
       }).prepend(listeners.middleware),
   });
   store.dispatch(readDevice());
-  for (const watch of WATCHERS) {
-    const stop = await store.dispatch(watch());
-    context.signal.addEventListener('abort', () => stop());
-  }
-  context.signal.addEventListener('abort', () => listeners.clearListeners());
+  const stops = [listeners.clearListeners];
+  for (const watch of WATCHERS) stops.push(await store.dispatch(watch()));
+  context.signal.addEventListener('abort', () => stops.forEach(stop => stop()));
   return store;
 }
