@@ -32,7 +32,7 @@ export function createApp({ settings, logger, pool, identity, strava, stores, cl
       .use(helmet(), forbidCaching, compression({ level: 1, threshold: '8kb' }))
       .use(healthRoutes(deps), signInRoutes(deps), storeNotificationRoutes(deps))
       // Every route below needs a session.
-      .use(authenticate(deps), limitByAthlete(settings))
+      .use(authenticate(deps), limitByAthlete(settings.REQUESTS_PER_MINUTE))
       .use(syncRoutes(deps), mediaRoutes(deps))
       .use(express.json(), accountRoutes(deps), stravaRoutes(deps), billingRoutes(deps))
       .use(notFound, handleErrors)

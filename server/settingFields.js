@@ -1,4 +1,4 @@
-import { createPrivateKey } from 'node:crypto';
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { attempt } from 'es-toolkit';
 import * as z from 'zod';
 
@@ -6,7 +6,12 @@ export const text = z.string().trim().min(1);
 
 export const count = z.coerce.number().int().nonnegative();
 
-/** A PEM key, with real line breaks or, as hosts' dashboards need, with `\n` in their place. */
-export const privateKey = text
-  .overwrite(pem => pem.replaceAll('\\n', '\n'))
-  .refine(pem => attempt(() => createPrivateKey(pem))[1], 'not a private key in PEM form');
+/** With real line breaks or, as hosts' dashboards need, with `\n` in their place. */
+const pem = (name, read) =>
+  text
+    .overwrite(typed => typed.replaceAll('\\n', '\n'))
+    .refine(lines => attempt(() => read(lines))[1], `not a ${name} in PEM form`);
+
+export const privateKey = pem('private key', createPrivateKey);
+
+export const certificate = pem('certificate', lines => new X509Certificate(lines));

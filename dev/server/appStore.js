@@ -56,8 +56,9 @@ export function devAppStore({ url, clock, findPurchase }) {
       APP_STORE_ISSUER_ID: 'dev-issuer',
       APP_STORE_KEY_ID: 'DEVKEY',
       APP_STORE_PRIVATE_KEY: apiKeys.privateKey,
+      APP_STORE_ROOT_CERTIFICATE: rootCertificate,
     },
-    trust: { rootCertificate, checksRevocation: false, ApiClient },
+    trust: { checksRevocation: false, ApiClient },
     routes: Router().get('/inApps/v1/subscriptions/:id', answerStatuses),
     receiptOf,
     notificationOf(purchase) {

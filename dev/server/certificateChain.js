@@ -29,7 +29,7 @@ function issue(commonName, extensions, issuer) {
     ext: extensions,
     sigalg: 'SHA256withECDSA',
   });
-  return { ...own, der: Buffer.from(certificate.tohex(), 'hex') };
+  return { ...own, pem: certificate.getPEM(), der: Buffer.from(certificate.tohex(), 'hex') };
 }
 
 /** A new chain shaped like Apple's, and a function that signs data as the App Store does. */
@@ -39,7 +39,7 @@ export function createCertificateChain() {
   const signer = issue('Dev signer', [SIGNER_MARK], intermediate);
   const x5c = [signer, intermediate, root].map(({ der }) => der.toString('base64'));
   return {
-    rootCertificate: root.der,
+    rootCertificate: root.pem,
     sign: payload => jwt.sign(payload, signer.privateKey, { algorithm: 'ES256', header: { x5c } }),
   };
 }

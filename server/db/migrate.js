@@ -10,6 +10,5 @@ export const migrate = databaseUrl =>
     migrationsTable: 'migrations',
     advisoryLockMode: 'wait',
     singleTransaction: true,
-    checkOrder: false,
     log: () => {},
   });

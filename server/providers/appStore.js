@@ -7,8 +7,7 @@ import {
   Status,
   VerificationStatus,
 } from '@apple/app-store-server-library';
-import { count, privateKey, text } from '../settingFields.js';
-import { APPLE_ROOT_CERTIFICATE } from './appleRootCertificate.js';
+import { certificate, count, privateKey, text } from '../settingFields.js';
 import { invalidReceipt, storeUnavailable } from './storeErrors.js';
 
 export const appStoreSettings = {
@@ -16,13 +15,10 @@ export const appStoreSettings = {
   APP_STORE_ISSUER_ID: text,
   APP_STORE_KEY_ID: text,
   APP_STORE_PRIVATE_KEY: privateKey,
+  APP_STORE_ROOT_CERTIFICATE: certificate,
 };
 
-const APPLE = {
-  rootCertificate: APPLE_ROOT_CERTIFICATE,
-  checksRevocation: true,
-  ApiClient: AppStoreServerAPIClient,
-};
+const APPLE = { checksRevocation: true, ApiClient: AppStoreServerAPIClient };
 
 // App Review buys in the sandbox. Apple's two other environments check no signature.
 const ENVIRONMENTS = [Environment.PRODUCTION, Environment.SANDBOX];
@@ -32,11 +28,11 @@ function entitledUntil(status, transaction, renewal) {
   return status === Status.BILLING_GRACE_PERIOD ? new Date(renewal.gracePeriodExpiresDate) : null;
 }
 
-export function createAppStore(settings, { rootCertificate, checksRevocation, ApiClient } = APPLE) {
+export function createAppStore(settings, { checksRevocation, ApiClient } = APPLE) {
   const environments = ENVIRONMENTS.map(name => ({
     name,
     verifier: new SignedDataVerifier(
-      [rootCertificate],
+      [Buffer.from(settings.APP_STORE_ROOT_CERTIFICATE)],
       checksRevocation,
       name,
       settings.APPLE_BUNDLE_ID,

@@ -1,6 +1,7 @@
 import { json, Router } from 'express';
 import * as z from 'zod';
 import { HttpError } from '../HttpError.js';
+import { limitByAddress } from '../middleware/rateLimits.js';
 import { checkedStatus, checkPurchase, storedStatus } from '../premium.js';
 import { invalidReceipt } from '../providers/storeErrors.js';
 
@@ -33,6 +34,7 @@ export function storeNotificationRoutes(deps) {
   };
 
   return Router()
-    .post('/billing/notifications/apple', json(), follow('apple'))
-    .post('/billing/notifications/google', json(), follow('google'));
+    .use('/billing/notifications', limitByAddress(deps.settings.REQUESTS_PER_MINUTE), json())
+    .post('/billing/notifications/apple', follow('apple'))
+    .post('/billing/notifications/google', follow('google'));
 }

@@ -40,5 +40,6 @@ export function signInRoutes({ pool, identity, cipher, clock, settings }) {
     response.json({ token, user: await readUser(pool, id, now), isNew });
   }
 
-  return Router().post('/auth/session', limitByAddress(settings), json({ limit: '16kb' }), signIn);
+  const limit = limitByAddress(settings.SIGN_INS_PER_MINUTE);
+  return Router().post('/auth/session', limit, json({ limit: '16kb' }), signIn);
 }

@@ -77,11 +77,13 @@ test('takes no test login, and limits sign-ins and requests', async () => {
     await api.post('/auth/session').send(login('apple')),
     await api.post('/auth/session').send(login('google')),
     await api.post('/auth/session').send(login('google')),
+    await api.post('/billing/notifications/google'),
+    await api.post('/billing/notifications/google'),
     await as(eager).api.get('/account'),
     await as(eager).api.get('/account'),
     await as(other).api.get('/account'),
   ];
-  expect(replies.map(reply => reply.status)).toEqual([401, 401, 401, 429, 200, 429, 200]);
+  expect(replies.map(reply => reply.status)).toEqual([401, 401, 401, 429, 401, 429, 200, 429, 200]);
   expect(replies.at(-1).headers).toMatchObject({
     'cache-control': 'no-store',
     'x-content-type-options': 'nosniff',
