@@ -9,6 +9,7 @@ const RECORDS_PER_ENTRY = 500;
 export async function seedAccount(
   { http, addresses, clock },
   { provider = 'apple', subject, name, sample },
+  invent = () => sampleAthlete({ today: localDateOf(clock.now()), ...sample }),
 ) {
   const api = http.create({ baseURL: addresses.api });
   const post = async (path, body) => (await api.post(path, body)).data;
@@ -17,8 +18,7 @@ export async function seedAccount(
   if (!isNew) return;
   api.defaults.headers.Authorization = `Bearer ${token}`;
 
-  const athlete = sampleAthlete({ today: localDateOf(clock.now()), ...sample });
-  for (const [kind, records] of Object.entries(athlete)) {
+  for (const [kind, records] of Object.entries(invent())) {
     for (const batch of chunk(records, RECORDS_PER_ENTRY)) {
       const entries = [{ id: uuid(), put: { [kind]: batch } }];
       const { refused } = await post('/sync', { cursor: 0, pull: false, entries });

@@ -1,28 +1,7 @@
+import { centreOf, fingerOn, mouseOn } from './pointers.js';
+
 const HOLD_MS = 400;
 const STEPS = 8;
-
-async function centreOf(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
-// Playwright can tap, but only Chromium's own protocol can move a finger.
-async function fingerOn(page) {
-  const session = await page.context().newCDPSession(page);
-  const send = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  return {
-    down: point => send('touchStart', [point]),
-    move: point => send('touchMove', [point]),
-    up: () => send('touchEnd', []),
-  };
-}
-
-const mouseOn = ({ mouse }) => ({
-  down: ({ x, y }) => mouse.move(x, y).then(() => mouse.down()),
-  move: ({ x, y }) => mouse.move(x, y),
-  up: () => mouse.up(),
-});
 
 /** The Plan tab's days and cards, and real drags between them. */
 export function planDriver(app, page) {
