@@ -6,7 +6,7 @@ const NO_SET = { blocks: [], step: 0 };
 const FEWEST_REPEATS = 2;
 
 function shareOfS(sessionS, share) {
-  const unitS = sessionS * share > 12 * MINUTE_S ? 5 * MINUTE_S : MINUTE_S;
+  const unitS = sessionS * share > 9 * MINUTE_S ? 5 * MINUTE_S : MINUTE_S;
   return Math.max(1, Math.round((sessionS * share) / unitS)) * unitS;
 }
 

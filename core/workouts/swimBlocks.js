@@ -9,7 +9,6 @@ const MOST_REPEATS = 10;
 const MOST_DRILLS = 6;
 const DRILL_SHARE = 0.15;
 const [FIFTY, BREATHING, ON_THE_BACK] = parseSet('50 Z1, 25 Z1 r30s bubbles, 25 Z1 r30s backKick');
-const TOP_UPS = parseSet('400 Z2 r30s pull, 200 Z2 r20s pull, 100 Z2 r15s bilateral');
 
 function repeatsWithin(effort, seconds, setting, most = Infinity) {
   const block = blockOf(effort, setting);
@@ -32,10 +31,10 @@ function easyLengths(part, seconds, setting, isLearner) {
 }
 
 /** Aerobic repeats for the time that the main set leaves: the more time, the longer they are. */
-function topUps(seconds, setting) {
+function topUps(workout, seconds, setting) {
   const blocks = [];
   let leftS = seconds;
-  for (const effort of TOP_UPS) {
+  for (const effort of workout.topUps) {
     const block = repeatsWithin(effort, leftS, setting);
     if (block.repeat < (effort.distance > 100 ? 3 : 2)) continue;
     blocks.push(block);
@@ -73,7 +72,7 @@ export function swimBlocks(workout, sessionS, recipe, tight) {
   if (!set) return null;
 
   const spareS = setting.roomS - sumBy(set.blocks, blockSeconds);
-  const blocks = warmUp.concat(set.blocks, isLearner ? [] : topUps(spareS, setting));
+  const blocks = warmUp.concat(set.blocks, isLearner ? [] : topUps(workout, spareS, setting));
   const leftS = sessionS - sumBy(blocks, blockSeconds);
   const coolDown = easyLengths('coolDown', leftS, setting, isLearner);
   // Lengths don't divide the time evenly, so the last ones are given the odd seconds.

@@ -11,6 +11,7 @@ const PRIMERS = {
   run: parseSet('3x20s Z3 r40s strides')[0],
   bike: parseSet('3x30s Z3 r30s highCadence')[0],
 };
+const SHORTEST_EASY_S = 3 * MINUTE_S;
 const LONGEST_BUILD_UP_S = 10 * MINUTE_S;
 
 const isDemanding = ({ kind }) => kind === 'hard' || kind === 'test';
@@ -19,17 +20,18 @@ const isRideOfBrick = ({ kind, sport }) => kind === 'leg' && sport === 'bike';
 /** The least warm-up and cool-down, in minutes. */
 function frameMinutes(workout, sessionS, tight) {
   if (isDemanding(workout)) return tight ? [8, 2] : [10, 5];
-  const shortS = (workout.kind === 'leg' ? 10 : 20) * MINUTE_S;
+  const shortS = (workout.kind === 'leg' ? 15 : 20) * MINUTE_S;
   if (tight || sessionS <= shortS) return [3, 2];
   return workout.sport === 'bike' && sessionS >= 60 * MINUTE_S ? [10, 5] : [5, 5];
 }
 
 const steady = (durationS, zone, part) => ({ repeat: 1, durationS, zone, part });
 
-function gentle(workout, durationS, part) {
-  const block = steady(durationS, 'Z1', part);
-  return workout.frameLabel ? { ...block, label: workout.frameLabel, byFeel: true } : block;
-}
+const labelled = (block, label) => (label ? { ...block, label, byFeel: true } : block);
+const gentle = ({ frameLabel }, durationS, part) =>
+  labelled(steady(durationS, 'Z1', part), frameLabel);
+const easy = ({ easyZone, easyLabel }, durationS) =>
+  labelled(steady(durationS, easyZone, 'main'), easyLabel);
 
 /** Hard work comes early, on fresh legs, after a warm-up that takes what time it can get. */
 function leadUpToHardWork(workout, warmUpS, spareS, setting) {
@@ -48,7 +50,7 @@ function leadUp(workout, warmUpS, spareS) {
   const oddS = isRideOfBrick(workout) && hasSet ? spareS % DURATION_STEP_S : 0;
   const blocks = warmUpS ? [gentle(workout, warmUpS + oddS, 'warmUp')] : [];
   const beforeS = hasSet ? floorToStepS(spareS * workout.setAt) : 0;
-  if (beforeS) blocks.push(steady(beforeS, workout.easyZone, 'main'));
+  if (beforeS) blocks.push(easy(workout, beforeS));
   return blocks;
 }
 
@@ -78,8 +80,9 @@ export function timedBlocks(workout, sessionS, recipe, tight) {
   const blocks = lead(workout, warmUpS, spareS, setting).concat(set.blocks);
   const leftS = sessionS - sumBy(blocks, blockSeconds);
   const afterS = leftS - coolDownS;
-  const easyS = coolDownS && set.blocks.length ? afterS - (afterS % DURATION_STEP_S) : afterS;
-  if (easyS) blocks.push(steady(easyS, workout.easyZone, 'main'));
+  const isRound = set.blocks.length > 0 && (kind !== 'leg' || afterS < SHORTEST_EASY_S);
+  const easyS = isRound ? afterS - (afterS % DURATION_STEP_S) : afterS;
+  if (easyS) blocks.push(easy(workout, easyS));
   if (coolDownS) blocks.push(gentle(workout, leftS - easyS, 'coolDown'));
   return { blocks, step: set.step };
 }

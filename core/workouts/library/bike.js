@@ -16,6 +16,7 @@ export const bike = {
   bikeSkills: {
     kind: 'easy',
     phases: ['base'],
+    experienced: false,
     steps: ['2x3min Z2 r2min cornering, 2x3min Z2 r2min bottle'],
   },
   bikeSprints: {
@@ -64,6 +65,12 @@ export const bike = {
     racePace: 'steady',
     steps: ['2x10min RP r3min', '2x15min RP r5min', '2x20min RP r5min', '2x30min RP r5min'],
   },
+  bikeRaceStretch: {
+    kind: 'steady',
+    phases: ['peak'],
+    racePace: 'steady',
+    steps: ['15min RP', '25min RP', '35min RP', '45min RP', '55min RP'],
+  },
 
   bikeSurges: {
     kind: 'hard',
@@ -100,23 +107,6 @@ export const bike = {
       '3x15min Z4 r5min',
     ],
   },
-  bikeOverUnders: {
-    kind: 'hard',
-    phases: ['build'],
-    experienced: true,
-    steps: [2, 3, 4].map(count => rounds(count, '3min Z4, 1min Z5, 3min Z4, 1min Z5 r4min')),
-  },
-  bikeSustained: {
-    kind: 'hard',
-    phases: FROM_BUILD,
-    steps: [
-      '10min Z4',
-      '2x8min Z4 r4min',
-      '2x12min Z4 r5min',
-      '2x15min Z4 r5min',
-      '2x20min Z4 r5min',
-    ],
-  },
   bikeVo2: {
     kind: 'hard',
     phases: ['build'],
@@ -129,6 +119,17 @@ export const bike = {
       '5x4min Z5 r4min',
     ],
   },
+  bikeSustained: {
+    kind: 'hard',
+    phases: FROM_BUILD,
+    steps: [
+      '10min Z4',
+      '2x8min Z4 r4min',
+      '2x12min Z4 r5min',
+      '2x15min Z4 r5min',
+      '2x20min Z4 r5min',
+    ],
+  },
   bikePyramid: {
     kind: 'hard',
     phases: ['build'],
@@ -138,6 +139,12 @@ export const bike = {
       '2min Z5 r2min, 5min Z4 r2min, 8min Z4 r3min, 5min Z4 r2min, 2min Z5 r2min',
       '3min Z5 r3min, 8min Z4 r3min, 12min Z4 r4min, 8min Z4 r3min, 3min Z5 r3min',
     ],
+  },
+  bikeOverUnders: {
+    kind: 'hard',
+    phases: ['build'],
+    experienced: true,
+    steps: [2, 3, 4].map(count => rounds(count, '3min Z4, 1min Z5, 3min Z4, 1min Z5 r4min')),
   },
   bikeThirties: {
     kind: 'hard',
@@ -157,6 +164,12 @@ export const bike = {
       '3x12min RP r4min',
       '3x15min RP r4min',
     ],
+  },
+  bikeTimeTrial: {
+    kind: 'hard',
+    phases: ['peak'],
+    racePace: 'fast',
+    steps: ['10min RP', '15min RP', '20min RP', '25min RP', '30min RP'],
   },
 
   bikeLong: { kind: 'long', minMinutes: 45 },

@@ -40,4 +40,13 @@ export const brick = {
       run: { setAt: 0, steps: ['5min RP', '8min RP', '10min RP', '12min RP'] },
     },
   },
+  brickMiniRace: {
+    kind: 'hard',
+    phases: ['peak'],
+    racePace: 'fast',
+    legs: {
+      bike: { setAt: 1, steps: ['10min RP', '15min RP', '20min RP', '25min RP', '30min RP'] },
+      run: { setAt: 0, steps: ['5min RP', '8min RP', '10min RP', '12min RP', '15min RP'] },
+    },
+  },
 };

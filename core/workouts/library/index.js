@@ -6,9 +6,10 @@
 //   setAt        how much of the easy time comes before the main set, from 0 to 1
 //   phases       where it belongs, if not everywhere. The taper uses Peak's workouts
 //   racePace     only for races at threshold or above (fast), or below it (steady)
-//   experienced  not for beginners
+//   experienced  true if not for beginners, false if only for them
 //   rehearses    practises the race, as any set at race pace does, and so comes first in Peak
 //   drill        the drill that ends a swim's warm-up
+//   topUp        how to swim the repeats that fill the time after the main set, if not with a buoy
 import { groupBy, mapValues } from 'es-toolkit';
 import { MINUTE_S } from '../../calendar/index.js';
 import { parseSet } from '../notation.js';
@@ -17,6 +18,11 @@ import { brick } from './brick.js';
 import { run } from './run.js';
 import { strength } from './strength.js';
 import { swim } from './swim.js';
+
+// Before a test, the warm-up has to raise the pulse too.
+const drillOf = ({ drill, test }) => parseSet(`50 ${test ? 'Z3' : 'Z1'} r15s ${drill}`)[0];
+const topUpsOf = ({ topUp = 'pull' }) =>
+  parseSet(`400 Z2 r30s ${topUp}, 200 Z2 r20s ${topUp}, 100 Z2 r15s ${topUp}`);
 
 function readWorkout(entry, title, sport) {
   const steps = (entry.steps ?? []).map(parseSet);
@@ -36,12 +42,14 @@ function readWorkout(entry, title, sport) {
     rehearses: entry.rehearses ?? zones.includes('RP'),
     phases: entry.phases ?? ['base', 'build', 'peak'],
     racePace: entry.racePace,
-    experienced: entry.experienced ?? false,
+    experienced: entry.experienced,
     minS: (entry.minMinutes ?? 0) * MINUTE_S,
     setAt: entry.setAt ?? 0.5,
     easyZone: entry.easyZone ?? 'Z2',
+    easyLabel: entry.easyLabel,
     frameLabel: entry.frameLabel,
-    drill: entry.drill && parseSet(`50 Z1 r15s ${entry.drill}`)[0],
+    drill: entry.drill && drillOf(entry),
+    topUps: sport === 'swim' ? topUpsOf(entry) : [],
     test: entry.test,
   };
 }

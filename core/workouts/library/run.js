@@ -4,6 +4,7 @@ export const run = {
   runWalk: {
     kind: 'learn',
     frameLabel: 'walk',
+    easyLabel: 'jog',
     steps: [
       '*x1min Z2 r90s jog',
       '*x90s Z2 r90s jog',
@@ -17,6 +18,7 @@ export const run = {
   runWalkWaves: {
     kind: 'learn',
     frameLabel: 'walk',
+    easyLabel: 'jog',
     steps: [
       '*x1min Z2 r2min jog, *x30s Z2 r1min jog',
       '*x2min Z2 r2min jog, *x1min Z2 r1min jog',
@@ -70,6 +72,13 @@ export const run = {
     racePace: 'steady',
     steps: ['2x8min RP r2min', '2x12min RP r3min', '2x15min RP r3min', '2x20min RP r3min'],
   },
+  runRaceFinish: {
+    kind: 'steady',
+    phases: ['peak'],
+    racePace: 'steady',
+    setAt: 1,
+    steps: ['10min RP', '20min RP', '30min RP', '40min RP'],
+  },
 
   runFartlek: {
     kind: 'hard',
@@ -99,15 +108,16 @@ export const run = {
       '5x6min Z4 r1min',
     ],
   },
-  runLadder: {
+  runVo2: {
     kind: 'hard',
     phases: ['build'],
+    experienced: true,
     steps: [
-      '4min Z4 r2min, 3min Z4 r90s, 2min Z4 r90s',
-      '5min Z4 r2min, 4min Z4 r2min, 3min Z4 r1min, 1min Z5 r1min',
-      '7min Z4 r2min, 5min Z4 r2min, 3min Z4 r2min, 2min Z5 r1min',
-      '8min Z4 r2min, 6min Z4 r2min, 4min Z4 r2min, 2min Z5 r2min',
-      '10min Z4 r2min, 8min Z4 r2min, 6min Z4 r2min, 3min Z5 r2min',
+      '4x2min Z5 r2min',
+      '5x2min Z5 r2min',
+      '4x3min Z5 r2min',
+      '5x3min Z5 r2min',
+      '5x4min Z5 r3min',
     ],
   },
   runThreshold: {
@@ -122,16 +132,15 @@ export const run = {
       '2x15min Z4 r3min',
     ],
   },
-  runVo2: {
+  runLadder: {
     kind: 'hard',
     phases: ['build'],
-    experienced: true,
     steps: [
-      '4x2min Z5 r2min',
-      '5x2min Z5 r2min',
-      '4x3min Z5 r2min',
-      '5x3min Z5 r2min',
-      '5x4min Z5 r3min',
+      '4min Z4 r2min, 3min Z4 r90s, 2min Z4 r90s',
+      '5min Z4 r2min, 4min Z4 r2min, 3min Z4 r1min, 1min Z5 r1min',
+      '7min Z4 r2min, 5min Z4 r2min, 3min Z4 r2min, 2min Z5 r1min',
+      '8min Z4 r2min, 6min Z4 r2min, 4min Z4 r2min, 2min Z5 r2min',
+      '10min Z4 r2min, 8min Z4 r2min, 6min Z4 r2min, 3min Z5 r2min',
     ],
   },
   runSpeed: {
@@ -151,6 +160,18 @@ export const run = {
       '4x4min RP r2min',
       '4x5min RP r2min',
       '4x7min RP r2min',
+    ],
+  },
+  runBrokenRace: {
+    kind: 'hard',
+    phases: ['peak'],
+    racePace: 'fast',
+    steps: [
+      '4min RP r1min, 3min RP r1min, 2min RP r1min',
+      '6min RP r90s, 4min RP r1min, 2min RP r1min',
+      '8min RP r2min, 6min RP r90s, 4min RP r1min',
+      '10min RP r2min, 8min RP r2min, 4min RP r1min',
+      '12min RP r2min, 10min RP r2min, 6min RP r1min',
     ],
   },
 
@@ -188,5 +209,5 @@ export const run = {
     steps: ['2x90s RP r90s, 2x20s Z5 r40s strides', '3x90s RP r2min, 2x20s Z5 r70s strides'],
   },
   runOpener: { kind: 'opener', setAt: 1, steps: ['3x20s Z4 r80s strides'] },
-  runTest: { kind: 'test', test: 'threshold_pace', minMinutes: 40, steps: ['30min MAX'] },
+  runTest: { kind: 'test', test: 'threshold_pace', minMinutes: 45, steps: ['30min MAX'] },
 };

@@ -27,6 +27,7 @@ export const swim = {
   swimRecovery: { kind: 'recovery', steps: ['*x100 Z1 r20s, *x50 Z1 r15s otherStroke'] },
   swimCatch: {
     kind: 'easy',
+    topUp: 'countStrokes',
     steps: [
       '2x50 Z1 r20s scull, 2x50 Z1 r20s fist, *x50 Z2 r15s',
       '4x50 Z1 r15s scull, 4x50 Z1 r15s fist, *x100 Z2 r15s',
@@ -36,6 +37,7 @@ export const swim = {
   swimBalance: {
     kind: 'easy',
     phases: UNTIL_PEAK,
+    topUp: 'bilateral',
     steps: [
       '2x50 Z1 r20s sideKick, 2x50 Z1 r20s sixKickSwitch, *x50 Z2 r15s',
       '4x50 Z1 r15s sideKick, 4x50 Z1 r15s sixKickSwitch, *x100 Z2 r15s',
@@ -46,22 +48,26 @@ export const swim = {
     kind: 'easy',
     phases: UNTIL_PEAK,
     drill: 'catchUp',
+    topUp: 'negativeSplit',
     steps: ['*x50 Z2 r20s countStrokes', '*x50 Z2 r15s countStrokes, *x150 Z2 r20s'],
   },
   swimKickAndPull: {
     kind: 'easy',
     phases: UNTIL_PEAK,
+    topUp: 'bilateral',
     steps: ['2x50 Z2 r20s kick, *x100 Z2 r20s pull', '6x50 Z2 r20s kick, *x300 Z2 r20s pull'],
   },
   swimEasy: {
     kind: 'easy',
     drill: 'fingertipDrag',
+    topUp: 'bilateral',
     steps: ['*x50 Z2 r15s', '*x100 Z2 r15s', '*x200 Z2 r20s', '*x300 Z2 r20s'],
   },
   swimOpenWaterSkills: {
     kind: 'easy',
     phases: ['peak'],
     rehearses: true,
+    topUp: 'bilateral',
     steps: [
       '2x50 Z2 r20s headUp, 2x50 Z2 r20s buoyTurn, *x100 Z2 r20s sighting',
       '4x50 Z2 r20s headUp, 4x50 Z2 r20s buoyTurn, *x200 Z2 r20s sighting',
@@ -77,6 +83,7 @@ export const swim = {
     kind: 'steady',
     phases: UNTIL_PEAK,
     drill: 'scull',
+    topUp: 'countStrokes',
     steps: ['3x100 Z3 r20s pull', '6x100 Z3 r15s pull', '4x200 Z3 r20s pull', '3x400 Z3 r30s pull'],
   },
   swimGears: {
@@ -172,6 +179,7 @@ export const swim = {
   swimEndurance: {
     kind: 'long',
     drill: 'catchUp',
+    topUp: 'negativeSplit',
     steps: [
       '*x100 Z2 r20s',
       '*x200 Z2 r20s',
@@ -203,13 +211,14 @@ export const swim = {
   swimContinuous: {
     kind: 'long',
     phases: FROM_BUILD,
+    topUp: 'countStrokes',
     steps: [400, 600, 800, 1000, 1500, 2000, 2500, 3000].map(distance => `${distance} Z2 r1min`),
   },
   swimOpenWater: {
     kind: 'long',
     phases: ['peak'],
     rehearses: true,
-
+    topUp: 'bilateral',
     steps: [200, 300, 500, 800].map(
       distance => `100 Z3 r30s deepStart, 2x100 RP r20s sighting, *x${distance} Z2 r30s sighting`,
     ),
@@ -218,13 +227,15 @@ export const swim = {
   swimSharpener: {
     kind: 'sharpener',
     drill: 'headUp',
+    topUp: 'bilateral',
     steps: ['2x50 Z4 r30s sighting', '2x50 Z5 r30s deepStart, 3x50 RP r20s sighting'],
   },
-  swimOpener: { kind: 'opener', steps: ['3x50 Z4 r40s'] },
+  swimOpener: { kind: 'opener', topUp: 'bilateral', steps: ['3x50 Z4 r40s'] },
   swimTest: {
     kind: 'test',
     test: 'css',
     minMinutes: 30,
+    drill: 'build',
     steps: ['400 MAX r5min, 200 MAX r1min'],
   },
 };

@@ -49,6 +49,11 @@ export const bike = {
     purpose: 'Prägt deinen Beinen die Belastung des Rennens ein.',
     cues: 'Fahr in Rennposition. Halte die Belastung über jede Welle gleich.',
   },
+  bikeRaceStretch: {
+    title: 'Renntempo am Stück',
+    purpose: 'Ein langer Abschnitt zeigt, ob du dein Renntempo halten kannst.',
+    cues: 'Bleib in Rennposition und trink, ohne nachzulassen. Am Ende solltest du es noch einmal können.',
+  },
   bikeSurges: {
     title: 'Kurz an die Schwelle',
     purpose: 'Kurze Abschnitte an der Schwelle bereiten auf längere vor.',
@@ -93,6 +98,11 @@ export const bike = {
     title: 'Rennintervalle',
     purpose: 'Übt die Belastung des Rennens, bis du sie im Gefühl hast.',
     cues: 'Nutze Rad und Position fürs Rennen. Trink in jeder Pause.',
+  },
+  bikeTimeTrial: {
+    title: 'Probezeitfahren',
+    purpose: 'Renntempo ohne Pause lehrt dich, die Kraft gleichmäßig einzuteilen.',
+    cues: 'Wähle eine Strecke ohne Stopps oder die Rolle. Halte dich die ersten drei Minuten zurück.',
   },
   bikeLong: {
     title: 'Lange Ausfahrt',

@@ -28,6 +28,7 @@ export const blockLabels = {
   pull: 'Mit Pullbuoy',
   bilateral: 'Dreieratmung',
   negativeSplit: 'Zweite Hälfte schneller',
+  build: 'Von locker bis schnell steigern',
   headUp: 'Sechs Züge mit Kopf oben, dann locker',
   buoyTurn: 'Wende ohne Wand',
   sighting: 'Mit Peilen',

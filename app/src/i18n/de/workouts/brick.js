@@ -24,4 +24,9 @@ export const brick = {
     purpose: 'Näher kommt das Training dem Rennen nicht.',
     cues: 'Bau einen Wechselplatz auf und stopp die Zeit. Finde dein Lauftempo in der ersten Minute.',
   },
+  brickMiniRace: {
+    title: 'Rennen im Kleinen',
+    purpose: 'Das Renntempo geht ohne Pause vom Ende der Radfahrt in den Lauf über.',
+    cues: 'Trag deine Wettkampfkleidung. Trink vor dem Absteigen und lauf binnen zwei Minuten los.',
+  },
 };

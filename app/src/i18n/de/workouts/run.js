@@ -54,6 +54,11 @@ export const run = {
     purpose: 'Dein Renntempo wird so vertraut, dass du es ohne Uhr findest.',
     cues: 'Trag deine Wettkampfschuhe. Heute fühlt es sich leicht an; werde nicht schneller.',
   },
+  runRaceFinish: {
+    title: 'Finale im Renntempo',
+    purpose: 'Übt, das Renntempo zu finden, wenn die Beine nicht mehr frisch sind.',
+    cues: 'Lauf den ersten Teil wirklich locker, finde dann das Tempo und werde nicht schneller.',
+  },
   runFartlek: {
     title: 'Fahrtspiel',
     purpose: 'Spielerische Tempowechsel bereiten dich auf längere Belastungen vor.',
@@ -93,6 +98,11 @@ export const run = {
     title: 'Intervalle im Renntempo',
     purpose: 'Übt genau dein Renntempo, in Stücken, von denen du dich gut erholst.',
     cues: 'Triff das Tempo, statt es zu unterbieten. Stell dir das letzte Renndrittel vor.',
+  },
+  runBrokenRace: {
+    title: 'Leiter im Renntempo',
+    purpose: 'Renntempo in Abschnitten, die kürzer werden, während du ermüdest.',
+    cues: 'Lauf jeden Abschnitt gleich schnell. Trag deine Wettkampfschuhe.',
   },
   runLong: {
     title: 'Langer Lauf',

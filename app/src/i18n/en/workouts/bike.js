@@ -49,6 +49,11 @@ export const bike = {
     purpose: 'Settles your race effort into your legs.',
     cues: 'Ride in your race position. Keep the effort level over every rise.',
   },
+  bikeRaceStretch: {
+    title: 'Unbroken race effort',
+    purpose: 'One long stretch shows whether your race effort is one that you can keep.',
+    cues: 'Stay in your race position, and drink without easing off. Finish able to do it again.',
+  },
   bikeSurges: {
     title: 'Threshold tasters',
     purpose: 'Short visits to threshold prepare you for longer ones.',
@@ -93,6 +98,11 @@ export const bike = {
     title: 'Race-effort intervals',
     purpose: 'Rehearses the effort of your race until you can judge it by feel.',
     cues: 'Use your race bike and position. Drink in each recovery.',
+  },
+  bikeTimeTrial: {
+    title: 'Practice time trial',
+    purpose: 'Race effort with no breaks teaches you to spread it evenly.',
+    cues: 'Use a road without stops, or a trainer. Hold back for the first three minutes.',
   },
   bikeLong: {
     title: 'Long ride',

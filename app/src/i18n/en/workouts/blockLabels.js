@@ -28,6 +28,7 @@ export const blockLabels = {
   pull: 'With a pull buoy',
   bilateral: 'Breathe every third stroke',
   negativeSplit: 'Second half faster',
+  build: 'Build from easy to fast',
   headUp: 'Six strokes head up, then easy',
   buoyTurn: 'Turn without the wall',
   sighting: 'With sighting',

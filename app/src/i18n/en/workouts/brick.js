@@ -24,4 +24,9 @@ export const brick = {
     purpose: 'The nearest that training comes to the race itself.',
     cues: 'Set up a transition and time it. Find your running pace in the first minute.',
   },
+  brickMiniRace: {
+    title: 'Race in miniature',
+    purpose: 'Race effort runs unbroken from the end of the ride into the run.',
+    cues: 'Wear your race kit. Drink before you get off, and be running within two minutes.',
+  },
 };

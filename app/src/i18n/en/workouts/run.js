@@ -54,6 +54,11 @@ export const run = {
     purpose: 'Makes your race pace so familiar that you can find it without a watch.',
     cues: 'Wear your race shoes. It will feel easy today; don’t go faster.',
   },
+  runRaceFinish: {
+    title: 'Race-pace finish',
+    purpose: 'Practises finding race pace when your legs are no longer fresh.',
+    cues: 'Run the first part truly easily, then settle into the pace and go no faster.',
+  },
   runFartlek: {
     title: 'Fartlek',
     purpose: 'Playful changes of pace prepare you for the longer efforts to come.',
@@ -93,6 +98,11 @@ export const run = {
     title: 'Race-pace repeats',
     purpose: 'Rehearses the exact speed of your race, in pieces that you recover from.',
     cues: 'Hit the pace; don’t beat it. Picture the last third of the race.',
+  },
+  runBrokenRace: {
+    title: 'Race-pace ladder',
+    purpose: 'Race pace in pieces that shorten as you tire.',
+    cues: 'Run every piece at the same pace. Wear your race shoes.',
   },
   runLong: {
     title: 'Long run',

@@ -49,6 +49,11 @@ export const bike = {
     purpose: 'Inscrit l’effort de course dans vos jambes.',
     cues: 'Roulez en position de course. Lissez l’effort dans chaque bosse.',
   },
+  bikeRaceStretch: {
+    title: 'Effort de course continu',
+    purpose: 'Un seul long bloc montre si vous pouvez tenir votre effort de course.',
+    cues: 'Restez en position de course et buvez sans ralentir. Finissez en pouvant recommencer.',
+  },
   bikeSurges: {
     title: 'Premiers pas au seuil',
     purpose: 'De courts passages au seuil préparent aux plus longs.',
@@ -93,6 +98,11 @@ export const bike = {
     title: 'Intervalles à effort course',
     purpose: 'Répète l’effort de course jusqu’à le reconnaître à la sensation.',
     cues: 'Utilisez votre vélo et votre position de course. Buvez à chaque récupération.',
+  },
+  bikeTimeTrial: {
+    title: 'Contre-la-montre d’essai',
+    purpose: 'L’effort de course sans pause vous apprend à bien le répartir.',
+    cues: 'Choisissez une route sans arrêt ou un home-trainer. Retenez-vous les trois premières minutes.',
   },
   bikeLong: {
     title: 'Sortie longue à vélo',

@@ -28,6 +28,7 @@ export const blockLabels = {
   pull: 'Avec pull-buoy',
   bilateral: 'Respiration tous les trois temps',
   negativeSplit: 'Seconde moitié plus rapide',
+  build: 'Progressif, de facile à rapide',
   headUp: 'Six mouvements tête haute, puis souple',
   buoyTurn: 'Virage sans le mur',
   sighting: 'En vous orientant',

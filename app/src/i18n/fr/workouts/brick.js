@@ -24,4 +24,9 @@ export const brick = {
     purpose: 'La séance la plus proche de la course elle-même.',
     cues: 'Installez une transition et chronométrez-la. Trouvez votre allure dès la première minute.',
   },
+  brickMiniRace: {
+    title: 'Course en miniature',
+    purpose: 'L’effort de course se poursuit sans pause, de la fin du vélo à la course à pied.',
+    cues: 'Portez votre tenue de course. Buvez avant de descendre et repartez en moins de deux minutes.',
+  },
 };

@@ -54,6 +54,11 @@ export const run = {
     purpose: 'Rend l’allure de course si familière que vous la trouvez sans montre.',
     cues: 'Portez vos chaussures de course. Même si c’est facile, n’accélérez pas.',
   },
+  runRaceFinish: {
+    title: 'Final à allure de course',
+    purpose: 'Apprend à trouver l’allure de course quand les jambes ne sont plus fraîches.',
+    cues: 'Courez le début très facilement, puis calez-vous sur l’allure sans aller plus vite.',
+  },
   runFartlek: {
     title: 'Fartlek',
     purpose: 'Des changements d’allure ludiques préparent aux efforts plus longs.',
@@ -93,6 +98,11 @@ export const run = {
     title: 'Fractions à allure course',
     purpose: 'Répète la vitesse exacte de la course, par fractions faciles à assimiler.',
     cues: 'Tenez l’allure sans la dépasser. Imaginez le dernier tiers de la course.',
+  },
+  runBrokenRace: {
+    title: 'Échelle à allure de course',
+    purpose: 'L’allure de course en blocs qui raccourcissent avec la fatigue.',
+    cues: 'Courez chaque bloc à la même allure, avec vos chaussures de course.',
   },
   runLong: {
     title: 'Sortie longue',
