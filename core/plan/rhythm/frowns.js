@@ -21,7 +21,9 @@ const FROWNS = {
   sameSportNextDay: 5,
   sameSportTwoDaysOn: 1,
   qualityTwoDaysBeforeLong: 2,
-  qualityNextDay: 14,
+  qualityTwoDaysAfterLongRun: 5,
+  qualityNextDay: 24,
+  hardSwimNextDay: 14,
   swimQualityNextDay: 4,
   qualityAfterLong: 14,
   qualityBeforeLong: 9,
@@ -45,6 +47,8 @@ const cutFrown = (seconds, day) =>
   seconds > day.limitS ? (FROWNS.fiveMinutesCut * (seconds - day.limitS)) / (5 * MINUTE_S) : 0;
 
 const isLongRide = slot => slot.isBig && slot.sport === 'bike';
+const mayBeHard = slot => slot.isQuality || (slot.isAlone && !slot.tires);
+const mayBeBrick = slot => (slot.isBig || slot.isQuality) && slot.sport === 'bike';
 
 function sameDayFrown(a, b, day) {
   let frown = FROWNS.twoInADay + cutFrown(a.wishS + b.wishS, day);
@@ -52,7 +56,7 @@ function sameDayFrown(a, b, day) {
   if (a.tires && b.tires) frown += FROWNS.legsTwice;
   if (a.isBig || b.isBig) frown += FROWNS.besideLong;
   if (a.isBig && b.isBig) frown += FROWNS.twoLongInADay;
-  if ((isLongRide(a) && b.sport === 'run') || (isLongRide(b) && a.sport === 'run'))
+  if ((mayBeBrick(a) && b.sport === 'run') || (mayBeBrick(b) && a.sport === 'run'))
     frown += FROWNS.noRoomForBrick;
   if (a.isQuality && b.isQuality) frown += FROWNS.twoQualityInADay;
   if ((a.isQuality && b.isBig) || (a.isBig && b.isQuality)) {
@@ -64,9 +68,10 @@ function sameDayFrown(a, b, day) {
 function nextDayFrown(first, second) {
   const bothTire = first.tires && second.tires;
   let frown = first.sport === second.sport ? FROWNS.sameSportNextDay : FROWNS.nextDay;
-  if (first.isQuality && second.isQuality) {
-    frown +=
-      first.needsSpace && second.needsSpace ? FROWNS.qualityNextDay : FROWNS.swimQualityNextDay;
+  if (mayBeHard(first) && mayBeHard(second)) {
+    if (bothTire) frown += FROWNS.qualityNextDay;
+    else if (first.needsSpace && second.needsSpace) frown += FROWNS.hardSwimNextDay;
+    else frown += FROWNS.swimQualityNextDay;
   }
   if (!bothTire) return frown;
   if (first.isBig && second.role !== 'recovery') frown += FROWNS.workAfterLong;
@@ -78,8 +83,12 @@ function nextDayFrown(first, second) {
   return frown;
 }
 
-function twoDaysOnFrown(first, second) {
+function twoDaysOnFrown({ sports }, first, second) {
   if (first.sport !== second.sport) return FROWNS.twoDaysOn;
+  // A triathlete can ride hard instead, while their legs get over the long run.
+  if (sports.length > 1 && first.sport === 'run' && first.isBig && second.isQuality) {
+    return FROWNS.qualityTwoDaysAfterLongRun;
+  }
   return first.isQuality && second.isBig
     ? FROWNS.qualityTwoDaysBeforeLong
     : FROWNS.sameSportTwoDaysOn;
@@ -96,8 +105,8 @@ export function frownAt(athlete, slot, day, others) {
     if (daysOn === 0) frown += sameDayFrown(slot, other, day);
     else if (daysOn === 1) frown += nextDayFrown(slot, other);
     else if (daysOn === 6) frown += nextDayFrown(other, slot);
-    else if (daysOn === 2) frown += twoDaysOnFrown(slot, other);
-    else if (daysOn === 5) frown += twoDaysOnFrown(other, slot);
+    else if (daysOn === 2) frown += twoDaysOnFrown(athlete, slot, other);
+    else if (daysOn === 5) frown += twoDaysOnFrown(athlete, other, slot);
   }
   return frown;
 }

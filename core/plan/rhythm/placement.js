@@ -10,19 +10,40 @@ import { sportMix } from './sportMix.js';
 // On a busy day, any session but a long one makes do with this.
 const ENOUGH_FOR_A_SESSION_S = 40 * MINUTE_S;
 
-/** The days that have room for a slot, the best first. */
-export const bestDaysFor = (athlete, slot, days, others) =>
+const openDaysFor = (slot, days) => days.filter(day => day.room > 0 && allows(day, slot.sport));
+
+const byFrown = (days, frownOn) =>
   days
-    .filter(day => day.room > 0 && allows(day, slot.sport))
-    .map(day => ({ day, frown: frownAt(athlete, slot, day, others) }))
+    .map(day => ({ day, frown: frownOn(day) }))
     .sort((a, b) => a.frown - b.frown || a.day.index - b.day.index)
     .map(({ day }) => day);
+
+/** The days that have room for a slot, the best first. */
+export const bestDaysFor = (athlete, slot, days, others) =>
+  byFrown(openDaysFor(slot, days), day => frownAt(athlete, slot, day, others));
+
+const isKey = slot => slot.isBig || (slot.tires && slot.isQuality);
+
+/** The same, counting what each day leaves for the `next` slot: no single move mends a bad pair. */
+function bestDaysBefore(athlete, slot, next, days, others) {
+  const frownOfBoth = day => {
+    const placed = [...others, newSlot(athlete, { ...slot, index: day.index })];
+    const frowns = openDaysFor(next, days).map(each => frownAt(athlete, next, each, placed));
+    return frownAt(athlete, slot, day, others) + Math.min(...frowns);
+  };
+  return byFrown(openDaysFor(slot, days), frownOfBoth);
+}
 
 /** The most important slots choose first, but never so that a later one is left without a day. */
 function placeInTurn(athlete, slots, days) {
   slots.forEach((slot, turn) => {
+    const [placed, next] = [slots.slice(0, turn), slots[turn + 1]];
     const waiting = slots.slice(turn + 1).map(({ sport }) => sport);
-    for (const day of bestDaysFor(athlete, slot, days, slots.slice(0, turn))) {
+    const choices =
+      slot.isQuality && next && isKey(next)
+        ? bestDaysBefore(athlete, slot, next, days, placed)
+        : bestDaysFor(athlete, slot, days, placed);
+    for (const day of choices) {
       day.room -= 1;
       slot.index = day.index;
       if (canHold(days, waiting)) return;
@@ -66,7 +87,6 @@ export function weeklyRhythm(athlete, usualDays, count) {
     const usualS = roundToStepS(usualLengthS(slot, athlete.longS));
     slot.wishS = slot.role === 'long' ? usualS : Math.min(usualS, ENOUGH_FOR_A_SESSION_S);
   }
-  const isKey = slot => slot.isBig || (slot.tires && slot.isQuality);
   placeInTurn(athlete, partition(slots, isKey).flat(), days);
   for (let improved = true; improved;) {
     improved = false;
