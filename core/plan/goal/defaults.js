@@ -3,6 +3,7 @@ import { RACE_DISTANCES_M } from '../../model/vocabulary.js';
 import { SESSIONS_PER_WEEK } from '../limits.js';
 
 const FEWEST_FOR_A_LONG_RACE = 4;
+const TRAINING_DAYS = 6;
 const USUAL_SESSIONS = {
   sprint: { beginner: 5, intermediate: 6, advanced: 8 },
   olympic: { beginner: 6, intermediate: 6, advanced: 9 },
@@ -13,10 +14,14 @@ const USUAL_SESSIONS = {
   swim: { beginner: 3, intermediate: 4, advanced: 5 },
 };
 
-/** What such an athlete usually does, but no more than their hours fill at half an hour each. */
+/**
+ * What such an athlete usually does, but no more than their hours fill: at half an hour each, or at
+ * 40 minutes once a day has two.
+ */
 export function defaultSessionsPerWeek({ type, level, raceDistanceM, weeklyHours = Infinity }) {
   const fewest =
     raceDistanceM >= RACE_DISTANCES_M[type]?.[2] ? FEWEST_FOR_A_LONG_RACE : SESSIONS_PER_WEEK.min;
   const usual = Math.max(USUAL_SESSIONS[type]?.[level] ?? 0, fewest);
-  return clamp(Math.floor(weeklyHours * 2), SESSIONS_PER_WEEK.min, usual);
+  const filled = Math.floor(clamp(TRAINING_DAYS, weeklyHours * 1.5, weeklyHours * 2));
+  return clamp(filled, SESSIONS_PER_WEEK.min, usual);
 }

@@ -46,5 +46,5 @@ test('the limits themselves, and a form that is only begun, have no problem', ()
 
 test('three sessions are proposed at an hour a week, and more with more hours', () => {
   const proposed = weeklyHours => defaultSessionsPerWeek(aGoal({ type: 'half', weeklyHours }));
-  expect([0, 1, 2.5, 9].map(proposed)).toEqual([3, 3, 5, 8]);
+  expect([0, 1, 2.5, 4, 9].map(proposed)).toEqual([3, 3, 5, 6, 8]);
 });
