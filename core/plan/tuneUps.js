@@ -50,14 +50,14 @@ export const tuneUpProblems = (tuneUps, plan, today) =>
     .filter(Boolean)
     .map(code => problem('tuneUps', code, { days: FEWEST_DAYS_APART }));
 
-function refuseIfUnready(athlete, session, { week, volume, runLimitS }) {
+function refuseIfUnready(athlete, session, { week, volume, limitsS }) {
   const swims = sportSeconds(session, 'swim') > 0;
   if (isGentle(athlete, week) || (swims && isLearning(athlete, 'swim', week))) {
     throw new Refusal('tuneUpTooSoon');
   }
   const runS = sportSeconds(session, 'run');
-  if (runS > runLimitS) {
-    const figures = { minutes: Math.round(runS / MINUTE_S), limit: runLimitS / MINUTE_S };
+  if (runS > limitsS.run) {
+    const figures = { minutes: Math.round(runS / MINUTE_S), limit: limitsS.run / MINUTE_S };
     throw new Refusal('tuneUpRunTooLong', figures);
   }
   if (session.plannedDurationS > volume.wantedS * MOST_OF_ITS_WEEK) {

@@ -1,9 +1,9 @@
 // What a reschedule had to give up, for the athlete to see before confirming.
 import { maxBy } from 'es-toolkit';
 import { dayNumber, MINUTE_S } from '../../calendar/index.js';
-import { sportSeconds } from '../../workouts/measures.js';
 import { notice } from '../planNotices.js';
 import { byWeek, totalS } from '../season/totals.js';
+import { longestS } from '../summary.js';
 
 const VOLUME_TOLERANCE = 0.05;
 const NOTABLY_FEWER = 0.85;
@@ -19,14 +19,16 @@ export const hasShrunk = (season, fromDate) =>
       totalS(sessions) + totalS(standing) < volume.hadS * (1 - VOLUME_TOLERANCE),
   );
 
-function runsJumpNotice({ reports }) {
-  const runs = reports.flatMap(({ sessions, runLimitS }) =>
-    sessions.map(session => ({ runS: sportSeconds(session, 'run'), runLimitS })),
-  );
-  const worst = maxBy(runs, run => run.runS - run.runLimitS);
+/** The session furthest past its sport's limit, unless the plan asked as much of that week before. */
+function jumpNotice(code, sport, reports, replacedByWeek = {}) {
+  const weeks = reports.map(({ week, sessions, limitsS }) => ({
+    longS: longestS(sessions, sport),
+    limitS: Math.max(limitsS[sport], longestS(replacedByWeek[week.monday] ?? [], sport)),
+  }));
+  const worst = maxBy(weeks, ({ longS, limitS }) => longS - limitS);
   return (
-    worst?.runS > worst?.runLimitS &&
-    notice('runsJump', { minutes: worst.runS / MINUTE_S, limit: worst.runLimitS / MINUTE_S })
+    worst?.longS > worst?.limitS &&
+    notice(code, { minutes: worst.longS / MINUTE_S, limit: worst.limitS / MINUTE_S })
   );
 }
 
@@ -57,7 +59,8 @@ function hardWorkNotice(before, after) {
 }
 
 export const changeNotices = (season, fromDate, replaced) => [
-  runsJumpNotice(season),
+  jumpNotice('runsJump', 'run', season.reports) ||
+    jumpNotice('ridesJump', 'bike', wholeWeeks(season, fromDate), byWeek(replaced)),
   fewerSessionsNotice(season, fromDate),
   hardWorkNotice(
     replaced.filter(({ date }) => date < season.athlete.plan.raceDate),

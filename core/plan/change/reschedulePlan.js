@@ -53,7 +53,7 @@ function firstDateAffected(changes, changedTuneUps, today) {
 
 /**
  * Rebuilds a plan from today, around the past and the `fixed` sessions. Weeks keep their volume
- * unless the races change; with `lighter`, they shrink sooner than let a run jump past its limit.
+ * unless the races change; with `lighter`, they shrink sooner than let a run or ride jump.
  */
 export function reschedulePlan(current, edits, today, { fixed = [], lighter = false } = {}) {
   const before = current.plan;

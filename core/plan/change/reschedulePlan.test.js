@@ -7,6 +7,7 @@ import {
   volumeBreaches,
 } from '../../../test/support/planRules.js';
 import { addDays, weekdayOf } from '../../calendar/index.js';
+import { longestS } from '../summary.js';
 import { previewReschedule } from './previewReschedule.js';
 import { reschedulePlan } from './reschedulePlan.js';
 import { restartPlan } from './restartPlan.js';
@@ -46,6 +47,16 @@ test('a runner chooses between runs that jump and lighter weeks', () => {
   expect(weeklyMinutes(same)).toEqual(weeklyMinutes(before));
   expect(runJumps(lighter)).toEqual([]);
   expect(noticeOf(lighter, 'weeksLightened')).toBeDefined();
+});
+
+test('a triathlete chooses between rides that jump and lighter weeks', () => {
+  const before = planFor();
+  const [same, lighter] = [withCount(before, 3), withCount(before, 3, { lighter: true })];
+  expect(noticeOf(same, 'ridesJump')).toBeDefined();
+  expect(longestS(same.sessions, 'bike')).toBeGreaterThan(4.5 * 3600);
+  expect(longestS(lighter.sessions, 'bike')).toBe(4 * 3600);
+  expect(noticeOf(lighter, 'ridesJump')).toBeUndefined();
+  expect(noticeOf(withCount(before, 5), 'ridesJump')).toBeUndefined();
 });
 
 test('when the caps cannot hold a week, the lowest count that can is named', () => {

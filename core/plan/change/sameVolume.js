@@ -41,7 +41,7 @@ export function sameVolume(before, { kept, replaced }, today, lighter) {
       leastS: weekS,
       leastMeanS: kind === 'loading' ? WORTHWHILE_SESSION_S : LIGHT_WEEK_MEAN_S,
       shareOfSessions: gone.length / before.sessionsPerWeek,
-      stretch: lighter ? 'rides' : 'all',
+      stretch: lighter ? 'none' : 'all',
     };
   };
 }

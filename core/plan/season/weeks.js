@@ -14,7 +14,8 @@ function kindOf(number, phase) {
  * Every week from the plan's start to its race. `age` is the week's number since the athlete last
  * (re)started; `rises` counts the loading weeks from this one to the biggest; `progress` runs from
  * 0 to 1 over that climb, and `phaseProgress` over the week's phase. Between the biggest week and a
- * short taper, a week `easesOff`.
+ * short taper, a week `easesOff`. The biggest week `leads`, as does every other loading week
+ * counted from it.
  */
 export function seasonWeeks(plan) {
   const starts = [...phaseStartDays(plan), dayNumber(plan.raceDate) + 1];
@@ -37,6 +38,7 @@ export function seasonWeeks(plan) {
       progress: 0,
       rises: 0,
       easesOff: false,
+      leads: false,
     };
   });
 
@@ -49,6 +51,7 @@ export function seasonWeeks(plan) {
     week.progress = clamp((climbed - 1) / Math.max(summit - 1, 1), 0, 1);
     week.rises = Math.max(summit - climbed + 1, 1);
     week.easesOff = climbed > summit && !hasLongTaper(plan);
+    week.leads = week.kind === 'taper' || (summit - climbed) % 2 === 0;
   }
   return weeks;
 }

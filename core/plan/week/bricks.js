@@ -3,6 +3,7 @@ import { MINUTE_S } from '../../calendar/index.js';
 import { isLearning } from '../goal/athlete.js';
 import { allows } from '../rhythm/availability.js';
 import { newSlot } from '../rhythm/slot.js';
+import { isKeyLongTurn } from './turns.js';
 
 const SHORTEST_BRICK_DAY_S = 45 * MINUTE_S;
 
@@ -13,8 +14,19 @@ function isBrickWeek({ plan }, { kind, phase, number, age }) {
   return phase !== 'base' || number % 4 === 3;
 }
 
-/** Gives the week's longest suitable ride a run straight after it. Returns that run, if any. */
-export function addBrick(athlete, week, { slots, days, openS, standing }) {
+/** Before a short triathlon, a brick at race pace is hard work. */
+export const racesOffTheBike = ({ raceZones }, { phase }) =>
+  phase === 'peak' && raceZones.run >= 'Z4';
+
+/** The long ride is too long for race pace, so it takes turns with the quality ride. */
+function brickRole({ athlete, logbook }, week) {
+  const isDue = !logbook.lastHardDay.brick || !isKeyLongTurn(athlete, 'bike', week);
+  return racesOffTheBike(athlete, week) && isDue ? 'quality' : 'long';
+}
+
+/** Gives one of the week's rides a run straight after it. Returns that run, if any. */
+export function addBrick(season, week, { slots, days, openS, standing }) {
+  const { athlete } = season;
   if (athlete.sports.length === 1 || !isBrickWeek(athlete, week)) return [];
   if (
     isLearning(athlete, 'run', week) ||
@@ -32,7 +44,8 @@ export function addBrick(athlete, week, { slots, days, openS, standing }) {
       !slots.some(other => other.index === index && other.sport === 'run')
     );
   });
-  const ride = rides.find(slot => slot.role === 'long') ?? rides.at(-1);
+  const rideFor = role => rides.find(slot => slot.role === role);
+  const ride = rideFor(brickRole(season, week)) ?? rideFor('long') ?? rides.at(-1);
   if (!ride) return [];
   const run = newSlot(athlete, { sport: 'run', role: 'runOff', index: ride.index });
   if (sumBy(slots, slot => slot.leastS) + 2 * run.leastS > openS) return [];

@@ -7,12 +7,13 @@ import { isLearning } from '../goal/athlete.js';
 import { RUN_LOOKBACK_DAYS, runLimitS } from '../limits.js';
 
 const COMFORTABLE_MINUTES = {
-  swim: { long: 90, quality: 90, easy: 75, recovery: 45, sharpener: 50 },
-  bike: { long: 240, quality: 90, medium: 180, easy: 150, recovery: 75, sharpener: 80 },
-  run: { long: 120, quality: 90, medium: 90, easy: 80, recovery: 45, sharpener: 50, runOff: 40 },
+  swim: { long: 90, quality: 90, easy: 75, recovery: 35, sharpener: 45 },
+  bike: { long: 240, quality: 90, medium: 180, easy: 150, recovery: 55, sharpener: 70 },
+  run: { long: 120, quality: 90, medium: 90, easy: 80, recovery: 35, sharpener: 45, runOff: 45 },
   strength: { easy: 40 },
 };
 const LONGEST_RUN_OFF_S = 60 * MINUTE_S;
+const HARD_BRICK_RIDE_S = 65 * MINUTE_S;
 const OTHER_RUNS_SHARE = 0.75;
 const BEGINNERS_OTHER_RUNS_S = 70 * MINUTE_S;
 const SHORT_RUN_S = 30 * MINUTE_S;
@@ -51,9 +52,10 @@ function otherRunS(plan, limitS) {
     : shareS;
 }
 
-function comfortableS({ sport, role }, { plan, longS }, growthS) {
+export function comfortableS({ sport, role, runOff }, { plan, longS }, growthS) {
   const usualS = (COMFORTABLE_MINUTES[sport][role] ?? Infinity) * MINUTE_S;
   if (role === 'long') return Math.min(Math.max(usualS, longS[sport]), growthS[sport]);
+  if (runOff && role === 'quality') return Math.min(HARD_BRICK_RIDE_S, growthS.bike);
   const shareS = sport === 'run' ? otherRunS(plan, growthS.run) : Infinity;
   return floorToStepS(Math.min(usualS, shareS, growthS[sport]));
 }

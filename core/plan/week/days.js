@@ -15,7 +15,7 @@ const EASING = [
   { days: 3, capsS: minutes({ swim: 40, bike: 60, run: 40, strength: 20 }) },
   { days: 4, capsS: minutes({ swim: 45, bike: 70, run: 45, strength: 20 }) },
   { days: 6, capsS: minutes({ swim: 55, bike: 85, run: 50, strength: 20 }) },
-  { days: 8, capsS: minutes({ swim: 75, bike: 180, run: 90, strength: 25 }) },
+  { days: 8, capsS: minutes({ swim: 75, bike: 210, run: 90, strength: 25 }) },
   { days: 13, capsS: minutes({ swim: 100, bike: 240, run: 120, strength: 30 }) },
   { days: 19, capsS: minutes({ swim: 120, bike: 300, run: 145, strength: 45 }) },
 ];

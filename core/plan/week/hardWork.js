@@ -2,23 +2,36 @@
 import { MINUTE_S } from '../../calendar/index.js';
 import { levelInSport } from '../../zones/thresholds.js';
 import { isSettling } from '../goal/athlete.js';
+import { racesOffTheBike } from './bricks.js';
 
 const HARD_SESSIONS = {
   beginner: { base: 0, build: 1, peak: 2, taper: 1, recovery: 0 },
-  intermediate: { base: 1, build: 2, peak: 2, taper: 1, recovery: 1 },
+  intermediate: { base: 1, build: 2, peak: 2, taper: 1, recovery: 0 },
   advanced: { base: 2, build: 3, peak: 3, taper: 2, recovery: 1 },
 };
 export const HARD_SESSION_S = { min: 30 * MINUTE_S, max: 90 * MINUTE_S };
-const LONGEST_HARD_BRICK_RIDE_S = 200 * MINUTE_S;
 const BIG_DAY_S = 150 * MINUTE_S;
 // A sport's only session of the week is hard every other week at most.
 const DAYS_BETWEEN_HARD_LONG = 10;
 
-export function hardQuota({ plan, sports }, week, sessionCount) {
-  const quota = HARD_SESSIONS[plan.level][week.kind === 'recovery' ? 'recovery' : week.phase];
-  // A triathlete's other sessions are mostly long ones, so fewer of the week's can be hard.
-  const share = sports.length > 1 || plan.level === 'beginner' ? 0.45 : 0.7;
-  return Math.min(quota, Math.max(1, Math.floor(sessionCount * share)));
+/** Only experienced legs that never run can take more than easy work in most of their sessions. */
+export const demandingShare = ({ plan, sports }) =>
+  sports.includes('run') || plan.level === 'beginner' ? 0.45 : 0.7;
+
+/** Race pace in zone 3, or a beginner's longest weeks, replace one of Peak's hard sessions. */
+function peakIsFull({ plan, sports, raceZones }) {
+  const zones = sports.length > 1 ? [raceZones.bike, raceZones.run] : Object.values(raceZones);
+  const topZone = zones.sort().at(-1);
+  return topZone === 'Z3' || (topZone === 'Z2' && plan.level === 'beginner');
+}
+
+export function hardQuota(athlete, { kind, phase }, sessionCount) {
+  const quota = HARD_SESSIONS[athlete.plan.level][kind === 'recovery' ? kind : phase];
+  const most = Math.min(
+    Math.floor(sessionCount * demandingShare(athlete)),
+    phase === 'peak' && peakIsFull(athlete) ? quota - 1 : quota,
+  );
+  return Math.min(quota, Math.max(1, most));
 }
 
 /**
@@ -26,18 +39,17 @@ export function hardQuota({ plan, sports }, week, sessionCount) {
  * triathlon, the brick comes first of all and is the week's hard ride.
  */
 export function candidatesOf({ athlete, logbook }, week, { slots, days }) {
-  const racesOffTheBike =
-    week.phase === 'peak' &&
-    athlete.raceZones.run >= 'Z4' &&
-    slots.some(slot => slot.runOff && slot.durationS <= LONGEST_HARD_BRICK_RIDE_S);
+  const isBrickHard =
+    racesOffTheBike(athlete, week) &&
+    slots.some(slot => slot.runOff && slot.durationS <= HARD_SESSION_S.max);
   const lastHardWeek = slot => {
-    if (racesOffTheBike && slot.sport === 'bike') return slot.runOff ? -Infinity : 0;
+    if (isBrickHard && slot.sport === 'bike') return slot.runOff ? -Infinity : 0;
     return Math.floor(((logbook.lastHardDay[slot.sport] ?? 0) - week.monday) / 7);
   };
   return slots
     .filter(
       slot =>
-        (slot.runOff ? racesOffTheBike : slot.isQuality || slot.isAlone) &&
+        (slot.runOff ? isBrickHard : slot.isQuality || slot.isAlone) &&
         !days[slot.index].isQuiet &&
         !isSettling(athlete, slot.sport, week) &&
         !(slot.runOff && isSettling(athlete, 'run', week)),

@@ -5,7 +5,7 @@ import { applyCeiling, CEILINGS } from './ceilings.js';
 
 const { longerRides, fresh, safe, runsJump } = CEILINGS;
 const STRETCHES = {
-  rides: [longerRides],
+  none: [],
   safe: [longerRides, fresh, safe],
   all: [longerRides, fresh, safe, runsJump],
 };

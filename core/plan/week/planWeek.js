@@ -4,7 +4,7 @@ import { MIN_SESSION_S } from '../../workouts/limits.js';
 import { SESSIONS_PER_WEEK } from '../limits.js';
 import { newSession } from '../records.js';
 import { addBrick } from './bricks.js';
-import { growthLimitsS } from './ceilings.js';
+import { comfortableS, growthLimitsS } from './ceilings.js';
 import { daysOfWeek } from './days.js';
 import { setEfforts } from './efforts.js';
 import { setLengths } from './lengths.js';
@@ -57,10 +57,14 @@ export function planWeek(season, week, volume, standing) {
   };
   const slots = slotsOfWeek(season, week, draft);
   draft.slots = slots;
-  draft.slots = slots.concat(addBrick(athlete, week, draft));
+  draft.slots = slots.concat(addBrick(season, week, draft));
   setWishes(athlete, week, draft);
   setLengths(athlete, draft, volume.leastS - standingS);
   setEfforts(season, week, draft);
   const sessions = sessionsOf(season, week, slots, draft.days);
-  return { week, volume, standing, sessions, runLimitS: draft.growthS.run };
+  const limitsS = {
+    run: draft.growthS.run,
+    bike: comfortableS({ sport: 'bike', role: 'long' }, athlete, draft.growthS),
+  };
+  return { week, volume, standing, sessions, limitsS };
 }

@@ -1,9 +1,11 @@
 // The sessions of the days around a race.
 import { sortBy } from 'es-toolkit';
+import { ENDURANCE_SPORTS } from '../../model/vocabulary.js';
 import { allows, openDayCount } from '../rhythm/availability.js';
 import { newSlot } from '../rhythm/slot.js';
 
 export const GENTLEST_FIRST = ['bike', 'swim', 'run'];
+const RACE_WEEK_ROLES = ['sharpener', 'recovery', 'easy'];
 
 /**
  * Closes the eve of a race to ordinary sessions. Returns it if it is to have an opener, which it
@@ -22,15 +24,21 @@ export function openerOn(eve, athlete, others) {
   return newSlot(athlete, { sport: missing ?? sports[0], role: 'opener', index: eve.index });
 }
 
+/** Race week shares its few sessions evenly. Of any extra ones, a swim costs the legs least. */
+export function inTurnBySport(slots) {
+  const turnOf = slot => slots.filter(({ sport }) => sport === slot.sport).indexOf(slot);
+  return sortBy(slots, [turnOf, slot => ENDURANCE_SPORTS.indexOf(slot.sport)]);
+}
+
 /** In race week each sport gets one sharpener, and then recovers. Around a tune-up all is easy. */
 export function quieten(athlete, slots, days) {
-  const sharpened = new Set();
+  const counts = { swim: 0, bike: 0, run: 0 };
   return sortBy(slots, ['index']).map(slot => {
     const { isQuiet, inRaceWeek } = days[slot.index];
     if (!isQuiet || slot.role === 'recovery') return slot;
     if (!inRaceWeek) return newSlot(athlete, { ...slot, role: 'easy' });
-    const role = sharpened.has(slot.sport) ? 'recovery' : 'sharpener';
-    sharpened.add(slot.sport);
+    const role = RACE_WEEK_ROLES[counts[slot.sport]] ?? 'recovery';
+    counts[slot.sport] += 1;
     return newSlot(athlete, { ...slot, role });
   });
 }

@@ -1,13 +1,14 @@
 // Fits the weekly rhythm to one calendar week, which may have begun, or hold a race.
-import { clamp, partition, union, uniqBy } from 'es-toolkit';
+import { clamp, minBy, partition, union, uniqBy } from 'es-toolkit';
 import { MIN_SESSION_S } from '../../workouts/limits.js';
 import { openDayCount } from '../rhythm/availability.js';
 import { bestDaysFor } from '../rhythm/placement.js';
 import { newSlot } from '../rhythm/slot.js';
-import { GENTLEST_FIRST, openerOn, quieten, reserveEve } from './quietDays.js';
+import { GENTLEST_FIRST, inTurnBySport, openerOn, quieten, reserveEve } from './quietDays.js';
 import { jobsLeft, slotOfSession } from './standing.js';
 
 const hasItsDay = (slot, days) => days[slot.index]?.room > 0;
+const isRaceWeek = ({ raceDay }, days) => days[6].number >= raceDay - 2;
 
 function raceWeekCount({ athlete, days: usual }, { days, rhythm }) {
   const open = openDayCount(days);
@@ -19,7 +20,7 @@ function raceWeekCount({ athlete, days: usual }, { days, rhythm }) {
 
 function wantedCount(season, draft, jobs) {
   const { days, rhythm, standing, volume } = draft;
-  if (days[6].number >= season.athlete.raceDay - 2) return raceWeekCount(season, draft);
+  if (isRaceWeek(season.athlete, days)) return raceWeekCount(season, draft);
   if (days[0].number >= season.fromDay) return rhythm.length - standing.length;
   const toCome = jobs.filter(slot => hasItsDay(slot, days)).length;
   return Math.max(toCome, Math.round(rhythm.length * (volume.shareOfSessions ?? 0)));
@@ -30,7 +31,8 @@ function wantedCount(season, draft, jobs) {
  * then the jobs whose day is open, then the others, and last some easy extras.
  */
 function inOrderOfNeed({ athlete, fromDay }, { days, rhythm }, jobs, standing) {
-  const queue = partition(jobs, slot => hasItsDay(slot, days)).flat();
+  const byDay = partition(jobs, slot => hasItsDay(slot, days)).flat();
+  const queue = isRaceWeek(athlete, days) ? inTurnBySport(byDay) : byDay;
   const missing = queue.filter(slot => standing.every(other => other.sport !== slot.sport));
   const first = days[0].number >= fromDay ? uniqBy(missing, slot => slot.sport) : [];
   const extras = rhythm.map(({ sport }) => newSlot(athlete, { sport, role: 'easy' }));
@@ -39,10 +41,11 @@ function inOrderOfNeed({ athlete, fromDay }, { days, rhythm }, jobs, standing) {
   );
 }
 
-/** A new athlete trains on the first day: with a session that was due later, if need be. */
+/** A new athlete trains on the first day: with the session that was due first, if need be. */
 function startToday(athlete, slots, today) {
   if (!today?.room || slots.some(slot => slot.index === today.index)) return slots;
-  const moved = slots.findLast(slot => today.sports.includes(slot.sport)) ?? slots.at(-1);
+  const possible = slots.filter(slot => today.sports.includes(slot.sport));
+  const moved = minBy(possible, slot => slot.index) ?? slots.at(-1);
   const sport = today.sports.includes(moved.sport) ? moved.sport : today.sports[0];
   const first = newSlot(athlete, { sport, role: 'easy', index: today.index });
   return [first, ...slots.filter(slot => slot !== moved)];

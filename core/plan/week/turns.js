@@ -8,7 +8,7 @@ export const isTechniqueTurn = (slot, { number, phase }) =>
  * Whether a sport's long session is a key one this week. The others are all easy, and shorter
  * once they are very long. In a triathlon the ride and the run take turns.
  */
-export function isKeyLongTurn({ sports }, sport, { kind, number, age }) {
+export function isKeyLongTurn({ sports }, sport, { kind, leads, age }) {
   if (kind === 'recovery' || age <= 1) return false;
-  return number % 2 === (sports.length > 1 && sport !== 'bike' ? 0 : 1);
+  return leads === (sports.length === 1 || sport === 'bike');
 }

@@ -7,7 +7,7 @@ import { isKeyLongTurn } from './turns.js';
 const USUAL_MINUTES = {
   swim: { quality: 65, easy: 55, recovery: 35, sharpener: 35, opener: 15 },
   bike: { quality: 90, medium: 170, easy: 85, recovery: 50, sharpener: 60, opener: 25 },
-  run: { quality: 70, medium: 80, easy: 55, recovery: 35, sharpener: 35, opener: 15, runOff: 35 },
+  run: { quality: 70, medium: 80, easy: 55, recovery: 35, sharpener: 35, opener: 15, runOff: 40 },
   strength: { easy: 35 },
 };
 
@@ -15,11 +15,11 @@ const USUAL_MINUTES = {
 const SHARES_OF_LONG = {
   swim: { quality: 0.9, easy: 0.85, recovery: 0.65, sharpener: 0.9 },
   bike: { quality: 0.65, medium: 0.7, easy: 0.6, recovery: 0.45, sharpener: 0.7 },
-  run: { quality: 0.85, medium: 0.8, easy: 0.7, recovery: 0.5, sharpener: 0.7, runOff: 0.22 },
+  run: { quality: 0.85, medium: 0.8, easy: 0.7, recovery: 0.5, sharpener: 0.7, runOff: 0.27 },
 };
 
 const USEFUL_QUALITY_S = 40 * MINUTE_S;
-const LONGEST_START_SHARE = 0.7;
+const LONGEST_START_SHARES = { swim: 0.7, bike: 0.7, run: 0.55 };
 // With few sessions a week, each may run this far over its usual length.
 const STRETCH = 1.12;
 // Long sessions grow faster than the week does, so they start further below their peak.
@@ -48,18 +48,21 @@ export function comfortablePeakS(athlete, rhythm, days) {
   return floorToStepS(Math.min(athlete.peakS, heldS));
 }
 
+function firstLongS({ plan, longS, startS, peakS, recentS }, sport) {
+  // A runner's hours are all running, so they tell the long run well enough.
+  const isKnown = plan.longestRecent?.[`${sport}S`] != null || plan.type === 'run';
+  if (isKnown) return Math.min(recentS[sport], longS[sport]);
+  // Runs grow too slowly to make up for a low start.
+  const likelyS =
+    sport === 'run' ? recentS.run : longS[sport] * (startS / peakS) ** LONG_START_EXPONENT;
+  return Math.min(likelyS, longS[sport] * LONGEST_START_SHARES[sport]);
+}
+
 /** Long sessions climb from what the athlete does now to what the race asks. */
 function longSessionsS(athlete, week) {
-  const { plan, longS, startS, peakS, recentS } = athlete;
-  const { bikeS, runS } = plan.longestRecent ?? {};
-  // A runner's hours are all running, so they tell the long run well enough.
-  const isKnown = { bike: bikeS != null, run: runS != null || plan.type === 'run' };
-  return mapValues(longS, (targetS, sport) => {
-    const firstS = isKnown[sport]
-      ? Math.min(recentS[sport], targetS)
-      : targetS * Math.min((startS / peakS) ** LONG_START_EXPONENT, LONGEST_START_SHARE);
+  return mapValues(athlete.longS, (targetS, sport) => {
     const climbedS = Math.max(
-      lerp(firstS, targetS, week.progress),
+      lerp(firstLongS(athlete, sport), targetS, week.progress),
       SHORTEST_LONG_MINUTES[sport] * MINUTE_S,
     );
     if (week.kind === 'recovery' || week.kind === 'taper') return climbedS * LIGHT_WEEK_SHARE;

@@ -4,7 +4,7 @@ import { MINUTE_S } from '../../calendar/index.js';
 import { buildWorkout } from '../../workouts/buildWorkout.js';
 import { PLAIN_WORKOUTS } from '../../workouts/library/index.js';
 import { levelInSport } from '../../zones/thresholds.js';
-import { isLearning } from '../goal/athlete.js';
+import { isLearning, isSettling } from '../goal/athlete.js';
 import { menuFor } from './menu.js';
 import { testWorkoutFor } from './tests.js';
 import { isTechniqueTurn } from './turns.js';
@@ -18,8 +18,15 @@ const FULL_COURSE_WEEKS = { swim: 10, run: 8 };
 const KINDS_OF_ROLES = { quality: 'easy', medium: 'easy' };
 const FALLBACK_KINDS = { hard: 'steady', steady: 'easy', long: 'easy', sharpener: 'opener' };
 
+/** A new runner's long run keeps its walk breaks until the short runs have done without. */
+const keepsWalking = (athlete, week, { sport, role }) =>
+  sport === 'run' &&
+  role === 'long' &&
+  athlete.learningWeeks.run &&
+  isSettling(athlete, sport, week);
+
 function kindOf(athlete, week, slot) {
-  if (isLearning(athlete, slot.sport, week)) return 'learn';
+  if (isLearning(athlete, slot.sport, week) || keepsWalking(athlete, week, slot)) return 'learn';
   if (slot.effort === 'hard') return 'hard';
   if (slot.runOff) return 'long';
   if (slot.effort === 'downgraded') return 'steady';
@@ -32,7 +39,7 @@ function stageOf(athlete, week, slot, kind) {
   const level = levelInSport(athlete.plan, slot.sport);
   if (kind === 'learn') {
     const weeksToGo = athlete.learningWeeks[slot.sport] - Math.max(week.age, 1);
-    return 1 - weeksToGo / (FULL_COURSE_WEEKS[slot.sport] - 1);
+    return 1 - Math.max(weeksToGo, 0) / (FULL_COURSE_WEEKS[slot.sport] - 1);
   }
   if (kind === 'long' && slot.sport === 'swim') {
     return clamp(slot.durationS / LONGEST_SWIM_STEP_S - (level === 'beginner' ? 0.2 : 0), 0, 1);

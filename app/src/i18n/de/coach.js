@@ -24,7 +24,10 @@ export default {
       'Ohne Leistungsmesser und Pulssensor gibt es keinen Radtest, und du fährst nach Gefühl.',
     runsJump:
       'Um den Umfang zu halten, spränge ein Lauf auf {{minutes}} Minuten, sicher sind {{limit}}. Leichtere Wochen vermeiden dieses Verletzungsrisiko.',
-    weeksLightened: 'Einige Wochen sind leichter als zuvor, damit kein Lauf zu schnell wächst.',
+    ridesJump:
+      'Um deinen Umfang zu halten, würde eine Radfahrt auf {{minutes}} Minuten springen, obwohl {{limit}} die sinnvolle Grenze sind. Leichtere Wochen halten sie ein.',
+    weeksLightened:
+      'Einige Wochen sind leichter als zuvor, damit kein Lauf und keine Radfahrt zu schnell wächst.',
     weeksShrink:
       'So wenige Einheiten fassen deine größten Wochen nicht; sie würden schrumpfen. Mit {{count}} Einheiten pro Woche bleiben sie erhalten.',
     weeksShrinkForTime:

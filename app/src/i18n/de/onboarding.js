@@ -100,6 +100,7 @@ export default {
     downgraded: 'Harte Einheiten, die mittel werden',
     remedies: {
       runsJump: 'Lieber leichtere Wochen',
+      ridesJump: 'Lieber leichtere Wochen',
       weeksShrink: '{{sessions}} Einheiten pro Woche nehmen',
     },
     apply: 'Plan neu aufbauen',

@@ -24,7 +24,9 @@ export default {
       'With no power meter or heart-rate sensor there is no bike test, and you ride by feel.',
     runsJump:
       'To keep your volume, a run would jump to {{minutes}} minutes where {{limit}} is the safe limit. Lighter weeks avoid that risk of injury.',
-    weeksLightened: 'Some weeks are lighter than before, so that no run grows too fast.',
+    ridesJump:
+      'To keep your volume, a ride would jump to {{minutes}} minutes where {{limit}} is a sensible limit. Lighter weeks keep your rides within it.',
+    weeksLightened: 'Some weeks are lighter than before, so that no run or ride grows too fast.',
     weeksShrink:
       'So few sessions can’t hold your biggest weeks, which would shrink. It takes {{count}} sessions a week to keep them.',
     weeksShrinkForTime:

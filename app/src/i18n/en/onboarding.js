@@ -100,6 +100,7 @@ export default {
     downgraded: 'Hard sessions made moderate',
     remedies: {
       runsJump: 'Use lighter weeks instead',
+      ridesJump: 'Use lighter weeks instead',
       weeksShrink: 'Use {{sessions}} sessions a week',
     },
     apply: 'Rebuild my plan',

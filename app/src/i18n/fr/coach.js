@@ -24,8 +24,10 @@ export default {
       'Sans capteur de puissance ni cardio, il n’y a pas de test à vélo : vous roulez à la sensation.',
     runsJump:
       'Pour garder votre volume, une sortie à pied passerait à {{minutes}} minutes, pour une limite sûre de {{limit}}. Des semaines allégées évitent ce risque de blessure.',
+    ridesJump:
+      'Pour garder votre volume, une sortie à vélo passerait à {{minutes}} minutes, alors que la limite raisonnable est de {{limit}}. Des semaines allégées la respectent.',
     weeksLightened:
-      'Certaines semaines sont allégées pour qu’aucune sortie à pied n’augmente trop vite.',
+      'Certaines semaines sont plus légères qu’avant, pour qu’aucune sortie à pied ou à vélo ne s’allonge trop vite.',
     weeksShrink:
       'Si peu de séances ne peuvent contenir vos plus grosses semaines, qui diminueraient. Il en faut {{count}} par semaine pour les garder.',
     weeksShrinkForTime:

@@ -101,6 +101,7 @@ export default {
     downgraded: 'Séances intenses devenues modérées',
     remedies: {
       runsJump: 'Alléger plutôt les semaines',
+      ridesJump: 'Alléger plutôt les semaines',
       weeksShrink: 'Passer à {{sessions}} séances par semaine',
     },
     apply: 'Reconstruire mon plan',

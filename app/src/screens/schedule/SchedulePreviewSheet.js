@@ -15,8 +15,10 @@ import { WeekComparison } from './WeekComparison.js';
 /** The other way out that a notice offers, if it has one. */
 function Remedy({ notice: { code, values }, onRevise }) {
   const { t } = useTranslation();
+  const lighten = () => onRevise({}, { lighter: true });
   const revise = {
-    runsJump: () => onRevise({}, { lighter: true }),
+    runsJump: lighten,
+    ridesJump: lighten,
     weeksShrink: () => onRevise({ sessionsPerWeek: values.count }),
   }[code];
   return (
