@@ -4,6 +4,7 @@ export { manualRecords, startClockOf } from './manualEntry.js';
 export { canMatch, isDoubtfulMatch, matchDay } from './match.js';
 export { mergeSources, mergeWeek } from './merge.js';
 export { believableSpeedMps } from './metrics.js';
+export { asLabel, isRealWorkout, measured } from './outsideValues.js';
 export { personalRecords } from './personalRecords.js';
 export { summariseRecording } from './recording.js';
 export { sourceId } from './sourceId.js';

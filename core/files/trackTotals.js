@@ -1,4 +1,5 @@
 import { once } from 'es-toolkit';
+import { measured } from '../activities/outsideValues.js';
 import { withoutLeaps } from '../activities/recording.js';
 import { accumulate, pauseGapS, seriesOf } from '../activities/series.js';
 
@@ -37,21 +38,12 @@ function ascentM(altitudesM) {
 
 const averageOf = series => accumulate(series).values.at(-1) / recordedS(series.times);
 
-// Devices write 0, or nonsense, for what they didn't measure.
-const within = (value, most) => (value >= 0.5 && value <= most ? Math.round(value) : null);
-
-const MONTH_S = 31 * 86_400;
-
 /** The totals that the file states, with those that it leaves out worked out from its samples. */
 export function completeTotals(stated, { sport, timeS, distanceM, altitudeM, hr, powerW }) {
-  const total = (field, most, workOut) => within(stated[field], most) ?? within(workOut(), most);
+  const total = (field, workOut) => measured(field, stated[field]) ?? measured(field, workOut());
   const covered = once(() => withoutLeaps(sport, seriesOf(timeS, distanceM)));
-  const inMotionS = total(
-    'durationS',
-    MONTH_S,
-    () => movingS(sport, covered()) || recordedS(timeS),
-  );
-  const elapsedS = total('elapsedS', MONTH_S, () => Math.max(timeS.at(-1) ?? 0, inMotionS));
+  const inMotionS = total('durationS', () => movingS(sport, covered()) || recordedS(timeS));
+  const elapsedS = total('elapsedS', () => Math.max(timeS.at(-1) ?? 0, inMotionS));
   const beats = () =>
     seriesOf(
       timeS,
@@ -60,11 +52,12 @@ export function completeTotals(stated, { sport, timeS, distanceM, altitudeM, hr,
   return {
     durationS: Math.min(inMotionS ?? elapsedS, elapsedS),
     elapsedS,
-    distanceM: total('distanceM', 1e7, () => covered().values.at(-1)) ?? 0,
-    elevationM: within(stated.elevationM ?? ascentM(altitudeM.filter(Number.isFinite)), 1e5) ?? 0,
-    calories: within(stated.calories, 1e5),
-    avgHr: total('avgHr', 230, () => averageOf(beats())),
+    distanceM: total('distanceM', () => covered().values.at(-1)) ?? 0,
+    elevationM:
+      measured('elevationM', stated.elevationM ?? ascentM(altitudeM.filter(Number.isFinite))) ?? 0,
+    calories: measured('calories', stated.calories),
+    avgHr: total('avgHr', () => averageOf(beats())),
     avgPowerW:
-      sport === 'bike' ? total('avgPowerW', 2000, () => averageOf(seriesOf(timeS, powerW))) : null,
+      sport === 'bike' ? total('avgPowerW', () => averageOf(seriesOf(timeS, powerW))) : null,
   };
 }

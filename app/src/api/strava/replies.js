@@ -1,8 +1,7 @@
 // Strava's replies, checked and turned into our own shapes.
-import { sourceId } from '@tercet/core';
+import { asLabel, isRealWorkout, measured, sourceId } from '@tercet/core';
 import { keyBy, round } from 'es-toolkit';
 import * as z from 'zod';
-import { label, measured } from '../providerValues.js';
 
 const SPORTS = new Map(
   Object.entries({
@@ -47,28 +46,31 @@ function sourceOf(activity, ownerId) {
     externalId,
     ownerId,
     sport,
-    name: label(activity.name),
-    device: label(activity.device_name),
+    name: asLabel(activity.name),
+    device: asLabel(activity.device_name),
     startAt: new Date(start).toISOString(),
     localDate: localStart.slice(0, 10),
     utcOffsetS: Math.round((Date.parse(localStart) - Date.parse(start)) / 1000),
     ...(localStart.endsWith('T00:00:01Z') && { startHidden: true }),
     durationS: activity.moving_time || activity.elapsed_time,
     elapsedS: Math.max(activity.moving_time, activity.elapsed_time),
-    distanceM: measured(activity.distance, 1),
-    elevationM: measured(activity.total_elevation_gain),
-    avgHr: measured(activity.average_heartrate),
-    avgPowerW: sport === 'bike' && activity.device_watts ? measured(activity.average_watts) : null,
+    distanceM: measured('distanceM', activity.distance, 1),
+    elevationM: measured('elevationM', activity.total_elevation_gain),
+    avgHr: measured('avgHr', activity.average_heartrate),
+    avgPowerW:
+      sport === 'bike' && activity.device_watts
+        ? measured('avgPowerW', activity.average_watts)
+        : null,
   };
 }
 
 /** Null for an activity that can't be read, so that one odd entry never stops the rest. */
 export function readActivity(reply, ownerId) {
   const { data } = activityReply.safeParse(reply);
-  if (!data) return null;
-  const source = sourceOf(data, ownerId);
+  const source = data && sourceOf(data, ownerId);
+  if (!source || !isRealWorkout(source)) return null;
   const isRecorded = !data.manual && Boolean(source.distanceM || source.avgPowerW);
-  return { source, calories: measured(data.calories), isRecorded };
+  return { source, calories: measured('calories', data.calories), isRecorded };
 }
 
 const LARGEST_SAMPLE = 1e7;

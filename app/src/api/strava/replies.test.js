@@ -35,10 +35,22 @@ test.each([
   [{ sport_type: 'constructor' }, { sport: 'other' }],
   [{ id: 2 ** 60, id_str: '1152921504606846977' }, { id: 'strava:1152921504606846977' }],
   [{ start_date_local: '2027-01-05T00:00:01Z' }, { startHidden: true }],
+  [
+    { average_watts: 65535, average_heartrate: 255 },
+    { avgPowerW: null, avgHr: null },
+  ],
   [{ moving_time: 0 }, { durationS: 3300 }],
   [{ name: ` a\n${'🚴'.repeat(300)}` }, { name: `a ${'🚴'.repeat(98)}` }],
 ])('%j', (changes, expected) => {
   expect(sourceWith(changes)).toMatchObject(expected);
+});
+
+test.each([
+  { moving_time: 0, elapsed_time: 0 },
+  { moving_time: 2 ** 32 },
+  { start_date_local: '0001-01-01T00:00:00Z' },
+])('%j is no workout', changes => {
+  expect(sourceWith(changes)).toBeUndefined();
 });
 
 test('streams read the same keyed or listed, and estimated watts are left out', () => {

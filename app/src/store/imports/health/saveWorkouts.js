@@ -1,6 +1,5 @@
-import { Refusal } from '@tercet/core';
+import { Refusal, isRealWorkout, measured } from '@tercet/core';
 import { difference, isEqual } from 'es-toolkit';
-import { measured } from '../../../api/providerValues.js';
 import { removeSources, saveSources } from '../../activities/index.js';
 import { detailRecords } from '../detailRecords.js';
 import { healthSourceId, summariseRecordings, toSource } from './toSource.js';
@@ -25,7 +24,8 @@ async function readChanged(workout, records, services) {
   const [stored, detail] = [records.source[id], records.sourceDetail[id]];
   // With no zone of its own, a workout keeps the one that the phone had when it was first read.
   const source = toSource({ ...workout, utcOffsetS: workout.utcOffsetS ?? stored?.utcOffsetS });
-  const calories = measured(workout.calories);
+  if (!isRealWorkout(source)) return [];
+  const calories = measured('calories', workout.calories);
   if (isEqual(source, stored) && detail?.calories === calories && detail.hasCurve) return [];
 
   const summary = summariseRecordings(workout.sport, await readRecordings(workout, services));

@@ -1,7 +1,6 @@
-import { sourceId, summariseRecording } from '@tercet/core';
+import { asLabel, measured, sourceId, summariseRecording } from '@tercet/core';
 import dayjs from 'dayjs';
 import { compact, maxBy, memoize } from 'es-toolkit';
-import { label, measured } from '../../../api/providerValues.js';
 
 const externalIdOf = ({ workoutId, leg }) => (leg == null ? workoutId : `${workoutId}#${leg}`);
 
@@ -16,17 +15,17 @@ export function toSource(workout) {
     provider: 'health',
     externalId: externalIdOf(workout),
     sport: workout.sport,
-    name: label(workout.name),
-    device: label(workout.device),
+    name: asLabel(workout.name),
+    device: asLabel(workout.device),
     startAt: workout.startAt,
     localDate: start.add(utcOffsetS, 'second').toISOString().slice(0, 10),
     utcOffsetS,
-    durationS: Math.min(measured(workout.durationS) ?? elapsedS, elapsedS),
+    durationS: Math.min(measured('durationS', workout.durationS) ?? elapsedS, elapsedS),
     elapsedS,
-    distanceM: measured(workout.distanceM, 1),
-    elevationM: measured(workout.elevationM),
-    avgHr: measured(workout.avgHr),
-    avgPowerW: measured(workout.avgPowerW),
+    distanceM: measured('distanceM', workout.distanceM, 1),
+    elevationM: measured('elevationM', workout.elevationM),
+    avgHr: measured('avgHr', workout.avgHr),
+    avgPowerW: measured('avgPowerW', workout.avgPowerW),
   };
 }
 
