@@ -1,2 +1,3 @@
 export { fileRecords } from './fileRecords.js';
-export { checkFileSize, readActivityFile } from './readActivityFile.js';
+export { checkFileSize } from './fileSize.js';
+export { readActivityFile } from './readActivityFile.js';

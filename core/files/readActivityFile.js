@@ -1,34 +1,20 @@
 import { noop } from 'es-toolkit';
 import { activityBests } from '../activities/bests.js';
+import { asLabel } from '../activities/outsideValues.js';
 import { summariseRecording } from '../activities/recording.js';
 import { Refusal } from '../model/Refusal.js';
+import { checkFileSize } from './fileSize.js';
 import { readFit } from './fit/readFit.js';
 import { distancesOf } from './trackDistance.js';
 import { startOf } from './trackStart.js';
 import { completeTotals } from './trackTotals.js';
+import { unpacked } from './unpack.js';
 import { readXml } from './xml/readXml.js';
-
-const LARGEST_MB = 25;
-const LONGEST_LABEL = 100;
 
 const isFit = bytes => String.fromCharCode(...bytes.subarray(8, 12)) === '.FIT';
 
-/** One line that can be stored, cut between whole characters. */
-function label(text) {
-  const line = `${text ?? ''}`.slice(0, 4 * LONGEST_LABEL).replace(/[\s\p{Cc}]+/gu, ' ');
-  return [...line].slice(0, LONGEST_LABEL).join('').trim() || null;
-}
-
-/** Refuses by size alone, so that a huge file need never be opened. */
-export function checkFileSize(byteCount) {
-  if (byteCount > LARGEST_MB * 2 ** 20) {
-    throw new Refusal('fileTooLarge', { largestMb: LARGEST_MB });
-  }
-}
-
-function readTracks(bytes, fileName, onProgress) {
+function readTracks(bytes, onProgress) {
   if (isFit(bytes)) return readFit(bytes, onProgress);
-  if (/\.(zip|gz)$/i.test(fileName)) throw new Refusal('filePacked');
   if (!bytes.length) throw new Refusal('fileEmpty');
   return readXml(bytes, onProgress);
 }
@@ -59,8 +45,8 @@ async function legOf(track, sport, pause) {
   const summary = summariseRecording(recording);
   const leg = {
     sport,
-    name: label(track.name),
-    device: label(track.device),
+    name: asLabel(track.name),
+    device: asLabel(track.device),
     ...totals,
     ...summary,
   };
@@ -69,14 +55,15 @@ async function legOf(track, sport, pause) {
 }
 
 /**
- * The activities in a FIT, TCX or GPX file, one for each leg, without any position.
+ * The activities in a FIT, TCX or GPX file, packed or not, one for each leg, without any position.
  * @param options.sport stands in where the file names none; without it, that leg's `sport` is null
  * @param options.onProgress is told the share read after each short stretch of work, and awaited
  */
 export async function readActivityFile(bytes, fileName, { sport = null, onProgress = noop } = {}) {
-  checkFileSize(bytes.length);
+  checkFileSize(bytes.length, fileName);
+  const content = await unpacked(bytes, () => onProgress(0));
   const legs = [];
-  for (const track of await readTracks(bytes, fileName, onProgress)) {
+  for (const track of await readTracks(content, onProgress)) {
     const leg = await legOf(track, track.sport ?? sport, () => onProgress(1));
     if (leg) legs.push(leg);
   }

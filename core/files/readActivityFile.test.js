@@ -1,19 +1,38 @@
 import { attemptAsync } from 'es-toolkit';
 import fc from 'fast-check';
+import { gzipSync, zipSync } from 'fflate';
 import { FitEncoder } from 'fit-file-parser/encoder';
 import { fitBytes, gpxText, steadyPoints, tcxText } from '../../test/support/activityFiles.js';
 import { Refusal, recordSchemas } from '../model/index.js';
 import { fileRecords, readActivityFile } from './index.js';
 
+const HUGE = new Uint8Array(25 * 2 ** 20 + 1);
+const FIT = new Uint8Array(fitBytes({ legs: [{ points: steadyPoints() }] }));
+const GPX = new Uint8Array(Buffer.from(gpxText()));
+
 test.each([
   ['empty.fit', '', 'fileEmpty'],
   ['notes.gpx', 'Ran a bit today.', 'fileUnknown'],
   ['page.tcx', '<html><body>Please sign in</body></html>', 'fileUnknown'],
-  ['export.zip', 'PK\x03\x04', 'filePacked'],
+  ['photo.gpx', [0xff, 0xd8, 0xff, 0xe0], 'fileUnknown'],
+  ['several.zip', zipSync({ 'a.fit': FIT, 'b.gpx': GPX }), 'filePacked'],
+  ['account.zip', HUGE, 'filePacked'],
+  ['cut.gpx.gz', gzipSync(GPX).slice(0, 900), 'fileDamaged'],
+  ['swelling.gz', gzipSync(HUGE), 'fileTooLarge'],
+  ['swelling.zip', zipSync({ 'a.fit': HUGE }), 'fileTooLarge'],
   ['deep.gpx', `<gpx>${'<a>'.repeat(100_000)}`, 'fileDamaged'],
-  ['huge.fit', new Uint8Array(25 * 2 ** 20 + 1), 'fileTooLarge'],
+  ['huge.fit', HUGE, 'fileTooLarge'],
 ])('%s is refused', async (name, content, code) => {
   await expect(readActivityFile(Buffer.from(content), name)).rejects.toThrow(code);
+});
+
+test.each([
+  ['a.fit.gz', gzipSync(FIT), FIT],
+  ['a.gpx.gz', gzipSync(GPX), GPX],
+  ['garmin.zip', zipSync({ '1_ACTIVITY.fit': FIT }), FIT],
+  ['finder.zip', zipSync({ runs: { 'a.gpx': GPX }, __MACOSX: { '._a.gpx': FIT } }), GPX],
+])('%s reads as the file inside it', async (name, archive, inside) => {
+  expect(await readActivityFile(archive, name)).toEqual(await readActivityFile(inside, 'a'));
 });
 
 describe('a mangled file is refused, or gives records that can be stored', () => {
@@ -52,6 +71,15 @@ describe('a mangled file is refused, or gives records that can be stored', () =>
       bytes.writeUInt16LE(FitEncoder.calculateCRC(bytes.subarray(0, -2)), bytes.length - 2);
       return expectRefusedOrSound(bytes);
     }));
+
+  test.each([
+    ['gzip', gzipSync(fit, { mtime: 0 })],
+    ['zip', zipSync({ 'a.fit': new Uint8Array(fit) }, { mtime: '2027-01-05T12:00' })],
+  ])('%s with changed bytes', (_, archive) =>
+    fuzz(edits(archive.length, fc.nat(255)), changes =>
+      expectRefusedOrSound(Object.assign(archive.slice(), Object.fromEntries(changes))),
+    ),
+  );
 
   test.each([
     ['GPX', gpxText({ points })],

@@ -1,6 +1,6 @@
-import { TextDecoder, getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import { Parser } from 'htmlparser2';
 import { Refusal } from '../../model/Refusal.js';
+import { xmlDecoder } from './decoder.js';
 import { gpxCollector } from './gpx.js';
 import { tcxCollector } from './tcx.js';
 
@@ -36,10 +36,10 @@ export async function readXml(bytes, onProgress) {
     },
   };
   const parser = new Parser(handlers, PARSING);
-  const decoder = new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8');
+  const decode = xmlDecoder(bytes);
 
   for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
-    parser.write(decoder.decode(bytes.subarray(at, at + SLICE_BYTES), { stream: true }));
+    parser.write(decode(bytes.subarray(at, at + SLICE_BYTES)));
     if (!collector) throw new Refusal('fileUnknown');
     await onProgress(Math.min(1, (at + SLICE_BYTES) / bytes.length));
   }

@@ -3,11 +3,17 @@ import { readActivityFile } from '../index.js';
 
 const read = (content, options) => readActivityFile(Buffer.from(content), 'track', options);
 
+const declaring = (encoding, text) => text.replace('UTF-8', encoding);
+const withAccents = text => text.replace('Trail Watch', 'Élan Läufer');
+
 const SAVED_OTHERWISE = [
   ['Windows line ends', text => text.replaceAll('\n', '\r\n')],
   ['old Mac line ends', text => text.replaceAll('\n', '\r')],
   ['a byte-order mark', text => `\uFEFF${text}`],
   ['UTF-16', text => Buffer.from(`\uFEFF${text}`, 'utf16le')],
+  ['unmarked UTF-16', text => Buffer.from(declaring('UTF-16BE', text), 'utf16le').swap16()],
+  ['Latin-1', text => Buffer.from(declaring('ISO-8859-1', text), 'latin1')],
+  ['UTF-8 that calls itself UTF-16', text => declaring('utf-16', text)],
   ['spaces before the declaration', text => `     ${text}`],
   ['other namespace prefixes', text => text.replace(/<(\/?)(tp:)?(?=\w)/g, '<$1ns7:')],
   ['single quotes', text => text.replaceAll('"', "'")],
@@ -17,15 +23,15 @@ const SAVED_OTHERWISE = [
 ];
 
 describe.each([
-  ['GPX', gpxText()],
-  ['TCX', tcxText()],
+  ['GPX', withAccents(gpxText())],
+  ['TCX', withAccents(tcxText())],
 ])('a %s run', (_, text) => {
   test('has totals and best efforts, and no position', async () => {
     const legs = await read(text);
     expect(legs).toMatchObject([
       {
         sport: 'run',
-        device: 'Trail Watch',
+        device: 'Élan Läufer',
         startAt: '2027-01-05T07:00:00.000Z',
         durationS: 1800,
         distanceM: 5400,
@@ -40,6 +46,10 @@ describe.each([
 
   test.each(SAVED_OTHERWISE)('reads the same with %s', async (_how, save) => {
     expect(await read(save(text))).toEqual(await read(text));
+  });
+
+  test('is refused when it is not in the encoding that it declares', async () => {
+    await expect(read(Buffer.from(text, 'latin1'))).rejects.toThrow('fileEncoding');
   });
 
   test('is refused when cut short', async () => {

@@ -133,7 +133,10 @@ export default {
     fileEmpty: 'Diese Datei ist leer. Exportiere sie noch einmal.',
     fileDamaged: 'Diese Datei ist beschädigt oder unvollständig. Exportiere sie noch einmal.',
     fileUnknown: 'Das ist keine FIT-, TCX- oder GPX-Datei.',
-    filePacked: 'Das ist ein Archiv. Entpacke es und wähle dann die Dateien darin.',
+    filePacked:
+      'Dieses Archiv enthält mehrere Dateien. Entpacke es und wähle dann die Aktivitäten darin.',
+    fileEncoding:
+      'Die Zeichenkodierung dieser Datei ist nicht lesbar. Speichere sie als UTF-8 oder exportiere sie erneut.',
     fileUnreadable:
       'Diese Datei ließ sich nicht öffnen. Liegt sie in der Cloud, lade sie zuerst herunter.',
     fileWithoutActivity:

@@ -125,7 +125,9 @@ export default {
     fileEmpty: 'This file is empty. Export it again.',
     fileDamaged: 'This file is damaged or incomplete. Export it again.',
     fileUnknown: 'This isn’t a FIT, TCX or GPX file.',
-    filePacked: 'This is an archive. Unpack it, then choose the files inside.',
+    filePacked: 'This archive holds several files. Unpack it, then choose the activities inside.',
+    fileEncoding:
+      'This file’s text is in an encoding that can’t be read. Save it as UTF-8, or export it again.',
     fileUnreadable: 'This file couldn’t be opened. If it is in cloud storage, download it first.',
     fileWithoutActivity:
       'This file holds no recorded activity. It may be a route or a planned workout.',

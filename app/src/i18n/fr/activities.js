@@ -135,7 +135,9 @@ export default {
     fileDamaged: 'Ce fichier est endommagé ou incomplet. Exportez-le à nouveau.',
     fileUnknown: 'Ce n’est pas un fichier FIT, TCX ou GPX.',
     filePacked:
-      'C’est une archive. Décompressez-la, puis choisissez les fichiers qu’elle contient.',
+      'Cette archive contient plusieurs fichiers. Décompressez-la, puis choisissez les activités.',
+    fileEncoding:
+      'L’encodage du texte de ce fichier est illisible. Enregistrez-le en UTF-8 ou exportez-le à nouveau.',
     fileUnreadable:
       'Impossible d’ouvrir ce fichier. S’il est stocké en ligne, téléchargez-le d’abord.',
     fileWithoutActivity:

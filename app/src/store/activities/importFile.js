@@ -19,7 +19,7 @@ import { saveSources } from './sources.js';
 export const importFile =
   (file, { sport, onProgress } = {}) =>
   async (dispatch, getState) => {
-    checkFileSize(file.size);
+    checkFileSize(file.size, file.name);
     const bytes = await file.read().catch(() => {
       throw new Refusal('fileUnreadable');
     });
