@@ -2,13 +2,13 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Touchable } from '../components/ui/index.js';
 import { pickedValue, pickerProps } from './pickerValues.js';
 
-const JAVA_MONDAY = 2;
+const MONDAY = 1;
 
 export function DatePicker({ label, onChange, children, ...field }) {
   const open = () =>
     DateTimePickerAndroid.open({
       ...pickerProps(field),
-      firstDayOfWeek: JAVA_MONDAY,
+      firstDayOfWeek: MONDAY,
       onValueChange: (_event, instant) => onChange(pickedValue(field.mode, instant)),
     });
   return (

@@ -28,6 +28,11 @@ test('offers the whole of the first and last day, and gives a plain date', async
   expect(onChange.mock.calls).toEqual([['2027-06-06']]);
 });
 
+test('weeks start on Monday, counted from Sunday as 0', async () => {
+  await pick({ mode: 'date', value: '2027-05-09' }, { action: 'dismissedAction' });
+  expect(openAndroidPicker.mock.lastCall[0].firstDayOfWeek).toBe(1);
+});
+
 test('gives a time as hours and minutes', async () => {
   await pick(
     { mode: 'time', value: '07:00' },
