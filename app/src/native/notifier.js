@@ -44,7 +44,7 @@ function listenForTaps() {
 export const createNotifier = () => ({
   /** Shows at once what is due already. `channel` is its switch in Android's settings. */
   async schedule(id, at, title, body, channel) {
-    const channelId = await notifee.createChannel(channel);
+    const channelId = await notifee.createChannel({ ...channel, sound: 'default' });
     const notification = {
       id,
       title: asText(title),

@@ -44,6 +44,15 @@ test('what is still to come waits for its time, and what is due shows at once', 
   expect([...centre.showing.keys()]).toEqual(['now']);
 });
 
+test('a reminder makes a sound, which Android takes from the channel', async () => {
+  await real.schedule('run', inHours(1), 'Easy run', '30 min', CHANNEL);
+  const { sound } = Platform.select({
+    ios: centre.waiting.get('run').ios,
+    android: centre.channels.get(CHANNEL.id),
+  });
+  expect(sound).toBe('default');
+});
+
 test('text is never read as markup', async () => {
   await real.schedule('race', inHours(0), 'Race day', '<b>Sea & Summit', CHANNEL);
   expect(centre.showing.get('race').body).toBe(
