@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { shareSheet, viewShot } from '../../../test/fakes/modules/files.js';
 import { captureView, sharing } from './sharing.js';
 
@@ -11,6 +12,18 @@ test('shares a file under a name that is no path, from the app’s private cache
     filenames: ['Run-walk.fit'],
     useInternalStorage: true,
   });
+});
+
+test('Android gets a picture as a single file, to which it adds the extension', async () => {
+  shareSheet.open.mockResolvedValue({ success: true, message: 'OK' });
+  await sharing.shareFile({ name: 'week.png', type: 'image/png', base64: 'iVBOR' });
+  const url = 'data:image/png;base64,iVBOR';
+  expect(shareSheet.open.mock.lastCall[0]).toMatchObject(
+    Platform.select({
+      ios: { urls: [url], filenames: ['week.png'] },
+      android: { url, filename: 'week' },
+    }),
+  );
 });
 
 test('closing the share sheet is no error', async () => {
