@@ -13,7 +13,8 @@ export function Overlays({ children }) {
       <Toasts>
         <Dialogs>
           <BottomSheetModalProvider>
-            <Stack grow gap={0} aria-hidden={modalCount > 0}>
+            {/* A phone would make this view only while it is hidden, and move every screen into it. */}
+            <Stack grow gap={0} collapsable={false} aria-hidden={modalCount > 0}>
               {children}
             </Stack>
           </BottomSheetModalProvider>
