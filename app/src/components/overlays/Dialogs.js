@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { RADIUS, themedStyles } from '../../theme/index.js';
 import { Button } from '../ui/Button.js';
 import { Stack } from '../ui/Stack.js';
@@ -43,7 +43,6 @@ function Dialog({ title, message, confirmLabel, cancelLabel, danger, choices, on
 export function Dialogs({ children }) {
   const [question, setQuestion] = useState(null);
   const confirm = useCallback(async options => {
-    Keyboard.dismiss();
     const answer = await new Promise(onAnswer => setQuestion({ ...options, onAnswer }));
     setQuestion(null);
     return answer;

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { createContext, useContext, useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DarkTheme, GUTTER, PALETTES, RADIUS } from '../../theme/index.js';
 import { Button } from '../ui/Button.js';
@@ -25,6 +25,8 @@ function Toast({ toast, setToast, lift }) {
   const Icon = isError ? CircleAlert : CircleCheck;
 
   useEffect(() => {
+    // The keyboard would cover the reason why a form wasn't saved.
+    if (toast.isError) Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), SHOWN_MS);
     return () => clearTimeout(timer);

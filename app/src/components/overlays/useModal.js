@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useToast } from './Toasts.js';
 
 export const ModalCountContext = createContext(null);
@@ -14,7 +14,8 @@ export function useModal(onClose) {
   });
 
   useEffect(() => {
-    // An earlier toast would cover the fields of a short sheet.
+    // The keyboard or an earlier toast would cover a short sheet.
+    Keyboard.dismiss();
     toast(null);
     setModalCount(count => count + 1);
     const back =
