@@ -71,6 +71,13 @@ module.exports = {
             ].map(property => ({ object: 'Intl', property })),
           ].map(rule => ({ ...rule, message: missingOnHermes })),
         ],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
+            message: 'VoiceOver can adjust only accessibilityRole="adjustable".',
+          },
+        ],
         'i18next/no-literal-string': [
           'error',
           {

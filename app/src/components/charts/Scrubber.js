@@ -32,7 +32,7 @@ export function Scrubber({ label, count, selected, valueText, indexAt, onSelect,
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={count - 1}

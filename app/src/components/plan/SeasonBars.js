@@ -45,7 +45,7 @@ export function SeasonBars({ weeks, week, position, onChange }) {
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={t('training.plan.season')}
           aria-valuemin={0}
           aria-valuemax={weeks.length - 1}
