@@ -50,5 +50,9 @@ test('the store build takes an athlete from sign-in to a finished session', asyn
   for (const name of ['Plan', 'Activities', 'Profile']) await press(name, 'tab');
   await press(/^Settings/);
   expect(screen.getByLabelText('Session reminders')).toBeTruthy();
+
+  await screen.unmountAsync();
+  await openApp();
+  expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeTruthy();
   expect(recordError).not.toHaveBeenCalled();
 });

@@ -8,6 +8,7 @@ import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen.js';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen.js';
 import { selectIsNewUser, selectUser } from '../store/account/selectors.js';
 import { selectIsRestoring } from '../store/sync/index.js';
+import { selectPlans } from '../store/training/index.js';
 import { useColors } from '../theme/index.js';
 import { MainTabs } from './MainTabs.js';
 
@@ -29,13 +30,16 @@ function selectScreens(state) {
   return selectIsRestoring(state) ? RESTORING : SIGNED_IN;
 }
 
+// Android can make the screens anew over a running store, as when the text size changes.
+const selectIsFirstVisit = state => selectIsNewUser(state) && selectPlans(state).length === 0;
+
 export function RootNavigator() {
   const screens = useSelector(selectScreens);
-  const isNewUser = useSelector(selectIsNewUser);
+  const isFirstVisit = useSelector(selectIsFirstVisit);
   return (
     <NavigationContainer
       theme={navigationTheme(useColors())}
-      initialState={isNewUser ? FIRST_VISIT : undefined}
+      initialState={isFirstVisit ? FIRST_VISIT : undefined}
       documentTitle={{ enabled: false }}
     >
       <Overlays>
