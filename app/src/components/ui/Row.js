@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { GUTTER, useColors } from '../../theme/index.js';
 import { IconTile } from './IconTile.js';
 import { Stack } from './Stack.js';
@@ -46,10 +46,19 @@ export function Row({
   );
 }
 
+/** A tap anywhere on the row flips the switch; a screen reader meets only the switch. */
 export function SwitchRow({ value, onChange, disabled, ...row }) {
   const colors = useColors();
   return (
     <Row tone={disabled ? 'second' : 'main'} {...row}>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={StyleSheet.absoluteFill}
+      />
       <Switch
         accessibilityLabel={row.title}
         value={value}
