@@ -31,6 +31,7 @@ const recipe = z.looseObject({
   level: z.enum(LEVELS),
   raceZones: z.partialRecord(z.enum(ENDURANCE_SPORTS), z.enum(ZONES)),
   pool: z.enum(Object.keys(POOL_LENGTHS_M)).optional(),
+  cssMps: z.number().positive().optional(),
   runS: seconds.optional(),
 });
 

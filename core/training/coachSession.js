@@ -8,6 +8,7 @@ import {
   sportSeconds,
   swapWorkoutSport,
 } from '../workouts/index.js';
+import { atTestedPace, testedCssMps, withinReach } from './swims.js';
 import { hindranceOn } from './timeOff.js';
 
 // Building workouts is most of the work of deriving a season, and few change from tap to tap.
@@ -49,16 +50,25 @@ function afterTimeOff({ shares }, { coached, excused }, soFar) {
   };
 }
 
-/** `{coached, adjustment?, excused?}`: the session that the coach now asks for, and why. */
-export function coachSession(context, { prescribed, mark, date }, lengthS, soFar) {
+function beforeTimeOff(context, { prescribed, date }, lengthS, soFar) {
+  const cssMps = testedCssMps(context.swimTests, date);
   const limitS = context.mostRunS(prescribed, date, soFar.runs);
   const safe = limitWorkoutRun(prescribed, limitS);
-  const coached = limitWorkoutRun(resized(safe, lengthS), limitS);
+  const coached = limitWorkoutRun(resized(atTestedPace(safe, cssMps), lengthS), limitS);
+  const lesson = withinReach(coached, soFar.swimM, cssMps);
+  if (lesson !== coached) return { coached: lesson, adjustment: 'stillLearning' };
+
   const isHeldBack = safe !== prescribed && sportSeconds(coached, 'run') >= limitS;
   const change = Math.sign(coached.plannedDurationS - prescribed.plannedDurationS);
   const adjustment = isHeldBack ? 'runLimit' : ['lighter', undefined, 'longer'][change + 1];
+  return { coached, adjustment };
+}
 
-  const possible = aroundTimeOff(context, date, coached) ?? { coached, adjustment };
+/** `{coached, adjustment?, excused?}`: the session that the coach now asks for, and why. */
+export function coachSession(context, slot, lengthS, soFar) {
+  const { mark, date } = slot;
+  const usual = beforeTimeOff(context, slot, lengthS, soFar);
+  const possible = aroundTimeOff(context, date, usual.coached) ?? usual;
   const asked = afterTimeOff(context, possible, soFar) ?? possible;
   // What was marked done stays as it was when the athlete did it.
   return mark.status === 'done' ? { coached: mark.session, adjustment: asked.adjustment } : asked;

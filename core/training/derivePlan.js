@@ -34,7 +34,7 @@ function unfollowed(slot) {
  * A plan as the athlete lives it: its sessions adapted, moved and settled, and the volume of each
  * followed week before and after its factor.
  *
- * @param facts `{plan, sessions, marks, periods, adaptations, timeOff, activities, today}`
+ * @param facts `{plan, sessions, marks, periods, adaptations, timeOff, swimTests, activities, today}`
  */
 export function derivePlan(facts) {
   const { periods } = facts;

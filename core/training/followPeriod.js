@@ -6,6 +6,7 @@ import { comebackShares } from './comeback.js';
 import { liveWeek } from './liveWeek.js';
 import { NO_PROGRESS } from './progression.js';
 import { runLimits } from './runLimits.js';
+import { openingSwimM } from './swims.js';
 import { absenceOf, blocksSport } from './timeOff.js';
 
 const NONE = [];
@@ -13,11 +14,12 @@ const NONE = [];
 const livedWeeksOf = memoize(_prescription => new Map(), { cache: new WeakMap() });
 
 /** All that `liveWeek` reads. A tap changes it for one week, and seldom for those that follow. */
-function inputsOf({ plan, timeOff, today, shares, slotCount }, week, carried) {
+function inputsOf({ plan, timeOff, swimTests, today, shares, slotCount }, week, carried) {
   const inputs = [
     carried,
     plan,
     timeOff,
+    swimTests,
     slotCount,
     week.adaptation,
     ...week.slots.map(s => s.mark),
@@ -56,7 +58,7 @@ function weeksOf({ plan, adaptations, activities }, { from, to }, slots) {
  * on the one before it, and each run on those that were done.
  */
 export function followPeriod(facts, period, slots) {
-  const { plan, timeOff, today } = facts;
+  const { plan, timeOff, swimTests, today } = facts;
   const absences = timeOff.map(record => absenceOf(record, timeOff));
   const { openingRun, mostRunS } = runLimits(
     slots.map(slot => slot.prescribed),
@@ -65,6 +67,7 @@ export function followPeriod(facts, period, slots) {
   const context = {
     plan,
     timeOff,
+    swimTests,
     today,
     mostRunS,
     slotCount: slots.length,
@@ -73,7 +76,7 @@ export function followPeriod(facts, period, slots) {
   };
 
   const known = livedWeeksOf(facts.sessions);
-  let carried = { progress: NO_PROGRESS, runs: [openingRun], owedS: 0 };
+  let carried = { progress: NO_PROGRESS, runs: [openingRun], swimM: openingSwimM(plan), owedS: 0 };
   return weeksOf(facts, period, slots).map(week => {
     const key = `${period.from}/${week.monday}`;
     const inputs = inputsOf(context, week, carried);

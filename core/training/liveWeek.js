@@ -7,6 +7,7 @@ import { plannedSession, settleDay } from './outcome.js';
 import { progressAfter } from './progression.js';
 import { longestRunOn, recentRuns } from './runLimits.js';
 import { sizeWeek } from './sizeWeek.js';
+import { swimMAfter } from './swims.js';
 
 function liveDay(context, { date, slots, activities }, { lengths, scale }, soFar) {
   const planned = slots.map(slot => {
@@ -17,6 +18,7 @@ function liveDay(context, { date, slots, activities }, { lengths, scale }, soFar
   });
   const sessions = settleDay(planned, activities, context.today);
   soFar.runs.push(longestRunOn(date, sessions, activities));
+  soFar.swimM = swimMAfter(soFar.swimM, sessions);
   return sessions;
 }
 
@@ -39,12 +41,12 @@ function interruptionOf({ monday }, fullStops) {
 
 /**
  * One week's sessions. `carried` is all that the weeks before hand on: the volume's `progress`,
- * the recent `runs`, and `owedS`, what rounding has left over of a comeback.
+ * the recent `runs`, a learner's longest `swimM`, and `owedS`, what rounding left of a comeback.
  */
 export function liveWeek(context, week, carried) {
   const { monday, adaptation } = week;
   const size = sizeWeek(context, week, carried);
-  const soFar = { runs: [...carried.runs], owedS: carried.owedS };
+  const soFar = { runs: [...carried.runs], swimM: carried.swimM, owedS: carried.owedS };
   const sessions = week.days.flatMap(day => liveDay(context, day, size, soFar));
   const progress = progressAfter(week, carried.progress, {
     volumeS: askedVolumeS(size.lengths, sessions),
@@ -55,6 +57,6 @@ export function liveWeek(context, week, carried) {
     sessions,
     beforeS: size.beforeS,
     afterS: size.afterS,
-    carried: { progress, runs: recentRuns(soFar.runs, addDays(monday, 7)), owedS: soFar.owedS },
+    carried: { ...soFar, progress, runs: recentRuns(soFar.runs, addDays(monday, 7)) },
   };
 }

@@ -3,6 +3,7 @@ export {
   floorToStepS,
   MIN_SESSION_S,
   roundToStepS,
+  SAFE_SWIM_M,
   sessionCapS,
 } from './limits.js';
 export { blockSeconds, sessionDistanceM, sportSeconds } from './measures.js';
@@ -14,3 +15,4 @@ export {
   swapWorkoutSport,
 } from './reshape.js';
 export { sampleWorkouts } from './samples.js';
+export { learnersSwim, paceSwim, unbrokenM } from './swimmer.js';

@@ -6,10 +6,10 @@ const SECONDS_PER_100_OFF_CSS = { Z1: 20, Z2: 11, Z3: 5, Z4: 0, Z5: -4, Z6: -8 }
 const DRILL_SLOWNESS = 1.15;
 const ANY_DATE = '2000-01-01';
 
-function measurePool(name, level) {
+function measurePool(name, cssMps) {
   const lengthM = POOL_LENGTHS_M[name];
   const unitM = name.endsWith('yd') ? YARD_M : 1;
-  const cssSPer100 = 100 / thresholdsOn([], ANY_DATE, { level }).cssMps;
+  const cssSPer100 = 100 / cssMps;
   return {
     /** A distance in this pool's unit, as the metres of whole lengths. */
     metres: distance => Math.ceil((distance * unitM) / lengthM - 1e-9) * lengthM,
@@ -21,7 +21,9 @@ function measurePool(name, level) {
   };
 }
 
-const poolsOf = memoize(name => memoize(level => measurePool(name, level)));
+const poolsOf = memoize(name => memoize(cssMps => measurePool(name, cssMps)));
+const estimatedCssMps = memoize(level => thresholdsOn([], ANY_DATE, { level }).cssMps);
 
-/** Distances in a pool, and the time that a swimmer of a level is expected to take over them. */
-export const poolFor = ({ pool = '25m', level }) => poolsOf(pool)(level);
+/** Distances in a pool, and the time that they take at a tested speed, or else at a level's. */
+export const poolFor = ({ pool = '25m', level, cssMps = estimatedCssMps(level) }) =>
+  poolsOf(pool)(cssMps);

@@ -25,7 +25,7 @@ const allowedS = (session, durationS) =>
   clamp(roundToStepS(durationS), MIN_SESSION_S, sessionCapS(session));
 
 /** The session as the first of these workouts that fits and is no harder than `intensity`. */
-function rebuilt(session, workouts, { durationS, recipe, intensity, tight }) {
+export function rebuilt(session, workouts, { durationS, recipe, intensity, tight }) {
   const { test, ...place } = session;
   for (const workout of workouts.filter(Boolean)) {
     const fields = buildWorkout(workout, durationS, recipe, tight);

@@ -26,6 +26,8 @@ export default {
       longer: 'Passend zu deinem letzten Training verlängert. Geplant waren {{full}}.',
       runLimit: 'Gekürzt, damit sie auf deinen bisherigen Läufen aufbaut. Geplant waren {{full}}.',
       comeback: 'Locker, solange du wieder einsteigst. Geplant waren {{full}}.',
+      stillLearning:
+        'Baut auf deinen bisherigen Schwimmeinheiten auf. Tests und Freiwasser warten, bis du 400 m am Stück geschwommen bist.',
       oneLeg: 'Der Teil deines Koppeltrainings, der in deiner Auszeit möglich ist.',
     },
     excused: {

@@ -26,6 +26,8 @@ export default {
       longer: 'Up from {{full}} to follow your recent training.',
       runLimit: 'Down from {{full}}, so that it builds on the runs you have done.',
       comeback: 'Kept easy while you come back from time off. It was {{full}}.',
+      stillLearning:
+        'Builds on the swims you have done. Tests and open water wait until you have swum 400 m without stopping.',
       oneLeg: 'The part of your brick that is possible during your time off.',
     },
     excused: {

@@ -26,6 +26,8 @@ export default {
       longer: 'Allongée selon votre entraînement récent. Elle durait {{full}}.',
       runLimit: 'Raccourcie pour partir des sorties que vous avez faites. Elle durait {{full}}.',
       comeback: 'Facile, le temps de votre reprise. Elle durait {{full}}.',
+      stillLearning:
+        'Part des séances que vous avez nagées. Tests et eau libre attendront que vous ayez nagé 400 m sans arrêt.',
       oneLeg: 'La partie de votre enchaînement qui reste possible pendant votre pause.',
     },
     excused: {

@@ -2,10 +2,11 @@
 // recomputes one season however many there have been.
 import { createSelector } from '@reduxjs/toolkit';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { adaptationChangeId, addDays, derivePlan } from '@tercet/core';
+import { adaptationChangeId, addDays, derivePlan, newestTestsFirst } from '@tercet/core';
 import { isEqual, keyBy } from 'es-toolkit';
 import { selectActivitiesBetween } from '../activities/selectors.js';
 import { selectToday } from '../device/selectors.js';
+import { selectAll } from '../records/selectors.js';
 import {
   ofPlan,
   selectPeriods,
@@ -35,6 +36,12 @@ const selectTimeOffUntil = selectorByKey(date =>
   stableSelector([selectTimeOff], all => all.filter(record => record.startDate <= date)),
 );
 
+const selectSwimTestsUntil = selectorByKey(date =>
+  stableSelector([selectAll('test')], all =>
+    newestTestsFirst(all.filter(test => test.type === 'css' && test.date <= date)),
+  ),
+);
+
 function factsOf(state, plan) {
   const today = selectToday(state);
   const periods = selectPeriods(state, plan.id);
@@ -45,6 +52,7 @@ function factsOf(state, plan) {
     marks: selectMarks(state, plan.id),
     adaptations: selectAdaptations(state, plan.id),
     timeOff: selectTimeOffUntil(state, plan.raceDate),
+    swimTests: selectSwimTestsUntil(state, plan.raceDate),
     activities: selectActivitiesBetween(state, periods[0]?.from ?? plan.raceDate, plan.raceDate),
     // Time stops for a finished plan.
     today: today > plan.raceDate ? addDays(plan.raceDate, 1) : today,
