@@ -3,6 +3,7 @@ import { countBy, range, uniq } from 'es-toolkit';
 import { planFor } from '../../test/support/goals.js';
 import { minutesOf, trainingWeeks } from '../../test/support/planRules.js';
 import { daysBetween, weekdayOf } from '../calendar/index.js';
+import { longestS } from './summary.js';
 
 const inPeak = ({ sessions, phases }) =>
   sessions.filter(({ date }) => date >= phases[2].startDate && date <= phases[2].endDate);
@@ -52,6 +53,11 @@ test('race week shares its sessions between the sports, and doubles none in a da
   const last = sessions.filter(({ date }) => daysBetween(date, plan.raceDate) <= 6);
   expect(countBy(last, ({ sport }) => sport)).toEqual({ swim: 2, bike: 3, run: 2 });
   expect(uniq(last.map(({ date, sport }) => date + sport))).toHaveLength(last.length);
+});
+
+test('a beginner’s spare hours make no two-hour run before a 5 km', () => {
+  const goal = { type: 'run', raceDistanceM: 5000, level: 'beginner', sessionsPerWeek: 3 };
+  expect(longestS(planFor({ ...goal, weeklyHours: 5 }).sessions, 'run')).toBe(75 * 60);
 });
 
 test('a new runner’s first unbroken runs are the short ones', () => {

@@ -7,7 +7,7 @@ import { longestS } from './summary.js';
 import { testWorkoutFor } from './week/tests.js';
 
 // Below this share of a first-timer's longest session, the distance is out of safe reach.
-const READY_SHARE = 0.75;
+const READY_SHARE = 0.8;
 const BRIEF_PLAN_SHARE = 0.6;
 const NEARLY_A_YEAR_WEEKS = 46;
 const NOTABLE_CHANGE = 0.15;

@@ -20,7 +20,7 @@ const isRideOfBrick = ({ kind, sport }) => kind === 'leg' && sport === 'bike';
 /** The least warm-up and cool-down, in minutes. */
 function frameMinutes(workout, sessionS, tight) {
   if (isDemanding(workout)) return tight ? [8, 2] : [10, 5];
-  const shortS = (workout.kind === 'leg' ? 15 : 20) * MINUTE_S;
+  const shortS = (workout.kind === 'leg' ? 10 : 20) * MINUTE_S;
   if (tight || sessionS <= shortS) return [3, 2];
   return workout.sport === 'bike' && sessionS >= 60 * MINUTE_S ? [10, 5] : [5, 5];
 }

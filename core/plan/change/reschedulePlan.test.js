@@ -54,7 +54,7 @@ test('a triathlete chooses between rides that jump and lighter weeks', () => {
   const [same, lighter] = [withCount(before, 3), withCount(before, 3, { lighter: true })];
   expect(noticeOf(same, 'ridesJump')).toBeDefined();
   expect(longestS(same.sessions, 'bike')).toBeGreaterThan(4.5 * 3600);
-  expect(longestS(lighter.sessions, 'bike')).toBe(4 * 3600);
+  expect(longestS(lighter.sessions, 'bike')).toBe(3.75 * 3600);
   expect(noticeOf(lighter, 'ridesJump')).toBeUndefined();
   expect(noticeOf(withCount(before, 5), 'ridesJump')).toBeUndefined();
 });

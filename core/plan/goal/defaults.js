@@ -15,13 +15,15 @@ const USUAL_SESSIONS = {
 };
 
 /**
- * What such an athlete usually does, but no more than their hours fill: at half an hour each, or at
- * 40 minutes once a day has two.
+ * What such an athlete usually does, or more if their hours need it. It is never more than the hours
+ * fill: at half an hour each, or at 40 minutes once a day has two.
  */
-export function defaultSessionsPerWeek({ type, level, raceDistanceM, weeklyHours = Infinity }) {
+export function defaultSessionsPerWeek({ type, level, raceDistanceM, weeklyHours }) {
   const fewest =
     raceDistanceM >= RACE_DISTANCES_M[type]?.[2] ? FEWEST_FOR_A_LONG_RACE : SESSIONS_PER_WEEK.min;
-  const usual = Math.max(USUAL_SESSIONS[type]?.[level] ?? 0, fewest);
+  const sessionHours = type === 'run' || type === 'swim' ? 1 : 2;
+  const needed = Math.min(Math.floor(weeklyHours / sessionHours), TRAINING_DAYS);
+  const usual = Math.max(USUAL_SESSIONS[type]?.[level] ?? 0, fewest, needed);
   const filled = Math.floor(clamp(TRAINING_DAYS, weeklyHours * 1.5, weeklyHours * 2));
   return clamp(filled, SESSIONS_PER_WEEK.min, usual);
 }

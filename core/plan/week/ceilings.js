@@ -14,6 +14,7 @@ const COMFORTABLE_MINUTES = {
 };
 const LONGEST_RUN_OFF_S = 60 * MINUTE_S;
 const HARD_BRICK_RIDE_S = 65 * MINUTE_S;
+const MOST_OF_RACES_LONG = 1.5;
 const OTHER_RUNS_SHARE = 0.75;
 const BEGINNERS_OTHER_RUNS_S = 70 * MINUTE_S;
 const SHORT_RUN_S = 30 * MINUTE_S;
@@ -52,11 +53,18 @@ function otherRunS(plan, limitS) {
     : shareS;
 }
 
-export function comfortableS({ sport, role, runOff }, { plan, longS }, growthS) {
+/** Spare hours never turn a short race's long session into a long race's. */
+export function comfortableLongS(sport, { longS, recentS }, growthS) {
+  const usefulS = Math.max(longS[sport] * MOST_OF_RACES_LONG, sport === 'run' ? recentS.run : 0);
+  const usualS = COMFORTABLE_MINUTES[sport].long * MINUTE_S;
+  return floorToStepS(Math.min(clamp(usualS, longS[sport], usefulS), growthS[sport]));
+}
+
+function comfortableS({ sport, role, runOff }, athlete, growthS) {
   const usualS = (COMFORTABLE_MINUTES[sport][role] ?? Infinity) * MINUTE_S;
-  if (role === 'long') return Math.min(Math.max(usualS, longS[sport]), growthS[sport]);
+  if (role === 'long') return comfortableLongS(sport, athlete, growthS);
   if (runOff && role === 'quality') return Math.min(HARD_BRICK_RIDE_S, growthS.bike);
-  const shareS = sport === 'run' ? otherRunS(plan, growthS.run) : Infinity;
+  const shareS = sport === 'run' ? otherRunS(athlete.plan, growthS.run) : Infinity;
   return floorToStepS(Math.min(usualS, shareS, growthS[sport]));
 }
 

@@ -5,7 +5,7 @@ import { isGentle, isSettling } from '../goal/athlete.js';
 import { isKeyLongTurn } from './turns.js';
 
 // In Peak a rehearsal comes first, once so many days have passed since the last one like it.
-const DAYS_BETWEEN_REHEARSALS = { long: 10, other: 6 };
+const DAYS_BETWEEN_REHEARSALS = { long: 10, easy: 13, other: 6 };
 
 /** The part of the library that suits an athlete and their race, by sport and then by kind. */
 export const repertoireOf = ({ plan, raceZones }) =>
@@ -48,7 +48,7 @@ export function menuFor(season, week, slot, kind) {
     if (isAllowed && workout.phases.includes(phase)) menu.push(workout);
   }
   const dueSince =
-    week.monday + slot.index - DAYS_BETWEEN_REHEARSALS[kind === 'long' ? 'long' : 'other'];
+    week.monday + slot.index - (DAYS_BETWEEN_REHEARSALS[kind] ?? DAYS_BETWEEN_REHEARSALS.other);
   const isKeyLong = kind === 'long' && slot.sport !== 'swim' && topZone !== 'Z2';
   const turnOf = workout => {
     if (isKeyLong && workout.topZone === 'Z2' && !workout.rehearses) return week.monday + 7;

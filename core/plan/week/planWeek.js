@@ -4,7 +4,7 @@ import { MIN_SESSION_S } from '../../workouts/limits.js';
 import { SESSIONS_PER_WEEK } from '../limits.js';
 import { newSession } from '../records.js';
 import { addBrick } from './bricks.js';
-import { comfortableS, growthLimitsS } from './ceilings.js';
+import { comfortableLongS, growthLimitsS } from './ceilings.js';
 import { daysOfWeek } from './days.js';
 import { setEfforts } from './efforts.js';
 import { setLengths } from './lengths.js';
@@ -64,7 +64,7 @@ export function planWeek(season, week, volume, standing) {
   const sessions = sessionsOf(season, week, slots, draft.days);
   const limitsS = {
     run: draft.growthS.run,
-    bike: comfortableS({ sport: 'bike', role: 'long' }, athlete, draft.growthS),
+    bike: athlete.longS.bike ? comfortableLongS('bike', athlete, draft.growthS) : 0,
   };
   return { week, volume, standing, sessions, limitsS };
 }

@@ -83,7 +83,7 @@ export function setWishes(athlete, week, { slots, days, openS }) {
     if (slot.role === 'long') longTotalS += slot.wishS;
     else otherTotalS += slot.wishS;
   }
-  const leastShare = clamp(5 / slots.length, 0.45, 0.65);
+  const leastShare = clamp(4.5 / slots.length, 0.45, 0.65);
   const share = clamp((openS - longTotalS) / otherTotalS, leastShare, 1);
   for (const slot of slots) {
     // Quality sessions keep a useful length, except where a runner's long run needs the time.
