@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
+import { spawnSync } from 'node:child_process';
+import { existsSync, mkdtempSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, test } from 'node:test';
 import { parse } from '@bacons/xcode/json';
 import { LANGUAGES } from '@tercet/core';
-import { captures, filesLike, inApp, read, readJson, readPlist } from './project.js';
+import { OUTPUT, captures, filesLike, inApp, read, readJson, readPlist } from './project.js';
 
 const text = read('ios/Tercet.xcodeproj/project.pbxproj');
 const { objects, rootObject } = parse(text);
@@ -98,6 +99,16 @@ describe('the Xcode project', () => {
         assert.deepEqual(languages, new Set(LANGUAGES), `"${key}" lacks a language`);
       }
     }
+  });
+
+  test('archives only once the examples in config.json are replaced', () => {
+    const env = { ...process.env, SRCROOT: mkdtempSync(path.join(OUTPUT, 'ios-')) };
+    const exitCodes = ['https://api.tercet.example', 'https://api.tercet.test'].map(api => {
+      writeFileSync(path.join(OUTPUT, 'config.json'), JSON.stringify({ addresses: { api } }));
+      return spawnSync(inApp('ios/refuseExamples.sh'), { env }).status;
+    });
+    assert.deepEqual(exitCodes, [1, 0]);
+    assert.ok(all(app.buildPhases).some(phase => phase.shellScript?.includes('refuseExamples.sh')));
   });
 
   test('has the version of app.json', () => {
