@@ -33,6 +33,15 @@ describe('each native library is autolinked and has what it needs', () => {
   }
 });
 
+test('Reanimated supports this React Native and this Worklets', () => {
+  const { dependencies } = readJson('package.json');
+  const minor = name => dependencies[name].replace(/\.\d+$/, '');
+  const { fabric } = readJson('../node_modules/react-native-reanimated/compatibility.json');
+  const supported = fabric[`${minor('react-native-reanimated')}.x`];
+  assert.ok(supported['react-native'].includes(minor('react-native')));
+  assert.ok(supported['react-native-worklets'].includes(`${minor('react-native-worklets')}.x`));
+});
+
 test('codegen accepts every library', () => {
   reactNative('codegen', '--platform', 'all', '--outputPath', OUTPUT);
   const generated = readdirSync(OUTPUT, { recursive: true }).join('\n');

@@ -8,6 +8,7 @@ export const FILES = {
   appDelegate: 'ios/Tercet/AppDelegate.swift',
   sceneDelegate: 'ios/Tercet/SceneDelegate.swift',
   bridgingHeader: 'ios/Tercet/Tercet-Bridging-Header.h',
+  privacy: 'ios/Tercet/PrivacyInfo.xcprivacy',
   xcconfig: 'ios/Settings.xcconfig',
   rootGradle: 'android/build.gradle',
   appGradle: 'android/app/build.gradle',
@@ -16,6 +17,8 @@ export const FILES = {
   locales: 'android/app/src/main/res/xml/locale_config.xml',
   notificationIcon: 'android/app/src/main/res/drawable/ic_notification.xml',
   babel: 'babel.config.cjs',
+  polyfills: 'src/native/polyfills.js',
+  providers: 'src/components/AppProviders.js',
 };
 
 const { google } = readJson('config.json');
@@ -41,13 +44,10 @@ const NEED_ONLY_LINKING = [
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
   '@react-native-healthkit/core',
-  'react-native-gesture-handler',
-  'react-native-get-random-values',
   'react-native-haptic-feedback',
   'react-native-keychain',
   'react-native-nitro-modules',
   'react-native-reanimated',
-  'react-native-safe-area-context',
   'react-native-svg',
   'react-native-view-shot',
 ];
@@ -93,7 +93,10 @@ export const NEEDS = {
   },
   'react-native-background-fetch': {
     info: ['UIBackgroundModes', '<string>fetch</string>', 'com.transistorsoft.fetch'],
+    privacy: ['NSPrivacyAccessedAPICategoryUserDefaults', 'CA92.1'],
   },
+  'react-native-gesture-handler': { providers: ['<GestureHandlerRootView>'] },
+  'react-native-get-random-values': { polyfills: ["import 'react-native-get-random-values'"] },
   'react-native-health-connect': {
     rootGradle: ['minSdkVersion = 26'],
     activity: ['HealthConnectPermissionDelegate.setPermissionDelegate(this)'],
@@ -105,11 +108,15 @@ export const NEEDS = {
       'android.intent.category.HEALTH_PERMISSIONS',
     ],
   },
-  'react-native-iap': { manifest: ['com.android.vending.BILLING'] },
+  'react-native-iap': {
+    manifest: ['com.android.vending.BILLING'],
+    info: ['UISceneDelegateClassName'],
+  },
   'react-native-image-picker': {
     // It links the camera's API, and the App Store wants a text for that even if it goes unused.
     info: ['NSPhotoLibraryUsageDescription', 'NSCameraUsageDescription'],
     appGradle: ['androidx.activity:activity:'],
+    manifest: ['photopicker_activity:0:required'],
   },
   'react-native-localize': {
     info: LANGUAGES.map(language => `<string>${language}</string>`),
@@ -117,6 +124,7 @@ export const NEEDS = {
     locales: LANGUAGES.map(language => `android:name="${language}"`),
   },
   'react-native-notify-kit': { notificationIcon: ['<vector'] },
+  'react-native-safe-area-context': { providers: ['<SafeAreaProvider'] },
   'react-native-screens': { activity: ['fragmentFactory = RNScreensFragmentFactory()'] },
   'react-native-share': { info: ['NSPhotoLibraryAddUsageDescription'] },
   'react-native-worklets': { babel: ["'react-native-worklets/plugin']"] },

@@ -80,5 +80,19 @@
                 android:name="android.appwidget.provider"
                 android:resource="@xml/today_widget" />
         </receiver>
+
+        <!-- Has Play services install the photo picker on phones that came without it. -->
+        <service
+            android:name="com.google.android.gms.metadata.ModuleDependencies"
+            android:enabled="false"
+            android:exported="false"
+            tools:ignore="MissingClass">
+            <intent-filter>
+                <action android:name="com.google.android.gms.metadata.MODULE_DEPENDENCIES" />
+            </intent-filter>
+            <meta-data
+                android:name="photopicker_activity:0:required"
+                android:value="" />
+        </service>
     </application>
 </manifest>
