@@ -51,6 +51,8 @@ const anything = new Proxy(function () {}, {
 export function defineOnBareEngine(code, sources, needsNativeCode) {
   const context = vm.createContext({
     ...pick(globalThis, PROVIDED),
+    // Shared, so that a date handed in passes a library's `instanceof`.
+    Date,
     crypto: { getRandomValues },
     navigator: { product: 'ReactNative' },
   });
