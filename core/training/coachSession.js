@@ -51,8 +51,13 @@ function afterTimeOff({ shares }, { coached, excused }, soFar) {
 }
 
 function beforeTimeOff(context, { prescribed, date }, lengthS, soFar) {
-  const cssMps = testedCssMps(context.swimTests, date);
+  if (!lengthS) return { coached: resized(prescribed, MIN_SESSION_S), excused: 'tuneUp' };
   const limitS = context.mostRunS(prescribed, date, soFar.runs);
+  if (prescribed.tuneUpId && sportSeconds(prescribed, 'run') > limitS) {
+    return { coached: prescribed, adjustment: 'unready' };
+  }
+
+  const cssMps = testedCssMps(context.swimTests, date);
   const safe = limitWorkoutRun(prescribed, limitS);
   const coached = limitWorkoutRun(resized(atTestedPace(safe, cssMps), lengthS), limitS);
   const lesson = withinReach(coached, soFar.swimM, cssMps);
@@ -68,7 +73,7 @@ function beforeTimeOff(context, { prescribed, date }, lengthS, soFar) {
 export function coachSession(context, slot, lengthS, soFar) {
   const { mark, date } = slot;
   const usual = beforeTimeOff(context, slot, lengthS, soFar);
-  const possible = aroundTimeOff(context, date, usual.coached) ?? usual;
+  const possible = usual.excused ? usual : (aroundTimeOff(context, date, usual.coached) ?? usual);
   const asked = afterTimeOff(context, possible, soFar) ?? possible;
   // What was marked done stays as it was when the athlete did it.
   return mark.status === 'done' ? { coached: mark.session, adjustment: asked.adjustment } : asked;

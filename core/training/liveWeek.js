@@ -26,7 +26,7 @@ function liveDay(context, { date, slots, activities }, { lengths, scale }, soFar
 function askedVolumeS(lengths, sessions) {
   const byId = keyBy(sessions, session => session.id);
   return sumBy([...lengths], ([id, lengthS]) => {
-    const isAsSized = !byId[id] || ['oneLeg', 'comeback'].includes(byId[id].adjustment);
+    const isAsSized = !lengthS || !byId[id] || ['oneLeg', 'comeback'].includes(byId[id].adjustment);
     return isAsSized ? lengthS : byId[id].coached.plannedDurationS;
   });
 }

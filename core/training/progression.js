@@ -19,10 +19,11 @@ export function baseVolumeS({ kind, prescribedS }, { levelS, scale, holds }) {
   return prescribedS + roundToStepS(prescribedS * (share - 1));
 }
 
-export function adaptedVolumeS({ kind }, { levelS }, baseS, factor) {
-  const mostS = kind === 'taper' ? baseS : Math.max(baseS, growthLimitS(levelS));
-  return Math.min(baseS + roundToStepS(baseS * (factor - 1)), mostS);
-}
+export const mostVolumeS = ({ kind }, { levelS }, baseS) =>
+  kind === 'taper' ? baseS : Math.max(baseS, growthLimitS(levelS));
+
+export const adaptedVolumeS = (week, progress, baseS, factor) =>
+  Math.min(baseS + roundToStepS(baseS * (factor - 1)), mostVolumeS(week, progress, baseS));
 
 export function progressAfter(week, progress, { volumeS, wasCut, isInterrupted, isComeback }) {
   const holds = wasCut || isComeback;

@@ -1,9 +1,9 @@
-import { sum, sumBy } from 'es-toolkit';
+import { sortBy, sum, sumBy } from 'es-toolkit';
 import { daysBetween, mondayOf } from '../calendar/index.js';
 import { dayLimitS } from '../plan/index.js';
 import { MIN_SESSION_S, sessionCapS, sportSeconds } from '../workouts/index.js';
 import { fitDurations } from './fitDurations.js';
-import { adaptedVolumeS, baseVolumeS } from './progression.js';
+import { adaptedVolumeS, baseVolumeS, mostVolumeS } from './progression.js';
 import { runOn } from './runLimits.js';
 
 /** In a week that has shrunk further than this, a test gives way to ordinary training. */
@@ -38,6 +38,17 @@ function leewayOf({ plan, mostRunS }, slots, runs, keepsTests) {
   });
 }
 
+/** A tune-up race can't shrink with its week, so the sessions nearest to it become rest: length 0. */
+function restingForTuneUp(slots, lengths, mostS) {
+  const race = slots.find(slot => slot.prescribed.tuneUpId);
+  if (!race) return lengths;
+  const fitted = [...lengths];
+  for (const slot of sortBy(slots, [({ date }) => Math.abs(daysBetween(race.date, date))])) {
+    if (slot !== race && sum(fitted) > mostS) fitted[slots.indexOf(slot)] = 0;
+  }
+  return fitted;
+}
+
 /** Each session's length in a week, and the week's volume before and after its factor. */
 export function sizeWeek(context, week, { progress, runs }) {
   const { adaptation } = week;
@@ -54,9 +65,10 @@ export function sizeWeek(context, week, { progress, runs }) {
   // Time that runs lose to their limit goes to no other session.
   const heldBackS = week.prescribedS - sumBy(leeway, each => each.durationS);
   const mostS = Math.max(baseS, week.prescribedS) - heldBackS;
-  const before = fitDurations(leeway, Math.min(baseS, mostS));
-  const adaptedS = adaptedVolumeS(week, progress, sum(before), factor);
-  const after = fitDurations(leeway, adaptedS);
+  const fit = totalS =>
+    restingForTuneUp(slots, fitDurations(leeway, totalS), mostVolumeS(week, progress, baseS));
+  const before = fit(Math.min(baseS, mostS));
+  const after = fit(adaptedVolumeS(week, progress, sum(before), factor));
 
   const lengths = adaptation?.keepOriginal ? before : after;
   return {

@@ -10,12 +10,13 @@ import {
   sportsOfSession,
   weekdayOf,
 } from '@tercet/core';
-import { groupBy, sumBy, windowed } from 'es-toolkit';
+import { difference, groupBy, sumBy, windowed } from 'es-toolkit';
 
 const CAPS_S = { swim: 7200, bike: 21_600, run: 10_800 };
 const STEP_S = 300;
 
 const totalS = sessions => sumBy(sessions, session => session.plannedDurationS);
+const askedS = sessions => totalS(sessions.filter(s => !s.excused).map(s => s.coached));
 const grown = seconds => Math.max(1.1 * seconds, seconds + STEP_S) + 1;
 const isTouchedByTimeOff = s => s.excused || ['comeback', 'oneLeg'].includes(s.adjustment);
 
@@ -60,6 +61,7 @@ export const RULES = {
     confirmedWeeks,
   }) {
     const byWeek = groupBy(sessions, s => mondayOf(s.date));
+    const byPrescribedWeek = groupBy(sessions, s => mondayOf(s.prescribed.date));
     const isNearTimeOff = monday =>
       timeOff.some(
         off => off.startDate <= addDays(monday, 6) && addDays(off.endDate ?? monday, 14) >= monday,
@@ -69,10 +71,14 @@ export const RULES = {
       if (confirmedWeeks.has(monday)) levelS = Infinity;
       if (kind !== 'loading' || confirmedWeeks.has(monday)) return false;
       const own = byWeek[monday] ?? [];
-      const askedS = totalS(own.filter(s => !s.excused).map(s => s.coached));
-      const isTooBig = monday >= mondayOf(today) && askedS > grown(levelS);
+      const raceS = askedS(own.filter(s => s.tuneUpId));
+      const isTooBig = monday >= mondayOf(today) && askedS(own) > Math.max(grown(levelS), raceS);
+      // A session done a day early, in the week before, doesn't make its own week a light one. It
+      // is rounded anew where it lands.
+      const movedOut = difference(byPrescribedWeek[monday] ?? [], own);
+      const wholeS = askedS([...own, ...movedOut]) + STEP_S * movedOut.length;
       // A week with time off may have been a whole one for the sports that went on.
-      levelS = isNearTimeOff(monday) || own.some(isTouchedByTimeOff) ? grown(levelS) : askedS;
+      levelS = isNearTimeOff(monday) || own.some(isTouchedByTimeOff) ? grown(levelS) : wholeS;
       return isTooBig;
     });
   },

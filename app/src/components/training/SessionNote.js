@@ -12,6 +12,7 @@ export function SessionNote({ session }) {
     const duration = format.duration(session.doneS).text;
     return <Notice tone="success" message={t('training.actions.doneIn', { duration })} />;
   }
+  if (excused === 'tuneUp') return <Notice message={t('training.excused.tuneUpNote')} />;
   if (excused) return <Notice message={t('training.excused.note')} />;
   if (!adjustment || status !== 'planned') return null;
 

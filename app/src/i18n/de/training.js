@@ -29,6 +29,8 @@ export default {
       stillLearning:
         'Baut auf deinen bisherigen Schwimmeinheiten auf. Tests und Freiwasser warten, bis du 400 m am Stück geschwommen bist.',
       oneLeg: 'Der Teil deines Koppeltrainings, der in deiner Auszeit möglich ist.',
+      unready:
+        'In diesem Wettkampf läufst du länger als zuletzt im Training. Geh einen Teil der Strecke oder entferne ihn aus dem Plan.',
     },
     excused: {
       illness: 'Krank',
@@ -36,6 +38,9 @@ export default {
       travel: 'Reise',
       break: 'Pause',
       comeback: 'Ruhe',
+      tuneUp: 'Ruhe',
+      tuneUpNote:
+        'Diese Einheit macht Platz für deinen Testwettkampf. Sie zählt weder als geplant noch als verpasst.',
       note: 'Diese Einheit entfällt wegen deiner Auszeit. Sie zählt weder als geplant noch als verpasst.',
     },
     actualTime: {

@@ -29,6 +29,8 @@ export default {
       stillLearning:
         'Builds on the swims you have done. Tests and open water wait until you have swum 400 m without stopping.',
       oneLeg: 'The part of your brick that is possible during your time off.',
+      unready:
+        'This race has more running than your recent runs prepare for. Walk part of it, or remove it under Tune-up races.',
     },
     excused: {
       illness: 'Ill',
@@ -36,6 +38,9 @@ export default {
       travel: 'Away',
       break: 'Break',
       comeback: 'Rest',
+      tuneUp: 'Rest',
+      tuneUpNote:
+        'This session gives way to your tune-up race. It counts as neither planned nor missed.',
       note: 'This session is set aside for your time off. It counts as neither planned nor missed.',
     },
     actualTime: {

@@ -29,6 +29,8 @@ export default {
       stillLearning:
         'Part des séances que vous avez nagées. Tests et eau libre attendront que vous ayez nagé 400 m sans arrêt.',
       oneLeg: 'La partie de votre enchaînement qui reste possible pendant votre pause.',
+      unready:
+        'Cette course dépasse vos sorties récentes à pied. Marchez-en une partie, ou retirez-la du plan.',
     },
     excused: {
       illness: 'Maladie',
@@ -36,6 +38,9 @@ export default {
       travel: 'Voyage',
       break: 'Coupure',
       comeback: 'Repos',
+      tuneUp: 'Repos',
+      tuneUpNote:
+        'Cette séance laisse la place à votre course de préparation. Elle ne compte ni comme prévue ni comme manquée.',
       note: 'Cette séance est mise de côté pour votre pause. Elle ne compte ni comme prévue ni comme manquée.',
     },
     actualTime: {

@@ -2,8 +2,10 @@ import { addDays } from '@tercet/core';
 import { startTraining } from '../../../../test/support/training.js';
 import {
   acknowledgeChange,
+  applyScheduleChange,
   keepOriginalWeek,
   markDone,
+  previewScheduleChange,
   selectPlanChanges,
   selectUnreadChange,
   selectWeek,
@@ -110,4 +112,21 @@ test('after missed long runs, the next builds on those that were done, and says 
   ).toMatchObject({
     figures: { runDate: next.date, afterS: next.plannedDurationS },
   });
+});
+
+test('in a shrunken week, sessions give way to a tune-up race, which carries a caution', async () => {
+  await phone.close();
+  phone = await startTraining({ weeklyHours: 4, sessionsPerWeek: 8 });
+  const tuneUps = [{ id: '10k', type: 'run', raceDistanceM: 10_000, date: addDays(week(14), 5) }];
+  await phone.dispatch(applyScheduleChange(phone.dispatch(previewScheduleChange({ tuneUps }))));
+  await phone.trainUntil(week(14), () => false);
+
+  const race = phone.sessions().find(session => session.tuneUpId);
+  expect(race).toMatchObject({
+    status: 'planned',
+    coached: race.prescribed,
+    adjustment: 'unready',
+  });
+  expect(phone.sessions().filter(session => session.excused === 'tuneUp')).not.toEqual([]);
+  expect(volumeS(14)).toBeLessThanOrEqual(1.1 * volumeS(13));
 });
