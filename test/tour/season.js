@@ -1,0 +1,33 @@
+import { addDays } from '@tercet/core';
+import { groupBy } from 'es-toolkit';
+
+export async function season({ app, signInSample, press, choose, visit, stop }) {
+  await signInSample();
+  const [{ raceDate }] = await app.records('plan');
+  const days = Object.values(groupBy(await app.records('session'), session => session.date));
+  const [double] = days.find(([{ date }, second]) => second && date > '2027-01-12');
+
+  async function wake(date, name) {
+    await app.setClock(`${date}T08:00`);
+    await visit(name, 'Today');
+  }
+
+  await wake(double.date, 'Today, two sessions');
+  await wake('2027-01-18', 'Today, rest day');
+  await wake('2027-01-21', 'Today, after a silence');
+  await press('training.timeOff.reasons.injury');
+  await stop('Time off');
+  await choose('training.timeOff.reasons.illness');
+  await press('training.timeOff.openEnded', 'switch');
+  await press('training.timeOff.save');
+  await stop('Today, time off');
+  await visit('Plan, time off', 'Plan');
+  await app.show('Today');
+  await press('training.timeOff.back');
+  await stop('Today, coming back');
+  await wake(raceDate, 'Today, race day');
+  await visit('Plan, race week', 'Plan');
+  await wake(addDays(raceDate, 1), 'Today, after the race');
+  await visit('Plan, completed', 'Plan');
+  await visit('Plans, completed', 'Profile', 'Plans');
+}
