@@ -1,15 +1,24 @@
 import { memoize } from 'es-toolkit';
 import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { PALETTES } from './tokens.js';
 
 export * from './tokens.js';
 
+/** The narrowest screen, at the usual text size, on which words fit side by side. */
+const ROOMY_WIDTH = 280;
+
 const ThemeContext = createContext(PALETTES.light);
+const LargeTextContext = createContext(false);
 
 export function SystemTheme({ children }) {
   const palette = useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
-  return <ThemeContext value={palette}>{children}</ThemeContext>;
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    <ThemeContext value={palette}>
+      <LargeTextContext value={width / fontScale < ROOMY_WIDTH}>{children}</LargeTextContext>
+    </ThemeContext>
+  );
 }
 
 /** For what is dark in both themes: Welcome, the hero cards, the tab bar. */
@@ -18,6 +27,9 @@ export function DarkTheme({ children }) {
 }
 
 export const useColors = () => useContext(ThemeContext);
+
+/** Text this large needs the whole width: ornaments give way, and columns become rows. */
+export const useIsTextLarge = () => useContext(LargeTextContext);
 
 /** `const useStyles = themedStyles(colors => ({…}))` makes one StyleSheet for each palette. */
 export function themedStyles(describe) {

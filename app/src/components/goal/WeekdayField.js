@@ -16,7 +16,7 @@ export function WeekdayField({ label, allowed = WEEKDAYS, ...chips }) {
   }));
   return (
     <Field label={label}>
-      <Chips fill label={label} options={options} {...chips} />
+      <Chips fill even label={label} options={options} {...chips} />
     </Field>
   );
 }

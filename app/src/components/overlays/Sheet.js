@@ -1,12 +1,12 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useContext, useEffect, useRef } from 'react';
+import { Fragment, useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../hooks/useServices.js';
-import { GUTTER, RADIUS, themedStyles } from '../../theme/index.js';
+import { DarkTheme, GUTTER, PALETTES, RADIUS, themedStyles } from '../../theme/index.js';
 import { IconButton } from '../ui/IconButton.js';
 import { Stack } from '../ui/Stack.js';
 import { Text } from '../ui/Text.js';
@@ -14,6 +14,7 @@ import { InputContext } from '../ui/TextField.js';
 import { useModal } from './useModal.js';
 
 const MOTION = { duration: 220 };
+const DARK_BACKGROUND = { backgroundColor: PALETTES.dark.card };
 
 // The library's own labels are English only, and the close button already serves a screen reader.
 const UNLABELLED = {
@@ -26,7 +27,7 @@ const UNLABELLED = {
 const Backdrop = props => (
   <BottomSheetBackdrop {...props} {...UNLABELLED} appearsOnIndex={0} disappearsOnIndex={-1} />
 );
-const Background = ({ style }) => <View style={[style, useStyles().background]} />;
+const Background = ({ style }) => <View style={[useStyles().background, style]} />;
 const Handle = () => <View style={useStyles().handle} />;
 
 function Content({ title, label, onClose, children }) {
@@ -56,7 +57,8 @@ function Content({ title, label, onClose, children }) {
 }
 
 /** Open for as long as it is mounted: `{moving && <Sheet title={…} onClose={…}>…</Sheet>}`. */
-export function Sheet(props) {
+export function Sheet({ dark, ...props }) {
+  const Theme = dark ? DarkTheme : Fragment;
   const sheet = useRef(null);
   const isMounted = useRef(false);
   const navigation = useContext(NavigationContext);
@@ -83,11 +85,14 @@ export function Sheet(props) {
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundComponent={Background}
+      backgroundStyle={dark && DARK_BACKGROUND}
       handleComponent={Handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <NavigationContext value={navigation}>
-          <Content {...props} />
+          <Theme>
+            <Content {...props} />
+          </Theme>
         </NavigationContext>
       </BottomSheetScrollView>
     </BottomSheetModal>

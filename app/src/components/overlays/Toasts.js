@@ -3,12 +3,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DarkTheme, GUTTER, PALETTES, RADIUS } from '../../theme/index.js';
+import { DarkTheme, GUTTER, PALETTES, RADIUS, useIsTextLarge } from '../../theme/index.js';
 import { Button } from '../ui/Button.js';
 import { Text } from '../ui/Text.js';
 
 const SHOWN_MS = 6000;
-const ABOVE_TAB_BAR = 72;
+export const ABOVE_TAB_BAR = 72;
 const colors = PALETTES.dark;
 
 const ToastContext = createContext(null);
@@ -22,6 +22,7 @@ export const useToast = () => useContext(ToastContext);
 function Toast({ toast, setToast, lift }) {
   const { message, isError, action } = toast;
   const { bottom } = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
   const Icon = isError ? CircleAlert : CircleCheck;
 
   useEffect(() => {
@@ -41,7 +42,11 @@ function Toast({ toast, setToast, lift }) {
     <View
       role={isError ? 'alert' : 'status'}
       testID="toast"
-      style={[styles.toast, { bottom: bottom + ABOVE_TAB_BAR + lift }]}
+      style={[
+        styles.toast,
+        isTextLarge && styles.stacked,
+        { bottom: bottom + ABOVE_TAB_BAR + lift },
+      ]}
     >
       <View style={styles.message}>
         <Icon aria-hidden size={20} color={isError ? colors.dangerText : colors.successText} />
@@ -77,8 +82,10 @@ const styles = StyleSheet.create({
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.3)',
     pointerEvents: 'box-none',
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   message: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

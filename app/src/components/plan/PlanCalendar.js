@@ -54,7 +54,7 @@ export function PlanCalendar({ plan }) {
   );
 
   return (
-    <Screen scroll={false}>
+    <Screen scroll={false} actions={actions}>
       <Animated.ScrollView ref={scroller} testID="plan" contentContainerStyle={styles.content}>
         <ScreenHeader title={t('training.plan.title')} actions={actions} />
         {plan.status === 'completed' ? (

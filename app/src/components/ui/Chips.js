@@ -4,11 +4,14 @@ import { RADIUS, TOUCH_SIZE, themedStyles } from '../../theme/index.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
+const EVEN_TEXT = { maxFontSizeMultiplier: 1.5 };
+
 /**
  * One choice among `options` (`{value, label, name?, disabled?}`, with `name` read aloud), or
- * several where `value` is an array. With `fill` the chips share the whole width.
+ * several where `value` is an array. With `fill` the chips share the whole width, and with `even`
+ * in equal parts.
  */
-export function Chips({ label, options, value, onChange, fill }) {
+export function Chips({ label, options, value, onChange, fill, even }) {
   const styles = useStyles();
   const several = Array.isArray(value);
   return (
@@ -27,9 +30,19 @@ export function Chips({ label, options, value, onChange, fill }) {
             aria-label={option.name}
             disabled={option.disabled}
             onPress={() => onChange(several ? xor(value, [option.value]) : option.value)}
-            style={[styles.chip, fill && styles.filling, chosen && styles.chosen]}
+            style={[
+              styles.chip,
+              fill && styles.filling,
+              even && styles.even,
+              chosen && styles.chosen,
+            ]}
           >
-            <Text variant="rowTitle" tone={chosen ? 'onAccent' : 'main'} center>
+            <Text
+              variant="rowTitle"
+              tone={chosen ? 'onAccent' : 'main'}
+              center
+              {...(even && EVEN_TEXT)}
+            >
               {option.label}
             </Text>
           </Touchable>
@@ -48,8 +61,9 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'center',
     paddingHorizontal: 16,
     borderRadius: RADIUS.round,
-    backgroundColor: colors.inset,
+    backgroundColor: colors.veil,
   },
   filling: { flexGrow: 1, minWidth: 36, paddingHorizontal: 4 },
+  even: { flexBasis: 0, paddingHorizontal: 0 },
   chosen: { backgroundColor: colors.accent },
 }));

@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text.js';
 
@@ -25,9 +26,23 @@ export function FigureRow({ children }) {
   return <View style={styles.row}>{children}</View>;
 }
 
+/** Figures in columns that line up from row to row. One that needs more room takes it. */
+export function FigureGrid({ columns, style, children }) {
+  const cell = [styles.cell, { minWidth: `${Math.floor(100 / columns)}%` }];
+  return (
+    <View style={[styles.grid, style]}>
+      {Children.map(children, figure => (
+        <View style={cell}>{figure}</View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   figure: { gap: 2, maxWidth: '100%' },
   unit: { letterSpacing: 0, fontWeight: '500' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12, marginRight: -12 },
+  cell: { maxWidth: '100%', paddingRight: 12 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,4 @@
-import { RADIUS, faded, themedStyles, useColors } from '../../theme/index.js';
+import { RADIUS, themedStyles, useColors } from '../../theme/index.js';
 import { Touchable } from './Touchable.js';
 
 export function IconButton({ icon: Icon, label, primary, style, ...props }) {
@@ -27,7 +27,7 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.round,
-    backgroundColor: faded(colors.text, colors.isDark ? 0.1 : 0.06),
+    backgroundColor: colors.veil,
   },
   primary: { backgroundColor: colors.accent },
 }));

@@ -1,13 +1,23 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, faded, useColors } from '../../theme/index.js';
+import { faded, useColors } from '../../theme/index.js';
 
 export function IconTile({ icon: Icon, tint, size = 34 }) {
   const colors = useColors();
-  const color = tint && tint !== colors.accent ? tint : colors.accentText;
+  // The deep blues are too dim for a thin line on a dark ground.
+  const isBlue = !tint || tint === colors.accent || (colors.isDark && tint === colors.sport.swim);
+  const color = isBlue ? colors.accentText : tint;
   return (
     <View
       aria-hidden
-      style={[styles.tile, { width: size, height: size, backgroundColor: faded(color, 0.14) }]}
+      style={[
+        styles.tile,
+        {
+          width: size,
+          height: size,
+          borderRadius: size * 0.3,
+          backgroundColor: faded(color, 0.14),
+        },
+      ]}
     >
       <Icon size={size * 0.55} strokeWidth={2.25} color={color} />
     </View>
@@ -15,5 +25,5 @@ export function IconTile({ icon: Icon, tint, size = 34 }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.tile },
+  tile: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
-import { RADIUS, faded, useColors } from '../../theme/index.js';
+import { faded, RADIUS, useColors, useIsTextLarge } from '../../theme/index.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';
 
@@ -12,17 +12,18 @@ const ICONS = { accent: Info, success: CircleCheck, warning: TriangleAlert, dang
 /** A tinted remark within a page. Children, such as a button, follow the message. */
 export function Notice({ tone = 'accent', title, message, children }) {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const Icon = ICONS[tone];
   return (
     <Stack
-      row
+      row={!isTextLarge}
       gap={10}
-      align="flex-start"
+      align="stretch"
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: faded(colors[tone], colors.isDark ? 0.16 : 0.1) }]}
     >
       <Icon aria-hidden size={20} color={colors[`${tone}Text`]} />
-      <Stack gap={6} grow>
+      <Stack gap={6} grow={!isTextLarge}>
         {title && <Text variant="rowTitle">{title}</Text>}
         <Text>{message}</Text>
         {children}

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
-import { RADIUS, faded, themedStyles, useColors } from '../../theme/index.js';
+import { faded, RADIUS, themedStyles, useColors, useIsTextLarge } from '../../theme/index.js';
 import { IconTile } from './IconTile.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';
@@ -10,6 +10,7 @@ import { Touchable } from './Touchable.js';
 export function OptionCard({ icon, tint, title, detail, chosen, ...props }) {
   const styles = useStyles();
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       role="radio"
@@ -17,7 +18,7 @@ export function OptionCard({ icon, tint, title, detail, chosen, ...props }) {
       style={[styles.card, chosen && styles.chosenCard]}
       {...props}
     >
-      {icon && <IconTile icon={icon} tint={tint} size={40} />}
+      {icon && !isTextLarge && <IconTile icon={icon} tint={tint} size={40} />}
       <Stack gap={2} grow>
         <Text variant="button">{title}</Text>
         {detail && (

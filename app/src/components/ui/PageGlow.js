@@ -14,7 +14,7 @@ export function PageGlow() {
             <Stop
               offset="0"
               stopColor={colors.sport.swim}
-              stopOpacity={colors.isDark ? 0.4 : 0.2}
+              stopOpacity={colors.isDark ? 0.4 : 0.17}
             />
             <Stop offset="1" stopColor={colors.accent} stopOpacity={0} />
           </RadialGradient>

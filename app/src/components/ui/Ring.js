@@ -13,7 +13,7 @@ export function Ring({ progress, size = 88, thickness = 9, color, children }) {
   return (
     <View style={[styles.ring, { width: size, height: size }]}>
       <Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
-        <Circle {...circle} stroke={colors.inset} />
+        <Circle {...circle} stroke={colors.veil} />
         {progress > 0 && (
           <Circle
             {...circle}

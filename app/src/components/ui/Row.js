@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
-import { GUTTER, useColors } from '../../theme/index.js';
+import { GUTTER, useColors, useIsTextLarge } from '../../theme/index.js';
 import { IconTile } from './IconTile.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';
@@ -21,10 +21,11 @@ export function Row({
   ...props
 }) {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const Surface = onPress ? Touchable : View;
   return (
     <Surface onPress={onPress} style={styles.row} {...props}>
-      {icon ? <IconTile icon={icon} tint={tint} /> : leading}
+      {icon && !isTextLarge ? <IconTile icon={icon} tint={tint} /> : leading}
       <Stack gap={1} grow>
         <Text variant="rowTitle" tone={tone}>
           {title}
@@ -34,14 +35,15 @@ export function Row({
             {detail}
           </Text>
         )}
+        {value != null && isTextLarge && <Text tone="second">{value}</Text>}
       </Stack>
-      {value != null && (
+      {value != null && !isTextLarge && (
         <Text tone="second" style={styles.value}>
           {value}
         </Text>
       )}
       {children}
-      {chevron && <ChevronRight aria-hidden size={18} color={colors.secondText} />}
+      {chevron && !isTextLarge && <ChevronRight aria-hidden size={18} color={colors.secondText} />}
     </Surface>
   );
 }

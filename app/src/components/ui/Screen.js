@@ -1,71 +1,16 @@
-import { useFocusEffect, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useCallback, useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, themedStyles, useColors } from '../../theme/index.js';
-import { ToastLiftContext } from '../overlays/Toasts.js';
-import { IconButton } from './IconButton.js';
-import { Stack } from './Stack.js';
-import { Text } from './Text.js';
+import { ClearOfToasts } from '../overlays/ClearOfToasts.js';
+import { BackBar, ScreenHeader } from './ScreenHeader.js';
+
+const TITLE_HEIGHT = 44;
 
 function ScreenStatusBar() {
   const { isDark } = useColors();
   return useIsFocused() && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />;
-}
-
-function Footer({ children }) {
-  const liftToasts = useContext(ToastLiftContext);
-  const [height, setHeight] = useState(0);
-  useFocusEffect(
-    useCallback(() => {
-      liftToasts(height);
-      return () => liftToasts(0);
-    }, [liftToasts, height]),
-  );
-  return (
-    <View style={useStyles().footer} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
-      {children}
-    </View>
-  );
-}
-
-/** The title, under a back button on every screen but a tab's first. `actions` are IconButtons. */
-export function ScreenHeader({ title, label, actions }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isFirst = navigation.getState().routes[0].key === useRoute().key;
-  const buttons = (
-    <Stack row gap={8}>
-      {actions}
-    </Stack>
-  );
-  return (
-    <Stack>
-      {!isFirst && (
-        <Stack row justify="space-between">
-          <IconButton
-            icon={ChevronLeft}
-            label={t('common.back')}
-            onPress={() => navigation.goBack()}
-          />
-          {buttons}
-        </Stack>
-      )}
-      <Stack row>
-        <Stack gap={4} grow>
-          {label && (
-            <Text variant="label" tone="second">
-              {label}
-            </Text>
-          )}
-          <Text variant="title">{title}</Text>
-        </Stack>
-        {isFirst && buttons}
-      </Stack>
-    </Stack>
-  );
 }
 
 /**
@@ -78,20 +23,25 @@ export function Screen({
   actions,
   footer,
   backdrop,
+  topBar,
   scroll = true,
   children,
   ...scrollProps
 }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: top }]}>
       <ScreenStatusBar />
       {backdrop}
+      {topBar ?? <BackBar title={title} actions={actions} isScrolled={isScrolled} />}
       {scroll ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
+          scrollEventThrottle={50}
+          onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > TITLE_HEIGHT)}
           {...scrollProps}
         >
           {title && <ScreenHeader title={title} label={label} actions={actions} />}
@@ -100,7 +50,7 @@ export function Screen({
       ) : (
         children
       )}
-      {footer && <Footer>{footer}</Footer>}
+      {footer && <ClearOfToasts style={styles.footer}>{footer}</ClearOfToasts>}
     </KeyboardAvoidingView>
   );
 }

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { AvailabilityFields } from '../../components/goal/AvailabilityFields.js';
@@ -17,7 +18,7 @@ import {
 } from '../../components/ui/index.js';
 import { useDiscardQuestion } from '../../hooks/useDiscardGuard.js';
 import { screenRequested } from '../../store/device/deviceSlice.js';
-import { DarkTheme } from '../../theme/index.js';
+import { DarkTheme, GUTTER } from '../../theme/index.js';
 import { LevelStep } from './LevelStep.js';
 import { PlanPreviewSheet } from './PlanPreviewSheet.js';
 import { RaceStep } from './RaceStep.js';
@@ -68,6 +69,12 @@ export function OnboardingScreen({ navigation }) {
   const showPlan = ({ follow }) =>
     dispatch(screenRequested(follow ? { tab: 'Today' } : { tab: 'Profile', name: 'Plans' }));
 
+  const topBar = (
+    <Stack row gap={16} style={styles.topBar}>
+      <StepBar step={step} count={STEPS.length} />
+      <IconButton icon={X} label={t('common.close')} onPress={close} />
+    </Stack>
+  );
   const footer = (
     <Stack row style={{ paddingBottom: bottom }}>
       {step > 0 && (
@@ -84,11 +91,7 @@ export function OnboardingScreen({ navigation }) {
 
   return (
     <DarkTheme>
-      <Screen key={name} backdrop={<PageGlow />} footer={footer}>
-        <Stack row gap={16}>
-          <StepBar step={step} count={STEPS.length} />
-          <IconButton icon={X} label={t('common.close')} onPress={close} />
-        </Stack>
+      <Screen key={name} backdrop={<PageGlow />} topBar={topBar} footer={footer}>
         <Stack gap={4}>
           <Text variant="label" tone="accent">
             {t('onboarding.step', { step: step + 1, steps: STEPS.length })}
@@ -107,3 +110,7 @@ export function OnboardingScreen({ navigation }) {
     </DarkTheme>
   );
 }
+
+const styles = StyleSheet.create({
+  topBar: { paddingHorizontal: GUTTER, paddingVertical: 8 },
+});

@@ -32,7 +32,7 @@ export function SessionScreen({ navigation, route }) {
 
   if (!session) {
     return (
-      <Screen title={t('session.title')}>
+      <Screen>
         <EmptyState
           icon={CalendarX}
           title={t('session.goneTitle')}

@@ -75,7 +75,7 @@ export function ActivityScreen({ route, navigation }) {
         title={t('activities.goneTitle')}
         message={t('activities.goneMessage')}
       >
-        <Button variant="secondary" label={t('common.back')} onPress={navigation.goBack} />
+        <Button label={t('common.back')} onPress={navigation.goBack} />
       </EmptyState>
     </Screen>
   );
