@@ -3,7 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Button, Chips, EmptyState, IconButton, Screen } from '../../components/ui/index.js';
+import { Button, EmptyState, IconButton, Screen, Segments } from '../../components/ui/index.js';
 import { useNewPlan } from '../../hooks/useNewPlan.js';
 import { selectHasProgress } from '../../store/progress/index.js';
 import { Analyses } from './analyses/Analyses.js';
@@ -44,7 +44,7 @@ export function ProgressScreen({ navigation }) {
       title={t('progress.title')}
       actions={<IconButton icon={Share} label={t('progress.share.title')} onPress={share} />}
     >
-      <Chips fill label={t('progress.title')} options={options} value={view} onChange={setView} />
+      <Segments label={t('progress.title')} options={options} value={view} onChange={setView} />
       {Cards && <Cards />}
     </Screen>
   );

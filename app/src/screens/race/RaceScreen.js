@@ -3,7 +3,7 @@ import Medal from 'lucide-react-native/icons/medal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Chips, Group, PageGlow, Pill, Row, Screen, Stack } from '../../components/ui/index.js';
+import { Group, PageGlow, Pill, Row, Screen, Segments, Stack } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectForecast } from '../../store/race/index.js';
@@ -75,7 +75,7 @@ export function RaceScreen({ navigation }) {
         <Pill label={format.date(plan.raceDate, 'full')} />
         <Pill tone="accent" label={count ? t('race.daysToGo', { count }) : t('race.today')} />
       </Stack>
-      <Chips fill label={t('race.title')} options={options} value={page} onChange={setPage} />
+      <Segments label={t('race.title')} options={options} value={page} onChange={setPage} />
       <Page plan={plan} navigation={navigation} />
     </Screen>
   );

@@ -9,7 +9,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectLevelPlan, selectZoneSets } from '../../store/zones/index.js';
-import { KindChips } from './KindChips.js';
+import { KindSegments } from './KindSegments.js';
 import { MeasureField } from './MeasureField.js';
 import { ProtocolCard } from './ProtocolCard.js';
 import { readTest, testFields } from '../../format/zoneInput.js';
@@ -63,7 +63,7 @@ export function AddTestScreen({ navigation, route: { params } }) {
       title={t('zones.addTest')}
       footer={<Button label={t('zones.saveTest')} onPress={save} />}
     >
-      <KindChips
+      <KindSegments
         value={zoneKindOfTest({ type })}
         onChange={kind => setType(testTypeOfKind(kind))}
       />

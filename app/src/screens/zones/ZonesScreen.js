@@ -13,7 +13,7 @@ import {
   selectTests,
   selectZoneSets,
 } from '../../store/zones/index.js';
-import { KindChips } from './KindChips.js';
+import { KindSegments } from './KindSegments.js';
 import { TestHistory } from './TestHistory.js';
 import { ThresholdCard } from './ThresholdCard.js';
 import { ZoneTable } from './ZoneTable.js';
@@ -58,7 +58,7 @@ export function ZonesScreen({ navigation, route }) {
       title={t('zones.title')}
       footer={<Button icon={Plus} label={t('zones.addTest')} onPress={addTest} />}
     >
-      <KindChips value={kind} onChange={chosen => navigation.setParams({ kind: chosen })} />
+      <KindSegments value={kind} onChange={chosen => navigation.setParams({ kind: chosen })} />
       <ThresholdCard zoneSet={zoneSet} lastTest={tests[0]} plan={plan} />
       <ZoneTable {...zoneSet} />
       <CustomZoneRows {...zoneSet} navigation={navigation} />

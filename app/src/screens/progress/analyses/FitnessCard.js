@@ -2,7 +2,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Chips } from '../../../components/ui/index.js';
+import { Segments } from '../../../components/ui/index.js';
 import { selectFitnessForecast, selectFitnessHistory } from '../../../store/progress/index.js';
 import { ProgressCard } from '../ProgressCard.js';
 import { useDateNames } from '../useDateNames.js';
@@ -37,7 +37,7 @@ export function FitnessCard() {
       <FormFigures name={dayName(day.date)} day={day} />
       <FitnessCharts days={days} scrubber={scrubber} />
       {history.length > SPAN_DAYS.quarter && (
-        <Chips fill label={t('progress.period')} options={spans} value={span} onChange={setSpan} />
+        <Segments label={t('progress.period')} options={spans} value={span} onChange={setSpan} />
       )}
     </ProgressCard>
   );

@@ -1,6 +1,6 @@
 import { formState, roundedForm } from '@tercet/core';
 import { useTranslation } from 'react-i18next';
-import { Figure, FigureRow, Pill, Stack, Text } from '../../../components/ui/index.js';
+import { Figure, FigureGrid, Pill, Stack, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 
 const TONES = {
@@ -19,18 +19,18 @@ export function FormFigures({ name, day }) {
   const state = formState(form);
   return (
     <Stack gap={8}>
-      <Stack row justify="space-between">
+      <Stack row wrap gap={4} justify="space-between">
         <Text variant="rowTitle">{name}</Text>
         <Pill tone={TONES[state]} label={t(`progress.formStates.${state}`)} />
       </Stack>
-      <FigureRow>
+      <FigureGrid columns={3}>
         <Figure label={t('progress.glossary.fitness.title')} value={format.number(day.fitness)} />
         <Figure label={t('progress.glossary.fatigue.title')} value={format.number(day.fatigue)} />
         <Figure
           label={t('progress.glossary.form.title')}
           value={(form > 0 ? '+' : '') + format.number(form)}
         />
-      </FigureRow>
+      </FigureGrid>
     </Stack>
   );
 }

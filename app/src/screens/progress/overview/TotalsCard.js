@@ -3,10 +3,10 @@ import Sigma from 'lucide-react-native/icons/sigma';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Figure, FigureRow } from '../../../components/ui/index.js';
+import { Figure, FigureGrid } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { selectTotals } from '../../../store/progress/index.js';
-import { PeriodChips } from '../PeriodChips.js';
+import { PeriodSegments } from '../PeriodSegments.js';
 import { ProgressCard } from '../ProgressCard.js';
 import { SportShare } from '../SportShare.js';
 import { totalDistance, totalTime } from '../totalFigures.js';
@@ -29,11 +29,11 @@ export function TotalsCard() {
 
   return (
     <ProgressCard testID="totals" icon={Sigma} title={t('progress.totals.title')} terms={TERMS}>
-      <PeriodChips value={period} onChange={setPeriod} />
-      <FigureRow>
+      <PeriodSegments value={period} onChange={setPeriod} />
+      <FigureGrid columns={2}>
         <Figure label={t('progress.totals.time')} {...totalTime(totals, format)} />
         <Figure label={t('progress.totals.count')} value={format.number(totals.count)} />
-      </FigureRow>
+      </FigureGrid>
       {totals.sports.map(total => (
         <SportShare
           key={total.sport}

@@ -3,11 +3,11 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button, Chips, Screen } from '../../../components/ui/index.js';
+import { Button, Screen, Segments } from '../../../components/ui/index.js';
 import { useRun } from '../../../hooks/useRun.js';
 import { selectTotals, shareProgressImage } from '../../../store/progress/index.js';
 import { RADIUS, useColors } from '../../../theme/index.js';
-import { PeriodChips } from '../PeriodChips.js';
+import { PeriodSegments } from '../PeriodSegments.js';
 import { Poster } from './Poster.js';
 import { POSTER_LOOKS } from './posterLooks.js';
 
@@ -39,9 +39,8 @@ export function ShareScreen() {
         <Poster ref={poster} period={period} look={POSTER_LOOKS[look]} />
       </View>
       <View style={styles.choices}>
-        <PeriodChips value={period} onChange={setPeriod} />
-        <Chips
-          fill
+        <PeriodSegments value={period} onChange={setPeriod} />
+        <Segments
           label={t('progress.share.look')}
           options={looks}
           value={look}

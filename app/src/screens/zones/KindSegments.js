@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Chips } from '../../components/ui/index.js';
+import { Segments } from '../../components/ui/index.js';
 
 const KINDS = ['power', 'pace', 'swim', 'hr'];
 
-export function KindChips(choice) {
+export function KindSegments(choice) {
   const { t } = useTranslation();
   const options = KINDS.map(kind => ({ value: kind, label: t(`zones.kinds.${kind}`) }));
-  return <Chips fill label={t('zones.kind')} options={options} {...choice} />;
+  return <Segments label={t('zones.kind')} options={options} {...choice} />;
 }
