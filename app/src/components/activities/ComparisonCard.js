@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat.js';
 import { RADIUS, themedStyles, useColors } from '../../theme/index.js';
-import { Card, CardHeader, Figure, Pill, Stack, Text } from '../ui/index.js';
+import { Card, CardHeader, Figure, Meter, Pill, Stack, Text } from '../ui/index.js';
 
 const ON_TARGET = 0.2;
 
@@ -13,7 +13,7 @@ const ON_TARGET = 0.2;
 function Measure({ label, planned, actual, figureOf, color }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const along = value => `${(100 * value) / Math.max(1.15 * planned, actual)}%`;
+  const most = Math.max(1.15 * planned, actual);
   return (
     <Stack gap={8}>
       <Stack row wrap gap={4} align="flex-end" justify="space-between">
@@ -22,10 +22,9 @@ function Measure({ label, planned, actual, figureOf, color }) {
           {t('activities.plannedAmount', { amount: figureOf(planned).text })}
         </Text>
       </Stack>
-      <View aria-hidden style={styles.track}>
-        <View style={[styles.fill, { width: along(actual), backgroundColor: color }]} />
-        <View style={[styles.mark, { left: along(planned) }]} />
-      </View>
+      <Meter share={actual / most} color={color}>
+        <View style={[styles.mark, { left: `${(100 * planned) / most}%` }]} />
+      </Meter>
     </Stack>
   );
 }
@@ -78,8 +77,6 @@ export function ComparisonCard({ session, children }) {
 }
 
 const useStyles = themedStyles(colors => ({
-  track: { height: 8, borderRadius: RADIUS.round, backgroundColor: colors.inset },
-  fill: { height: 8, borderRadius: RADIUS.round },
   mark: {
     position: 'absolute',
     top: -4,

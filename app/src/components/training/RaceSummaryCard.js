@@ -9,7 +9,7 @@ import {
   Button,
   CardHeader,
   Figure,
-  FigureRow,
+  FigureGrid,
   HeroCard,
   SportTile,
   Stack,
@@ -53,7 +53,7 @@ export function SeasonSummary({ plan }) {
           })}
         </Text>
       </Stack>
-      <FigureRow>
+      <FigureGrid columns={3}>
         <Figure size="small" label={t('training.summary.time')} {...format.hours(summary.doneS)} />
         <Figure
           size="small"
@@ -66,7 +66,7 @@ export function SeasonSummary({ plan }) {
           label={t('training.summary.consistency')}
           value={format.percent(summary.consistency)}
         />
-      </FigureRow>
+      </FigureGrid>
       <Stack>
         {summary.sports.map(total => (
           <SportTotal key={total.sport} {...total} />

@@ -1,8 +1,6 @@
 import { daysBetween } from '@tercet/core';
-import { clamp } from 'es-toolkit';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Stack } from '../../components/ui/index.js';
+import { Meter, Stack } from '../../components/ui/index.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectPhases } from '../../store/training/index.js';
 import { faded, useColors } from '../../theme/index.js';
@@ -13,22 +11,13 @@ export function PhaseStrip() {
   const today = useSelector(selectToday);
   const phases = useSelector(selectPhases);
   return (
-    <Stack aria-hidden row gap={3}>
+    <Stack row gap={3}>
       {phases.map(({ id, name, startDate, endDate }) => {
         const days = daysBetween(startDate, endDate) + 1;
-        const share = clamp((daysBetween(startDate, today) + 1) / days, 0, 1);
+        const share = (daysBetween(startDate, today) + 1) / days;
         const track = { flex: days, backgroundColor: faded(colors.phase[name], 0.3) };
-        const fill = { width: `${100 * share}%`, backgroundColor: colors.phase[name] };
-        return (
-          <View key={id} style={[styles.bar, track]}>
-            <View style={[styles.bar, fill]} />
-          </View>
-        );
+        return <Meter key={id} share={share} color={colors.phase[name]} style={track} />;
       })}
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { height: 6, borderRadius: 3 },
-});

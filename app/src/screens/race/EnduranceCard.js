@@ -1,18 +1,12 @@
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, CardHeader, Stack, Text } from '../../components/ui/index.js';
+import { Card, CardHeader, Meter, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { RADIUS, themedStyles, useColors } from '../../theme/index.js';
+import { useColors } from '../../theme/index.js';
 
 function LongestSession({ sport, longestS, neededS }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
-  const fill = {
-    width: `${Math.min(longestS / neededS, 1) * 100}%`,
-    backgroundColor: useColors().sport[sport],
-  };
   return (
     <Stack accessible gap={6} testID={`longest-${sport}`}>
       <Stack row wrap gap={4} justify="space-between">
@@ -24,9 +18,7 @@ function LongestSession({ sport, longestS, neededS }) {
           })}
         </Text>
       </Stack>
-      <View style={styles.bar}>
-        <View style={[styles.bar, fill]} />
-      </View>
+      <Meter share={longestS / neededS} color={useColors().sport[sport]} />
     </Stack>
   );
 }
@@ -46,7 +38,3 @@ export function EnduranceCard({ legs }) {
     </Card>
   );
 }
-
-const useStyles = themedStyles(colors => ({
-  bar: { height: 8, borderRadius: RADIUS.round, backgroundColor: colors.inset },
-}));

@@ -1,11 +1,11 @@
 import { raceCheckpoints } from '@tercet/core';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { SportTile, Stack, Text } from '../../components/ui/index.js';
+import { StyleSheet } from 'react-native';
+import { Meter, SportTile, Stack, Text } from '../../components/ui/index.js';
 import { PairedLines } from '../../components/workout/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { RADIUS, useColors } from '../../theme/index.js';
+import { useColors } from '../../theme/index.js';
 import { timeRange } from './raceTimes.js';
 
 function Split({ leg, prediction }) {
@@ -40,10 +40,7 @@ export function TriathlonSplits({ prediction }) {
     <>
       <Stack row gap={3} aria-hidden>
         {legs.map(({ sport, durationS }) => (
-          <View
-            key={sport}
-            style={[styles.share, { flexGrow: durationS, backgroundColor: colors.sport[sport] }]}
-          />
+          <Meter key={sport} share={1} color={colors.sport[sport]} style={{ flex: durationS }} />
         ))}
       </Stack>
       <Stack gap={6}>
@@ -75,6 +72,5 @@ export function Checkpoints({ leg }) {
 }
 
 const styles = StyleSheet.create({
-  share: { height: 10, borderRadius: RADIUS.round },
   transition: { paddingLeft: 46 },
 });

@@ -2,7 +2,15 @@ import { MINUTE_S } from '@tercet/core';
 import { uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Figure, HeroCard, Pill, SportTile, Stack, Text } from '../../../components/ui/index.js';
+import {
+  CardHeader,
+  Figure,
+  FigureGrid,
+  HeroCard,
+  Pill,
+  SPORT_ICONS,
+  Stack,
+} from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { PALETTES } from '../../../theme/index.js';
 import { providerLook } from './providerLook.js';
@@ -30,13 +38,11 @@ function figuresOf(activity, t, format) {
 }
 
 const Cells = ({ figures, size, style }) => (
-  <View style={[styles.cells, style]}>
+  <FigureGrid columns={[2, 4].includes(figures.length) ? 2 : 3} style={style}>
     {figures.map(figure => (
-      <View key={figure.label} style={styles[size]}>
-        <Figure size={size} {...figure} />
-      </View>
+      <Figure key={figure.label} size={size} {...figure} />
     ))}
-  </View>
+  </FigureGrid>
 );
 
 export function SummaryCard({ activity }) {
@@ -53,17 +59,11 @@ export function SummaryCard({ activity }) {
   ));
   return (
     <HeroCard tint={colors.sport[sport]} testID="activity-summary">
-      <Stack row wrap gap={8} justify="space-between">
-        <Stack row gap={10}>
-          <SportTile sport={sport} />
-          <Text variant="label" tone="second">
-            {t(`sports.${sport}`)}
-          </Text>
-        </Stack>
+      <CardHeader icon={SPORT_ICONS[sport]} tint={colors.sport[sport]} label={t(`sports.${sport}`)}>
         <Stack row wrap gap={6} style={styles.badges}>
           {badges}
         </Stack>
-      </Stack>
+      </CardHeader>
       <Figure size="large" {...lead} />
       <Cells figures={others.slice(0, 2)} size="medium" />
       <Cells figures={others.slice(2)} size="small" style={styles.divided} />
@@ -73,8 +73,5 @@ export function SummaryCard({ activity }) {
 
 const styles = StyleSheet.create({
   badges: { flexShrink: 1 },
-  cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12 },
   divided: { paddingTop: 16, borderTopWidth: 1, borderColor: colors.hairline },
-  medium: { minWidth: '50%', paddingRight: 8 },
-  small: { minWidth: '33.3%', paddingRight: 8 },
 });
