@@ -10,6 +10,9 @@ export default {
     },
     race: {
       title: 'Wann ist dein Rennen?',
+      outline: 'Dein Weg dorthin',
+      weeks_one: '{{count}} Woche',
+      weeks_other: '{{count}} Wochen',
     },
     level: {
       title: 'Wo stehst du heute?',

@@ -10,6 +10,9 @@ export default {
     },
     race: {
       title: 'When is your race?',
+      outline: 'Your way there',
+      weeks_one: '{{count}} week',
+      weeks_other: '{{count}} weeks',
     },
     level: {
       title: 'Where are you today?',

@@ -10,6 +10,9 @@ export default {
     },
     race: {
       title: 'Quand a lieu votre course\u00a0?',
+      outline: 'Votre préparation',
+      weeks_one: '{{count}} semaine',
+      weeks_other: '{{count}} semaines',
     },
     level: {
       title: 'Où en êtes-vous\u00a0?',

@@ -6,12 +6,15 @@ import { PlanNotice } from '../../components/goal/PlanNotice.js';
 import {
   Button,
   Figure,
-  FigureRow,
+  FigureGrid,
   Group,
   Sheet,
+  SportTile,
+  Stack,
   SwitchRow,
   Text,
 } from '../../components/ui/index.js';
+import { PairedLines } from '../../components/workout/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { selectToday } from '../../store/device/selectors.js';
@@ -40,23 +43,27 @@ export function PlanPreviewSheet({ goal, onClose, onCreated }) {
   }
 
   return (
-    <Sheet label={format.raceName(goal)} title={t('onboarding.preview.title')} onClose={onClose}>
+    <Sheet
+      dark
+      label={format.raceName(goal)}
+      title={t('onboarding.preview.title')}
+      onClose={onClose}
+    >
       <VolumeSketch weeks={weeks} peakS={peakS} />
-      <FigureRow>
+      <FigureGrid columns={3}>
         <Figure label={t('onboarding.preview.weeks')} value={format.number(weekCount)} />
         <Figure label={t('onboarding.preview.start')} {...format.hours(startS)} />
         <Figure label={t('onboarding.preview.peak')} {...format.hours(peakS)} />
-      </FigureRow>
-      <FigureRow>
+      </FigureGrid>
+      <Stack gap={8}>
         {sportsOfPlan(goal).map(sport => (
-          <Figure
+          <PairedLines
             key={sport}
-            size="small"
-            label={t(`onboarding.preview.longest.${sport}`)}
-            {...longestFigures[sport]}
+            leading={<SportTile sport={sport} size={28} />}
+            lines={[[t(`onboarding.preview.longest.${sport}`), longestFigures[sport].text]]}
           />
         ))}
-      </FigureRow>
+      </Stack>
       {draft.notices.map((notice, index) => (
         <PlanNotice key={index} notice={notice} />
       ))}

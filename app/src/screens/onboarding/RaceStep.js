@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RaceDateField } from '../../components/goal/RaceDateField.js';
 import { Chips, Field, TextField } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { PhaseOutline } from './PhaseOutline.js';
 
 export function RaceStep({ answers, goal, problems, onChange }) {
   const { t } = useTranslation();
@@ -11,6 +12,7 @@ export function RaceStep({ answers, goal, problems, onChange }) {
   const [isTyping, setIsTyping] = useState(false);
   const { type } = goal;
   const timeProblem = !isTyping && problems.find(problem => problem.field === 'targetTime');
+  const isDateRefused = problems.some(({ field, blocking }) => blocking && field === 'raceDate');
 
   function typeTime(targetTimeText) {
     setIsTyping(true);
@@ -51,6 +53,7 @@ export function RaceStep({ answers, goal, problems, onChange }) {
         value={answers.raceName}
         onChangeText={raceName => onChange({ raceName })}
       />
+      {!isDateRefused && <PhaseOutline goal={goal} />}
     </>
   );
 }
