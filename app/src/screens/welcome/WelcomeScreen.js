@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SignedOutNotice } from '../../components/account/SignedOutNotice.js';
 import { LegalLinks } from '../../components/LegalLinks.js';
+import { ClearOfToasts } from '../../components/overlays/ClearOfToasts.js';
 import { Button, Logo, PageGlow, Screen, Stack, Text } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { signIn } from '../../store/account/signIn.js';
@@ -33,7 +34,7 @@ export function WelcomeScreen() {
         </Text>
         <Text tone="second">{t('welcome.promise')}</Text>
         <SignedOutNotice />
-        <Stack gap={10} style={[styles.buttons, { paddingBottom: bottom }]}>
+        <ClearOfToasts style={[styles.buttons, { paddingBottom: bottom }]}>
           <Button
             variant="inverse"
             icon={AppleMark}
@@ -47,7 +48,7 @@ export function WelcomeScreen() {
             onPress={withGoogle}
           />
           <LegalLinks />
-        </Stack>
+        </ClearOfToasts>
       </Screen>
     </DarkTheme>
   );
@@ -55,5 +56,5 @@ export function WelcomeScreen() {
 
 const styles = StyleSheet.create({
   headline: { fontSize: 38, lineHeight: 42 },
-  buttons: { marginTop: 8, marginBottom: -1.5 * GUTTER },
+  buttons: { gap: 10, marginTop: 8, marginBottom: -1.5 * GUTTER },
 });
