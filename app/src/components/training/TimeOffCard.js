@@ -33,7 +33,6 @@ export function TimeOffCard({ timeOff }) {
         <Button
           small
           grow
-          variant="inverse"
           label={t('training.timeOff.back')}
           onPress={() => run(endTimeOff(timeOff), t('training.timeOff.welcomeBack'))}
         />

@@ -28,7 +28,7 @@ function PlannedDay({ plan }) {
   return (
     <>
       {isBeforeRace && <RaceCountdown plan={plan} today={today} />}
-      <CoachCards />
+      {isBeforeRace && <CoachCards />}
       {sessions.map(session => (
         <SessionHero key={session.id} session={session} />
       ))}
@@ -37,7 +37,7 @@ function PlannedDay({ plan }) {
       )}
       <WeekCard today={today} />
       <ThresholdOffer />
-      <ReminderOffer />
+      {isBeforeRace && <ReminderOffer />}
       {isBeforeRace && <Tomorrow plan={plan} today={today} />}
     </>
   );

@@ -21,7 +21,10 @@ export function Tomorrow({ plan, today }) {
       ))}
       {sessions.length === 0 && (
         <Group>
-          <Row icon={date === plan.raceDate ? Flag : Moon} title={t(`today.${kind}Day`)} />
+          <Row
+            icon={date === plan.raceDate ? Flag : Moon}
+            title={kind === 'free' ? t('training.week.noSession') : t(`today.${kind}Day`)}
+          />
         </Group>
       )}
     </Stack>

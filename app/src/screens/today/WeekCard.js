@@ -4,19 +4,22 @@ import { useSelector } from 'react-redux';
 import { Card, Figure, FigureRow, Ring, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { selectConsistency, selectWeek } from '../../store/training/index.js';
-import { useColors } from '../../theme/index.js';
+import { useColors, useIsTextLarge } from '../../theme/index.js';
 
 export function WeekCard({ today }) {
   const { t } = useTranslation();
   const format = useFormat();
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const { doneCount, plannedCount, doneS, plannedS } = useSelector(state =>
     selectWeek(state, mondayOf(today)),
   );
   const consistency = useSelector(selectConsistency);
+  if (plannedCount === 0) return null;
+
   return (
     <Card tint={colors.success}>
-      <Stack row gap={16}>
+      <Stack row={!isTextLarge} gap={16}>
         <Stack
           accessible
           role="img"
@@ -28,7 +31,7 @@ export function WeekCard({ today }) {
             </Text>
           </Ring>
         </Stack>
-        <Stack grow gap={8}>
+        <Stack grow={!isTextLarge} gap={8}>
           <Text variant="label" tone="second">
             {t('today.week')}
           </Text>
