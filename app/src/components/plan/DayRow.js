@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat.js';
-import { RADIUS, faded, useColors } from '../../theme/index.js';
+import { faded, RADIUS, useColors, useIsTextLarge } from '../../theme/index.js';
 import { SessionCard } from '../training/SessionCard.js';
 import { verdictLook } from '../training/verdictLook.js';
 import { Stack, Text } from '../ui/index.js';
@@ -26,6 +26,7 @@ export const DayRow = memo(function Day({
 }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const format = useFormat();
   const { date, number, sessions, isToday, isRaceDay } = day;
   const look = verdict && verdictLook(verdict, t);
@@ -40,13 +41,13 @@ export const DayRow = memo(function Day({
       ref={view => drag.placeDay(date, view)}
       collapsable={false}
       testID={`day-${date}`}
-      style={[styles.row, tinted, lifted && styles.onTop]}
+      style={[styles.day, !isTextLarge && styles.row, tinted, lifted && styles.onTop]}
     >
       <View
         accessible
         role="heading"
         aria-label={compact([format.date(date, 'long'), look?.label]).join(', ')}
-        style={styles.date}
+        style={isTextLarge ? styles.dateAbove : styles.date}
       >
         {look ? (
           <look.Icon aria-hidden size={24} color={colors[`${tone}Text`]} />
@@ -59,7 +60,7 @@ export const DayRow = memo(function Day({
           {format.date(date, 'weekdayShort')}
         </Text>
       </View>
-      <Stack gap={6} grow justify="center">
+      <Stack gap={6} grow={!isTextLarge} justify="center">
         {sessions.map((session, index) =>
           isFollowed && canMove(session) ? (
             <DraggableSession
@@ -81,8 +82,8 @@ export const DayRow = memo(function Day({
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
+  row: { flexDirection: 'row' },
+  day: {
     gap: 8,
     marginHorizontal: -5,
     padding: 3,
@@ -91,5 +92,6 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   onTop: { zIndex: 1 },
+  dateAbove: { minHeight: 36, flexDirection: 'row', alignItems: 'center', gap: 8 },
   date: { width: 48, minHeight: 48, maxHeight: 60, alignItems: 'center', justifyContent: 'center' },
 });

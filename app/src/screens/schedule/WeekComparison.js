@@ -5,6 +5,9 @@ import { Figure, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { RADIUS, useColors } from '../../theme/index.js';
 
+// Two columns side by side leave little room to grow.
+const TABLE_SCALE = 1.3;
+
 function DaySessions({ sessions }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -23,8 +26,10 @@ function DaySessions({ sessions }) {
     >
       {sessions.map(({ id, sport, title, plannedDurationS }) => (
         <View key={id} style={[styles.session, { borderColor: colors.sport[sport] }]}>
-          <Text variant="caption">{t(`workouts.${title}.title`)}</Text>
-          <Text variant="caption" tone="second">
+          <Text variant="caption" maxFontSizeMultiplier={TABLE_SCALE}>
+            {t(`workouts.${title}.title`)}
+          </Text>
+          <Text variant="caption" tone="second" maxFontSizeMultiplier={TABLE_SCALE}>
             {t(`sports.${sport}`)}, {format.duration(plannedDurationS).text}
           </Text>
         </View>
@@ -54,7 +59,12 @@ export function WeekComparison({ monday, before, after, beforeS, afterS }) {
       </Stack>
       {datesBetween(monday, addDays(monday, 6)).map(date => (
         <Stack key={date} row gap={6} align="stretch">
-          <Text variant="label" tone="second" maxFontSizeMultiplier={1.2} style={styles.weekday}>
+          <Text
+            variant="label"
+            tone="second"
+            maxFontSizeMultiplier={TABLE_SCALE}
+            style={styles.weekday}
+          >
             {format.date(date, 'weekdayShort')}
           </Text>
           <DaySessions sessions={before.filter(session => session.date === date)} />

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice, Stack, TextField } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useIsTextLarge } from '../../../theme/index.js';
 
 export function FigureFields({ form }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isTextLarge = useIsTextLarge();
   const { sport, durationS, distanceM } = form.entry;
   const velocity =
     durationS > 0 && distanceM > 0 && format.velocity(distanceM / durationS, sport).text;
@@ -37,7 +39,7 @@ export function FigureFields({ form }) {
         {entryFieldsOf(sport)
           .filter(field => optional[field])
           .map(field => (
-            <View key={field} style={styles.half}>
+            <View key={field} style={isTextLarge ? styles.whole : styles.half}>
               <TextField
                 label={t(`activities.form.${field}`)}
                 placeholder={t('activities.form.optional')}
@@ -54,5 +56,6 @@ export function FigureFields({ form }) {
 }
 
 const styles = StyleSheet.create({
+  whole: { width: '100%' },
   half: { flexGrow: 1, flexBasis: 130 },
 });

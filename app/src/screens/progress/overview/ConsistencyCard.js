@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { Ring, Stack, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { selectRecentTally } from '../../../store/progress/index.js';
-import { useColors } from '../../../theme/index.js';
+import { useColors, useIsTextLarge } from '../../../theme/index.js';
 import { ProgressCard } from '../ProgressCard.js';
 
 const TERMS = ['consistency'];
@@ -13,6 +13,7 @@ export function ConsistencyCard() {
   const { t } = useTranslation();
   const format = useFormat();
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const { consistency, done, missed, verdict } = useSelector(selectRecentTally);
   const tint = verdict === 'low' ? colors.warning : colors.success;
 
@@ -24,11 +25,11 @@ export function ConsistencyCard() {
       title={t('progress.consistency.title')}
       terms={TERMS}
     >
-      <Stack row gap={16}>
+      <Stack row={!isTextLarge} gap={16}>
         <Ring progress={consistency} size={104} color={tint}>
           <Text variant="figureSmall">{format.percent(consistency)}</Text>
         </Ring>
-        <Stack gap={2} grow>
+        <Stack gap={2} grow={!isTextLarge}>
           <Text variant="caption" tone="second">
             {t('progress.consistency.window')}
           </Text>

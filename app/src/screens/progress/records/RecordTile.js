@@ -3,17 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { Figure, SportTile, Stack, Text, Touchable } from '../../../components/ui/index.js';
 import { recordFigure } from '../../../format/recordFigure.js';
 import { useFormat } from '../../../hooks/useFormat.js';
-import { RADIUS, themedStyles } from '../../../theme/index.js';
+import { RADIUS, themedStyles, useIsTextLarge } from '../../../theme/index.js';
 import { gainText } from './gainText.js';
 
 export function RecordTile({ record }) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const navigation = useNavigation();
   const { metric, sport, value, localDate, history } = record;
   return (
-    <Touchable style={styles.tile} onPress={() => navigation.navigate('Record', { metric })}>
+    <Touchable
+      style={[styles.tile, isTextLarge && styles.wide]}
+      onPress={() => navigation.navigate('Record', { metric })}
+    >
       <Stack row gap={4} justify="space-between">
         <SportTile sport={sport} size={28} />
         {history.length > 1 && (
@@ -37,6 +41,7 @@ export function RecordTile({ record }) {
 }
 
 const useStyles = themedStyles(colors => ({
+  wide: { flexBasis: '100%' },
   tile: {
     flexGrow: 1,
     flexBasis: '40%',
