@@ -9,7 +9,6 @@ export default {
     delete: 'Löschen',
     undo: 'Rückgängig',
     retry: 'Erneut versuchen',
-    share: 'Teilen',
     less: '{{label}}: weniger',
     more: '{{label}}: mehr',
     discardTitle: 'Eingaben verwerfen?',

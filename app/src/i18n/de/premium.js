@@ -63,9 +63,6 @@ export default {
   plans: {
     title: 'Pläne',
     new: 'Neuer Plan',
-    emptyTitle: 'Noch kein Plan',
-    emptyMessage:
-      'Wähle ein Rennen, beantworte vier Fragen, und jede Einheit bis zum Renntag steht.',
     sections: {
       followed: 'Dein aktueller Plan',
       active: 'Startbereit',

@@ -1,11 +1,6 @@
 export default {
   race: {
     title: 'Dein Wettkampf',
-    none: {
-      title: 'Kein Wettkampf in Sicht',
-      message: 'Mit einem Plan bekommst du Prognose, Pacing und Checkliste für deinen Wettkampf.',
-      create: 'Plan erstellen',
-    },
     daysToGo_one: 'Morgen',
     daysToGo_other: 'Noch {{count}} Tage',
     today: 'Heute',

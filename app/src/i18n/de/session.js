@@ -1,6 +1,5 @@
 export default {
   session: {
-    title: 'Einheit',
     goneTitle: 'Diese Einheit ist nicht mehr geplant',
     goneMessage:
       'Dein Plan hat sich inzwischen geändert. Im Tab Plan siehst du, was jetzt ansteht.',

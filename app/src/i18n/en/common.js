@@ -9,7 +9,6 @@ export default {
     delete: 'Delete',
     undo: 'Undo',
     retry: 'Try again',
-    share: 'Share',
     less: '{{label}}: less',
     more: '{{label}}: more',
     discardTitle: 'Discard what you entered?',

@@ -61,8 +61,6 @@ export default {
   plans: {
     title: 'Plans',
     new: 'New plan',
-    emptyTitle: 'No plan yet',
-    emptyMessage: 'Pick a race, answer four questions, and every session until race day is ready.',
     sections: {
       followed: 'Following',
       active: 'Ready to follow',

@@ -1,11 +1,6 @@
 export default {
   race: {
     title: 'Your race',
-    none: {
-      title: 'No race ahead',
-      message: 'With a plan you get a forecast, pacing and a checklist for your race.',
-      create: 'Create a plan',
-    },
     daysToGo_one: 'Tomorrow',
     daysToGo_other: '{{count}} days to go',
     today: 'Today',

@@ -1,6 +1,5 @@
 export default {
   session: {
-    title: 'Session',
     goneTitle: 'This session is no longer planned',
     goneMessage: 'Your plan has changed since. The Plan tab shows what is coming now.',
     parts: {

@@ -9,7 +9,6 @@ export default {
     delete: 'Supprimer',
     undo: 'Annuler',
     retry: 'Réessayer',
-    share: 'Partager',
     less: '{{label}}\u00a0: moins',
     more: '{{label}}\u00a0: plus',
     discardTitle: 'Abandonner votre saisie\u00a0?',

@@ -66,9 +66,6 @@ export default {
   plans: {
     title: 'Plans',
     new: 'Nouveau plan',
-    emptyTitle: 'Pas encore de plan',
-    emptyMessage:
-      'Choisissez une course, répondez à quatre questions, et chaque séance est prête jusqu’au jour J.',
     sections: {
       followed: 'Plan suivi',
       active: 'Prêts à suivre',

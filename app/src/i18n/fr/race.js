@@ -1,12 +1,6 @@
 export default {
   race: {
     title: 'Votre course',
-    none: {
-      title: 'Aucune course en vue',
-      message:
-        'Avec un plan, vous obtenez une prévision, des allures et une check-list pour votre course.',
-      create: 'Créer un plan',
-    },
     daysToGo_one: 'Demain',
     daysToGo_other: 'Dans {{count}} jours',
     today: 'Aujourd’hui',

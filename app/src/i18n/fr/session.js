@@ -1,6 +1,5 @@
 export default {
   session: {
-    title: 'Séance',
     goneTitle: 'Cette séance n’est plus prévue',
     goneMessage: 'Votre plan a changé depuis. L’onglet Plan montre la suite.',
     parts: {

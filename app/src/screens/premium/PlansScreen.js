@@ -1,9 +1,9 @@
 import { groupBy } from 'es-toolkit';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Button, EmptyState, Notice, Screen, Stack, Text } from '../../components/ui/index.js';
+import { NoPlan } from '../../components/goal/NoPlan.js';
+import { Button, Notice, Screen, Stack, Text } from '../../components/ui/index.js';
 import { useNewPlan } from '../../hooks/useNewPlan.js';
 import { selectIsPremium } from '../../store/premium/index.js';
 import { selectFollowedPlan, selectPlans } from '../../store/training/index.js';
@@ -22,15 +22,9 @@ export function PlansScreen() {
   return (
     <Screen
       title={t('plans.title')}
-      footer={<Button icon={Plus} label={t('plans.new')} onPress={newPlan} />}
+      footer={plans.length > 0 && <Button icon={Plus} label={t('plans.new')} onPress={newPlan} />}
     >
-      {plans.length === 0 && (
-        <EmptyState
-          icon={CalendarRange}
-          title={t('plans.emptyTitle')}
-          message={t('plans.emptyMessage')}
-        />
-      )}
+      {plans.length === 0 && <NoPlan />}
       {sections.active && !followedId && <Notice message={t('plans.chooseOne')} />}
       {SECTIONS.filter(standing => sections[standing]).map(standing => (
         <Stack key={standing} gap={8}>
