@@ -5,13 +5,13 @@ const REPLIES = {
   '/auth/session': { token: 'secret', isNew: true, user: { id: 'alex', displayName: 'Alex' } },
 };
 
-/** Our server as axios sees it: it signs an athlete in, and is out of reach for all else. */
-export function answerOnlySignIn() {
+/** Our server as axios sees it: it signs an athlete in, and is out of reach but for `others`. */
+export function answerOnlySignIn(others) {
   const requests = [];
   axios.defaults.adapter = async request => {
     const url = axios.getUri(request);
     requests.push({ url, body: request.data && JSON.parse(request.data) });
-    const data = REPLIES[new URL(url).pathname];
+    const data = { ...REPLIES, ...others }[new URL(url).pathname];
     if (!data) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, request);
     return { status: 200, data, headers: {}, config: request };
   };
