@@ -37,7 +37,8 @@ export function WeekStrip({ days, onPress }) {
           <Text variant="caption" tone="second" maxFontSizeMultiplier={1.2}>
             {format.date(date, 'weekdayShort')}
           </Text>
-          <View style={[styles.circle, isToday && styles.today]}>
+          {/* Android would make this view only once it has a colour, and without its radius. */}
+          <View collapsable={false} style={[styles.circle, isToday && styles.today]}>
             <Text variant="button" tone={isToday ? 'onAccent' : 'main'} maxFontSizeMultiplier={1.2}>
               {number}
             </Text>
