@@ -30,6 +30,11 @@ export function dateFormats({ languageTag }) {
     date,
     time,
     weekday: (weekday, style = 'weekday') => date(addDays(A_SUNDAY, weekday), style),
+    /** Monday to Sunday. A line may break between the two dates, and never inside one. */
+    week: (monday, sundayStyle = 'short') =>
+      [date(monday, 'short'), date(addDays(monday, 6), sundayStyle)]
+        .map(day => day.replaceAll(' ', '\u00a0'))
+        .join(' – '),
     /** An instant on this phone's calendar and clock. */
     moment(instant) {
       const local = dayjs(instant);

@@ -22,11 +22,13 @@ function Initial({ size }) {
   );
 }
 
-export function Avatar({ size }) {
+/** As an icon, it takes a `color`, and is ringed with it. */
+export function Avatar({ size, color }) {
   const uri = useSelector(selectAvatarUri);
   const square = { width: size, height: size };
+  const ring = color && { borderWidth: 1.5, borderColor: color };
   return (
-    <View aria-hidden style={[styles.disc, square, { backgroundColor: useColors().accent }]}>
+    <View aria-hidden style={[styles.disc, square, ring, { backgroundColor: useColors().accent }]}>
       {uri ? <Image testID="photo" source={{ uri }} style={square} /> : <Initial size={size} />}
     </View>
   );

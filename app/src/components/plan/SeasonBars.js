@@ -1,4 +1,3 @@
-import { PHASES } from '@tercet/core';
 import { clamp } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useWidth } from '../../hooks/useWidth.js';
 import { faded, useColors } from '../../theme/index.js';
-import { Stack, Text } from '../ui/index.js';
+import { Stack } from '../ui/index.js';
+import { PhaseLegend } from './PhaseLegend.js';
 
 const BAR_HEIGHT = 48;
 const STEPS = { increment: 1, decrement: -1 };
@@ -28,7 +28,6 @@ const WeekBar = memo(function Bar({ phase, planned, done, isChosen }) {
 /** One control rather than a button a week: a year's bars are too thin to tap one by one. */
 export function SeasonBars({ weeks, week, position, onChange }) {
   const { t } = useTranslation();
-  const colors = useColors();
   const [width, onLayout] = useWidth();
   const index = weeks.indexOf(week);
   const mostS = Math.max(1, ...weeks.map(each => each.plannedS));
@@ -67,16 +66,7 @@ export function SeasonBars({ weeks, week, position, onChange }) {
           ))}
         </View>
       </GestureDetector>
-      <Stack row wrap gap={4} justify="space-between">
-        {PHASES.map(phase => (
-          <Stack key={phase} row gap={5}>
-            <View style={[styles.dot, { backgroundColor: colors.phase[phase] }]} />
-            <Text variant="caption" tone={phase === week.phase ? 'main' : 'second'}>
-              {t(`phases.${phase}`)}
-            </Text>
-          </Stack>
-        ))}
-      </Stack>
+      <PhaseLegend />
     </Stack>
   );
 }
@@ -91,5 +81,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: 3,
   },
-  dot: { width: 7, height: 7, borderRadius: 4 },
 });

@@ -19,7 +19,7 @@ export function WeekPager({ monday, first, last, detail, onChange }) {
       />
       <Stack gap={0} grow aria-live="polite">
         <Text variant="section" center>
-          {[monday, addDays(monday, 6)].map(date => format.date(date, 'short')).join(' – ')}
+          {format.week(monday)}
         </Text>
         {Boolean(detail) && (
           <Text testID="week-detail" variant="caption" tone="second" center>

@@ -1,17 +1,23 @@
-import { StyleSheet } from 'react-native';
-import { IconTile } from './IconTile.js';
+import { View } from 'react-native';
+import { faded, RADIUS, themedStyles, useColors } from '../../theme/index.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';
 
 /** Says why there is nothing here. Children are the buttons that lead on. */
-export function EmptyState({ icon, tint, title, message, children }) {
+export function EmptyState({ icon: Icon, title, message, children }) {
+  const styles = useStyles();
+  const colors = useColors();
   return (
     <Stack gap={20} style={styles.empty}>
-      <Stack align="center">
-        <IconTile icon={icon} tint={tint} size={56} />
-      </Stack>
+      <View aria-hidden style={styles.halo}>
+        <View style={styles.halo}>
+          <View style={styles.disc}>
+            <Icon size={30} strokeWidth={2.25} color={colors.onAccent} />
+          </View>
+        </View>
+      </View>
       <Stack gap={6}>
-        <Text variant="section" center>
+        <Text variant="figureSmall" role="heading" center>
           {title}
         </Text>
         <Text tone="second" center>
@@ -23,6 +29,13 @@ export function EmptyState({ icon, tint, title, message, children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   empty: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 16, paddingVertical: 32 },
-});
+  halo: {
+    alignSelf: 'center',
+    padding: 18,
+    borderRadius: RADIUS.round,
+    backgroundColor: faded(colors.accent, colors.isDark ? 0.16 : 0.07),
+  },
+  disc: { padding: 19, borderRadius: RADIUS.round, backgroundColor: colors.accent },
+}));

@@ -50,7 +50,7 @@ export default {
       name: { ios: 'Apple Health', android: 'Health Connect' },
       about: 'Trainings von Uhr und Apps',
       hint: 'Tercet liest nur Trainings und speichert nie, wo du warst.',
-      empty: 'Keine Trainings gefunden',
+      empty: 'Keine Trainings auf diesem Telefon',
       directions: {
         ios: 'Erlaube Tercet in den Einstellungen von Health, deine Trainings zu lesen: Tippe auf dein Bild, dann auf Apps, dann auf Tercet.',
         android:

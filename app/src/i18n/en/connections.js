@@ -40,7 +40,7 @@ export default {
       name: { ios: 'Apple Health', android: 'Health Connect' },
       about: 'Workouts from your watch and apps',
       hint: 'Tercet only reads workouts, and never keeps where you were.',
-      empty: 'No workouts found',
+      empty: 'No workouts found on this phone',
       directions: {
         ios: 'Allow Tercet to read your workouts in Health’s settings: tap your picture, then Apps, then Tercet.',
         android:

@@ -48,7 +48,7 @@ export default {
       name: { ios: 'Apple Santé', android: 'Santé Connect' },
       about: 'Les activités de votre montre et de vos apps',
       hint: 'Tercet ne fait que lire vos activités et ne garde jamais votre position.',
-      empty: 'Aucun entraînement trouvé',
+      empty: 'Aucun entraînement sur ce téléphone',
       directions: {
         ios: 'Autorisez Tercet à lire vos entraînements dans les réglages de Santé\u00a0: touchez votre photo, puis Apps, puis Tercet.',
         android:

@@ -1,14 +1,11 @@
-import { PHASES } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Legend } from '../../components/charts/index.js';
+import { PhaseLegend } from '../../components/plan/PhaseLegend.js';
 import { Stack } from '../../components/ui/index.js';
 import { useColors } from '../../theme/index.js';
 
 const HEIGHT = 64;
 
 export function VolumeSketch({ weeks, peakS }) {
-  const { t } = useTranslation();
   const colors = useColors();
   return (
     <Stack gap={8} aria-hidden>
@@ -23,9 +20,7 @@ export function VolumeSketch({ weeks, peakS }) {
           />
         ))}
       </Stack>
-      <Legend
-        items={PHASES.map(phase => ({ label: t(`phases.${phase}`), color: colors.phase[phase] }))}
-      />
+      <PhaseLegend />
     </Stack>
   );
 }

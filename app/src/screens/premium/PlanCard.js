@@ -50,7 +50,7 @@ export function PlanCard({ plan, standing }) {
 
   return (
     <Surface testID={`plan-${standing}`} tint={isFollowed && colors.accent}>
-      <Stack row justify="space-between">
+      <Stack row wrap justify="space-between">
         <Stack row gap={4}>
           {sportsOfPlan(plan).map(sport => (
             <SportTile key={sport} sport={sport} />

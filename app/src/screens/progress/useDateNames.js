@@ -1,4 +1,4 @@
-import { addDays, dateOfDay, dayNumber, mondayOf } from '@tercet/core';
+import { dateOfDay, dayNumber, mondayOf } from '@tercet/core';
 import { uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -17,10 +17,7 @@ export function useDateNames() {
   return {
     today,
     dayName: date => (date === today ? t('progress.today') : format.date(date, 'dated')),
-    weekName: monday =>
-      monday === mondayOf(today)
-        ? t('progress.thisWeek')
-        : `${short(monday)} – ${short(addDays(monday, 6))}`,
+    weekName: monday => (monday === mondayOf(today) ? t('progress.thisWeek') : format.week(monday)),
     weekTick: week => short(week.monday),
 
     /** A LineChart's horizontal axis for `points` that each have a `date`. */

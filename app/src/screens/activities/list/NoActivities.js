@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, SPORT_ICONS } from '../../../components/ui/index.js';
-import { useColors } from '../../../theme/index.js';
 
 export function NoActivities({ sport }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const colors = useColors();
   if (sport) {
     return (
       <EmptyState
         icon={SPORT_ICONS[sport]}
-        tint={colors.sport[sport]}
         title={t('activities.empty.sportTitle')}
         message={t('activities.empty.sportMessage')}
       />

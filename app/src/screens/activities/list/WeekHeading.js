@@ -12,7 +12,7 @@ function weekName(monday, { today, t, format }) {
   if (monday === mondayOf(addDays(today, -7))) return t('activities.lastWeek');
   const sunday = addDays(monday, 6);
   const isThisYear = sunday.slice(0, 4) === today.slice(0, 4);
-  return `${format.date(monday, 'short')} – ${format.date(sunday, isThisYear ? 'short' : 'dated')}`;
+  return format.week(monday, isThisYear ? 'short' : 'dated');
 }
 
 export function WeekHeading({ activities }) {

@@ -1,4 +1,4 @@
-import { addDays, mondayOf } from '@tercet/core';
+import { mondayOf } from '@tercet/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -42,7 +42,7 @@ export function Poster({ ref, period, look: { ground, ink, strokes } }) {
   const totals = useSelector(state => selectTotals(state, period));
   const monday = mondayOf(today);
   const periodNames = {
-    week: `${format.date(monday, 'short')} – ${format.date(addDays(monday, 6), 'short')}`,
+    week: format.week(monday),
     month: format.date(today, 'monthYear'),
     year: today.slice(0, 4),
     all: t('progress.periods.all'),
