@@ -50,5 +50,6 @@ export const planChange = record({
 export const changeReply = record({
   seen: z.boolean(),
   keepOriginal: z.boolean(),
+  factor: adaptation.shape.factor.optional(),
   date: date.optional(),
 });

@@ -6,9 +6,6 @@ import { derivePlan } from './derivePlan.js';
 /** A phone that was shut for weeks may not have heard yet of the training done meanwhile. */
 const CATCH_UP_DAYS = 3;
 
-/** An answer is to one factor: declining a cut says nothing about a later rise of that week. */
-export const adaptationChangeId = ({ id, factor }) => `${id}:${factor}`;
-
 /**
  * The weeks to judge, oldest first, each with the day to judge it from: next week, and any that
  * began while the app never ran, as the evening before would have judged them.

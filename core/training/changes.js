@@ -1,26 +1,27 @@
 import { uniqBy } from 'es-toolkit';
 import { addDays } from '../calendar/index.js';
-import { adaptationChangeId } from './adaptation.js';
 import { comebackEnd, comebackRamp } from './comeback.js';
 import { isLongRun } from './moves.js';
 import { sessionsBetween } from './tally.js';
 import { absenceOf } from './timeOff.js';
 
-/** A factor that the limits leave nothing of, such as a rise in the taper, is no change. */
-const adaptedWeeks = weeks =>
-  weeks
-    .filter(week => week.afterS !== week.beforeS)
-    .map(({ adaptation, beforeS, afterS }) => {
-      const { date, weekStart, factor, doneS, plannedS, days } = adaptation;
-      return {
-        id: adaptationChangeId(adaptation),
-        date,
-        weekStart,
-        until: addDays(weekStart, 6),
-        reason: factor < 1 ? 'cut' : 'raise',
-        figures: { factor, doneS, plannedS, days, beforeS, afterS },
-      };
-    });
+/** An answer is to one factor: declining a cut says nothing about a later rise of that week. */
+export const replyTo = ({ id, factor }, replies) =>
+  replies[id]?.factor === factor ? replies[id] : undefined;
+
+function adaptedWeek({ adaptation, beforeS, afterS }, replies) {
+  if (!adaptation) return [];
+  const { id, date, weekStart, factor, doneS, plannedS, days } = adaptation;
+  const change = { id, date, factor, until: addDays(weekStart, 6) };
+  const figures = { doneS, plannedS, days, beforeS, afterS };
+  // An athlete who was told of a change must also hear that it is off.
+  if (factor === 1 && replies[id]?.keepOriginal === false) {
+    return { ...change, reason: 'withdrawn', figures: { ...figures, weekStart } };
+  }
+  // A factor that the limits leave nothing of, such as a rise in the taper, is no change.
+  if (afterS === beforeS) return [];
+  return { ...change, weekStart, reason: factor < 1 ? 'cut' : 'raise', figures };
+}
 
 function heldBackRuns(sessions, today) {
   const runs = sessions.filter(session => isLongRun(session) && session.followed);
@@ -57,9 +58,10 @@ function comebacks(sessions, timeOff, today) {
   });
 }
 
-/** Each change that the coach made unasked, with its figures and the last day that it touches. */
-export const automaticChanges = ({ timeOff, today }, { sessions, weeks }) => [
-  ...comebacks(sessions, timeOff, today),
-  ...adaptedWeeks(weeks),
-  ...heldBackRuns(sessions, today),
-];
+/** Each change made unasked: its figures, the last day that it touches, and the athlete's reply. */
+export const automaticChanges = ({ timeOff, today }, { sessions, weeks }, replies) =>
+  [
+    ...comebacks(sessions, timeOff, today),
+    ...weeks.flatMap(week => adaptedWeek(week, replies)),
+    ...heldBackRuns(sessions, today),
+  ].map(change => ({ seen: false, keepOriginal: false, ...replyTo(change, replies), ...change }));

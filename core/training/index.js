@@ -1,6 +1,6 @@
 export { parseActualTime } from './actualTime.js';
-export { adaptationChangeId, dueAdaptations } from './adaptation.js';
-export { automaticChanges } from './changes.js';
+export { dueAdaptations } from './adaptation.js';
+export { automaticChanges, replyTo } from './changes.js';
 export { comebackRamp } from './comeback.js';
 export { CURRENT_HOURS_DAYS, currentWeeklyHours } from './currentHours.js';
 export { derivePlan, inSessionOrder } from './derivePlan.js';

@@ -16,6 +16,7 @@ import { Button, Card, CardHeader, Figure, Pill, Stack, Text } from '../ui/index
 const ICONS = {
   cut: TrendingDown,
   raise: TrendingUp,
+  withdrawn: RotateCcw,
   runLimit: Footprints,
   comeback: Sprout,
   schedule: CalendarCog,

@@ -206,6 +206,13 @@ export default {
           'Du hast in den {{days}} Tagen vor dem {{date}} {{done}} statt {{planned}}\u00a0h trainiert und keine harte Einheit verpasst, deshalb wächst diese Woche um {{percent}}.',
         past: 'Du hattest in {{days}} Tagen {{done}} statt {{planned}}\u00a0h trainiert und keine harte Einheit verpasst, deshalb wuchs die Woche ab {{week}} um {{percent}}.',
       },
+      withdrawn: {
+        title: 'Doch wie geplant',
+        message:
+          'Du hast jetzt in {{days}} Tagen {{done}} von {{planned}}\u00a0h trainiert, deshalb bleibt die Woche ab {{week}} unverändert.',
+        nothingDue:
+          'Deine Auszeit erklärt die verpassten Einheiten, deshalb wird die Woche ab {{week}} nicht gekürzt.',
+      },
       runLimit: {
         title: 'Ein kürzerer langer Lauf',
         message:

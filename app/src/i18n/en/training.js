@@ -205,6 +205,13 @@ export default {
           'You did {{done}} of {{planned}} in the {{days}} days before {{date}} and missed no hard session, so this week grows by {{percent}}.',
         past: 'You did {{done}} of {{planned}} in {{days}} days and missed no hard session, so the week of {{week}} grew by {{percent}}.',
       },
+      withdrawn: {
+        title: 'As planned after all',
+        message:
+          'You have now done {{done}} of {{planned}} in {{days}} days, so the week of {{week}} needs no change.',
+        nothingDue:
+          'Your time off explains the sessions you missed, so the week of {{week}} needs no cut.',
+      },
       runLimit: {
         title: 'A shorter long run',
         message:

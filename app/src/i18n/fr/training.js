@@ -207,6 +207,13 @@ export default {
           'Vous avez fait {{done}} pour {{planned}}\u00a0h prévues dans les {{days}} jours avant le {{date}}, sans manquer de séance dure\u00a0: cette semaine augmente de {{percent}}.',
         past: 'Vous aviez fait {{done}} pour {{planned}}\u00a0h prévues en {{days}} jours, sans manquer de séance dure\u00a0: la semaine du {{week}} a augmenté de {{percent}}.',
       },
+      withdrawn: {
+        title: 'Comme prévu, finalement',
+        message:
+          'Vous en êtes à {{done}} pour {{planned}}\u00a0h prévues en {{days}} jours\u00a0: la semaine du {{week}} n’a pas besoin de changer.',
+        nothingDue:
+          'Votre pause explique les séances manquées\u00a0: la semaine du {{week}} n’a pas besoin d’être réduite.',
+      },
       runLimit: {
         title: 'Une sortie longue raccourcie',
         message:

@@ -6,6 +6,7 @@ import {
   keepOriginalWeek,
   markDone,
   previewScheduleChange,
+  reopenSession,
   selectPlanChanges,
   selectUnreadChange,
   selectWeek,
@@ -92,6 +93,24 @@ test('a change is shown until it is read, and the original week can be kept', as
   await phone.dispatch(keepOriginalWeek(cuts()[0], true));
   await phone.trainUntil(addDays(week(2), 4), isRun);
   expect(volumeS(3)).toBe(originalS);
+});
+
+test('a cut that was read is called off in so many words, and told anew if it returns', async () => {
+  const readChange = async () => {
+    await phone.openOn(phone.today());
+    const change = phone.select(selectUnreadChange);
+    if (change) await phone.dispatch(acknowledgeChange(change));
+    return change?.reason;
+  };
+  await phone.trainUntil(week(2), isRun);
+  const missed = phone.sessions().filter(session => session.status === 'missed');
+  expect(await readChange()).toBe('cut');
+
+  for (const { id } of missed) await phone.dispatch(markDone(id));
+  expect([await readChange(), await readChange()]).toEqual(['withdrawn', undefined]);
+
+  for (const { id } of missed) await phone.dispatch(reopenSession(id));
+  expect(await readChange()).toBe('cut');
 });
 
 test('after missed long runs, the next builds on those that were done, and says so', async () => {

@@ -13,15 +13,9 @@ const ofLastPlan = selector => state => selector(state, selectLastPlan(state)?.i
 export const selectPlanChanges = stableSelector(
   [...[selectFacts, selectDerivedPlan, selectOwnChanges].map(ofLastPlan), selectReplies],
   (facts, derived, own, replies) => {
-    const automatic = facts ? automaticChanges(facts, derived) : [];
+    const automatic = facts ? automaticChanges(facts, derived, replies) : [];
     const changes = [
-      ...automatic.map(each => ({
-        at: '',
-        seen: false,
-        keepOriginal: false,
-        ...replies[each.id],
-        ...each,
-      })),
+      ...automatic.map(each => ({ ...each, at: '' })),
       ...own.map(each => ({ ...each, seen: true })),
     ];
     return orderBy(changes, ['date', 'at'], ['desc']);

@@ -2,7 +2,7 @@
 // recomputes one season however many there have been.
 import { createSelector } from '@reduxjs/toolkit';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { adaptationChangeId, addDays, derivePlan, newestTestsFirst } from '@tercet/core';
+import { addDays, derivePlan, newestTestsFirst, replyTo } from '@tercet/core';
 import { isEqual, keyBy } from 'es-toolkit';
 import { selectActivitiesBetween } from '../activities/selectors.js';
 import { selectToday } from '../device/selectors.js';
@@ -26,7 +26,7 @@ const selectAdaptations = selectorByKey(planId =>
     [state => selectStoredAdaptations(state, planId), state => state.records.changeReply],
     (adaptations, replies) =>
       adaptations.map(each =>
-        replies[adaptationChangeId(each)]?.keepOriginal ? { ...each, keepOriginal: true } : each,
+        replyTo(each, replies)?.keepOriginal ? { ...each, keepOriginal: true } : each,
       ),
     isEqual,
   ),

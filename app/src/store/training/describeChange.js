@@ -1,7 +1,7 @@
 import { DURATION_STEP_S, ENDURANCE_SPORTS, HOUR_S, mondayOf } from '@tercet/core';
 
-function adaptedWeek({ reason, date, weekStart, figures }, { t, format, today }) {
-  const { factor, doneS, plannedS, days, beforeS, afterS } = figures;
+function adaptedWeek({ reason, date, weekStart, factor, figures }, { t, format, today }) {
+  const { doneS, plannedS, days, beforeS, afterS } = figures;
   // Rounding to five minutes doesn't make 10% into 9%, but a limit that held the change back does.
   const isInFull = Math.abs(afterS - factor * beforeS) <= DURATION_STEP_S;
   const tense = weekStart > today ? 'next' : weekStart === mondayOf(today) ? 'current' : 'past';
@@ -12,6 +12,15 @@ function adaptedWeek({ reason, date, weekStart, figures }, { t, format, today })
     date: format.date(date, 'short'),
     week: format.date(weekStart, 'short'),
     percent: format.percent(Math.abs((isInFull ? factor : afterS / beforeS) - 1)),
+  });
+}
+
+function withdrawn({ figures: { doneS, plannedS, days, weekStart } }, { t, format }) {
+  return t(`training.change.withdrawn.${plannedS ? 'message' : 'nothingDue'}`, {
+    done: format.hours(doneS).value,
+    planned: format.hours(plannedS).value,
+    days,
+    week: format.date(weekStart, 'short'),
   });
 }
 
@@ -41,6 +50,7 @@ function comeback({ figures: { days, ramp, sports } }, { t }) {
 const MESSAGES = {
   cut: adaptedWeek,
   raise: adaptedWeek,
+  withdrawn,
   schedule,
   comeback,
   runLimit: ({ figures }, { t, format }) =>

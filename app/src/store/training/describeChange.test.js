@@ -11,7 +11,8 @@ const cut = afterS => ({
   reason: 'cut',
   date: '2027-01-20',
   weekStart: '2027-01-25',
-  figures: { factor: 0.9, doneS: 18_600, plannedS: 28_800, days: 14, beforeS: 18_000, afterS },
+  factor: 0.9,
+  figures: { doneS: 18_600, plannedS: 28_800, days: 14, beforeS: 18_000, afterS },
 });
 
 test('a cut is told in the athlete’s figures', () => {
