@@ -26,7 +26,8 @@ const REFUSALS = {
   moveIntoTimeOff: ({ date, session, timeOff }) => hindranceOn(date, session, timeOff),
 };
 
-function steepensGrowth({ session: { plannedDurationS }, weeks, addsTo, takesFrom }) {
+function steepensGrowth({ session, weeks, addsTo, takesFrom }) {
+  const { plannedDurationS } = session.coached;
   const shiftS = week => plannedDurationS * (Number(week === addsTo) - Number(week === takesFrom));
   const afterS = week => week.plannedS + shiftS(week);
   const loading = weeks.filter(week => week.kind === 'loading');
@@ -46,7 +47,7 @@ const WARNINGS = {
     ),
   crowdedDay: ({ sameDay }) => sameDay.length >= MAX_SESSIONS_PER_DAY,
   dayTooLong: ({ session, sameDay, date, plan }) =>
-    sumBy([session, ...sameDay], each => each.plannedDurationS) > dayLimitS(plan, date),
+    sumBy([session.coached, ...sameDay], each => each.plannedDurationS) > dayLimitS(plan, date),
   longRunsTooClose: ({ session, daysTo, others }) =>
     isLongRun(session) &&
     others.some(each => isLongRun(each) && daysTo(each.date) <= LONG_RUN_GAP_DAYS),

@@ -44,7 +44,8 @@ export const moveSession = (id, date) =>
   markSession(id, (session, state) => {
     const refusal = canMove(session) ? selectMoveJudge(state, session)(date).refusal : 'moveFixed';
     if (refusal) throw new Refusal(refusal);
-    return { movedTo: date, status: null };
+    // It was one day that was short of time.
+    return { movedTo: date, status: null, ...(date !== session.date && { shortenedToS: null }) };
   });
 
 const sourceIdsOf = activities => activities.flatMap(({ sources }) => sources.map(({ id }) => id));

@@ -85,3 +85,9 @@ test('an activity of another sport can be linked by hand, and unlinked again', a
   await phone.dispatch(unlinkActivity(first.id));
   expect(current()).toMatchObject({ status: 'planned', activityId: null });
 });
+
+test('a shortened session has its full length again on another day', async () => {
+  await phone.dispatch(shortenSession(first.id, 900));
+  await phone.dispatch(moveSession(first.id, addDays(first.date, 1)));
+  expect(current().plannedDurationS).toBe(first.plannedDurationS);
+});
