@@ -15,6 +15,7 @@ import { selectToday, selectUnits } from '../../store/device/selectors.js';
 import { selectCurrentHours, selectPlans } from '../../store/training/index.js';
 
 const USUAL_WEEKS = { sprint: 12, olympic: 16, half: 20, ironman: 28, run: 16, bike: 14, swim: 12 };
+const USUAL_HOURS = { beginner: 2.5, intermediate: 5, advanced: 7 };
 
 // What a second plan takes over from the first.
 const HABITS = ['level', 'restDay', 'equipment', 'pool', 'dayMinutes', 'strength'];
@@ -23,10 +24,12 @@ function goalOf({ targetTimeText, raceName, ...answers }, today) {
   const { type } = answers;
   const sports = sportsOfPlan(answers);
   const distances = RACE_DISTANCES_M[type];
+  const weeklyHours = answers.weeklyHours ?? USUAL_HOURS[answers.level];
   return {
     raceDate: addDays(mondayOf(addDays(today, 6)), 7 * USUAL_WEEKS[type] - 1),
-    sessionsPerWeek: defaultSessionsPerWeek(answers),
+    sessionsPerWeek: defaultSessionsPerWeek({ ...answers, weeklyHours }),
     ...answers,
+    weeklyHours,
     raceName: raceName.trim() || null,
     raceDistanceM: distances?.find(metres => metres === answers.raceDistanceM) ?? distances?.[1],
     sportDays: Object.fromEntries(
@@ -53,7 +56,7 @@ export function useGoalForm() {
   const [answers, setAnswers] = useState({
     type: 'olympic',
     level: 'intermediate',
-    weeklyHours: Math.min(30, Math.round(2 * (currentHours ?? 5)) / 2),
+    weeklyHours: currentHours,
     restDay: 1,
     equipment: { powerMeter: true, heartRate: true },
     pool: units === 'imperial' ? '25yd' : '25m',
