@@ -14,6 +14,7 @@ test('check 7: a session left unmarked past midnight is missed, and consistency 
   // The clock runs on from here, so midnight passes with the app open.
   await app.setClock('2027-01-13T23:59:58');
   await expect(consistency).toContainText('50%');
+  await expect(app.phone.getByTestId('yesterday')).toContainText('Missed');
   await app.tab('Progress');
   await expect(app.phone.getByTestId('progress-consistency')).toContainText('50%');
   await app.tab('Plan');
@@ -49,6 +50,7 @@ test('Done and Skip can be undone, and a skipped session put back later', async 
   await expect.poll(() => app.records('mark')).toEqual([]);
 
   await app.button('Skip').click();
+  await expect(app.phone.getByTestId('today-session')).toContainText('Skipped');
   await app.button('Put back in the plan').click();
   await expect(app.button('Done')).toBeVisible();
 });

@@ -14,10 +14,11 @@ export function SessionNote({ session }) {
   }
   if (excused === 'tuneUp') return <Notice message={t('training.excused.tuneUpNote')} />;
   if (excused) return <Notice message={t('training.excused.note')} />;
+  if (status === 'skipped') return <Notice message={t('training.actions.skippedNote')} />;
   if (!adjustment || status !== 'planned') return null;
 
-  const full = format.duration(
-    (adjustment === 'shortened' ? coached : prescribed).plannedDurationS,
-  );
-  return <Notice message={t(`training.adjustment.${adjustment}`, { full: full.text })} />;
+  const fullS = (adjustment === 'shortened' ? coached : prescribed).plannedDurationS;
+  const isOnlyEased = adjustment === 'comeback' && fullS === session.plannedDurationS;
+  const key = `training.adjustment.${isOnlyEased ? 'keptEasy' : adjustment}`;
+  return <Notice message={t(key, { full: format.duration(fullS).text })} />;
 }

@@ -23,6 +23,10 @@ export default {
     sessionsDone: '{{done}} von {{planned}} Einheiten erledigt',
     timeDone: 'Zeit',
     consistency: 'Beständigkeit',
+    recorded: 'Heute aufgezeichnet',
+    yesterday: 'Gestern',
+    missedHint:
+      'Doch trainiert? Öffne die Einheit und hake sie ab. Sonst musst du nichts nachholen.',
     tomorrow: 'Morgen',
   },
 };

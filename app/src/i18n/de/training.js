@@ -9,6 +9,7 @@ export default {
       notDone: 'Nicht erledigt',
       putBack: 'Wieder einplanen',
       addResult: 'Ergebnis eintragen',
+      skippedNote: 'Ausgelassen. Du musst nichts nachholen.',
       doneIn: 'Erledigt in {{duration}}',
     },
     toasts: {
@@ -28,6 +29,7 @@ export default {
       comeback: 'Locker, solange du wieder einsteigst. Geplant waren {{full}}.',
       stillLearning:
         'Baut auf deinen bisherigen Schwimmeinheiten auf. Tests und Freiwasser warten, bis du 400 m am Stück geschwommen bist.',
+      keptEasy: 'Locker, solange du wieder einsteigst.',
       oneLeg: 'Der Teil deines Koppeltrainings, der in deiner Auszeit möglich ist.',
       unready:
         'In diesem Wettkampf läufst du länger als zuletzt im Training. Geh einen Teil der Strecke oder entferne ihn aus dem Plan.',

@@ -23,6 +23,9 @@ export default {
     sessionsDone: '{{done}} of {{planned}} sessions done',
     timeDone: 'Time',
     consistency: 'Consistency',
+    recorded: 'Recorded today',
+    yesterday: 'Yesterday',
+    missedHint: 'Did it after all? Open it and tap Done. If not, there is nothing to make up.',
     tomorrow: 'Tomorrow',
   },
 };

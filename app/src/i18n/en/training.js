@@ -9,6 +9,7 @@ export default {
       notDone: 'Not done',
       putBack: 'Put back in the plan',
       addResult: 'Enter the result',
+      skippedNote: 'Skipped. There is nothing to make up.',
       doneIn: 'Done in {{duration}}',
     },
     toasts: {
@@ -28,6 +29,7 @@ export default {
       comeback: 'Kept easy while you come back from time off. It was {{full}}.',
       stillLearning:
         'Builds on the swims you have done. Tests and open water wait until you have swum 400 m without stopping.',
+      keptEasy: 'Kept easy while you come back from time off.',
       oneLeg: 'The part of your brick that is possible during your time off.',
       unready:
         'This race has more running than your recent runs prepare for. Walk part of it, or remove it under Tune-up races.',

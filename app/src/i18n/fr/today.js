@@ -23,6 +23,10 @@ export default {
     sessionsDone: '{{done}} séances faites sur {{planned}}',
     timeDone: 'Durée',
     consistency: 'Régularité',
+    recorded: 'Enregistré aujourd’hui',
+    yesterday: 'Hier',
+    missedHint:
+      'Vous l’avez faite\u00a0? Ouvrez-la pour la valider. Sinon, il n’y a rien à rattraper.',
     tomorrow: 'Demain',
   },
 };

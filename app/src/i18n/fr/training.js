@@ -9,6 +9,7 @@ export default {
       notDone: 'Pas faite',
       putBack: 'Remettre au programme',
       addResult: 'Saisir le résultat',
+      skippedNote: 'Séance passée. Il n’y a rien à rattraper.',
       doneIn: 'Faite en {{duration}}',
     },
     toasts: {
@@ -28,6 +29,7 @@ export default {
       comeback: 'Facile, le temps de votre reprise. Elle durait {{full}}.',
       stillLearning:
         'Part des séances que vous avez nagées. Tests et eau libre attendront que vous ayez nagé 400 m sans arrêt.',
+      keptEasy: 'Facile, le temps de votre reprise.',
       oneLeg: 'La partie de votre enchaînement qui reste possible pendant votre pause.',
       unready:
         'Cette course dépasse vos sorties récentes à pied. Marchez-en une partie, ou retirez-la du plan.',

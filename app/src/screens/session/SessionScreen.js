@@ -17,7 +17,7 @@ import {
 } from '../../components/ui/index.js';
 import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/workout/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { selectSession } from '../../store/training/index.js';
+import { selectSession, selectTuneUpName } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
 import { SessionExports } from './SessionExports.js';
 import { TestPrompt } from './TestPrompt.js';
@@ -29,6 +29,7 @@ export function SessionScreen({ navigation, route }) {
   const format = useFormat();
   const colors = useColors();
   const session = useSelector(state => selectSession(state, route.params.sessionId));
+  const raceName = useSelector(state => session && selectTuneUpName(state, session));
 
   if (!session) {
     return (
@@ -44,10 +45,13 @@ export function SessionScreen({ navigation, route }) {
     );
   }
 
-  const { sport, title, intensity } = session;
+  const { sport, title, intensity, excused } = session;
   const tint = colors.sport[sport];
   return (
-    <Screen label={format.date(session.date, 'long')} title={t(`workouts.${title}.title`)}>
+    <Screen
+      label={format.date(session.date, 'long')}
+      title={raceName || t(`workouts.${title}.title`)}
+    >
       <Text tone="second">{t(`workouts.${title}.purpose`)}</Text>
       <HeroCard tint={tint}>
         <CardHeader
@@ -55,7 +59,10 @@ export function SessionScreen({ navigation, route }) {
           tint={tint}
           label={`${t(`sports.${sport}`)} · ${t(`intensities.${intensity}`)}`}
         >
-          <Pill tone={STATUS_TONES[session.status]} label={t(`statuses.${session.status}`)} />
+          <Pill
+            tone={STATUS_TONES[session.status]}
+            label={t(excused ? `training.excused.${excused}` : `statuses.${session.status}`)}
+          />
         </CardHeader>
         <WorkoutProfile blocks={session.blocks} height={88} />
         <KeyTargets session={session} />

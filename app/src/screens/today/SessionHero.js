@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { SessionActions } from '../../components/training/SessionActions.js';
 import {
   CardHeader,
@@ -14,6 +15,7 @@ import {
   Touchable,
 } from '../../components/ui/index.js';
 import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/workout/index.js';
+import { selectTuneUpName } from '../../store/training/index.js';
 import { PALETTES } from '../../theme/index.js';
 
 const colors = PALETTES.dark;
@@ -22,6 +24,7 @@ const TONES = { easy: 'success', moderate: 'warning', hard: 'danger' };
 export function SessionHero({ session }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const raceName = useSelector(state => selectTuneUpName(state, session));
   const { sport, intensity } = session;
   return (
     <>
@@ -39,7 +42,7 @@ export function SessionHero({ session }) {
         >
           <Stack row>
             <Stack grow gap={4}>
-              <Text variant="sheetTitle">{t(`workouts.${session.title}.title`)}</Text>
+              <Text variant="sheetTitle">{raceName || t(`workouts.${session.title}.title`)}</Text>
               <Text tone="second">{t(`workouts.${session.title}.purpose`)}</Text>
             </Stack>
             <ChevronRight aria-hidden size={22} color={colors.secondText} />

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { StalledImportRow } from '../../components/connections/StalledImportRow.js';
 import { NoPlan } from '../../components/goal/NoPlan.js';
@@ -14,13 +15,16 @@ import {
   selectTimeOffOn,
 } from '../../store/training/index.js';
 import { Greeting } from './Greeting.js';
+import { MissedYesterday } from './MissedYesterday.js';
 import { OpenDayHero } from './OpenDayHero.js';
 import { RaceCountdown } from './RaceCountdown.js';
 import { SessionHero } from './SessionHero.js';
 import { Tomorrow } from './Tomorrow.js';
+import { UnplannedActivities } from './UnplannedActivities.js';
 import { WeekCard } from './WeekCard.js';
 
 function PlannedDay({ plan }) {
+  const { t } = useTranslation();
   const today = useSelector(selectToday);
   const sessions = useSelector(state => selectSessionsOn(state, today));
   const timeOff = useSelector(state => selectTimeOffOn(state, today));
@@ -35,6 +39,8 @@ function PlannedDay({ plan }) {
       {sessions.length === 0 && !(timeOff && isBeforeRace) && (
         <OpenDayHero plan={plan} today={today} />
       )}
+      <UnplannedActivities date={today} title={t('today.recorded')} />
+      {isBeforeRace && <MissedYesterday today={today} />}
       <WeekCard today={today} />
       <ThresholdOffer />
       {isBeforeRace && <ReminderOffer />}
@@ -44,6 +50,7 @@ function PlannedDay({ plan }) {
 }
 
 export function TodayScreen() {
+  const { t } = useTranslation();
   const plan = useSelector(selectFollowedPlan);
   const lastPlan = useSelector(selectLastPlan);
   return (
@@ -51,6 +58,9 @@ export function TodayScreen() {
       <Greeting />
       <StalledImportRow />
       <RaceSummaryCard />
+      {lastPlan && !plan && (
+        <UnplannedActivities date={lastPlan.raceDate} title={t('today.raceDay')} />
+      )}
       {plan && <PlannedDay plan={plan} />}
       {!lastPlan && <NoPlan />}
     </Screen>
