@@ -1,4 +1,5 @@
 import { mondayOf } from '@tercet/core';
+import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Card, Figure, FigureRow, Ring, Stack, Text } from '../../components/ui/index.js';
@@ -15,8 +16,6 @@ export function WeekCard({ today }) {
     selectWeek(state, mondayOf(today)),
   );
   const consistency = useSelector(selectConsistency);
-  if (plannedCount === 0) return null;
-
   return (
     <Card tint={colors.success}>
       <Stack row={!isTextLarge} gap={16}>
@@ -26,9 +25,13 @@ export function WeekCard({ today }) {
           aria-label={t('today.sessionsDone', { done: doneCount, planned: plannedCount })}
         >
           <Ring progress={doneCount / plannedCount} color={colors.success}>
-            <Text variant="figureSmall" maxFontSizeMultiplier={1}>
-              {doneCount}/{plannedCount}
-            </Text>
+            {plannedCount > 0 ? (
+              <Text variant="figureSmall" maxFontSizeMultiplier={1}>
+                {doneCount}/{plannedCount}
+              </Text>
+            ) : (
+              <Moon aria-hidden size={26} color={colors.secondText} />
+            )}
           </Ring>
         </Stack>
         <Stack grow={!isTextLarge} gap={8}>
@@ -36,12 +39,14 @@ export function WeekCard({ today }) {
             {t('today.week')}
           </Text>
           <FigureRow>
-            <Figure
-              size="small"
-              label={t('today.timeDone')}
-              value={format.hours(doneS).value}
-              unit={`/ ${format.hours(plannedS).text}`}
-            />
+            {plannedCount > 0 && (
+              <Figure
+                size="small"
+                label={t('today.timeDone')}
+                value={format.hours(doneS).value}
+                unit={`/ ${format.hours(plannedS).text}`}
+              />
+            )}
             <Figure
               size="small"
               testID="consistency"
