@@ -3,6 +3,8 @@ import { roundToStepS } from '../workouts/limits.js';
 import { sportSeconds } from '../workouts/measures.js';
 
 const RECENT_DAYS = 42;
+// A long session that ends a few minutes early prepares as well.
+const ENOUGH_SHARE = 0.95;
 
 // Nobody trains the whole of a long leg: past the hour, the long session that prepares for it
 // grows more slowly than the leg. With no such session, the leg slows by `fadePerHour`.
@@ -38,5 +40,7 @@ export function enduranceFor({ sport, durationS }, longestS) {
   const { exponent, mostHours, fadePerHour } = PREPARATION[sport];
   const hours = durationS / HOUR_S;
   const neededS = roundToStepS(HOUR_S * Math.min(hours, hours ** exponent, mostHours));
-  return { longestS, neededS, fade: Math.max(1 - longestS / neededS, 0) * fadePerHour * hours };
+  const isReady = longestS >= neededS * ENOUGH_SHARE;
+  const shortfall = isReady ? 0 : 1 - longestS / neededS;
+  return { longestS, neededS, isReady, fade: shortfall * fadePerHour * hours };
 }

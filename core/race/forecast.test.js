@@ -51,6 +51,11 @@ describe('prediction', () => {
     expect(unready.slowS - ready.slowS).toBeGreaterThan(900);
   });
 
+  test('a long run five minutes short of the aim is enough', () => {
+    const isReadyAfter = run => predict(marathon, { run }).legs[0].isReady;
+    expect([hm(2, 0), hm(2, 10)].map(isReadyAfter)).toEqual([false, true]);
+  });
+
   test('every single-sport race has a few round checkpoints, in either units', () => {
     const kilometres = raceCheckpoints(predict(marathon).legs[0], 1000);
     expect(kilometres.map(point => point.distanceM)).toEqual([10000, 20000, 30000, 40000]);

@@ -25,7 +25,7 @@ function LongestSession({ sport, longestS, neededS }) {
 
 export function EnduranceCard({ legs }) {
   const { t } = useTranslation();
-  const isReady = legs.every(leg => leg.longestS >= leg.neededS);
+  const isReady = legs.every(leg => leg.isReady);
   return (
     <Card>
       <CardHeader icon={Route} label={t('race.endurance.title')} />
