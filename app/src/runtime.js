@@ -13,7 +13,7 @@ async function openAccount(account, shared) {
   const backend = createBackend({ ...shared, signal });
   const files = user
     ? await Promise.all([
-        openAccountDatabase(shared.database, user.id),
+        openAccountDatabase(shared, user.id),
         openQueryCache(shared.storage, user.id),
       ])
     : [];

@@ -16,11 +16,14 @@ export function memoryStorage() {
   };
 }
 
-/** Real SQLite, whose files last for as long as the driver does. */
+const NO_ROOM = ['INSERT INTO full_disk VALUES (1)', []];
+
+/** Real SQLite, whose files last as long as the driver. `isFull` fails each write at its end. */
 export function memoryDatabase() {
   const files = new Map();
-  return {
+  const driver = {
     files,
+    isFull: false,
     async open(name) {
       const file = new (await initSqlJs()).Database(files.get(name));
       const connection = sqlJsConnection(file);
@@ -30,11 +33,14 @@ export function memoryDatabase() {
       };
       return {
         ...connection,
+        batch: statements =>
+          connection.batch(driver.isFull ? [...statements, NO_ROOM] : statements),
         close: closing(() => files.set(name, file.export())),
         destroy: closing(() => files.delete(name)),
       };
     },
   };
+  return driver;
 }
 
 /** A phone's services in Node. With no `apiUrl` it is offline. */

@@ -26,7 +26,7 @@ test.each(range(1, MIGRATIONS.length + 1))(
     await migrate(connection, MIGRATIONS.slice(0, version));
     await connection.close();
 
-    const db = await openAccountDatabase(driver, 'athlete');
+    const db = await openAccountDatabase({ database: driver }, 'athlete');
     expect(await db.readRecords('profile')).toEqual([{ id: 'profile', units: 'imperial' }]);
     expect(await db.outbox.readOldest()).toEqual([{ id: 'entry', remove: { test: ['1'] } }]);
     expect(await db.images.list('unsent')).toEqual([{ id: 'photo', purpose: 'avatar' }]);

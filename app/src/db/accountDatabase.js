@@ -1,12 +1,15 @@
 import { limitAsync } from 'es-toolkit';
 import { changeStatements } from './changeStatements.js';
+import { failedWrite } from './failedWrite.js';
 import { imagesIn } from './images.js';
 import { migrate } from './migrations.js';
 import { outboxIn } from './outbox.js';
 
-export async function openAccountDatabase(driver, userId) {
-  const connection = await driver.open(`tercet-${userId}`);
-  await migrate(connection);
+export async function openAccountDatabase({ database, crashReports }, userId) {
+  const file = await database.open(`tercet-${userId}`);
+  await migrate(file);
+  const batch = statements => file.batch(statements).catch(failedWrite(crashReports));
+  const connection = { ...file, batch };
 
   return {
     // One JSON text for the whole kind crosses the bridge far faster than ten thousand rows.

@@ -76,7 +76,7 @@ export async function createWorld(server) {
       db.isNoted = true;
       db.write = async change => {
         const crash = await write(change).then(noop, error => error);
-        if ((!crash || crash.happened) && touchesRecords(change)) ledger.saved(phone, change);
+        if ((!crash || crash.cause.happened) && touchesRecords(change)) ledger.saved(phone, change);
         if (crash) throw crash;
       };
     },

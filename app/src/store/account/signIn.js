@@ -1,7 +1,11 @@
 import { Refusal } from '@tercet/core';
+import * as z from 'zod';
+import { failedWrite } from '../../db/failedWrite.js';
 import { rememberUser } from './rememberedUser.js';
 import { inAccountTurn } from './turn.js';
 import { wipeFormerAccount } from './wipe.js';
+
+const sessionReply = z.looseObject({ token: z.string(), user: z.looseObject({ id: z.string() }) });
 
 const enter = (context, { token, user, isNew }) =>
   inAccountTurn(context, async () => {
@@ -11,12 +15,18 @@ const enter = (context, { token, user, isNew }) =>
     await context.switchAccount({ user: known, isNew });
   });
 
-export const signIn = provider => async (_dispatch, _getState, context) => {
+async function requestSession(context, provider) {
   try {
     const credential = await context.signIn[provider]();
-    if (!credential) return;
-    await enter(context, (await context.backend.post('/auth/session', credential)).data);
+    if (!credential) return null;
+    // A Wi-Fi's login page also answers 200.
+    return sessionReply.parse((await context.backend.post('/auth/session', credential)).data);
   } catch (error) {
     throw new Refusal(error.isAxiosError && !error.response ? 'serverUnreachable' : 'signInFailed');
   }
+}
+
+export const signIn = provider => async (_dispatch, _getState, context) => {
+  const session = await requestSession(context, provider);
+  if (session) await enter(context, session).catch(failedWrite(context.crashReports));
 };

@@ -1,5 +1,6 @@
 import { errorCodeOf } from '../../api/backend.js';
 import { dropSession, readSessions } from '../../api/sessionTokens.js';
+import { failedWrite } from '../../db/failedWrite.js';
 import { forgetUser } from './rememberedUser.js';
 import { selectUser } from './selectors.js';
 import { inAccountTurn } from './turn.js';
@@ -13,7 +14,7 @@ function sessionEndOf(error) {
 /** Only a deletion wipes. Otherwise what is unsent stays for the account's return. */
 const leave = (context, reason) =>
   inAccountTurn(context, async () => {
-    await forgetUser(context);
+    await forgetUser(context).catch(failedWrite(context.crashReports));
     await context.switchAccount(
       { user: null, signedOutBecause: reason },
       { wipe: reason === 'deleted' },

@@ -7,8 +7,9 @@ const readAccounts = async storage => JSON.parse(await storage.getItem(KEY)) ?? 
 const saveAccounts = (storage, accounts) => storage.setItem(KEY, JSON.stringify(accounts));
 
 /** Removes all that this phone holds of an account that isn't open. */
-export async function wipeAccount({ database, storage }, userId) {
-  await (await openAccountDatabase(database, userId)).destroy();
+export async function wipeAccount(context, userId) {
+  const { storage } = context;
+  await (await openAccountDatabase(context, userId)).destroy();
   await removeQueryCache(storage, userId);
   const others = (await readAccounts(storage)).filter(account => account.id !== userId);
   await saveAccounts(storage, others);

@@ -2,6 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { Refusal } from '@tercet/core';
 import dayjs from 'dayjs';
 import { isEqual, Mutex } from 'es-toolkit';
+import { changeWritten } from '../records/recordsSlice.js';
 import { write } from '../records/write.js';
 import { isOn, selectConnection } from './selectors.js';
 
@@ -15,6 +16,7 @@ const LASTING = {
   healthUnasked: 'error',
   healthOutdated: 'error',
   healthUnavailable: 'error',
+  writeFailed: 'error',
 };
 const ONLY_BUSY = ['stravaBusy', 'healthBusy'];
 
@@ -33,10 +35,12 @@ export const inTurn =
     }
   };
 
+const asChange = (provider, connection) => ({ local: { [`${provider}Connection`]: connection } });
+
 /** Replaces all that is known of a connection, its place in the history included. */
 export const resetConnection = (provider, connection) => async (dispatch, getState) => {
   if (isEqual(connection, selectConnection(getState(), provider))) return;
-  await dispatch(write({ local: { [`${provider}Connection`]: connection } }));
+  await dispatch(write(asChange(provider, connection)));
 };
 
 export const updateConnection = (provider, changes) => (dispatch, getState) =>
@@ -56,12 +60,14 @@ export const tryStep = (provider, step) =>
     } catch (error) {
       if (signal.aborted) return false;
       if (!(error instanceof Refusal)) crashReports.record(error);
-      if (isOn(selectConnection(getState(), provider))) {
+      const connection = selectConnection(getState(), provider);
+      if (isOn(connection)) {
         const refusal = error instanceof Refusal ? error : new Refusal('unexpected');
-        // A full disk fails this write too, and the write path has reported that.
-        await Promise.allSettled([
-          dispatch(updateConnection(provider, setback(refusal, clock.now()))),
-        ]);
+        const noted = { ...connection, ...setback(refusal, clock.now()) };
+        // A full disk can't store the news of itself, which must be shown all the same.
+        await dispatch(resetConnection(provider, noted)).catch(() =>
+          dispatch(changeWritten(asChange(provider, noted))),
+        );
       }
       return false;
     }

@@ -1,4 +1,4 @@
-import { Refusal, touchesRecords } from '@tercet/core';
+import { touchesRecords } from '@tercet/core';
 import { completed } from './completed.js';
 import { LOADED_KINDS, changeQueued, changeWritten } from './recordsSlice.js';
 
@@ -9,15 +9,10 @@ import { LOADED_KINDS, changeQueued, changeWritten } from './recordsSlice.js';
  */
 export const write =
   draft =>
-  (dispatch, getState, { db, crashReports }) =>
+  (dispatch, getState, { db }) =>
     db.inTurn(async () => {
       const change = completed(draft, getState().records);
-      try {
-        await db.write(change);
-      } catch (error) {
-        crashReports.record(error);
-        throw new Refusal('writeFailed');
-      }
+      await db.write(change);
       dispatch(changeWritten(change));
       if (touchesRecords(change) || change.image) dispatch(changeQueued());
     });

@@ -6,6 +6,7 @@ export const selectSyncPosition = state => state.local.syncPosition ?? START;
 export const selectSyncedAt = state => state.local.syncedAt;
 export const selectUnsentCount = state => state.sync.unsentCount;
 export const selectRefusedCount = state => state.sync.refusedCount;
+export const selectSyncProblem = state => state.sync.problem;
 export const selectRefusedKinds = state => state.sync.refusedKinds;
 
 /** A returning athlete's training has yet to reach this phone for the first time. */

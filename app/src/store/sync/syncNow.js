@@ -6,6 +6,7 @@ import { downloadAvatar } from '../media/avatar.js';
 import { uploadImages } from '../media/images.js';
 import { countOutbox } from './countOutbox.js';
 import { requeueRefused } from './refusedEntries.js';
+import { selectSyncProblem } from './selectors.js';
 import { syncRecords } from './syncRecords.js';
 import { syncFailed, syncSucceeded } from './syncSlice.js';
 
@@ -22,7 +23,7 @@ const syncOnce =
     } catch (error) {
       const isExpected = signal.aborted || error.isAxiosError || error instanceof Refusal;
       if (!isExpected) crashReports.record(error);
-      dispatch(syncFailed());
+      dispatch(syncFailed(error instanceof Refusal ? error.code : 'serverUnreachable'));
       return false;
     }
   };
@@ -43,9 +44,9 @@ export const syncNow = () => dispatch => syncerOf(dispatch)();
 /** Also offers the server again what it has refused. */
 export const syncEverything =
   () =>
-  async (dispatch, _getState, { db }) => {
+  async (dispatch, getState, { db }) => {
     await db.images.requeueRefused();
     await dispatch(requeueRefused());
     await dispatch(countOutbox());
-    if (!(await dispatch(syncNow()))) throw new Refusal('serverUnreachable');
+    if (!(await dispatch(syncNow()))) throw new Refusal(selectSyncProblem(getState()));
   };

@@ -6,13 +6,15 @@ export const changesPulled = createAction('sync/changesPulled');
 
 const syncSlice = createSlice({
   name: 'sync',
-  initialState: { unsentCount: 0, refusedCount: 0, refusedKinds: [], failures: 0 },
+  initialState: { unsentCount: 0, refusedCount: 0, refusedKinds: [], failures: 0, problem: null },
   reducers: {
     outboxCounted: (state, { payload }) => Object.assign(state, payload),
-    syncFailed(state) {
+    syncFailed(state, { payload: problem }) {
+      state.problem = problem;
       state.failures += 1;
     },
     syncSucceeded(state) {
+      state.problem = null;
       state.failures = 0;
     },
   },

@@ -1,0 +1,7 @@
+import { Refusal } from '@tercet/core';
+
+/** For the `catch` of any write to the phone's storage: reports it, and tells the athlete. */
+export const failedWrite = crashReports => error => {
+  crashReports.record(error);
+  throw Object.assign(new Refusal('writeFailed'), { cause: error });
+};
