@@ -43,12 +43,14 @@ export function growingVolume(athlete, week, history) {
     const shareS = roundToStepS((startS * (week.monday + 7 - firstDay)) / 7);
     return { wantedS: Math.max(shareS, MIN_SESSION_S), leastS: 0 };
   }
+  const hasTuneUp = tuneUpDays.some(day => day >= week.monday && day < week.monday + 7);
   if (week.kind === 'recovery') {
     const wantedS = recoveryWeekS(history.lastLoadingS || startS);
-    return { wantedS, leastS: wantedS };
+    // No later week climbs from this one, so the days around a race need not fill it.
+    return { wantedS, leastS: hasTuneUp ? 0 : wantedS };
   }
   const wantedS = loadingS(athlete, week, history);
-  if (tuneUpDays.some(day => day >= week.monday && day < week.monday + 7)) {
+  if (hasTuneUp) {
     const easedS = roundToStepS(wantedS * EASED_WEEK_SHARE);
     return { wantedS: easedS, leastS: roundToStepS(easedS * EASED_WEEK_SHARE) };
   }
