@@ -59,6 +59,7 @@ export const NEEDS = {
     entitlements: ['com.apple.developer.applesignin'],
   },
   '@kingstinct/react-native-healthkit': {
+    podfile: ["'ReactNativeHealthkit'", 'SWIFT_INSTALL_OBJC_HEADER'],
     info: ['NSHealthShareUsageDescription', 'NSHealthUpdateUsageDescription'],
     entitlements: [
       'com.apple.developer.healthkit<',
