@@ -1,31 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { screenRequested } from '../store/device/deviceSlice.js';
 import { selectRequestedScreen } from '../store/device/selectors.js';
-import { ROUTES } from './routes.js';
 import { TabBar } from './TabBar.js';
+import { SCREEN_OPTIONS, TabStack } from './TabStack.js';
 
 const TAB_NAMES = ['Today', 'Plan', 'Activities', 'Progress', 'Profile'];
 
-// Screens out of sight stop rendering, so that a tap pays only for the one in view.
-const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
-
 const Tabs = createBottomTabNavigator();
-const Screens = createNativeStackNavigator();
 
 const renderTabBar = props => <TabBar {...props} />;
-
-function TabStack({ first }) {
-  return (
-    <Screens.Navigator initialRouteName={first} screenOptions={SCREEN_OPTIONS}>
-      {Object.entries(ROUTES).map(([name, component]) => (
-        <Screens.Screen key={name} name={name} component={component} />
-      ))}
-    </Screens.Navigator>
-  );
-}
 
 function useRequestedScreen(navigation) {
   const dispatch = useDispatch();
@@ -45,7 +30,7 @@ export function MainTabs({ navigation }) {
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
       {TAB_NAMES.map(name => (
         <Tabs.Screen key={name} name={`${name}Tab`}>
-          {() => <TabStack first={name} />}
+          {props => <TabStack first={name} navigation={props.navigation} />}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>

@@ -2,11 +2,13 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Route from 'lucide-react-native/icons/route';
 import Sun from 'lucide-react-native/icons/sun';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../components/account/Avatar.js';
 import { Text, Touchable } from '../components/ui/index.js';
 import { PALETTES } from '../theme/index.js';
+import { usePreloadedTabs } from './usePreloadedTabs.js';
 
 const colors = PALETTES.dark;
 
@@ -18,38 +20,42 @@ const ICONS = {
   ProfileTab: Avatar,
 };
 
-export function TabBar({ state, navigation, insets }) {
+const Tab = memo(function Tab({ name, routeKey, isOpen, navigation }) {
   const { t } = useTranslation();
+  const color = isOpen ? colors.text : colors.secondText;
+  const Icon = ICONS[name];
 
-  function open(route, isOpen) {
+  function open() {
     // The open tab's stack hears this and returns to its first screen.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!isOpen) navigation.navigate(route.name);
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isOpen) navigation.navigate(name);
   }
 
   return (
+    <Touchable role="tab" aria-selected={isOpen} onPress={open} style={styles.tab}>
+      <View aria-hidden style={[styles.icon, isOpen && styles.openIcon]}>
+        <Icon size={22} color={color} />
+      </View>
+      <Text numberOfLines={1} maxFontSizeMultiplier={1.1} style={[styles.label, { color }]}>
+        {t(`tabs.${name}`)}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }) {
+  usePreloadedTabs(navigation);
+  return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const isOpen = index === state.index;
-        const color = isOpen ? colors.text : colors.secondText;
-        const Icon = ICONS[route.name];
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isOpen}
-            onPress={() => open(route, isOpen)}
-            style={styles.tab}
-          >
-            <View aria-hidden style={[styles.icon, isOpen && styles.openIcon]}>
-              <Icon size={22} color={color} />
-            </View>
-            <Text numberOfLines={1} maxFontSizeMultiplier={1.1} style={[styles.label, { color }]}>
-              {t(`tabs.${route.name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <Tab
+          key={key}
+          name={name}
+          routeKey={key}
+          isOpen={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

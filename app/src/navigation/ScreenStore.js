@@ -1,0 +1,38 @@
+import { debounce } from 'es-toolkit';
+import { useMemo } from 'react';
+import { Provider, useStore } from 'react-redux';
+
+const SETTLE_MS = 250;
+
+function laggingOutOfSight(store, navigation) {
+  let state = store.getState();
+  return {
+    ...store,
+    getState: () => state,
+    subscribe(listener) {
+      function update() {
+        if (state === store.getState()) return;
+        state = store.getState();
+        listener();
+      }
+      const updateLater = debounce(update, SETTLE_MS);
+      const stops = [
+        store.subscribe(() => (navigation.isFocused() ? update() : updateLater())),
+        navigation.addListener('focus', update),
+        updateLater.cancel,
+      ];
+      update();
+      return () => stops.forEach(stop => stop());
+    },
+  };
+}
+
+/**
+ * A screen that is out of sight hears of changes only once they have settled, or when it returns.
+ * So a tap or a step of an import pays only for the screen in view.
+ */
+export function ScreenStore({ navigation, children }) {
+  const store = useStore();
+  const own = useMemo(() => laggingOutOfSight(store, navigation), [store, navigation]);
+  return <Provider store={own}>{children}</Provider>;
+}
