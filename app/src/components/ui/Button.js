@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { usePendingPress } from '../../hooks/usePendingPress.js';
 import { RADIUS, TOUCH_SIZE, faded, themedStyles, useColors } from '../../theme/index.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -26,14 +26,7 @@ export function Button({
 }) {
   const styles = useStyles();
   const color = useColors()[INKS[variant]];
-  const [busy, setBusy] = useState(false);
-
-  async function press() {
-    const work = onPress();
-    if (!work?.then) return;
-    setBusy(true);
-    await work.finally(() => setBusy(false));
-  }
+  const [press, busy] = usePendingPress(onPress);
 
   return (
     <Touchable
