@@ -9,8 +9,8 @@ const ranges = new Map();
 
 const sameItems = (a, b) => a?.length === b.length && a.every((item, index) => item === b[index]);
 
-export function indexByWeek(sourcesById) {
-  const byWeek = sourcesByWeek(Object.values(sourcesById));
+export function indexByWeek(sources) {
+  const byWeek = sourcesByWeek(sources);
   return { byWeek, first: Math.min(...byWeek.keys()), last: Math.max(...byWeek.keys()) };
 }
 
@@ -27,8 +27,11 @@ export function activitiesOfWeek(facts, week) {
   const known = weeks.get(week);
   if (known?.version === facts.version) return known.activities;
 
-  const inputs = [facts.thresholdsAt];
-  sources.forEach(each => inputs.push(each, facts.details[each.id], facts.decisions[each.id]));
+  const { details, decisions, thresholdsAt } = facts;
+  const inputs = [];
+  sources.forEach(each =>
+    inputs.push(each, details[each.id], decisions[each.id], thresholdsAt(each.localDate)),
+  );
   const activities = sameItems(known?.inputs, inputs)
     ? known.activities
     : deriveWeek(week, sources, facts, known?.activities);

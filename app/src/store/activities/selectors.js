@@ -1,7 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { addDays, personalRecords, thresholdsOn } from '@tercet/core';
 import { isEqual, memoize, sortBy } from 'es-toolkit';
+import { selectAll } from '../records/selectors.js';
 import { activitiesBetween, indexByWeek, latestWeeks } from './history.js';
+
+const FIRST_DATE = '0001-01-01';
 
 const selectStatedLevels = createSelector(
   [state => state.records.plan],
@@ -14,19 +17,27 @@ const selectStatedLevels = createSelector(
   { memoizeOptions: { resultEqualityCheck: isEqual } },
 );
 
+// Equal thresholds are one object, so a new test scores again only the weeks that it bears on.
+const shared = memoize(thresholds => thresholds, { getCacheKey: JSON.stringify });
+
 // Without a test, a date goes by the level last stated by then, so a new plan rewrites no history.
 const selectThresholdsAt = createSelector(
   [state => state.records.test, selectStatedLevels],
   (testsById, levels) => {
     const tests = Object.values(testsById);
     const levelOn = date => levels.findLast(({ since }) => since <= date) ?? levels[0];
-    return memoize(date => thresholdsOn(tests, date, levelOn(date)));
+    const changeDates = [
+      ...tests.map(test => test.date),
+      ...levels.map(level => level.since),
+    ].sort();
+    const from = memoize(date => shared(thresholdsOn(tests, date, levelOn(date))));
+    return memoize(date => from(changeDates.findLast(each => each <= date) ?? FIRST_DATE));
   },
 );
 
 export const selectFacts = createSelector(
   [
-    createSelector([state => state.records.source], indexByWeek),
+    createSelector([selectAll('source')], indexByWeek),
     state => state.records.sourceDetail,
     state => state.records.sourceDecision,
     selectThresholdsAt,
@@ -44,7 +55,7 @@ export const selectFacts = createSelector(
 export const selectActivitiesBetween = (state, from, to) =>
   activitiesBetween(selectFacts(state), from, to);
 
-export const selectActivities = state => selectActivitiesBetween(state, '0001-01-01', '9999-12-31');
+export const selectActivities = state => selectActivitiesBetween(state, FIRST_DATE, '9999-12-31');
 
 /** Finds an activity by any of its source ids, so an id stays good when a twin arrives. */
 export function selectActivity(state, id) {
