@@ -1,6 +1,6 @@
 import { delay } from 'es-toolkit';
 
-const LONGEST_STRETCH_MS = 24;
+const LONGEST_STRETCH_MS = 12;
 
 /**
  * A function for long work to await between its steps. Whenever the work has run for a while, it

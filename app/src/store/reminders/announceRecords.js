@@ -1,6 +1,10 @@
 import { addDays } from '@tercet/core';
 import { recordFigure } from '../../format/recordFigure.js';
-import { selectActivitiesBetween, selectPersonalRecords } from '../activities/index.js';
+import {
+  prepareHistory,
+  selectActivitiesBetween,
+  selectPersonalRecords,
+} from '../activities/index.js';
 import { selectToday } from '../device/selectors.js';
 import { selectIsHistoryArriving } from '../imports/index.js';
 import { write } from '../records/write.js';
@@ -42,6 +46,7 @@ export const announceRecords =
     await dispatch(write({ local: { judgedEfforts } }));
     if (selectIsHistoryArriving(state)) return;
 
+    await dispatch(prepareHistory());
     for (const activity of recent) {
       const fallen = selectPersonalRecords(state).filter(
         ({ activityId, metric, history }) =>
