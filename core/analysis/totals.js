@@ -14,7 +14,7 @@ export const TOTAL_PERIODS = Object.keys(PERIOD_STARTS);
 export const periodStart = (period, today) => PERIOD_STARTS[period](today);
 
 const totalOf = efforts => ({
-  count: efforts.length,
+  count: sumBy(efforts, effort => effort.count ?? 1),
   durationS: sumBy(efforts, effort => effort.durationS),
   distanceM: sumBy(efforts, effort => effort.distanceM ?? 0),
   elevationM: sumBy(efforts, effort => effort.elevationM ?? 0),
@@ -22,11 +22,10 @@ const totalOf = efforts => ({
 
 /** Totals overall and by sport. Strength is listed only where there was some. */
 export function sportTotals(efforts) {
-  const counted = efforts.filter(effort => effort.sport !== 'other');
-  const bySport = groupBy(counted, effort => effort.sport);
-  const sports = bySport.strength ? [...ENDURANCE_SPORTS, 'strength'] : ENDURANCE_SPORTS;
-  return {
-    ...totalOf(counted),
-    sports: sports.map(sport => ({ sport, ...totalOf(bySport[sport] ?? []) })),
-  };
+  const bySport = groupBy(efforts, effort => effort.sport);
+  const listed = bySport.strength ? [...ENDURANCE_SPORTS, 'strength'] : ENDURANCE_SPORTS;
+  const sports = listed.map(sport => ({ sport, ...totalOf(bySport[sport] ?? []) }));
+  return { ...totalOf(sports), sports };
 }
+
+export const addTotals = (...totals) => sportTotals(totals.flatMap(({ sports }) => sports));

@@ -1,22 +1,25 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Share from 'lucide-react-native/icons/share';
-import { memo, useDeferredValue, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { Button, EmptyState, IconButton, Screen, Segments } from '../../components/ui/index.js';
 import { useNewPlan } from '../../hooks/useNewPlan.js';
-import { selectHasProgress } from '../../store/progress/index.js';
+import { prepareProgress, selectHasProgress } from '../../store/progress/index.js';
 import { Analyses } from './analyses/Analyses.js';
 import { Overview } from './overview/Overview.js';
 
-const VIEWS = { overview: memo(Overview), analyses: memo(Analyses) };
+const VIEWS = { overview: Overview, analyses: Analyses };
 
 export function ProgressScreen({ navigation }) {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const newPlan = useNewPlan();
   const [view, setView] = useState('overview');
-  // The cards follow a frame behind, so that a tap on the tab or a chip never waits for them.
-  const Cards = VIEWS[useDeferredValue(view, null)];
+  const Cards = VIEWS[view];
+  useEffect(() => {
+    dispatch(prepareProgress());
+  }, [dispatch]);
 
   if (!useSelector(selectHasProgress)) {
     return (
@@ -45,7 +48,7 @@ export function ProgressScreen({ navigation }) {
       actions={<IconButton icon={Share} label={t('progress.share.title')} onPress={share} />}
     >
       <Segments label={t('progress.title')} options={options} value={view} onChange={setView} />
-      {Cards && <Cards />}
+      <Cards />
     </Screen>
   );
 }

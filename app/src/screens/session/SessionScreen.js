@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { PlannedVsActual } from '../../components/activities/PlannedVsActual.js';
 import { SessionActions } from '../../components/training/SessionActions.js';
 import {
+  BelowFold,
   Button,
   Card,
   CardHeader,
@@ -70,12 +71,14 @@ export function SessionScreen({ navigation, route }) {
       <SessionActions session={session} />
       <PlannedVsActual session={session} />
       <WorkoutBlocks session={session} />
-      <TestPrompt session={session} navigation={navigation} />
-      <Card tint={colors.accent}>
-        <CardHeader icon={Lightbulb} label={t('session.cues')} />
-        <Text>{t(`workouts.${title}.cues`)}</Text>
-      </Card>
-      <SessionExports session={session} />
+      <BelowFold>
+        <TestPrompt session={session} navigation={navigation} />
+        <Card tint={colors.accent}>
+          <CardHeader icon={Lightbulb} label={t('session.cues')} />
+          <Text>{t(`workouts.${title}.cues`)}</Text>
+        </Card>
+        <SessionExports session={session} />
+      </BelowFold>
     </Screen>
   );
 }

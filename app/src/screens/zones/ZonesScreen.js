@@ -4,7 +4,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Button, Group, Pill, Row, Screen } from '../../components/ui/index.js';
+import { BelowFold, Button, Group, Pill, Row, Screen } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { selectIsPremium } from '../../store/premium/index.js';
 import {
@@ -61,8 +61,10 @@ export function ZonesScreen({ navigation, route }) {
       <KindSegments value={kind} onChange={chosen => navigation.setParams({ kind: chosen })} />
       <ThresholdCard zoneSet={zoneSet} lastTest={tests[0]} plan={plan} />
       <ZoneTable {...zoneSet} />
-      <CustomZoneRows {...zoneSet} navigation={navigation} />
-      {tests.length > 0 && <TestHistory key={kind} kind={kind} tests={tests} />}
+      <BelowFold>
+        <CustomZoneRows {...zoneSet} navigation={navigation} />
+        {tests.length > 0 && <TestHistory key={kind} kind={kind} tests={tests} />}
+      </BelowFold>
     </Screen>
   );
 }

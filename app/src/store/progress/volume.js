@@ -1,13 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import {
-  addDays,
-  CHART_WEEKS,
-  effortsOf,
-  mondayOf,
-  periodStart,
-  sportTotals,
-  weeklyLoad,
-} from '@tercet/core';
+import { addDays, CHART_WEEKS, effortsOf, mondayOf, weeklyLoad } from '@tercet/core';
 import { selectActivitiesBetween } from '../activities/index.js';
 import { selectToday } from '../device/selectors.js';
 import { selectAll } from '../records/selectors.js';
@@ -21,10 +13,12 @@ export const selectSessionsSince = (state, from) =>
 export const selectChartSessions = state =>
   selectSessionsBetween(state, selectMonday(state, -CHART_WEEKS), selectMonday(state, CHART_WEEKS));
 
-export const selectEffortsSince = createSelector(
-  [(state, from) => selectActivitiesBetween(state, from, selectToday(state)), selectSessionsSince],
+export const selectEfforts = createSelector(
+  [selectActivitiesBetween, selectSessionsBetween],
   effortsOf,
 );
+
+export const selectEffortsSince = (state, from) => selectEfforts(state, from, selectToday(state));
 
 export const selectWeeklyLoad = createSelector(
   [
@@ -33,11 +27,6 @@ export const selectWeeklyLoad = createSelector(
     selectToday,
   ],
   (efforts, sessions, today) => weeklyLoad({ efforts, sessions, today }),
-);
-
-export const selectTotals = createSelector(
-  [(state, period) => selectEffortsSince(state, periodStart(period, selectToday(state)))],
-  sportTotals,
 );
 
 export const selectHasProgress = state =>

@@ -2,11 +2,10 @@ import { startClockOf } from '@tercet/core';
 import { compact } from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { activityTitle } from '../../../components/activities/activityTitle.js';
-import { Button, EmptyState, IconButton, Screen } from '../../../components/ui/index.js';
+import { BelowFold, Button, EmptyState, IconButton, Screen } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useHistoryReady } from '../../../hooks/useHistoryReady.js';
 import { useRun } from '../../../hooks/useRun.js';
@@ -21,8 +20,6 @@ function Details({ activity, navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const run = useRun();
-  // The figures are drawn first, so that the tap is answered at once.
-  const isOpen = useDeferredValue(true, false);
   const isHistoryReady = useHistoryReady();
   const clock = startClockOf(activity);
   const edit = () => navigation.navigate('ActivityForm', { sourceId: activity.id });
@@ -47,14 +44,12 @@ function Details({ activity, navigation }) {
       }
     >
       <SummaryCard activity={activity} />
-      {isOpen && (
-        <>
-          <CurveCard activity={activity} />
-          <LinkedSession activity={activity} />
-          {isHistoryReady && <BestEfforts activity={activity} />}
-          <Sources activity={activity} />
-        </>
-      )}
+      <BelowFold>
+        <CurveCard activity={activity} />
+        <LinkedSession activity={activity} />
+        {isHistoryReady && <BestEfforts activity={activity} />}
+        <Sources activity={activity} />
+      </BelowFold>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { ACTIVITY_SPORTS } from '@tercet/core';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -14,9 +14,7 @@ export function ActivitiesScreen({ navigation: { navigate } }) {
   const { t } = useTranslation();
   const [sport, setSport] = useState(null);
   const hasHistory = useSelector(state => selectLatestWeeks(state, null, 1).length > 0);
-  // The tab or the chip answers at once, and its list follows.
-  const isOpen = useDeferredValue(true, false);
-  const listed = useDeferredValue(hasHistory ? sport : null);
+  const listed = hasHistory ? sport : null;
   const filters = [
     { value: null, label: t('activities.allSports') },
     ...ACTIVITY_SPORTS.map(value => ({ value, label: t(`sports.${value}`) })),
@@ -59,7 +57,7 @@ export function ActivitiesScreen({ navigation: { navigate } }) {
           </ScrollView>
         </View>
       )}
-      {isOpen && <ActivityList key={listed} sport={listed} />}
+      <ActivityList key={listed} sport={listed} />
     </Screen>
   );
 }

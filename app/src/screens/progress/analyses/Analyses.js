@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { BelowFold } from '../../../components/ui/index.js';
 import { selectIsPremium } from '../../../store/premium/index.js';
 import { AnalysesPreview } from './AnalysesPreview.js';
 import { ConsistencyBreakdownCard } from './ConsistencyBreakdownCard.js';
@@ -11,9 +12,11 @@ export function Analyses() {
   return (
     <>
       <FitnessCard />
-      <RaceDayCard />
-      <LoadTrendCard />
-      <ConsistencyBreakdownCard />
+      <BelowFold>
+        <RaceDayCard />
+        <LoadTrendCard />
+        <ConsistencyBreakdownCard />
+      </BelowFold>
     </>
   );
 }

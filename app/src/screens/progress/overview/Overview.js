@@ -1,3 +1,4 @@
+import { BelowFold } from '../../../components/ui/index.js';
 import { RecordsCard } from '../records/RecordsCard.js';
 import { ConsistencyCard } from './ConsistencyCard.js';
 import { TotalsCard } from './TotalsCard.js';
@@ -7,7 +8,9 @@ export const Overview = () => (
   <>
     <WeeklyLoadCard />
     <ConsistencyCard />
-    <TotalsCard />
-    <RecordsCard />
+    <BelowFold>
+      <TotalsCard />
+      <RecordsCard />
+    </BelowFold>
   </>
 );

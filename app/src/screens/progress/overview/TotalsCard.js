@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import Sigma from 'lucide-react-native/icons/sigma';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Figure, FigureGrid } from '../../../components/ui/index.js';
@@ -17,8 +17,7 @@ export function TotalsCard() {
   const { t } = useTranslation();
   const format = useFormat();
   const [period, setPeriod] = useState('month');
-  const shownPeriod = useDeferredValue(period);
-  const totals = useSelector(state => selectTotals(state, shownPeriod));
+  const totals = useSelector(state => selectTotals(state, period));
 
   const detailOf = total =>
     compact([
