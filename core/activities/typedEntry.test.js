@@ -1,5 +1,6 @@
-import { MILE_M } from '../model/vocabulary.js';
-import { readTypedEntry } from './index.js';
+import fc from 'fast-check';
+import { ACTIVITY_SPORTS, MILE_M, Refusal, recordSchemas } from '../model/index.js';
+import { manualRecords, readTypedEntry } from './index.js';
 
 const TODAY = '2027-01-05';
 const METRE = { name: 'm', metres: 1 };
@@ -53,4 +54,25 @@ test('what was typed for another sport is left out', () => {
   const { entry, refusals } = read({ sport: 'strength', distanceM: '40', avgPowerW: 'lots' });
   expect(refusals).toEqual({});
   expect(entry).not.toHaveProperty('distanceM');
+});
+
+test('whatever is typed in a field is refused there, or gives records that can be stored', () => {
+  const fields = ['durationS', 'distanceM', 'elevationM', 'avgHr', 'avgPowerW', 'calories'];
+  const typing = fc.string({ unit: fc.constantFrom(...'00123456789.,:- hkms'), maxLength: 7 });
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...ACTIVITY_SPORTS),
+      fc.constantFrom(...fields),
+      fc.oneof(typing, fc.string({ unit: 'binary' })),
+      (sport, field, text) => {
+        const { entry, refusals } = read({ sport, [field]: text });
+        if (refusals[field] instanceof Refusal) return;
+        const { source, detail } = manualRecords(entry, { externalId: 'a' });
+        expect(refusals).toEqual({});
+        expect(recordSchemas.source.safeParse(source).error).toBeUndefined();
+        expect(recordSchemas.sourceDetail.safeParse(detail).error).toBeUndefined();
+      },
+    ),
+    { seed: 1, numRuns: 3000 },
+  );
 });
