@@ -45,8 +45,8 @@ export function MoveSheet({ session, onClose }) {
   const move = useMove();
   const today = useSelector(selectToday);
   const { raceDate } = useSelector(state => selectPlan(state, session.planId));
-  const tomorrow = addDays(today, 1);
-  const [monday, setMonday] = useState(mondayOf(session.date > today ? session.date : tomorrow));
+  const nextChoice = session.date === today ? addDays(today, 1) : today;
+  const [monday, setMonday] = useState(mondayOf(session.date > today ? session.date : nextChoice));
 
   async function choose(date) {
     if (await move(session, date)) onClose();

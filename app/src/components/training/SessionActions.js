@@ -10,6 +10,7 @@ import {
   markDone,
   reopenSession,
   selectLacksResult,
+  selectPlan,
   skipSession,
 } from '../../store/training/index.js';
 import { Button, Stack } from '../ui/index.js';
@@ -21,14 +22,14 @@ import { useMove } from './useMove.js';
 
 const SHEETS = { move: MoveSheet, shorten: ShortenSheet, editTime: ActualTimeSheet };
 
-function lesserActions(session, today) {
+function lesserActions(session, today, raceDate) {
   const { status, date, coached, tuneUpId } = session;
   if (status === 'done') return session.activityId ? [] : ['editTime', 'notDone'];
   const canShorten =
     status === 'planned' && date === today && !tuneUpId && coached.plannedDurationS > MIN_SESSION_S;
   return [
     !session.excused && (status === 'skipped' ? 'putBack' : 'skip'),
-    canMove(session) && 'move',
+    canMove(session) && today < raceDate && 'move',
     canShorten && 'shorten',
   ].filter(Boolean);
 }
@@ -40,6 +41,7 @@ export function SessionActions({ session }) {
   const run = useRun();
   const move = useMove();
   const today = useSelector(selectToday);
+  const raceDate = useSelector(state => selectPlan(state, session.planId).raceDate);
   const lacksResult = useSelector(state => selectLacksResult(state, session));
   const [sheet, setSheet] = useState(null);
   const { id, date, status } = session;
@@ -68,7 +70,7 @@ export function SessionActions({ session }) {
         <Button label={t('training.actions.addResult')} onPress={addResult} />
       )}
       <Stack row wrap gap={8}>
-        {lesserActions(session, today).map(action => (
+        {lesserActions(session, today, raceDate).map(action => (
           <Button
             key={action}
             small
