@@ -26,6 +26,7 @@ export const signOut = () => (_dispatch, _getState, context) => leave(context);
 export const deleteAccount = () => async (_dispatch, _getState, context) => {
   await context.backend.delete('/account', { validateStatus: status => status === 204 });
   await leave(context, 'deleted');
+  await context.health.disconnect();
 };
 
 /** Leaves the account as soon as any call finds that its session is over. */
