@@ -1,3 +1,4 @@
+import { Refusal } from '@tercet/core';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
@@ -16,6 +17,8 @@ export const sharing = {
       type,
       useInternalStorage: true,
       failOnCancel: false,
+    }).catch(() => {
+      throw new Refusal('shareFailed');
     });
   },
 };

@@ -31,6 +31,11 @@ test('closing the share sheet is no error', async () => {
   await expect(sharing.shareFile(WORKOUT)).resolves.toBeUndefined();
 });
 
+test('a file that can’t be written for sharing is refused in words', async () => {
+  shareSheet.open.mockRejectedValue(new Error('ENOSPC'));
+  await expect(sharing.shareFile(WORKOUT)).rejects.toMatchObject({ code: 'shareFailed' });
+});
+
 test('captures a view as base64 PNG', async () => {
   viewShot.captureRef.mockResolvedValue('iVBOR');
   expect(await captureView({ current: 12 })).toBe('iVBOR');

@@ -101,6 +101,8 @@ export default {
     signInFailed: 'Die Anmeldung hat nicht geklappt. Bitte versuche es erneut.',
     writeFailed:
       'Das ließ sich nicht speichern, es wurde nichts verändert. Gib Speicher auf deinem Handy frei und versuche es erneut.',
+    shareFailed:
+      'Die Datei konnte nicht geteilt werden. Prüfe den freien Speicher deines Handys und versuche es erneut.',
     notANumber: 'Gib eine Zahl in der angezeigten Einheit ein.',
     numberOutOfRange:
       'Gib eine Zahl von {{min, number(maximumFractionDigits: 1)}} bis {{max, number(maximumFractionDigits: 1)}} ein.',

@@ -99,6 +99,8 @@ export default {
     signInFailed: 'Sign-in didn’t work. Please try again.',
     writeFailed:
       'That couldn’t be saved, so nothing was changed. Free some storage on your phone and try again.',
+    shareFailed:
+      'The file couldn’t be shared. Check that your phone has free storage, then try again.',
     notANumber: 'Enter a number, in the unit shown.',
     numberOutOfRange:
       'Enter a number from {{min, number(maximumFractionDigits: 1)}} to {{max, number(maximumFractionDigits: 1)}}.',

@@ -101,6 +101,8 @@ export default {
     signInFailed: 'La connexion a échoué. Veuillez réessayer.',
     writeFailed:
       'L’enregistrement a échoué et rien n’a été modifié. Libérez de l’espace sur votre téléphone et réessayez.',
+    shareFailed:
+      'Le fichier n’a pas pu être partagé. Vérifiez l’espace libre de votre téléphone, puis réessayez.',
     notANumber: 'Saisissez un nombre, dans l’unité indiquée.',
     numberOutOfRange:
       'Saisissez un nombre entre {{min, number(maximumFractionDigits: 1)}} et {{max, number(maximumFractionDigits: 1)}}.',
