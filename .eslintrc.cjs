@@ -77,6 +77,10 @@ module.exports = {
             selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
             message: 'VoiceOver can adjust only accessibilityRole="adjustable".',
           },
+          {
+            selector: 'Property[key.name="freezeOnBlur"]',
+            message: 'After quick switches it can leave a phone stuck on the wrong tab.',
+          },
         ],
         'i18next/no-literal-string': [
           'error',
