@@ -113,7 +113,7 @@ test('an effort above a threshold is offered, and changes zones only if taken', 
   await app.reload();
   await expect(offer).toContainText('Tuesday 5 January: 400 W for 20 minutes');
   await expect(offer).toContainText('380 W');
-  await app.button('Not now').click();
+  await offer.getByRole('button', { name: 'Not now' }).click();
   await expect(offer).toContainText('5K run in 20:50');
   expect(await app.records('test')).toEqual([]);
 
