@@ -13,6 +13,7 @@ import { createRuntime } from './src/runtime.js';
 import { screenRequested } from './src/store/device/deviceSlice.js';
 import { write } from './src/store/records/write.js';
 
+const TABS = ['Plan', 'Activities', 'Progress', 'Profile'];
 const LAYOUT = { nativeEvent: { layout: { x: 0, y: 0, width: 360, height: 640 } }, persist() {} };
 const PREMIUM = { premium: true, premiumUntil: '2028-01-01T00:00:00.000Z', plan: 'yearly' };
 
@@ -53,7 +54,8 @@ test('every screen of an athlete with a year behind them can be drawn by a phone
   };
 
   for (const [name, Screen] of Object.entries(ROUTES)) {
-    await settled(() => dispatch(screenRequested({ tab: 'Today', name, params: params[name] })));
+    const tab = TABS.includes(name) ? name : 'Today';
+    await settled(() => dispatch(screenRequested({ tab, name, params: params[name] })));
     expect(screen.UNSAFE_getByType(Screen)).toBeTruthy();
     if (name === 'Progress') await press('Analyses', 'radio');
     await layOut();
