@@ -32,6 +32,22 @@ test('a tune-up is a hard session at race pace, with easy days on both sides', (
   }
 });
 
+test('no swim doubles to make up for the long sessions that a tune-up displaces', () => {
+  const plan = planFor({
+    type: 'half',
+    level: 'beginner',
+    weeks: 20,
+    weeklyHours: 4,
+    sessionsPerWeek: 3,
+    restDay: 5,
+  });
+  const sprint = { id: 'sprint', type: 'sprint', date: sundayOf(10) };
+  const swims = withTuneUps(plan, sprint).sessions.filter(({ sport }) => sport === 'swim');
+  const longestUntil = week =>
+    Math.max(...swims.filter(({ date }) => date <= sundayOf(week)).map(swim => minutesOf([swim])));
+  expect(longestUntil(10)).toBeLessThanOrEqual(longestUntil(9) + 15);
+});
+
 test('the weeks before it stay as they were, it outlasts a reschedule, and it can be taken out', () => {
   const added = withTuneUps(half, olympic);
   const early = ({ sessions }) => sessions.filter(({ date }) => date <= sundayOf(13));

@@ -52,7 +52,7 @@ export function growingVolume(athlete, week, history) {
   const wantedS = loadingS(athlete, week, history);
   if (hasTuneUp) {
     const easedS = roundToStepS(wantedS * EASED_WEEK_SHARE);
-    return { wantedS: easedS, leastS: roundToStepS(easedS * EASED_WEEK_SHARE) };
+    return { wantedS: easedS, leastS: roundToStepS(easedS * EASED_WEEK_SHARE), stretch: 'gradual' };
   }
   return { wantedS, leastS: Math.min(wantedS, plan.sessionsPerWeek * WORTHWHILE_SESSION_S) };
 }

@@ -70,12 +70,15 @@ function comfortableS({ sport, role, runOff }, athlete, growthS) {
 
 const onTheBikeS = (slot, athlete, growthS) =>
   slot.sport === 'bike' ? Infinity : comfortableS(slot, athlete, growthS);
+const gradualS = ({ sport }, _athlete, growthS) => (sport === 'bike' ? Infinity : growthS[sport]);
 const safeS = ({ sport }, _athlete, growthS) => (sport === 'run' ? growthS.run : Infinity);
 
 /** From the lowest up. Those that `ease` keep sessions short in the days around a race. */
 export const CEILINGS = {
   comfortable: { ownS: comfortableS, eases: true },
   longerRides: { ownS: onTheBikeS, eases: true },
+  freshGradual: { ownS: gradualS, eases: true },
+  gradual: { ownS: gradualS, eases: false },
   fresh: { ownS: safeS, eases: true },
   safe: { ownS: safeS, eases: false },
   runsJump: { ownS: () => Infinity, eases: false },

@@ -3,9 +3,10 @@ import { MINUTE_S } from '../../calendar/index.js';
 import { DURATION_STEP_S, roundToStepS } from '../../workouts/limits.js';
 import { applyCeiling, CEILINGS } from './ceilings.js';
 
-const { longerRides, fresh, safe, runsJump } = CEILINGS;
+const { longerRides, freshGradual, gradual, fresh, safe, runsJump } = CEILINGS;
 const STRETCHES = {
   none: [],
+  gradual: [longerRides, freshGradual, gradual],
   safe: [longerRides, fresh, safe],
   all: [longerRides, fresh, safe, runsJump],
 };
