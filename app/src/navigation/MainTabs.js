@@ -10,6 +10,12 @@ const TAB_NAMES = ['Today', 'Plan', 'Activities', 'Progress', 'Profile'];
 
 const Tabs = createBottomTabNavigator();
 
+const TABS = TAB_NAMES.map(name => (
+  <Tabs.Screen key={name} name={`${name}Tab`}>
+    {({ navigation }) => <TabStack first={name} navigation={navigation} />}
+  </Tabs.Screen>
+));
+
 const renderTabBar = props => <TabBar {...props} />;
 
 function useRequestedScreen(navigation) {
@@ -28,11 +34,7 @@ export function MainTabs({ navigation }) {
   useRequestedScreen(navigation);
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
-      {TAB_NAMES.map(name => (
-        <Tabs.Screen key={name} name={`${name}Tab`}>
-          {props => <TabStack first={name} navigation={props.navigation} />}
-        </Tabs.Screen>
-      ))}
+      {TABS}
     </Tabs.Navigator>
   );
 }

@@ -5,14 +5,15 @@ import { Provider, useStore } from 'react-redux';
 const SETTLE_MS = 250;
 
 function laggingOutOfSight(store, navigation) {
-  let state = store.getState();
+  let told = store.getState();
+  const isBehind = () => told !== store.getState();
   return {
     ...store,
-    getState: () => state,
+    getState: () => (isBehind() && navigation.isFocused() ? store.getState() : told),
     subscribe(listener) {
       function update() {
-        if (state === store.getState()) return;
-        state = store.getState();
+        if (!isBehind()) return;
+        told = store.getState();
         listener();
       }
       const updateLater = debounce(update, SETTLE_MS);

@@ -1,12 +1,13 @@
 import { SESSIONS_PER_WEEK, WEEKDAYS, sportsOfPlan } from '@tercet/core';
 import { without } from 'es-toolkit';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Stepper } from '../ui/index.js';
 import { Problems } from './Problems.js';
 import { WeekdayField } from './WeekdayField.js';
 import { WeekFineTuning } from './WeekFineTuning.js';
 
-export function AvailabilityFields({ goal, problems, onChange }) {
+export const AvailabilityFields = memo(function AvailabilityFields({ goal, problems, onChange }) {
   const { t } = useTranslation();
   return (
     <>
@@ -37,4 +38,4 @@ export function AvailabilityFields({ goal, problems, onChange }) {
       <WeekFineTuning goal={goal} problems={problems} onChange={onChange} />
     </>
   );
-}
+});

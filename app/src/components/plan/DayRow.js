@@ -1,5 +1,5 @@
 import { canMove } from '@tercet/core';
-import { compact } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -79,7 +79,7 @@ export const DayRow = memo(function Day({
       </Stack>
     </View>
   );
-});
+}, isEqual);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useColors } from '../../theme/index.js';
@@ -5,7 +6,7 @@ import { HeroCard, Pill, Stack, Text } from '../ui/index.js';
 import { SeasonBars } from './SeasonBars.js';
 
 /** The phase of the week in view, over the whole season's volume. */
-export function SeasonCard({ plan, weeks, week, onChange }) {
+export const SeasonCard = memo(function SeasonCard({ plan, weeks, week, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
   const tint = useColors().phase[week.phase];
@@ -33,4 +34,4 @@ export function SeasonCard({ plan, weeks, week, onChange }) {
       <SeasonBars weeks={weeks} week={week} position={position} onChange={onChange} />
     </HeroCard>
   );
-}
+});

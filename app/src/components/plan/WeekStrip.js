@@ -1,11 +1,12 @@
 import Flag from 'lucide-react-native/icons/flag';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat.js';
 import { RADIUS, themedStyles, useColors } from '../../theme/index.js';
 import { Stack, Text, Touchable } from '../ui/index.js';
 
 /** The week at a glance: a dot for each session, filled once it is done. */
-export function WeekStrip({ days, onPress }) {
+export const WeekStrip = memo(function WeekStrip({ days, onPress }) {
   const styles = useStyles();
   const colors = useColors();
   const format = useFormat();
@@ -54,7 +55,7 @@ export function WeekStrip({ days, onPress }) {
       ))}
     </Stack>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   day: { flex: 1, alignItems: 'center', gap: 2 },

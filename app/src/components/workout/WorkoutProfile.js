@@ -1,5 +1,6 @@
 import { ZONES } from '@tercet/core';
-import { sumBy } from 'es-toolkit';
+import { isEqual, sumBy } from 'es-toolkit';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
@@ -8,7 +9,7 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { useWidth } from '../../hooks/useWidth.js';
 import { useColors } from '../../theme/index.js';
 
-export function WorkoutProfile({ blocks, height = 64 }) {
+export const WorkoutProfile = memo(function WorkoutProfile({ blocks, height = 64 }) {
   const { t } = useTranslation();
   const format = useFormat();
   const colors = useColors();
@@ -35,4 +36,4 @@ export function WorkoutProfile({ blocks, height = 64 }) {
       </Svg>
     </View>
   );
-}
+}, isEqual);

@@ -5,15 +5,10 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { selectDetailProgress } from '../../store/imports/index.js';
 import { Working } from './Working.js';
 
-export function StravaProgress({ provider: { hasHistory, resumeAt, tint } }) {
+function DetailProgress({ resumeAt, tint }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { done, total } = useSelector(selectDetailProgress);
-  if (!hasHistory) {
-    return (
-      <Working title={t('connections.history.title')} detail={t('connections.history.detail')} />
-    );
-  }
   if (done === total) return null;
   return (
     <Working
@@ -25,5 +20,13 @@ export function StravaProgress({ provider: { hasHistory, resumeAt, tint } }) {
       }
       gauge={<Ring progress={done / total} size={40} thickness={6} color={tint} />}
     />
+  );
+}
+
+export function StravaProgress({ provider }) {
+  const { t } = useTranslation();
+  if (provider.hasHistory) return <DetailProgress {...provider} />;
+  return (
+    <Working title={t('connections.history.title')} detail={t('connections.history.detail')} />
   );
 }

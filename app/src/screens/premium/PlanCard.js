@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { daysBetween, sportsOfPlan } from '@tercet/core';
+import { isEqual } from 'es-toolkit';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
@@ -41,7 +43,7 @@ function PlanLink({ plan }) {
   );
 }
 
-export function PlanCard({ plan, standing }) {
+export const PlanCard = memo(function PlanCard({ plan, standing }) {
   const { t } = useTranslation();
   const colors = useColors();
   const daysLeft = daysBetween(useSelector(selectToday), plan.raceDate);
@@ -68,4 +70,4 @@ export function PlanCard({ plan, standing }) {
       {daysLeft >= 0 && <PlanActions plan={plan} canTakeOver={!isFollowed && daysLeft > 0} />}
     </Surface>
   );
-}
+}, isEqual);

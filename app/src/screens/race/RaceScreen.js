@@ -3,7 +3,16 @@ import Medal from 'lucide-react-native/icons/medal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Group, PageGlow, Pill, Row, Screen, Segments, Stack } from '../../components/ui/index.js';
+import {
+  BelowFold,
+  Group,
+  PageGlow,
+  Pill,
+  Row,
+  Screen,
+  Segments,
+  Stack,
+} from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectForecast } from '../../store/race/index.js';
@@ -24,17 +33,19 @@ function Forecast({ plan, navigation }) {
     <>
       <PredictionCard prediction={prediction} />
       <EstimateNotice legs={prediction.legs} />
-      <TargetCard plan={plan} prediction={prediction} target={target} />
-      <EnduranceCard legs={prediction.legs} />
-      <Group>
-        <Row
-          icon={Medal}
-          title={t('tuneUps.title')}
-          detail={t('tuneUps.detail')}
-          value={plan.tuneUps?.length || null}
-          onPress={() => navigation.navigate('TuneUps')}
-        />
-      </Group>
+      <BelowFold>
+        <TargetCard plan={plan} prediction={prediction} target={target} />
+        <EnduranceCard legs={prediction.legs} />
+        <Group>
+          <Row
+            icon={Medal}
+            title={t('tuneUps.title')}
+            detail={t('tuneUps.detail')}
+            value={plan.tuneUps?.length || null}
+            onPress={() => navigation.navigate('TuneUps')}
+          />
+        </Group>
+      </BelowFold>
     </>
   );
 }

@@ -1,5 +1,3 @@
-import { changeProblems } from '@tercet/core';
-import { isEqual, pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -10,22 +8,20 @@ import { RaceDateField } from '../../components/goal/RaceDateField.js';
 import { Button, Screen, Text } from '../../components/ui/index.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useRun } from '../../hooks/useRun.js';
-import { selectToday } from '../../store/device/selectors.js';
 import {
   applyScheduleChange,
   previewScheduleChange,
   selectFollowedPlan,
 } from '../../store/training/index.js';
 import { SchedulePreviewSheet } from './SchedulePreviewSheet.js';
+import { useScheduleForm } from './useScheduleForm.js';
 
 export function EditScheduleScreen({ navigation }) {
   const { t } = useTranslation();
   const run = useRun();
-  const today = useSelector(selectToday);
   const plan = useSelector(selectFollowedPlan);
-  const [edits, setEdits] = useState({});
+  const { changes, ...form } = useScheduleForm(plan);
   const [preview, setPreview] = useState(null);
-  const changes = pickBy(edits, (value, field) => !isEqual(value, plan?.[field]));
   const hasChanges = Object.keys(changes).length > 0;
   const markSaved = useDiscardGuard(hasChanges);
 
@@ -37,14 +33,8 @@ export function EditScheduleScreen({ navigation }) {
     );
   }
 
-  const form = {
-    goal: { ...plan, ...changes },
-    problems: changeProblems(plan, changes, today),
-    onChange: more => setEdits({ ...edits, ...more }),
-  };
-
   async function showPreview(more, options) {
-    form.onChange(more);
+    if (more) form.onChange(more);
     const { result } = await run(previewScheduleChange({ ...changes, ...more }, options));
     setPreview(result);
   }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { StalledImportRow } from '../../components/connections/StalledImportRow.js';
@@ -5,7 +6,7 @@ import { NoPlan } from '../../components/goal/NoPlan.js';
 import { ReminderOffer } from '../../components/reminders/ReminderOffer.js';
 import { CoachCards } from '../../components/training/CoachCards.js';
 import { RaceSummaryCard } from '../../components/training/RaceSummaryCard.js';
-import { PageGlow, Screen } from '../../components/ui/index.js';
+import { BelowFold, PageGlow, Screen } from '../../components/ui/index.js';
 import { ThresholdOffer } from '../../components/zones/ThresholdOffer.js';
 import { selectToday } from '../../store/device/selectors.js';
 import {
@@ -23,28 +24,32 @@ import { Tomorrow } from './Tomorrow.js';
 import { UnplannedActivities } from './UnplannedActivities.js';
 import { WeekCard } from './WeekCard.js';
 
+const StableHero = memo(SessionHero);
+
+function DaySessions({ plan, today }) {
+  const sessions = useSelector(state => selectSessionsOn(state, today));
+  const timeOff = useSelector(state => selectTimeOffOn(state, today));
+  if (sessions.length > 0) return sessions.map(each => <StableHero key={each.id} session={each} />);
+  return !(timeOff && today < plan.raceDate) && <OpenDayHero plan={plan} today={today} />;
+}
+
 function PlannedDay({ plan }) {
   const { t } = useTranslation();
   const today = useSelector(selectToday);
-  const sessions = useSelector(state => selectSessionsOn(state, today));
-  const timeOff = useSelector(state => selectTimeOffOn(state, today));
   const isBeforeRace = today < plan.raceDate;
   return (
     <>
       {isBeforeRace && <RaceCountdown plan={plan} today={today} />}
       {isBeforeRace && <CoachCards />}
-      {sessions.map(session => (
-        <SessionHero key={session.id} session={session} />
-      ))}
-      {sessions.length === 0 && !(timeOff && isBeforeRace) && (
-        <OpenDayHero plan={plan} today={today} />
-      )}
+      <DaySessions plan={plan} today={today} />
       <UnplannedActivities date={today} title={t('today.recorded')} />
       {isBeforeRace && <MissedYesterday today={today} />}
       <WeekCard today={today} />
-      <ThresholdOffer />
-      {isBeforeRace && <ReminderOffer />}
-      {isBeforeRace && <Tomorrow plan={plan} today={today} />}
+      <BelowFold>
+        <ThresholdOffer />
+        {isBeforeRace && <ReminderOffer />}
+        {isBeforeRace && <Tomorrow plan={plan} today={today} />}
+      </BelowFold>
     </>
   );
 }

@@ -1,11 +1,12 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, CardHeader, Stack, Text } from '../../components/ui/index.js';
 import { useColors } from '../../theme/index.js';
 
 const STEPS = ['prepare', 'effort', 'result'];
 
-export function ProtocolCard({ protocol }) {
+export const ProtocolCard = memo(function ProtocolCard({ protocol }) {
   const { t } = useTranslation();
   const { accent } = useColors();
   return (
@@ -25,4 +26,4 @@ export function ProtocolCard({ protocol }) {
       </Text>
     </Card>
   );
-}
+});

@@ -7,7 +7,6 @@ import { useSelector } from 'react-redux';
 import { activityTitle } from '../../../components/activities/activityTitle.js';
 import { BelowFold, Button, EmptyState, IconButton, Screen } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
-import { useHistoryReady } from '../../../hooks/useHistoryReady.js';
 import { useRun } from '../../../hooks/useRun.js';
 import { deleteActivity, selectActivity } from '../../../store/activities/index.js';
 import { BestEfforts } from './BestEfforts.js';
@@ -20,7 +19,6 @@ function Details({ activity, navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const run = useRun();
-  const isHistoryReady = useHistoryReady();
   const clock = startClockOf(activity);
   const edit = () => navigation.navigate('ActivityForm', { sourceId: activity.id });
 
@@ -47,7 +45,7 @@ function Details({ activity, navigation }) {
       <BelowFold>
         <CurveCard activity={activity} />
         <LinkedSession activity={activity} />
-        {isHistoryReady && <BestEfforts activity={activity} />}
+        <BestEfforts activity={activity} />
         <Sources activity={activity} />
       </BelowFold>
     </Screen>

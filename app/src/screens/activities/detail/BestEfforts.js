@@ -1,11 +1,10 @@
 import Timer from 'lucide-react-native/icons/timer';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { Figure, Group, Row } from '../../../components/ui/index.js';
 import { recordFigure } from '../../../format/recordFigure.js';
 import { useFormat } from '../../../hooks/useFormat.js';
-import { selectPersonalRecords } from '../../../store/activities/index.js';
+import { usePersonalRecords } from '../../../hooks/usePersonalRecords.js';
 import { useColors } from '../../../theme/index.js';
 
 function EffortRow({ record, value, holdsIt }) {
@@ -27,7 +26,7 @@ function EffortRow({ record, value, holdsIt }) {
 
 export function BestEfforts({ activity }) {
   const { t } = useTranslation();
-  const efforts = useSelector(selectPersonalRecords)
+  const efforts = (usePersonalRecords() ?? [])
     .map(record => ({
       record,
       value: activity.bests[record.metric],

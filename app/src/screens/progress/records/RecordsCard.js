@@ -1,19 +1,16 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useSelector } from 'react-redux';
 import { Stack, Text } from '../../../components/ui/index.js';
-import { useHistoryReady } from '../../../hooks/useHistoryReady.js';
-import { selectPersonalRecords } from '../../../store/activities/index.js';
+import { usePersonalRecords } from '../../../hooks/usePersonalRecords.js';
 import { useColors } from '../../../theme/index.js';
 import { ProgressCard } from '../ProgressCard.js';
 import { RecordTile } from './RecordTile.js';
 
 const TERMS = ['records'];
 
-function Records() {
+function Records({ records }) {
   const { t } = useTranslation();
-  const records = useSelector(selectPersonalRecords);
   if (records.length === 0) return <Text tone="second">{t('progress.records.none')}</Text>;
   return (
     <Stack row wrap gap={8} align="stretch">
@@ -27,12 +24,16 @@ function Records() {
 export function RecordsCard() {
   const { t } = useTranslation();
   const colors = useColors();
-  const isReady = useHistoryReady();
+  const records = usePersonalRecords();
   const title = t('progress.records.title');
 
   return (
     <ProgressCard icon={Trophy} tint={colors.warning} title={title} terms={TERMS}>
-      {isReady ? <Records /> : <ActivityIndicator aria-label={title} color={colors.secondText} />}
+      {records ? (
+        <Records records={records} />
+      ) : (
+        <ActivityIndicator aria-label={title} color={colors.secondText} />
+      )}
     </ProgressCard>
   );
 }
