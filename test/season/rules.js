@@ -72,7 +72,8 @@ export const RULES = {
       if (kind !== 'loading' || confirmedWeeks.has(monday)) return false;
       const own = byWeek[monday] ?? [];
       const raceS = askedS(own.filter(s => s.tuneUpId));
-      const isTooBig = monday >= mondayOf(today) && askedS(own) > Math.max(grown(levelS), raceS);
+      const dueS = totalS(own.filter(s => !s.excused));
+      const isTooBig = monday >= mondayOf(today) && dueS > Math.max(grown(levelS), raceS);
       // A session done a day early, in the week before, doesn't make its own week a light one. It
       // is rounded anew where it lands.
       const movedOut = difference(byPrescribedWeek[monday] ?? [], own);
