@@ -1,9 +1,8 @@
 import { uniqBy } from 'es-toolkit';
 import { addDays } from '../calendar/index.js';
-import { comebackEnd, comebackRamp } from './comeback.js';
+import { absencesOf, comebackEnd, comebackRamp } from './comeback.js';
 import { isLongRun } from './moves.js';
 import { sessionsBetween } from './tally.js';
-import { absenceOf } from './timeOff.js';
 
 /** An answer is to one factor: declining a cut says nothing about a later rise of that week. */
 export const replyTo = ({ id, factor }, replies) =>
@@ -43,25 +42,24 @@ function heldBackRuns(sessions, today) {
   });
 }
 
-function comebacks(sessions, timeOff, today) {
-  const ended = timeOff
-    .map(each => absenceOf(each, timeOff))
-    .filter(({ endDate }) => endDate && endDate < today);
+function comebacks(sessions, absences, today) {
+  const ended = absences.filter(({ endDate }) => endDate && endDate < today);
   return uniqBy(ended, absence => absence.endDate).flatMap(absence => {
-    const { endDate, days, blockedSports } = absence;
+    const { reason, endDate, days, blockedSports } = absence;
     const date = addDays(endDate, 1);
     const until = comebackEnd(absence);
     const eased = sessionsBetween(sessions, date, until);
     if (!eased.some(each => [each.adjustment, each.excused].includes('comeback'))) return [];
     const figures = { days, ramp: comebackRamp(days).name, sports: blockedSports };
+    if (reason === 'race') figures.raceDate = endDate;
     return [{ id: `comeback:${endDate}`, date, until, reason: 'comeback', figures }];
   });
 }
 
 /** Each change made unasked: its figures, the last day that it touches, and the athlete's reply. */
-export const automaticChanges = ({ timeOff, today }, { sessions, weeks }, replies) =>
+export const automaticChanges = (facts, { sessions, weeks }, replies) =>
   [
-    ...comebacks(sessions, timeOff, today),
+    ...comebacks(sessions, absencesOf(facts), facts.today),
     ...weeks.flatMap(week => adaptedWeek(week, replies)),
-    ...heldBackRuns(sessions, today),
+    ...heldBackRuns(sessions, facts.today),
   ].map(change => ({ seen: false, keepOriginal: false, ...replyTo(change, replies), ...change }));

@@ -2,12 +2,12 @@ import { groupBy, isEqual, memoize, sumBy } from 'es-toolkit';
 import { addDays, datesBetween, mondayOf } from '../calendar/index.js';
 import { sportsOfPlan } from '../model/index.js';
 import { planWeeks } from '../plan/index.js';
-import { comebackShares } from './comeback.js';
+import { absencesOf, comebackShares } from './comeback.js';
 import { liveWeek } from './liveWeek.js';
 import { NO_PROGRESS } from './progression.js';
 import { runLimits } from './runLimits.js';
 import { openingSwimM } from './swims.js';
-import { absenceOf, blocksSport } from './timeOff.js';
+import { blocksSport } from './timeOff.js';
 
 const NONE = [];
 
@@ -59,7 +59,7 @@ function weeksOf({ plan, adaptations, activities }, { from, to }, slots) {
  */
 export function followPeriod(facts, period, slots) {
   const { plan, timeOff, swimTests, today } = facts;
-  const absences = timeOff.map(record => absenceOf(record, timeOff));
+  const absences = absencesOf(facts);
   const { openingRun, mostRunS } = runLimits(
     slots.map(slot => slot.prescribed),
     period.from,

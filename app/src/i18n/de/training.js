@@ -43,7 +43,7 @@ export default {
       tuneUp: 'Ruhe',
       tuneUpNote:
         'Diese Einheit macht Platz für deinen Testwettkampf. Sie zählt weder als geplant noch als verpasst.',
-      note: 'Diese Einheit entfällt wegen deiner Auszeit. Sie zählt weder als geplant noch als verpasst.',
+      note: 'Diese Einheit entfällt. Sie zählt weder als geplant noch als verpasst.',
     },
     actualTime: {
       title: 'Wie lange hat es gedauert?',
@@ -222,6 +222,7 @@ export default {
       },
       comeback: {
         title: 'Behutsam zurück',
+        raced: 'Nach deinem Wettkampf am {{date}} geht Erholung vor.',
         daysOff_one: 'Du hast einen Tag pausiert.',
         daysOff_other: 'Du hast {{count}} Tage pausiert.',
         sportsPaused_one: '{{sports}}: ein Tag Pause.',

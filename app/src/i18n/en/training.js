@@ -26,10 +26,10 @@ export default {
       lighter: 'Eased from {{full}} to follow your recent training.',
       longer: 'Up from {{full}} to follow your recent training.',
       runLimit: 'Down from {{full}}, so that it builds on the runs you have done.',
-      comeback: 'Kept easy while you come back from time off. It was {{full}}.',
+      comeback: 'Kept easy while you build back up. It was {{full}}.',
       stillLearning:
         'Builds on the swims you have done. Tests and open water wait until you have swum 400 m without stopping.',
-      keptEasy: 'Kept easy while you come back from time off.',
+      keptEasy: 'Kept easy while you build back up.',
       oneLeg: 'The part of your brick that is possible during your time off.',
       unready:
         'This race has more running than your recent runs prepare for. Walk part of it, or remove it under Tune-up races.',
@@ -43,7 +43,7 @@ export default {
       tuneUp: 'Rest',
       tuneUpNote:
         'This session gives way to your tune-up race. It counts as neither planned nor missed.',
-      note: 'This session is set aside for your time off. It counts as neither planned nor missed.',
+      note: 'This session is set aside. It counts as neither planned nor missed.',
     },
     actualTime: {
       title: 'How long did it take?',
@@ -221,6 +221,7 @@ export default {
       },
       comeback: {
         title: 'Easing back in',
+        raced: 'You raced on {{date}}, and recovery comes first.',
         daysOff_one: 'You had one day off.',
         daysOff_other: 'You had {{count}} days off.',
         sportsPaused_one: '{{sports}}: paused for one day.',

@@ -43,7 +43,7 @@ export default {
       tuneUp: 'Repos',
       tuneUpNote:
         'Cette séance laisse la place à votre course de préparation. Elle ne compte ni comme prévue ni comme manquée.',
-      note: 'Cette séance est mise de côté pour votre pause. Elle ne compte ni comme prévue ni comme manquée.',
+      note: 'Cette séance est mise de côté. Elle ne compte ni comme prévue ni comme manquée.',
     },
     actualTime: {
       title: 'Combien de temps\u00a0?',
@@ -223,6 +223,7 @@ export default {
       },
       comeback: {
         title: 'Reprise en douceur',
+        raced: 'Après votre course du {{date}}, place à la récupération.',
         daysOff_one: 'Vous avez fait une pause d’un jour.',
         daysOff_other: 'Vous avez fait une pause de {{count}} jours.',
         sportsPaused_one: '{{sports}}\u00a0: un jour de pause.',

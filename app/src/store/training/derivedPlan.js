@@ -2,13 +2,14 @@
 // recomputes one season however many there have been.
 import { createSelector } from '@reduxjs/toolkit';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { addDays, derivePlan, newestTestsFirst, replyTo } from '@tercet/core';
+import { addDays, derivePlan, followedPeriods, newestTestsFirst, replyTo } from '@tercet/core';
 import { isEqual, keyBy } from 'es-toolkit';
 import { selectActivitiesBetween } from '../activities/selectors.js';
 import { selectToday } from '../device/selectors.js';
 import { selectAll } from '../records/selectors.js';
 import {
   ofPlan,
+  selectFollowing,
   selectPeriods,
   selectTimeOff,
   selectorByKey,
@@ -17,8 +18,8 @@ import {
 
 const NOTHING = { sessions: [], weeks: [] };
 
-export const selectPrescription = ofPlan('session');
-export const selectMarks = ofPlan('mark', mark => mark.session.planId);
+const selectPrescription = ofPlan('session');
+const selectMarks = ofPlan('mark', mark => mark.session.planId);
 const selectStoredAdaptations = ofPlan('adaptation');
 
 const selectAdaptations = selectorByKey(planId =>
@@ -42,6 +43,17 @@ const selectSwimTestsUntil = selectorByKey(date =>
   ),
 );
 
+/** Followed to its eve at least, since the next plan may be made on the evening of the race. */
+const selectFollowedRaces = stableSelector(
+  [selectAll('plan'), selectFollowing],
+  (plans, following) =>
+    plans.filter(plan => followedPeriods(plan, following).at(-1)?.to >= addDays(plan.raceDate, -1)),
+);
+
+const selectRacesBefore = selectorByKey(date =>
+  stableSelector([selectFollowedRaces], plans => plans.filter(plan => plan.raceDate < date)),
+);
+
 function factsOf(state, plan) {
   const today = selectToday(state);
   const periods = selectPeriods(state, plan.id);
@@ -52,6 +64,7 @@ function factsOf(state, plan) {
     marks: selectMarks(state, plan.id),
     adaptations: selectAdaptations(state, plan.id),
     timeOff: selectTimeOffUntil(state, plan.raceDate),
+    earlierRaces: selectRacesBefore(state, plan.raceDate),
     swimTests: selectSwimTestsUntil(state, plan.raceDate),
     activities: selectActivitiesBetween(state, periods[0]?.from ?? plan.raceDate, plan.raceDate),
     // Time stops for a finished plan.

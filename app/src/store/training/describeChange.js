@@ -40,10 +40,12 @@ function schedule({ figures: { from, to } }, { t, format }) {
   return [...sentences, t('training.change.schedule.rebuilt')].join(' ');
 }
 
-function comeback({ figures: { days, ramp, sports } }, { t }) {
+function comeback({ figures: { days, ramp, sports, raceDate } }, { t, format }) {
   const cause = sports.length < ENDURANCE_SPORTS.length ? 'sportsPaused' : 'daysOff';
   const names = sports.map(sport => t(`sports.${sport}`)).join(', ');
-  const away = t(`training.change.comeback.${cause}`, { count: days, sports: names });
+  const away = raceDate
+    ? t('training.change.comeback.raced', { date: format.date(raceDate, 'short') })
+    : t(`training.change.comeback.${cause}`, { count: days, sports: names });
   return `${away} ${t(`training.ramp.${ramp}`)}`;
 }
 

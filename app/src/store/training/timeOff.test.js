@@ -1,13 +1,16 @@
 import { addDays, sportsOfSession, tallySessions } from '@tercet/core';
-import { startTraining } from '../../../../test/support/training.js';
+import { OLYMPIC_GOAL, startTraining } from '../../../../test/support/training.js';
+import { createPlan } from '../plans/index.js';
 import {
   dismissSilence,
   endTimeOff,
   saveTimeOff,
   selectConsistency,
+  selectPlanSessions,
   selectSessionsBetween,
   selectSilence,
   selectTimeOff,
+  selectUnreadChange,
   selectWeek,
 } from './index.js';
 
@@ -120,4 +123,21 @@ test('seven days without training raise the question, and an answer rests it for
   await phone.dispatch(dismissSilence());
   await phone.openOn(day(14));
   expect(phone.select(selectSilence)).toBeNull();
+});
+
+test.each([
+  ['olympic', 4, 'days'],
+  ['half', 14, 'weeks'],
+])('a plan begun the day after a race (%s) is easy for %i days', async (type, days, ramp) => {
+  await phone.close();
+  phone = await startTraining({ type });
+  const { raceDate } = OLYMPIC_GOAL;
+  await phone.openOn(addDays(raceDate, 1));
+  const next = await phone.dispatch(createPlan({ ...OLYMPIC_GOAL, raceDate: '2027-09-05' }));
+
+  const sessions = phone.select(selectPlanSessions, next.id);
+  const early = sessions.filter(({ date }) => date <= addDays(raceDate, days));
+  expect(early.some(({ prescribed }) => prescribed.test)).toBe(true);
+  expect(early.filter(each => each.intensity !== 'easy' || each.test)).toEqual([]);
+  expect(phone.select(selectUnreadChange)).toMatchObject({ figures: { raceDate, ramp } });
 });
