@@ -49,7 +49,7 @@ export function useWeekDrag() {
   useAnimatedReaction(
     () => dateAt(frames.get(), pointerY.get() + scrolled.get()),
     (date, previous) => {
-      if (date !== previous) scheduleOnRN(setHovered, date);
+      if (date !== previous && frames.get()) scheduleOnRN(setHovered, date);
     },
   );
 
@@ -83,6 +83,7 @@ export function useWeekDrag() {
         haptics.select();
         lifted = session;
         setDragged(session);
+        setHovered(null);
         measuring = measure();
       },
       async drop(session, y) {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhaseLegend } from '../../components/plan/PhaseLegend.js';
 import { Stack } from '../../components/ui/index.js';
@@ -5,7 +6,7 @@ import { useColors } from '../../theme/index.js';
 
 const HEIGHT = 64;
 
-export function VolumeSketch({ weeks, peakS }) {
+export const VolumeSketch = memo(function VolumeSketch({ weeks, peakS }) {
   const colors = useColors();
   return (
     <Stack gap={8} aria-hidden>
@@ -23,7 +24,7 @@ export function VolumeSketch({ weeks, peakS }) {
       <PhaseLegend />
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flex: 1, minHeight: 2, borderRadius: 3 },

@@ -1,4 +1,5 @@
 import { addDays, datesBetween } from '@tercet/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Figure, Stack, Text } from '../../components/ui/index.js';
@@ -38,7 +39,13 @@ function DaySessions({ sessions }) {
   );
 }
 
-export function WeekComparison({ monday, before, after, beforeS, afterS }) {
+export const WeekComparison = memo(function WeekComparison({
+  monday,
+  before,
+  after,
+  beforeS,
+  afterS,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -73,7 +80,7 @@ export function WeekComparison({ monday, before, after, beforeS, afterS }) {
       ))}
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   weekday: { width: 36, alignSelf: 'center' },

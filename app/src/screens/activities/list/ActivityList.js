@@ -45,7 +45,7 @@ export const ActivityList = memo(function ActivityList({ sport }) {
       keyExtractor={keyOf}
       initialNumToRender={8}
       maxToRenderPerBatch={8}
-      windowSize={7}
+      windowSize={5}
       onEndReached={() => setCount(lines.length + PAGE_SIZE)}
       onEndReachedThreshold={4}
       ListEmptyComponent={<NoActivities sport={sport} />}
