@@ -19,6 +19,7 @@ export function createI18n() {
     lng: 'en',
     fallbackLng: 'en',
     initAsync: false,
+    nsSeparator: false,
     interpolation: { escapeValue: false },
   });
   return i18n;

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { calendarEventIds, writeCalendarFile } from '@tercet/core';
 import { omit, unionBy } from 'es-toolkit';
 import { selectFormat, selectToday } from '../device/selectors.js';
@@ -10,7 +11,7 @@ const lineOf = ({ length, name, targets, recovery }) =>
   [length, name, targets[0].text, recovery].filter(Boolean).join(' · ');
 
 function comingEvents(state, planId, i18n) {
-  const { t } = i18n;
+  const t = weakMapMemoize(i18n.t);
   const format = selectFormat(state, i18n);
   const plan = selectPlan(state, planId);
   const sessions = selectPlanSessions(state, planId);
