@@ -1,13 +1,14 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { prepareHistory, selectPersonalRecords } from '../store/activities/index.js';
+import { findPersonalRecords, selectHistoryVersion } from '../store/activities/index.js';
 
-/** Null until all history has been merged, which is done in short stretches. */
+/** Null at first. They follow a moment behind any change, since they take all history to find. */
 export function usePersonalRecords() {
   const dispatch = useDispatch();
-  const [isReady, setIsReady] = useState(false);
+  const version = useSelector(selectHistoryVersion);
+  const [records, setRecords] = useState(null);
   useEffect(() => {
-    dispatch(prepareHistory()).finally(() => setIsReady(true));
-  }, [dispatch]);
-  return useSelector(state => (isReady ? selectPersonalRecords(state) : null));
+    dispatch(findPersonalRecords()).then(setRecords);
+  }, [dispatch, version]);
+  return records;
 }

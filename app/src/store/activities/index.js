@@ -1,10 +1,11 @@
 export { deleteActivity, saveManualEntry, unmergeActivity } from './edits.js';
 export { importFile, restoreSources } from './importFile.js';
-export { prepareHistory } from './prepareHistory.js';
+export { findPersonalRecords, prepareHistory } from './prepareHistory.js';
 export {
   selectActivities,
   selectActivitiesBetween,
   selectActivity,
+  selectHistoryVersion,
   selectLatestWeeks,
   selectPersonalRecords,
 } from './selectors.js';

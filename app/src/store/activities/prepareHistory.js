@@ -1,6 +1,6 @@
 import { activitiesOfWeek } from './history.js';
 import { paced } from './paced.js';
-import { selectFacts } from './selectors.js';
+import { selectFacts, selectPersonalRecords } from './selectors.js';
 
 /** Merges every week ahead of a selector that needs them all, without freezing the screen. */
 export const prepareHistory = () => async (_dispatch, getState) => {
@@ -9,4 +9,9 @@ export const prepareHistory = () => async (_dispatch, getState) => {
     activitiesOfWeek(selectFacts(getState()), week);
     await pause();
   }
+};
+
+export const findPersonalRecords = () => async (dispatch, getState) => {
+  await dispatch(prepareHistory());
+  return selectPersonalRecords(getState());
 };

@@ -52,6 +52,8 @@ export const selectFacts = createSelector(
   }),
 );
 
+export const selectHistoryVersion = state => selectFacts(state).version;
+
 export const selectActivitiesBetween = (state, from, to) =>
   activitiesBetween(selectFacts(state), from, to);
 

@@ -1,10 +1,6 @@
 import { addDays } from '@tercet/core';
 import { recordFigure } from '../../format/recordFigure.js';
-import {
-  prepareHistory,
-  selectActivitiesBetween,
-  selectPersonalRecords,
-} from '../activities/index.js';
+import { findPersonalRecords, selectActivitiesBetween } from '../activities/index.js';
 import { selectToday } from '../device/selectors.js';
 import { selectIsHistoryArriving } from '../imports/index.js';
 import { write } from '../records/write.js';
@@ -46,9 +42,9 @@ export const announceRecords =
     await dispatch(write({ local: { judgedEfforts } }));
     if (selectIsHistoryArriving(state)) return;
 
-    await dispatch(prepareHistory());
+    const records = await dispatch(findPersonalRecords());
     for (const activity of recent) {
-      const fallen = selectPersonalRecords(state).filter(
+      const fallen = records.filter(
         ({ activityId, metric, history }) =>
           activityId === activity.id && history.length > 1 && isNew(activity, metric),
       );
