@@ -1,10 +1,10 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { keyBy } from 'es-toolkit';
 import { watchForCatchUps } from './catchUp.js';
 import { deviceReducer } from './device/deviceSlice.js';
 import { readDevice, watchLanguage, watchNetwork } from './device/watchDevice.js';
 import { FEATURES } from './features.js';
 import { LOADED_KINDS, localReducer, recordsReducer } from './records/recordsSlice.js';
+import { tableOf } from './records/table.js';
 
 const reducer = Object.assign(
   {
@@ -25,7 +25,7 @@ const WATCHERS = [
 
 async function storedState(db) {
   const kinds = await Promise.all(
-    LOADED_KINDS.map(async kind => [kind, keyBy(await db.readRecords(kind), record => record.id)]),
+    LOADED_KINDS.map(async kind => [kind, tableOf(await db.readRecords(kind))]),
   );
   return { records: Object.fromEntries(kinds), local: await db.readLocalValues() };
 }

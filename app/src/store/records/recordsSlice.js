@@ -1,5 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 import { RECORD_KINDS } from '@tercet/core';
+import { changedTable } from './table.js';
 
 /** Speed curves stay in the database until they are shown. */
 export const LOADED_KINDS = RECORD_KINDS.filter(kind => kind !== 'sourceCurve');
@@ -15,12 +16,10 @@ export function recordsReducer(state = NO_RECORDS, action) {
   if (!changeWritten.match(action)) return state;
   const { put = {}, remove = {} } = action.payload;
   return LOADED_KINDS.filter(kind => put[kind]?.length || remove[kind]?.length).reduce(
-    (records, kind) => {
-      const byId = { ...records[kind] };
-      for (const id of remove[kind] ?? []) delete byId[id];
-      for (const record of put[kind] ?? []) byId[record.id] = record;
-      return { ...records, [kind]: byId };
-    },
+    (records, kind) => ({
+      ...records,
+      [kind]: changedTable(records[kind], put[kind], remove[kind]),
+    }),
     state,
   );
 }

@@ -1,6 +1,4 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-
-const listOf = weakMapMemoize(byId => Object.values(byId));
+import { listOf } from './table.js';
 
 /** `selectAll('test')` selects a kind as a list that keeps its identity until the kind changes. */
 export const selectAll = kind => state => listOf(state.records[kind]);
