@@ -26,7 +26,10 @@ module.exports = {
   // With an empty cache, an entry's test compiles the whole app as it runs.
   testTimeout: 300_000,
   projects: [
-    project('ios', 'android', [...ON_BOTH, 'src/{components,screens,hooks}/**/*.test.js']),
+    project('ios', 'android', [
+      ...ON_BOTH,
+      'src/{components,screens,hooks,navigation}/**/*.test.js',
+    ]),
     project('android', 'ios', ON_BOTH),
   ],
 };

@@ -1,4 +1,4 @@
-import { periodStart, sportTotals } from './totals.js';
+import { addTotals, periodStart, sportTotals } from './totals.js';
 
 test.each([
   ['week', '2027-02-08'],
@@ -22,4 +22,15 @@ test('a session with no recording adds time but no distance, and a hike adds not
     { sport: 'run', count: 2, durationS: 2400, distanceM: 5000, elevationM: 40 },
     { sport: 'strength', count: 1, durationS: 900, distanceM: 0, elevationM: 0 },
   ]);
+});
+
+test('the totals of two periods add up to those of both', () => {
+  const run = { sport: 'run', durationS: 1800, distanceM: 5000, elevationM: 40 };
+  const [earlier, later] = [
+    [run, run],
+    [run, { sport: 'strength', durationS: 900 }],
+  ];
+  expect(addTotals(sportTotals(earlier), sportTotals(later))).toEqual(
+    sportTotals([...earlier, ...later]),
+  );
 });
