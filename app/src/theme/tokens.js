@@ -49,6 +49,7 @@ export const PALETTES = {
   dark: {
     ...shared,
     isDark: true,
+    sport: { ...shared.sport, strength: '#9aa1ae', other: '#9aa1ae' },
     page: '#0a0a0a',
     card: '#1a1a1d',
     hairline: 'rgba(255, 255, 255, 0.1)',

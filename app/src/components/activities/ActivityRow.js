@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useIsTextLarge } from '../../theme/index.js';
 import { Row, SportTile, Stack, Text } from '../ui/index.js';
 import { activityTitle } from './activityTitle.js';
 
@@ -11,26 +12,33 @@ export const ActivityRow = memo(function ActivityRow({ activity, dateStyle, onPr
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const format = useFormat();
+  const isTextLarge = useIsTextLarge();
   const { sport, distanceM, durationS } = activity;
   const origins = uniq(activity.sources.map(each => t(`activities.providers.${each.provider}`)));
-  const time = format.duration(durationS).text;
+  const figures = compact([
+    distanceM && format.distance(distanceM, sport).text,
+    format.duration(durationS).text,
+  ]);
   return (
     <Row
       testID="activity"
       leading={<SportTile sport={sport} size={40} />}
       title={activityTitle(activity, t)}
       detail={`${format.date(activity.localDate, dateStyle)} · ${origins.join(' + ')}`}
+      value={isTextLarge ? figures.join(' · ') : null}
       chevron={false}
       onPress={onPress ?? (() => navigate('Activity', { activityId: activity.id }))}
     >
-      <Stack gap={1} align="flex-end">
-        <Text variant="button">{distanceM ? format.distance(distanceM, sport).text : time}</Text>
-        {distanceM > 0 && (
-          <Text variant="caption" tone="second">
-            {time}
-          </Text>
-        )}
-      </Stack>
+      {!isTextLarge && (
+        <Stack gap={1} align="flex-end">
+          <Text variant="button">{figures[0]}</Text>
+          {figures[1] && (
+            <Text variant="caption" tone="second">
+              {figures[1]}
+            </Text>
+          )}
+        </Stack>
+      )}
     </Row>
   );
 });

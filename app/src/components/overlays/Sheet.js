@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../hooks/useServices.js';
-import { DarkTheme, GUTTER, PALETTES, RADIUS, themedStyles } from '../../theme/index.js';
+import { DarkTheme, faded, GUTTER, PALETTES, RADIUS, themedStyles } from '../../theme/index.js';
 import { IconButton } from '../ui/IconButton.js';
 import { Stack } from '../ui/Stack.js';
 import { Text } from '../ui/Text.js';
@@ -112,7 +112,7 @@ const useStyles = themedStyles(colors => ({
     height: 4,
     marginVertical: 10,
     borderRadius: 2,
-    backgroundColor: colors.track,
+    backgroundColor: faded(colors.secondText, 0.4),
   },
   content: { gap: GUTTER, paddingHorizontal: GUTTER },
 }));

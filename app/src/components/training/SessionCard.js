@@ -5,7 +5,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat.js';
-import { RADIUS, themedStyles, useColors } from '../../theme/index.js';
+import { RADIUS, themedStyles, useColors, useIsTextLarge } from '../../theme/index.js';
 import { Pill, Stack, Text, Touchable } from '../ui/index.js';
 
 function Outcome({ status, label }) {
@@ -23,6 +23,7 @@ export const SessionCard = memo(function Card({ session, isDragging }) {
   const format = useFormat();
   const colors = useColors();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { id, sport, status, excused, intensity } = session;
 
   const title = t(`workouts.${session.title}.title`);
@@ -43,7 +44,7 @@ export const SessionCard = memo(function Card({ session, isDragging }) {
         style={[styles.edge, { backgroundColor: isOver ? colors.track : colors.sport[sport] }]}
       />
       <Stack row wrap grow gap={6}>
-        <Stack gap={1} style={styles.words}>
+        <Stack gap={1} style={[styles.words, isTextLarge && styles.largeWords]}>
           <Text variant="rowTitle" tone={isOver ? 'second' : 'main'}>
             {title}
           </Text>
@@ -79,5 +80,6 @@ const useStyles = themedStyles(colors => ({
   },
   edge: { width: 5, alignSelf: 'stretch', borderRadius: 3 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  largeWords: { flexBasis: '80%' },
   hard: { fontWeight: '700', color: colors.text },
 }));

@@ -63,7 +63,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: RADIUS.round,
     backgroundColor: colors.veil,
   },
-  filling: { flexGrow: 1, minWidth: 36, paddingHorizontal: 4 },
-  even: { flexBasis: 0, paddingHorizontal: 0 },
+  filling: { flexGrow: 1, minWidth: TOUCH_SIZE, paddingHorizontal: 4 },
+  even: { flexBasis: 0, minWidth: 0, paddingHorizontal: 0 },
   chosen: { backgroundColor: colors.accent },
 }));

@@ -27,10 +27,10 @@ export function FigureRow({ children }) {
 }
 
 /** Figures in columns that line up from row to row. One that needs more room takes it. */
-export function FigureGrid({ columns, style, children }) {
+export function FigureGrid({ columns, children }) {
   const cell = [styles.cell, { minWidth: `${Math.floor(100 / columns)}%` }];
   return (
-    <View style={[styles.grid, style]}>
+    <View style={styles.grid}>
       {Children.map(children, figure => (
         <View style={cell}>{figure}</View>
       ))}
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: 16,
+    columnGap: 10,
     rowGap: 12,
   },
 });

@@ -23,27 +23,31 @@ export function Row({
   const colors = useColors();
   const isTextLarge = useIsTextLarge();
   const Surface = onPress ? Touchable : View;
+  const words = (
+    <Stack gap={1} grow={value == null} style={styles.words}>
+      <Text variant="rowTitle" tone={tone}>
+        {title}
+      </Text>
+      {Boolean(detail) && (
+        <Text variant="caption" tone="second">
+          {detail}
+        </Text>
+      )}
+    </Stack>
+  );
   return (
     <Surface onPress={onPress} style={styles.row} {...props}>
       {icon && !isTextLarge ? <IconTile icon={icon} tint={tint} /> : leading}
-      <Stack gap={1} grow>
-        <Text variant="rowTitle" tone={tone}>
-          {title}
-        </Text>
-        {Boolean(detail) && (
-          <Text variant="caption" tone="second">
-            {detail}
-          </Text>
-        )}
-        {value != null && isTextLarge && <Text tone="second">{value}</Text>}
-      </Stack>
-      {value != null && !isTextLarge && (
-        <Text tone="second" style={styles.value}>
-          {value}
-        </Text>
+      {value == null ? (
+        words
+      ) : (
+        <Stack row wrap grow gap={4}>
+          {words}
+          <Text tone="second">{value}</Text>
+        </Stack>
       )}
       {children}
-      {chevron && !isTextLarge && <ChevronRight aria-hidden size={18} color={colors.secondText} />}
+      {chevron && <ChevronRight aria-hidden size={18} color={colors.secondText} />}
     </Surface>
   );
 }
@@ -85,5 +89,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   disabled: { opacity: 0.45 },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

@@ -32,7 +32,7 @@ export default {
       pace: 'Allure',
       speed: 'Vitesse',
       load: 'Charge',
-      power: 'Puissance moy.',
+      power: 'Puiss. moy.',
       heartRate: 'FC moyenne',
       elevation: 'Dénivelé',
       calories: 'Calories',

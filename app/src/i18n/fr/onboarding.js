@@ -26,8 +26,8 @@ export default {
     preview: {
       title: 'Votre plan',
       weeks: 'Semaines',
-      start: 'Première semaine',
-      peak: 'Plus grosse semaine',
+      start: '1re semaine',
+      peak: 'Semaine max.',
       longest: {
         swim: 'Plus longue nage',
         bike: 'Plus longue sortie vélo',

@@ -16,7 +16,7 @@ import {
 } from '../../components/ui/index.js';
 import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/workout/index.js';
 import { selectTuneUpName } from '../../store/training/index.js';
-import { PALETTES } from '../../theme/index.js';
+import { PALETTES, useIsTextLarge } from '../../theme/index.js';
 
 const colors = PALETTES.dark;
 const TONES = { easy: 'success', moderate: 'warning', hard: 'danger' };
@@ -24,6 +24,7 @@ const TONES = { easy: 'success', moderate: 'warning', hard: 'danger' };
 export function SessionHero({ session }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const raceName = useSelector(state => selectTuneUpName(state, session));
   const { sport, intensity } = session;
   return (
@@ -45,7 +46,7 @@ export function SessionHero({ session }) {
               <Text variant="sheetTitle">{raceName || t(`workouts.${session.title}.title`)}</Text>
               <Text tone="second">{t(`workouts.${session.title}.purpose`)}</Text>
             </Stack>
-            <ChevronRight aria-hidden size={22} color={colors.secondText} />
+            {!isTextLarge && <ChevronRight aria-hidden size={22} color={colors.secondText} />}
           </Stack>
         </Touchable>
         <WorkoutProfile blocks={session.blocks} height={64} />

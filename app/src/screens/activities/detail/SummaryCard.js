@@ -37,8 +37,8 @@ function figuresOf(activity, t, format) {
     .map(([name, figure]) => ({ ...figure, label: t(`activities.figures.${name}`) }));
 }
 
-const Cells = ({ figures, size, style }) => (
-  <FigureGrid columns={[2, 4].includes(figures.length) ? 2 : 3} style={style}>
+const Cells = ({ figures, size }) => (
+  <FigureGrid columns={[2, 4].includes(figures.length) ? 2 : 3}>
     {figures.map(figure => (
       <Figure key={figure.label} size={size} {...figure} />
     ))}
@@ -66,7 +66,9 @@ export function SummaryCard({ activity }) {
       </CardHeader>
       <Figure size="large" {...lead} />
       <Cells figures={others.slice(0, 2)} size="medium" />
-      <Cells figures={others.slice(2)} size="small" style={styles.divided} />
+      <View style={styles.divided}>
+        <Cells figures={others.slice(2)} size="small" />
+      </View>
     </HeroCard>
   );
 }
