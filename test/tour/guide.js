@@ -9,7 +9,7 @@ export function guide(app, inspect) {
 
   async function press(key, role = 'button', values) {
     const name = await textOf(key, values);
-    const start = new RegExp(`^${escapeRegExp(name.trim())}`);
+    const start = new RegExp(`^${escapeRegExp(name.trim()).replace(/\s/g, '\\s')}`);
     await app.phone.getByRole(role, { name: start }).first().click();
   }
 

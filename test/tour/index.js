@@ -1,9 +1,10 @@
 import * as athlete from './athlete.js';
 import { mishaps } from './mishaps.js';
 import * as newcomer from './newcomer.js';
+import { runner } from './runner.js';
 import { season } from './season.js';
 
 export { guide } from './guide.js';
 
 /** Between them, these stop at every screen, every sheet and each kind of dialog. */
-export const TOURS = { ...newcomer, ...athlete, season, mishaps };
+export const TOURS = { ...newcomer, ...athlete, runner, season, mishaps };

@@ -1,8 +1,9 @@
-/** Runs in the page: text that is cut off or broken inside a word, and targets too small to tap. */
+/** Runs in the page: text that is cut off, broken in a word or only a key, and too small targets. */
 export function layoutFaults(phone) {
   const TOUCH_SIZE = 44;
   const CONTROLS =
     'button, input, [role=link], [role=radio], [role=checkbox], [role=tab], [role=slider], [role=switch]';
+  const UNFINISHED = /undefined|NaN|Infinity|{{|^[a-z]\w+(\.\w+)*\.\w{4,}$/;
   const isInFront = element => element.checkVisibility() && !element.closest('[aria-hidden=true]');
 
   function isCutOff(box, element) {
@@ -13,6 +14,7 @@ export function layoutFaults(phone) {
   }
 
   function* textFaults(text) {
+    if (UNFINISHED.test(text.data)) yield `“${text.data}” is unfinished`;
     for (const { 0: word, index } of text.data.matchAll(/[\p{L}\p{N}:]+/gu)) {
       const range = new Range();
       // Chromium counts a soft hyphen that it draws as part of the next letter.

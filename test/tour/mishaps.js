@@ -24,7 +24,10 @@ export async function mishaps({ app, page, press, visit, stop, overlay }) {
     await visit(`${name}, offline`, 'Profile', name);
   }
 
+  await page.evaluate(withholdPrices);
   await app.setOnline(true);
+  await visit('Paywall, loading', 'Today', 'Paywall');
+
   await page.route('**/api/sync', route => route.abort());
   await page.evaluate(signUpElsewhere, `${subject}-2`);
   await app.signIn({ subject: `${subject}-2` });
@@ -36,6 +39,13 @@ export async function mishaps({ app, page, press, visit, stop, overlay }) {
   await press('welcome.apple');
   await app.toast.waitFor();
   await stop('Welcome, offline');
+}
+
+/** Runs in the page: the app store never answers. */
+function withholdPrices() {
+  window.tercet.runtime.getStore().dispatch((_dispatch, _getState, { billing }) => {
+    billing.getOffers = () => new Promise(() => {});
+  });
 }
 
 /** Runs in the page: makes an account that this phone has never seen, and so has to restore. */
