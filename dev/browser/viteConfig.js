@@ -61,6 +61,7 @@ export function viteConfig({ apiUrl, port, production = false }) {
     plugins: [reactNativeSyntax],
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     optimizeDeps: {
+      entries: ['index.html', 'databaseWorker.js'],
       rolldownOptions: {
         resolve: { extensions },
         plugins: [reactNativeSyntax],
