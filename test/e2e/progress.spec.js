@@ -52,7 +52,7 @@ test.describe('with a year of training', () => {
   test('a tap or a drag reads another week, and "?" explains the figure', async ({ app, page }) => {
     const chart = app.phone.getByRole('slider', { name: 'Load by week' });
     await chart.tap({ position: { x: 40, y: 80 } });
-    await expect(chart).toHaveAttribute('aria-valuetext', /^16 Nov – 22 Nov: \d+ of \d+ planned/);
+    await expect(chart).toHaveAttribute('aria-valuetext', /^16\sNov – 22\sNov: \d+ of \d+ planned/);
 
     const { x, y, width } = await chart.boundingBox();
     await page.mouse.move(x + 40, y + 80);
