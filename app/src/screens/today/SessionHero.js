@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { SessionActions } from '../../components/training/SessionActions.js';
@@ -21,7 +22,7 @@ import { PALETTES, useIsTextLarge } from '../../theme/index.js';
 const colors = PALETTES.dark;
 const TONES = { easy: 'success', moderate: 'warning', hard: 'danger' };
 
-export function SessionHero({ session }) {
+export const SessionHero = memo(function SessionHero({ session }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTextLarge = useIsTextLarge();
@@ -60,4 +61,4 @@ export function SessionHero({ session }) {
       )}
     </>
   );
-}
+});

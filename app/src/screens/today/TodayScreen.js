@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { StalledImportRow } from '../../components/connections/StalledImportRow.js';
@@ -24,12 +23,11 @@ import { Tomorrow } from './Tomorrow.js';
 import { UnplannedActivities } from './UnplannedActivities.js';
 import { WeekCard } from './WeekCard.js';
 
-const StableHero = memo(SessionHero);
-
 function DaySessions({ plan, today }) {
   const sessions = useSelector(state => selectSessionsOn(state, today));
   const timeOff = useSelector(state => selectTimeOffOn(state, today));
-  if (sessions.length > 0) return sessions.map(each => <StableHero key={each.id} session={each} />);
+  if (sessions.length > 0)
+    return sessions.map(each => <SessionHero key={each.id} session={each} />);
   return !(timeOff && today < plan.raceDate) && <OpenDayHero plan={plan} today={today} />;
 }
 
