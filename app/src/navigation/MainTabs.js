@@ -12,7 +12,7 @@ const Tabs = createBottomTabNavigator();
 
 const TABS = TAB_NAMES.map(name => (
   <Tabs.Screen key={name} name={`${name}Tab`}>
-    {({ navigation }) => <TabStack first={name} navigation={navigation} />}
+    {() => <TabStack first={name} />}
   </Tabs.Screen>
 ));
 

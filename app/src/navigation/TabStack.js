@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useDeferredValue } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { ROUTES } from './routes.js';
 import { ScreenStore } from './ScreenStore.js';
 
@@ -13,9 +14,19 @@ const SCREENS = Object.entries(ROUTES).map(([name, component]) => (
 
 const withOwnStore = props => <ScreenStore {...props} />;
 
-export function TabStack({ first, navigation }) {
-  // A tab that is loaded ahead is drawn in slices, between which a tap comes first.
-  if (!useDeferredValue(true, navigation.isFocused())) return null;
+/** A tab that is loaded ahead is drawn in slices that give way to taps, or at once if it is opened. */
+function useIsDrawn() {
+  const isOpen = useIsFocused();
+  const [isDrawn, setIsDrawn] = useState(isOpen);
+  if (isOpen && !isDrawn) setIsDrawn(true);
+  useEffect(() => {
+    startTransition(() => setIsDrawn(true));
+  }, []);
+  return isDrawn;
+}
+
+export function TabStack({ first }) {
+  if (!useIsDrawn()) return null;
   return (
     <Screens.Navigator
       initialRouteName={first}
