@@ -4,6 +4,7 @@ export { reschedulePlan } from './change/reschedulePlan.js';
 export { restartPlan } from './change/restartPlan.js';
 export { generatePlan } from './generatePlan.js';
 export { defaultSessionsPerWeek } from './goal/defaults.js';
+export { hasLongTaper } from './goal/demands.js';
 export { goalProblems } from './goal/problems.js';
 export {
   dayLimitS,

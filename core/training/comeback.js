@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { addDays, daysBetween } from '../calendar/index.js';
 import { ENDURANCE_SPORTS, sportsOfSession } from '../model/index.js';
-import { hasLongTaper } from '../plan/goal/demands.js';
+import { hasLongTaper } from '../plan/index.js';
 import { absenceOf, blocksSport, timeOffCovers } from './timeOff.js';
 
 export const LONG_ABSENCE_DAYS = 7;

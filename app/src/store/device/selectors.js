@@ -6,6 +6,10 @@ export const selectHour = state => state.device.hour;
 export const selectIsOnline = state => state.device.online;
 export const selectRequestedScreen = state => state.device.requestedScreen;
 
+/** A listener's predicate. */
+export const cameOnline = (_action, state, before) =>
+  selectIsOnline(state) && !selectIsOnline(before);
+
 export const selectUnits = state =>
   state.records.profile.profile?.units ?? (state.device.locale.usesMetric ? 'metric' : 'imperial');
 

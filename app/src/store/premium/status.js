@@ -1,7 +1,7 @@
 import { addListener, weakMapMemoize } from '@reduxjs/toolkit';
 import { FREE_STATUS, unconfirmedStatus } from '@tercet/core';
 import { Mutex, noop } from 'es-toolkit';
-import { selectIsOnline } from '../device/selectors.js';
+import { cameOnline } from '../device/selectors.js';
 import { statusRead } from './premiumSlice.js';
 
 const queryKey = ['premium'];
@@ -28,11 +28,6 @@ export const watchPremium = () => (dispatch, _getState, context) => {
   if (!context.billing) return noop;
   const refresh = () => dispatch(refreshPremium());
   dispatch(statusRead(lastKnownStatus(context)));
-  dispatch(
-    addListener({
-      predicate: (_action, state, before) => selectIsOnline(state) && !selectIsOnline(before),
-      effect: refresh,
-    }),
-  );
+  dispatch(addListener({ predicate: cameOnline, effect: refresh }));
   return context.billing.subscribe(refresh);
 };

@@ -1,6 +1,6 @@
 import { addListener } from '@reduxjs/toolkit';
 import { random } from 'es-toolkit';
-import { selectIsOnline } from '../device/selectors.js';
+import { cameOnline } from '../device/selectors.js';
 import { changeQueued } from '../records/recordsSlice.js';
 import { syncNow } from './syncNow.js';
 import { syncFailed, syncSucceeded } from './syncSlice.js';
@@ -14,7 +14,6 @@ const LONGEST_RETRY_MS = 5 * 60_000;
 const backoffMs = failures =>
   Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) * random(0.5, 1);
 
-const cameOnline = (_action, state, before) => selectIsOnline(state) && !selectIsOnline(before);
 const queuedWhileWell = (action, state) => changeQueued.match(action) && !state.sync.failures;
 const leftUnsent = (action, state) => syncSucceeded.match(action) && state.sync.unsentCount > 0;
 
