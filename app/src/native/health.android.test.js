@@ -63,6 +63,36 @@ test('reads everything again once the token has expired', async () => {
   expect((await readAllChanges(health, cursor)).workouts).toMatchObject([{ workoutId: 'a' }]);
 });
 
+describe('after the token has expired', () => {
+  async function readAfterExpiry(meanwhile) {
+    writeRun('old', YESTERDAY.subtract(90, 'day'));
+    writeRun('imported', YESTERDAY.subtract(60, 'day'));
+    writeRun('kept', YESTERDAY.subtract(2, 'day'));
+    const history = await connectAndRead();
+    writeRun('announced');
+    const { cursor } = await readAllChanges(health, history.cursor);
+    await meanwhile();
+    writeRun('new');
+    device.oldestToken = device.changes.length;
+    return readAllChanges(health, cursor);
+  }
+
+  test('finds what was deleted meanwhile', async () => {
+    const { deletedIds } = await readAfterExpiry(() =>
+      ['imported', 'announced'].map(device.delete),
+    );
+    expect(deletedIds).toEqual(['imported', 'announced']);
+  });
+
+  test('does not take a history that is now withheld for deleted', async () => {
+    const { deletedIds } = await readAfterExpiry(() => {
+      device.refused = ['ReadHealthDataHistory'];
+      return health.connect();
+    });
+    expect(deletedIds).toEqual([]);
+  });
+});
+
 test('a pause is not time in motion', async () => {
   const [startTime, endTime] = [100, 220].map(s => YESTERDAY.add(s, 'second').toISOString());
   const segments = [{ segmentType: ExerciseSegmentType.PAUSE, startTime, endTime }];
