@@ -13,8 +13,8 @@ const REFUSING_STATUSES = [413, 415];
 export const queueImage =
   ({ purpose, type, base64 }) =>
   async dispatch => {
-    const image = { id: uuid(), purpose, type: type.replace('/jpg', '/jpeg'), base64 };
-    if (!IMAGE_TYPES.includes(image.type)) throw new Refusal('notAnImage');
+    const image = { id: uuid(), purpose, type, base64 };
+    if (!IMAGE_TYPES.includes(type)) throw new Refusal('notAnImage');
     if (byteLength(base64) > MAX_IMAGE_BYTES) throw new Refusal('imageTooLarge');
 
     const put = purpose === 'avatar' ? { avatar: [{ id: 'avatar', mediaId: image.id }] } : {};
