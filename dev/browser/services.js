@@ -14,7 +14,13 @@ export const browserServices = {
     set: async token => localStorage.setItem('token', token),
     clear: async () => localStorage.removeItem('token'),
   },
-  locale: () => ({ languageTag: navigator.language, usesMetric: navigator.language !== 'en-US' }),
+  locale: () => ({
+    languageTag: navigator.language,
+    usesMetric: navigator.language !== 'en-US',
+    uses24HourClock: !new Intl.DateTimeFormat(navigator.language, {
+      hour: 'numeric',
+    }).resolvedOptions().hour12,
+  }),
   haptics: { success: () => navigator.vibrate?.(30), select: () => navigator.vibrate?.(10) },
   crashReports: { record: error => console.error(error) },
   links: {

@@ -61,7 +61,7 @@ export async function phoneServices({ apiUrl, now = START, ...overrides } = {}) 
       set: token => secrets.setItem('token', token),
       clear: () => secrets.removeItem('token'),
     },
-    locale: () => ({ languageTag: 'en-GB', usesMetric: true }),
+    locale: () => ({ languageTag: 'en-GB', usesMetric: true, uses24HourClock: true }),
     haptics: { success: noop, select: noop },
     crashReports: { errors, record: error => errors.push(error) },
     ...overrides,

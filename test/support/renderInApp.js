@@ -5,7 +5,7 @@ import { AppProviders } from '../../app/src/components/AppProviders.js';
 import { createI18n } from '../../app/src/i18n/createI18n.js';
 import { recordsReducer } from '../../app/src/store/records/recordsSlice.js';
 
-const DEVICE = { locale: { languageTag: 'en-GB', usesMetric: true } };
+const DEVICE = { locale: { languageTag: 'en-GB', usesMetric: true, uses24HourClock: true } };
 
 /** Renders one component with the theme, English texts and an empty store. */
 export function renderInApp(element, services = {}) {

@@ -4,7 +4,7 @@ import { dateFormats } from './dates.js';
 import { figureFormats } from './figures.js';
 
 /** Every figure and date that an athlete reads goes through this. */
-export const createFormat = weakMapMemoize((i18n, units, languageTag) => {
+export const createFormat = weakMapMemoize((i18n, units, languageTag, uses24HourClock) => {
   const t = i18n.getFixedT(languageTag);
   const figures = figureFormats({ units, languageTag, t });
 
@@ -17,7 +17,7 @@ export const createFormat = weakMapMemoize((i18n, units, languageTag) => {
 
   return {
     ...figures,
-    ...dateFormats({ languageTag }),
+    ...dateFormats({ languageTag, uses24HourClock }),
     raceKind,
     raceName: plan => plan.raceName || raceKind(plan),
   };

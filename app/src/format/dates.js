@@ -15,16 +15,20 @@ const STYLES = {
   weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
   weekdayNarrow: { weekday: 'narrow' },
-  time: { timeStyle: 'short' },
+  time12: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+  time24: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
 };
 
 /** Plain dates and wall-clock times are formatted as UTC, so that no time zone can shift them. */
-export function dateFormats({ languageTag }) {
+export function dateFormats({ languageTag, uses24HourClock }) {
   const formatter = memoize(
     style => new Intl.DateTimeFormat(languageTag, { ...STYLES[style], timeZone: 'UTC' }),
   );
   const date = (plainDate, style = 'medium') => formatter(style).format(new Date(plainDate));
-  const time = wallClock => formatter('time').format(new Date(`${A_SUNDAY}T${wallClock}:00Z`));
+  const time = wallClock =>
+    formatter(uses24HourClock ? 'time24' : 'time12').format(
+      new Date(`${A_SUNDAY}T${wallClock}:00Z`),
+    );
 
   return {
     date,

@@ -1,5 +1,6 @@
 import { parseNumber } from '@tercet/core';
 import { createI18n } from '../i18n/createI18n.js';
+import { selectFormat } from '../store/device/selectors.js';
 import { createFormat } from './createFormat.js';
 
 const i18n = createI18n();
@@ -30,8 +31,18 @@ test('what was not measured is a dash', () => {
   expect([...values.map(figure => figure.value), metric.percent(null)]).toEqual(Array(4).fill('–'));
 });
 
-test('dates and times follow the language', () => {
+test('dates follow the language', () => {
   expect(german.date('2027-01-07', 'long')).toBe('Donnerstag, 7. Januar');
-  expect(german.time('19:30')).toBe('19:30');
   expect(metric.weekday(0)).toBe('Sunday');
+});
+
+test.each([
+  ['en-US', true, '00:05', '19:30'],
+  ['en-US', false, '12:05 AM', '7:30 PM'],
+  ['en-GB', false, '12:05 am', '7:30 pm'],
+  ['de-DE', true, '00:05', '19:30'],
+])('in %s, times follow a 24-hour switch that is %s', (languageTag, uses24HourClock, ...shown) => {
+  const state = { records: { profile: {} }, device: { locale: { languageTag, uses24HourClock } } };
+  const { time } = selectFormat(state, i18n);
+  expect(['00:05', '19:30'].map(clock => time(clock).replace(/\s/, ' '))).toEqual(shown);
 });

@@ -33,7 +33,8 @@ function PickerModal({ label, field, onChange, onClose }) {
         <DateTimePicker
           {...pickerProps({ ...field, value: draft })}
           display={field.mode === 'time' ? 'spinner' : 'inline'}
-          locale={languageTag}
+          // A named locale would override the phone's 24-hour switch.
+          locale={field.mode === 'time' ? undefined : languageTag}
           accentColor={colors.accentText}
           themeVariant={colors.isDark ? 'dark' : 'light'}
           onValueChange={(_event, instant) => setDraft(pickedValue(field.mode, instant))}

@@ -32,3 +32,14 @@ test('a cancel closes the picker and changes nothing', () => {
   expect(screen.queryByText('Save')).toBeNull();
   expect(onChange).not.toHaveBeenCalled();
 });
+
+test.each([
+  ['date', '2027-05-09', 'en-GB'],
+  ['time', '07:00', undefined],
+])(
+  'the calendar speaks the app’s language, the clock is the phone’s: %s',
+  (mode, value, locale) => {
+    turnTo('2027-06-06T23:30', { mode, value });
+    expect(screen.UNSAFE_getByType('RNDateTimePicker').props.locale).toBe(locale);
+  },
+);

@@ -32,7 +32,7 @@ test.each([
   localize.getLocales.mockReturnValue(
     tags.map(tag => ({ languageTag: tag, languageCode: tag.slice(0, 2) })),
   );
-  expect(locale()).toEqual({ languageTag, usesMetric: true });
+  expect(locale()).toEqual({ languageTag, usesMetric: true, uses24HourClock: true });
 });
 
 test('haptics use the system’s own patterns', () => {

@@ -13,5 +13,6 @@ install('RNCNetInfo', {
 
 export const localize = install('RNLocalize', {
   getLocales: jest.fn(() => [{ languageCode: 'en', languageTag: 'en-GB' }]),
+  uses24HourClock: jest.fn(() => true),
   usesMetricSystem: jest.fn(() => true),
 });

@@ -27,4 +27,9 @@ export const selectLanguageTag = state =>
     : selectLanguage(state);
 
 export const selectFormat = (state, i18n) =>
-  createFormat(i18n, selectUnits(state), selectLanguageTag(state));
+  createFormat(
+    i18n,
+    selectUnits(state),
+    selectLanguageTag(state),
+    state.device.locale.uses24HourClock,
+  );
