@@ -37,6 +37,7 @@ module.exports = {
     curly: 'off',
     eqeqeq: ['error', 'always', { null: 'ignore' }],
     'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    'import/no-extraneous-dependencies': 'error',
     'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
   },
   overrides: [
@@ -101,5 +102,15 @@ module.exports = {
       env: { jest: true },
       rules: { 'import/no-restricted-paths': 'off' },
     },
+    // A test beside its code may also use the root's test tools.
+    ...['app', 'core', 'dev'].map(workspace => ({
+      files: [`${workspace}/**/*.test.js`],
+      rules: {
+        'import/no-extraneous-dependencies': [
+          'error',
+          { packageDir: [__dirname, `${__dirname}/${workspace}`] },
+        ],
+      },
+    })),
   ],
 };
