@@ -79,6 +79,25 @@ test('what cannot work is refused in the form, and the other answers stay', asyn
   expect(uniq(swims.map(swim => weekdayOf(swim.date))).sort()).toEqual([2, 4]);
 });
 
+test.describe('on an American phone', () => {
+  test.use({ locale: 'en-US' });
+
+  test('a swimmer gives their level once, and their longest swim in round yards', async ({
+    app,
+  }) => {
+    await app.signIn();
+    await choose(app, /^Swimming/);
+    await next(app);
+    await next(app);
+    await app.text('Fine-tune').click();
+    await app.phone.getByRole('button', { name: /^Longest.*more$/ }).click({ clickCount: 6 });
+    await expect(app.text('500 yd', { exact: true })).toBeVisible();
+    await expect(app.phone.getByRole('radio', { name: 'Advanced' })).toHaveCount(1);
+    await app.finishOnboarding(2);
+    expect(await app.records('plan')).toMatchObject([{ longestRecent: { swimM: 457.2 } }]);
+  });
+});
+
 test('the plan survives a restart with the server down', async ({ app, page }) => {
   await app.startWithPlan();
   const session = await app.phone.getByTestId('open-session').first().textContent();

@@ -1,26 +1,22 @@
-import { LEVELS, MINUTE_S, POOL_LENGTHS_M, sportsOfPlan } from '@tercet/core';
+import { LEVELS, MINUTE_S, sportsOfPlan, YARD_M } from '@tercet/core';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { EquipmentFields } from '../../components/goal/EquipmentFields.js';
 import { LadderStepper } from '../../components/goal/LadderStepper.js';
-import {
-  Card,
-  CardHeader,
-  Chips,
-  Disclosure,
-  Field,
-  Group,
-  SPORT_ICONS,
-  SwitchRow,
-} from '../../components/ui/index.js';
+import { Card, CardHeader, Chips, Disclosure, SPORT_ICONS } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { selectUnits } from '../../store/device/selectors.js';
 import { useColors } from '../../theme/index.js';
 
 const minutes = (...counts) => counts.map(count => count * MINUTE_S);
+const yards = (...counts) => counts.map(count => count * YARD_M);
 
 const LONGEST = {
   swim: {
     field: 'swimM',
     steps: [0, 25, 50, 100, 200, 400, 750, 1000, 1500, 2000, 2500, 3000, 4000, 5000],
+    imperial: yards(0, 25, 50, 125, 250, 500, 750, 1000, 1500, 2000, 2500, 3000, 4000, 5000),
   },
   bike: { field: 'bikeS', steps: minutes(0, 30, 45, 60, 90, 120, 150, 180, 240, 300, 360) },
   run: { field: 'runS', steps: minutes(0, 10, 20, 30, 40, 50, 60, 75, 90, 105, 120, 150, 180) },
@@ -30,7 +26,8 @@ function SportLevel({ sport, goal, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
   const colors = useColors();
-  const { field, steps } = LONGEST[sport];
+  const units = useSelector(selectUnits);
+  const { field, steps, imperial = steps } = LONGEST[sport];
   const longest = goal.longestRecent?.[field];
   const figureOf = sport === 'swim' ? format.distance : format.duration;
   return (
@@ -40,16 +37,18 @@ function SportLevel({ sport, goal, onChange }) {
         tint={colors.sport[sport]}
         label={t(`sports.${sport}`)}
       />
-      <Chips
-        fill
-        label={t(`sports.${sport}`)}
-        options={LEVELS.map(value => ({ value, label: t(`levels.${value}`) }))}
-        value={goal.sportLevels?.[sport] ?? goal.level}
-        onChange={level => onChange({ sportLevels: { ...goal.sportLevels, [sport]: level } })}
-      />
+      {sportsOfPlan(goal).length > 1 && (
+        <Chips
+          fill
+          label={t(`sports.${sport}`)}
+          options={LEVELS.map(value => ({ value, label: t(`levels.${value}`) }))}
+          value={goal.sportLevels?.[sport] ?? goal.level}
+          onChange={level => onChange({ sportLevels: { ...goal.sportLevels, [sport]: level } })}
+        />
+      )}
       <LadderStepper
         label={t(`goal.longestRecent.${sport}`)}
-        ladder={[undefined, ...steps]}
+        ladder={[undefined, ...(units === 'imperial' ? imperial : steps)]}
         value={longest}
         figure={longest === undefined ? { value: t('goal.notSure') } : figureOf(longest, sport)}
         onChange={value => onChange({ longestRecent: { ...goal.longestRecent, [field]: value } })}
@@ -60,41 +59,16 @@ function SportLevel({ sport, goal, onChange }) {
 
 export function LevelFineTuning({ goal, onChange }) {
   const { t } = useTranslation();
-  const sports = sportsOfPlan(goal);
-  const devices = sports.includes('bike') ? ['powerMeter', 'heartRate'] : ['heartRate'];
   return (
     <Disclosure
       icon={SlidersHorizontal}
       title={t('goal.fineTune')}
       detail={t('goal.fineTuneLevel')}
     >
-      {sports.map(sport => (
+      {sportsOfPlan(goal).map(sport => (
         <SportLevel key={sport} sport={sport} goal={goal} onChange={onChange} />
       ))}
-      <Group label={t('goal.equipment')}>
-        {devices.map(device => (
-          <SwitchRow
-            key={device}
-            title={t(`goal.${device}`)}
-            value={goal.equipment[device]}
-            onChange={has => onChange({ equipment: { ...goal.equipment, [device]: has } })}
-          />
-        ))}
-      </Group>
-      {sports.includes('swim') && (
-        <Field label={t('goal.pool')}>
-          <Chips
-            fill
-            label={t('goal.pool')}
-            options={Object.keys(POOL_LENGTHS_M).map(value => ({
-              value,
-              label: t(`goal.pools.${value}`),
-            }))}
-            value={goal.pool}
-            onChange={pool => onChange({ pool })}
-          />
-        </Field>
-      )}
+      <EquipmentFields goal={goal} onChange={onChange} />
     </Disclosure>
   );
 }
