@@ -18,6 +18,8 @@ test('units and language reach the whole app, and outlast a restart', async ({ a
   await app.show('Today', 'Race');
   await expect(app.text('24,9')).toBeVisible();
   await expect(app.text(/\bkm\b/)).toHaveCount(0);
+  await app.phone.getByRole('radio', { name: 'Renntag' }).click();
+  await expect(app.phone.getByTestId('pacing-swim')).toContainText('/100 yd');
 
   await choose(app, 'Sprache', 'Automatisch');
   await expect(app.phone.getByRole('heading', { name: 'Settings' })).toBeVisible();

@@ -40,13 +40,15 @@ export const selectTargetContext = createSelector(
     (state, session) => selectZoneSets(state, session.planId),
     (_state, session) => session.sport,
     (_state, session) => session.tuneUpId,
+    (_state, session) => session.isRaceLeg,
   ],
-  (plan, thresholds, zones, sport, tuneUpId) => ({
+  (plan, thresholds, zones, sport, tuneUpId, isRaceLeg) => ({
     sport,
     zones,
     pacing: racePacing(raceOfSession({ tuneUpId }, plan), thresholds),
     equipment: plan.equipment,
     pool: plan.pool,
+    isRace: Boolean(isRaceLeg || tuneUpId),
   }),
 );
 
