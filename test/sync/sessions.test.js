@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import { readSessions, readToken } from '../../app/src/api/sessionTokens.js';
 import { deleteAccount, signOut } from '../../app/src/store/account/signOut.js';
 import { setUpPhones } from './phones.js';
@@ -80,6 +81,14 @@ test('deleting the account wipes each of its phones', async () => {
     await phone.sync();
     expect(await tracesOf(id, phone)).toEqual([]);
   }
+});
+
+test('a phone that learns of the deletion lets go of its health store', async () => {
+  const [deleting, other] = [await world.newPhone(), await world.newPhone()];
+  const disconnect = jest.spyOn(other.services.health, 'disconnect');
+  await deleting.dispatch(deleteAccount());
+  await other.sync();
+  expect(disconnect).toHaveBeenCalledTimes(1);
 });
 
 test("a deletion that doesn't reach the server deletes nothing", async () => {

@@ -19,6 +19,7 @@ const leave = (context, reason) =>
       { user: null, signedOutBecause: reason },
       { wipe: reason === 'deleted' },
     );
+    if (reason === 'deleted') await context.health.disconnect();
   });
 
 export const signOut = () => (_dispatch, _getState, context) => leave(context);
@@ -26,7 +27,6 @@ export const signOut = () => (_dispatch, _getState, context) => leave(context);
 export const deleteAccount = () => async (_dispatch, _getState, context) => {
   await context.backend.delete('/account', { validateStatus: status => status === 204 });
   await leave(context, 'deleted');
-  await context.health.disconnect();
 };
 
 /** Leaves the account as soon as any call finds that its session is over. */
