@@ -2,17 +2,15 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ServicesContext } from '../hooks/useServices.js';
-import { useColors } from '../theme/index.js';
-import { Button, EmptyState, Stack } from './ui/index.js';
+import { FailurePage } from './FailurePage.js';
+import { Button } from './ui/index.js';
 
 function Crashed({ onRestart }) {
   const { t } = useTranslation();
   return (
-    <Stack grow role="alert" style={{ backgroundColor: useColors().page }}>
-      <EmptyState icon={TriangleAlert} title={t('crash.title')} message={t('crash.message')}>
-        <Button label={t('crash.restart')} onPress={onRestart} />
-      </EmptyState>
-    </Stack>
+    <FailurePage icon={TriangleAlert} title={t('crash.title')} message={t('crash.message')}>
+      <Button label={t('crash.restart')} onPress={onRestart} />
+    </FailurePage>
   );
 }
 

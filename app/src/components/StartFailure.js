@@ -1,19 +1,15 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useTranslation } from 'react-i18next';
-import { useColors } from '../theme/index.js';
-import { Button, EmptyState, Stack } from './ui/index.js';
+import { useServices } from '../hooks/useServices.js';
+import { FailurePage } from './FailurePage.js';
+import { Button } from './ui/index.js';
 
 export function StartFailure({ onRetry }) {
-  const { t } = useTranslation();
+  // The language that the athlete chose is in the database that wouldn't open.
+  const { t } = useTranslation(undefined, { lng: useServices().locale().languageTag });
   return (
-    <Stack grow style={{ backgroundColor: useColors().page }}>
-      <EmptyState
-        icon={HardDrive}
-        title={t('start.failedTitle')}
-        message={t('start.failedMessage')}
-      >
-        <Button label={t('common.retry')} onPress={onRetry} />
-      </EmptyState>
-    </Stack>
+    <FailurePage icon={HardDrive} title={t('start.failedTitle')} message={t('start.failedMessage')}>
+      <Button label={t('common.retry')} onPress={onRetry} />
+    </FailurePage>
   );
 }
