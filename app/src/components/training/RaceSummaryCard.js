@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useNewPlan } from '../../hooks/useNewPlan.js';
 import { selectLastPlan, selectSeasonSummary } from '../../store/training/index.js';
-import { useColors } from '../../theme/index.js';
+import { useColors, useIsTextLarge } from '../../theme/index.js';
 import {
   Button,
   CardHeader,
@@ -19,10 +19,11 @@ import {
 function SportTotal({ sport, doneS, longestS }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isTextLarge = useIsTextLarge();
   return (
-    <Stack row accessible>
-      <SportTile sport={sport} />
-      <Stack gap={1} grow>
+    <Stack row={!isTextLarge} gap={isTextLarge ? 1 : 12} accessible>
+      {!isTextLarge && <SportTile sport={sport} />}
+      <Stack gap={1} grow={!isTextLarge}>
         <Text variant="rowTitle">{t(`sports.${sport}`)}</Text>
         <Text variant="caption" tone="second">
           {t('training.summary.longest', { duration: format.duration(longestS).text })}

@@ -20,5 +20,6 @@ export function SessionNote({ session }) {
   const fullS = (adjustment === 'shortened' ? coached : prescribed).plannedDurationS;
   const isOnlyEased = adjustment === 'comeback' && fullS === session.plannedDurationS;
   const key = `training.adjustment.${isOnlyEased ? 'keptEasy' : adjustment}`;
-  return <Notice message={t(key, { full: format.duration(fullS).text })} />;
+  const tone = adjustment === 'unready' ? 'warning' : 'accent';
+  return <Notice tone={tone} message={t(key, { full: format.duration(fullS).text })} />;
 }

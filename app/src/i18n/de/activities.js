@@ -1,10 +1,10 @@
 export default {
   records: {
-    fastest5k: 'Schnellste 5 km',
-    fastest10k: 'Schnellste 10 km',
+    fastest5k: 'Schnellste 5\u00a0km',
+    fastest10k: 'Schnellste 10\u00a0km',
     longestRide: 'Längste Radfahrt',
-    best20minPower: 'Beste Leistung über 20 min',
-    fastest400swim: 'Schnellste 400 m Schwimmen',
+    best20minPower: 'Beste Leistung über 20\u00a0min',
+    fastest400swim: 'Schnellste 400\u00a0m Schwimmen',
   },
   activities: {
     allSports: 'Alle',

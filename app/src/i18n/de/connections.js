@@ -50,11 +50,11 @@ export default {
       name: { ios: 'Apple Health', android: 'Health Connect' },
       about: 'Trainings von Uhr und Apps',
       hint: 'Tercet liest nur Trainings und speichert nie, wo du warst.',
-      empty: 'Keine Trainings auf diesem Telefon',
+      empty: 'Keine Trainings auf diesem Handy',
       directions: {
         ios: 'Erlaube Tercet in den Einstellungen von Health, deine Trainings zu lesen: Tippe auf dein Bild, dann auf Apps, dann auf Tercet.',
         android:
-          'Erlaube Tercet in den Systemeinstellungen, deine Trainings zu lesen: Health Connect, dann App-Berechtigungen, dann Tercet.',
+          'Erlaube Tercet in den Einstellungen deines Handys, deine Trainings zu lesen: Health Connect, dann App-Berechtigungen, dann Tercet.',
       },
       removal:
         'Sie verschwinden auf allen Handys aus Verlauf, Belastung und Rekorden. Verbindest du neu, kommen die zurück, die noch in den Gesundheitsdaten dieses Handys stehen.',

@@ -62,7 +62,7 @@ export default {
     },
     notSure: 'Weiß nicht',
     equipment: 'Ausrüstung',
-    powerMeter: 'Leistungsmesser oder Smarttrainer',
+    powerMeter: 'Powermeter oder Smarttrainer',
     heartRate: 'Pulssensor',
     pool: 'Beckenlänge',
     pools: {
@@ -91,7 +91,7 @@ export default {
     createPlan: 'Plan erstellen',
   },
   schedule: {
-    title: 'Wochenplan ändern',
+    title: 'Zeitplan ändern',
     intro: 'Die kommenden Wochen werden neu aufgebaut. Was du gemacht hast, bleibt.',
     preview: 'Änderungen ansehen',
     previewTitle: 'Deine neue Woche',

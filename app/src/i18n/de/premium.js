@@ -89,7 +89,7 @@ export default {
     archiveMessage:
       'Ein archivierter Plan bleibt mit allem Erledigten lesbar und lässt sich vor seinem Rennen reaktivieren.',
   },
-  legal: { terms: 'Nutzungsbedingungen', privacy: 'Datenschutz' },
+  legal: { terms: 'AGB', privacy: 'Datenschutz' },
   refusals: {
     planLimit:
       'Ein aktiver Plan ist kostenlos. Archiviere zuerst deinen oder hol dir Premium für mehrere.',

@@ -15,7 +15,7 @@ export default {
       title: 'Wochenbelastung',
       chart: 'Belastung pro Woche im Vergleich zum Plan',
       unit: 'Belastung',
-      ofPlanned: 'von {{planned}} geplant',
+      ofPlanned: 'von\u00a0{{planned}}\u00a0geplant',
       ahead: 'geplant',
       firstWeek:
         'Die Balken füllen sich mit jeder erledigten Einheit und jedem importierten Training.',

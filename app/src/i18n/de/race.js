@@ -93,7 +93,7 @@ export default {
       morning: 'Am Wettkampfmorgen',
     },
     checklist: {
-      course: 'Strecke, Zeitlimits und Verpflegungsstellen ansehen',
+      course: 'Strecke, Zeitlimits und Verpflegung ansehen',
       travel: 'Anreise, Parken und Startzeit klären',
       bikeCheck: 'Bremsen, Schaltung, Helm und Flickzeug prüfen',
       swimKit: 'Neoprenregel prüfen, Ersatzbrille bereitlegen',
@@ -106,7 +106,7 @@ export default {
       transitionWalk: 'Die Wege durch die Wechselzone abgehen',
       breakfast: 'Drei Stunden vorher wie gewohnt frühstücken',
       tyres: 'Reifen aufpumpen, Flaschen füllen, leichten Gang einlegen',
-      transitionSetUp: 'Helm, Schuhe und Startnummernband bereitlegen',
+      transitionSetUp: 'Helm, Schuhe und Startnummer bereitlegen',
       warmUp: 'Locker aufwärmen und nichts Neues ausprobieren',
     },
   },

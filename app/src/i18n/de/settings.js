@@ -14,7 +14,7 @@ export default {
     denied: {
       title: 'Mitteilungen sind aus',
       message:
-        'Erlaube Tercet in den Einstellungen deines Telefons Mitteilungen, um erinnert zu werden.',
+        'Erlaube Tercet in den Einstellungen deines Handys Mitteilungen, um erinnert zu werden.',
     },
     late: {
       title: 'Erinnerungen können sich verspäten',
@@ -24,7 +24,7 @@ export default {
     openSettings: 'Einstellungen öffnen',
     display: 'Anzeige',
     displayHint:
-      'Hell und Dunkel richten sich nach deinem Telefon. Mit dem Tercet-Widget siehst du die heutige Einheit auf dem Startbildschirm.',
+      'Hell und Dunkel richten sich nach deinem Handy. Mit dem Tercet-Widget siehst du die heutige Einheit auf dem Startbildschirm.',
     units: 'Maßeinheiten',
     metric: {
       title: 'Metrisch',
@@ -38,7 +38,7 @@ export default {
     languageName: 'Deutsch',
     automatic: {
       title: 'Automatisch',
-      detail: 'Wie dein Telefon',
+      detail: 'Wie dein Handy',
     },
     subscription: 'Abo',
     tiers: {
@@ -49,7 +49,7 @@ export default {
     pages: {
       support: 'Hilfe und Kontakt',
       privacy: 'Datenschutz',
-      terms: 'Nutzungsbedingungen',
+      terms: 'AGB',
     },
     version: 'Tercet {{version}}',
   },

@@ -101,7 +101,7 @@ export default {
       ftp20: {
         title: '20 Minuten auf dem Rad',
         prepare:
-          'Fahr dich gut warm, auf der Rolle oder einer Strecke ohne Stopps. Du brauchst einen Leistungsmesser.',
+          'Fahr dich gut warm, auf der Rolle oder einer Strecke ohne Stopps. Du brauchst ein Powermeter.',
         effort:
           'Fahr 20 Minuten so hart, wie du es gleichmäßig kannst. Halte dich in den ersten fünf etwas zurück.',
         result: 'Trag die mittlere Leistung ein. Deine FTP beträgt 95\u00a0% davon.',

@@ -10,7 +10,7 @@ import {
   selectHasConnection,
   selectLastImportAt,
 } from '../../store/imports/index.js';
-import { useColors } from '../../theme/index.js';
+import { useColors, useIsTextLarge } from '../../theme/index.js';
 import { Links } from './Links.js';
 
 function stateOf({ online, hasConnection, lastAt }) {
@@ -23,6 +23,7 @@ export function SyncCard() {
   const { t } = useTranslation();
   const format = useFormat();
   const run = useRun();
+  const isTextLarge = useIsTextLarge();
   const online = useSelector(selectIsOnline);
   const hasConnection = useSelector(selectHasConnection);
   const lastAt = useSelector(selectLastImportAt);
@@ -43,7 +44,8 @@ export function SyncCard() {
       </Stack>
       {hasConnection && (
         <Button
-          icon={RefreshCw}
+          small={isTextLarge}
+          icon={!isTextLarge && RefreshCw}
           label={t('connections.syncNow')}
           onPress={() => run(importActivities())}
         />

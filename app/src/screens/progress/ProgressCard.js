@@ -1,4 +1,4 @@
-import { Card, CardHeader, HeroCard } from '../../components/ui/index.js';
+import { Card, CardHeader, HeroCard, Stack } from '../../components/ui/index.js';
 import { useColors } from '../../theme/index.js';
 import { Explainer } from './Explainer.js';
 
@@ -7,9 +7,12 @@ export function ProgressCard({ hero, icon, tint, title, terms, children, ...prop
   const Surface = hero ? HeroCard : Card;
   return (
     <Surface tint={tint ?? colors.accent} {...props}>
-      <CardHeader icon={icon} tint={tint} label={title}>
+      <Stack row gap={4}>
+        <Stack grow>
+          <CardHeader icon={icon} tint={tint} label={title} />
+        </Stack>
         <Explainer title={title} terms={terms} />
-      </CardHeader>
+      </Stack>
       {children}
     </Surface>
   );

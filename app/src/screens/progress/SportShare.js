@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Meter, SportTile, Stack, Text } from '../../components/ui/index.js';
-import { useColors } from '../../theme/index.js';
+import { useColors, useIsTextLarge } from '../../theme/index.js';
 
 /** A sport's figure, over a bar filled to `share`. */
 export function SportShare({ sport, share, value, detail, testID }) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
     <Stack row accessible testID={testID}>
-      <SportTile sport={sport} />
+      {!isTextLarge && <SportTile sport={sport} />}
       <Stack gap={4} grow>
         <Stack row wrap gap={4} justify="space-between">
           <Text variant="rowTitle">{t(`sports.${sport}`)}</Text>

@@ -2,7 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { CardHeader, Figure, HeroCard, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useColors } from '../../theme/index.js';
+import { useColors, useIsTextLarge } from '../../theme/index.js';
 import { timeRange } from './raceTimes.js';
 import { Checkpoints, TriathlonSplits } from './Splits.js';
 
@@ -14,14 +14,11 @@ export function PredictionCard({ prediction }) {
   const format = useFormat();
   const { accent } = useColors();
   const finish = timeRange(format, prediction, prediction);
+  const isTight = useIsTextLarge() || finish.value.length > LARGE_FIGURE_CHARACTERS;
   return (
     <HeroCard tint={accent}>
       <CardHeader icon={Flag} label={t('race.predicted')} />
-      <Figure
-        testID="predicted-finish"
-        size={finish.value.length > LARGE_FIGURE_CHARACTERS ? 'medium' : 'large'}
-        {...finish}
-      />
+      <Figure testID="predicted-finish" size={isTight ? 'medium' : 'large'} {...finish} />
       {prediction.legs.length > 1 ? (
         <TriathlonSplits prediction={prediction} />
       ) : (

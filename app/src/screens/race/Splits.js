@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Meter, SportTile, Stack, Text } from '../../components/ui/index.js';
 import { PairedLines } from '../../components/workout/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useColors } from '../../theme/index.js';
+import { useColors, useIsTextLarge } from '../../theme/index.js';
 import { timeRange } from './raceTimes.js';
 
 function Split({ leg, prediction }) {
@@ -21,8 +21,9 @@ function Split({ leg, prediction }) {
 function Transition({ number, durationS }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isTextLarge = useIsTextLarge();
   return (
-    <Stack row accessible style={styles.transition}>
+    <Stack row accessible style={!isTextLarge && styles.transition}>
       <Text variant="caption" tone="second" grow>
         {t('race.transition', { number })}
       </Text>
@@ -60,10 +61,16 @@ export function Checkpoints({ leg }) {
   return (
     <Stack gap={8}>
       {raceCheckpoints(leg, format.distanceUnit(leg.sport).metres).map(point => (
-        <Stack key={point.distanceM} row accessible testID="split">
-          <Text tone="second" grow>
-            {format.distance(point.distanceM, leg.sport).text}
-          </Text>
+        <Stack
+          key={point.distanceM}
+          row
+          wrap
+          gap={2}
+          justify="space-between"
+          accessible
+          testID="split"
+        >
+          <Text tone="second">{format.distance(point.distanceM, leg.sport).text}</Text>
           <Text variant="rowTitle">{timeRange(format, point, leg).text}</Text>
         </Stack>
       ))}

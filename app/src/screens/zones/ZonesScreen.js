@@ -13,6 +13,7 @@ import {
   selectTests,
   selectZoneSets,
 } from '../../store/zones/index.js';
+import { useIsTextLarge } from '../../theme/index.js';
 import { KindSegments } from './KindSegments.js';
 import { TestHistory } from './TestHistory.js';
 import { ThresholdCard } from './ThresholdCard.js';
@@ -21,6 +22,7 @@ import { ZoneTable } from './ZoneTable.js';
 function CustomZoneRows({ kind, custom, navigation }) {
   const { t } = useTranslation();
   const run = useRun();
+  const isTextLarge = useIsTextLarge();
   const isPremium = useSelector(selectIsPremium);
   const hasStored = useSelector(state => kind in state.records.customZones);
   const edit = () =>
@@ -30,8 +32,13 @@ function CustomZoneRows({ kind, custom, navigation }) {
 
   return (
     <Group hint={hasStored && !isPremium && t('zones.lapsed')}>
-      <Row icon={SlidersHorizontal} title={t('zones.edit.title')} onPress={edit}>
-        {!isPremium && <Pill tone="accent" label={t('zones.premium')} />}
+      <Row
+        icon={SlidersHorizontal}
+        title={t('zones.edit.title')}
+        detail={!isPremium && isTextLarge && t('zones.premium')}
+        onPress={edit}
+      >
+        {!isPremium && !isTextLarge && <Pill tone="accent" label={t('zones.premium')} />}
       </Row>
       {custom && (
         <Row

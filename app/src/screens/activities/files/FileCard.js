@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { ActivityRow } from '../../../components/activities/ActivityRow.js';
-import { Button, Chips, Group, Ring, Row, Text } from '../../../components/ui/index.js';
+import { Chips, Group, Ring, Row, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useRun } from '../../../hooks/useRun.js';
 import { restoreSources, selectActivity } from '../../../store/activities/index.js';
@@ -51,24 +51,24 @@ export const FileCard = memo(function FileCard({ item, onSport }) {
     shallowEqual,
   );
   const status = sourceIds.length && !activities.length ? 'deleted' : item.status;
+  const look = looksOf(useColors())[status];
   return (
     <View testID="picked-file">
       <Group>
         <Row
-          {...looksOf(useColors())[status]}
-          leading={<Ring size={34} thickness={4} progress={item.share} />}
+          {...look}
+          leading={!look && <Ring size={34} thickness={4} progress={item.share} />}
           title={file.name}
           detail={item.reason ?? t(`activities.files.${status}`)}
-        >
-          {status === 'deleted' && (
-            <Button
-              small
-              variant="secondary"
-              label={t('activities.files.restore')}
-              onPress={() => run(restoreSources(sourceIds))}
-            />
-          )}
-        </Row>
+        />
+        {status === 'deleted' && (
+          <Row
+            tone="accent"
+            title={t('activities.files.restore')}
+            chevron={false}
+            onPress={() => run(restoreSources(sourceIds))}
+          />
+        )}
         {status === 'needsSport' && (
           <SportQuestion leg={item.leg} onAnswer={sport => onSport(item, sport)} />
         )}
