@@ -1,8 +1,7 @@
-import { sumBy } from 'es-toolkit';
 import { MINUTE_S } from '../calendar/index.js';
-import { blockSeconds, strainSeconds } from './measures.js';
+import { blockSeconds, blocksStrainS } from './measures.js';
 
-const NO_SET = { blocks: [], step: 0 };
+const NO_SET = { blocks: [], step: 0, durationS: 0 };
 const FEWEST_REPEATS = 2;
 
 function shareOfS(sessionS, share) {
@@ -11,40 +10,44 @@ function shareOfS(sessionS, share) {
 }
 
 /** An effort of the library as a block of a session. Only a swim's setting has a `pool`. */
-export function blockOf(effort, { sessionS, raceZone, pool }) {
-  const racePace = effort.zone === 'RP';
-  const zone = racePace ? raceZone : effort.zone;
-  const block = { repeat: effort.repeat, durationS: effort.durationS, zone, part: 'main' };
-  if (effort.share) block.durationS = shareOfS(sessionS, effort.share);
+export function blockOf(effort, setting, part = 'main') {
+  const zone = effort.racePace ? setting.raceZone : effort.zone;
+  const block = { repeat: effort.repeat, durationS: effort.durationS, zone, part };
   if (effort.distance) {
-    block.distanceM = pool.metres(effort.distance);
-    block.durationS = pool.seconds(block.distanceM, zone, effort.byFeel);
+    const { distanceM, durationS } = setting.pool.measure(effort, zone);
+    block.distanceM = distanceM;
+    block.durationS = durationS;
   }
-  if (effort.recoveryS) block.recovery = { durationS: effort.recoveryS };
-  if (effort.recoveryS && effort.label === 'jog') block.recovery.label = 'walk';
+  if (effort.share) block.durationS = shareOfS(setting.sessionS, effort.share);
+  if (effort.recovery) block.recovery = effort.recovery;
   if (effort.label) block.label = effort.label;
   if (effort.byFeel) block.byFeel = true;
   if (effort.allOut) block.allOut = true;
-  if (racePace) block.racePace = true;
+  if (effort.racePace) block.racePace = true;
   return block;
 }
 
-function blocksOfSet(efforts, setting) {
+/** A set's blocks, if they fit. Those that fill share the time that the others leave. */
+function fitSet(efforts, step, setting) {
   const blocks = [];
-  const filling = [];
   let spareS = setting.roomS;
-  for (const effort of efforts) {
-    const block = blockOf(effort, setting);
-    blocks.push(block);
-    if (effort.fills) filling.push(block);
-    else spareS -= blockSeconds(block);
+  let toFill = 0;
+  for (let at = 0; at < efforts.length; at += 1) {
+    blocks[at] = blockOf(efforts[at], setting);
+    if (efforts[at].fills) toFill += 1;
+    else spareS -= blockSeconds(blocks[at]);
   }
-  filling.forEach((block, index) => {
-    const repeats = Math.floor(spareS / (filling.length - index) / blockSeconds(block));
-    block.repeat = Math.max(1, Math.min(repeats, setting.mostRepeats));
-    spareS -= blockSeconds(block);
-  });
-  return spareS >= 0 && sumBy(blocks, strainSeconds) <= setting.mostStrainS ? blocks : null;
+  for (let at = 0; toFill > 0; at += 1) {
+    if (!efforts[at].fills) continue;
+    const onceS = blockSeconds(blocks[at]);
+    const repeat = Math.max(1, Math.min(Math.floor(spareS / toFill / onceS), setting.mostRepeats));
+    blocks[at].repeat = repeat;
+    spareS -= repeat * onceS;
+    toFill -= 1;
+  }
+  const { roomS, mostStrainS } = setting;
+  if (spareS < 0 || (mostStrainS && blocksStrainS(blocks) > mostStrainS)) return null;
+  return { blocks, step, durationS: roomS - spareS };
 }
 
 function trimmedSet(efforts, setting) {
@@ -52,19 +55,18 @@ function trimmedSet(efforts, setting) {
   const fewer = efforts.map(effort =>
     effort.repeat > FEWEST_REPEATS ? { ...effort, repeat: effort.repeat - 1 } : effort,
   );
-  return blocksOfSet(fewer, setting) ?? trimmedSet(fewer, setting);
+  return fitSet(fewer, 0, setting) ?? trimmedSet(fewer, setting);
 }
 
 /**
- * The furthest of a workout's steps, up to `step`, that fits the setting's room and strain; null
- * if none does. A `tight` setting may also take repeats off the first step.
+ * The furthest of a workout's steps, up to `step`, that fits the setting's room and any limit on
+ * strain; null if none does. A `tight` setting may also take repeats off the first step.
  */
 export function fitMainSet(steps, step, setting) {
   if (!steps.length) return NO_SET;
   for (let tried = Math.min(step, steps.length - 1); tried >= 0; tried -= 1) {
-    const blocks = blocksOfSet(steps[tried], setting);
-    if (blocks) return { blocks, step: tried };
+    const set = fitSet(steps[tried], tried, setting);
+    if (set) return set;
   }
-  const blocks = setting.tight ? trimmedSet(steps[0], setting) : null;
-  return blocks && { blocks, step: 0 };
+  return setting.tight ? trimmedSet(steps[0], setting) : null;
 }

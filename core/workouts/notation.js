@@ -6,6 +6,7 @@
 //   25% RP                 a quarter of the session at race pace
 //   20min MAX              a test's best effort
 import { MINUTE_S } from '../calendar/index.js';
+import { ZONES } from '../model/vocabulary.js';
 
 const EFFORT = /^(?:(\d+|\*)x)?(\d+)(min|s|%)? (Z[1-6]|RP|MAX)(?: r(\d+)(min|s))?(?: (\w+))?$/;
 const UNIT_S = { min: MINUTE_S, s: 1 };
@@ -22,19 +23,25 @@ const PACED_LABELS = new Set([
   'sighting',
 ]);
 
+const recoveryOf = (durationS, after) =>
+  after === 'jog' ? { durationS, label: 'walk' } : { durationS };
+
 function parseEffort(text) {
   const match = EFFORT.exec(text);
   if (!match) throw new SyntaxError(`Not an effort: "${text}"`);
   const [, repeat = '1', amount, unit, zone, recovery, recoveryUnit, label] = match;
+  const recoveryS = recovery ? recovery * UNIT_S[recoveryUnit] : 0;
   return {
     fills: repeat === '*',
     repeat: Number(repeat) || 1,
     durationS: amount * (UNIT_S[unit] ?? 0),
     share: unit === '%' ? amount / 100 : 0,
     distance: unit ? 0 : Number(amount),
-    zone: zone === 'MAX' ? 'Z4' : zone,
+    zone: zone === 'MAX' ? 'Z4' : ZONES.find(name => name === zone),
+    racePace: zone === 'RP',
     allOut: zone === 'MAX',
-    recoveryS: recovery ? recovery * UNIT_S[recoveryUnit] : 0,
+    recoveryS,
+    recovery: recoveryS ? recoveryOf(recoveryS, label) : null,
     label,
     byFeel: label !== undefined && !PACED_LABELS.has(label),
   };

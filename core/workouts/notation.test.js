@@ -4,7 +4,7 @@ test.each([
   ['4x5min Z4 r90s', { repeat: 4, durationS: 300, zone: 'Z4', recoveryS: 90, byFeel: false }],
   ['8x50 Z1 r15s catchUp', { repeat: 8, distance: 50, label: 'catchUp', byFeel: true }],
   ['*x200 Z2 r20s pull', { fills: true, distance: 200, byFeel: false }],
-  ['25% RP', { repeat: 1, share: 0.25, zone: 'RP' }],
+  ['25% RP', { repeat: 1, share: 0.25, racePace: true }],
   ['20min MAX', { durationS: 1200, zone: 'Z4', allOut: true }],
 ])('reads %s', (text, effort) => expect(parseSet(text)).toMatchObject([effort]));
 

@@ -1,6 +1,5 @@
-import { clamp, sumBy } from 'es-toolkit';
 import { blockOf, fitMainSet } from './mainSet.js';
-import { blockSeconds } from './measures.js';
+import { blockSeconds, blocksSeconds } from './measures.js';
 import { parseSet } from './notation.js';
 import { poolFor } from './pool.js';
 
@@ -10,47 +9,44 @@ const MOST_DRILLS = 6;
 const DRILL_SHARE = 0.15;
 const [FIFTY, BREATHING, ON_THE_BACK] = parseSet('50 Z1, 25 Z1 r30s bubbles, 25 Z1 r30s backKick');
 
-function repeatsWithin(effort, seconds, setting, most = Infinity) {
-  const block = blockOf(effort, setting);
-  block.repeat = Math.min(Math.floor(seconds / blockSeconds(block)), most);
+const onceS = (effort, { pool }) => pool.measure(effort, effort.zone).durationS + effort.recoveryS;
+const timesWithin = (seconds, eachS) => Math.floor(seconds / eachS) || 1;
+
+function repeats(effort, count, part, setting) {
+  const block = blockOf(effort, setting, part);
+  block.repeat = count;
   return block;
 }
 
-/** Easy swimming for about so long: unbroken, or for a learner one length at a time. */
-function easyLengths(part, seconds, setting, isLearner) {
-  const learnersEffort = part === 'warmUp' ? BREATHING : ON_THE_BACK;
-  const block = repeatsWithin(isLearner ? learnersEffort : FIFTY, seconds, setting);
-  const count = Math.max(1, block.repeat);
-  block.part = part;
-  block.repeat = isLearner ? count : 1;
-  if (isLearner) return block;
-  const fifties = part === 'warmUp' && count > 3 ? clamp(count - (count % 2), 4, 12) : count;
-  block.distanceM = setting.pool.metres(fifties * FIFTY.distance);
-  block.durationS *= fifties;
-  return block;
+/** So many times an easy effort of `eachS`: unbroken, or for a learner one length at a time. */
+function easyLengths(effort, count, eachS, part, setting) {
+  if (effort !== FIFTY) return repeats(effort, count, part, setting);
+  const fifties = part === 'warmUp' && count > 3 ? Math.min(count - (count % 2), 12) : count;
+  const distanceM = setting.pool.metres(fifties * FIFTY.distance);
+  return { repeat: 1, durationS: fifties * eachS, zone: FIFTY.zone, part, distanceM };
 }
 
-/** Aerobic repeats for the time that the main set leaves: the more time, the longer they are. */
-function topUps(workout, seconds, setting) {
-  const blocks = [];
-  let leftS = seconds;
-  for (const effort of workout.topUps) {
-    const block = repeatsWithin(effort, leftS, setting);
-    if (block.repeat < (effort.distance > 100 ? 3 : 2)) continue;
-    blocks.push(block);
-    leftS -= blockSeconds(block);
-  }
-  return blocks;
-}
-
-function warmUpBlocks(workout, setting, isLearner) {
+function warmUpBlocks({ drill }, effort, setting) {
   const { sessionS, tight } = setting;
-  const blocks = [easyLengths('warmUp', sessionS * (tight ? 0.14 : 0.18), setting, isLearner)];
-  if (!workout.drill || tight) return blocks;
-  const drills = repeatsWithin(workout.drill, sessionS * DRILL_SHARE, setting, MOST_DRILLS);
-  drills.part = 'warmUp';
-  if (drills.repeat > 1) blocks.push(drills);
-  return blocks;
+  const eachS = onceS(effort, setting);
+  const count = timesWithin(sessionS * (tight ? 0.14 : 0.18), eachS);
+  const easy = easyLengths(effort, count, eachS, 'warmUp', setting);
+  const drills = drill && !tight ? timesWithin(sessionS * DRILL_SHARE, onceS(drill, setting)) : 0;
+  return drills > 1
+    ? [easy, repeats(drill, Math.min(drills, MOST_DRILLS), 'warmUp', setting)]
+    : [easy];
+}
+
+/** Adds aerobic repeats for the spare time, the longer the more there is. Returns what is left. */
+function topUp(blocks, { topUps }, spareS, setting) {
+  let leftS = spareS;
+  for (const effort of topUps) {
+    const eachS = onceS(effort, setting);
+    if (leftS < eachS * (effort.distance > 100 ? 3 : 2)) continue;
+    blocks.push(repeats(effort, timesWithin(leftS, eachS), 'main', setting));
+    leftS %= eachS;
+  }
+  return leftS;
 }
 
 /** A swim of whole lengths that is expected to take exactly `sessionS`. */
@@ -61,20 +57,22 @@ export function swimBlocks(workout, sessionS, recipe, tight) {
     raceZone: recipe.raceZones.swim,
     pool: poolFor(recipe),
     roomS: 0,
-    mostStrainS: tight || workout.kind === 'test' ? Infinity : sessionS * STRAIN_SHARE,
+    mostStrainS: tight || workout.kind === 'test' ? null : sessionS * STRAIN_SHARE,
     mostRepeats: isLearner ? Infinity : MOST_REPEATS,
     tight,
   };
-  const warmUp = warmUpBlocks(workout, setting, isLearner);
-  const coolDownS = blockSeconds(easyLengths('coolDown', sessionS * 0.08, setting, isLearner));
-  setting.roomS = sessionS - sumBy(warmUp, blockSeconds) - coolDownS;
+  const blocks = warmUpBlocks(workout, isLearner ? BREATHING : FIFTY, setting);
+  const last = isLearner ? ON_THE_BACK : FIFTY;
+  const lastS = onceS(last, setting);
+  const coolDownS = lastS * timesWithin(sessionS * 0.08, lastS);
+  setting.roomS = sessionS - blocksSeconds(blocks) - coolDownS;
   const set = fitMainSet(workout.steps, recipe.step, setting);
   if (!set) return null;
 
-  const spareS = setting.roomS - sumBy(set.blocks, blockSeconds);
-  const blocks = warmUp.concat(set.blocks, isLearner ? [] : topUps(workout, spareS, setting));
-  const leftS = sessionS - sumBy(blocks, blockSeconds);
-  const coolDown = easyLengths('coolDown', leftS, setting, isLearner);
+  blocks.push(...set.blocks);
+  const spareS = setting.roomS - set.durationS;
+  const leftS = coolDownS + (isLearner ? spareS : topUp(blocks, workout, spareS, setting));
+  const coolDown = easyLengths(last, timesWithin(leftS, lastS), lastS, 'coolDown', setting);
   // Lengths don't divide the time evenly, so the last ones are given the odd seconds.
   coolDown.durationS += Math.round((leftS - blockSeconds(coolDown)) / coolDown.repeat);
   blocks.push(coolDown);

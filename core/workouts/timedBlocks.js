@@ -1,5 +1,4 @@
-import { sumBy } from 'es-toolkit';
-import { MINUTE_S } from '../calendar/index.js';
+import { HOUR_S, MINUTE_S } from '../calendar/index.js';
 import { DURATION_STEP_S, floorToStepS } from './limits.js';
 import { blockOf, fitMainSet } from './mainSet.js';
 import { blockSeconds } from './measures.js';
@@ -7,50 +6,48 @@ import { parseSet } from './notation.js';
 
 // The most of a session that may be spent at threshold. Running's pounding allows less.
 const STRAIN_SHARES = { run: 0.38, bike: 0.55 };
+const primer = text => blockOf(parseSet(text)[0], {}, 'warmUp');
 const PRIMERS = {
-  run: parseSet('3x20s Z3 r40s strides')[0],
-  bike: parseSet('3x30s Z3 r30s highCadence')[0],
+  run: primer('3x20s Z3 r40s strides'),
+  bike: primer('3x30s Z3 r30s highCadence'),
 };
 const SHORTEST_EASY_S = 3 * MINUTE_S;
 const LONGEST_BUILD_UP_S = 10 * MINUTE_S;
 
-const isDemanding = ({ kind }) => kind === 'hard' || kind === 'test';
-const isRideOfBrick = ({ kind, sport }) => kind === 'leg' && sport === 'bike';
+const frame = (warmUp, coolDown) => ({
+  warmUpS: warmUp * MINUTE_S,
+  coolDownS: coolDown * MINUTE_S,
+});
+const FRAMES = { full: frame(10, 5), hurried: frame(8, 2), usual: frame(5, 5), brief: frame(3, 2) };
 
-/** The least warm-up and cool-down, in minutes. */
-function frameMinutes(workout, sessionS, tight) {
-  if (isDemanding(workout)) return tight ? [8, 2] : [10, 5];
-  const shortS = (workout.kind === 'leg' ? 10 : 20) * MINUTE_S;
-  if (tight || sessionS <= shortS) return [3, 2];
-  return workout.sport === 'bike' && sessionS >= 60 * MINUTE_S ? [10, 5] : [5, 5];
+/** One stretch at one effort. With a label it goes by feel. */
+function steadyBlock(durationS, zone, part, label) {
+  return label
+    ? { repeat: 1, durationS, zone, part, label, byFeel: true }
+    : { repeat: 1, durationS, zone, part };
 }
 
-const steady = (durationS, zone, part) => ({ repeat: 1, durationS, zone, part });
-
-const labelled = (block, label) => (label ? { ...block, label, byFeel: true } : block);
-const gentle = ({ frameLabel }, durationS, part) =>
-  labelled(steady(durationS, 'Z1', part), frameLabel);
-const easy = ({ easyZone, easyLabel }, durationS) =>
-  labelled(steady(durationS, easyZone, 'main'), easyLabel);
+/** The least warm-up and cool-down. */
+function frameOf({ isDemanding, kind, sport }, sessionS, tight) {
+  if (isDemanding) return tight ? FRAMES.hurried : FRAMES.full;
+  if (tight || sessionS <= (kind === 'leg' ? 10 : 20) * MINUTE_S) return FRAMES.brief;
+  return sport === 'bike' && sessionS >= HOUR_S ? FRAMES.full : FRAMES.usual;
+}
 
 /** Hard work comes early, on fresh legs, after a warm-up that takes what time it can get. */
-function leadUpToHardWork(workout, warmUpS, spareS, setting) {
-  const primer = blockOf(PRIMERS[workout.sport], setting);
-  primer.part = 'warmUp';
-  const easyS = warmUpS - blockSeconds(primer);
-  const buildUpS = Math.min(floorToStepS(spareS), LONGEST_BUILD_UP_S);
-  return buildUpS
-    ? [steady(easyS, 'Z1', 'warmUp'), steady(buildUpS, 'Z2', 'warmUp'), primer]
-    : [steady(easyS, 'Z1', 'warmUp'), primer];
+const easyBeforeS = ({ isDemanding, setAt }, spareS) =>
+  floorToStepS(isDemanding ? Math.min(spareS, LONGEST_BUILD_UP_S) : spareS * setAt);
+
+function leadUpToHardWork({ sport }, warmUpS, buildUpS) {
+  const last = PRIMERS[sport];
+  const first = steadyBlock(warmUpS - blockSeconds(last), 'Z1', 'warmUp');
+  return buildUpS ? [first, steadyBlock(buildUpS, 'Z2', 'warmUp'), last] : [first, last];
 }
 
-function leadUp(workout, warmUpS, spareS) {
-  const hasSet = workout.steps.length > 0;
-  // A brick's ride has no cool-down to take the odd minutes, so its warm-up does.
-  const oddS = isRideOfBrick(workout) && hasSet ? spareS % DURATION_STEP_S : 0;
-  const blocks = warmUpS ? [gentle(workout, warmUpS + oddS, 'warmUp')] : [];
-  const beforeS = hasSet ? floorToStepS(spareS * workout.setAt) : 0;
-  if (beforeS) blocks.push(easy(workout, beforeS));
+function leadUp(workout, warmUpS, easyS) {
+  const blocks = [];
+  if (warmUpS) blocks.push(steadyBlock(warmUpS, 'Z1', 'warmUp', workout.frameLabel));
+  if (easyS) blocks.push(steadyBlock(easyS, workout.easyZone, 'main', workout.easyLabel));
   return blocks;
 }
 
@@ -60,30 +57,36 @@ function leadUp(workout, warmUpS, spareS) {
  */
 export function timedBlocks(workout, sessionS, recipe, tight) {
   const { sport, kind } = workout;
-  const frame = frameMinutes(workout, sessionS, tight);
-  const warmUpS = kind === 'leg' && sport === 'run' ? 0 : frame[0] * MINUTE_S;
-  const coolDownS = isRideOfBrick(workout) ? 0 : frame[1] * MINUTE_S;
-  const setting = {
+  const isLeg = kind === 'leg';
+  const least = frameOf(workout, sessionS, tight);
+  const warmUpS = isLeg && sport === 'run' ? 0 : least.warmUpS;
+  const coolDownS = isLeg && sport === 'bike' ? 0 : least.coolDownS;
+  const roomS = sessionS - warmUpS - coolDownS;
+  const set = fitMainSet(workout.steps, recipe.step, {
     sessionS,
     raceZone: recipe.raceZones[sport],
     pool: null,
-    roomS: sessionS - warmUpS - coolDownS,
-    mostStrainS: kind === 'hard' && !tight ? sessionS * STRAIN_SHARES[sport] : Infinity,
+    roomS,
+    mostStrainS: kind === 'hard' && !tight ? sessionS * STRAIN_SHARES[sport] : null,
     mostRepeats: Infinity,
     tight,
-  };
-  const set = fitMainSet(workout.steps, recipe.step, setting);
+  });
   if (!set) return null;
 
-  const spareS = setting.roomS - sumBy(set.blocks, blockSeconds);
-  const lead = isDemanding(workout) ? leadUpToHardWork : leadUp;
-  const blocks = lead(workout, warmUpS, spareS, setting).concat(set.blocks);
-  const leftS = sessionS - sumBy(blocks, blockSeconds);
-  const afterS = leftS - coolDownS;
-  const isRound = set.blocks.length > 0 && (kind !== 'leg' || afterS < SHORTEST_EASY_S);
-  const easyS = isRound ? afterS - (afterS % DURATION_STEP_S) : afterS;
-  if (easyS) blocks.push(easy(workout, easyS));
-  if (coolDownS) blocks.push(gentle(workout, leftS - easyS, 'coolDown'));
+  const hasSet = set.durationS > 0;
+  const spareS = roomS - set.durationS;
+  const beforeS = hasSet ? easyBeforeS(workout, spareS) : 0;
+  const afterS = spareS - beforeS;
+  // Easy time is round, except for the few minutes that end a brick.
+  const endsBrick = !warmUpS && afterS >= SHORTEST_EASY_S;
+  const oddS = hasSet && !endsBrick ? spareS % DURATION_STEP_S : 0;
+  // A brick's ride has no cool-down to take the odd minutes, so its warm-up does.
+  const lead = workout.isDemanding ? leadUpToHardWork : leadUp;
+  const blocks = lead(workout, coolDownS ? warmUpS : warmUpS + oddS, beforeS);
+  blocks.push(...set.blocks);
+  if (afterS > oddS)
+    blocks.push(steadyBlock(afterS - oddS, workout.easyZone, 'main', workout.easyLabel));
+  if (coolDownS) blocks.push(steadyBlock(coolDownS + oddS, 'Z1', 'coolDown', workout.frameLabel));
   return { blocks, step: set.step };
 }
 

@@ -30,16 +30,17 @@ function readWorkout(entry, title, sport) {
     readWorkout({ ...leg, kind: 'leg' }, title, legSport),
   );
   const efforts = [steps, ...Object.values(legs).map(leg => leg.steps)].flat(2);
-  const zones = efforts.map(effort => effort.zone);
+  const zones = efforts.flatMap(effort => effort.zone ?? []);
   return {
     title,
     sport,
     kind: entry.kind,
+    isDemanding: entry.kind === 'hard' || entry.kind === 'test',
     steps,
     legs,
     lastStep: Math.max(0, steps.length - 1, legs.bike?.lastStep ?? 0),
     topZone: ['Z2', ...zones].sort().pop(),
-    rehearses: entry.rehearses ?? zones.includes('RP'),
+    rehearses: entry.rehearses ?? efforts.some(effort => effort.racePace),
     phases: entry.phases ?? ['base', 'build', 'peak'],
     racePace: entry.racePace,
     experienced: entry.experienced,
