@@ -1,6 +1,5 @@
 import { goalProblems, refuseIfBlocked, refuseIfMalformed } from './goal/problems.js';
 import { planNotices } from './planNotices.js';
-import { inCalendarOrder } from './records.js';
 import { phasesOf } from './season/phases.js';
 import { planSeason } from './season/planSeason.js';
 import { refuseUnreadyTuneUps, tuneUpProblems } from './tuneUps.js';
@@ -19,7 +18,7 @@ export function generatePlan(goal, today, options = {}) {
   return {
     plan,
     phases: phasesOf(plan),
-    sessions: inCalendarOrder(season.sessions),
+    sessions: season.sessions,
     notices: planNotices(season),
   };
 }

@@ -1,9 +1,9 @@
 // What an athlete should know about a new plan, above all what it can't do for them.
 import { HOUR_S, MINUTE_S } from '../calendar/index.js';
 import { SAFE_SWIM_M } from '../workouts/limits.js';
+import { sportSeconds } from '../workouts/measures.js';
 import { allows, usualDays } from './rhythm/availability.js';
 import { totalS } from './season/totals.js';
-import { longestS } from './summary.js';
 import { testWorkoutFor } from './week/tests.js';
 
 // Below this share of a first-timer's longest session, the distance is out of safe reach.
@@ -15,10 +15,12 @@ const NOTABLE_CHANGE = 0.15;
 export const notice = (code, values = {}) => ({ code, values });
 
 export function readinessNotice(athlete, sessions) {
-  const { plan, sports, toFinishS, usualWeeks, learningWeeks } = athlete;
+  const { plan, sports, toFinishS, usualWeeks, disciplines } = athlete;
   const weeks = Math.round((athlete.raceDay - athlete.firstDay) / 7);
   const neededS = sport => toFinishS[sport] * READY_SHARE;
-  const unready = sports.filter(sport => longestS(sessions, sport) < neededS(sport));
+  const unready = sports.filter(
+    sport => !sessions.findLast(session => sportSeconds(session, sport) >= neededS(sport)),
+  );
   const days = usualDays(plan);
   const cramped = unready.find(
     sport => !days.some(day => allows(day, sport) && day.limitS >= neededS(sport)),
@@ -26,7 +28,7 @@ export function readinessNotice(athlete, sessions) {
   if (cramped) {
     return notice('daysTooShort', { context: cramped, minutes: toFinishS[cramped] / MINUTE_S });
   }
-  const stillLearning = sports.includes('swim') && weeks <= learningWeeks.swim + 1;
+  const stillLearning = disciplines.swim && weeks <= disciplines.swim.learningWeeks + 1;
   if (unready.length || stillLearning) {
     return notice(weeks < NEARLY_A_YEAR_WEEKS ? 'tooShort' : 'tooFar', { weeks });
   }
@@ -43,12 +45,11 @@ function startNotice({ plan, startS }, reports) {
 }
 
 export function planNotices({ athlete, sessions, reports }) {
-  const { plan, sports, learningWeeks, gentleWeeks } = athlete;
+  const { plan, sports, disciplines, gentleWeeks } = athlete;
+  const lessonWeeks = disciplines.swim?.learningWeeks;
   return [
     readinessNotice(athlete, sessions),
-    sports.includes('swim') &&
-      learningWeeks.swim > 0 &&
-      notice('learnToSwim', { weeks: learningWeeks.swim, metres: SAFE_SWIM_M }),
+    lessonWeeks > 0 && notice('learnToSwim', { weeks: lessonWeeks, metres: SAFE_SWIM_M }),
     gentleWeeks ? notice('gentleStart', { weeks: gentleWeeks }) : startNotice(athlete, reports),
     sports.includes('bike') && !testWorkoutFor(plan, 'bike') && notice('noBikeTest'),
   ].filter(Boolean);

@@ -1,22 +1,26 @@
 /** Every rebuild raises the plan's revision, so a new session never takes an earlier one's id. */
 export const sessionIdPrefix = (planId, revision = 0) => `${planId}.${revision}.`;
 
-export function newSession(plan, date, order, workout) {
-  const session = {
-    id: `${sessionIdPrefix(plan.id, plan.revision)}${date}.${order}`,
-    planId: plan.id,
-    date,
-    order,
-    sport: workout.sport,
-    title: workout.title,
-    intensity: workout.intensity,
-    plannedDurationS: workout.plannedDurationS,
-    plannedTss: workout.plannedTss,
-    blocks: workout.blocks,
-    recipe: workout.recipe,
+/** The function that makes a workout one of this plan's sessions. */
+export function sessionMaker({ id: planId, revision }) {
+  const prefix = sessionIdPrefix(planId, revision);
+  return (date, order, workout) => {
+    const session = {
+      id: `${prefix}${date}.${order}`,
+      planId,
+      date,
+      order,
+      sport: workout.sport,
+      title: workout.title,
+      intensity: workout.intensity,
+      plannedDurationS: workout.plannedDurationS,
+      plannedTss: workout.plannedTss,
+      blocks: workout.blocks,
+      recipe: workout.recipe,
+    };
+    if (workout.test) session.test = workout.test;
+    return session;
   };
-  if (workout.test) session.test = workout.test;
-  return session;
 }
 
 export function inCalendarOrder(sessions) {

@@ -10,10 +10,10 @@ export const longestS = (sessions, sport) =>
 
 /** The figures that tell an athlete what a plan will ask of them. */
 export function summarisePlan({ plan, sessions }) {
-  const sessionsByWeek = byWeek(sessions);
+  const sessionsIn = byWeek(sessions);
   const weeks = planWeeks(plan).map(week => ({
     ...week,
-    durationS: totalS(sessionsByWeek[dayNumber(week.monday)] ?? []),
+    durationS: totalS(sessionsIn(dayNumber(week.monday))),
   }));
   const swims = sessions.filter(session => session.sport === 'swim');
   return {

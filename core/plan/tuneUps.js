@@ -7,10 +7,10 @@ import { supportedRace } from '../race/legs.js';
 import { DURATION_STEP_S, floorToStepS } from '../workouts/limits.js';
 import { sportSeconds, weighBlocks } from '../workouts/measures.js';
 import { thresholdsOn } from '../zones/thresholds.js';
-import { isGentle, isLearning } from './goal/athlete.js';
+import { isGentle } from './goal/athlete.js';
 import { demandsOf } from './goal/demands.js';
 import { problem } from './goal/problems.js';
-import { newSession } from './records.js';
+import { sessionMaker } from './records.js';
 import { phaseStartDays } from './season/phases.js';
 
 const FEWEST_DAYS_APART = 7;
@@ -50,14 +50,17 @@ export const tuneUpProblems = (tuneUps, plan, today) =>
     .filter(Boolean)
     .map(code => problem('tuneUps', code, { days: FEWEST_DAYS_APART }));
 
-function refuseIfUnready(athlete, session, { week, volume, limitsS }) {
+function refuseIfUnready(athlete, session, { week, volume, outlooks }) {
   const swims = sportSeconds(session, 'swim') > 0;
-  if (isGentle(athlete, week) || (swims && isLearning(athlete, 'swim', week))) {
+  if (isGentle(athlete, week) || (swims && outlooks.swim.isLearning)) {
     throw new Refusal('tuneUpTooSoon');
   }
   const runS = sportSeconds(session, 'run');
-  if (runS > limitsS.run) {
-    const figures = { minutes: Math.round(runS / MINUTE_S), limit: limitsS.run / MINUTE_S };
+  if (runS > outlooks.run?.growthS) {
+    const figures = {
+      minutes: Math.round(runS / MINUTE_S),
+      limit: outlooks.run.growthS / MINUTE_S,
+    };
     throw new Refusal('tuneUpRunTooLong', figures);
   }
   if (session.plannedDurationS > volume.wantedS * MOST_OF_ITS_WEEK) {
@@ -108,7 +111,7 @@ function tuneUpSession({ plan, raceZones }, tuneUp, order) {
   const recipe = { step: 0, level: plan.level, raceZones };
   if (sport === 'brick') recipe.runS = floorToStepS(sportSeconds({ sport, blocks }, 'run'));
   const plannedDurationS = sumBy(blocks, block => block.durationS);
-  const session = newSession(plan, tuneUp.date, order, {
+  const session = sessionMaker(plan)(tuneUp.date, order, {
     sport,
     title: TITLES[sport] ?? 'tuneUpTriathlon',
     intensity: 'hard',

@@ -1,34 +1,39 @@
 // What a reschedule had to give up, for the athlete to see before confirming.
 import { maxBy } from 'es-toolkit';
-import { dayNumber, MINUTE_S } from '../../calendar/index.js';
+import { dayNumber, MINUTE_S, mondayOfDay } from '../../calendar/index.js';
 import { notice } from '../planNotices.js';
 import { byWeek, totalS } from '../season/totals.js';
 import { longestS } from '../summary.js';
 
 const VOLUME_TOLERANCE = 0.05;
 const NOTABLY_FEWER = 0.85;
+const RUNS_JUMP = { code: 'runsJump', sport: 'run', limit: 'growthS' };
+const RIDES_JUMP = { code: 'ridesJump', sport: 'bike', limit: 'longS' };
+
+export const isWholeWeek = ({ week }, { raceDate }, fromDate) =>
+  week.monday >= dayNumber(fromDate) && week.monday + 6 <= dayNumber(raceDate);
 
 const wholeWeeks = ({ reports, athlete }, fromDate) =>
-  reports.filter(
-    ({ week }) => week.monday >= dayNumber(fromDate) && week.monday + 6 <= athlete.raceDay,
-  );
+  reports.filter(report => isWholeWeek(report, athlete.plan, fromDate));
 
-export const hasShrunk = (season, fromDate) =>
-  wholeWeeks(season, fromDate).some(
-    ({ volume, sessions, standing }) =>
-      totalS(sessions) + totalS(standing) < volume.hadS * (1 - VOLUME_TOLERANCE),
-  );
+export const fallsShort = ({ volume, sessions, standing }) =>
+  totalS(sessions) + totalS(standing) < volume.hadS * (1 - VOLUME_TOLERANCE);
 
-/** The session furthest past its sport's limit, unless the plan asked as much of that week before. */
-function jumpNotice(code, sport, reports, replacedByWeek = {}) {
-  const weeks = reports.map(({ week, sessions, limitsS }) => ({
+/** The session furthest past its sport's limit, unless that week asked as much before. */
+function jumpNotice({ code, sport, limit }, reports, replaced = []) {
+  const over = reports.filter(
+    ({ sessions, outlooks }) => longestS(sessions, sport) > outlooks[sport]?.[limit],
+  );
+  if (!over.length) return null;
+  const replacedIn = byWeek(replaced);
+  const weeks = over.map(({ week, sessions, outlooks }) => ({
     longS: longestS(sessions, sport),
-    limitS: Math.max(limitsS[sport], longestS(replacedByWeek[week.monday] ?? [], sport)),
+    limitS: Math.max(outlooks[sport][limit], longestS(replacedIn(week.monday), sport)),
   }));
   const worst = maxBy(weeks, ({ longS, limitS }) => longS - limitS);
   return (
     worst?.longS > worst?.limitS &&
-    notice(code, { minutes: worst.longS / MINUTE_S, limit: worst.limitS / MINUTE_S })
+    notice(code, { minutes: worst.longS / MINUTE_S, limit: worst.limitS / MINUTE_S, mondayOfDay })
   );
 }
 
@@ -43,10 +48,12 @@ function fewerSessionsNotice(season, fromDate) {
 
 /** The sessions downgraded for the 48 hours, beyond as many as their weeks had before. */
 export function newDowngrades(before, after) {
-  const [had, has] = [before, after].map(sessions =>
-    byWeek(sessions.filter(session => session.downgraded)),
-  );
-  return Object.entries(has).flatMap(([monday, sessions]) => sessions.slice(had[monday]?.length));
+  const [had, has] = [before, after].map(sessions => sessions.filter(each => each.downgraded));
+  const [hadIn, hasIn] = [byWeek(had), byWeek(has)];
+  return has.filter(session => {
+    const monday = mondayOfDay(dayNumber(session.date));
+    return hasIn(monday).indexOf(session) >= hadIn(monday).length;
+  });
 }
 
 function hardWorkNotice(before, after) {
@@ -59,8 +66,8 @@ function hardWorkNotice(before, after) {
 }
 
 export const changeNotices = (season, fromDate, replaced) => [
-  jumpNotice('runsJump', 'run', season.reports) ||
-    jumpNotice('ridesJump', 'bike', wholeWeeks(season, fromDate), byWeek(replaced)),
+  jumpNotice(RUNS_JUMP, season.reports) ||
+    jumpNotice(RIDES_JUMP, wholeWeeks(season, fromDate), replaced),
   fewerSessionsNotice(season, fromDate),
   hardWorkNotice(
     replaced.filter(({ date }) => date < season.athlete.plan.raceDate),

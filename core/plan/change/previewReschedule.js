@@ -19,13 +19,13 @@ function mergedSports(before, after) {
 
 /** The next whole week that a reschedule changes, before and after, with what it costs. */
 export function previewReschedule(before, after, today) {
-  const [oldWeeks, newWeeks] = [byWeek(before.sessions), byWeek(after.sessions)];
+  const [oldWeek, newWeek] = [byWeek(before.sessions), byWeek(after.sessions)];
   const weeks = planWeeks(after.plan)
     .filter(({ monday }) => monday >= mondayOf(today))
     .map(({ monday }) => ({
       monday,
-      before: oldWeeks[dayNumber(monday)] ?? [],
-      after: newWeeks[dayNumber(monday)] ?? [],
+      before: oldWeek(dayNumber(monday)),
+      after: newWeek(dayNumber(monday)),
     }));
   const whole = weeks.filter(({ monday }) => monday >= today);
   const week =

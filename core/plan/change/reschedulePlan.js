@@ -8,24 +8,27 @@ import { phasesOf } from '../season/phases.js';
 import { planSeason } from '../season/planSeason.js';
 import { refuseUnreadyTuneUps } from '../tuneUps.js';
 import { QUIET_DAYS_AROUND_TUNE_UP } from '../week/days.js';
-import { changeNotices, hasShrunk } from './changeNotices.js';
+import { changeNotices, fallsShort, isWholeWeek } from './changeNotices.js';
 import { changeProblems, tuneUpsOnlyIn } from './changeProblems.js';
 import { nextRevision, sortOutSessions } from './keptSessions.js';
-import { sameVolume } from './sameVolume.js';
+import { sameVolume, weeksBefore } from './sameVolume.js';
 
 function rearrange(before, plan, today, sorted, lighter) {
-  const seasonWith = changes =>
-    planSeason({ ...plan, ...changes }, today, {
+  const weekBefore = weeksBefore(before, sorted);
+  const hasShrunk = report => isWholeWeek(report, plan, today) && fallsShort(report);
+  const seasonWith = (sessionsPerWeek, stopsAt) =>
+    planSeason({ ...plan, sessionsPerWeek }, today, {
       kept: sorted.kept,
-      volumeOf: sameVolume(before, sorted, today, lighter),
+      volumeOf: sameVolume(weekBefore, today, lighter),
+      stopsAt,
     });
-  const season = seasonWith({});
-  if (!hasShrunk(season, today)) return { season };
+  const season = seasonWith(plan.sessionsPerWeek);
+  if (!season.reports.some(hasShrunk)) return { season };
   if (lighter) return { season, notice: notice('weeksLightened') };
   const count = range(plan.sessionsPerWeek + 1, SESSIONS_PER_WEEK.max + 1).find(
     sessionsPerWeek =>
       !changeProblems(plan, { sessionsPerWeek }, today).some(({ blocking }) => blocking) &&
-      !hasShrunk(seasonWith({ sessionsPerWeek }), today),
+      !seasonWith(sessionsPerWeek, hasShrunk).reports.some(hasShrunk),
   );
   return {
     season,

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { dayNumber, MINUTE_S } from '../../calendar/index.js';
 import { WORTHWHILE_SESSION_S } from '../limits.js';
 import { byWeek, totalS } from '../season/totals.js';
@@ -17,18 +18,25 @@ function lightWeekLimitS(plan, loadingS, lighter) {
   return Math.max(recoveryWeekS(loadingS), onlyCountBinds ? promisedS : 0);
 }
 
+/** The function that gives the time that a week had, and how many of its sessions are replaced. */
+export function weeksBefore(plan, { kept, replaced }) {
+  const since = plan.restartDate ?? plan.startDate;
+  const replacedIn = byWeek(replaced);
+  const keptIn = byWeek(kept.filter(({ date }) => date >= since));
+  return memoize(monday => ({
+    hadS: totalS(replacedIn(monday)) + totalS(keptIn(monday)),
+    shareOfSessions: replacedIn(monday).length / plan.sessionsPerWeek,
+  }));
+}
+
 /**
  * Stands in for `growingVolume` through one season. It gives each week exactly the time that it
  * had, so that no number of changes makes it drift, unless the loading week before it shrank.
  */
-export function sameVolume(before, { kept, replaced }, today, lighter) {
-  const replacedByWeek = byWeek(replaced);
-  const keptByWeek = byWeek(kept);
+export function sameVolume(weekBefore, today, lighter) {
   let loadingHadS = 0;
-  return ({ plan, firstDay }, { monday, kind }, { lastLoadingS }) => {
-    const gone = replacedByWeek[monday] ?? [];
-    const staying = (keptByWeek[monday] ?? []).filter(({ date }) => dayNumber(date) >= firstDay);
-    const hadS = totalS(gone) + totalS(staying);
+  return ({ plan }, { monday, kind }, { lastLoadingS }) => {
+    const { hadS, shareOfSessions } = weekBefore(monday);
     const limitS =
       kind === 'loading'
         ? growthLimitS(lastLoadingS)
@@ -40,7 +48,7 @@ export function sameVolume(before, { kept, replaced }, today, lighter) {
       wantedS: weekS,
       leastS: weekS,
       leastMeanS: kind === 'loading' ? WORTHWHILE_SESSION_S : LIGHT_WEEK_MEAN_S,
-      shareOfSessions: gone.length / before.sessionsPerWeek,
+      shareOfSessions,
       stretch: lighter ? 'none' : 'all',
     };
   };

@@ -1,10 +1,11 @@
 import { clamp, mapValues } from 'es-toolkit';
 import { dayNumber, HOUR_S, MINUTE_S } from '../../calendar/index.js';
 import { isTriathlon, sportsOfPlan } from '../../model/vocabulary.js';
-import { floorToStepS, MIN_SESSION_S, SAFE_SWIM_M } from '../../workouts/limits.js';
+import { floorToStepS, MAX_SESSION_S, MIN_SESSION_S, SAFE_SWIM_M } from '../../workouts/limits.js';
 import { levelInSport } from '../../zones/thresholds.js';
 import { WORTHWHILE_SESSION_S } from '../limits.js';
 import { demandsOf, swimSessionS } from './demands.js';
+import { longSessionOf } from './longSessions.js';
 
 const GENTLE_WEEKS = 4;
 const SETTLING_WEEKS = { swim: 1, bike: 1, run: 2 };
@@ -29,6 +30,8 @@ function runLearningWeeks(goal) {
   return goal.weeklyHours < (isTriathlon(goal.type) ? 4 : 2) ? 4 : 0;
 }
 
+const LEARNING_WEEKS = { swim: swimLearningWeeks, bike: () => 0, run: runLearningWeeks };
+
 /** The longest session of each sport before the plan. Only a run is too risky to leave open. */
 function recentLongestS(goal) {
   const { swimM, bikeS = Infinity, runS } = goal.longestRecent ?? {};
@@ -47,34 +50,56 @@ function recentLongestS(goal) {
   );
 }
 
+/** Hard work in a sport waits until a beginner has settled into it. */
+function settlingWeeks(sport, level, learningWeeks) {
+  if (learningWeeks) return learningWeeks + WEEKS_AFTER_LEARNING;
+  return level === 'beginner' ? SETTLING_WEEKS[sport] : 0;
+}
+
+function disciplineOf(plan, sport, { targetS, recentS, shareOfPeak }) {
+  const level = levelInSport(plan, sport);
+  const learningWeeks = LEARNING_WEEKS[sport](plan);
+  return {
+    sport,
+    level,
+    learningWeeks,
+    settlingWeeks: settlingWeeks(sport, level, learningWeeks),
+    capS: MAX_SESSION_S[sport],
+    recentS,
+    long: longSessionOf(plan, sport, { targetS, recentS, shareOfPeak }),
+  };
+}
+
 /** All that the coach reads from a plan's goal, worked out once. */
 export function athleteOf(plan) {
+  const { usualWeeks, peakS, longS, toFinishS, raceZones } = demandsOf(plan);
+  const recentS = recentLongestS(plan);
+  const startS = Math.max(
+    floorToStepS(plan.weeklyHours * HOUR_S),
+    plan.sessionsPerWeek * WORTHWHILE_SESSION_S,
+  );
   return {
     plan,
-    ...demandsOf(plan),
+    usualWeeks,
+    peakS,
+    longS,
+    toFinishS,
+    raceZones,
+    level: plan.level,
     sports: sportsOfPlan(plan),
     firstDay: dayNumber(plan.restartDate ?? plan.startDate),
     raceDay: dayNumber(plan.raceDate),
     tuneUpDays: (plan.tuneUps ?? []).map(tuneUp => dayNumber(tuneUp.date)),
-    startS: Math.max(
-      floorToStepS(plan.weeklyHours * HOUR_S),
-      plan.sessionsPerWeek * WORTHWHILE_SESSION_S,
-    ),
-    recentS: recentLongestS(plan),
+    startS,
     gentleWeeks: isStartingOut(plan) ? GENTLE_WEEKS : 0,
-    learningWeeks: { swim: swimLearningWeeks(plan), run: runLearningWeeks(plan) },
+    disciplines: mapValues(longS, (targetS, sport) =>
+      disciplineOf(plan, sport, { targetS, recentS: recentS[sport], shareOfPeak: startS / peakS }),
+    ),
   };
 }
 
-export const isLearning = (athlete, sport, week) =>
-  Math.max(week.age, 1) <= athlete.learningWeeks[sport];
-
-/** Hard work in a sport waits until a beginner has settled into it. */
-export function isSettling(athlete, sport, week) {
-  const learningWeeks = athlete.learningWeeks[sport];
-  if (learningWeeks) return week.age <= learningWeeks + WEEKS_AFTER_LEARNING;
-  return levelInSport(athlete.plan, sport) === 'beginner' && week.age <= SETTLING_WEEKS[sport];
-}
+/** Whether a week is among the athlete's first so many. The lead-in counts with week 1. */
+export const isWithinFirst = (weeks, week) => weeks > 0 && week.age <= weeks;
 
 /** In a gentle week nothing reaches threshold. */
-export const isGentle = (athlete, week) => Math.max(week.age, 1) <= athlete.gentleWeeks;
+export const isGentle = (athlete, week) => isWithinFirst(athlete.gentleWeeks, week);

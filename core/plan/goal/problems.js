@@ -2,7 +2,7 @@ import { daysBetween } from '../../calendar/index.js';
 import { goal as goalSchema } from '../../model/planRecords.js';
 import { Refusal } from '../../model/Refusal.js';
 import { isTriathlon, sportsOfPlan } from '../../model/vocabulary.js';
-import { allows, canHold, roomOf, usualDays } from '../rhythm/availability.js';
+import { allows, canHold, countSports, roomOf, usualDays } from '../rhythm/availability.js';
 import { FEWEST_SESSIONS_WITH_STRENGTH } from '../rhythm/sportMix.js';
 import { RACE_WEEKS_AHEAD, SESSIONS_PER_WEEK, WEEKLY_HOURS } from '../limits.js';
 import { isStartingOut } from './athlete.js';
@@ -35,7 +35,7 @@ function availabilityProblems(goal) {
   if (homeless.length) {
     return homeless.map(sport => problem('sportDays', 'noDayForSport', { context: sport }));
   }
-  if (!canHold(days, sports)) return [problem('sportDays', 'sportsShareTooFewDays')];
+  if (!canHold(days, countSports(sports))) return [problem('sportDays', 'sportsShareTooFewDays')];
   if (roomOf(days) < SESSIONS_PER_WEEK.min) return [problem('sportDays', 'tooFewDays')];
   if (goal.sessionsPerWeek > roomOf(days)) {
     return [problem('sessionsPerWeek', 'tooManySessions', { count: roomOf(days) })];

@@ -6,48 +6,85 @@ import { MAX_SESSIONS_PER_DAY, weekdayLimitS } from '../limits.js';
 
 const LEAST_OF_A_DOUBLE_S = 20 * MINUTE_S;
 
-const SPORT_GROUPS = [
-  ['swim'],
-  ['bike'],
-  ['run'],
-  ['swim', 'bike'],
-  ['swim', 'run'],
-  ['bike', 'run'],
-  ['swim', 'bike', 'run', 'strength'],
-];
-
 /** How many sessions fit in a day's time. */
 export const sessionsWithin = limitS =>
   limitS < MIN_SESSION_S
     ? 0
     : clamp(Math.floor(limitS / LEAST_OF_A_DOUBLE_S), 1, MAX_SESSIONS_PER_DAY);
 
-/** Monday to Sunday: the sports possible, the time, and the `room` in sessions. */
+/**
+ * An empty day: the sports possible, the time, and the `room` in sessions. `firstOrder` follows the
+ * sessions that stand there. Near a race it has `capsS`. A quiet day has nothing hard or long.
+ */
+export const newDay = ({ index, weekday, sports, limitS, room }) => ({
+  index,
+  weekday,
+  sports,
+  limitS,
+  room,
+  slots: [],
+  firstOrder: 0,
+  capsS: null,
+  isEve: false,
+  isQuiet: false,
+  inRaceWeek: false,
+});
+
+/** Monday to Sunday. */
 export const usualDays = goal =>
   WEEKDAYS.map((weekday, index) => {
     const sports = sportsOfPlan(goal).filter(
       sport => weekday !== goal.restDay && goal.sportDays[sport]?.includes(weekday) !== false,
     );
     const limitS = floorToStepS(weekdayLimitS(goal, weekday));
-    return { index, weekday, sports, limitS, room: sports.length ? sessionsWithin(limitS) : 0 };
+    return newDay({
+      index,
+      weekday,
+      sports,
+      limitS,
+      room: sports.length ? sessionsWithin(limitS) : 0,
+    });
   });
 
 export const allows = (day, sport) => sport === 'strength' || day.sports.includes(sport);
 export const roomOf = days => sumBy(days, day => day.room);
 export const openDayCount = days => days.filter(day => day.room).length;
 
-/**
- * Whether the days have a place for each of these sessions, given by their sports. By Hall's
- * theorem they do unless some group of sports needs more places than its days have.
- */
-export const canHold = (days, sports, mostOfOneSportADay = MAX_SESSIONS_PER_DAY) =>
-  SPORT_GROUPS.every(group => {
-    let places = 0;
-    for (const sport of sports) if (group.includes(sport)) places -= 1;
-    for (let at = 0; at < days.length && places < 0; at += 1) {
-      let possible = 0;
-      for (const sport of group) if (allows(days[at], sport)) possible += mostOfOneSportADay;
-      places += Math.min(days[at].room, possible);
-    }
-    return places >= 0;
-  });
+export function countSports(sports) {
+  const counts = { swim: 0, bike: 0, run: 0, strength: 0 };
+  for (const sport of sports) counts[sport] += 1;
+  return counts;
+}
+
+/** How many sessions the days can take of each sport, of each two sports, and of all. */
+export function placesOf(days, mostOfOneSportADay = MAX_SESSIONS_PER_DAY) {
+  const places = { swim: 0, bike: 0, run: 0, swimBike: 0, swimRun: 0, bikeRun: 0, all: 0 };
+  for (const { room, sports } of days) {
+    if (!room) continue;
+    const each = Math.min(room, mostOfOneSportADay);
+    const swim = sports.includes('swim') ? each : 0;
+    const bike = sports.includes('bike') ? each : 0;
+    const run = sports.includes('run') ? each : 0;
+    places.swim += swim;
+    places.bike += bike;
+    places.run += run;
+    places.swimBike += Math.min(room, swim + bike);
+    places.swimRun += Math.min(room, swim + run);
+    places.bikeRun += Math.min(room, bike + run);
+    places.all += room;
+  }
+  return places;
+}
+
+/** By Hall's theorem, sessions fit unless some group of sports needs more places than it has. */
+export const fitWithin = (places, { swim, bike, run, strength }) =>
+  swim <= places.swim &&
+  bike <= places.bike &&
+  run <= places.run &&
+  swim + bike <= places.swimBike &&
+  swim + run <= places.swimRun &&
+  bike + run <= places.bikeRun &&
+  swim + bike + run + strength <= places.all;
+
+/** Whether the days have a place for each of so many sessions, counted by sport. */
+export const canHold = (days, counts) => fitWithin(placesOf(days), counts);

@@ -46,17 +46,13 @@ function longDayFrown({ plan }, slot, weekday) {
 const cutFrown = (seconds, day) =>
   seconds > day.limitS ? (FROWNS.fiveMinutesCut * (seconds - day.limitS)) / (5 * MINUTE_S) : 0;
 
-const isLongRide = slot => slot.isBig && slot.sport === 'bike';
-const mayBeHard = slot => slot.isQuality || (slot.isAlone && !slot.tires);
-const mayBeBrick = slot => (slot.isBig || slot.isQuality) && slot.sport === 'bike';
-
-function sameDayFrown(a, b, day) {
-  let frown = FROWNS.twoInADay + cutFrown(a.wishS + b.wishS, day);
+function sameDayFrown(a, b) {
+  let frown = FROWNS.twoInADay;
   if (a.sport === b.sport) frown += FROWNS.sameSportTwice;
   if (a.tires && b.tires) frown += FROWNS.legsTwice;
   if (a.isBig || b.isBig) frown += FROWNS.besideLong;
   if (a.isBig && b.isBig) frown += FROWNS.twoLongInADay;
-  if ((mayBeBrick(a) && b.sport === 'run') || (mayBeBrick(b) && a.sport === 'run'))
+  if ((a.mayBeBrick && b.sport === 'run') || (b.mayBeBrick && a.sport === 'run'))
     frown += FROWNS.noRoomForBrick;
   if (a.isQuality && b.isQuality) frown += FROWNS.twoQualityInADay;
   if ((a.isQuality && b.isBig) || (a.isBig && b.isQuality)) {
@@ -68,15 +64,17 @@ function sameDayFrown(a, b, day) {
 function nextDayFrown(first, second) {
   const bothTire = first.tires && second.tires;
   let frown = first.sport === second.sport ? FROWNS.sameSportNextDay : FROWNS.nextDay;
-  if (mayBeHard(first) && mayBeHard(second)) {
+  if (first.mayBeHard && second.mayBeHard) {
     if (bothTire) frown += FROWNS.qualityNextDay;
     else if (first.needsSpace && second.needsSpace) frown += FROWNS.hardSwimNextDay;
     else frown += FROWNS.swimQualityNextDay;
   }
   if (!bothTire) return frown;
-  if (first.isBig && second.role !== 'recovery') frown += FROWNS.workAfterLong;
-  if (first.isBig && isLongRide(second)) frown += FROWNS.longRunBeforeLongRide;
-  if (first.isBig && second.isQuality) frown += FROWNS.qualityAfterLong;
+  if (first.isBig) {
+    if (second.role !== 'recovery') frown += FROWNS.workAfterLong;
+    if (second.isBig && second.sport === 'bike') frown += FROWNS.longRunBeforeLongRide;
+    if (second.isQuality) frown += FROWNS.qualityAfterLong;
+  }
   if (second.isBig && (first.isQuality || first.sport === 'strength')) {
     frown += FROWNS.qualityBeforeLong;
   }
@@ -94,19 +92,45 @@ function twoDaysOnFrown({ sports }, first, second) {
     : FROWNS.sameSportTwoDaysOn;
 }
 
-/** The frown for a slot on a day, among the other slots of a week that repeats. */
-export function frownAt(athlete, slot, day, others) {
-  let frown = cutFrown(slot.wishS, day);
-  if (slot.role === 'long') frown += longDayFrown(athlete, slot, day.weekday);
-  for (let at = 0; at < others.length; at += 1) {
-    const other = others[at];
-    if (other === slot) continue;
-    const daysOn = (other.index - day.index + 7) % 7;
-    if (daysOn === 0) frown += sameDayFrown(slot, other, day);
-    else if (daysOn === 1) frown += nextDayFrown(slot, other);
-    else if (daysOn === 6) frown += nextDayFrown(other, slot);
-    else if (daysOn === 2) frown += twoDaysOnFrown(athlete, slot, other);
-    else if (daysOn === 5) frown += twoDaysOnFrown(athlete, other, slot);
-  }
-  return frown;
+/** The frown for a slot on each of these days, if it were the week's only one. */
+export const frownsAlone = (athlete, slot, days) =>
+  days.map(
+    day =>
+      cutFrown(slot.wishS, day) +
+      (slot.role === 'long' ? longDayFrown(athlete, slot, day.weekday) : 0),
+  );
+
+/** How two slots get along: their frown by the days from `a` on to `b`, in a week that repeats. */
+export const pairOf = (athlete, a, b) => ({
+  wishS: a.wishS + b.wishS,
+  byDaysOn: [
+    sameDayFrown(a, b),
+    nextDayFrown(a, b),
+    twoDaysOnFrown(athlete, a, b),
+    0,
+    0,
+    twoDaysOnFrown(athlete, b, a),
+    nextDayFrown(b, a),
+  ],
+});
+
+/** The same pair as `b` sees it. */
+export const turnedRound = ({ wishS, byDaysOn: on }) => ({
+  wishS,
+  byDaysOn: [on[0], on[6], on[5], 0, 0, on[2], on[1]],
+});
+
+export const frownOfPair = ({ wishS, byDaysOn }, dayOfA, dayOfB) =>
+  dayOfA === dayOfB
+    ? byDaysOn[0] + cutFrown(wishS, dayOfA)
+    : byDaysOn[(dayOfB.index - dayOfA.index + 7) % 7];
+
+/** Adds to each day's frown for `a` what `b` causes from its day or, times -1, takes it off. */
+export function addFrowns(frowns, { wishS, byDaysOn }, dayOfB, times = 1) {
+  const { index } = dayOfB;
+  frowns[index] += times * (byDaysOn[0] + cutFrown(wishS, dayOfB));
+  frowns[(index + 6) % 7] += times * byDaysOn[1];
+  frowns[(index + 5) % 7] += times * byDaysOn[2];
+  frowns[(index + 2) % 7] += times * byDaysOn[5];
+  frowns[(index + 1) % 7] += times * byDaysOn[6];
 }

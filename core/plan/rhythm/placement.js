@@ -1,101 +1,131 @@
-import { partition } from 'es-toolkit';
+// The search for each slot's day. A slot's `seat` holds its `day`, its `pairs` with every slot, and
+// its `frowns` on each day of the week, which are kept up to date as the others move.
+import { minBy, partition } from 'es-toolkit';
 import { MINUTE_S } from '../../calendar/index.js';
 import { roundToStepS } from '../../workouts/limits.js';
-import { usualLengthS } from '../week/wishes.js';
-import { allows, canHold } from './availability.js';
-import { frownAt } from './frowns.js';
+import { allows, canHold, countSports, newDay } from './availability.js';
+import { addFrowns, frownOfPair, frownsAlone, pairOf, turnedRound } from './frowns.js';
+import { usualLengthS } from './jobs.js';
 import { newSlot } from './slot.js';
 import { sportMix } from './sportMix.js';
 
 // On a busy day, any session but a long one makes do with this.
 const ENOUGH_FOR_A_SESSION_S = 40 * MINUTE_S;
 
-const openDaysFor = (slot, days) => days.filter(day => day.room > 0 && allows(day, slot.sport));
+const openDaysFor = ({ sport }, days) => days.filter(day => day.room > 0 && allows(day, sport));
+const bestDay = (slot, frowns, days) => minBy(openDaysFor(slot, days), day => frowns[day.index]);
 
-const byFrown = (days, frownOn) =>
-  days
-    .map(day => ({ day, frown: frownOn(day) }))
-    .sort((a, b) => a.frown - b.frown || a.day.index - b.day.index)
-    .map(({ day }) => day);
+/** The best day with room for a slot, among `others` that have their days. */
+export function bestDayFor(athlete, slot, days, others) {
+  const frowns = frownsAlone(athlete, slot, days);
+  for (const other of others) addFrowns(frowns, pairOf(athlete, slot, other), days[other.index]);
+  return bestDay(slot, frowns, days);
+}
 
-/** The days that have room for a slot, the best first. */
-export const bestDaysFor = (athlete, slot, days, others) =>
-  byFrown(openDaysFor(slot, days), day => frownAt(athlete, slot, day, others));
+function seatsOf(athlete, slots, days) {
+  const seats = [];
+  for (const slot of slots) {
+    const number = seats.length;
+    const pairs = seats.map(other => pairOf(athlete, slot, other.slot));
+    for (const other of seats) other.pairs[number] = turnedRound(pairs[other.number]);
+    seats.push({ slot, number, day: null, pairs, frowns: frownsAlone(athlete, slot, days) });
+  }
+  return seats;
+}
 
-const isKey = slot => slot.isBig || (slot.tires && slot.isQuality);
+function move(seat, to, seats) {
+  const { day: from, number } = seat;
+  for (const other of seats) {
+    if (other === seat) continue;
+    if (from) addFrowns(other.frowns, other.pairs[number], from, -1);
+    addFrowns(other.frowns, other.pairs[number], to);
+  }
+  if (from) from.room += 1;
+  to.room -= 1;
+  seat.day = to;
+  seat.slot.index = to.index;
+}
 
-/** The same, counting what each day leaves for the `next` slot: no single move mends a bad pair. */
-function bestDaysBefore(athlete, slot, next, days, others) {
-  const frownOfBoth = day => {
-    const placed = [...others, newSlot(athlete, { ...slot, index: day.index })];
-    const frowns = openDaysFor(next, days).map(each => frownAt(athlete, next, each, placed));
-    return frownAt(athlete, slot, day, others) + Math.min(...frowns);
-  };
-  return byFrown(openDaysFor(slot, days), frownOfBoth);
+const isKey = ({ slot }) => slot.isBig || (slot.tires && slot.isQuality);
+
+/** The least frown that the `next` seat can have once a seat takes a day. */
+function frownLeftFor(next, seat, day, days) {
+  const frowns = [...next.frowns];
+  addFrowns(frowns, { ...next.pairs[seat.number], wishS: next.slot.wishS }, day);
+  return frowns[bestDay(next.slot, frowns, days).index];
+}
+
+function leavesRoomFor(waiting, day, days) {
+  day.room -= 1;
+  const doesHold = canHold(days, waiting);
+  day.room += 1;
+  return doesHold;
 }
 
 /** The most important slots choose first, but never so that a later one is left without a day. */
-function placeInTurn(athlete, slots, days) {
-  slots.forEach((slot, turn) => {
-    const [placed, next] = [slots.slice(0, turn), slots[turn + 1]];
-    const waiting = slots.slice(turn + 1).map(({ sport }) => sport);
-    const choices =
-      slot.isQuality && next && isKey(next)
-        ? bestDaysBefore(athlete, slot, next, days, placed)
-        : bestDaysFor(athlete, slot, days, placed);
-    for (const day of choices) {
-      day.room -= 1;
-      slot.index = day.index;
-      if (canHold(days, waiting)) return;
-      day.room += 1;
-    }
+function placeInTurn(seats, days) {
+  const waiting = countSports(seats.map(({ slot }) => slot.sport));
+  seats.forEach((seat, turn) => {
+    waiting[seat.slot.sport] -= 1;
+    const next = seats[turn + 1];
+    // No single move mends a bad pair of key sessions.
+    const looksAhead = seat.slot.isQuality && next && isKey(next);
+    const frowns = looksAhead
+      ? days.map(day => seat.frowns[day.index] + frownLeftFor(next, seat, day, days))
+      : seat.frowns;
+    const best = openDaysFor(seat.slot, days)
+      .sort((a, b) => frowns[a.index] - frowns[b.index])
+      .find(day => leavesRoomFor(waiting, day, days));
+    move(seat, best, seats);
   });
 }
 
-function moveIfBetter(athlete, slot, slots, days) {
-  const [best] = bestDaysFor(athlete, slot, days, slots);
-  const frownOn = day => frownAt(athlete, slot, day, slots);
-  if (!best || frownOn(best) >= frownOn(days[slot.index])) return false;
-  days[slot.index].room += 1;
-  best.room -= 1;
-  slot.index = best.index;
+function moveIfBetter(seat, seats, days) {
+  const { slot, frowns, day } = seat;
+  const best = bestDay(slot, frowns, days);
+  if (!best || frowns[best.index] >= frowns[day.index]) return false;
+  move(seat, best, seats);
   return true;
 }
 
-function swapIfBetter(athlete, a, b, slots, days) {
-  const dayA = days[a.index];
-  const dayB = days[b.index];
-  if (dayA === dayB || !allows(dayB, a.sport) || !allows(dayA, b.sport)) return false;
-  const before = frownAt(athlete, a, dayA, slots) + frownAt(athlete, b, dayB, slots);
-  // Each side counts the frown between the two, which belongs in the sum only once.
-  const betweenBefore = frownAt(athlete, a, dayA, [b]) - frownAt(athlete, a, dayA, []);
-  a.index = dayB.index;
-  b.index = dayA.index;
-  const after = frownAt(athlete, a, dayB, slots) + frownAt(athlete, b, dayA, slots);
-  const betweenAfter = frownAt(athlete, a, dayB, [b]) - frownAt(athlete, a, dayB, []);
-  if (after - betweenAfter < before - betweenBefore) return true;
-  a.index = dayA.index;
-  b.index = dayB.index;
-  return false;
+function swapIfBetter(a, b, seats) {
+  const dayA = a.day;
+  const dayB = b.day;
+  if (dayA === dayB || a.slot.job === b.slot.job) return false;
+  const pair = a.pairs[b.number];
+  // Each seat's frowns count the other where it is now, so the pair is taken out and put back once.
+  const before = a.frowns[dayA.index] + b.frowns[dayB.index] - frownOfPair(pair, dayA, dayB);
+  const together = frownOfPair(pair, dayA, dayA) + frownOfPair(pair, dayB, dayB);
+  const after =
+    a.frowns[dayB.index] + b.frowns[dayA.index] - together + frownOfPair(pair, dayB, dayA);
+  if (after >= before || !allows(dayB, a.slot.sport) || !allows(dayA, b.slot.sport)) return false;
+  move(a, dayB, seats);
+  move(b, dayA, seats);
+  return true;
+}
+
+function improve(seats, days) {
+  let improved = false;
+  for (const seat of seats) {
+    improved = moveIfBetter(seat, seats, days) || improved;
+    for (const other of seats.slice(seat.number + 1)) {
+      improved = swapIfBetter(seat, other, seats) || improved;
+    }
+  }
+  if (improved) improve(seats, days);
 }
 
 /** The week that repeats through a plan: a slot for each session, with its day's `index`. */
 export function weeklyRhythm(athlete, usualDays, count) {
-  const days = usualDays.map(day => ({ ...day }));
+  const days = usualDays.map(newDay);
   const slots = sportMix(athlete, days, count).map(job => newSlot(athlete, job));
   for (const slot of slots) {
-    const usualS = roundToStepS(usualLengthS(slot, athlete.longS));
+    const usualS = roundToStepS(usualLengthS(slot.job, athlete.longS[slot.sport]));
     slot.wishS = slot.role === 'long' ? usualS : Math.min(usualS, ENOUGH_FOR_A_SESSION_S);
   }
-  placeInTurn(athlete, partition(slots, isKey).flat(), days);
-  for (let improved = true; improved;) {
-    improved = false;
-    for (const [turn, slot] of slots.entries()) {
-      improved = moveIfBetter(athlete, slot, slots, days) || improved;
-      for (const other of slots.slice(turn + 1)) {
-        improved = swapIfBetter(athlete, slot, other, slots, days) || improved;
-      }
-    }
-  }
+  const seats = seatsOf(athlete, slots, days);
+  const [key, others] = partition(seats, isKey);
+  placeInTurn([...key, ...others], days);
+  improve(seats, days);
   return slots;
 }

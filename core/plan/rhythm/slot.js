@@ -1,5 +1,6 @@
 import { MINUTE_S } from '../../calendar/index.js';
 import { MIN_SESSION_S } from '../../workouts/limits.js';
+import { JOBS } from './jobs.js';
 
 const SHORTEST_RUN_OFF_THE_BIKE_S = 10 * MINUTE_S;
 
@@ -14,22 +15,48 @@ export function newSlot(
 ) {
   // In a triathlon, swimming spares the legs.
   const tires = sport !== 'swim' || athlete.sports.length === 1;
+  const isBig = tires && role === 'long';
+  const isQuality = role === 'quality';
   return {
     sport,
     role,
+    job: JOBS[sport][role],
     isAlone,
     sharesTechnique: sharesTechnique && (role === 'long' || role === 'quality'),
     tires,
-    isBig: tires && role === 'long',
-    isQuality: role === 'quality',
+    isBig,
+    isQuality,
+    mayBeHard: isQuality || (isAlone && !tires),
+    mayBeBrick: sport === 'bike' && (isBig || isQuality),
     // Only an advanced triathlete has hard work in all three sports in one week.
     needsSpace: tires || athlete.plan.level === 'advanced',
     index,
+    day: null,
+    outlook: null,
     runOff: null,
     wishS: 0,
-    leastS: role === 'runOff' ? SHORTEST_RUN_OFF_THE_BIKE_S : MIN_SESSION_S,
+    leastS: 0,
     mostS: 0,
     durationS: 0,
     effort: null,
   };
+}
+
+/** Readies a slot for a week, whatever an earlier one made of it. */
+export function openSlot(slot, outlook) {
+  slot.outlook = outlook;
+  slot.runOff = null;
+  slot.leastS = slot.role === 'runOff' ? SHORTEST_RUN_OFF_THE_BIKE_S : MIN_SESSION_S;
+  slot.effort = null;
+}
+
+export const plusWish = (sumS, slot) => sumS + slot.wishS;
+export const plusLeast = (sumS, slot) => sumS + slot.leastS;
+export const plusMost = (sumS, slot) => sumS + slot.mostS;
+export const plusDuration = (sumS, slot) => sumS + slot.durationS;
+
+/** A day's slots, sorted. Most days have one or two, which a general sort is slow over. */
+export function inOrder(slots, compare) {
+  if (slots.length > 2) return [...slots].sort(compare);
+  return slots.length === 2 && compare(slots[0], slots[1]) > 0 ? [slots[1], slots[0]] : slots;
 }

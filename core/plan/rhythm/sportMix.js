@@ -1,4 +1,5 @@
-import { canHold } from './availability.js';
+import { maxBy } from 'es-toolkit';
+import { countSports, fitWithin, placesOf } from './availability.js';
 
 export const FEWEST_SESSIONS_WITH_STRENGTH = 4;
 const FEWEST_SESSIONS_WITH_TWO_STRENGTH = 10;
@@ -21,34 +22,38 @@ function strengthCount({ strength }, count) {
 
 /** Gives each session in turn to the sport furthest below its share that still has a day for it. */
 function shareSessions(sports, days, count) {
-  const chosen = [...sports];
-  const owed = sport =>
-    TRIATHLON_WEIGHTS[sport] * count - chosen.filter(each => each === sport).length;
-  while (chosen.length < count) {
-    const queue = [...sports].sort((a, b) => owed(b) - owed(a));
-    chosen.push(
-      queue.find(sport => canHold(days, [...chosen, sport], 1)) ??
-        queue.find(sport => canHold(days, [...chosen, sport])),
+  if (sports.length === 1) return { [sports[0]]: count };
+  const counts = countSports(sports);
+  const owed = sport => TRIATHLON_WEIGHTS[sport] * count - counts[sport];
+  const [spread, doubled] = [placesOf(days, 1), placesOf(days)];
+  const mostOwedWithin = places =>
+    maxBy(
+      sports.filter(sport => fitWithin(places, { ...counts, [sport]: counts[sport] + 1 })),
+      owed,
     );
+  for (let given = sports.length; given < count; given += 1) {
+    counts[mostOwedWithin(spread) ?? mostOwedWithin(doubled)] += 1;
   }
-  return chosen;
+  return counts;
 }
 
 /** A week's sessions by sport and role, the most important first. */
 export function sportMix({ plan, sports }, days, count) {
   const strength = strengthCount(plan, count);
-  const chosen = shareSessions(sports, days, count - strength);
+  const counts = shareSessions(sports, days, count - strength);
   const roles = ROLES[plan.type] ?? ROLES.triathlon;
-  const slots = ['bike', 'run', 'swim'].flatMap(sport =>
-    chosen
-      .filter(each => each === sport)
-      .map((_sport, index, all) => ({
+  const slots = [];
+  for (const sport of ['bike', 'run', 'swim']) {
+    const own = counts[sport];
+    for (let index = 0; index < own; index += 1) {
+      slots.push({
         sport,
         role: roles[index] ?? (index % 2 ? 'recovery' : 'easy'),
-        isAlone: all.length === 1,
-        sharesTechnique: sport === 'swim' && all.length <= 2 && index === all.length - 1,
-      })),
-  );
+        isAlone: own === 1,
+        sharesTechnique: sport === 'swim' && own <= 2 && index === own - 1,
+      });
+    }
+  }
   const importance = slot => ROLES_BY_IMPORTANCE.indexOf(slot.role);
   return [
     ...slots.sort((a, b) => importance(a) - importance(b)),

@@ -1,4 +1,4 @@
-import { dateOfDay, dayNumber, mondayOf } from '../../calendar/index.js';
+import { dateOfDay, dayNumber, mondayOfDay } from '../../calendar/index.js';
 import { PHASES } from '../../model/vocabulary.js';
 import { hasLongTaper } from '../goal/demands.js';
 
@@ -6,8 +6,6 @@ const SHORTEST_TAPER_DAYS = { short: 6, long: 11 };
 const BUILD_STARTS_AT = 40 / 90;
 const PEAK_STARTS_AT = 75 / 90;
 const FEWEST_DAYS_FOR_WHOLE_WEEKS = 28;
-
-export const mondayOfDay = day => dayNumber(mondayOf(dateOfDay(day)));
 
 /** A week's number, counting from 1 at the first whole week since `startDay`. */
 export const weekNumber = (monday, startDay) => (monday - mondayOfDay(startDay + 6)) / 7 + 1;

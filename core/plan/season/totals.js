@@ -1,8 +1,16 @@
-import { groupBy, sumBy } from 'es-toolkit';
-import { dayNumber } from '../../calendar/index.js';
-import { mondayOfDay } from './phases.js';
+import { dayNumber, mondayOfDay } from '../../calendar/index.js';
 
-export const totalS = sessions => sumBy(sessions, session => session.plannedDurationS);
+const plusSession = (sumS, session) => sumS + session.plannedDurationS;
+export const totalS = sessions => sessions.reduce(plusSession, 0);
 
-/** Sessions by the day number of their Monday. */
-export const byWeek = sessions => groupBy(sessions, ({ date }) => mondayOfDay(dayNumber(date)));
+/** The function that gives those of these sessions in the week of a Monday, by its day number. */
+export function byWeek(sessions) {
+  const weeks = new Map();
+  for (const session of sessions) {
+    const monday = mondayOfDay(dayNumber(session.date));
+    const week = weeks.get(monday);
+    if (week) week.push(session);
+    else weeks.set(monday, [session]);
+  }
+  return monday => weeks.get(monday) ?? [];
+}

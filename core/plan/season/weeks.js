@@ -1,8 +1,8 @@
 import { clamp, range } from 'es-toolkit';
-import { dateOfDay, dayNumber } from '../../calendar/index.js';
+import { dateOfDay, dayNumber, mondayOfDay } from '../../calendar/index.js';
 import { PHASES } from '../../model/vocabulary.js';
 import { hasLongTaper } from '../goal/demands.js';
-import { isRecoveryNumber, mondayOfDay, phaseStartDays, weekNumber } from './phases.js';
+import { isRecoveryNumber, phaseStartDays, weekNumber } from './phases.js';
 
 function kindOf(number, phase) {
   if (phase === 'taper') return 'taper';

@@ -1,16 +1,15 @@
-import { sumBy } from 'es-toolkit';
 import { MINUTE_S } from '../../calendar/index.js';
-import { isLearning } from '../goal/athlete.js';
+import { MIN_SESSION_S } from '../../workouts/limits.js';
 import { allows } from '../rhythm/availability.js';
-import { newSlot } from '../rhythm/slot.js';
+import { newSlot, openSlot } from '../rhythm/slot.js';
 import { isKeyLongTurn } from './turns.js';
 
 const SHORTEST_BRICK_DAY_S = 45 * MINUTE_S;
 
 /** Weekly from Build, fortnightly for a beginner; before that, monthly for the experienced. */
-function isBrickWeek({ plan }, { kind, phase, number, age }) {
+function isBrickWeek({ level }, { kind, phase, number, age }) {
   if (age <= 1 || kind === 'recovery') return false;
-  if (plan.level === 'beginner') return phase === 'peak' || (phase !== 'base' && number % 2 === 1);
+  if (level === 'beginner') return phase === 'peak' || (phase !== 'base' && number % 2 === 1);
   return phase !== 'base' || number % 4 === 3;
 }
 
@@ -24,31 +23,32 @@ function brickRole({ athlete, logbook }, week) {
   return racesOffTheBike(athlete, week) && isDue ? 'quality' : 'long';
 }
 
-/** Gives one of the week's rides a run straight after it. Returns that run, if any. */
-export function addBrick(season, week, { slots, days, openS, standing }) {
+const isRun = slot => slot.sport === 'run';
+const isRaceOrBrick = session => session.tuneUpId || session.sport === 'brick';
+const suitsBrick = day =>
+  !day.isQuiet &&
+  day.limitS >= SHORTEST_BRICK_DAY_S &&
+  allows(day, 'run') &&
+  !day.slots.some(isRun);
+
+/** A run to follow one of the week's rides, if the week is to have a brick. */
+export function runOffTheBike(season, week, { slots, outlooks, openS, standing }) {
   const { athlete } = season;
-  if (athlete.sports.length === 1 || !isBrickWeek(athlete, week)) return [];
-  if (
-    isLearning(athlete, 'run', week) ||
-    standing.some(session => session.tuneUpId || session.sport === 'brick')
-  )
-    return [];
-  const rides = slots.filter(({ sport, role, index }) => {
-    const day = days[index];
-    return (
-      sport === 'bike' &&
-      (role === 'long' || (role !== 'recovery' && week.kind !== 'taper')) &&
-      !day.isQuiet &&
-      day.limitS >= SHORTEST_BRICK_DAY_S &&
-      allows(day, 'run') &&
-      !slots.some(other => other.index === index && other.sport === 'run')
-    );
-  });
+  if (athlete.sports.length === 1 || !isBrickWeek(athlete, week)) return null;
+  if (outlooks.run.isLearning || standing.some(isRaceOrBrick)) return null;
+  const rides = slots.filter(
+    slot =>
+      slot.sport === 'bike' &&
+      (slot.role === 'long' || (slot.role !== 'recovery' && week.kind !== 'taper')) &&
+      suitsBrick(slot.day),
+  );
   const rideFor = role => rides.find(slot => slot.role === role);
   const ride = rideFor(brickRole(season, week)) ?? rideFor('long') ?? rides.at(-1);
-  if (!ride) return [];
+  if (!ride) return null;
   const run = newSlot(athlete, { sport: 'run', role: 'runOff', index: ride.index });
-  if (sumBy(slots, slot => slot.leastS) + 2 * run.leastS > openS) return [];
+  run.day = ride.day;
+  openSlot(run, outlooks.run);
+  if (slots.length * MIN_SESSION_S + 2 * run.leastS > openS) return null;
   ride.runOff = run;
-  return [run];
+  return run;
 }

@@ -2,7 +2,7 @@
 import { mapValues } from 'es-toolkit';
 import { dayNumber, MINUTE_S, weekdayOfDay } from '../../calendar/index.js';
 import { floorToStepS } from '../../workouts/limits.js';
-import { sessionsWithin } from '../rhythm/availability.js';
+import { newDay, sessionsWithin } from '../rhythm/availability.js';
 
 const RACE_WEEK_DAYS = 6;
 export const QUIET_DAYS_AROUND_TUNE_UP = 3;
@@ -19,6 +19,7 @@ const EASING = [
   { days: 13, capsS: minutes({ swim: 100, bike: 240, run: 120, strength: 30 }) },
   { days: 19, capsS: minutes({ swim: 120, bike: 300, run: 145, strength: 45 }) },
 ];
+const EASED_DAYS = EASING.at(-1).days;
 
 function makeOpenerDay(day) {
   Object.assign(day, { isEve: true, room: Math.min(day.room, 1), capsS: OPENER_CAPS_S });
@@ -33,9 +34,8 @@ function easeForTuneUp(day, daysToGo) {
 }
 
 /** Of the last two days, one is rest and the other, the eve if possible, has an opener. */
-function easeForRace(day, { athlete, days }) {
-  const daysToGo = athlete.raceDay - day.number;
-  if (daysToGo > EASING.at(-1).days) return;
+function easeForRace(day, daysToGo, { athlete, days }) {
+  if (daysToGo > EASED_DAYS) return;
   day.capsS = EASING.find(row => daysToGo <= row.days).capsS;
   day.inRaceWeek = daysToGo <= RACE_WEEK_DAYS;
   day.isQuiet = day.inRaceWeek;
@@ -44,30 +44,24 @@ function easeForRace(day, { athlete, days }) {
   else if (daysToGo <= 2) day.room = 0;
 }
 
-/** On a quiet day nothing is hard or long. `nextOrder` follows the sessions that stand there. */
-export function daysOfWeek(season, week, standing) {
-  const days = season.days.map(({ index, weekday, sports, limitS, room }) => {
-    const number = week.monday + index;
-    const day = {
-      index,
-      weekday,
-      sports,
-      limitS,
-      room: number < season.fromDay ? 0 : room,
-      number,
-      nextOrder: 0,
-      capsS: null,
-      isEve: false,
-      isQuiet: false,
-      inRaceWeek: false,
-    };
-    easeForRace(day, season);
-    for (const tuneUpDay of season.athlete.tuneUpDays) easeForTuneUp(day, tuneUpDay - number);
-    return day;
-  });
+/** Whether a race, or a tune-up, is near enough to change any day of a week. */
+export const isNearRace = ({ raceDay, tuneUpDays }, { monday }) =>
+  raceDay - (monday + 6) <= EASED_DAYS ||
+  tuneUpDays.some(day => Math.abs(day - (monday + 3)) <= 3 + QUIET_DAYS_AROUND_TUNE_UP);
+
+export function daysOfWeek(season, { monday }, standing) {
+  const { athlete, fromDay } = season;
+  const days = season.days.map(newDay);
+  for (const day of days) {
+    if (monday + day.index < fromDay) day.room = 0;
+    easeForRace(day, athlete.raceDay - monday - day.index, season);
+  }
+  for (const tuneUpDay of athlete.tuneUpDays) {
+    for (const day of days) easeForTuneUp(day, tuneUpDay - monday - day.index);
+  }
   for (const session of standing) {
-    const day = days[dayNumber(session.date) - week.monday];
-    day.nextOrder = Math.max(day.nextOrder, session.order + 1);
+    const day = days[dayNumber(session.date) - monday];
+    day.firstOrder = Math.max(day.firstOrder, session.order + 1);
     day.limitS = floorToStepS(day.limitS - session.plannedDurationS);
     day.room = Math.max(0, Math.min(day.room - 1, sessionsWithin(day.limitS)));
   }

@@ -1,15 +1,16 @@
 // Which of a week's sessions are tests, which are hard, and which steady.
-import { isGentle, isSettling } from '../goal/athlete.js';
+import { isGentle } from '../goal/athlete.js';
 import {
   candidatesOf,
   demandingShare,
   HARD_SESSION_S,
   hardQuota,
   suitsHardWork,
+  tiredDaysOf,
 } from './hardWork.js';
 import { borrowTime } from './lengths.js';
 import { isTestDue, testWorkoutFor } from './tests.js';
-import { isKeyLongTurn, isTechniqueTurn } from './turns.js';
+import { isTechniqueTurn } from './turns.js';
 
 // Hard and steady sessions together.
 const QUALITY_SESSIONS = {
@@ -19,65 +20,78 @@ const QUALITY_SESSIONS = {
 };
 const MOST_TESTS = { beginner: 1, intermediate: 2, advanced: 2 };
 
-/** Sets `effort` to test or hard, or to downgraded where only the 48 hours prevent that. */
-function setHardEfforts(season, week, draft) {
-  const { athlete, logbook } = season;
-  const candidates = candidatesOf(season, week, draft);
-  const standing = draft.standing.filter(session => session.intensity === 'hard').length;
-  const chosen = [];
-  const isRested = slot => logbook.isRestedOn(week.monday + slot.index);
-  const choose = (slot, effort, neededS) => {
-    if (!isRested(slot) || !borrowTime(slot, neededS, draft)) return;
-    slot.effort = effort;
-    slot.leastS = neededS;
-    chosen.push(slot);
-    logbook.hardDays.add(week.monday + slot.index);
-  };
+const isRested = ({ logbook }, week, slot) => logbook.isRestedOn(week.monday + slot.index);
 
-  for (const slot of candidates) {
-    const hasRoom =
-      standing + chosen.length < MOST_TESTS[athlete.plan.level] &&
-      chosen.every(test => test.sport !== slot.sport);
-    if (hasRoom && !slot.runOff && isTestDue(season, week, slot)) {
-      choose(slot, 'test', testWorkoutFor(athlete.plan, slot.sport).minS);
-    }
-  }
-
-  const quota = hardQuota(athlete, week, draft.rhythm.length) - standing;
-  const suited = candidates.filter(
-    slot => !slot.effort && suitsHardWork(season, week, slot, draft.slots),
-  );
-  for (const slot of suited) if (chosen.length < quota) choose(slot, 'hard', HARD_SESSION_S.min);
-  const crowdedOut = suited.filter(slot => !slot.effort && slot.isQuality && !isRested(slot));
-  for (const slot of crowdedOut.slice(0, Math.max(quota - chosen.length, 0))) {
-    slot.effort = 'downgraded';
-  }
+/** Gives a slot a hard effort if it is rested and can get the time. Says whether it did. */
+function harden(season, week, { slots }, slot, effort, neededS) {
+  if (!isRested(season, week, slot) || !borrowTime(slot, neededS, slots)) return false;
+  slot.effort = effort;
+  slot.leastS = neededS;
+  season.logbook.hardDays.add(week.monday + slot.index);
+  return true;
 }
 
-/** Steady sessions take the places that hard ones and a key long one have left. */
-function steadyQuota(athlete, week, { rhythm, slots }) {
-  const hasKeyLong = slots.some(slot => slot.isBig && isKeyLongTurn(athlete, slot.sport, week));
-  const places = Math.ceil(rhythm.length * demandingShare(athlete)) - (hasKeyLong ? 1 : 0);
+/** Sets the tests that are due, one for a sport at most, and returns how many. */
+function setTests(season, week, draft, candidates, most) {
+  const tested = [];
+  for (const slot of candidates) {
+    if (tested.length >= most) break;
+    if (slot.runOff || !isTestDue(season, week, slot) || tested.includes(slot.sport)) continue;
+    const { minS } = testWorkoutFor(season.athlete.plan, slot.sport);
+    if (harden(season, week, draft, slot, 'test', minS)) tested.push(slot.sport);
+  }
+  return tested.length;
+}
+
+/** Makes slots hard, or downgraded where only the 48 hours prevent that, and returns how many. */
+function setHardWork(season, week, draft, candidates, most) {
+  if (most <= 0) return 0;
+  const tiredDays = tiredDaysOf(draft.slots);
+  const passedOver = [];
+  let count = 0;
+  for (const slot of candidates) {
+    if (slot.effort || !suitsHardWork(season, week, slot, tiredDays)) continue;
+    if (harden(season, week, draft, slot, 'hard', HARD_SESSION_S.min)) count += 1;
+    else passedOver.push(slot);
+    if (count === most) return count;
+  }
+  const crowdedOut = passedOver
+    .filter(slot => slot.isQuality && !isRested(season, week, slot))
+    .slice(0, most - count);
+  for (const slot of crowdedOut) slot.effort = 'downgraded';
+  return count + crowdedOut.length;
+}
+
+const isKeyLong = slot => slot.isBig && slot.outlook.isKeyLong;
+const isHard = session => session.intensity === 'hard';
+
+/** Hard and steady sessions share the places that a key long one has left. */
+function qualityQuota(athlete, week, { rhythm, slots }) {
+  const places =
+    Math.ceil(rhythm.length * demandingShare(athlete)) - (slots.some(isKeyLong) ? 1 : 0);
   const fewest = athlete.sports.length > 1 ? 2 : 1;
-  const most = Math.min(QUALITY_SESSIONS[athlete.plan.level][week.phase], Math.max(places, fewest));
-  return most - slots.filter(slot => slot.effort).length;
+  return Math.min(QUALITY_SESSIONS[athlete.level][week.phase], Math.max(places, fewest));
+}
+
+function setSteadyWork(week, { slots }, most) {
+  if (most <= 0) return;
+  const free = slots.filter(
+    slot =>
+      slot.isQuality && !slot.effort && !isTechniqueTurn(slot, week) && !slot.outlook.isSettling,
+  );
+  for (let turn = 0; turn < Math.min(most, free.length); turn += 1) {
+    free[(week.number + turn) % free.length].effort = 'steady';
+  }
 }
 
 export function setEfforts(season, week, draft) {
   const { athlete } = season;
   if (week.age === 0 || isGentle(athlete, week)) return;
-  setHardEfforts(season, week, draft);
+  const candidates = candidatesOf(season, week, draft);
+  const standing = draft.standing.filter(isHard).length;
+  const tests = setTests(season, week, draft, candidates, MOST_TESTS[athlete.level] - standing);
+  const quota = hardQuota(athlete, week, draft.rhythm.length) - standing;
+  const hard = setHardWork(season, week, draft, candidates, quota - tests);
   if (week.kind === 'recovery') return;
-
-  const free = draft.slots.filter(
-    slot =>
-      slot.isQuality &&
-      !slot.effort &&
-      !isTechniqueTurn(slot, week) &&
-      !isSettling(athlete, slot.sport, week),
-  );
-  const count = Math.min(steadyQuota(athlete, week, draft), free.length);
-  for (let turn = 0; turn < count; turn += 1) {
-    free[(week.number + turn) % free.length].effort = 'steady';
-  }
+  setSteadyWork(week, draft, qualityQuota(athlete, week, draft) - tests - hard);
 }

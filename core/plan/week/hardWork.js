@@ -1,7 +1,5 @@
 // How much hard work a week takes, and which of its sessions could carry it.
 import { MINUTE_S } from '../../calendar/index.js';
-import { levelInSport } from '../../zones/thresholds.js';
-import { isSettling } from '../goal/athlete.js';
 import { racesOffTheBike } from './bricks.js';
 
 const HARD_SESSIONS = {
@@ -15,18 +13,18 @@ const BIG_DAY_S = 150 * MINUTE_S;
 const DAYS_BETWEEN_HARD_LONG = 10;
 
 /** Only experienced legs that never run can take more than easy work in most of their sessions. */
-export const demandingShare = ({ plan, sports }) =>
-  sports.includes('run') || plan.level === 'beginner' ? 0.45 : 0.7;
+export const demandingShare = ({ level, sports }) =>
+  sports.includes('run') || level === 'beginner' ? 0.45 : 0.7;
 
 /** Race pace in zone 3, or a beginner's longest weeks, replace one of Peak's hard sessions. */
-function peakIsFull({ plan, sports, raceZones }) {
+function peakIsFull({ level, sports, raceZones }) {
   const zones = sports.length > 1 ? [raceZones.bike, raceZones.run] : Object.values(raceZones);
   const topZone = zones.sort().at(-1);
-  return topZone === 'Z3' || (topZone === 'Z2' && plan.level === 'beginner');
+  return topZone === 'Z3' || (topZone === 'Z2' && level === 'beginner');
 }
 
 export function hardQuota(athlete, { kind, phase }, sessionCount) {
-  const quota = HARD_SESSIONS[athlete.plan.level][kind === 'recovery' ? kind : phase];
+  const quota = HARD_SESSIONS[athlete.level][kind === 'recovery' ? kind : phase];
   const most = Math.min(
     Math.floor(sessionCount * demandingShare(athlete)),
     phase === 'peak' && peakIsFull(athlete) ? quota - 1 : quota,
@@ -38,33 +36,34 @@ export function hardQuota(athlete, { kind, phase }, sessionCount) {
  * The slots that could take hard work, the sport that has waited longest first. Before a short
  * triathlon, the brick comes first of all and is the week's hard ride.
  */
-export function candidatesOf({ athlete, logbook }, week, { slots, days }) {
+export function candidatesOf({ athlete, logbook }, week, { slots }) {
   const isBrickHard =
     racesOffTheBike(athlete, week) &&
     slots.some(slot => slot.runOff && slot.durationS <= HARD_SESSION_S.max);
   const lastHardWeek = slot => {
     if (isBrickHard && slot.sport === 'bike') return slot.runOff ? -Infinity : 0;
-    return Math.floor(((logbook.lastHardDay[slot.sport] ?? 0) - week.monday) / 7);
+    return Math.floor((logbook.lastHardDay[slot.sport] - week.monday) / 7);
   };
   return slots
     .filter(
       slot =>
         (slot.runOff ? isBrickHard : slot.isQuality || slot.isAlone) &&
-        !days[slot.index].isQuiet &&
-        !isSettling(athlete, slot.sport, week) &&
-        !(slot.runOff && isSettling(athlete, 'run', week)),
+        !slot.day.isQuiet &&
+        !slot.outlook.isSettling &&
+        !slot.runOff?.outlook.isSettling,
     )
     .sort((a, b) => lastHardWeek(a) - lastHardWeek(b) || b.tires - a.tires);
 }
 
-export function suitsHardWork({ athlete, logbook }, week, slot, slots) {
-  if (!HARD_SESSIONS[levelInSport(athlete.plan, slot.sport)][week.phase]) return false;
+/** The indexes of the days that follow a very long session. */
+export const tiredDaysOf = slots =>
+  slots.filter(slot => slot.durationS >= BIG_DAY_S).map(slot => slot.index + 1);
+
+export function suitsHardWork({ logbook }, week, slot, tiredDays) {
+  if (!HARD_SESSIONS[slot.outlook.level][week.phase]) return false;
   if (slot.runOff) return true;
-  const followsBigDay = slots.some(
-    other => other.index === slot.index - 1 && other.durationS >= BIG_DAY_S,
-  );
-  if (slot.tires && followsBigDay) return false;
-  const daysSince = week.monday + slot.index - (logbook.lastHardDay[slot.sport] ?? 0);
+  if (slot.tires && tiredDays.includes(slot.index)) return false;
+  const daysSince = week.monday + slot.index - logbook.lastHardDay[slot.sport];
   return (
     slot.durationS <= HARD_SESSION_S.max && (slot.isQuality || daysSince >= DAYS_BETWEEN_HARD_LONG)
   );

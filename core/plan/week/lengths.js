@@ -1,6 +1,6 @@
-import { sumBy } from 'es-toolkit';
 import { MINUTE_S } from '../../calendar/index.js';
 import { DURATION_STEP_S, roundToStepS } from '../../workouts/limits.js';
+import { plusDuration, plusLeast, plusWish } from '../rhythm/slot.js';
 import { applyCeiling, CEILINGS } from './ceilings.js';
 
 const { longerRides, freshGradual, gradual, fresh, safe, runsJump } = CEILINGS;
@@ -12,67 +12,63 @@ const STRETCHES = {
 };
 const MOST_BORROWED_SHARE = 0.12;
 
-/** The slot that a step of time, given or taken, leaves nearest to its wish. */
-function neediest(slots, stepS) {
-  let best = null;
-  let bestFullness = Infinity;
-  for (const slot of slots) {
-    const nextS = slot.durationS + stepS;
-    const fullness = (stepS * (slot.durationS + stepS / 2)) / slot.wishS;
-    if (fullness < bestFullness && nextS >= slot.leastS && nextS <= slot.mostS) {
-      best = slot;
-      bestFullness = fullness;
-    }
-  }
-  return best;
+const timeOf = slots => slots.reduce(plusDuration, 0);
+
+/** The lower this is, the nearer to its wish a step of time, given or taken, leaves a slot. */
+function costOfStep({ durationS, wishS, leastS, mostS }, stepS) {
+  const nextS = durationS + stepS;
+  return nextS < leastS || nextS > mostS ? Infinity : (stepS * (durationS + stepS / 2)) / wishS;
 }
 
-function settleTo(slots, totalS) {
-  let leftS = totalS;
-  for (const slot of slots) leftS -= slot.durationS;
-  const stepS = Math.sign(leftS) * DURATION_STEP_S;
-  for (; Math.abs(leftS) >= DURATION_STEP_S; leftS -= stepS) {
-    const slot = neediest(slots, stepS);
-    if (!slot) return;
-    slot.durationS += stepS;
+/** Gives the slots so much more time, or less, a step at a time. */
+function settle(slots, changeS) {
+  if (!changeS) return;
+  const stepS = changeS > 0 ? DURATION_STEP_S : -DURATION_STEP_S;
+  const costs = slots.map(slot => costOfStep(slot, stepS));
+  for (let steps = changeS / stepS; steps >= 1; steps -= 1) {
+    const at = costs.indexOf(Math.min(...costs));
+    if (at < 0 || costs[at] === Infinity) return;
+    slots[at].durationS += stepS;
+    costs[at] = costOfStep(slots[at], stepS);
   }
 }
 
 /** Shares a total between slots in round steps, by their wishes and within their bounds. */
 function shareTime(slots, totalS) {
-  let wishedS = 0;
-  for (const slot of slots) wishedS += slot.wishS;
+  const wishedS = slots.reduce(plusWish, 0);
+  let leftS = totalS;
   for (const slot of slots) {
     const shareS = roundToStepS((totalS * slot.wishS) / wishedS);
     slot.durationS = Math.max(slot.leastS, Math.min(shareS, slot.mostS));
+    leftS -= slot.durationS;
   }
-  settleTo(slots, totalS);
+  settle(slots, leftS);
 }
 
 /** Sets each slot's `durationS`, filling every ceiling before it turns to the next. */
-export function setLengths(athlete, draft, leastS) {
+export function setLengths(draft, leastS) {
   const { slots, openS, volume } = draft;
-  let heldS = applyCeiling(CEILINGS.comfortable, athlete, draft);
+  let heldS = applyCeiling(CEILINGS.comfortable, draft);
   shareTime(slots, Math.min(openS, heldS));
   for (const ceiling of STRETCHES[volume.stretch ?? 'safe']) {
     if (heldS >= leastS) return;
-    heldS = applyCeiling(ceiling, athlete, draft);
+    heldS = applyCeiling(ceiling, draft);
     for (const slot of slots) slot.durationS = Math.min(slot.durationS, slot.mostS);
-    settleTo(slots, Math.min(leastS, heldS));
+    settle(slots, Math.min(leastS, heldS) - timeOf(slots));
   }
 }
 
 /** Lengthens a slot with time from the others, if that is safe and they can spare it. */
-export function borrowTime(slot, neededS, { slots, days, growthS }) {
+export function borrowTime(slot, neededS, slots) {
   if (slot.durationS >= neededS) return true;
-  const totalS = sumBy(slots, each => each.durationS);
-  const others = slots.filter(other => other !== slot);
-  const mates = others.filter(other => other.index === slot.index);
-  const freeS = days[slot.index].limitS - sumBy(mates, mate => mate.durationS);
+  if (neededS > slot.outlook.growthS) return false;
+  const mates = slots.filter(other => other.day === slot.day && other !== slot);
+  if (neededS + timeOf(mates) > slot.day.limitS) return false;
+  const totalS = timeOf(slots);
   const canSpare =
     neededS - slot.durationS <= Math.max(totalS * MOST_BORROWED_SHARE, 10 * MINUTE_S) &&
-    neededS + sumBy(others, other => other.leastS) <= totalS;
-  if (!canSpare || neededS > Math.min(freeS, growthS[slot.sport])) return false;
+    neededS - slot.leastS + slots.reduce(plusLeast, 0) <= totalS;
+  if (!canSpare) return false;
   for (const mate of mates) mate.mostS = mate.durationS;
   slot.leastS = neededS;
   slot.mostS = neededS;

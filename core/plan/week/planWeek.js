@@ -1,40 +1,37 @@
-import { clamp, sumBy } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 import { dateOfDay } from '../../calendar/index.js';
 import { MIN_SESSION_S } from '../../workouts/limits.js';
 import { SESSIONS_PER_WEEK } from '../limits.js';
-import { newSession } from '../records.js';
-import { addBrick } from './bricks.js';
-import { comfortableLongS, growthLimitsS } from './ceilings.js';
-import { daysOfWeek } from './days.js';
+import { inOrder, openSlot } from '../rhythm/slot.js';
+import { totalS } from '../season/totals.js';
+import { runOffTheBike } from './bricks.js';
 import { setEfforts } from './efforts.js';
+import { layoutOf } from './layout.js';
 import { setLengths } from './lengths.js';
-import { slotsOfWeek } from './slots.js';
+import { outlooksOf } from './outlook.js';
 import { setWishes } from './wishes.js';
-import { workoutFor } from './workouts.js';
+import { workoutPicker } from './workouts.js';
 
-// Of two sessions in a day, the one that needs fresh legs comes first.
 const urgency = slot => (slot.effort ? 2 : 0) + (slot.role === 'long' ? 1 : 0);
 
-function sessionsOf(season, week, slots, days) {
-  return slots
-    .sort((a, b) => a.index - b.index || urgency(b) - urgency(a))
-    .map(slot => {
-      const day = days[slot.index];
-      const workout = workoutFor(season, week, slot);
-      const session = newSession(
-        season.athlete.plan,
-        dateOfDay(day.number),
-        day.nextOrder,
-        workout,
-      );
-      day.nextOrder += 1;
-      if (slot.role === 'long') session.long = true;
-      if (slot.effort === 'downgraded' && session.intensity === 'moderate') {
-        session.downgraded = true;
-      }
-      season.logbook.add(session);
-      return session;
-    });
+/** Of two sessions in a day, the one that needs fresh legs comes first. */
+const byUrgency = (a, b) => urgency(b) - urgency(a);
+
+function sessionsOf(season, week, days) {
+  const { logbook, newSession } = season;
+  const workoutFor = workoutPicker(season, week);
+  const sessions = [];
+  const addSession = (slot, turn) => {
+    const day = week.monday + slot.index;
+    const workout = workoutFor(slot, day);
+    const session = newSession(dateOfDay(day), slot.day.firstOrder + turn, workout);
+    if (slot.role === 'long') session.long = true;
+    if (slot.effort === 'downgraded' && workout.intensity === 'moderate') session.downgraded = true;
+    logbook.add(workout, day);
+    sessions.push(session);
+  };
+  for (const { slots } of days) inOrder(slots, byUrgency).forEach(addSession);
+  return sessions;
 }
 
 /**
@@ -43,28 +40,21 @@ function sessionsOf(season, week, slots, days) {
  */
 export function planWeek(season, week, volume, standing) {
   const { athlete } = season;
-  const standingS = sumBy(standing, session => session.plannedDurationS);
+  const standingS = totalS(standing);
   const filled = Math.floor(volume.wantedS / (volume.leastMeanS ?? MIN_SESSION_S));
-  const draft = {
-    week,
-    volume,
-    standing,
-    openS: volume.wantedS - standingS,
-    days: daysOfWeek(season, week, standing),
-    rhythm: season.rhythmOf(clamp(filled, SESSIONS_PER_WEEK.min, athlete.plan.sessionsPerWeek)),
-    growthS: growthLimitsS(season, week),
-    slots: [],
-  };
-  const slots = slotsOfWeek(season, week, draft);
-  draft.slots = slots;
-  draft.slots = slots.concat(addBrick(season, week, draft));
-  setWishes(athlete, week, draft);
-  setLengths(athlete, draft, volume.leastS - standingS);
+  const rhythm = season.rhythmOf(
+    clamp(filled, SESSIONS_PER_WEEK.min, athlete.plan.sessionsPerWeek),
+  );
+  const openS = volume.wantedS - standingS;
+  const outlooks = outlooksOf(season, week);
+  const { slots, days } = layoutOf(season, week, { rhythm, standing, volume, openS });
+  for (const slot of slots) openSlot(slot, outlooks[slot.sport]);
+
+  const draft = { rhythm, standing, volume, openS, slots, days, outlooks, runOff: null };
+  draft.runOff = runOffTheBike(season, week, draft);
+  if (draft.runOff) draft.slots = [...slots, draft.runOff];
+  setWishes(athlete, draft);
+  setLengths(draft, volume.leastS - standingS);
   setEfforts(season, week, draft);
-  const sessions = sessionsOf(season, week, slots, draft.days);
-  const limitsS = {
-    run: draft.growthS.run,
-    bike: athlete.longS.bike ? comfortableLongS('bike', athlete, draft.growthS) : 0,
-  };
-  return { week, volume, standing, sessions, limitsS };
+  return { week, volume, standing, outlooks, sessions: sessionsOf(season, week, days) };
 }

@@ -1,5 +1,5 @@
 // The sessions of the days around a race.
-import { sortBy } from 'es-toolkit';
+import { compact, flatten, zip } from 'es-toolkit';
 import { ENDURANCE_SPORTS } from '../../model/vocabulary.js';
 import { allows, openDayCount } from '../rhythm/availability.js';
 import { newSlot } from '../rhythm/slot.js';
@@ -26,19 +26,23 @@ export function openerOn(eve, athlete, others) {
 
 /** Race week shares its few sessions evenly. Of any extra ones, a swim costs the legs least. */
 export function inTurnBySport(slots) {
-  const turnOf = slot => slots.filter(({ sport }) => sport === slot.sport).indexOf(slot);
-  return sortBy(slots, [turnOf, slot => ENDURANCE_SPORTS.indexOf(slot.sport)]);
+  const bySport = ['strength', ...ENDURANCE_SPORTS].map(sport =>
+    slots.filter(slot => slot.sport === sport),
+  );
+  return compact(flatten(zip(...bySport)));
 }
 
 /** In race week each sport gets one sharpener, and then recovers. Around a tune-up all is easy. */
 export function quieten(athlete, slots, days) {
   const counts = { swim: 0, bike: 0, run: 0 };
-  return sortBy(slots, ['index']).map(slot => {
-    const { isQuiet, inRaceWeek } = days[slot.index];
-    if (!isQuiet || slot.role === 'recovery') return slot;
-    if (!inRaceWeek) return newSlot(athlete, { ...slot, role: 'easy' });
-    const role = RACE_WEEK_ROLES[counts[slot.sport]] ?? 'recovery';
-    counts[slot.sport] += 1;
-    return newSlot(athlete, { ...slot, role });
-  });
+  return [...slots]
+    .sort((a, b) => a.index - b.index)
+    .map(slot => {
+      const { isQuiet, inRaceWeek } = days[slot.index];
+      if (!isQuiet || slot.role === 'recovery') return slot;
+      if (!inRaceWeek) return newSlot(athlete, { ...slot, role: 'easy' });
+      const role = RACE_WEEK_ROLES[counts[slot.sport]] ?? 'recovery';
+      counts[slot.sport] += 1;
+      return newSlot(athlete, { ...slot, role });
+    });
 }

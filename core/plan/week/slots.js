@@ -2,13 +2,13 @@
 import { clamp, minBy, partition, union, uniqBy } from 'es-toolkit';
 import { MIN_SESSION_S } from '../../workouts/limits.js';
 import { openDayCount } from '../rhythm/availability.js';
-import { bestDaysFor } from '../rhythm/placement.js';
+import { bestDayFor } from '../rhythm/placement.js';
 import { newSlot } from '../rhythm/slot.js';
 import { GENTLEST_FIRST, inTurnBySport, openerOn, quieten, reserveEve } from './quietDays.js';
 import { jobsLeft, slotOfSession } from './standing.js';
 
 const hasItsDay = (slot, days) => days[slot.index]?.room > 0;
-const isRaceWeek = ({ raceDay }, days) => days[6].number >= raceDay - 2;
+const isRaceWeek = ({ raceDay }, { monday }) => monday + 6 >= raceDay - 2;
 
 function raceWeekCount({ athlete, days: usual }, { days, rhythm }) {
   const open = openDayCount(days);
@@ -18,10 +18,10 @@ function raceWeekCount({ athlete, days: usual }, { days, rhythm }) {
   return clamp(inProportion, open, rhythm.length);
 }
 
-function wantedCount(season, draft, jobs) {
+function wantedCount(season, week, draft, jobs) {
   const { days, rhythm, standing, volume } = draft;
-  if (isRaceWeek(season.athlete, days)) return raceWeekCount(season, draft);
-  if (days[0].number >= season.fromDay) return rhythm.length - standing.length;
+  if (isRaceWeek(season.athlete, week)) return raceWeekCount(season, draft);
+  if (week.monday >= season.fromDay) return rhythm.length - standing.length;
   const toCome = jobs.filter(slot => hasItsDay(slot, days)).length;
   return Math.max(toCome, Math.round(rhythm.length * (volume.shareOfSessions ?? 0)));
 }
@@ -30,13 +30,14 @@ function wantedCount(season, draft, jobs) {
  * The order in which a short week takes its sessions: in a whole week one of each missing sport,
  * then the jobs whose day is open, then the others, and last some easy extras.
  */
-function inOrderOfNeed({ athlete, fromDay }, { days, rhythm }, jobs, standing) {
-  const byDay = partition(jobs, slot => hasItsDay(slot, days)).flat();
-  const queue = isRaceWeek(athlete, days) ? inTurnBySport(byDay) : byDay;
+function inOrderOfNeed({ athlete, fromDay }, week, { days, rhythm }, jobs, standing) {
+  const [settled, displaced] = partition(jobs, slot => hasItsDay(slot, days));
+  const byDay = [...settled, ...displaced];
+  const queue = isRaceWeek(athlete, week) ? inTurnBySport(byDay) : byDay;
   const missing = queue.filter(slot => standing.every(other => other.sport !== slot.sport));
-  const first = days[0].number >= fromDay ? uniqBy(missing, slot => slot.sport) : [];
+  const first = week.monday >= fromDay ? uniqBy(missing, slot => slot.sport) : [];
   const extras = rhythm.map(({ sport }) => newSlot(athlete, { sport, role: 'easy' }));
-  return union(first, [...queue, ...extras]).filter(
+  return [...union(first, queue), ...extras].filter(
     slot => slot.sport !== 'strength' || !days[6].inRaceWeek,
   );
 }
@@ -66,7 +67,7 @@ function place(athlete, slots, days, standing) {
     for (const sport of [displaced.sport, ...GENTLEST_FIRST]) {
       const role = sport === displaced.sport && !isRacing ? displaced.role : 'easy';
       const slot = newSlot(athlete, { sport, role });
-      const [day] = bestDaysFor(athlete, slot, days, [...standing, ...placed]);
+      const day = bestDayFor(athlete, slot, days, [...standing, ...placed]);
       if (!day) continue;
       settle(slot, day);
       break;
@@ -75,20 +76,23 @@ function place(athlete, slots, days, standing) {
   return placed;
 }
 
+/** Whether a week has all its days to come, and the time for every session. */
+export const hasWholeRhythm = ({ fromDay }, week, { rhythm, standing, openS }) =>
+  week.monday > fromDay && !standing.length && openS >= rhythm.length * MIN_SESSION_S;
+
 export function slotsOfWeek(season, week, draft) {
   const { athlete, fromDay } = season;
   const { days, openS } = draft;
   const usual = draft.rhythm.map(slot => newSlot(athlete, slot));
   const standing = draft.standing.map(session => slotOfSession(athlete, session, week));
   const affordable = Math.floor(openS / MIN_SESSION_S);
-  const isUsual = !standing.length && week.monday > fromDay && !days.some(day => day.isQuiet);
-  if (isUsual && affordable >= usual.length) return usual;
+  if (hasWholeRhythm(season, week, draft) && !days.some(day => day.isQuiet)) return usual;
   if (affordable <= 0) return [];
 
   const jobs = jobsLeft(usual, standing);
-  const count = clamp(wantedCount(season, draft, jobs), 1, affordable);
+  const count = clamp(wantedCount(season, week, draft, jobs), 1, affordable);
   const eve = reserveEve(athlete, days, count);
-  let chosen = inOrderOfNeed(season, draft, jobs, standing).slice(0, eve ? count - 1 : count);
+  let chosen = inOrderOfNeed(season, week, draft, jobs, standing).slice(0, eve ? count - 1 : count);
   if (fromDay === athlete.firstDay && chosen.length && !standing.length) {
     chosen = startToday(athlete, chosen, days[fromDay - week.monday]);
   }

@@ -21,7 +21,7 @@ export function isTestDue({ athlete, logbook }, week, { sport, index, durationS 
   const lastDay = logbook.lastTestDay[sport];
   return (
     (durationS <= LONGEST_TEST_SESSION_S || (!lastDay && week.kind === 'recovery')) &&
-    day - (lastDay ?? 0) >= DAYS_BETWEEN_TESTS[week.kind] &&
+    day - lastDay >= DAYS_BETWEEN_TESTS[week.kind] &&
     athlete.raceDay - day >= FEWEST_DAYS_TO_RACE[lastDay ? 'repeat' : 'first'] &&
     testWorkoutFor(athlete.plan, sport) !== undefined
   );

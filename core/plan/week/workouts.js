@@ -1,87 +1,78 @@
 // Picks a slot's workout from the library, and the step of it that the athlete has reached.
-import { clamp, lerp } from 'es-toolkit';
-import { MINUTE_S } from '../../calendar/index.js';
+import { without } from 'es-toolkit';
 import { buildWorkout } from '../../workouts/buildWorkout.js';
 import { PLAIN_WORKOUTS } from '../../workouts/library/index.js';
-import { levelInSport } from '../../zones/thresholds.js';
-import { isLearning, isSettling } from '../goal/athlete.js';
-import { menuFor } from './menu.js';
+import { nextOn, periodOf, topZoneOf } from './menu.js';
+import { stageOf } from './stages.js';
 import { testWorkoutFor } from './tests.js';
 import { isTechniqueTurn } from './turns.js';
 
-// The part of every workout's steps that each level climbs in a season.
-const STAGES = { beginner: [0, 0.55], intermediate: [0.2, 0.85], advanced: [0.45, 1] };
-const LIGHT_WEEK_STAGE = 0.5;
-const LONGEST_SWIM_STEP_S = 90 * MINUTE_S;
-const FULL_COURSE_WEEKS = { swim: 10, run: 8 };
-
-const KINDS_OF_ROLES = { quality: 'easy', medium: 'easy' };
 const FALLBACK_KINDS = { hard: 'steady', steady: 'easy', long: 'easy', sharpener: 'opener' };
 
 /** A new runner's long run keeps its walk breaks until the short runs have done without. */
-const keepsWalking = (athlete, week, { sport, role }) =>
-  sport === 'run' &&
-  role === 'long' &&
-  athlete.learningWeeks.run &&
-  isSettling(athlete, sport, week);
+const keepsWalking = (athlete, { sport, role }) =>
+  sport === 'run' && role === 'long' && athlete.disciplines.run.learningWeeks;
 
 function kindOf(athlete, week, slot) {
-  if (isLearning(athlete, slot.sport, week) || keepsWalking(athlete, week, slot)) return 'learn';
-  if (slot.effort === 'hard') return 'hard';
+  const { outlook, effort, role } = slot;
+  if (outlook.isSettling && (outlook.isLearning || keepsWalking(athlete, slot))) return 'learn';
+  if (effort === 'hard') return 'hard';
   if (slot.runOff) return 'long';
-  if (slot.effort === 'downgraded') return 'steady';
-  if (isTechniqueTurn(slot, week)) return 'easy';
-  return slot.effort ?? KINDS_OF_ROLES[slot.role] ?? slot.role;
+  if (effort) return 'steady';
+  if (role === 'long') return isTechniqueTurn(slot, week) ? 'easy' : role;
+  return role === 'quality' || role === 'medium' ? 'easy' : role;
 }
 
-/** How far up a workout's steps the athlete is, from 0 to 1. */
-function stageOf(athlete, week, slot, kind) {
-  const level = levelInSport(athlete.plan, slot.sport);
-  if (kind === 'learn') {
-    const weeksToGo = athlete.learningWeeks[slot.sport] - Math.max(week.age, 1);
-    return 1 - Math.max(weeksToGo, 0) / (FULL_COURSE_WEEKS[slot.sport] - 1);
+function buildAnew({ plan, raceZones }, { sport, outlook, durationS, runOff }, workout, step) {
+  const recipe = { step, level: outlook.level, raceZones };
+  if (sport === 'swim' && plan.pool) recipe.pool = plan.pool;
+  if (runOff) recipe.runS = runOff.durationS;
+  const sessionS = runOff ? durationS + runOff.durationS : durationS;
+  if (workout.test) {
+    return buildWorkout(workout, sessionS, recipe) ?? buildWorkout(workout, sessionS, recipe, true);
   }
-  if (kind === 'long' && slot.sport === 'swim') {
-    return clamp(slot.durationS / LONGEST_SWIM_STEP_S - (level === 'beginner' ? 0.2 : 0), 0, 1);
-  }
-  if (kind === 'sharpener') return 1;
-  const [first, last] = STAGES[level];
-  if (week.kind === 'taper') return last * LIGHT_WEEK_STAGE;
-  const stage = lerp(first, last, 0.6 * week.progress + 0.4 * week.phaseProgress);
-  return week.kind === 'recovery' ? stage * LIGHT_WEEK_STAGE : stage;
+  return sessionS < workout.minS ? null : buildWorkout(workout, sessionS, recipe);
 }
-
-const sessionS = slot => slot.durationS + (slot.runOff?.durationS ?? 0);
 
 /** A season asks for the same workout, step and length many times, and builds it once. */
-function build({ athlete, buildsOf }, slot, workout, step) {
-  const built = buildsOf(workout);
+function build(athlete, slot, entry, step) {
   // Lengths are multiples of 300 and a run off the bike is under 10,000, so the sum is unique.
   const key = slot.durationS * 10_000 + (slot.runOff?.durationS ?? 0) + step;
-  if (built.has(key)) return built.get(key);
-  const { plan, raceZones } = athlete;
-  const recipe = { step, level: levelInSport(plan, slot.sport), raceZones };
-  if (slot.sport === 'swim' && plan.pool) recipe.pool = plan.pool;
-  if (slot.runOff) recipe.runS = slot.runOff.durationS;
-  const fields =
-    buildWorkout(workout, sessionS(slot), recipe) ??
-    (workout.test ? buildWorkout(workout, sessionS(slot), recipe, true) : null);
-  built.set(key, fields);
+  const known = entry.builds.get(key);
+  if (known !== undefined) return known;
+  const fields = buildAnew(athlete, slot, entry.workout, step);
+  entry.builds.set(key, fields);
   return fields;
 }
 
-export function workoutFor(season, week, slot) {
-  const { athlete } = season;
-  if (slot.effort === 'test')
-    return build(season, slot, testWorkoutFor(athlete.plan, slot.sport), 0);
+/** The function that gives a slot of this week its workout, on a day. */
+export function workoutPicker({ athlete, logbook, repertoire }, week) {
+  const period = periodOf(athlete, week);
+  const menuOf = repertoire.menusOf(period);
 
-  for (let kind = kindOf(athlete, week, slot); kind; kind = FALLBACK_KINDS[kind]) {
-    const stage = stageOf(athlete, week, slot, kind);
-    for (const workout of menuFor(season, week, slot, kind)) {
-      if (workout.minS > sessionS(slot)) continue;
-      const fields = build(season, slot, workout, Math.round(stage * workout.lastStep));
-      if (fields && (kind === 'hard' || fields.intensity !== 'hard')) return fields;
-    }
+  function take(workout, slot, day) {
+    const entry = repertoire.entryOf(workout);
+    entry.lastDay = day;
+    return build(athlete, slot, entry, 0);
   }
-  return build(season, slot, PLAIN_WORKOUTS[slot.runOff ? 'brick' : slot.sport], 0);
+
+  return (slot, day) => {
+    if (slot.effort === 'test') return take(testWorkoutFor(athlete.plan, slot.sport), slot, day);
+    const sport = slot.runOff ? 'brick' : slot.sport;
+    for (let kind = kindOf(athlete, week, slot); kind; kind = FALLBACK_KINDS[kind]) {
+      let menu = menuOf(sport, kind, topZoneOf(logbook, week, slot, kind));
+      while (menu.length) {
+        const entry = nextOn(menu, week, slot, kind, period);
+        const { lastStep } = entry.workout;
+        const step = lastStep && Math.round(lastStep * stageOf(athlete, week, slot, kind));
+        const fields = build(athlete, slot, entry, step);
+        if (fields && (kind === 'hard' || fields.intensity !== 'hard')) {
+          entry.lastDay = day;
+          return fields;
+        }
+        menu = without(menu, entry);
+      }
+    }
+    return take(PLAIN_WORKOUTS[sport], slot, day);
+  };
 }
