@@ -14,5 +14,4 @@ export {
   shortenWorkout,
   swapWorkoutSport,
 } from './reshape.js';
-export { sampleWorkouts } from './samples.js';
 export { learnersSwim, paceSwim, unbrokenM } from './swimmer.js';

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { anyAthlete, forAll } from '../../test/support/goals.js';
+import { sampleWorkouts } from '../../test/support/sampleWorkouts.js';
 import { INTENSITIES, recordSchemas } from '../model/index.js';
 import { generatePlan } from '../plan/index.js';
 import { sessionCapS } from './limits.js';
@@ -12,7 +13,6 @@ import {
   shortenWorkout,
   swapWorkoutSport,
 } from './reshape.js';
-import { sampleWorkouts } from './samples.js';
 
 const sample = title => sampleWorkouts().find(session => session.title === title);
 const hardBlocks = ({ blocks }) => blocks.filter(block => block.zone >= 'Z4');

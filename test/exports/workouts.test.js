@@ -1,7 +1,8 @@
-import { blockTargets, sampleWorkouts, sportsOfSession } from '@tercet/core';
+import { blockTargets, sportsOfSession } from '@tercet/core';
 import { shareFitWorkout, shareZwiftWorkout } from '../../app/src/store/exports/index.js';
 import { selectTargetContext } from '../../app/src/store/zones/index.js';
 import { readFitWorkout, readZwiftWorkout } from '../support/exportedFiles.js';
+import { sampleWorkouts } from '../support/sampleWorkouts.js';
 import { startSharingPhone } from './sharingPhone.js';
 
 const WORKOUTS = sampleWorkouts();

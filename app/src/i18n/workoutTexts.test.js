@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
-import { sampleWorkouts } from '@tercet/core';
 import { WORKOUTS } from '../../../core/workouts/library/index.js';
+import { sampleWorkouts } from '../../../test/support/sampleWorkouts.js';
 import texts from './en/workouts.js';
 
 const labelsOf = workout => [

@@ -1,9 +1,9 @@
 import { range, sumBy, uniq } from 'es-toolkit';
+import { sampleWorkouts } from '../../../test/support/sampleWorkouts.js';
 import { LEVELS } from '../../model/index.js';
 import { buildWorkout } from '../buildWorkout.js';
 import { MAX_SESSION_S } from '../limits.js';
 import { blockSeconds } from '../measures.js';
-import { sampleWorkouts } from '../samples.js';
 import { WORKOUTS } from './index.js';
 
 const workouts = Object.values(WORKOUTS);

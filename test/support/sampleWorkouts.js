@@ -1,6 +1,6 @@
-import { MINUTE_S } from '../calendar/index.js';
-import { buildWorkout } from './buildWorkout.js';
-import { WORKOUTS } from './library/index.js';
+import { MINUTE_S } from '@tercet/core';
+import { buildWorkout } from '../../core/workouts/buildWorkout.js';
+import { WORKOUTS } from '../../core/workouts/library/index.js';
 
 const TYPICAL_MINUTES = { swim: 50, bike: 90, run: 70, brick: 120, strength: 30 };
 
