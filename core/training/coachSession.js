@@ -37,11 +37,14 @@ function aroundTimeOff({ plan, timeOff }, date, coached) {
   return { coached: leg, adjustment: 'oneLeg' };
 }
 
-function afterTimeOff({ shares }, { coached, excused }, soFar) {
-  const share = shares.get(coached.id);
-  if (!share || excused) return undefined;
+function afterTimeOff({ comebacks }, { coached, excused }, soFar) {
+  if (excused || !comebacks.has(coached.id)) return undefined;
+  const { share, mostS } = comebacks.get(coached.id);
+  // Once the easy days are over, only training that is still too long is touched.
+  const isTooLong = coached.plannedDurationS > mostS && !coached.tuneUpId;
+  if (share === Infinity && !isTooLong) return undefined;
   if (coached.tuneUpId) return { coached, excused: 'comeback' };
-  const lengthS = comebackLengthS(share * coached.plannedDurationS, soFar);
+  const lengthS = comebackLengthS(Math.min(share * coached.plannedDurationS, mostS), soFar);
   const eased = easeWorkout(coached, 'easy');
   if (!lengthS) return { coached: eased, excused: 'comeback' };
   return {

@@ -1,13 +1,17 @@
-import { uniq } from 'es-toolkit';
+import { range, uniq } from 'es-toolkit';
 import { addDays, daysBetween } from '../calendar/index.js';
 import { ENDURANCE_SPORTS, sportsOfSession } from '../model/index.js';
 import { hasLongTaper } from '../plan/index.js';
+import { climbsOf, mostS, shareMakingUp } from './longSessionsBack.js';
+import { sessionsBetween } from './tally.js';
 import { absenceOf, blocksSport, timeOffCovers } from './timeOff.js';
 
 export const LONG_ABSENCE_DAYS = 7;
 const MEDIUM_ABSENCE_DAYS = 4;
+// By then every long session is back.
+const CLIMB_WEEKS = 10;
 
-/** Shares of the planned time: by calendar week after a long absence, else by day of training. */
+/** Shares of the planned time: for each seven days after a long absence, else by training day. */
 const RAMPS = [
   { name: 'weeks', fromDays: LONG_ABSENCE_DAYS, withinDays: 14, shares: [0.5, 0.75] },
   {
@@ -22,7 +26,7 @@ const RAMPS = [
 
 export const comebackRamp = days => RAMPS.find(ramp => days >= ramp.fromDays);
 
-/** The last day that an absence can still touch; null while it is open-ended. */
+/** The last day of an absence's ramp; null while it is open-ended. */
 export const comebackEnd = ({ endDate, days }) =>
   endDate && addDays(endDate, comebackRamp(days).withinDays);
 
@@ -40,31 +44,58 @@ export const absencesOf = ({ timeOff, earlierRaces }) => [
   ...earlierRaces.map(afterRace),
 ];
 
-function rampSteps(absence, slots) {
-  const ramp = comebackRamp(absence.days);
-  const isLong = ramp.name === 'weeks';
-  const mustRecover = ['illness', 'injury', 'race'].includes(absence.reason);
-  const touched = slots.filter(({ prescribed }) =>
-    sportsOfSession(prescribed).some(sport => blocksSport(absence, sport)),
-  );
-  const lostTraining = touched.some(slot => timeOffCovers(absence, slot.date));
-  if (!isLong && !mustRecover && !lostTraining) return [];
+const daysBack = ({ endDate }, slots, first, last) =>
+  sessionsBetween(slots, addDays(endDate, first), addDays(endDate, last));
 
-  const lastDate = comebackEnd(absence);
-  const coming = touched.filter(slot => slot.date > absence.endDate && slot.date <= lastDate);
-  const trainingDates = uniq(coming.map(slot => slot.date));
-  return coming.flatMap(({ prescribed, date }) => {
-    const daysBack = daysBetween(absence.endDate, date);
-    const step = isLong ? Math.floor((daysBack - 1) / 7) : trainingDates.indexOf(date);
-    // One easy day for each day unwell, even once the sessions are back at their full length.
-    const share = ramp.shares[step] ?? (mustRecover && daysBack <= absence.days ? 1 : undefined);
-    return share ? [{ id: prescribed.id, share }] : [];
+function stepsByWeek(absence, { shares }, touched) {
+  const weeks = range(CLIMB_WEEKS).map(week =>
+    daysBack(absence, touched, 7 * week + 1, 7 * week + 7),
+  );
+  // An absence before the plan began is in the hours that the plan starts from.
+  const isWithinPlan = absence.endDate >= touched[0].date;
+  const climbs = isWithinPlan ? climbsOf(absence, touched, weeks[0], shares[0]) : [];
+  return weeks.flatMap((slots, week) => {
+    const share = shares[week] ? shareMakingUp(climbs, week, slots, shares[week]) : Infinity;
+    return slots.map(slot => ({ id: slot.prescribed.id, share, mostS: mostS(climbs, week, slot) }));
   });
 }
 
-/** For each session that follows an absence and so turns easy, the share of it that remains. */
-export function comebackShares(absences, slots) {
+function stepsByDay(absence, { shares, withinDays }, touched) {
+  const mustRecover = ['illness', 'injury', 'race'].includes(absence.reason);
+  if (!mustRecover && !touched.some(slot => timeOffCovers(absence, slot.date))) return [];
+
+  const coming = daysBack(absence, touched, 1, withinDays);
+  const trainingDates = uniq(coming.map(slot => slot.date));
+  return coming.flatMap(({ prescribed, date }) => {
+    // One easy day for each day unwell, even once the sessions are back at their full length.
+    const staysEasy = mustRecover && daysBetween(absence.endDate, date) <= absence.days;
+    const share = shares[trainingDates.indexOf(date)] ?? (staysEasy ? 1 : undefined);
+    return share ? [{ id: prescribed.id, share, mostS: Infinity }] : [];
+  });
+}
+
+function rampSteps(absence, slots) {
+  const ramp = comebackRamp(absence.days);
+  const touched = slots.filter(({ prescribed }) =>
+    sportsOfSession(prescribed).some(sport => blocksSport(absence, sport)),
+  );
+  if (!touched.length) return [];
+  return (ramp.name === 'weeks' ? stepsByWeek : stepsByDay)(absence, ramp, touched);
+}
+
+/**
+ * For each session that follows an absence: the most that remains of it, as a `share` and as
+ * `mostS`. Either is Infinity where it sets no limit. Of two comebacks, the gentler wins.
+ */
+export function comebackLimits(absences, slots) {
   const steps = absences.filter(each => each.endDate).flatMap(each => rampSteps(each, slots));
-  // Where two comebacks overlap, the gentler is set last and wins.
-  return new Map(steps.sort((a, b) => b.share - a.share).map(step => [step.id, step.share]));
+  const limits = new Map();
+  for (const step of steps) {
+    const other = limits.get(step.id) ?? step;
+    limits.set(step.id, {
+      share: Math.min(step.share, other.share),
+      mostS: Math.min(step.mostS, other.mostS),
+    });
+  }
+  return limits;
 }

@@ -2,7 +2,7 @@ import { groupBy, isEqual, memoize, sumBy } from 'es-toolkit';
 import { addDays, datesBetween, mondayOf } from '../calendar/index.js';
 import { sportsOfPlan } from '../model/index.js';
 import { planWeeks } from '../plan/index.js';
-import { absencesOf, comebackShares } from './comeback.js';
+import { absencesOf, comebackLimits } from './comeback.js';
 import { liveWeek } from './liveWeek.js';
 import { NO_PROGRESS } from './progression.js';
 import { runLimits } from './runLimits.js';
@@ -14,7 +14,7 @@ const NONE = [];
 const livedWeeksOf = memoize(_prescription => new Map(), { cache: new WeakMap() });
 
 /** All that `liveWeek` reads. A tap changes it for one week, and seldom for those that follow. */
-function inputsOf({ plan, timeOff, swimTests, today, shares, slotCount }, week, carried) {
+function inputsOf({ plan, timeOff, swimTests, today, comebacks, slotCount }, week, carried) {
   const inputs = [
     carried,
     plan,
@@ -27,7 +27,7 @@ function inputsOf({ plan, timeOff, swimTests, today, shares, slotCount }, week, 
   for (const { date, slots, activities } of week.days) {
     inputs.push(date < today, ...activities);
     for (const { prescribed, mark } of slots)
-      inputs.push(prescribed, mark, shares.get(prescribed.id));
+      inputs.push(prescribed, mark, comebacks.get(prescribed.id));
   }
   return inputs;
 }
@@ -71,7 +71,7 @@ export function followPeriod(facts, period, slots) {
     today,
     mostRunS,
     slotCount: slots.length,
-    shares: comebackShares(absences, slots),
+    comebacks: comebackLimits(absences, slots),
     fullStops: absences.filter(each => sportsOfPlan(plan).every(sport => blocksSport(each, sport))),
   };
 
