@@ -8,7 +8,9 @@ export const MAX_SESSIONS_PER_DAY = 2;
 export const HARD_GAP_DAYS = 2;
 export const MAX_WEEKLY_GROWTH = 1.1;
 export const RECOVERY_WEEK_SHARE = 0.7;
+export const VOLUME_TOLERANCE = 0.05;
 export const RUN_LOOKBACK_DAYS = 30;
+export const QUIET_DAYS_AROUND_TUNE_UP = 3;
 
 /** A loading week has at least this much time for each of its sessions. */
 export const WORTHWHILE_SESSION_S = 25 * MINUTE_S;

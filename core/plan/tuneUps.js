@@ -14,7 +14,7 @@ import { sessionMaker } from './records.js';
 import { phaseStartDays } from './season/phases.js';
 
 const FEWEST_DAYS_APART = 7;
-const MOST_OF_ITS_WEEK = 0.7;
+const MOST_OF_ITS_WEEK = 0.8;
 const TITLES = { swim: 'tuneUpSwim', bike: 'tuneUpBike', run: 'tuneUpRun' };
 
 /** The races short enough for a plan. The shortest of a sport also serves as its own trial. */

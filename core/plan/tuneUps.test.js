@@ -1,4 +1,4 @@
-import { attempt, without } from 'es-toolkit';
+import { attempt } from 'es-toolkit';
 import fc from 'fast-check';
 import { A_MONDAY, anyShare, forAll, plainAthlete, planFor } from '../../test/support/goals.js';
 import {
@@ -6,16 +6,33 @@ import {
   runJumps,
   scheduleBreaches,
   trainingWeeks,
-  volumeBreaches,
 } from '../../test/support/planRules.js';
-import { addDays, daysBetween } from '../calendar/index.js';
+import { addDays, daysBetween, mondayOf } from '../calendar/index.js';
 import { Refusal } from '../model/index.js';
 import { generatePlan, reschedulePlan, tuneUpChoices } from './index.js';
 
 const half = planFor({ type: 'half', weeks: 20, weeklyHours: 8, sessionsPerWeek: 8 });
 const sundayOf = week => addDays(A_MONDAY, week * 7 - 1);
 const olympic = { id: 'olympic', type: 'olympic', date: sundayOf(14) };
+const weeklyMinutes = result => trainingWeeks(result).map(minutesOf);
 const withTuneUps = (result, ...tuneUps) => reschedulePlan(result, { tuneUps }, A_MONDAY);
+
+/**
+ * The 10% is against the last week that was neither for recovery nor eased for a tune-up: one with
+ * the race, or with any of the three days before it. The 70% is against the week before.
+ */
+function steepWeeks(result) {
+  const [{ date }] = result.plan.tuneUps;
+  const firstMonday = mondayOf(addDays(result.plan.startDate, 6));
+  const eased = [addDays(date, -3), date].map(day => Math.floor(daysBetween(firstMonday, day) / 7));
+  let lastLoading = Infinity;
+  return weeklyMinutes(result).filter((minutes, index, all) => {
+    if (index % 4 === 3) return minutes > 0.7 * all[index - 1] + 5;
+    const isSteep = minutes * 10 > lastLoading * 11;
+    if (!eased.includes(index)) lastLoading = minutes;
+    return isSteep;
+  });
+}
 
 test('a tune-up is a hard session at race pace, with easy days on both sides', () => {
   const { sessions } = withTuneUps(half, olympic);
@@ -30,6 +47,28 @@ test('a tune-up is a hard session at race pace, with easy days on both sides', (
     expect(session.intensity).toBe('easy');
     expect(minutesOf([session])).toBeLessThanOrEqual(60);
   }
+});
+
+test.each([10, 13, 14])('a tune-up lightens week %i and no other', week => {
+  const added = withTuneUps(half, { ...olympic, date: sundayOf(week) });
+  const [had, has] = [half, added].map(weeklyMinutes);
+  expect(has[week - 1]).toBeLessThanOrEqual(0.8 * had[week - 1] + 5);
+  expect(has).toEqual(had.with(week - 1, has[week - 1]));
+});
+
+test('no run is stretched to fill the week of a tune-up', () => {
+  const plan = planFor({ type: 'run', raceDistanceM: 21097, weeklyHours: 5, sessionsPerWeek: 3 });
+  const race = { id: 'a', type: 'run', raceDistanceM: 5000, date: addDays(sundayOf(10), -3) };
+  const week = trainingWeeks(withTuneUps(plan, race))[9];
+  expect(Math.max(...week.map(run => minutesOf([run])))).toBeLessThanOrEqual(45);
+});
+
+test('a test that is due waits until a week after a tune-up', () => {
+  const daysToTests = ({ sessions }) =>
+    sessions
+      .filter(session => session.test && session.sport === 'run' && session.date > olympic.date)
+      .map(({ date }) => daysBetween(olympic.date, date));
+  expect([half, withTuneUps(half, olympic)].map(daysToTests)).toEqual([[4], [11]]);
 });
 
 test('no swim doubles to make up for the long sessions that a tune-up displaces', () => {
@@ -87,9 +126,7 @@ test('any tune-up is either refused or keeps every rule', () =>
     );
     fc.pre(!(error instanceof Refusal));
     expect(error).toBeNull();
-    const week = trainingWeeks(result).findIndex(each => each.some(({ tuneUpId }) => tuneUpId)) + 1;
-    const volume = without(volumeBreaches(result), `under70Percent: week ${week}`);
-    expect([...scheduleBreaches(result), ...runJumps(result), ...volume]).toEqual([]);
+    expect([...scheduleBreaches(result), ...runJumps(result), ...steepWeeks(result)]).toEqual([]);
   }));
 
 test('a recovery week is not filled with long sessions around a tune-up', () => {

@@ -69,11 +69,12 @@ export const RULES = {
     let levelS = Infinity;
     return planWeeks(plan).find(({ monday, kind }) => {
       if (confirmedWeeks.has(monday)) levelS = Infinity;
-      if (kind !== 'loading' || confirmedWeeks.has(monday)) return false;
+      if (!['loading', 'tuneUp'].includes(kind) || confirmedWeeks.has(monday)) return false;
       const own = byWeek[monday] ?? [];
       const raceS = askedS(own.filter(s => s.tuneUpId));
       const dueS = totalS(own.filter(s => !s.excused));
       const isTooBig = monday >= mondayOf(today) && dueS > Math.max(grown(levelS), raceS);
+      if (kind === 'tuneUp') return isTooBig;
       // A session done a day early, in the week before, doesn't make its own week a light one. It
       // is rounded anew where it lands.
       const movedOut = difference(byPrescribedWeek[monday] ?? [], own);

@@ -1,13 +1,12 @@
 import { isUndefined, omitBy, range } from 'es-toolkit';
 import { addDays, mondayOf } from '../../calendar/index.js';
 import { refuseIfBlocked, refuseIfMalformed } from '../goal/problems.js';
-import { SESSIONS_PER_WEEK } from '../limits.js';
+import { QUIET_DAYS_AROUND_TUNE_UP, SESSIONS_PER_WEEK } from '../limits.js';
 import { notice, readinessNotice } from '../planNotices.js';
 import { inCalendarOrder } from '../records.js';
 import { phasesOf } from '../season/phases.js';
 import { planSeason } from '../season/planSeason.js';
 import { refuseUnreadyTuneUps } from '../tuneUps.js';
-import { QUIET_DAYS_AROUND_TUNE_UP } from '../week/days.js';
 import { changeNotices, fallsShort, isWholeWeek } from './changeNotices.js';
 import { changeProblems, tuneUpsOnlyIn } from './changeProblems.js';
 import { nextRevision, sortOutSessions } from './keptSessions.js';

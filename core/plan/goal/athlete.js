@@ -3,7 +3,7 @@ import { dayNumber, HOUR_S, MINUTE_S } from '../../calendar/index.js';
 import { isTriathlon, sportsOfPlan } from '../../model/vocabulary.js';
 import { floorToStepS, MAX_SESSION_S, MIN_SESSION_S, SAFE_SWIM_M } from '../../workouts/limits.js';
 import { levelInSport } from '../../zones/thresholds.js';
-import { WORTHWHILE_SESSION_S } from '../limits.js';
+import { QUIET_DAYS_AROUND_TUNE_UP, WORTHWHILE_SESSION_S } from '../limits.js';
 import { demandsOf, swimSessionS } from './demands.js';
 import { longSessionOf } from './longSessions.js';
 
@@ -103,3 +103,7 @@ export const isWithinFirst = (weeks, week) => weeks > 0 && week.age <= weeks;
 
 /** In a gentle week nothing reaches threshold. */
 export const isGentle = (athlete, week) => isWithinFirst(athlete.gentleWeeks, week);
+
+/** Whether a week has any of the quiet days around a tune-up race. */
+export const hasQuietDays = ({ tuneUpDays }, { monday }) =>
+  tuneUpDays.some(day => Math.abs(day - (monday + 3)) <= 3 + QUIET_DAYS_AROUND_TUNE_UP);

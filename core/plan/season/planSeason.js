@@ -7,6 +7,7 @@ import { weeklyRhythm } from '../rhythm/placement.js';
 import { tuneUpSessions } from '../tuneUps.js';
 import { planWeek } from '../week/planWeek.js';
 import { comfortablePeakS } from '../week/wishes.js';
+import { addWeek, newHistory } from './history.js';
 import { Logbook } from './logbook.js';
 import { Repertoire } from './repertoire.js';
 import { byWeek, totalS } from './totals.js';
@@ -39,21 +40,15 @@ export function planSeason(plan, fromDate, { kept = [], volumeOf = growingVolume
   const standingIn = byWeek(sinceStart);
 
   const fullS = comfortablePeakS(athlete, season.rhythmOf(plan.sessionsPerWeek), days);
-  const history = { peakS: Math.max(athlete.startS, fullS), lastLoadingS: 0, biggestS: 0 };
+  const history = newHistory(Math.max(athlete.startS, fullS));
   const reports = [];
   for (const week of seasonWeeks(plan)) {
     const inWeek = standingIn(week.monday);
-    let weekS = totalS(inWeek);
-    if (week.monday + 7 > season.fromDay) {
-      const report = planWeek(season, week, volumeOf(athlete, week, history), inWeek);
-      reports.push(report);
-      if (stopsAt?.(report)) break;
-      weekS += totalS(report.sessions);
-    }
-    if (week.kind === 'loading' && week.age > 0) {
-      history.lastLoadingS = weekS;
-      history.biggestS = Math.max(history.biggestS, weekS);
-    }
+    const isPast = week.monday + 7 <= season.fromDay;
+    const report = isPast ? null : planWeek(season, week, volumeOf(athlete, week, history), inWeek);
+    if (report) reports.push(report);
+    if (report && stopsAt?.(report)) break;
+    addWeek(history, week, totalS(inWeek) + totalS(report?.sessions ?? []), report?.volume);
   }
   const sessions = tuneUps.concat(...reports.map(week => week.sessions));
   return { athlete, reports, sessions: tuneUps.length ? inCalendarOrder(sessions) : sessions };

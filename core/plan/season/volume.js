@@ -1,6 +1,12 @@
 import { range, sumBy } from 'es-toolkit';
 import { MINUTE_S } from '../../calendar/index.js';
-import { floorToStepS, MIN_SESSION_S, roundToStepS } from '../../workouts/limits.js';
+import {
+  DURATION_STEP_S,
+  floorToStepS,
+  MIN_SESSION_S,
+  roundToStepS,
+} from '../../workouts/limits.js';
+import { hasQuietDays } from '../goal/athlete.js';
 import { hasLongTaper } from '../goal/demands.js';
 import { MAX_WEEKLY_GROWTH, RECOVERY_WEEK_SHARE, WORTHWHILE_SESSION_S } from '../limits.js';
 
@@ -10,15 +16,40 @@ const TAPER_SHARES = { short: [0.55, 0.7], long: [0.42, 0.65, 0.8] };
 const LEAST_OF_TAPER = 0.7;
 const TAPER_SESSION_S = 20 * MINUTE_S;
 const EASED_WEEK_SHARE = 0.9;
+const TUNE_UP_WEEK_SHARE = 0.8;
 
 export const growthLimitS = lastLoadingS => floorToStepS(lastLoadingS * MAX_WEEKLY_GROWTH);
 export const recoveryWeekS = lastLoadingS => roundToStepS(lastLoadingS * RECOVERY_WEEK_SHARE);
 
-function loadingS({ startS }, week, { peakS, lastLoadingS }) {
-  if (!lastLoadingS) return startS;
-  if (week.easesOff && lastLoadingS >= peakS) return roundToStepS(lastLoadingS * EASED_WEEK_SHARE);
-  const evenRiseS = roundToStepS(Math.max(peakS - lastLoadingS, 0) / week.rises);
-  return Math.min(lastLoadingS + evenRiseS, growthLimitS(lastLoadingS));
+/** A loading week's place on the climb to the peak. */
+function climbS({ startS }, week, { peakS, levelS }) {
+  if (!levelS) return startS;
+  if (week.easesOff && levelS >= peakS) return roundToStepS(levelS * EASED_WEEK_SHARE);
+  const evenRiseS = roundToStepS(Math.max(peakS - levelS, 0) / week.rises);
+  return Math.min(levelS + evenRiseS, growthLimitS(levelS));
+}
+
+/**
+ * The climb goes on as `levelS` above a week that a tune-up keeps below it. Later weeks rejoin it
+ * as fast as the 10% allows.
+ */
+function climbingVolume(athlete, week, history) {
+  const levelS = climbS(athlete, week, history);
+  const wantedS = Math.min(levelS, growthLimitS(history.lastLoadingS || athlete.startS));
+  // No later loading week is measured against it, so nothing stretches to fill it.
+  if (week.kind === 'tuneUp') {
+    return { wantedS: roundToStepS(wantedS * TUNE_UP_WEEK_SHARE), leastS: 0, levelS };
+  }
+  const leastS = Math.min(wantedS, athlete.plan.sessionsPerWeek * WORTHWHILE_SESSION_S);
+  const isBelow = wantedS < levelS || hasQuietDays(athlete, week);
+  return isBelow ? { wantedS, leastS, levelS } : { wantedS, leastS };
+}
+
+/** It rounds up where that lets the week keep every session. */
+function recoveryS({ plan }, weekBeforeS) {
+  const allSessionsS = plan.sessionsPerWeek * MIN_SESSION_S;
+  const roundedUpS = floorToStepS(weekBeforeS * RECOVERY_WEEK_SHARE + DURATION_STEP_S);
+  return roundedUpS === allSessionsS ? roundedUpS : recoveryWeekS(weekBeforeS);
 }
 
 function taperS({ plan, raceDay, firstDay }, { monday }, biggestS) {
@@ -34,7 +65,7 @@ function taperS({ plan, raceDay, firstDay }, { monday }, biggestS) {
  * fewer sessions if they would average less than `leastMeanS`.
  */
 export function growingVolume(athlete, week, history) {
-  const { startS, firstDay, plan, tuneUpDays } = athlete;
+  const { startS, firstDay } = athlete;
   if (week.kind === 'taper') {
     const wantedS = taperS(athlete, week, history.biggestS || startS);
     return { wantedS, leastS: roundToStepS(wantedS * LEAST_OF_TAPER), leastMeanS: TAPER_SESSION_S };
@@ -43,16 +74,10 @@ export function growingVolume(athlete, week, history) {
     const shareS = roundToStepS((startS * (week.monday + 7 - firstDay)) / 7);
     return { wantedS: Math.max(shareS, MIN_SESSION_S), leastS: 0 };
   }
-  const hasTuneUp = tuneUpDays.some(day => day >= week.monday && day < week.monday + 7);
   if (week.kind === 'recovery') {
-    const wantedS = recoveryWeekS(history.lastLoadingS || startS);
+    const wantedS = recoveryS(athlete, history.weekBeforeS || startS);
     // No later week climbs from this one, so the days around a race need not fill it.
-    return { wantedS, leastS: hasTuneUp ? 0 : wantedS };
+    return { wantedS, leastS: hasQuietDays(athlete, week) ? 0 : wantedS };
   }
-  const wantedS = loadingS(athlete, week, history);
-  if (hasTuneUp) {
-    const easedS = roundToStepS(wantedS * EASED_WEEK_SHARE);
-    return { wantedS: easedS, leastS: roundToStepS(easedS * EASED_WEEK_SHARE), stretch: 'gradual' };
-  }
-  return { wantedS, leastS: Math.min(wantedS, plan.sessionsPerWeek * WORTHWHILE_SESSION_S) };
+  return climbingVolume(athlete, week, history);
 }

@@ -1,7 +1,8 @@
-import { clamp, range } from 'es-toolkit';
+import { clamp, inRange, range } from 'es-toolkit';
 import { dateOfDay, dayNumber, mondayOfDay } from '../../calendar/index.js';
 import { PHASES } from '../../model/vocabulary.js';
 import { hasLongTaper } from '../goal/demands.js';
+import { QUIET_DAYS_AROUND_TUNE_UP } from '../limits.js';
 import { isRecoveryNumber, phaseStartDays, weekNumber } from './phases.js';
 
 function kindOf(number, phase) {
@@ -10,12 +11,16 @@ function kindOf(number, phase) {
   return isRecoveryNumber(number) ? 'recovery' : 'loading';
 }
 
+/** Whether a week holds a tune-up race, or the quiet days before one. */
+const easesForTuneUp = ({ tuneUps }, { monday }) =>
+  tuneUps?.some(({ date }) => inRange(dayNumber(date) - monday, 7 + QUIET_DAYS_AROUND_TUNE_UP));
+
 /**
  * Every week from the plan's start to its race. `age` is the week's number since the athlete last
  * (re)started; `rises` counts the loading weeks from this one to the biggest; `progress` runs from
  * 0 to 1 over that climb, and `phaseProgress` over the week's phase. Between the biggest week and a
  * short taper, a week `easesOff`. The biggest week `leads`, as does every other loading week
- * counted from it.
+ * counted from it. A `tuneUp` week keeps a loading week's place in all this, but is none.
  */
 export function seasonWeeks(plan) {
   const starts = [...phaseStartDays(plan), dayNumber(plan.raceDate) + 1];
@@ -52,6 +57,7 @@ export function seasonWeeks(plan) {
     week.rises = Math.max(summit - climbed + 1, 1);
     week.easesOff = climbed > summit && !hasLongTaper(plan);
     week.leads = week.kind === 'taper' || (summit - climbed) % 2 === 0;
+    if (week.kind === 'loading' && easesForTuneUp(plan, week)) week.kind = 'tuneUp';
   }
   return weeks;
 }

@@ -2,10 +2,11 @@
 import { mapValues } from 'es-toolkit';
 import { dayNumber, MINUTE_S, weekdayOfDay } from '../../calendar/index.js';
 import { floorToStepS } from '../../workouts/limits.js';
+import { hasQuietDays } from '../goal/athlete.js';
+import { QUIET_DAYS_AROUND_TUNE_UP } from '../limits.js';
 import { newDay, sessionsWithin } from '../rhythm/availability.js';
 
 const RACE_WEEK_DAYS = 6;
-export const QUIET_DAYS_AROUND_TUNE_UP = 3;
 
 const minutes = caps => mapValues(caps, count => count * MINUTE_S);
 const OPENER_CAPS_S = minutes({ swim: 20, bike: 30, run: 20, strength: 15 });
@@ -45,9 +46,8 @@ function easeForRace(day, daysToGo, { athlete, days }) {
 }
 
 /** Whether a race, or a tune-up, is near enough to change any day of a week. */
-export const isNearRace = ({ raceDay, tuneUpDays }, { monday }) =>
-  raceDay - (monday + 6) <= EASED_DAYS ||
-  tuneUpDays.some(day => Math.abs(day - (monday + 3)) <= 3 + QUIET_DAYS_AROUND_TUNE_UP);
+export const isNearRace = (athlete, week) =>
+  athlete.raceDay - (week.monday + 6) <= EASED_DAYS || hasQuietDays(athlete, week);
 
 export function daysOfWeek(season, { monday }, standing) {
   const { athlete, fromDay } = season;

@@ -5,6 +5,8 @@ import { WORKOUTS } from '../../workouts/library/index.js';
 const DAYS_BETWEEN_TESTS = { recovery: 42, loading: 49 };
 // A late test is worth its fatigue only if there has been none before.
 const FEWEST_DAYS_TO_RACE = { first: 14, repeat: 25 };
+// Two best efforts within a week spoil each other.
+const FEWEST_DAYS_FROM_TUNE_UP = 7;
 // In a longer session a test is too much, but one in a recovery week is better than none at all.
 const LONGEST_TEST_SESSION_S = 2 * HOUR_S;
 
@@ -23,6 +25,7 @@ export function isTestDue({ athlete, logbook }, week, { sport, index, durationS 
     (durationS <= LONGEST_TEST_SESSION_S || (!lastDay && week.kind === 'recovery')) &&
     day - lastDay >= DAYS_BETWEEN_TESTS[week.kind] &&
     athlete.raceDay - day >= FEWEST_DAYS_TO_RACE[lastDay ? 'repeat' : 'first'] &&
+    athlete.tuneUpDays.every(raceDay => Math.abs(raceDay - day) >= FEWEST_DAYS_FROM_TUNE_UP) &&
     testWorkoutFor(athlete.plan, sport) !== undefined
   );
 }
