@@ -1,11 +1,11 @@
 // What a reschedule had to give up, for the athlete to see before confirming.
 import { maxBy } from 'es-toolkit';
 import { dayNumber, MINUTE_S, mondayOfDay } from '../../calendar/index.js';
+import { VOLUME_TOLERANCE } from '../limits.js';
 import { notice } from '../planNotices.js';
 import { byWeek, totalS } from '../season/totals.js';
 import { longestS } from '../summary.js';
 
-const VOLUME_TOLERANCE = 0.05;
 const NOTABLY_FEWER = 0.85;
 const RUNS_JUMP = { code: 'runsJump', sport: 'run', limit: 'growthS' };
 const RIDES_JUMP = { code: 'ridesJump', sport: 'bike', limit: 'longS' };

@@ -59,6 +59,30 @@ test('a triathlete chooses between rides that jump and lighter weeks', () => {
   expect(noticeOf(withCount(before, 5), 'ridesJump')).toBeUndefined();
 });
 
+test('swims and a run off the bike take their part before a sprint beginner’s ride grows', () => {
+  const before = planFor({ type: 'sprint', level: 'beginner', weeks: 12, weeklyHours: 4 });
+  const after = withCount(before, 3);
+  expect(weeklyMinutes(after)).toEqual(weeklyMinutes(before));
+  expect(trainingWeeks(after)[5].map(({ sport }) => sport)).toEqual(['swim', 'brick', 'run']);
+  expect(['swim', 'bike'].map(sport => longestS(after.sessions, sport) / 60)).toEqual([65, 135]);
+  expect(runJumps(after)).toEqual([]);
+});
+
+test('after a week that the caps shrank, a recovery week gives up the 5% that it may', () => {
+  const before = planFor({
+    type: 'ironman',
+    level: 'advanced',
+    weeks: 24,
+    weeklyHours: 19,
+    sessionsPerWeek: 10,
+  });
+  const [had, has] = [before, withCount(before, 4)].map(weeklyMinutes);
+  expect([had.slice(14, 16), has.slice(14, 16)]).toEqual([
+    [1150, 805],
+    [1080, 765],
+  ]);
+});
+
 test('when the caps cannot hold a week, the lowest count that can is named', () => {
   const before = planFor({
     type: 'swim',

@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
 import { dayNumber, MINUTE_S } from '../../calendar/index.js';
-import { WORTHWHILE_SESSION_S } from '../limits.js';
+import { floorToStepS } from '../../workouts/limits.js';
+import { VOLUME_TOLERANCE, WORTHWHILE_SESSION_S } from '../limits.js';
 import { byWeek, totalS } from '../season/totals.js';
 import { growthLimitS, recoveryWeekS } from '../season/volume.js';
 
@@ -9,13 +10,15 @@ const LONGEST_MEAN_MINUTES = { swim: 90, run: 120, other: 210 };
 
 /**
  * After a loading week that shrank, a recovery or taper week is at most 70% of that. Where only
- * the count of sessions shrank it, the promise to keep volume comes first, within reason.
+ * the count of sessions shrank it, the promise to keep volume comes first, within reason: the
+ * week then gives up only what that promise tolerates.
  */
-function lightWeekLimitS(plan, loadingS, lighter) {
+function lightWeekLimitS(plan, loadingS, hadS, lighter) {
   const meanS = (LONGEST_MEAN_MINUTES[plan.type] ?? LONGEST_MEAN_MINUTES.other) * MINUTE_S;
   const promisedS = plan.sessionsPerWeek * meanS;
   const onlyCountBinds = !lighter && loadingS > promisedS && !plan.dayMinutes?.some(Boolean);
-  return Math.max(recoveryWeekS(loadingS), onlyCountBinds ? promisedS : 0);
+  const keptS = onlyCountBinds ? Math.min(hadS, promisedS) : 0;
+  return Math.max(recoveryWeekS(loadingS), keptS - floorToStepS(keptS * VOLUME_TOLERANCE));
 }
 
 /** The function that gives the time that a week had, and how many of its sessions are replaced. */
@@ -40,7 +43,7 @@ export function sameVolume(weekBefore, today, lighter) {
     const limitS =
       kind === 'loading'
         ? growthLimitS(lastLoadingS)
-        : lightWeekLimitS(plan, lastLoadingS, lighter);
+        : lightWeekLimitS(plan, lastLoadingS, hadS, lighter);
     const weekS = lastLoadingS < loadingHadS ? Math.min(hadS, limitS) : hadS;
     if (kind === 'loading' && monday >= dayNumber(today)) loadingHadS = hadS;
     return {

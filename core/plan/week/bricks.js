@@ -2,6 +2,7 @@ import { MINUTE_S } from '../../calendar/index.js';
 import { MIN_SESSION_S } from '../../workouts/limits.js';
 import { allows } from '../rhythm/availability.js';
 import { newSlot, openSlot } from '../rhythm/slot.js';
+import { overflows } from './ceilings.js';
 import { isKeyLongTurn } from './turns.js';
 
 const SHORTEST_BRICK_DAY_S = 45 * MINUTE_S;
@@ -12,6 +13,9 @@ function isBrickWeek({ level }, { kind, phase, number, age }) {
   if (level === 'beginner') return phase === 'peak' || (phase !== 'base' && number % 2 === 1);
   return phase !== 'base' || number % 4 === 3;
 }
+
+/** Where fewer sessions must keep a week's time, a run off the bike spares the ride some of it. */
+const needsBrick = draft => draft.volume.stretch === 'all' && overflows(draft);
 
 /** Before a short triathlon, a brick at race pace is hard work. */
 export const racesOffTheBike = ({ raceZones }, { phase }) =>
@@ -32,9 +36,11 @@ const suitsBrick = day =>
   !day.slots.some(isRun);
 
 /** A run to follow one of the week's rides, if the week is to have a brick. */
-export function runOffTheBike(season, week, { slots, outlooks, openS, standing }) {
+export function runOffTheBike(season, week, draft) {
   const { athlete } = season;
-  if (athlete.sports.length === 1 || !isBrickWeek(athlete, week)) return null;
+  const { slots, outlooks, openS, standing } = draft;
+  if (athlete.sports.length === 1 || !(isBrickWeek(athlete, week) || needsBrick(draft)))
+    return null;
   if (outlooks.run.isLearning || standing.some(isRaceOrBrick)) return null;
   const rides = slots.filter(
     slot =>

@@ -1,30 +1,41 @@
 // The longest that each session may be. A week reaches for a higher ceiling only when it must.
+import { sumBy } from 'es-toolkit';
 import { MINUTE_S } from '../../calendar/index.js';
 import { floorToStepS } from '../../workouts/limits.js';
 import { inOrder, plusLeast, plusMost, plusWish } from '../rhythm/slot.js';
 
 const LONGEST_RUN_OFF_S = 60 * MINUTE_S;
+const BEGINNERS_RUN_OFF_S = 30 * MINUTE_S;
+const BEGINNERS_FULL_SWIM_S = 65 * MINUTE_S;
 const HARD_BRICK_RIDE_S = 65 * MINUTE_S;
 
 function comfortableS({ role, runOff, job }, outlook) {
   if (role === 'long') return outlook.longS;
-  return Math.min(
-    runOff && role === 'quality' ? HARD_BRICK_RIDE_S : job.comfortableS,
-    outlook.otherS,
-  );
+  const { level, otherS } = outlook;
+  if (role === 'runOff' && level === 'beginner') return Math.min(BEGINNERS_RUN_OFF_S, otherS);
+  return Math.min(runOff && role === 'quality' ? HARD_BRICK_RIDE_S : job.comfortableS, otherS);
+}
+
+/** Whether a week's time is more than its sessions hold in comfort, however long its days. */
+export const overflows = ({ slots, openS }) =>
+  sumBy(slots, slot => comfortableS(slot, slot.outlook)) < openS;
+
+function inThePoolS(slot, outlook) {
+  const usualS = comfortableS(slot, outlook);
+  if (slot.sport !== 'swim') return usualS;
+  const mostS = outlook.level === 'beginner' ? BEGINNERS_FULL_SWIM_S : Infinity;
+  return Math.max(usualS, Math.min(slot.job.comfortableS, outlook.growthS, mostS));
 }
 
 const onTheBikeS = (slot, outlook) =>
-  slot.sport === 'bike' ? Infinity : comfortableS(slot, outlook);
-const gradualS = ({ sport }, { growthS }) => (sport === 'bike' ? Infinity : growthS);
+  slot.sport === 'bike' ? Infinity : inThePoolS(slot, outlook);
 const safeS = ({ sport }, { growthS }) => (sport === 'run' ? growthS : Infinity);
 
 /** From the lowest up. Those that `ease` keep sessions short in the days around a race. */
 export const CEILINGS = {
   comfortable: { ownS: comfortableS, eases: true },
+  longerSwims: { ownS: inThePoolS, eases: true },
   longerRides: { ownS: onTheBikeS, eases: true },
-  freshGradual: { ownS: gradualS, eases: true },
-  gradual: { ownS: gradualS, eases: false },
   fresh: { ownS: safeS, eases: true },
   safe: { ownS: safeS, eases: false },
   runsJump: { ownS: () => Infinity, eases: false },

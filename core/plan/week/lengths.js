@@ -3,12 +3,11 @@ import { DURATION_STEP_S, roundToStepS } from '../../workouts/limits.js';
 import { plusDuration, plusLeast, plusWish } from '../rhythm/slot.js';
 import { applyCeiling, CEILINGS } from './ceilings.js';
 
-const { longerRides, freshGradual, gradual, fresh, safe, runsJump } = CEILINGS;
+const { longerSwims, longerRides, fresh, safe, runsJump } = CEILINGS;
 const STRETCHES = {
   none: [],
-  gradual: [longerRides, freshGradual, gradual],
-  safe: [longerRides, fresh, safe],
-  all: [longerRides, fresh, safe, runsJump],
+  safe: [longerSwims, longerRides, fresh, safe],
+  all: [longerSwims, longerRides, fresh, safe, runsJump],
 };
 const MOST_BORROWED_SHARE = 0.12;
 
