@@ -8,6 +8,7 @@ import { longestS } from './summary.js';
 const inPeak = ({ sessions, phases }) =>
   sessions.filter(({ date }) => date >= phases[2].startDate && date <= phases[2].endDate);
 const isHard = session => session.intensity === 'hard';
+const walks = ({ blocks }) => blocks.some(block => block.recovery?.label === 'walk');
 const hasRacePace = ({ blocks }) => blocks.some(block => block.racePace);
 
 test.each(range(5, 13))(
@@ -63,7 +64,36 @@ test('a beginner’s spare hours make no two-hour run before a 5 km', () => {
 test('a new runner’s first unbroken runs are the short ones', () => {
   const goal = { type: 'run', raceDistanceM: 5000, level: 'beginner', sessionsPerWeek: 3 };
   const weeks = trainingWeeks(planFor({ ...goal, weeklyHours: 0 }));
-  const walks = ({ blocks }) => blocks.some(block => block.recovery?.label === 'walk');
   const first = weeks.find(week => !week.every(walks));
   expect(first.map(walks)).toEqual(first.map(run => Boolean(run.long)));
+});
+
+test('with one run a week, a new runner runs it unbroken and easy before any hard running', () => {
+  const goal = { type: 'sprint', level: 'beginner', weeklyHours: 0.5, sessionsPerWeek: 3 };
+  const runs = planFor({ ...goal, weeks: 14 }).sessions.filter(({ sport }) => sport === 'run');
+  const unbroken = runs.filter(run => !walks(run));
+  expect(unbroken.slice(0, 2).map(run => run.intensity)).toEqual(['easy', 'easy']);
+});
+
+test('a beginner runs half an hour off the bike at most, whatever hours they have to spare', () => {
+  const { sessions } = planFor({ type: 'sprint', level: 'beginner', sessionsPerWeek: 3 });
+  const bricks = sessions.filter(({ sport }) => sport === 'brick');
+  expect(longestS(bricks, 'run')).toBe(30 * 60);
+});
+
+test('a beginner who never trains twice in a day does not start in race week', () => {
+  const { sessions } = planFor({
+    type: 'sprint',
+    level: 'beginner',
+    weeklyHours: 2.5,
+    sessionsPerWeek: 5,
+  });
+  expect(uniq(sessions.map(({ date }) => date))).toHaveLength(sessions.length);
+});
+
+test('a recovery week rounds up sooner than lose a session', () => {
+  const goal = { type: 'run', raceDistanceM: 5000, sessionsPerWeek: 4, sportDays: { run: [3, 5] } };
+  const weeks = trainingWeeks(planFor({ ...goal, dayMinutes: Array(7).fill(40) }));
+  expect(minutesOf(weeks[2])).toBe(80);
+  expect(weeks[3].map(run => minutesOf([run]))).toEqual([15, 15, 15, 15]);
 });

@@ -12,8 +12,10 @@ const isRaceWeek = ({ raceDay }, { monday }) => monday + 6 >= raceDay - 2;
 
 function raceWeekCount({ athlete, days: usual }, { days, rhythm }) {
   const open = openDayCount(days);
-  // A triathlete keeps more of their sessions, since two sports can share a day.
-  const shared = athlete.sports.length > 1 && open > 2 ? 1 : 0;
+  // A triathlete keeps more of their sessions, since two sports can share a day. But race week is
+  // no time for a beginner's first double.
+  const doubles = athlete.level !== 'beginner' || rhythm.length > openDayCount(usual);
+  const shared = athlete.sports.length > 1 && open > 2 && doubles ? 1 : 0;
   const inProportion = Math.ceil((rhythm.length * open) / openDayCount(usual)) + shared;
   return clamp(inProportion, open, rhythm.length);
 }

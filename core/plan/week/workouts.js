@@ -9,9 +9,9 @@ import { isTechniqueTurn } from './turns.js';
 
 const FALLBACK_KINDS = { hard: 'steady', steady: 'easy', long: 'easy', sharpener: 'opener' };
 
-/** A new runner's long run keeps its walk breaks until the short runs have done without. */
-const keepsWalking = (athlete, { sport, role }) =>
-  sport === 'run' && role === 'long' && athlete.disciplines.run.learningWeeks;
+/** A new runner's long run keeps its walk breaks until any short runs have done without. */
+const keepsWalking = (athlete, { sport, role, isAlone }) =>
+  sport === 'run' && role === 'long' && !isAlone && athlete.disciplines.run.learningWeeks;
 
 function kindOf(athlete, week, slot) {
   const { outlook, effort, role } = slot;
