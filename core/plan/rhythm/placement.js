@@ -51,7 +51,7 @@ const isKey = ({ slot }) => slot.isBig || (slot.tires && slot.isQuality);
 /** The least frown that the `next` seat can have once a seat takes a day. */
 function frownLeftFor(next, seat, day, days) {
   const frowns = [...next.frowns];
-  addFrowns(frowns, { ...next.pairs[seat.number], wishS: next.slot.wishS }, day);
+  addFrowns(frowns, next.pairs[seat.number], day);
   return frowns[bestDay(next.slot, frowns, days).index];
 }
 
