@@ -1,4 +1,7 @@
 import { wrap } from 'comlink';
+import { memoize } from 'es-toolkit';
+
+const LEFT_OPEN = 'databaseLeftOpen';
 
 // SQLite has a thread of its own, as on a phone.
 const sqlite = wrap(
@@ -15,15 +18,23 @@ const takeTurn = name =>
     });
   });
 
-async function open(name) {
+const open = memoize(async name => {
   const endTurn = await takeTurn(name);
   const { query, batch, close, destroy } = await sqlite.open(name);
+  localStorage.setItem(LEFT_OPEN, name);
+  function release() {
+    localStorage.removeItem(LEFT_OPEN);
+    open.cache.delete(name);
+    endTurn();
+  }
   return {
     query,
     batch,
-    close: () => close().finally(endTurn),
-    destroy: () => destroy().finally(endTurn),
+    close: () => close().finally(release),
+    destroy: () => destroy().finally(release),
   };
-}
+});
+
+if (localStorage.getItem(LEFT_OPEN)) open(localStorage.getItem(LEFT_OPEN));
 
 export const database = { open };

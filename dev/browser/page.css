@@ -64,3 +64,20 @@ body {
       0 24px 60px #00000040;
   }
 }
+
+/*
+ * A phone keeps the views of a screen that is out of sight, and doesn't draw them. Left alone, a
+ * browser restyles and paints every closed tab, and lays a covered screen out anew on its return.
+ */
+#phone [style*='z-index: -1'] {
+  translate: -20000px;
+}
+
+#phone [style*='z-index: -1'] > [aria-hidden] {
+  pointer-events: auto;
+}
+
+#phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}

@@ -1,0 +1,28 @@
+import { once } from 'es-toolkit';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../app/App.js';
+import { createRuntime } from '../../app/src/runtime.js';
+import { DevPanel } from '../panel/DevPanel.js';
+import { signInAs } from '../panel/signInAs.js';
+import { createStandIns } from '../standIns/index.js';
+import { browserServices } from './services.js';
+import './touchDrag.js';
+
+const services = {
+  ...browserServices,
+  ...(await createStandIns({ storage: browserServices.storage, apiUrl: `${location.origin}/api` })),
+};
+const runtime = createRuntime(services);
+createRoot(document.getElementById('phone')).render(<App runtime={runtime} />);
+
+const panel = document.getElementById('panel');
+const drawPanel = once(() => createRoot(panel).render(<DevPanel runtime={runtime} />));
+new ResizeObserver(() => panel.offsetWidth && drawPanel()).observe(panel);
+window.addEventListener(
+  'keydown',
+  ({ key }) => key === 'F2' && panel.classList.toggle('open'),
+  true,
+);
+
+// For the console, browser tests and benchmarks.
+window.tercet = { runtime, services, signInAs: login => signInAs(runtime, login) };
