@@ -3,6 +3,7 @@ import { Provider } from 'react-redux';
 import { AppProviders } from './src/components/AppProviders.js';
 import { ErrorBoundary } from './src/components/ErrorBoundary.js';
 import { StartFailure } from './src/components/StartFailure.js';
+import { Formats } from './src/components/Wording.js';
 import { RootNavigator } from './src/navigation/RootNavigator.js';
 import { selectUser } from './src/store/account/selectors.js';
 
@@ -29,7 +30,9 @@ export function App({ runtime }) {
       {store && (
         <Provider key={selectUser(store.getState())?.id} store={store}>
           <ErrorBoundary>
-            <RootNavigator />
+            <Formats>
+              <RootNavigator />
+            </Formats>
           </ErrorBoundary>
         </Provider>
       )}

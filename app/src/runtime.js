@@ -6,7 +6,7 @@ import { recallUser } from './store/account/rememberedUser.js';
 import { catchUp } from './store/catchUp.js';
 import { createStore } from './store/createStore.js';
 
-async function openAccount(account, shared) {
+async function openAccount(account, shared, onEarly) {
   const { user } = account;
   const lifetime = new AbortController();
   const { signal } = lifetime;
@@ -22,7 +22,7 @@ async function openAccount(account, shared) {
   const context = { ...shared, signal, backend, db, billing, queryClient: cache?.queryClient };
 
   return {
-    store: await createStore(account, context),
+    store: await createStore(account, context, onEarly),
     stop: () => lifetime.abort(),
     async close({ wipe }) {
       lifetime.abort();
@@ -41,23 +41,30 @@ export function createRuntime(services) {
   const shared = { ...services, i18n, switchAccount };
   let current;
   let starting;
+  let shown;
 
-  async function switchAccount(account, { wipe = false } = {}) {
+  function show(store) {
+    shown = store;
+    listeners.forEach(listener => listener());
+  }
+
+  async function switchAccount(account, { wipe = false, onEarly } = {}) {
     const previous = current;
     // The signed-out store stays usable until an account has really opened.
     if (!account.user) previous?.stop();
-    current = await openAccount(account, shared);
-    listeners.forEach(listener => listener());
+    current = await openAccount(account, shared, onEarly);
+    show(current.store);
     await previous?.close({ wipe });
   }
 
   /** Opens the remembered account once, or again after a failure. Resolves to the store. */
   async function start() {
-    starting ??= recallUser(services).then(user => switchAccount({ user }));
+    starting ??= recallUser(services).then(user => switchAccount({ user }, { onEarly: show }));
     try {
       await starting;
     } catch (error) {
       starting = undefined;
+      show(undefined);
       throw error;
     }
     return current.store;
@@ -67,7 +74,7 @@ export function createRuntime(services) {
     services,
     i18n,
     start,
-    getStore: () => current?.store,
+    getStore: () => shown,
     catchUp: async () => (await start()).dispatch(catchUp()),
     close: () => current.close({ wipe: false }),
     subscribe(listener) {

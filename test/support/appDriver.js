@@ -6,7 +6,7 @@ export const START = '2027-01-12T08:00';
 /** The few things that every browser test and benchmark does with the app. */
 export function appDriver(page, url) {
   const phone = page.locator('#phone');
-  const loaded = () => page.waitForFunction(() => window.tercet?.runtime.getStore());
+  const loaded = () => page.waitForFunction(() => window.tercet?.runtime.start().then(Boolean));
 
   const app = {
     phone,

@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { ServicesContext } from '../hooks/useServices.js';
 import { SystemTheme } from '../theme/index.js';
+import { Translations } from './Wording.js';
 
 export function AppProviders({ runtime, children }) {
   return (
@@ -10,7 +11,9 @@ export function AppProviders({ runtime, children }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={runtime.services}>
           <I18nextProvider i18n={runtime.i18n}>
-            <SystemTheme>{children}</SystemTheme>
+            <Translations>
+              <SystemTheme>{children}</SystemTheme>
+            </Translations>
           </I18nextProvider>
         </ServicesContext>
       </SafeAreaProvider>

@@ -4,6 +4,7 @@ import { failedWrite } from './failedWrite.js';
 import { imagesIn } from './images.js';
 import { migrate } from './migrations.js';
 import { outboxIn } from './outbox.js';
+import { recordsIn } from './records.js';
 
 export async function openAccountDatabase({ database, crashReports }, userId) {
   const file = await database.open(`tercet-${userId}`);
@@ -12,22 +13,7 @@ export async function openAccountDatabase({ database, crashReports }, userId) {
   const connection = { ...file, batch };
 
   return {
-    // One JSON text for the whole kind crosses the bridge far faster than ten thousand rows.
-    async readRecords(kind) {
-      const [{ bodies }] = await connection.query(
-        'SELECT group_concat(body) AS bodies FROM records WHERE kind = ?',
-        [kind],
-      );
-      return JSON.parse(`[${bodies ?? ''}]`);
-    },
-
-    async readRecord(kind, id) {
-      const [row] = await connection.query('SELECT body FROM records WHERE kind = ? AND id = ?', [
-        kind,
-        id,
-      ]);
-      return row && JSON.parse(row.body);
-    },
+    ...recordsIn(connection),
 
     async readLocalValues() {
       const rows = await connection.query('SELECT key, value FROM local_values');

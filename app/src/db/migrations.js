@@ -26,6 +26,16 @@ export const MIGRATIONS = [
      )`,
     'CREATE TABLE local_values (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
   ],
+  [
+    `ALTER TABLE records ADD COLUMN date TEXT AS (
+       CASE kind
+         WHEN 'session' THEN body ->> '$.date'
+         WHEN 'mark' THEN body ->> '$.session.date'
+         WHEN 'source' THEN body ->> '$.localDate'
+       END
+     )`,
+    'CREATE INDEX records_date ON records (kind, date) WHERE date IS NOT NULL',
+  ],
 ];
 
 export async function migrate(connection, migrations = MIGRATIONS) {

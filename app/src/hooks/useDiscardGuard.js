@@ -1,10 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../components/overlays/Dialogs.js';
+import { useTranslate } from './useTranslate.js';
 
 export function useDiscardQuestion() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const confirm = useConfirm();
   return () =>
     confirm({

@@ -1,11 +1,11 @@
 import { Refusal } from '@tercet/core';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices } from './useServices.js';
+import { useTranslate } from './useTranslate.js';
 
 /** Puts an error into words. One that nobody foresaw is also reported. */
 export function useErrorText() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { crashReports } = useServices();
   return useCallback(
     error => {

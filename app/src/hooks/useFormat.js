@@ -1,9 +1,5 @@
-import { useContext } from 'react';
-import { I18nContext } from 'react-i18next';
-import { useSelector } from 'react-redux';
-import { selectFormat } from '../store/device/selectors.js';
+import { createContext, useContext } from 'react';
 
-export function useFormat() {
-  const { i18n } = useContext(I18nContext);
-  return useSelector(state => selectFormat(state, i18n));
-}
+export const FormatContext = createContext(null);
+
+export const useFormat = () => useContext(FormatContext);

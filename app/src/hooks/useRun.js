@@ -1,15 +1,15 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useToast } from '../components/overlays/Toasts.js';
 import { useErrorText } from './useErrorText.js';
+import { useTranslate } from './useTranslate.js';
 
 /**
  * `run(thunk, message?)` dispatches and resolves to `{ok, result}`. A failure shows as a toast;
  * so does `message` on success, with Undo where the thunk resolved to `{undo}`.
  */
 export function useRun() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const dispatch = useDispatch();
   const toast = useToast();
   const errorText = useErrorText();

@@ -3,10 +3,10 @@ import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Route from 'lucide-react-native/icons/route';
 import Sun from 'lucide-react-native/icons/sun';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../components/account/Avatar.js';
 import { Text, Touchable } from '../components/ui/index.js';
+import { useTranslate } from '../hooks/useTranslate.js';
 import { PALETTES } from '../theme/index.js';
 import { usePreloadedTabs } from './usePreloadedTabs.js';
 
@@ -21,7 +21,7 @@ const ICONS = {
 };
 
 const Tab = memo(function Tab({ name, routeKey, isOpen, navigation }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const color = isOpen ? colors.text : colors.secondText;
   const Icon = ICONS[name];
 

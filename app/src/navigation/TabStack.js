@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { startTransition, useEffect, useState } from 'react';
 import { ROUTES } from './routes.js';
-import { ScreenStore } from './ScreenStore.js';
+import { ScreenFrame } from './ScreenFrame.js';
 
 export const SCREEN_OPTIONS = { headerShown: false };
 
@@ -12,7 +12,7 @@ const SCREENS = Object.entries(ROUTES).map(([name, component]) => (
   <Screens.Screen key={name} name={name} component={component} />
 ));
 
-const withOwnStore = props => <ScreenStore {...props} />;
+const framed = props => <ScreenFrame {...props} />;
 
 /** A tab that is loaded ahead is drawn in slices that give way to taps, or at once if it is opened. */
 function useIsDrawn() {
@@ -31,7 +31,7 @@ export function TabStack({ first }) {
     <Screens.Navigator
       initialRouteName={first}
       screenOptions={SCREEN_OPTIONS}
-      screenLayout={withOwnStore}
+      screenLayout={framed}
     >
       {SCREENS}
     </Screens.Navigator>

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectDisplayName } from '../../store/account/selectors.js';
 import { selectHour, selectToday } from '../../store/device/selectors.js';
 
@@ -11,7 +11,7 @@ function partOfDay(hour) {
 }
 
 export function Greeting() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const today = useSelector(selectToday);
   const hour = useSelector(selectHour);

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { weekdayOf } from '@tercet/core';
 import Flag from 'lucide-react-native/icons/flag';
 import Moon from 'lucide-react-native/icons/moon';
-import { useTranslation } from 'react-i18next';
 import { Button, CardHeader, HeroCard, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors } from '../../theme/index.js';
 
 export function kindOfOpenDay(plan, date) {
@@ -14,7 +14,7 @@ export function kindOfOpenDay(plan, date) {
 
 /** A day with no session: the rest day, a day that the week leaves free, or the race itself. */
 export function OpenDayHero({ plan, today }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const navigation = useNavigation();

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { daysBetween } from '@tercet/core';
 import Flag from 'lucide-react-native/icons/flag';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Group, Row } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectPhases } from '../../store/training/index.js';
 
 export function RaceCountdown({ plan, today }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const navigation = useNavigation();
   const phase = useSelector(selectPhases).find(({ endDate }) => today <= endDate);

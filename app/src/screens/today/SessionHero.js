@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { SessionActions } from '../../components/training/SessionActions.js';
 import {
@@ -16,6 +15,7 @@ import {
   Touchable,
 } from '../../components/ui/index.js';
 import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/workout/index.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectTuneUpName } from '../../store/training/index.js';
 import { PALETTES, useIsTextLarge } from '../../theme/index.js';
 
@@ -23,7 +23,7 @@ const colors = PALETTES.dark;
 const TONES = { easy: 'success', moderate: 'warning', hard: 'danger' };
 
 export const SessionHero = memo(function SessionHero({ session }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const isTextLarge = useIsTextLarge();
   const raceName = useSelector(state => selectTuneUpName(state, session));

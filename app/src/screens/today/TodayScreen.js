@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { StalledImportRow } from '../../components/connections/StalledImportRow.js';
 import { NoPlan } from '../../components/goal/NoPlan.js';
@@ -7,7 +6,9 @@ import { CoachCards } from '../../components/training/CoachCards.js';
 import { RaceSummaryCard } from '../../components/training/RaceSummaryCard.js';
 import { BelowFold, PageGlow, Screen } from '../../components/ui/index.js';
 import { ThresholdOffer } from '../../components/zones/ThresholdOffer.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
+import { selectHasAllRecords } from '../../store/records/selectors.js';
 import {
   selectFollowedPlan,
   selectLastPlan,
@@ -26,13 +27,31 @@ import { WeekCard } from './WeekCard.js';
 function DaySessions({ plan, today }) {
   const sessions = useSelector(state => selectSessionsOn(state, today));
   const timeOff = useSelector(state => selectTimeOffOn(state, today));
-  if (sessions.length > 0)
-    return sessions.map(each => <SessionHero key={each.id} session={each} />);
+  if (sessions.length > 0) {
+    const [first, ...later] = sessions.map(each => <SessionHero key={each.id} session={each} />);
+    return (
+      <>
+        {first}
+        <BelowFold>{later}</BelowFold>
+      </>
+    );
+  }
   return !(timeOff && today < plan.raceDate) && <OpenDayHero plan={plan} today={today} />;
 }
 
+/** Taking one sets off work on the whole history, so they wait until that is read. */
+function Offers({ isBeforeRace }) {
+  if (!useSelector(selectHasAllRecords)) return null;
+  return (
+    <>
+      <ThresholdOffer />
+      {isBeforeRace && <ReminderOffer />}
+    </>
+  );
+}
+
 function PlannedDay({ plan }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const today = useSelector(selectToday);
   const isBeforeRace = today < plan.raceDate;
   return (
@@ -40,12 +59,11 @@ function PlannedDay({ plan }) {
       {isBeforeRace && <RaceCountdown plan={plan} today={today} />}
       {isBeforeRace && <CoachCards />}
       <DaySessions plan={plan} today={today} />
-      <UnplannedActivities date={today} title={t('today.recorded')} />
-      {isBeforeRace && <MissedYesterday today={today} />}
-      <WeekCard today={today} />
       <BelowFold>
-        <ThresholdOffer />
-        {isBeforeRace && <ReminderOffer />}
+        <UnplannedActivities date={today} title={t('today.recorded')} />
+        {isBeforeRace && <MissedYesterday today={today} />}
+        <WeekCard today={today} />
+        <Offers isBeforeRace={isBeforeRace} />
         {isBeforeRace && <Tomorrow plan={plan} today={today} />}
       </BelowFold>
     </>
@@ -53,7 +71,7 @@ function PlannedDay({ plan }) {
 }
 
 export function TodayScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const plan = useSelector(selectFollowedPlan);
   const lastPlan = useSelector(selectLastPlan);
   return (

@@ -1,15 +1,15 @@
 import { addDays } from '@tercet/core';
 import Flag from 'lucide-react-native/icons/flag';
 import Moon from 'lucide-react-native/icons/moon';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { SessionCard } from '../../components/training/SessionCard.js';
 import { Group, Row, Stack, Text } from '../../components/ui/index.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectSessionsOn } from '../../store/training/index.js';
 import { kindOfOpenDay } from './OpenDayHero.js';
 
 export function Tomorrow({ plan, today }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const date = addDays(today, 1);
   const sessions = useSelector(state => selectSessionsOn(state, date));
   const kind = kindOfOpenDay(plan, date);

@@ -1,14 +1,14 @@
 import { mondayOf } from '@tercet/core';
 import Moon from 'lucide-react-native/icons/moon';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Card, Figure, FigureRow, Ring, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectConsistency, selectWeek } from '../../store/training/index.js';
 import { useColors, useIsTextLarge } from '../../theme/index.js';
 
 export function WeekCard({ today }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const isTextLarge = useIsTextLarge();

@@ -8,12 +8,15 @@ export const LOADED_KINDS = RECORD_KINDS.filter(kind => kind !== 'sourceCurve');
 /** A change made here or, with `pulled`, on another phone. */
 export const changeWritten = createAction('records/changeWritten');
 export const changeQueued = createAction('records/changeQueued');
+/** `{put}`: stored records that the launch had left for later. */
+export const olderRecordsRead = createAction('records/olderRecordsRead');
+export const allRecordsRead = createAction('records/allRecordsRead');
 
 const NO_RECORDS = Object.fromEntries(LOADED_KINDS.map(kind => [kind, {}]));
 
 // Plain reducers: Immer would walk and freeze ten years of records on the first tap.
 export function recordsReducer(state = NO_RECORDS, action) {
-  if (!changeWritten.match(action)) return state;
+  if (!changeWritten.match(action) && !olderRecordsRead.match(action)) return state;
   const { put = {}, remove = {} } = action.payload;
   return LOADED_KINDS.filter(kind => put[kind]?.length || remove[kind]?.length).reduce(
     (records, kind) => ({
@@ -23,6 +26,9 @@ export function recordsReducer(state = NO_RECORDS, action) {
     state,
   );
 }
+
+export const hasAllRecordsReducer = (state = false, action) =>
+  state || allRecordsRead.match(action);
 
 export function localReducer(state = {}, action) {
   const values = changeWritten.match(action) && action.payload.local;
