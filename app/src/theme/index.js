@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { PALETTES } from './tokens.js';
@@ -33,8 +33,8 @@ export const useIsTextLarge = () => useContext(LargeTextContext);
 
 /** `const useStyles = themedStyles(colors => ({…}))` makes one StyleSheet for each palette. */
 export function themedStyles(describe) {
-  const sheetFor = memoize(colors => StyleSheet.create(describe(colors)));
+  const { light, dark } = mapValues(PALETTES, colors => StyleSheet.create(describe(colors)));
   return function useStyles() {
-    return sheetFor(useColors());
+    return useColors().isDark ? dark : light;
   };
 }

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact, uniq } from 'es-toolkit';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useIsTextLarge } from '../../theme/index.js';
 import { Row, SportTile, Stack, Text } from '../ui/index.js';
 import { activityTitle } from './activityTitle.js';
 
 /** Opens the activity, unless `onPress` says otherwise. */
 export const ActivityRow = memo(function ActivityRow({ activity, dateStyle, onPress }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { navigate } = useNavigation();
   const format = useFormat();
   const isTextLarge = useIsTextLarge();

@@ -1,9 +1,9 @@
 import { sessionDistanceM } from '@tercet/core';
 import { sumBy } from 'es-toolkit';
 import Scale from 'lucide-react-native/icons/scale';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { RADIUS, themedStyles, useColors } from '../../theme/index.js';
 import { Card, CardHeader, Figure, Meter, Pill, Stack, Text } from '../ui/index.js';
 
@@ -11,7 +11,7 @@ const ON_TARGET = 0.2;
 
 /** A bar for what was done, with a mark where the plan was. */
 function Measure({ label, planned, actual, figureOf, color }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const most = Math.max(1.15 * planned, actual);
   return (
@@ -30,7 +30,7 @@ function Measure({ label, planned, actual, figureOf, color }) {
 }
 
 export function ComparisonCard({ session, children }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const color = useColors().sport[session.sport];
   const total = field => sumBy(session.activities, activity => activity[field]);

@@ -1,9 +1,9 @@
 import { canMatch } from '@tercet/core';
 import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectActivitiesBetween } from '../../store/activities/index.js';
 import { linkActivity, selectSessionOfActivity } from '../../store/training/index.js';
 import { Button, Group, Sheet } from '../ui/index.js';
@@ -17,7 +17,7 @@ const selectUnmatchedOn = (state, date) =>
   );
 
 function LinkOffer({ session }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const run = useRun();
   const [choosing, setChoosing] = useState(false);
   const unmatched = useSelector(state => selectUnmatchedOn(state, session.date), shallowEqual);
@@ -51,7 +51,7 @@ function LinkOffer({ session }) {
 
 /** What was done beside what was planned, with the ways to correct the match. */
 export function PlannedVsActual({ session }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <>
       {session.activities.length > 0 && (

@@ -1,13 +1,13 @@
 import { isDoubtfulMatch } from '@tercet/core';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { useTranslation } from 'react-i18next';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { unlinkActivity } from '../../store/training/index.js';
 import { Button, Notice } from '../ui/index.js';
 
 /** Parts a session from one activity, or from all. It speaks up when the match looks wrong. */
 export function UnlinkOffer({ session, activity }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const run = useRun();
   const unlink = () => run(unlinkActivity(session.id, activity), t('activities.unlinked'));
   if (!isDoubtfulMatch(session, session.activities)) {

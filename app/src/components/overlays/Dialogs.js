@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { RADIUS, themedStyles } from '../../theme/index.js';
 import { Button } from '../ui/Button.js';
 import { Stack } from '../ui/Stack.js';
@@ -16,7 +16,7 @@ const ConfirmContext = createContext(null);
 export const useConfirm = () => useContext(ConfirmContext);
 
 function Dialog({ title, message, confirmLabel, cancelLabel, danger, choices, onAnswer }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   useModal(() => onAnswer(false));
   const answers = [

@@ -2,10 +2,10 @@ import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@g
 import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { Fragment, useContext, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../hooks/useServices.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { DarkTheme, faded, GUTTER, PALETTES, RADIUS, themedStyles } from '../../theme/index.js';
 import { IconButton } from '../ui/IconButton.js';
 import { Stack } from '../ui/Stack.js';
@@ -31,7 +31,7 @@ const Background = ({ style }) => <View style={[useStyles().background, style]} 
 const Handle = () => <View style={useStyles().handle} />;
 
 function Content({ title, label, onClose, children }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (

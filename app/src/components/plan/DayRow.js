@@ -1,9 +1,9 @@
 import { canMove } from '@tercet/core';
 import { compact, isEqual } from 'es-toolkit';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { faded, RADIUS, useColors, useIsTextLarge } from '../../theme/index.js';
 import { SessionCard } from '../training/SessionCard.js';
 import { verdictLook } from '../training/verdictLook.js';
@@ -24,7 +24,7 @@ export const DayRow = memo(function Day({
   isHovered,
   lifted,
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const isTextLarge = useIsTextLarge();
   const format = useFormat();

@@ -1,19 +1,30 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { RADIUS, themedStyles } from '../../theme/index.js';
 import { SessionCard } from '../training/SessionCard.js';
 import { verdictLook } from '../training/verdictLook.js';
 import { Pill } from '../ui/index.js';
 import { dragGesture } from './dragGesture.js';
 
+/** Lies over the card rather than around it, so that a change of week doesn't rebind the gestures. */
+const Grip = memo(function Grip({ drag, ...handlers }) {
+  return (
+    <GestureDetector gesture={dragGesture(drag, handlers)} touchAction="pan-y">
+      <View style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  );
+});
+
 /** `verdict` is that of the day under the card, while it is dragged. */
 export function DraggableSession({ session, drag, isDragged, verdict }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
-  const gesture = useMemo(() => dragGesture(session, drag), [session, drag]);
+  const lift = useLatestCallback(() => drag.lift(session));
+  const drop = useLatestCallback(y => drag.drop(session, y));
   const { offsetY } = drag;
   const position = useAnimatedStyle(() => ({
     transform: [
@@ -24,19 +35,19 @@ export function DraggableSession({ session, drag, isDragged, verdict }) {
   const look = isDragged && verdict && verdictLook(verdict, t);
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <Animated.View
-        testID={isDragged ? 'dragged' : undefined}
-        style={[position, isDragged && styles.lifted]}
-      >
-        <SessionCard session={session} isDragging={drag.isUnderWay} />
-        {look && (
-          <View style={styles.verdict}>
-            <Pill tone={look.tone} label={look.label} />
-          </View>
-        )}
-      </Animated.View>
-    </GestureDetector>
+    <Animated.View
+      testID={isDragged ? 'dragged' : undefined}
+      style={[position, isDragged && styles.lifted]}
+    >
+      <SessionCard session={session} isDragging={drag.isUnderWay}>
+        <Grip drag={drag} onLift={lift} onDrop={drop} />
+      </SessionCard>
+      {look && (
+        <View style={styles.verdict}>
+          <Pill tone={look.tone} label={look.label} />
+        </View>
+      )}
+    </Animated.View>
   );
 }
 

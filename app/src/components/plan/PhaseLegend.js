@@ -1,11 +1,11 @@
 import { PHASES } from '@tercet/core';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors } from '../../theme/index.js';
 import { Legend } from '../charts/Legend.js';
 
 export const PhaseLegend = memo(function Phases() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const items = PHASES.map(phase => ({ label: t(`phases.${phase}`), color: colors.phase[phase] }));
   return <Legend items={items} />;

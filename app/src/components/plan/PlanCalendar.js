@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectFollowedPlan, selectSeasonWeeks } from '../../store/training/index.js';
 import { GUTTER } from '../../theme/index.js';
@@ -17,9 +17,30 @@ import { SeasonCard } from './SeasonCard.js';
 import { WeekDays } from './WeekDays.js';
 import { useWeekDrag } from './useWeekDrag.js';
 
-export function PlanCalendar({ plan }) {
-  const { t } = useTranslation();
+function Actions({ isElsewhere, onChoose }) {
+  const t = useTranslate();
   const navigation = useNavigation();
+  return (
+    <>
+      {isElsewhere && (
+        <Button
+          small
+          variant="secondary"
+          label={t('training.week.current')}
+          onPress={() => onChoose(null)}
+        />
+      )}
+      <IconButton
+        icon={CalendarCog}
+        label={t('training.links.EditSchedule.title')}
+        onPress={() => navigation.navigate('EditSchedule')}
+      />
+    </>
+  );
+}
+
+export function PlanCalendar({ plan }) {
+  const t = useTranslate();
   const format = useFormat();
   const today = useSelector(selectToday);
   const isFollowed = useSelector(selectFollowedPlan) === plan;
@@ -33,24 +54,10 @@ export function PlanCalendar({ plan }) {
     done: format.hours(week.doneS).value,
     planned: format.hours(week.plannedS).text,
   });
-  const actions = (
-    <>
-      {isFollowed && week !== current && (
-        <Button
-          small
-          variant="secondary"
-          label={t('training.week.current')}
-          onPress={() => setChosenMonday(null)}
-        />
-      )}
-      {isFollowed && (
-        <IconButton
-          icon={CalendarCog}
-          label={t('training.links.EditSchedule.title')}
-          onPress={() => navigation.navigate('EditSchedule')}
-        />
-      )}
-    </>
+  const isElsewhere = week !== current;
+  const actions = useMemo(
+    () => isFollowed && <Actions isElsewhere={isElsewhere} onChoose={setChosenMonday} />,
+    [isFollowed, isElsewhere],
   );
 
   return (

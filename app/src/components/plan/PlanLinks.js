@@ -4,8 +4,8 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Flag from 'lucide-react-native/icons/flag';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { ExportCalendarRow } from '../exports/ExportCalendarRow.js';
 import { Group, Row } from '../ui/index.js';
 
@@ -17,7 +17,7 @@ const LINKS = {
 };
 
 export const PlanLinks = memo(function Links({ plan }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const schedule = { sessions: plan.sessionsPerWeek, day: useFormat().weekday(plan.restDay) };
   return (

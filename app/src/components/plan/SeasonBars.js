@@ -1,16 +1,13 @@
-import { clamp } from 'es-toolkit';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useWidth } from '../../hooks/useWidth.js';
 import { faded, useColors } from '../../theme/index.js';
+import { Scrubber } from '../charts/Scrubber.js';
 import { Stack } from '../ui/index.js';
 import { PhaseLegend } from './PhaseLegend.js';
 
 const BAR_HEIGHT = 48;
-const STEPS = { increment: 1, decrement: -1 };
-const STEP_ACTIONS = Object.keys(STEPS).map(name => ({ name }));
 
 const WeekBar = memo(function Bar({ phase, planned, done, isChosen }) {
   const colors = useColors();
@@ -27,45 +24,32 @@ const WeekBar = memo(function Bar({ phase, planned, done, isChosen }) {
 
 /** One control rather than a button a week: a year's bars are too thin to tap one by one. */
 export function SeasonBars({ weeks, week, position, onChange }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [width, onLayout] = useWidth();
-  const index = weeks.indexOf(week);
   const mostS = Math.max(1, ...weeks.map(each => each.plannedS));
-
-  const choose = wanted => onChange(weeks[clamp(wanted, 0, weeks.length - 1)].monday);
-  const chooseAt = ({ x }) => choose(Math.floor((x / width) * weeks.length));
-  const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-8, 8]).failOffsetY([-12, 12]).onUpdate(chooseAt),
-    Gesture.Tap().runOnJS(true).onStart(chooseAt),
-  );
 
   return (
     <Stack gap={10}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          accessibilityRole="adjustable"
-          aria-label={t('training.plan.season')}
-          aria-valuemin={0}
-          aria-valuemax={weeks.length - 1}
-          aria-valuenow={index}
-          aria-valuetext={position}
-          accessibilityActions={STEP_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => choose(index + STEPS[nativeEvent.actionName])}
-          onLayout={onLayout}
-          style={styles.bars}
-        >
-          {weeks.map(({ monday, phase, plannedS, doneS }) => (
-            <WeekBar
-              key={monday}
-              phase={phase}
-              planned={plannedS / mostS}
-              done={doneS / mostS}
-              isChosen={monday === week.monday}
-            />
-          ))}
-        </View>
-      </GestureDetector>
+      <Scrubber
+        label={t('training.plan.season')}
+        count={weeks.length}
+        selected={weeks.indexOf(week)}
+        valueText={position}
+        indexAt={x => Math.floor((x / width) * weeks.length)}
+        onSelect={index => onChange(weeks[index].monday)}
+        onLayout={onLayout}
+        style={styles.bars}
+      >
+        {weeks.map(({ monday, phase, plannedS, doneS }) => (
+          <WeekBar
+            key={monday}
+            phase={phase}
+            planned={plannedS / mostS}
+            done={doneS / mostS}
+            isChosen={monday === week.monday}
+          />
+        ))}
+      </Scrubber>
       <PhaseLegend />
     </Stack>
   );

@@ -1,13 +1,13 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors } from '../../theme/index.js';
 import { HeroCard, Pill, Stack, Text } from '../ui/index.js';
 import { SeasonBars } from './SeasonBars.js';
 
 /** The phase of the week in view, over the whole season's volume. */
 export const SeasonCard = memo(function SeasonCard({ plan, weeks, week, onChange }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const tint = useColors().phase[week.phase];
   const last = weeks.at(-1);

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { weekdayOf } from '@tercet/core';
 import Flag from 'lucide-react-native/icons/flag';
 import Moon from 'lucide-react-native/icons/moon';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { RADIUS, themedStyles, useColors } from '../../theme/index.js';
 import { CardHeader, HeroCard, Stack, Text } from '../ui/index.js';
 
 export function RaceDay({ plan, isFollowed }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const openRace = () => navigation.navigate('Race');
   return (
@@ -20,7 +20,7 @@ export function RaceDay({ plan, isFollowed }) {
 }
 
 export function FreeDay({ plan, date }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const colors = useColors();
   const isRestDay = weekdayOf(date) === plan.restDay;

@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectToday } from '../../store/device/selectors.js';
-import { selectMoveJudge } from '../../store/training/index.js';
 import { DayRow } from './DayRow.js';
 import { WeekStrip } from './WeekStrip.js';
 
@@ -24,9 +23,8 @@ const daysOf = (plan, { monday, sessions }, today) =>
 
 export function WeekDays({ plan, isFollowed, week, drag, dragged, hovered }) {
   const today = useSelector(selectToday);
-  const judge = useSelector(state => dragged && selectMoveJudge(state, dragged));
   const days = useMemo(() => daysOf(plan, week, today), [plan, week, today]);
-  const verdictOn = date => (judge && date && date !== dragged.date ? judge(date) : null);
+  const verdictOn = date => (dragged && date && date !== dragged.date ? dragged.judge(date) : null);
 
   return (
     <>

@@ -5,20 +5,16 @@ const HOLD_MS = 220;
 const MOUSE_SLOP = 6;
 
 /** A finger holds the card first, so that a swipe still scrolls the week. A mouse just drags. */
-export function dragGesture(session, { pressedAt, pointerY, scrollY, lift, drop }) {
-  const liftSession = () => lift(session);
-  const dropSession = y => drop(session, y);
+export function dragGesture({ pressedAt, pointerY, scrollY }, { onLift, onDrop }) {
   const pan = () =>
     Gesture.Pan()
       .onBegin(({ absoluteY }) => {
         pressedAt.set({ y: absoluteY, scrollY: scrollY.get() });
         pointerY.set(absoluteY);
       })
-      .onStart(() => scheduleOnRN(liftSession))
+      .onStart(() => scheduleOnRN(onLift))
       .onUpdate(({ absoluteY }) => pointerY.set(absoluteY))
-      .onEnd(({ absoluteY }, wasReleased) =>
-        scheduleOnRN(dropSession, wasReleased ? absoluteY : null),
-      );
+      .onEnd(({ absoluteY }, wasReleased) => scheduleOnRN(onDrop, wasReleased ? absoluteY : null));
 
   const byMouse = pan()
     .minDistance(MOUSE_SLOP)

@@ -1,4 +1,4 @@
-import { delay, sortBy } from 'es-toolkit';
+import { delay, memoize, sortBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import {
   useAnimatedReaction,
@@ -10,7 +10,9 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useStore } from 'react-redux';
 import { useServices } from '../../hooks/useServices.js';
+import { selectMoveJudge } from '../../store/training/index.js';
 import { useMove } from '../training/useMove.js';
 import { useEdgeScroll } from './useEdgeScroll.js';
 
@@ -32,6 +34,7 @@ function dateAt(frames, y) {
  */
 export function useWeekDrag() {
   const { haptics } = useServices();
+  const store = useStore();
   const move = useMove();
   const animated = !useReducedMotion();
   const scroller = useAnimatedRef();
@@ -82,7 +85,7 @@ export function useWeekDrag() {
       lift(session) {
         haptics.select();
         lifted = session;
-        setDragged(session);
+        setDragged({ ...session, judge: memoize(selectMoveJudge(store.getState(), session)) });
         setHovered(null);
         measuring = measure();
       },
@@ -94,7 +97,7 @@ export function useWeekDrag() {
           pointerY.set(withTiming(pressedAt.get().y - scrolled.get(), { duration: RETURN_MS }));
           await delay(RETURN_MS);
         }
-        if (lifted === session) setDragged((lifted = null));
+        if (lifted?.id === session.id) setDragged((lifted = null));
       },
     };
   }, [
@@ -109,6 +112,7 @@ export function useWeekDrag() {
     scrollY,
     scrolled,
     scroller,
+    store,
   ]);
 
   return { scroller, drag, dragged, hovered };

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { MIN_SESSION_S, canMove } from '@tercet/core';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import {
   markDone,
@@ -36,7 +36,7 @@ function lesserActions(session, today, raceDate) {
 
 /** All that the athlete can do with a session as it stands. */
 export function SessionActions({ session }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const run = useRun();
   const move = useMove();

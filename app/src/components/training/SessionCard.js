@@ -2,23 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { RADIUS, themedStyles, useColors, useIsTextLarge } from '../../theme/index.js';
-import { Pill, Stack, Text, Touchable } from '../ui/index.js';
+import { Icon, Pill, Stack, Text, Touchable } from '../ui/index.js';
 
 function Outcome({ status, label }) {
   const colors = useColors();
-  if (status === 'planned') return <ChevronRight aria-hidden size={18} color={colors.secondText} />;
+  if (status === 'planned') return <Icon of={ChevronRight} size={18} color={colors.secondText} />;
   if (status === 'done')
-    return <Check aria-hidden size={20} strokeWidth={3} color={colors.successText} />;
+    return <Icon of={Check} size={20} strokeWidth={3} color={colors.successText} />;
   return <Pill label={label} tone={status === 'missed' ? 'danger' : 'second'} />;
 }
 
 /** Opens the session, unless `isDragging()`: a mouse that lets go of a card also clicks it. */
-export const SessionCard = memo(function Card({ session, isDragging }) {
-  const { t } = useTranslation();
+export const SessionCard = memo(function Card({ session, isDragging, children }) {
+  const t = useTranslate();
   const navigation = useNavigation();
   const format = useFormat();
   const colors = useColors();
@@ -61,6 +61,7 @@ export const SessionCard = memo(function Card({ session, isDragging }) {
         </Stack>
         <Outcome status={status} label={outcome} />
       </Stack>
+      {children}
     </Touchable>
   );
 });

@@ -1,13 +1,13 @@
 import { addDays } from '@tercet/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { IconButton, Stack, Text } from '../ui/index.js';
 
 /** A week's dates between two arrows, which go as far as the Mondays `first` and `last`. */
 export function WeekPager({ monday, first, last, detail, onChange }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   return (
     <Stack row gap={8}>

@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { usePendingPress } from '../../hooks/usePendingPress.js';
 import { RADIUS, TOUCH_SIZE, faded, themedStyles, useColors } from '../../theme/index.js';
+import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
@@ -17,7 +18,7 @@ export function Button({
   label,
   onPress,
   variant = 'primary',
-  icon: Icon,
+  icon,
   small,
   grow,
   disabled,
@@ -39,7 +40,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
-        Icon && <Icon aria-hidden size={small ? 16 : 20} strokeWidth={2.5} color={color} />
+        icon && <Icon of={icon} size={small ? 16 : 20} strokeWidth={2.5} color={color} />
       )}
       <Text variant={small ? 'rowTitle' : 'button'} center style={{ color }}>
         {label}

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { useIsTextLarge } from '../../theme/index.js';
 import { IconTile } from './IconTile.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';
 
 /** An icon tile and a small-capitals label; children stand at the end. */
-export function CardHeader({ icon, tint, label, children }) {
+export const CardHeader = memo(function CardHeader({ icon, tint, label, children }) {
   const isTextLarge = useIsTextLarge();
   return (
     <Stack row wrap={isTextLarge} gap={10} justify="space-between">
@@ -15,4 +16,4 @@ export function CardHeader({ icon, tint, label, children }) {
       {children}
     </Stack>
   );
-}
+});

@@ -3,6 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useColors } from '../../theme/index.js';
 import { Group } from './Group.js';
+import { Icon } from './Icon.js';
 import { Row } from './Row.js';
 
 /** A row that unfolds its children. `demandsAttention` unfolds them, as for an error inside. */
@@ -10,12 +11,11 @@ export function Disclosure({ demandsAttention, children, ...row }) {
   const colors = useColors();
   const [open, setOpen] = useState(false);
   if (demandsAttention && !open) setOpen(true);
-  const Chevron = open ? ChevronUp : ChevronDown;
   return (
     <>
       <Group>
         <Row {...row} aria-expanded={open} chevron={false} onPress={() => setOpen(!open)}>
-          <Chevron aria-hidden size={18} color={colors.secondText} />
+          <Icon of={open ? ChevronUp : ChevronDown} size={18} color={colors.secondText} />
         </Row>
       </Group>
       {open && children}

@@ -1,7 +1,8 @@
 import { RADIUS, themedStyles, useColors } from '../../theme/index.js';
+import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 
-export function IconButton({ icon: Icon, label, primary, style, ...props }) {
+export function IconButton({ icon, label, primary, style, ...props }) {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -11,7 +12,7 @@ export function IconButton({ icon: Icon, label, primary, style, ...props }) {
       {...props}
     >
       <Icon
-        aria-hidden
+        of={icon}
         size={20}
         strokeWidth={2.25}
         color={primary ? colors.onAccent : colors.text}

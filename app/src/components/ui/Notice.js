@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 import { faded, RADIUS, useColors, useIsTextLarge } from '../../theme/index.js';
+import { Icon } from './Icon.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';
 
@@ -13,7 +14,6 @@ const ICONS = { accent: Info, success: CircleCheck, warning: TriangleAlert, dang
 export function Notice({ tone = 'accent', title, message, children }) {
   const colors = useColors();
   const isTextLarge = useIsTextLarge();
-  const Icon = ICONS[tone];
   return (
     <Stack
       row={!isTextLarge}
@@ -22,7 +22,7 @@ export function Notice({ tone = 'accent', title, message, children }) {
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: faded(colors[tone], colors.isDark ? 0.16 : 0.1) }]}
     >
-      <Icon aria-hidden size={20} color={colors[`${tone}Text`]} />
+      <Icon of={ICONS[tone]} size={20} color={colors[`${tone}Text`]} />
       <Stack gap={6} grow={!isTextLarge}>
         {title && <Text variant="rowTitle">{title}</Text>}
         <Text>{message}</Text>

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { GUTTER, useColors, useIsTextLarge } from '../../theme/index.js';
+import { Icon } from './Icon.js';
 import { IconTile } from './IconTile.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';
@@ -47,7 +48,7 @@ export function Row({
         </Stack>
       )}
       {children}
-      {chevron && <ChevronRight aria-hidden size={18} color={colors.secondText} />}
+      {chevron && <Icon of={ChevronRight} size={18} color={colors.secondText} />}
     </Surface>
   );
 }

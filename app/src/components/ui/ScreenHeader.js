@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { GUTTER, themedStyles } from '../../theme/index.js';
 import { IconButton } from './IconButton.js';
 import { Stack } from './Stack.js';
@@ -10,7 +11,7 @@ const useIsFirstScreen = () => useNavigation().getState().routes[0].key === useR
 
 /** Pinned above every screen but a tab's first. It takes over a title that has scrolled away. */
 export function BackBar({ title, actions, isScrolled }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const styles = useStyles();
   if (useIsFirstScreen()) return null;
@@ -26,7 +27,7 @@ export function BackBar({ title, actions, isScrolled }) {
 }
 
 /** The large title. On a tab's first screen, which has no BackBar, `actions` stand beside it. */
-export function ScreenHeader({ title, label, actions }) {
+export const ScreenHeader = memo(function ScreenHeader({ title, label, actions }) {
   const styles = useStyles();
   const isFirst = useIsFirstScreen();
   return (
@@ -46,7 +47,7 @@ export function ScreenHeader({ title, label, actions }) {
       )}
     </Stack>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   bar: {

@@ -1,6 +1,7 @@
+import { range } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 
-/** Children in a column, or in a row centred across, with a gap between them. */
+/** Children in a column, or in a row centred across, with a gap of up to 28 between them. */
 export function Stack({ row, gap = 12, wrap, grow, align, justify, style, ...props }) {
   return (
     <View
@@ -8,9 +9,9 @@ export function Stack({ row, gap = 12, wrap, grow, align, justify, style, ...pro
         row && styles.row,
         wrap && styles.wrap,
         grow && styles.grow,
-        { gap },
-        align && { alignItems: align },
-        justify && { justifyContent: justify },
+        gaps[gap],
+        alignments[align],
+        justifications[justify],
         style,
       ]}
       {...props}
@@ -23,3 +24,11 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
   grow: { flex: 1 },
 });
+
+const styleForEach = (property, values) =>
+  StyleSheet.create(Object.fromEntries(values.map(value => [value, { [property]: value }])));
+
+const PLACES = ['flex-start', 'center', 'flex-end'];
+const gaps = styleForEach('gap', range(29));
+const alignments = styleForEach('alignItems', [...PLACES, 'baseline', 'stretch']);
+const justifications = styleForEach('justifyContent', [...PLACES, 'space-between']);

@@ -1,14 +1,14 @@
 import { clamp } from 'es-toolkit';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { Figure } from './Figure.js';
 import { IconButton } from './IconButton.js';
 import { Stack } from './Stack.js';
 
 /** `figure` is the `{value, unit}` to show, where that isn't the plain number. */
 export function Stepper({ label, value, onChange, min, max, step = 1, figure = { value }, size }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const move = by => onChange(clamp(value + by, min, max));
   return (
     <Stack row gap={8}>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { TYPE, themedStyles } from '../../theme/index.js';
 
@@ -7,7 +8,14 @@ const HEADINGS = ['title', 'sheetTitle', 'section'];
 const largestScale = variant => (TYPE[variant].fontSize > 20 ? 1.3 : 2);
 
 /** `tone` is main, second, accent, danger, success, warning or onAccent. */
-export function Text({ variant = 'body', tone = 'main', center, grow, style, ...props }) {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'main',
+  center,
+  grow,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   return (
     <NativeText
@@ -24,7 +32,7 @@ export function Text({ variant = 'body', tone = 'main', center, grow, style, ...
       {...props}
     />
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   ...TYPE,

@@ -12,6 +12,7 @@ export { EmptyState } from './EmptyState.js';
 export { Field } from './Field.js';
 export { Figure, FigureGrid, FigureRow } from './Figure.js';
 export { Group } from './Group.js';
+export { Icon } from './Icon.js';
 export { IconButton } from './IconButton.js';
 export { IconTile } from './IconTile.js';
 export { Logo } from './Logo.js';

@@ -1,8 +1,8 @@
 import { sessionDistanceM } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { poolUnitOf } from '../../format/zoneFigures.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectTargetContext } from '../../store/zones/index.js';
 import { Figure, FigureRow, Stack, Text } from '../ui/index.js';
 import { keyBlock } from '../../format/workoutOutline.js';
@@ -12,7 +12,7 @@ const BIG_FIGURES = 3;
 
 /** A session at a glance: its length and the targets of the block that it is about. */
 export function KeyTargets({ session }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const poolUnit = useSelector(state => poolUnitOf(selectTargetContext(state, session)));
   const block = keyBlock(session);

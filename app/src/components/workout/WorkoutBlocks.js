@@ -1,6 +1,6 @@
 import { compact, zip } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { sectionsOf } from '../../format/workoutOutline.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { Group } from '../ui/index.js';
 import { PairedLines } from './PairedLines.js';
 import { useBlockTexts } from './useBlockTexts.js';
@@ -22,7 +22,7 @@ function ExerciseRow({ name, length, recovery }) {
 
 /** Each block of a session with its length, zone, recovery and exact targets. */
 export function WorkoutBlocks({ session }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const describe = useBlockTexts(session);
   const Line = session.sport === 'strength' ? ExerciseRow : BlockRow;
 

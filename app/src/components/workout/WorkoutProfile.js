@@ -1,16 +1,23 @@
 import { ZONES } from '@tercet/core';
-import { isEqual, sumBy } from 'es-toolkit';
+import { groupBy, isEqual, sumBy } from 'es-toolkit';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { profileBars, spellsOf } from '../../format/profileBars.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useWidth } from '../../hooks/useWidth.js';
 import { useColors } from '../../theme/index.js';
 
+function outlineOf({ x, y, width, height }) {
+  const r = Math.min(4, width / 2, height / 2);
+  const turn = (dx, dy) => `a${r} ${r} 0 0 1 ${dx * r} ${dy * r}`;
+  const [right, bottom] = [x + width, y + height];
+  return `M${x} ${y + r}${turn(1, -1)}H${right - r}${turn(1, 1)}V${bottom - r}${turn(-1, 1)}H${x + r}${turn(-1, -1)}z`;
+}
+
 export const WorkoutProfile = memo(function WorkoutProfile({ blocks, height = 64 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const [width, onLayout] = useWidth();
@@ -30,8 +37,8 @@ export const WorkoutProfile = memo(function WorkoutProfile({ blocks, height = 64
       style={{ height }}
     >
       <Svg width={width} height={height}>
-        {bars.map(({ zone, ...bar }, index) => (
-          <Rect key={index} {...bar} rx={Math.min(4, bar.width / 2)} fill={colors.zone[zone]} />
+        {Object.entries(groupBy(bars, bar => bar.zone)).map(([zone, own]) => (
+          <Path key={zone} d={own.map(outlineOf).join('')} fill={colors.zone[zone]} />
         ))}
       </Svg>
     </View>

@@ -2,7 +2,6 @@ import { usePreventRemove } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
@@ -17,6 +16,7 @@ import {
   useToast,
 } from '../../components/ui/index.js';
 import { useDiscardQuestion } from '../../hooks/useDiscardGuard.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { screenRequested } from '../../store/device/deviceSlice.js';
 import { DarkTheme, GUTTER } from '../../theme/index.js';
 import { LevelStep } from './LevelStep.js';
@@ -35,7 +35,7 @@ const STEPS = [
 ];
 
 export function OnboardingScreen({ navigation }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const dispatch = useDispatch();
   const toast = useToast();
   const { bottom } = useSafeAreaInsets();

@@ -1,6 +1,5 @@
 import { generatePlan, sportsOfPlan, summarisePlan } from '@tercet/core';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { PlanNotice } from '../../components/goal/PlanNotice.js';
 import {
@@ -17,13 +16,14 @@ import {
 import { PairedLines } from '../../components/workout/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { createPlan } from '../../store/plans/index.js';
 import { selectFollowedPlan } from '../../store/training/index.js';
 import { VolumeSketch } from './VolumeSketch.js';
 
 export function PlanPreviewSheet({ goal, onClose, onCreated }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const run = useRun();
   const today = useSelector(selectToday);

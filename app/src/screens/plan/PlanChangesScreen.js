@@ -1,15 +1,15 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ChangeCard } from '../../components/training/ChangeCard.js';
 import { EmptyState, Screen, ScreenHeader } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectPlanChanges } from '../../store/training/index.js';
 import { GUTTER } from '../../theme/index.js';
 
 export function PlanChangesScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   return (
     <Screen scroll={false}>

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { NoPlan } from '../../components/goal/NoPlan.js';
 import { PlanCalendar } from '../../components/plan/PlanCalendar.js';
 import { Button, Screen } from '../../components/ui/index.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectLastPlan, selectPlan, selectPlans } from '../../store/training/index.js';
 
 export function PlanScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const planId = route.params?.planId;
   const plan = useSelector(state => (planId ? selectPlan(state, planId) : selectLastPlan(state)));
   const hasPlans = useSelector(selectPlans).length > 0;

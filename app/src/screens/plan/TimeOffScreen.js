@@ -1,7 +1,6 @@
 import { ENDURANCE_SPORTS, addDays, checkedTimeOff } from '@tercet/core';
 import { attempt, isEqual } from 'es-toolkit';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { TimeOffFields } from '../../components/training/TimeOffFields.js';
 import { TIME_OFF_ICONS, timeOffDates } from '../../components/training/timeOffLook.js';
@@ -9,6 +8,7 @@ import { Button, Group, Row, Screen, Text } from '../../components/ui/index.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { removeTimeOff, saveTimeOff, selectTimeOff } from '../../store/training/index.js';
 
@@ -16,7 +16,7 @@ const MOST_LISTED = 12;
 
 /** Edits the time off with the route's `id`, or starts a new one from the route's other params. */
 export function TimeOffScreen({ navigation, route: { params } }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const run = useRun();
   const today = useSelector(selectToday);

@@ -1,10 +1,10 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Share from 'lucide-react-native/icons/share';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, EmptyState, IconButton, Screen, Segments } from '../../components/ui/index.js';
 import { useNewPlan } from '../../hooks/useNewPlan.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { prepareProgress, selectHasProgress } from '../../store/progress/index.js';
 import { Analyses } from './analyses/Analyses.js';
 import { Overview } from './overview/Overview.js';
@@ -12,7 +12,7 @@ import { Overview } from './overview/Overview.js';
 const VIEWS = { overview: Overview, analyses: Analyses };
 
 export function ProgressScreen({ navigation }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const dispatch = useDispatch();
   const newPlan = useNewPlan();
   const [view, setView] = useState('overview');

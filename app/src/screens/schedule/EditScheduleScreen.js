@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { AvailabilityFields } from '../../components/goal/AvailabilityFields.js';
 import { NoPlan } from '../../components/goal/NoPlan.js';
@@ -8,6 +7,7 @@ import { RaceDateField } from '../../components/goal/RaceDateField.js';
 import { Button, Screen, Text } from '../../components/ui/index.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import {
   applyScheduleChange,
   previewScheduleChange,
@@ -17,7 +17,7 @@ import { SchedulePreviewSheet } from './SchedulePreviewSheet.js';
 import { useScheduleForm } from './useScheduleForm.js';
 
 export function EditScheduleScreen({ navigation }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const run = useRun();
   const plan = useSelector(selectFollowedPlan);
   const { changes, ...form } = useScheduleForm(plan);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { PlanNotice } from '../../components/goal/PlanNotice.js';
 import {
   Button,
@@ -10,11 +9,12 @@ import {
   SportTile,
 } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { WeekComparison } from './WeekComparison.js';
 
 /** The other way out that a notice offers, if it has one. */
 function Remedy({ notice: { code, values }, onRevise }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const lighten = () => onRevise({}, { lighter: true });
   const revise = {
     runsJump: lighten,
@@ -34,7 +34,7 @@ function Remedy({ notice: { code, values }, onRevise }) {
 }
 
 export function SchedulePreviewSheet({ preview, onRevise, onApply, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { monday, merged, downgraded, notices } = preview;
   return (

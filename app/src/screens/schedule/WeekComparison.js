@@ -1,16 +1,16 @@
 import { addDays, datesBetween } from '@tercet/core';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Figure, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { RADIUS, useColors } from '../../theme/index.js';
 
 // Two columns side by side leave little room to grow.
 const TABLE_SCALE = 1.3;
 
 function DaySessions({ sessions }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   return (
@@ -46,7 +46,7 @@ export const WeekComparison = memo(function WeekComparison({
   beforeS,
   afterS,
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   return (
     <Stack gap={6}>

@@ -2,12 +2,12 @@ import { startClockOf } from '@tercet/core';
 import { compact } from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { activityTitle } from '../../../components/activities/activityTitle.js';
 import { BelowFold, Button, EmptyState, IconButton, Screen } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useRun } from '../../../hooks/useRun.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { deleteActivity, selectActivity } from '../../../store/activities/index.js';
 import { BestEfforts } from './BestEfforts.js';
 import { CurveCard } from './CurveCard.js';
@@ -16,7 +16,7 @@ import { Sources } from './Sources.js';
 import { SummaryCard } from './SummaryCard.js';
 
 function Details({ activity, navigation }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const run = useRun();
   const clock = startClockOf(activity);
@@ -53,7 +53,7 @@ function Details({ activity, navigation }) {
 }
 
 export function ActivityScreen({ route, navigation }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isInStack = () => navigation.getState().routes.some(({ key }) => key === route.key);
   // A screen that is sliding away keeps showing the activity that it has just deleted.
   const activity = useSelector(

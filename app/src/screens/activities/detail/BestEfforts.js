@@ -1,14 +1,14 @@
 import Timer from 'lucide-react-native/icons/timer';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useTranslation } from 'react-i18next';
 import { Figure, Group, Row } from '../../../components/ui/index.js';
 import { recordFigure } from '../../../format/recordFigure.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { usePersonalRecords } from '../../../hooks/usePersonalRecords.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { useColors } from '../../../theme/index.js';
 
 function EffortRow({ record, value, holdsIt }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const best = recordFigure(record, format).text;
@@ -25,7 +25,7 @@ function EffortRow({ record, value, holdsIt }) {
 }
 
 export function BestEfforts({ activity }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const efforts = (usePersonalRecords() ?? [])
     .map(record => ({
       record,

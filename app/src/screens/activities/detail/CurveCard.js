@@ -2,11 +2,11 @@ import { MINUTE_S } from '@tercet/core';
 import { maxBy, range } from 'es-toolkit';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { LineChart } from '../../../components/charts/index.js';
 import { Card, CardHeader, Figure, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { useColors } from '../../../theme/index.js';
 import { useSpeedSeries } from './useSpeedSeries.js';
 import { isPaced, velocityAxis } from './velocityAxis.js';
@@ -21,7 +21,7 @@ function timeTicks(series) {
 }
 
 function Curve({ sport, series, color, name }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const [selected, setSelected] = useState(null);
   const { y, ...axis } = useMemo(
@@ -63,7 +63,7 @@ function Curve({ sport, series, color, name }) {
 }
 
 export function CurveCard({ activity }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { sport } = activity;
   const color = useColors().sport[sport];
   const { series, absence } = useSpeedSeries(activity);

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { canMatch } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { ComparisonCard } from '../../../components/activities/ComparisonCard.js';
 import { UnlinkOffer } from '../../../components/activities/UnlinkOffer.js';
 import { Button, Group, Row, SportTile } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useRun } from '../../../hooks/useRun.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import {
   linkActivity,
   selectSessionOfActivity,
@@ -14,7 +14,7 @@ import {
 } from '../../../store/training/index.js';
 
 function SessionRow({ session, ...row }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const length = useFormat().duration(session.plannedDurationS).text;
   return (
     <Row
@@ -28,7 +28,7 @@ function SessionRow({ session, ...row }) {
 
 /** The session that an activity counts for or, without one, those of its day that it could. */
 export function LinkedSession({ activity }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { navigate } = useNavigation();
   const run = useRun();
   const linked = useSelector(state => selectSessionOfActivity(state, activity));

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Split from 'lucide-react-native/icons/split';
-import { useTranslation } from 'react-i18next';
 import { Button, Group, Row } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useRun } from '../../../hooks/useRun.js';
 import { useServices } from '../../../hooks/useServices.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { unmergeActivity } from '../../../store/activities/index.js';
 import { useColors } from '../../../theme/index.js';
 import { providerLook } from './providerLook.js';
@@ -15,7 +15,7 @@ const stravaPage = ({ externalId }) =>
   `https://www.strava.com/activities/${encodeURIComponent(externalId)}`;
 
 function SourceRow({ source: { provider, device, sport, distanceM, durationS } }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const own = [distanceM && format.distance(distanceM, sport).text, format.clock(durationS)];
   return (
@@ -29,7 +29,7 @@ function SourceRow({ source: { provider, device, sport, distanceM, durationS } }
 
 /** What each source said of the activity, and the way to part them. */
 export function Sources({ activity }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { goBack } = useNavigation();
   const { links } = useServices();
   const colors = useColors();

@@ -1,6 +1,5 @@
 import { MINUTE_S } from '@tercet/core';
 import { uniq } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   CardHeader,
@@ -12,6 +11,7 @@ import {
   Stack,
 } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { PALETTES } from '../../../theme/index.js';
 import { providerLook } from './providerLook.js';
 import { isPaced } from './velocityAxis.js';
@@ -46,7 +46,7 @@ const Cells = ({ figures, size }) => (
 );
 
 export function SummaryCard({ activity }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [lead, ...others] = figuresOf(activity, t, useFormat());
   const { sport, sources } = activity;
   const badges = uniq(sources.map(source => source.provider)).map(provider => (

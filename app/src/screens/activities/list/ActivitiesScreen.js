@@ -2,16 +2,16 @@ import { ACTIVITY_SPORTS } from '@tercet/core';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Chips, IconButton, Screen, ScreenHeader } from '../../../components/ui/index.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectLatestWeeks } from '../../../store/activities/index.js';
 import { GUTTER } from '../../../theme/index.js';
 import { ActivityList } from './ActivityList.js';
 
 export function ActivitiesScreen({ navigation: { navigate } }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [sport, setSport] = useState(null);
   const hasHistory = useSelector(state => selectLatestWeeks(state, null, 1).length > 0);
   const listed = hasHistory ? sport : null;

@@ -35,6 +35,7 @@ const keyOf = line => line.activity.id;
 export const ActivityList = memo(function ActivityList({ sport }) {
   const styles = useStyles();
   const [count, setCount] = useState(PAGE_SIZE);
+  const [isScrolled, setIsScrolled] = useState(false);
   const weeks = useSelector(state => selectLatestWeeks(state, sport, count));
   const lines = useMemo(() => weeks.flatMap(linesOf), [weeks]);
   return (
@@ -45,7 +46,9 @@ export const ActivityList = memo(function ActivityList({ sport }) {
       keyExtractor={keyOf}
       initialNumToRender={8}
       maxToRenderPerBatch={8}
-      windowSize={5}
+      // Until it is scrolled it holds little more than it shows, so that a filter swaps it quickly.
+      windowSize={isScrolled ? 9 : 2}
+      onScroll={() => setIsScrolled(true)}
       onEndReached={() => setCount(lines.length + PAGE_SIZE)}
       onEndReachedThreshold={4}
       ListEmptyComponent={<NoActivities sport={sport} />}

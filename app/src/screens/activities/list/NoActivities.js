@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, SPORT_ICONS } from '../../../components/ui/index.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 
 export function NoActivities({ sport }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { navigate } = useNavigation();
   if (sport) {
     return (

@@ -1,10 +1,10 @@
 import { addDays, mondayOf } from '@tercet/core';
 import { compact, sumBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Stack, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectToday } from '../../../store/device/selectors.js';
 
 function weekName(monday, { today, t, format }) {
@@ -16,7 +16,7 @@ function weekName(monday, { today, t, format }) {
 }
 
 export function WeekHeading({ activities }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const today = useSelector(selectToday);
   const [{ sport, localDate }] = activities;

@@ -1,8 +1,8 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Ring, Stack, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectRecentTally } from '../../../store/progress/index.js';
 import { useColors, useIsTextLarge } from '../../../theme/index.js';
 import { ProgressCard } from '../ProgressCard.js';
@@ -10,7 +10,7 @@ import { ProgressCard } from '../ProgressCard.js';
 const TERMS = ['consistency'];
 
 export function ConsistencyCard() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const isTextLarge = useIsTextLarge();

@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit';
 import Sigma from 'lucide-react-native/icons/sigma';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Figure, FigureGrid } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectTotals } from '../../../store/progress/index.js';
 import { PeriodSegments } from '../PeriodSegments.js';
 import { ProgressCard } from '../ProgressCard.js';
@@ -14,7 +14,7 @@ import { totalDistance, totalTime } from '../totalFigures.js';
 const TERMS = ['totals'];
 
 export function TotalsCard() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const [period, setPeriod] = useState('month');
   const totals = useSelector(state => selectTotals(state, period));

@@ -1,10 +1,10 @@
 import { ACTIVITY_SPORTS, mondayOf } from '@tercet/core';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { BarChart, Legend } from '../../../components/charts/index.js';
 import { Figure, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectWeeklyLoad } from '../../../store/progress/index.js';
 import { useColors } from '../../../theme/index.js';
 import { ProgressCard } from '../ProgressCard.js';
@@ -14,7 +14,7 @@ import { useScrubbed } from '../useScrubbed.js';
 const TERMS = ['load', 'weekBars'];
 
 export function WeeklyLoadCard() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const { today, weekName, weekTick } = useDateNames();
