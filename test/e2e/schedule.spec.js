@@ -1,5 +1,6 @@
 import { mondayOf, weekdayOf } from '@tercet/core';
 import { groupBy, sumBy } from 'es-toolkit';
+import { shown } from './activitySteps.js';
 import { expect, test } from './fixtures.js';
 
 const weeksOf = async app =>
@@ -46,4 +47,23 @@ test('a new rest day and race date rebuild the weeks ahead', async ({ app }) => 
   expect(sessions.filter(session => weekdayOf(session.date) === 5)).toEqual([]);
   await app.tab('Today');
   await expect(app.text('145 days to go')).toBeVisible();
+});
+
+test('a yard pool and a lost power meter reach the coming targets', async ({ app }) => {
+  await app.startWithPlan();
+  await editSchedule(app, async () => {
+    await app.phone.getByRole('radio', { name: '25 yd' }).click();
+    await app.phone.getByRole('switch', { name: 'Power meter' }).click();
+  });
+  await rebuild(app);
+
+  const sessions = await app.records('session');
+  for (const [sport, shows] of [
+    ['swim', /100\syd/],
+    ['bike', /^(?!.*Power).*bpm/],
+  ]) {
+    const { id } = sessions.find(session => session.sport === sport && !session.test);
+    await app.show('Plan', 'Session', { sessionId: id });
+    await expect(shown(app, 'key-targets')).toHaveText(shows);
+  }
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { AvailabilityFields } from '../../components/goal/AvailabilityFields.js';
+import { EquipmentFields } from '../../components/goal/EquipmentFields.js';
 import { NoPlan } from '../../components/goal/NoPlan.js';
 import { Problems } from '../../components/goal/Problems.js';
 import { RaceDateField } from '../../components/goal/RaceDateField.js';
@@ -62,6 +63,7 @@ export function EditScheduleScreen({ navigation }) {
       <AvailabilityFields {...form} />
       <RaceDateField {...form} />
       <Problems problems={form.problems} field="tuneUps" />
+      <EquipmentFields {...form} />
       {preview && (
         <SchedulePreviewSheet
           preview={preview}
