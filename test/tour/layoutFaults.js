@@ -31,10 +31,7 @@ export function layoutFaults(phone) {
     const target = control.role === 'switch' ? control.parentElement.parentElement : control;
     const { width, height } = target.getBoundingClientRect();
     const name = control.ariaLabel ?? control.textContent;
-    // Seven days can't each have 44 points of a small phone's width.
-    const isWeekday = control.parentElement.children.length === 7;
-    if (height < TOUCH_SIZE - 0.5 || width < (isWeekday ? 36 : TOUCH_SIZE - 0.5))
-      yield `“${name}” is ${width} by ${height}`;
+    if (Math.min(width, height) < TOUCH_SIZE - 0.5) yield `“${name}” is ${width} by ${height}`;
   }
 
   return [...phone.querySelectorAll('*')]

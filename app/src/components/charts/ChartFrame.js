@@ -4,7 +4,7 @@ import { useColors } from '../../theme/index.js';
 import { Text } from '../ui/index.js';
 import { Scrubber } from './Scrubber.js';
 
-const X_LABEL_WIDTH = 80;
+const X_LABEL_WIDTH = 96;
 const EDGE = 24;
 
 const AxisLabel = ({ text, place }) => (

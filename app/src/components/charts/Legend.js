@@ -6,7 +6,7 @@ export function Legend({ items }) {
   return (
     <View style={styles.legend}>
       {items.map(({ label, color, value }) => (
-        <Stack key={label} row gap={6} accessible>
+        <Stack key={label} row wrap gap={6} accessible style={styles.item}>
           <View style={[styles.swatch, { backgroundColor: color }]} />
           <Text variant="caption" tone="second">
             {label}
@@ -20,5 +20,6 @@ export function Legend({ items }) {
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 4 },
+  item: { maxWidth: '100%' },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 });

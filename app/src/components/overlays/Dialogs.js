@@ -1,7 +1,7 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { RADIUS, themedStyles } from '../../theme/index.js';
+import { GUTTER, RADIUS, themedStyles, useIsTextLarge } from '../../theme/index.js';
 import { Button } from '../ui/Button.js';
 import { Stack } from '../ui/Stack.js';
 import { Text } from '../ui/Text.js';
@@ -18,14 +18,15 @@ export const useConfirm = () => useContext(ConfirmContext);
 function Dialog({ title, message, confirmLabel, cancelLabel, danger, choices, onAnswer }) {
   const t = useTranslate();
   const styles = useStyles();
+  const margins = useIsTextLarge() && styles.slim;
   useModal(() => onAnswer(false));
   const answers = [
     ...(choices ?? [{ label: confirmLabel, value: true, variant: danger ? 'danger' : 'primary' }]),
     { label: cancelLabel ?? t('common.cancel'), value: false, variant: 'secondary' },
   ];
   return (
-    <View role="alertdialog" aria-modal aria-label={title} style={styles.scrim}>
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+    <View role="alertdialog" aria-modal aria-label={title} style={[styles.scrim, margins]}>
+      <ScrollView style={styles.dialog} contentContainerStyle={[styles.content, margins]}>
         <Stack gap={8}>
           <Text variant="section">{title}</Text>
           <Text tone="second">{message}</Text>
@@ -66,4 +67,5 @@ const useStyles = themedStyles(colors => ({
   },
   dialog: { flexGrow: 0, borderRadius: RADIUS.sheet, backgroundColor: colors.card },
   content: { gap: 20, padding: 24 },
+  slim: { paddingHorizontal: GUTTER },
 }));

@@ -2,7 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat.js';
-import { RADIUS, themedStyles, useColors } from '../../theme/index.js';
+import { RADIUS, themedStyles, TOUCH_SIZE, useColors } from '../../theme/index.js';
 import { Stack, Text, Touchable } from '../ui/index.js';
 
 /** The week at a glance: a dot for each session, filled once it is done. */
@@ -26,7 +26,7 @@ export const WeekStrip = memo(function WeekStrip({ days, onPress }) {
   }
 
   return (
-    <Stack row gap={0}>
+    <Stack row gap={0} style={styles.week}>
       {days.map(({ date, weekday, number, sessions, isToday, isRaceDay, isInPlan }) => (
         <Touchable
           key={weekday}
@@ -58,6 +58,7 @@ export const WeekStrip = memo(function WeekStrip({ days, onPress }) {
 });
 
 const useStyles = themedStyles(colors => ({
+  week: { alignSelf: 'center', width: '100%', minWidth: 7 * TOUCH_SIZE },
   day: { flex: 1, alignItems: 'center', gap: 2 },
   circle: {
     width: 34,

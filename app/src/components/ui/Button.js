@@ -58,7 +58,8 @@ const useStyles = themedStyles(colors => ({
     gap: 8,
     paddingHorizontal: 20,
     paddingVertical: 8,
-    borderRadius: RADIUS.round,
+    // A pill with one line, whose ends don't cut into several.
+    borderRadius: RADIUS.sheet,
   },
   small: { minHeight: TOUCH_SIZE, paddingHorizontal: 16, maxWidth: '100%' },
   grow: { flexGrow: 1, flexShrink: 1 },

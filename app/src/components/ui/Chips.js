@@ -4,14 +4,11 @@ import { RADIUS, TOUCH_SIZE, themedStyles } from '../../theme/index.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-const EVEN_TEXT = { maxFontSizeMultiplier: 1.5 };
-
 /**
  * One choice among `options` (`{value, label, name?, disabled?}`, with `name` read aloud), or
- * several where `value` is an array. With `fill` the chips share the whole width, and with `even`
- * in equal parts.
+ * several where `value` is an array. With `fill` the chips share the whole width.
  */
-export function Chips({ label, options, value, onChange, fill, even }) {
+export function Chips({ label, options, value, onChange, fill }) {
   const styles = useStyles();
   const several = Array.isArray(value);
   return (
@@ -30,19 +27,9 @@ export function Chips({ label, options, value, onChange, fill, even }) {
             aria-label={option.name}
             disabled={option.disabled}
             onPress={() => onChange(several ? xor(value, [option.value]) : option.value)}
-            style={[
-              styles.chip,
-              fill && styles.filling,
-              even && styles.even,
-              chosen && styles.chosen,
-            ]}
+            style={[styles.chip, fill && styles.filling, chosen && styles.chosen]}
           >
-            <Text
-              variant="rowTitle"
-              tone={chosen ? 'onAccent' : 'main'}
-              center
-              {...(even && EVEN_TEXT)}
-            >
+            <Text variant="rowTitle" tone={chosen ? 'onAccent' : 'main'} center>
               {option.label}
             </Text>
           </Touchable>
@@ -64,6 +51,5 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.veil,
   },
   filling: { flexGrow: 1, minWidth: TOUCH_SIZE, paddingHorizontal: 4 },
-  even: { flexBasis: 0, minWidth: 0, paddingHorizontal: 0 },
   chosen: { backgroundColor: colors.accent },
 }));

@@ -42,7 +42,7 @@ export function Row({
       {value == null ? (
         words
       ) : (
-        <Stack row wrap grow gap={4}>
+        <Stack row={!isTextLarge} wrap={!isTextLarge} grow gap={4}>
           {words}
           <Text tone="second">{value}</Text>
         </Stack>

@@ -1,11 +1,18 @@
 import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
-import { TYPE, themedStyles } from '../../theme/index.js';
+import { TYPE, themedStyles, useIsTextLarge } from '../../theme/index.js';
 
 const HEADINGS = ['title', 'sheetTitle', 'section'];
 
-// Type that is large already grows less, as the platforms' own titles do.
-const largestScale = variant => (TYPE[variant].fontSize > 20 ? 1.3 : 2);
+const LONG_WORD = /[^\s\d-]{12}/;
+
+/** Type that is large already grows less, as the platforms' own titles do. */
+function useLargestScale(variant, words) {
+  const isTextLarge = useIsTextLarge();
+  if (TYPE[variant].fontSize <= 20) return 2;
+  const wouldBreakAWord = isTextLarge && HEADINGS.includes(variant) && LONG_WORD.test(words);
+  return wouldBreakAWord ? 1 : 1.3;
+}
 
 /** `tone` is main, second, accent, danger, success, warning or onAccent. */
 export const Text = memo(function Text({
@@ -20,7 +27,7 @@ export const Text = memo(function Text({
   return (
     <NativeText
       role={HEADINGS.includes(variant) ? 'heading' : undefined}
-      maxFontSizeMultiplier={largestScale(variant)}
+      maxFontSizeMultiplier={useLargestScale(variant, props.children)}
       style={[
         styles.base,
         styles[variant],

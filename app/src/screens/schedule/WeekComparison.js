@@ -7,7 +7,7 @@ import { useTranslate } from '../../hooks/useTranslate.js';
 import { RADIUS, useColors } from '../../theme/index.js';
 
 // Two columns side by side leave little room to grow.
-const TABLE_SCALE = 1.3;
+const TABLE_SCALE = 1.2;
 
 function DaySessions({ sessions }) {
   const t = useTranslate();

@@ -12,6 +12,7 @@ import {
   selectSessionOfActivity,
   selectSessionsOn,
 } from '../../../store/training/index.js';
+import { useIsTextLarge } from '../../../theme/index.js';
 
 function SessionRow({ session, ...row }) {
   const t = useTranslate();
@@ -23,6 +24,18 @@ function SessionRow({ session, ...row }) {
       detail={`${length} · ${t(`statuses.${session.status}`)}`}
       {...row}
     />
+  );
+}
+
+function LinkOffer({ session, onLink }) {
+  const { t } = useTranslation();
+  const label = t('activities.link');
+  if (useIsTextLarge())
+    return <SessionRow session={session} leading={null} value={label} onPress={onLink} />;
+  return (
+    <SessionRow session={session}>
+      <Button small variant="secondary" label={label} onPress={onLink} />
+    </SessionRow>
   );
 }
 
@@ -54,14 +67,11 @@ export function LinkedSession({ activity }) {
   return (
     <Group label={t('activities.plannedThatDay')} hint={t('activities.unplanned')}>
       {ofTheDay.map(session => (
-        <SessionRow key={session.id} session={session}>
-          <Button
-            small
-            variant="secondary"
-            label={t('activities.link')}
-            onPress={() => run(linkActivity(session.id, activity), t('activities.linked'))}
-          />
-        </SessionRow>
+        <LinkOffer
+          key={session.id}
+          session={session}
+          onLink={() => run(linkActivity(session.id, activity), t('activities.linked'))}
+        />
       ))}
     </Group>
   );
