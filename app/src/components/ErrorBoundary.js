@@ -1,12 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ServicesContext } from '../hooks/useServices.js';
+import { useTranslate } from '../hooks/useTranslate.js';
 import { FailurePage } from './FailurePage.js';
 import { Button } from './ui/index.js';
 
 function Crashed({ onRestart }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <FailurePage icon={TriangleAlert} title={t('crash.title')} message={t('crash.message')}>
       <Button label={t('crash.restart')} onPress={onRestart} />

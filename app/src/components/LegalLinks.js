@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { useRun } from '../hooks/useRun.js';
 import { useServices } from '../hooks/useServices.js';
+import { useTranslate } from '../hooks/useTranslate.js';
 import { Button, Stack } from './ui/index.js';
 
 const DOCUMENTS = ['terms', 'privacy'];
 
 export function LegalLinks() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const run = useRun();
   const { links, addresses } = useServices();
   return (

@@ -1,17 +1,17 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { Button, Stack, Text, Touchable } from '../components/ui/index.js';
+import { useTranslate } from '../hooks/useTranslate.js';
 import { selectLanguageTag } from '../store/device/selectors.js';
 import { GUTTER, RADIUS, themedStyles, useColors } from '../theme/index.js';
 import { pickedValue, pickerProps } from './pickerValues.js';
 
 // Not our Sheet, whose drag would fight the picker's wheels.
 function PickerModal({ label, field, onChange, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();

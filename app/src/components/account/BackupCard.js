@@ -1,8 +1,8 @@
 import { uniq } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectRefusedKinds, selectSyncedAt, syncEverything } from '../../store/sync/index.js';
 import { useColors } from '../../theme/index.js';
 import { Button, Card, CardHeader, Notice, Stack, Text } from '../ui/index.js';
@@ -17,7 +17,7 @@ function topicOf(kind) {
 }
 
 function Refusals() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const kinds = useSelector(selectRefusedKinds);
   const topics = uniq(kinds.filter(kind => kind !== 'image').map(topicOf))
     .map(topic => t(`account.sync.topics.${topic}`))
@@ -35,7 +35,7 @@ function Refusals() {
 }
 
 export function BackupCard() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const run = useRun();
   const syncedAt = useSelector(selectSyncedAt);

@@ -1,10 +1,10 @@
 import Download from 'lucide-react-native/icons/download';
 import Images from 'lucide-react-native/icons/images';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { exportData } from '../../store/account/exportData.js';
 import {
   deleteProgressImages,
@@ -15,7 +15,7 @@ import { useColors } from '../../theme/index.js';
 import { Group, Row, useConfirm } from '../ui/index.js';
 
 export function DataGroup() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const confirm = useConfirm();
   const run = useRun();

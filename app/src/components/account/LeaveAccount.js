@@ -1,14 +1,14 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { deleteAccount, signOut } from '../../store/account/signOut.js';
 import { selectRefusedCount, selectUnsentCount } from '../../store/sync/index.js';
 import { Button, Stack, useConfirm } from '../ui/index.js';
 
 export function LeaveAccount() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const confirm = useConfirm();
   const run = useRun();
   const count = useSelector(selectUnsentCount) + useSelector(selectRefusedCount);

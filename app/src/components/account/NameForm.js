@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { rename } from '../../store/account/rename.js';
 import { selectDisplayName } from '../../store/account/selectors.js';
 import { Button, Stack, TextField } from '../ui/index.js';
 
 export function NameForm() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const run = useRun();
   const saved = useSelector(selectDisplayName) ?? '';
   const [typed, setTyped] = useState(null);

@@ -1,14 +1,14 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { chooseAvatar, removeAvatar, selectAvatarId } from '../../store/media/index.js';
 import { Button, IconButton, Stack } from '../ui/index.js';
 import { Avatar } from './Avatar.js';
 
 export function PhotoPicker() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const run = useRun();
   const hasPhoto = Boolean(useSelector(selectAvatarId));
   return (

@@ -2,8 +2,8 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectRefusedCount, selectSyncStatus, selectUnsentCount } from '../../store/sync/index.js';
 
 const ICONS = {
@@ -15,7 +15,7 @@ const ICONS = {
 };
 
 export function useSyncStatus() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const status = useSelector(selectSyncStatus);
   const unsentCount = useSelector(selectUnsentCount);
   const refusedCount = useSelector(selectRefusedCount);

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Unplug from 'lucide-react-native/icons/unplug';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectIsStalled } from '../../store/imports/index.js';
 import { useColors } from '../../theme/index.js';
 import { Group, Row } from '../ui/index.js';
 
 /** A connection that broke unnoticed would turn finished sessions into missed ones. */
 export function StalledImportRow() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { navigate } = useNavigation();
   const colors = useColors();
   if (!useSelector(selectIsStalled)) return null;

@@ -1,8 +1,8 @@
 import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { shareCalendar } from '../../store/exports/index.js';
 import { useColors } from '../../theme/index.js';
 import { Row } from '../ui/index.js';
@@ -10,7 +10,7 @@ import { Row } from '../ui/index.js';
 const nextPaint = () => new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
 
 export function ExportCalendarRow({ planId }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { accentText } = useColors();
   const run = useRun();
   const [isBusy, setIsBusy] = useState(false);

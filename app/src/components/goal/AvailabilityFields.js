@@ -1,14 +1,14 @@
 import { SESSIONS_PER_WEEK, WEEKDAYS, sportsOfPlan } from '@tercet/core';
 import { without } from 'es-toolkit';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { Card, Stepper } from '../ui/index.js';
 import { Problems } from './Problems.js';
 import { WeekdayField } from './WeekdayField.js';
 import { WeekFineTuning } from './WeekFineTuning.js';
 
 export const AvailabilityFields = memo(function AvailabilityFields({ goal, problems, onChange }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <>
       <Card>

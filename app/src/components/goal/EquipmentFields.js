@@ -1,9 +1,9 @@
 import { POOL_LENGTHS_M, sportsOfPlan } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { Chips, Field, Group, SwitchRow } from '../ui/index.js';
 
 export function EquipmentFields({ goal, onChange }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { equipment = { powerMeter: true, heartRate: true }, pool = '25m' } = goal;
   const sports = sportsOfPlan(goal);
   const devices = sports.includes('bike') ? ['powerMeter', 'heartRate'] : ['heartRate'];

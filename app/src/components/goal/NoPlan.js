@@ -1,10 +1,10 @@
 import Flag from 'lucide-react-native/icons/flag';
-import { useTranslation } from 'react-i18next';
 import { useNewPlan } from '../../hooks/useNewPlan.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { Button, EmptyState } from '../ui/index.js';
 
 export function NoPlan() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const newPlan = useNewPlan();
   return (
     <EmptyState icon={Flag} title={t('goal.noPlanTitle')} message={t('goal.noPlanMessage')}>

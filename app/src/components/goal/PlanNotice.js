@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { Notice } from '../ui/index.js';
 
 export function PlanNotice({ notice, children }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Notice tone="warning" message={t(`notices.${notice.code}`, notice.values)}>
       {children}

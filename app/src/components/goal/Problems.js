@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { Notice } from '../ui/index.js';
 
 /** What the coach has against one field of a goal, with the remedy. */
 export function Problems({ problems, field }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return problems
     .filter(problem => problem.field === field)
     .map(({ code, values, blocking }) => {

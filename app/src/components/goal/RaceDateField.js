@@ -1,12 +1,12 @@
 import { RACE_WEEKS_AHEAD, addDays, daysBetween } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { DateField } from '../ui/index.js';
 import { Problems } from './Problems.js';
 
 export function RaceDateField({ goal, problems, onChange }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const today = useSelector(selectToday);
   const weeks = Math.floor(daysBetween(today, goal.raceDate) / 7);
   return (

@@ -1,8 +1,8 @@
 import { WEEKDAYS, sportsOfPlan } from '@tercet/core';
 import { omit, without } from 'es-toolkit';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { Card, Disclosure, Field, Group, SwitchRow } from '../ui/index.js';
 import { LadderStepper } from './LadderStepper.js';
 import { Problems } from './Problems.js';
@@ -13,7 +13,7 @@ const DAY_MINUTES = [30, 45, 60, 75, 90, 120, 150, 180, 240, 300, null];
 const NO_LIMITS = Array(7).fill(null);
 
 function DayLimits({ goal, onChange }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const limits = goal.dayMinutes ?? NO_LIMITS;
   return (
@@ -39,7 +39,7 @@ function DayLimits({ goal, onChange }) {
 }
 
 export function WeekFineTuning({ goal, problems, onChange }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { longDays = {} } = goal;
   const longSports = goal.type === 'swim' ? ['swim'] : without(sportsOfPlan(goal), 'swim');
 

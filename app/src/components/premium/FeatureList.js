@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useIsTextLarge } from '../../theme/index.js';
 import { IconTile, Stack, Text } from '../ui/index.js';
 
 /** One line for each key of `icons`, with the title and detail found under `texts`. */
 export function FeatureList({ texts, icons }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isTextLarge = useIsTextLarge();
   return (
     <Stack>

@@ -1,9 +1,9 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useServices } from '../../hooks/useServices.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import {
   askPermission,
   declineReminders,
@@ -14,7 +14,7 @@ import { useColors } from '../../theme/index.js';
 import { Button, Card, CardHeader, Stack, Text, useConfirm } from '../ui/index.js';
 
 export function ReminderOffer() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const run = useRun();
   const confirm = useConfirm();
   const colors = useColors();

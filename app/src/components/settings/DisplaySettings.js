@@ -1,16 +1,16 @@
 import { LANGUAGES, UNITS } from '@tercet/core';
 import Languages from 'lucide-react-native/icons/languages';
 import Ruler from 'lucide-react-native/icons/ruler';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectUnits } from '../../store/device/selectors.js';
 import { changeProfile, selectChosenLanguage } from '../../store/settings/index.js';
 import { Group } from '../ui/index.js';
 import { ChoiceRow } from './ChoiceRow.js';
 
 export function DisplaySettings() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const run = useRun();
   const systems = UNITS.map(value => ({
     value,

@@ -1,11 +1,11 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useServices } from '../../hooks/useServices.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import {
   selectIsNotifying,
   selectIsPunctual,
@@ -16,7 +16,7 @@ import { changeReminderSettings, selectReminderSettings } from '../../store/sett
 import { Button, Group, Notice, Row, SwitchRow } from '../ui/index.js';
 
 function NotificationSwitch({ setting, icon }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const run = useRun();
   return (
     <SwitchRow
@@ -31,7 +31,7 @@ function NotificationSwitch({ setting, icon }) {
 }
 
 function SystemHint({ name, time, onOpen }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Notice
       tone="warning"
@@ -44,7 +44,7 @@ function SystemHint({ name, time, onOpen }) {
 }
 
 export function NotificationSettings() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const run = useRun();
   const { DatePicker, links, notifier } = useServices();
   const { dailyTime } = useSelector(selectReminderSettings);

@@ -1,14 +1,14 @@
 import { MINUTE_S, parseActualTime } from '@tercet/core';
 import { attempt } from 'es-toolkit';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../hooks/useErrorText.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { markDone } from '../../store/training/index.js';
 import { Button, Sheet, TextField } from '../ui/index.js';
 
 export function ActualTimeSheet({ session, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const run = useRun();
   const errorText = useErrorText();
   const [typed, setTyped] = useState(String(Math.round(session.doneS / MINUTE_S)));

@@ -4,10 +4,10 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Sprout from 'lucide-react-native/icons/sprout';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { acknowledgeChange, describeChange, keepOriginalWeek } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
@@ -24,7 +24,7 @@ const ICONS = {
 };
 
 export function ChangeCard({ change, label }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const run = useRun();

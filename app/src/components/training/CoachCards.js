@@ -1,6 +1,6 @@
 import { timeOffCovers } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectSilence, selectTimeOff, selectUnreadChange } from '../../store/training/index.js';
 import { ChangeCard } from './ChangeCard.js';
@@ -9,7 +9,7 @@ import { TimeOffCard } from './TimeOffCard.js';
 
 /** What the coach has to say or to ask today. The question goes first: its answer changes the plan. */
 export function CoachCards() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const today = useSelector(selectToday);
   const timeOff = useSelector(selectTimeOff).filter(record => timeOffCovers(record, today));
   const silence = useSelector(selectSilence);

@@ -1,9 +1,9 @@
 import { addDays, datesBetween, mondayOf } from '@tercet/core';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectMoveJudge, selectPlan, selectSessionsOn } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
@@ -13,7 +13,7 @@ import { useMove } from './useMove.js';
 import { verdictLook } from './verdictLook.js';
 
 function DayChoice({ session, date, onChoose }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const title = useFormat().date(date, 'long');
   const verdict = useSelector(state => selectMoveJudge(state, session))(date);
@@ -41,7 +41,7 @@ function DayChoice({ session, date, onChoose }) {
 }
 
 export function MoveSheet({ session, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const move = useMove();
   const today = useSelector(selectToday);
   const { raceDate } = useSelector(state => selectPlan(state, session.planId));

@@ -1,8 +1,8 @@
 import Medal from 'lucide-react-native/icons/medal';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useNewPlan } from '../../hooks/useNewPlan.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectLastPlan, selectSeasonSummary } from '../../store/training/index.js';
 import { useColors, useIsTextLarge } from '../../theme/index.js';
 import {
@@ -17,7 +17,7 @@ import {
 } from '../ui/index.js';
 
 function SportTotal({ sport, doneS, longestS }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const isTextLarge = useIsTextLarge();
   return (
@@ -36,7 +36,7 @@ function SportTotal({ sport, doneS, longestS }) {
 
 /** What went into a completed plan. The latest one also leads on to the next goal. */
 export function SeasonSummary({ plan }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const newPlan = useNewPlan();
   const isLatest = useSelector(selectLastPlan) === plan;

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { Notice } from '../ui/index.js';
 
 /** Says how a session ended, or why it differs from what was first planned. */
 export function SessionNote({ session }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { status, excused, adjustment, coached, prescribed } = session;
 

@@ -1,8 +1,8 @@
 import { DURATION_STEP_S, MIN_SESSION_S, roundToStepS, shortenWorkout } from '@tercet/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { shortenSession } from '../../store/training/index.js';
 import { Button, Notice, Sheet, Stepper, Text } from '../ui/index.js';
 import { WorkoutProfile } from '../workout/WorkoutProfile.js';
@@ -10,7 +10,7 @@ import { WorkoutProfile } from '../workout/WorkoutProfile.js';
 const SUGGESTED_SHARE = 0.75;
 
 export function ShortenSheet({ session, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const run = useRun();
   const { coached } = session;

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { TIME_OFF_REASONS } from '@tercet/core';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { dismissSilence } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
 import { Button, Card, CardHeader, Stack, Text } from '../ui/index.js';
 import { TIME_OFF_ICONS } from './timeOffLook.js';
 
 export function SilenceCard({ silence: { days, ...dates } }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const run = useRun();
 

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { ENDURANCE_SPORTS } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { endTimeOff } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
 import { Button, Card, CardHeader, Stack, Text } from '../ui/index.js';
 import { TIME_OFF_ICONS, timeOffDates } from './timeOffLook.js';
 
 export function TimeOffCard({ timeOff }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const format = useFormat();
   const { warning } = useColors();

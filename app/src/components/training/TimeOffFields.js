@@ -6,8 +6,8 @@ import {
   sportsOfPlan,
 } from '@tercet/core';
 import { difference } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectLastPlan } from '../../store/training/index.js';
 import { Card, Chips, DateField, Field, Group, Notice, SwitchRow } from '../ui/index.js';
 
@@ -15,7 +15,7 @@ const allBut = sports => difference(ENDURANCE_SPORTS, sports);
 
 /** An injury names the sports that stop; travel names those that go on. */
 function SportsField({ draft: { reason, blockedSports }, error, onChange }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const label = t(`training.timeOff.sports.${reason}`);
   const shown = sports => (reason === 'travel' ? allBut(sports) : sports);
   return (
@@ -36,7 +36,7 @@ function SportsField({ draft: { reason, blockedSports }, error, onChange }) {
 }
 
 export function TimeOffFields({ draft, problem, onChange }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const plan = useSelector(selectLastPlan);
   const { reason, startDate, endDate } = draft;
   const sports = plan ? sportsOfPlan(plan) : ENDURANCE_SPORTS;

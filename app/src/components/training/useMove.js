@@ -1,14 +1,14 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { moveSession, selectMoveJudge } from '../../store/training/index.js';
 import { useConfirm } from '../ui/index.js';
 
 /** `move(session, date)` asks first where a rule warns, and resolves to whether it moved. */
 export function useMove() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const store = useStore();
   const format = useFormat();
   const confirm = useConfirm();

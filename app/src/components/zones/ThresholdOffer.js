@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { zoneFigure } from '../../format/zoneFigures.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { declineOffer, selectThresholdOffer } from '../../store/zones/index.js';
 import { useColors } from '../../theme/index.js';
 import { Button, Card, CardHeader, Figure, Stack, Text } from '../ui/index.js';
@@ -13,7 +13,7 @@ import { useSaveTest } from './useSaveTest.js';
 
 /** A recent effort that beats a threshold, offered as a test. Null when there is none. */
 export function ThresholdOffer() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { success } = useColors();
   const navigation = useNavigation();

@@ -1,13 +1,13 @@
 import { zoneKindOfTest } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { addTest, selectZoneSets } from '../../store/zones/index.js';
 import { useConfirm } from '../ui/index.js';
 
 /** Saves a result and resolves to whether it did. Zones set by hand give way only if asked to. */
 export function useSaveTest() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const run = useRun();
   const confirm = useConfirm();
   const zones = useSelector(selectZoneSets);

@@ -1,5 +1,4 @@
 import { localDateOf } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { BackupCard } from '../../components/account/BackupCard.js';
 import { DataGroup } from '../../components/account/DataGroup.js';
@@ -8,11 +7,12 @@ import { NameForm } from '../../components/account/NameForm.js';
 import { PhotoPicker } from '../../components/account/PhotoPicker.js';
 import { Card, Screen, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectUser } from '../../store/account/selectors.js';
 import { useColors } from '../../theme/index.js';
 
 export function AccountScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { provider, createdAt } = useSelector(selectUser);
   const month = format.date(localDateOf(createdAt), 'monthYear');

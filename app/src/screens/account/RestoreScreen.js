@@ -1,16 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { Button, Notice, PageGlow, Ring, Screen, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { signOut } from '../../store/account/signOut.js';
 import { selectRestoreProgress, selectSyncStatus, syncEverything } from '../../store/sync/index.js';
 import { DarkTheme } from '../../theme/index.js';
 
 export function RestoreScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { bottom } = useSafeAreaInsets();
   const format = useFormat();
   const run = useRun();

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/ui/index.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { HealthGroup } from './HealthGroup.js';
 import { StravaGroup } from './StravaGroup.js';
 import { SyncCard } from './SyncCard.js';
 
 export function ConnectionsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen title={t('connections.title')}>
       <SyncCard />

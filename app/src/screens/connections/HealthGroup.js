@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { disconnect } from '../../store/imports/index.js';
 import { ProblemNotice } from './ProblemNotice.js';
 import { ProviderGroup } from './ProviderGroup.js';
@@ -7,7 +7,7 @@ import { useProvider } from './useProvider.js';
 import { Working } from './Working.js';
 
 export function HealthGroup() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const run = useRun();
   const health = useProvider('health');
   return (

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useServices } from '../../hooks/useServices.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { connect } from '../../store/imports/index.js';
 
 const REMEDIES = {
@@ -16,7 +16,7 @@ const REMEDIES = {
 
 /** What went wrong and, where the athlete can put it right, the button that does. */
 export function ProblemNotice({ provider: { id, name, status, resumeAt }, problem, title }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { health, platform } = useServices();
   const format = useFormat();
   const run = useRun();

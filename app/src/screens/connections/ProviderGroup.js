@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Group, Pill, Row, Stack, SwitchRow, Text, useConfirm } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { connect, removeImported, selectSourcesFrom } from '../../store/imports/index.js';
 import { GUTTER } from '../../theme/index.js';
 import { ProblemNotice } from './ProblemNotice.js';
@@ -11,7 +11,7 @@ import { ProblemNotice } from './ProblemNotice.js';
 const TONES = { connected: 'success', syncing: 'accent', expired: 'warning', error: 'danger' };
 
 function Status({ provider, count }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const status = provider.isSyncing ? 'syncing' : provider.status;
   return (
     <Stack row wrap justify="space-between">
@@ -22,7 +22,7 @@ function Status({ provider, count }) {
 }
 
 function RemoveRow({ provider: { id, name }, count }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const confirm = useConfirm();
   const run = useRun();
 

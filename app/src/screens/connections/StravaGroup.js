@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { disconnect } from '../../store/imports/index.js';
 import { ProviderGroup } from './ProviderGroup.js';
 import { StravaProgress } from './StravaProgress.js';
 import { useProvider } from './useProvider.js';
 
 export function StravaGroup() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const confirm = useConfirm();
   const run = useRun();
   const strava = useProvider('strava');

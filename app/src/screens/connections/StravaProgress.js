@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Ring } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectDetailProgress } from '../../store/imports/index.js';
 import { Working } from './Working.js';
 
 function DetailProgress({ resumeAt, tint }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { done, total } = useSelector(selectDetailProgress);
   if (done === total) return null;
@@ -24,7 +24,7 @@ function DetailProgress({ resumeAt, tint }) {
 }
 
 export function StravaProgress({ provider }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (provider.hasHistory) return <DetailProgress {...provider} />;
   return (
     <Working title={t('connections.history.title')} detail={t('connections.history.detail')} />

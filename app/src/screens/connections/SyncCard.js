@@ -1,9 +1,9 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button, HeroCard, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectIsOnline } from '../../store/device/selectors.js';
 import {
   importActivities,
@@ -20,7 +20,7 @@ function stateOf({ online, hasConnection, lastAt }) {
 }
 
 export function SyncCard() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const run = useRun();
   const isTextLarge = useIsTextLarge();

@@ -1,14 +1,14 @@
 import Activity from 'lucide-react-native/icons/activity';
 import Heart from 'lucide-react-native/icons/heart';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useServices } from '../../hooks/useServices.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { isOn, selectConnection, selectIsAtWork } from '../../store/imports/index.js';
 import { useColors } from '../../theme/index.js';
 
 /** A provider's connection, with its name and looks on this phone. */
 export function useProvider(id) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { platform } = useServices();
   const colors = useColors();
   const connection = useSelector(state => selectConnection(state, id));

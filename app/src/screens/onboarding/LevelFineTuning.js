@@ -1,11 +1,11 @@
 import { LEVELS, MINUTE_S, sportsOfPlan, YARD_M } from '@tercet/core';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { EquipmentFields } from '../../components/goal/EquipmentFields.js';
 import { LadderStepper } from '../../components/goal/LadderStepper.js';
 import { Card, CardHeader, Chips, Disclosure, SPORT_ICONS } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectUnits } from '../../store/device/selectors.js';
 import { useColors } from '../../theme/index.js';
 
@@ -23,7 +23,7 @@ const LONGEST = {
 };
 
 function SportLevel({ sport, goal, onChange }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const units = useSelector(selectUnits);
@@ -58,7 +58,7 @@ function SportLevel({ sport, goal, onChange }) {
 }
 
 export function LevelFineTuning({ goal, onChange }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Disclosure
       icon={SlidersHorizontal}

@@ -1,12 +1,12 @@
 import { LEVELS } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
 import { Problems } from '../../components/goal/Problems.js';
 import { Card, OptionCard, Stack, Stepper, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { LevelFineTuning } from './LevelFineTuning.js';
 
 export function LevelStep({ goal, problems, onChange }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   return (
     <>

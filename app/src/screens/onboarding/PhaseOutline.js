@@ -1,16 +1,16 @@
 import { planWeeks } from '@tercet/core';
 import { countBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card, CardHeader, Meter, Stack } from '../../components/ui/index.js';
 import { PairedLines } from '../../components/workout/index.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { useColors } from '../../theme/index.js';
 
 /** How the weeks up to the chosen date would be spent. */
 export function PhaseOutline({ goal }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const startDate = useSelector(selectToday);
   const weeks = planWeeks({ ...goal, startDate }).filter(week => week.number > 0);

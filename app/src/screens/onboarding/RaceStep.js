@@ -1,13 +1,13 @@
 import { RACE_DISTANCES_M } from '@tercet/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RaceDateField } from '../../components/goal/RaceDateField.js';
 import { Chips, Field, TextField } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { PhaseOutline } from './PhaseOutline.js';
 
 export function RaceStep({ answers, goal, problems, onChange }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const [isTyping, setIsTyping] = useState(false);
   const { type } = goal;

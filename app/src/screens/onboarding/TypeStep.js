@@ -3,15 +3,15 @@ import Medal from 'lucide-react-native/icons/medal';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Zap from 'lucide-react-native/icons/zap';
-import { useTranslation } from 'react-i18next';
 import { OptionCard, SPORT_ICONS, Stack } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors } from '../../theme/index.js';
 
 const ICONS = { sprint: Zap, olympic: Medal, half: Mountain, ironman: Trophy, ...SPORT_ICONS };
 
 export function TypeStep({ goal, onChange }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const legsOf = type =>

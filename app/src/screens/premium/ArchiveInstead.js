@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button, Card, Stack, Text, useConfirm } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { archivePlans, selectActivePlans } from '../../store/plans/index.js';
 
 export function ArchiveInstead({ keptPlanId, onArchived }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const run = useRun();
   const confirm = useConfirm();

@@ -1,6 +1,5 @@
 import { localDateOf } from '@tercet/core';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
   Button,
@@ -14,13 +13,14 @@ import {
 } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { manageSubscription, selectPremiumStatus } from '../../store/premium/index.js';
 import { Benefits } from './Benefits.js';
 import { SmallPrint } from './SmallPrint.js';
 import { useStoreName } from './useStoreName.js';
 
 export function Membership() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const run = useRun();
   const { plan, store, trial, renews, premiumUntil } = useSelector(selectPremiumStatus);

@@ -1,8 +1,8 @@
 import { keyBy, sortBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Button, Notice, OptionCard, Pill, Stack } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors } from '../../theme/index.js';
 
 const priceText = ({ plan, displayPrice }, t) => t(`premium.prices.${plan}`, { displayPrice });
@@ -18,7 +18,7 @@ const yearlySaving = ({ yearly, monthly }) =>
   Math.floor(100 - (100 * yearly?.price) / (12 * monthly?.price)) / 100;
 
 export function Offers({ offers, chosen, onChoose, onRetry }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
 

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button, Stack, useConfirm } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { archivePlans, selectCanFollowPlan } from '../../store/plans/index.js';
 import { usePlanSwitch } from './usePlanSwitch.js';
 
 export function PlanActions({ plan, canTakeOver }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const navigation = useNavigation();
   const run = useRun();

@@ -3,7 +3,6 @@ import { daysBetween, sportsOfPlan } from '@tercet/core';
 import { isEqual } from 'es-toolkit';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
   Card,
@@ -15,13 +14,14 @@ import {
   Touchable,
 } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { useColors } from '../../theme/index.js';
 import { PhaseStrip } from './PhaseStrip.js';
 import { PlanActions } from './PlanActions.js';
 
 function PlanLink({ plan }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const navigation = useNavigation();
@@ -44,7 +44,7 @@ function PlanLink({ plan }) {
 }
 
 export const PlanCard = memo(function PlanCard({ plan, standing }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const daysLeft = daysBetween(useSelector(selectToday), plan.raceDate);
   const isFollowed = standing === 'followed';

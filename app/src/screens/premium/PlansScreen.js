@@ -1,10 +1,10 @@
 import { groupBy } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { NoPlan } from '../../components/goal/NoPlan.js';
 import { Button, Notice, Screen, Stack, Text } from '../../components/ui/index.js';
 import { useNewPlan } from '../../hooks/useNewPlan.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectIsPremium } from '../../store/premium/index.js';
 import { selectFollowedPlan, selectPlans } from '../../store/training/index.js';
 import { PlanCard } from './PlanCard.js';
@@ -12,7 +12,7 @@ import { PlanCard } from './PlanCard.js';
 const SECTIONS = ['followed', 'active', 'archived', 'completed'];
 
 export function PlansScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const newPlan = useNewPlan();
   const plans = useSelector(selectPlans);
   const followedId = useSelector(selectFollowedPlan)?.id;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SeasonArtwork } from '../../components/charts/index.js';
 import { Button, PageGlow, Screen, Text, useToast } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { buyPremium, restorePremium } from '../../store/premium/index.js';
 import { ArchiveInstead } from './ArchiveInstead.js';
 import { Benefits } from './Benefits.js';
@@ -11,7 +11,7 @@ import { SmallPrint } from './SmallPrint.js';
 import { useOffers } from './useOffers.js';
 
 export function SalesPage({ reason = 'any', planId, onUnlocked }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const run = useRun();
   const toast = useToast();
   const { offers, retry } = useOffers();

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { LegalLinks } from '../../components/LegalLinks.js';
 import { Stack, Text } from '../../components/ui/index.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useStoreName } from './useStoreName.js';
 
 export function SmallPrint({ store }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const ownStore = useStoreName();
   return (
     <Stack gap={4}>

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Avatar } from '../../components/account/Avatar.js';
 import { SyncStatus } from '../../components/account/SyncStatus.js';
 import { HeroCard, Pill, Stack, Text } from '../../components/ui/index.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectDisplayName } from '../../store/account/selectors.js';
 import { selectIsPremium } from '../../store/premium/index.js';
 import { COBALT } from '../../theme/index.js';
 
 export function AthleteCard({ onPress }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const name = useSelector(selectDisplayName);
   const isPremium = useSelector(selectIsPremium);
   return (

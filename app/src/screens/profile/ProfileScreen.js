@@ -4,8 +4,8 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import Settings from 'lucide-react-native/icons/settings';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import User from 'lucide-react-native/icons/user';
-import { useTranslation } from 'react-i18next';
 import { Group, Row, Screen } from '../../components/ui/index.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { AthleteCard } from './AthleteCard.js';
 
 const GROUPS = {
@@ -14,7 +14,7 @@ const GROUPS = {
 };
 
 export function ProfileScreen({ navigation }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen title={t('tabs.ProfileTab')}>
       <AthleteCard onPress={() => navigation.navigate('Account')} />

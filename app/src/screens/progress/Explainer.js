@@ -1,13 +1,13 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Sheet, Stack, Text, Touchable } from '../../components/ui/index.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { TOUCH_SIZE, useColors } from '../../theme/index.js';
 
 /** A "?" that opens a short explanation of each of a card's `terms`. */
 export function Explainer({ title, terms }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
   return (

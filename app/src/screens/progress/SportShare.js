@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Meter, SportTile, Stack, Text } from '../../components/ui/index.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors, useIsTextLarge } from '../../theme/index.js';
 
 /** A sport's figure, over a bar filled to `share`. */
 export function SportShare({ sport, share, value, detail, testID }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isTextLarge = useIsTextLarge();
   return (
     <Stack row accessible testID={testID}>

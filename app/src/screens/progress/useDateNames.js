@@ -1,15 +1,15 @@
 import { dateOfDay, dayNumber, mondayOf } from '@tercet/core';
 import { uniq } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 
 const LONGEST_YEARLESS_DAYS = 300;
 
 /** How the charts name days and weeks, in their readouts and along their axes. */
 export function useDateNames() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const today = useSelector(selectToday);
   const short = date => format.date(date, 'short');

@@ -1,6 +1,5 @@
 import { addDays, mondayOf, tuneUpChoices } from '@tercet/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 import { Button, Chips, DateField, Field, Screen, TextField } from '../../components/ui/index.js';
@@ -8,6 +7,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useErrorText } from '../../hooks/useErrorText.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import {
   applyScheduleChange,
@@ -24,7 +24,7 @@ function usualDate({ raceDate, restDay }, today) {
 }
 
 function TuneUpForm({ plan, navigation }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const dispatch = useDispatch();
   const run = useRun();

@@ -1,15 +1,15 @@
 import { raceChecklist } from '@tercet/core';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Group, Row } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectIsTicked, setTicked } from '../../store/race/index.js';
 import { useColors } from '../../theme/index.js';
 
 function Item({ planId, item }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const run = useRun();
   const ticked = useSelector(state => selectIsTicked(state, planId, item));
@@ -30,7 +30,7 @@ function Item({ planId, item }) {
 }
 
 export function Checklist({ plan }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return raceChecklist(plan).map(({ stage, items }) => (
     <Group key={stage} label={t(`race.stages.${stage}`)}>
       {items.map(item => (

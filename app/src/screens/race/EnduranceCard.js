@@ -1,11 +1,11 @@
 import Route from 'lucide-react-native/icons/route';
-import { useTranslation } from 'react-i18next';
 import { Card, CardHeader, Meter, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors } from '../../theme/index.js';
 
 function LongestSession({ sport, longestS, neededS }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   return (
     <Stack accessible gap={6} testID={`longest-${sport}`}>
@@ -24,7 +24,7 @@ function LongestSession({ sport, longestS, neededS }) {
 }
 
 export function EnduranceCard({ legs }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isReady = legs.every(leg => leg.isReady);
   return (
     <Card>

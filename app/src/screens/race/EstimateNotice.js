@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { testTypeOfKind, ZONE_KIND_OF_SPORT } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
 import { Button, Notice, Stack } from '../../components/ui/index.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 
 export function EstimateNotice({ legs }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const sports = legs.filter(leg => leg.estimated).map(leg => leg.sport);
   if (sports.length === 0) return null;

@@ -1,16 +1,16 @@
 import { raceFuelling } from '@tercet/core';
 import { zip } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Group, Row } from '../../components/ui/index.js';
 import { PairedLines } from '../../components/workout/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectUnits } from '../../store/device/selectors.js';
 
 const ML_IN = { metric: 1, imperial: 29.57 };
 
 function Intake({ fromHour, toHour, sports, carbohydrateG, fluidMl }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const units = useSelector(selectUnits);
   const [low, high] = fluidMl.map(ml => format.number(ml / ML_IN[units]));
@@ -28,7 +28,7 @@ function Intake({ fromHour, toHour, sports, carbohydrateG, fluidMl }) {
 }
 
 export function Fuelling({ prediction }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { rows, sodiumMgPerHour } = raceFuelling(prediction);
   const [low, high] = sodiumMgPerHour;
   return (

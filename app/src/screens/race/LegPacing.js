@@ -1,15 +1,15 @@
 import { isTriathlon } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Card, CardHeader, Figure, SPORT_ICONS, Stack, Text } from '../../components/ui/index.js';
 import { useBlockTexts } from '../../components/workout/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectTargetContext } from '../../store/zones/index.js';
 import { useColors } from '../../theme/index.js';
 
 /** A leg is described as one long race-pace block, so its targets are those of the plan's. */
 export function LegPacing({ plan, leg: { sport, distanceM, durationS } }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const tint = useColors().sport[sport];
   const race = { planId: plan.id, sport, isRaceLeg: true };

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { NoPlan } from '../../components/goal/NoPlan.js';
 import { Screen } from '../../components/ui/index.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 
 export function NoRace() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen title={t('race.title')}>
       <NoPlan />

@@ -1,7 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
-import { useTranslation } from 'react-i18next';
 import { CardHeader, Figure, HeroCard, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors, useIsTextLarge } from '../../theme/index.js';
 import { timeRange } from './raceTimes.js';
 import { Checkpoints, TriathlonSplits } from './Splits.js';
@@ -10,7 +10,7 @@ import { Checkpoints, TriathlonSplits } from './Splits.js';
 const LARGE_FIGURE_CHARACTERS = 9;
 
 export function PredictionCard({ prediction }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const { accent } = useColors();
   const finish = timeRange(format, prediction, prediction);

@@ -1,7 +1,6 @@
 import { daysBetween } from '@tercet/core';
 import Medal from 'lucide-react-native/icons/medal';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
   BelowFold,
@@ -14,6 +13,7 @@ import {
   Stack,
 } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectForecast } from '../../store/race/index.js';
 import { selectFollowedPlan } from '../../store/training/index.js';
@@ -27,7 +27,7 @@ import { PredictionCard } from './PredictionCard.js';
 import { TargetCard } from './TargetCard.js';
 
 function Forecast({ plan, navigation }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { prediction, target } = useSelector(state => selectForecast(state, plan.id));
   return (
     <>
@@ -66,7 +66,7 @@ function RaceDay({ plan }) {
 const PAGES = { forecast: Forecast, raceDay: RaceDay, checklist: Checklist };
 
 export function RaceScreen({ navigation }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const plan = useSelector(selectFollowedPlan);
   const today = useSelector(selectToday);

@@ -1,15 +1,15 @@
 import { raceCheckpoints } from '@tercet/core';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Meter, SportTile, Stack, Text } from '../../components/ui/index.js';
 import { PairedLines } from '../../components/workout/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors, useIsTextLarge } from '../../theme/index.js';
 import { timeRange } from './raceTimes.js';
 
 function Split({ leg, prediction }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const lines = [
     [t(`sports.${leg.sport}`), timeRange(format, leg, prediction).text],
@@ -19,7 +19,7 @@ function Split({ leg, prediction }) {
 }
 
 function Transition({ number, durationS }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const isTextLarge = useIsTextLarge();
   return (

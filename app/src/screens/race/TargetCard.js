@@ -1,10 +1,10 @@
 import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, CardHeader, Figure, Pill, Stack, Text } from '../../components/ui/index.js';
 import { PairedLines } from '../../components/workout/index.js';
 import { zoneFigure } from '../../format/zoneFigures.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors } from '../../theme/index.js';
 import { roughTime } from './raceTimes.js';
 import { TargetScale } from './TargetScale.js';
@@ -19,7 +19,7 @@ const TONES = {
 };
 
 function Need({ kind, now, needed }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const lines = [
     [t(`race.target.thresholds.${kind}`), zoneFigure(format, kind, needed).text],
@@ -29,7 +29,7 @@ function Need({ kind, now, needed }) {
 }
 
 function Verdict({ targetS, prediction, target: { verdict, gapS, needs } }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   return (
     <>
@@ -56,7 +56,7 @@ function Verdict({ targetS, prediction, target: { verdict, gapS, needs } }) {
 }
 
 export function TargetCard({ plan, prediction, target }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const tint = useColors()[TONES[target?.verdict] ?? 'accent'];
   const [isEditing, setIsEditing] = useState(false);
   return (

@@ -1,8 +1,8 @@
 import { scaleLinear } from 'd3-scale';
-import { useTranslation } from 'react-i18next';
 import Svg, { Circle, Rect } from 'react-native-svg';
 import { Legend } from '../../components/charts/index.js';
 import { Stack } from '../../components/ui/index.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useWidth } from '../../hooks/useWidth.js';
 import { useColors } from '../../theme/index.js';
 
@@ -11,7 +11,7 @@ const TRACK = { y: 6, height: 10, rx: 5 };
 
 /** Where the target lies against the predicted range, faster to the left. */
 export function TargetScale({ targetS, fastS, slowS }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const [width, onLayout] = useWidth();
   const x = scaleLinear(

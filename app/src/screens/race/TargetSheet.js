@@ -1,15 +1,15 @@
 import { parseTargetTime } from '@tercet/core';
 import { attempt } from 'es-toolkit';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Sheet, TextField } from '../../components/ui/index.js';
 import { useErrorText } from '../../hooks/useErrorText.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { setTargetTime } from '../../store/race/index.js';
 
 export function TargetSheet({ plan, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const run = useRun();
   const errorText = useErrorText();

@@ -1,15 +1,15 @@
 import { addDays, datesBetween } from '@tercet/core';
 import Medal from 'lucide-react-native/icons/medal';
 import Moon from 'lucide-react-native/icons/moon';
-import { useTranslation } from 'react-i18next';
 import { Button, Group, Notice, Row, Sheet, SPORT_ICONS } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors } from '../../theme/index.js';
 
 const DAYS_AROUND = 2;
 
 function Day({ date, sessions }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const title = format.date(date, 'long');
@@ -32,7 +32,7 @@ function Day({ date, sessions }) {
 
 /** The days around the last of a change's tune-ups, as they would be. */
 export function TuneUpPreview({ preview: { changes, result, notices }, onConfirm, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const tuneUp = changes.tuneUps.at(-1);
   return (

@@ -2,7 +2,6 @@ import { sortBy, without } from 'es-toolkit';
 import Medal from 'lucide-react-native/icons/medal';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
   Button,
@@ -15,12 +14,13 @@ import {
 } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { applyScheduleChange, selectFollowedPlan } from '../../store/training/index.js';
 import { NoRace } from './NoRace.js';
 
 function TuneUpRow({ tuneUp, plan }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const run = useRun();
   const confirm = useConfirm();
@@ -55,7 +55,7 @@ function TuneUpRow({ tuneUp, plan }) {
 }
 
 export function TuneUpsScreen({ navigation }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const plan = useSelector(selectFollowedPlan);
   if (!plan) return <NoRace />;
 

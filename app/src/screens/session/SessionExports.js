@@ -1,16 +1,16 @@
 import { uniq } from 'es-toolkit';
 import MonitorPlay from 'lucide-react-native/icons/monitor-play';
 import Watch from 'lucide-react-native/icons/watch';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Group, Row } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { shareFitWorkout, shareZwiftWorkout } from '../../store/exports/index.js';
 import { selectThresholds } from '../../store/zones/index.js';
 
 export function SessionExports({ session }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const run = useRun();
   const { ftpW } = useSelector(state => selectThresholds(state, session.planId));

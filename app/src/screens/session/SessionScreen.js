@@ -1,6 +1,5 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { PlannedVsActual } from '../../components/activities/PlannedVsActual.js';
 import { SessionActions } from '../../components/training/SessionActions.js';
@@ -18,6 +17,7 @@ import {
 } from '../../components/ui/index.js';
 import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/workout/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectSession, selectTuneUpName } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
 import { SessionExports } from './SessionExports.js';
@@ -26,7 +26,7 @@ import { TestPrompt } from './TestPrompt.js';
 const STATUS_TONES = { planned: 'accent', done: 'success', skipped: 'second', missed: 'danger' };
 
 export function SessionScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const session = useSelector(state => selectSession(state, route.params.sessionId));

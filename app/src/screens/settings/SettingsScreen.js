@@ -2,7 +2,6 @@ import FileText from 'lucide-react-native/icons/file-text';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import app from '../../../app.json';
 import { LeaveAccount } from '../../components/account/LeaveAccount.js';
@@ -11,12 +10,13 @@ import { NotificationSettings } from '../../components/settings/NotificationSett
 import { Logo } from '../../components/ui/Logo.js';
 import { Group, Row, Screen, Stack, Text } from '../../components/ui/index.js';
 import { useServices } from '../../hooks/useServices.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectPremiumStatus } from '../../store/premium/index.js';
 
 const PAGES = { support: LifeBuoy, privacy: ShieldCheck, terms: FileText };
 
 export function SettingsScreen({ navigation }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { addresses, links } = useServices();
   const { premium, trial } = useSelector(selectPremiumStatus);
   const paidTier = trial ? 'trial' : 'premium';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SignedOutNotice } from '../../components/account/SignedOutNotice.js';
@@ -6,13 +5,14 @@ import { LegalLinks } from '../../components/LegalLinks.js';
 import { ClearOfToasts } from '../../components/overlays/ClearOfToasts.js';
 import { Button, Logo, PageGlow, Screen, Stack, Text } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { signIn } from '../../store/account/signIn.js';
 import { DarkTheme, GUTTER } from '../../theme/index.js';
 import { Courses } from './Courses.js';
 import { AppleMark, GoogleMark } from './ProviderMarks.js';
 
 export function WelcomeScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { bottom } = useSafeAreaInsets();
   const run = useRun();
   const withApple = () => run(signIn('apple'));

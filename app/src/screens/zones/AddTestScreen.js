@@ -1,12 +1,12 @@
 import { testTypeOfKind, thresholdOfTest, zoneKindOfTest } from '@tercet/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button, DateField, Notice, Screen } from '../../components/ui/index.js';
 import { useSaveTest } from '../../components/zones/useSaveTest.js';
 import { poolUnitOf, zoneFigure } from '../../format/zoneFigures.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectLevelPlan, selectZoneSets } from '../../store/zones/index.js';
 import { KindSegments } from './KindSegments.js';
@@ -16,7 +16,7 @@ import { readTest, testFields } from '../../format/zoneInput.js';
 import { WayChips, WAYS } from './WayChips.js';
 
 function Outcome({ test }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const kind = zoneKindOfTest(test);
   const { anchor } = useSelector(selectZoneSets)[kind];
@@ -33,7 +33,7 @@ function Outcome({ test }) {
 }
 
 export function AddTestScreen({ navigation, route: { params } }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const saveTest = useSaveTest();
   const today = useSelector(selectToday);

@@ -1,17 +1,17 @@
 import { ZONES } from '@tercet/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button, Screen, Text } from '../../components/ui/index.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { saveCustomZones, selectZoneSets } from '../../store/zones/index.js';
 import { MeasureField } from './MeasureField.js';
 import { boundFields, readBounds } from '../../format/zoneInput.js';
 
 export function EditZonesScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const run = useRun();
   const { kind } = route.params;

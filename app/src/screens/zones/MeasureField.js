@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/ui/index.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 
 /** A field for a measure, which words a refusal's limits in that same measure. */
 export function MeasureField({ measure, refusal, ...field }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { min, max, ...values } = refusal?.values ?? {};
   const limit = value => (refusal.values.field === undefined ? value : measure.show(value).text);
   return (

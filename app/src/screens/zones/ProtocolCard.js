@@ -1,13 +1,13 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, CardHeader, Stack, Text } from '../../components/ui/index.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors } from '../../theme/index.js';
 
 const STEPS = ['prepare', 'effort', 'result'];
 
 export const ProtocolCard = memo(function ProtocolCard({ protocol }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { accent } = useColors();
   return (
     <Card tint={accent}>

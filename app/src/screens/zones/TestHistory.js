@@ -1,18 +1,18 @@
 import { thresholdOfTest } from '@tercet/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Group, IconButton, Row } from '../../components/ui/index.js';
 import { testResultText } from '../../components/zones/testResultText.js';
 import { zoneFigure } from '../../format/zoneFigures.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { removeTest } from '../../store/zones/index.js';
 
 const PAGE_SIZE = 6;
 
 export function TestHistory({ kind, tests }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const run = useRun();
   const [shown, setShown] = useState(PAGE_SIZE);

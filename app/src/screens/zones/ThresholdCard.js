@@ -1,5 +1,4 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import { useTranslation } from 'react-i18next';
 import {
   CardHeader,
   Figure,
@@ -11,12 +10,13 @@ import {
 } from '../../components/ui/index.js';
 import { poolUnitOf, zoneFigure } from '../../format/zoneFigures.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors } from '../../theme/index.js';
 
 const SPORTS = { power: 'bike', pace: 'run', swim: 'swim' };
 
 export function ThresholdCard({ zoneSet: { kind, anchor }, lastTest, plan }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const tint = colors.sport[SPORTS[kind]] ?? colors.danger;

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Chips, Field } from '../../components/ui/index.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 
 /** The ways to take each type of test, with the values that choosing one gives. */
 export const WAYS = {
@@ -10,7 +10,7 @@ export const WAYS = {
 };
 
 export function WayChips({ type, ...choice }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const ways = Object.keys(WAYS[type]);
   if (ways.length === 1) return null;
 

@@ -1,9 +1,9 @@
 import { ZONE_EFFORTS, ZONES } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/ui/index.js';
 import { PairedLines, ZoneBadge } from '../../components/workout/index.js';
 import { isPaceKind, targetFigure, zoneFigure } from '../../format/zoneFigures.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 
 function rangeText(format, kind, low, high) {
   if (low && high) return targetFigure(format, { kind, low, high }).text;
@@ -12,7 +12,7 @@ function rangeText(format, kind, low, high) {
 }
 
 export function ZoneTable({ kind, bounds, custom }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
 
   function linesOf(zone, index) {

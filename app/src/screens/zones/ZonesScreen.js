@@ -2,10 +2,10 @@ import { testTypeOfKind, ZONE_KIND_OF_SPORT, zoneKindOfTest } from '@tercet/core
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { BelowFold, Button, Group, Pill, Row, Screen } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectIsPremium } from '../../store/premium/index.js';
 import {
   resetCustomZones,
@@ -20,7 +20,7 @@ import { ThresholdCard } from './ThresholdCard.js';
 import { ZoneTable } from './ZoneTable.js';
 
 function CustomZoneRows({ kind, custom, navigation }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const run = useRun();
   const isTextLarge = useIsTextLarge();
   const isPremium = useSelector(selectIsPremium);
@@ -53,7 +53,7 @@ function CustomZoneRows({ kind, custom, navigation }) {
 }
 
 export function ZonesScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const plan = useSelector(selectLevelPlan);
   const kind = route.params?.kind ?? ZONE_KIND_OF_SPORT[plan?.type] ?? 'power';
   const zoneSet = useSelector(selectZoneSets)[kind];

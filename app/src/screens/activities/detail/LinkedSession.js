@@ -28,7 +28,7 @@ function SessionRow({ session, ...row }) {
 }
 
 function LinkOffer({ session, onLink }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const label = t('activities.link');
   if (useIsTextLarge())
     return <SessionRow session={session} leading={null} value={label} onPress={onLink} />;

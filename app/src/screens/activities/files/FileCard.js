@@ -6,13 +6,13 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { ActivityRow } from '../../../components/activities/ActivityRow.js';
 import { Chips, Group, Ring, Row, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useRun } from '../../../hooks/useRun.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { restoreSources, selectActivity } from '../../../store/activities/index.js';
 import { GUTTER, useColors } from '../../../theme/index.js';
 
@@ -25,7 +25,7 @@ const looksOf = colors => ({
 });
 
 function SportQuestion({ leg, onAnswer }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const clues = [
     format.date(leg.localDate, 'dated'),
@@ -43,7 +43,7 @@ function SportQuestion({ leg, onAnswer }) {
 
 /** One picked file: how its import went, and the activities that it gave. */
 export const FileCard = memo(function FileCard({ item, onSport }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const run = useRun();
   const { file, sourceIds = [] } = item;
   const activities = useSelector(

@@ -1,5 +1,4 @@
 import Watch from 'lucide-react-native/icons/watch';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import {
   Button,
@@ -12,12 +11,13 @@ import {
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard.js';
 import { useRun } from '../../../hooks/useRun.js';
 import { useServices } from '../../../hooks/useServices.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { GUTTER } from '../../../theme/index.js';
 import { FileCard } from './FileCard.js';
 import { useFileQueue } from './useFileQueue.js';
 
 export function FileImportScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pickers } = useServices();
   const run = useRun();
   const { items, pendingCount, add, read } = useFileQueue();

@@ -1,16 +1,16 @@
 import { ACTIVITY_SPORTS } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button, Chips, Field, Screen, Text } from '../../../components/ui/index.js';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard.js';
 import { useRun } from '../../../hooks/useRun.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { saveManualEntry } from '../../../store/activities/index.js';
 import { FigureFields } from './FigureFields.js';
 import { StartFields } from './StartFields.js';
 import { useEntryForm } from './useEntryForm.js';
 
 export function ActivityFormScreen({ route, navigation }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const run = useRun();
   const form = useEntryForm(route.params ?? {});
   const markSaved = useDiscardGuard(form.hasInput);

@@ -1,12 +1,12 @@
 import { ENDURANCE_SPORTS, HOUR_S, believableSpeedMps, entryFieldsOf } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice, Stack, TextField } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { useIsTextLarge } from '../../../theme/index.js';
 
 export function FigureFields({ form }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const isTextLarge = useIsTextLarge();
   const { sport, durationS, distanceM } = form.entry;

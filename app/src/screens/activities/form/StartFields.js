@@ -1,14 +1,14 @@
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { DateField, IconButton, Stack } from '../../../components/ui/index.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectToday } from '../../../store/device/selectors.js';
 
 const USUAL_START = '07:00';
 
 export function StartFields({ form }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const today = useSelector(selectToday);
   const { date, time } = form.typed;
   const setTime = form.set('time');

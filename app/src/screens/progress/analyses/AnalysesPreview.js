@@ -4,16 +4,16 @@ import Flag from 'lucide-react-native/icons/flag';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useTranslation } from 'react-i18next';
 import { SeasonArtwork } from '../../../components/charts/index.js';
 import { FeatureList } from '../../../components/premium/FeatureList.js';
 import { Button, CardHeader, HeroCard, Text } from '../../../components/ui/index.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { useColors } from '../../../theme/index.js';
 
 const ICONS = { fitness: HeartPulse, raceDay: Flag, trend: TrendingUp, consistency: CalendarCheck };
 
 export function AnalysesPreview() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const navigation = useNavigation();
   const openPaywall = () => navigation.navigate('Paywall', { reason: 'analyses' });

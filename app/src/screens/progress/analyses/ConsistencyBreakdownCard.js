@@ -1,10 +1,10 @@
 import { mondayOf } from '@tercet/core';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { BarChart, Legend } from '../../../components/charts/index.js';
 import { Figure, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectConsistencyBreakdown } from '../../../store/progress/index.js';
 import { faded, useColors } from '../../../theme/index.js';
 import { ProgressCard } from '../ProgressCard.js';
@@ -15,7 +15,7 @@ import { useScrubbed } from '../useScrubbed.js';
 const TERMS = ['consistency'];
 
 export function ConsistencyBreakdownCard() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const { today, weekName, weekTick } = useDateNames();

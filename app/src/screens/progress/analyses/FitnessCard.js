@@ -1,8 +1,8 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Segments } from '../../../components/ui/index.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectFitnessForecast, selectFitnessHistory } from '../../../store/progress/index.js';
 import { ProgressCard } from '../ProgressCard.js';
 import { useDateNames } from '../useDateNames.js';
@@ -14,7 +14,7 @@ const TERMS = ['fitness', 'fatigue', 'form'];
 const SPAN_DAYS = { quarter: 91, year: 365 };
 
 export function FitnessCard() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { today, dayName } = useDateNames();
   const history = useSelector(selectFitnessHistory);
   const forecast = useSelector(selectFitnessForecast);

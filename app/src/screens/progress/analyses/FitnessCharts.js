@@ -1,8 +1,8 @@
 import { FORM_RANGES, roundedForm } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
 import { Legend, LineChart } from '../../../components/charts/index.js';
 import { Stack } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { faded, useColors } from '../../../theme/index.js';
 import { useDateNames } from '../useDateNames.js';
 
@@ -20,7 +20,7 @@ const linesOf = ({ key, color, thin }, today) => [
 
 /** Fitness and fatigue above, form below, on one scrubber. */
 export function FitnessCharts({ days, scrubber }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const { today, dayName, dateAxis } = useDateNames();

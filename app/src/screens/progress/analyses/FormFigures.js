@@ -1,7 +1,7 @@
 import { formState, roundedForm } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
 import { Figure, FigureGrid, Pill, Stack, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 
 const TONES = {
   rested: 'second',
@@ -13,7 +13,7 @@ const TONES = {
 
 /** A day's fitness, fatigue and form under its `name`, with what that form means. */
 export function FormFigures({ name, day }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const form = roundedForm(day);
   const state = formState(form);

@@ -1,9 +1,9 @@
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Legend, LineChart } from '../../../components/charts/index.js';
 import { Figure, Pill, Stack, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectLoadTrend } from '../../../store/progress/index.js';
 import { useColors } from '../../../theme/index.js';
 import { ProgressCard } from '../ProgressCard.js';
@@ -14,7 +14,7 @@ const TERMS = ['trend', 'load'];
 const TONES = { steady: 'success', building: 'accent', spike: 'warning' };
 
 export function LoadTrendCard() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const { dayName, dateAxis } = useDateNames();

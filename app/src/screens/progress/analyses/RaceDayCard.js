@@ -1,8 +1,8 @@
 import Flag from 'lucide-react-native/icons/flag';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectFitnessForecast } from '../../../store/progress/index.js';
 import { useColors } from '../../../theme/index.js';
 import { ProgressCard } from '../ProgressCard.js';
@@ -11,7 +11,7 @@ import { FormFigures } from './FormFigures.js';
 const TERMS = ['forecast', 'form'];
 
 export function RaceDayCard() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const startLine = useSelector(selectFitnessForecast).at(-1);

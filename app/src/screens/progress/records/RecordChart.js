@@ -1,15 +1,15 @@
 import { MINUTE_S } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
 import { LineChart } from '../../../components/charts/index.js';
 import { Button, Figure } from '../../../components/ui/index.js';
 import { recordFigure } from '../../../format/recordFigure.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { useColors } from '../../../theme/index.js';
 import { useDateNames } from '../useDateNames.js';
 import { useScrubbed } from '../useScrubbed.js';
 
 export function RecordChart({ record: { metric, sport, history }, onOpen }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const { dayName, dateAxis } = useDateNames();

@@ -1,16 +1,16 @@
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { EmptyState, Group, HeroCard, Row, Screen } from '../../../components/ui/index.js';
 import { recordFigure } from '../../../format/recordFigure.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectPersonalRecords } from '../../../store/activities/index.js';
 import { useColors } from '../../../theme/index.js';
 import { gainText } from './gainText.js';
 import { RecordChart } from './RecordChart.js';
 
 export function RecordScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const { metric } = route.params;

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Figure, SportTile, Stack, Text, Touchable } from '../../../components/ui/index.js';
 import { recordFigure } from '../../../format/recordFigure.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { RADIUS, themedStyles, useIsTextLarge } from '../../../theme/index.js';
 import { gainText } from './gainText.js';
 
 export function RecordTile({ record }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();

@@ -1,8 +1,8 @@
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Stack, Text } from '../../../components/ui/index.js';
 import { usePersonalRecords } from '../../../hooks/usePersonalRecords.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { useColors } from '../../../theme/index.js';
 import { ProgressCard } from '../ProgressCard.js';
 import { RecordTile } from './RecordTile.js';
@@ -10,7 +10,7 @@ import { RecordTile } from './RecordTile.js';
 const TERMS = ['records'];
 
 function Records({ records }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (records.length === 0) return <Text tone="second">{t('progress.records.none')}</Text>;
   return (
     <Stack row wrap gap={8} align="stretch">
@@ -22,7 +22,7 @@ function Records({ records }) {
 }
 
 export function RecordsCard() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const records = usePersonalRecords();
   const title = t('progress.records.title');

@@ -1,9 +1,9 @@
 import { mondayOf } from '@tercet/core';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Logo, SPORT_ICONS, Stack, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectToday } from '../../../store/device/selectors.js';
 import { selectTotals } from '../../../store/progress/index.js';
 import { selectFollowedPlan } from '../../../store/training/index.js';
@@ -16,7 +16,7 @@ const Print = ({ ink, ...props }) => (
 );
 
 function SportTotal({ total, ink }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const Icon = SPORT_ICONS[total.sport];
   return (
@@ -35,7 +35,7 @@ function SportTotal({ total, ink }) {
 }
 
 export function Poster({ ref, period, look: { ground, ink, strokes } }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const format = useFormat();
   const today = useSelector(selectToday);
   const plan = useSelector(selectFollowedPlan);

@@ -1,10 +1,10 @@
 import Share from 'lucide-react-native/icons/share';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, Screen, Segments } from '../../../components/ui/index.js';
 import { useRun } from '../../../hooks/useRun.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectTotals, shareProgressImage } from '../../../store/progress/index.js';
 import { RADIUS, useColors } from '../../../theme/index.js';
 import { PeriodSegments } from '../PeriodSegments.js';
@@ -12,7 +12,7 @@ import { Poster } from './Poster.js';
 import { POSTER_LOOKS } from './posterLooks.js';
 
 export function ShareScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const run = useRun();
   const colors = useColors();
   const poster = useRef(null);
