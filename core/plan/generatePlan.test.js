@@ -1,8 +1,9 @@
 import { groupBy, range, uniq, windowed } from 'es-toolkit';
-import { A_MONDAY, ANY_DAY, planFor } from '../../test/support/goals.js';
+import { A_MONDAY, aGoal, ANY_DAY, planFor } from '../../test/support/goals.js';
 import { minutesOf, runMinutes, trainingWeeks } from '../../test/support/planRules.js';
 import { addDays, daysBetween, weekdayOf } from '../calendar/index.js';
 import { sportsOfSession } from '../model/index.js';
+import { generatePlan } from './generatePlan.js';
 import { summarisePlan } from './summary.js';
 
 const inSport = (sessions, sport) =>
@@ -48,6 +49,14 @@ test('a plan says when its time is too short for the distance, or only enough to
   const beginner = { ...FULL_DISTANCE, level: 'beginner', weeklyHours: 4, weeks: 6 };
   expect(codesOf(planFor(beginner))).toEqual(['tooShort']);
   expect(codesOf(planFor({ weeks: 5, weeklyHours: 8 }))).toEqual(['briefPlan']);
+});
+
+test('a notice counts the weeks as the preview does, whichever day the plan starts', () => {
+  const goal = aGoal({ ...FULL_DISTANCE, level: 'beginner', weeklyHours: 4, weeks: 8 });
+  for (const day of range(7)) {
+    const result = generatePlan(goal, addDays(A_MONDAY, day));
+    expect(result.notices[0].values.weeks).toBe(summarisePlan(result).weekCount);
+  }
 });
 
 test('long sessions fall on the weekend, or on the days chosen', () => {

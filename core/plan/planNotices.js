@@ -4,6 +4,7 @@ import { SAFE_SWIM_M } from '../workouts/limits.js';
 import { sportSeconds } from '../workouts/measures.js';
 import { allows, usualDays } from './rhythm/availability.js';
 import { totalS } from './season/totals.js';
+import { seasonWeeks } from './season/weeks.js';
 import { testWorkoutFor } from './week/tests.js';
 
 // Below this share of a first-timer's longest session, the distance is out of safe reach.
@@ -16,7 +17,7 @@ export const notice = (code, values = {}) => ({ code, values });
 
 export function readinessNotice(athlete, sessions) {
   const { plan, sports, toFinishS, usualWeeks, disciplines } = athlete;
-  const weeks = Math.round((athlete.raceDay - athlete.firstDay) / 7);
+  const weeks = seasonWeeks(plan).at(-1).age;
   const neededS = sport => toFinishS[sport] * READY_SHARE;
   const unready = sports.filter(
     sport => !sessions.findLast(session => sportSeconds(session, sport) >= neededS(sport)),
