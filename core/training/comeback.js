@@ -88,7 +88,9 @@ function rampSteps(absence, slots) {
  * `mostS`. Either is Infinity where it sets no limit. Of two comebacks, the gentler wins.
  */
 export function comebackLimits(absences, slots) {
-  const steps = absences.filter(each => each.endDate).flatMap(each => rampSteps(each, slots));
+  const bearsOnSlots = ({ endDate }) =>
+    endDate && addDays(endDate, 7 * CLIMB_WEEKS) >= slots[0]?.date;
+  const steps = absences.filter(bearsOnSlots).flatMap(each => rampSteps(each, slots));
   const limits = new Map();
   for (const step of steps) {
     const other = limits.get(step.id) ?? step;
