@@ -10,6 +10,8 @@ import { App } from './App.js';
 import { createServices } from './src/native/services.js';
 import { ROUTES } from './src/navigation/routes.js';
 import { createRuntime } from './src/runtime.js';
+import * as laterScreens from './src/screens/index.js';
+import { TodayScreen } from './src/screens/today/TodayScreen.js';
 import { screenRequested } from './src/store/device/deviceSlice.js';
 import { write } from './src/store/records/write.js';
 
@@ -53,7 +55,10 @@ test('every screen of an athlete with a year behind them can be drawn by a phone
     Session: { sessionId: records.session.at(-1).id },
   };
 
-  for (const [name, Screen] of Object.entries(ROUTES)) {
+  const { Onboarding, ...stacked } = { Today: TodayScreen, ...laterScreens };
+  expect(Object.keys(ROUTES).sort()).toEqual(Object.keys(stacked).sort());
+
+  for (const [name, Screen] of Object.entries(stacked)) {
     const tab = TABS.includes(name) ? name : 'Today';
     await settled(() => dispatch(screenRequested({ tab, name, params: params[name] })));
     expect(screen.UNSAFE_getByType(Screen)).toBeTruthy();

@@ -9,7 +9,14 @@ const project = (platform, other, testMatch) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   transform: {
-    '\\.(m?js|tsx?)$': ['babel-jest', { configFile: require.resolve('../app/babel.config.cjs') }],
+    '\\.(m?js|tsx?)$': [
+      'babel-jest',
+      {
+        configFile: require.resolve('../app/babel.config.cjs'),
+        // Metro does this itself.
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
   },
   // Metro compiles every library, so they may ship Flow, TypeScript or ES modules.
   transformIgnorePatterns: ['node_modules/(@babel|react|react-test-renderer|sql\\.js)/'],

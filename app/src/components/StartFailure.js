@@ -1,6 +1,6 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { useTranslation } from 'react-i18next';
 import { useServices } from '../hooks/useServices.js';
-import { useTranslate } from '../hooks/useTranslate.js';
 import { FailurePage } from './FailurePage.js';
 import { Button } from './ui/index.js';
 

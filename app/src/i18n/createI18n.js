@@ -1,4 +1,4 @@
-import { merge } from 'es-toolkit';
+import { mergeWith } from 'es-toolkit';
 import { createInstance } from 'i18next';
 import * as de from './de/index.js';
 import * as en from './en/index.js';
@@ -6,7 +6,10 @@ import * as fr from './fr/index.js';
 
 // Each feature keeps its texts in a file of its own; several add to `refusals`.
 const combined = files => ({
-  translation: Object.values(files).reduce((all, texts) => merge(all, texts), {}),
+  translation: Object.values(files).reduce(
+    (all, texts) => mergeWith(all, texts, (group, more) => ({ ...group, ...more })),
+    {},
+  ),
 });
 
 export const resources = { en: combined(en), fr: combined(fr), de: combined(de) };

@@ -18,23 +18,27 @@ const TABS = TAB_NAMES.map(name => (
 
 const renderTabBar = props => <TabBar {...props} />;
 
-function useRequestedScreen(navigation) {
+function ScreenRequests({ navigation }) {
   const dispatch = useDispatch();
   const request = useSelector(selectRequestedScreen);
   useEffect(() => {
     if (!request) return;
     const { tab, name = tab, params } = request;
     const screen = { screen: name, params, initial: name === tab, pop: true };
-    navigation.navigate('Main', { screen: `${tab}Tab`, params: screen }, { pop: true });
     dispatch(screenRequested(null));
+    navigation.navigate('Main', { screen: `${tab}Tab`, params: screen }, { pop: true });
   }, [request, navigation, dispatch]);
+  return null;
 }
 
 export function MainTabs({ navigation }) {
-  useRequestedScreen(navigation);
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
-      {TABS}
-    </Tabs.Navigator>
+    <>
+      {' '}
+      <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
+        {TABS}
+      </Tabs.Navigator>
+      <ScreenRequests navigation={navigation} />
+    </>
   );
 }

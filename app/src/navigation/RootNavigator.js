@@ -4,19 +4,19 @@ import { memoize } from 'es-toolkit';
 import { useSelector } from 'react-redux';
 import { Overlays } from '../components/overlays/Overlays.js';
 import { RestoreScreen } from '../screens/account/RestoreScreen.js';
-import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen.js';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen.js';
 import { selectIsNewUser, selectUser } from '../store/account/selectors.js';
 import { selectIsRestoring } from '../store/sync/index.js';
 import { selectPlans } from '../store/training/index.js';
 import { useColors } from '../theme/index.js';
+import { LaterScreen, LaterScreens } from './LaterScreens.js';
 import { MainTabs } from './MainTabs.js';
 
 const Root = createNativeStackNavigator();
 
 const SIGNED_OUT = { Welcome: WelcomeScreen };
 const RESTORING = { Restore: RestoreScreen };
-const SIGNED_IN = { Main: MainTabs, Onboarding: OnboardingScreen };
+const SIGNED_IN = { Main: MainTabs, Onboarding: LaterScreen };
 const FIRST_VISIT = { index: 1, routes: [{ name: 'Main' }, { name: 'Onboarding' }] };
 
 const navigationTheme = memoize(colors => ({
@@ -43,11 +43,13 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
     >
       <Overlays>
-        <Root.Navigator screenOptions={{ headerShown: false }}>
-          {Object.entries(screens).map(([name, component]) => (
-            <Root.Screen key={name} name={name} component={component} />
-          ))}
-        </Root.Navigator>
+        <LaterScreens>
+          <Root.Navigator screenOptions={{ headerShown: false }}>
+            {Object.entries(screens).map(([name, component]) => (
+              <Root.Screen key={name} name={name} component={component} />
+            ))}
+          </Root.Navigator>
+        </LaterScreens>
       </Overlays>
     </NavigationContainer>
   );

@@ -5,7 +5,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../components/account/Avatar.js';
-import { Text, Touchable } from '../components/ui/index.js';
+import { Icon, Text, Touchable } from '../components/ui/index.js';
 import { useTranslate } from '../hooks/useTranslate.js';
 import { PALETTES } from '../theme/index.js';
 import { usePreloadedTabs } from './usePreloadedTabs.js';
@@ -17,13 +17,11 @@ const ICONS = {
   PlanTab: CalendarDays,
   ActivitiesTab: Route,
   ProgressTab: ChartColumn,
-  ProfileTab: Avatar,
 };
 
 const Tab = memo(function Tab({ name, routeKey, isOpen, navigation }) {
   const t = useTranslate();
   const color = isOpen ? colors.text : colors.secondText;
-  const Icon = ICONS[name];
 
   function open() {
     // The open tab's stack hears this and returns to its first screen.
@@ -34,7 +32,13 @@ const Tab = memo(function Tab({ name, routeKey, isOpen, navigation }) {
   return (
     <Touchable role="tab" aria-selected={isOpen} onPress={open} style={styles.tab}>
       <View aria-hidden style={[styles.icon, isOpen && styles.openIcon]}>
-        <Icon size={22} color={color} />
+        {ICONS[name] ? (
+          <View style={!isOpen && styles.dimmed}>
+            <Icon of={ICONS[name]} size={22} color={colors.text} />
+          </View>
+        ) : (
+          <Avatar size={22} color={color} />
+        )}
       </View>
       <Text numberOfLines={1} maxFontSizeMultiplier={1.1} style={[styles.label, { color }]}>
         {t(`tabs.${name}`)}
@@ -76,6 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: 15,
     overflow: 'hidden',
   },
+  dimmed: { opacity: 0.6 },
   openIcon: { backgroundColor: colors.accent },
   label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 });

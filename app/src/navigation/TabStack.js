@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { startTransition, useEffect, useState } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 import { ROUTES } from './routes.js';
-import { ScreenFrame } from './ScreenFrame.js';
+import { ScreenStore } from './ScreenStore.js';
 
 export const SCREEN_OPTIONS = { headerShown: false };
 
@@ -12,7 +12,7 @@ const SCREENS = Object.entries(ROUTES).map(([name, component]) => (
   <Screens.Screen key={name} name={name} component={component} />
 ));
 
-const framed = props => <ScreenFrame {...props} />;
+const withOwnStore = props => <ScreenStore {...props} />;
 
 /** A tab that is loaded ahead is drawn in slices that give way to taps, or at once if it is opened. */
 function useIsDrawn() {
@@ -25,15 +25,18 @@ function useIsDrawn() {
   return isDrawn;
 }
 
-export function TabStack({ first }) {
-  if (!useIsDrawn()) return null;
+const Stack = memo(function Stack({ first }) {
   return (
     <Screens.Navigator
       initialRouteName={first}
       screenOptions={SCREEN_OPTIONS}
-      screenLayout={framed}
+      screenLayout={withOwnStore}
     >
       {SCREENS}
     </Screens.Navigator>
   );
+});
+
+export function TabStack({ first }) {
+  return useIsDrawn() && <Stack first={first} />;
 }

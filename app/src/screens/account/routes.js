@@ -1,3 +1,0 @@
-import { AccountScreen } from './AccountScreen.js';
-
-export const routes = { Account: AccountScreen };

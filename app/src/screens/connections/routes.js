@@ -1,3 +1,0 @@
-import { ConnectionsScreen } from './ConnectionsScreen.js';
-
-export const routes = { Connections: ConnectionsScreen };

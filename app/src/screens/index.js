@@ -1,0 +1,26 @@
+// Every screen that a launch doesn't open on, by the name of its route.
+export { AccountScreen as Account } from './account/AccountScreen.js';
+export { ActivityScreen as Activity } from './activities/detail/ActivityScreen.js';
+export { FileImportScreen as FileImport } from './activities/files/FileImportScreen.js';
+export { ActivityFormScreen as ActivityForm } from './activities/form/ActivityFormScreen.js';
+export { ActivitiesScreen as Activities } from './activities/list/ActivitiesScreen.js';
+export { ConnectionsScreen as Connections } from './connections/ConnectionsScreen.js';
+export { OnboardingScreen as Onboarding } from './onboarding/OnboardingScreen.js';
+export { PlanChangesScreen as PlanChanges } from './plan/PlanChangesScreen.js';
+export { PlanScreen as Plan } from './plan/PlanScreen.js';
+export { TimeOffScreen as TimeOff } from './plan/TimeOffScreen.js';
+export { PaywallScreen as Paywall } from './premium/PaywallScreen.js';
+export { PlansScreen as Plans } from './premium/PlansScreen.js';
+export { ProfileScreen as Profile } from './profile/ProfileScreen.js';
+export { ProgressScreen as Progress } from './progress/ProgressScreen.js';
+export { RecordScreen as Record } from './progress/records/RecordScreen.js';
+export { ShareScreen as ShareProgress } from './progress/share/ShareScreen.js';
+export { AddTuneUpScreen as AddTuneUp } from './race/AddTuneUpScreen.js';
+export { RaceScreen as Race } from './race/RaceScreen.js';
+export { TuneUpsScreen as TuneUps } from './race/TuneUpsScreen.js';
+export { EditScheduleScreen as EditSchedule } from './schedule/EditScheduleScreen.js';
+export { SessionScreen as Session } from './session/SessionScreen.js';
+export { SettingsScreen as Settings } from './settings/SettingsScreen.js';
+export { AddTestScreen as AddTest } from './zones/AddTestScreen.js';
+export { EditZonesScreen as EditZones } from './zones/EditZonesScreen.js';
+export { ZonesScreen as Zones } from './zones/ZonesScreen.js';

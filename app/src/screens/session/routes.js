@@ -1,3 +1,0 @@
-import { SessionScreen } from './SessionScreen.js';
-
-export const routes = { Session: SessionScreen };

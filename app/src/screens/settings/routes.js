@@ -1,3 +1,0 @@
-import { SettingsScreen } from './SettingsScreen.js';
-
-export const routes = { Settings: SettingsScreen };
