@@ -1,4 +1,5 @@
-// A phone's SQLite is ready at once. Here it gets ready on its thread while the app's code loads.
+// A phone's SQLite and its font are ready at once. Here they load while the app's code does.
 import './database.js';
 
+document.fonts.load('1em Roboto');
 import('./start.js');

@@ -2,11 +2,10 @@ import { once } from 'es-toolkit';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../app/App.js';
 import { createRuntime } from '../../app/src/runtime.js';
-import { DevPanel } from '../panel/DevPanel.js';
 import { signInAs } from '../panel/signInAs.js';
 import { createStandIns } from '../standIns/index.js';
 import { browserServices } from './services.js';
-import './touchDrag.js';
+import './touches.js';
 
 const services = {
   ...browserServices,
@@ -16,7 +15,10 @@ const runtime = createRuntime(services);
 createRoot(document.getElementById('phone')).render(<App runtime={runtime} />);
 
 const panel = document.getElementById('panel');
-const drawPanel = once(() => createRoot(panel).render(<DevPanel runtime={runtime} />));
+const drawPanel = once(async () => {
+  const { DevPanel } = await import('../panel/DevPanel.js');
+  createRoot(panel).render(<DevPanel runtime={runtime} />);
+});
 new ResizeObserver(() => panel.offsetWidth && drawPanel()).observe(panel);
 window.addEventListener(
   'keydown',
