@@ -36,7 +36,7 @@ export async function history({ app, page, signInSample, press, choose, visit, s
     await app.show('Activities');
     await choose(`sports.${sport}`);
     await stop(`Activities, ${sport}`);
-    await app.phone.getByTestId('activity').first().click();
+    await app.phone.getByTestId('activity').and(app.phone.getByRole('button')).first().click();
     await stop(`Activity, ${sport}`);
   }
   await app.phone.getByTestId('linked-session').click();

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
@@ -14,7 +14,7 @@ import { WeekPager } from '../training/WeekPager.js';
 import { Button, IconButton, Notice, Screen, ScreenHeader, Stack, Text } from '../ui/index.js';
 import { PlanLinks } from './PlanLinks.js';
 import { SeasonCard } from './SeasonCard.js';
-import { WeekDays } from './WeekDays.js';
+import { WeekPages } from './WeekPages.js';
 import { useWeekDrag } from './useWeekDrag.js';
 
 function Actions({ isElsewhere, onChoose }) {
@@ -46,6 +46,7 @@ export function PlanCalendar({ plan }) {
   const isFollowed = useSelector(selectFollowedPlan) === plan;
   const weeks = useSelector(state => selectSeasonWeeks(state, plan.id));
   const [chosenMonday, setChosenMonday] = useState(null);
+  const settledPlan = useDeferredValue(plan);
   const { scroller, ...dragging } = useWeekDrag();
 
   const current = weeks.findLast(({ monday }) => monday <= today) ?? weeks[0];
@@ -78,14 +79,14 @@ export function PlanCalendar({ plan }) {
             detail={volume}
             onChange={setChosenMonday}
           />
-          <WeekDays plan={plan} isFollowed={isFollowed} week={week} {...dragging} />
+          <WeekPages weeks={weeks} plan={plan} isFollowed={isFollowed} week={week} {...dragging} />
           {isFollowed && (
             <Text variant="caption" tone="second" center>
               {t('training.plan.dragHint')}
             </Text>
           )}
         </Stack>
-        {isFollowed && <PlanLinks plan={plan} />}
+        {isFollowed && <PlanLinks plan={settledPlan} />}
       </Animated.ScrollView>
     </Screen>
   );

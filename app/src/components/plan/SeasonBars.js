@@ -1,32 +1,37 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { useWidth } from '../../hooks/useWidth.js';
 import { faded, useColors } from '../../theme/index.js';
+import { Bars } from '../charts/Bars.js';
 import { Scrubber } from '../charts/Scrubber.js';
 import { Stack } from '../ui/index.js';
 import { PhaseLegend } from './PhaseLegend.js';
 
-const BAR_HEIGHT = 48;
-
-const WeekBar = memo(function Bar({ phase, planned, done, isChosen }) {
-  const colors = useColors();
-  const color = isChosen ? colors.text : colors.phase[phase];
-  const backgroundColor = faded(color, isChosen ? 0.75 : 0.5);
-  return (
-    <View style={styles.slot}>
-      <View style={[styles.bar, { height: planned * BAR_HEIGHT, backgroundColor }]}>
-        <View style={{ height: done * BAR_HEIGHT, backgroundColor: color }} />
-      </View>
-    </View>
-  );
-});
+const HEIGHT = 48;
+const LEAST_HEIGHT = 3;
+const BAR_SHARE = 0.76;
 
 /** One control rather than a button a week: a year's bars are too thin to tap one by one. */
 export function SeasonBars({ weeks, week, position, onChange }) {
   const t = useTranslate();
+  const colors = useColors();
   const [width, onLayout] = useWidth();
   const mostS = Math.max(1, ...weeks.map(each => each.plannedS));
+  const step = width / weeks.length;
+
+  const bars = weeks.flatMap((each, index) => {
+    const bar = (height, color) => ({
+      x: step * (index + (1 - BAR_SHARE) / 2),
+      y: HEIGHT - height,
+      width: step * BAR_SHARE,
+      height,
+      color,
+    });
+    const [ink, opacity] = each === week ? [colors.text, 0.75] : [colors.phase[each.phase], 0.5];
+    const planned = Math.max(LEAST_HEIGHT, (HEIGHT * each.plannedS) / mostS);
+    const done = Math.min(planned, (HEIGHT * each.doneS) / mostS);
+    return [bar(planned, faded(ink, opacity)), ...(done ? [bar(done, ink)] : [])];
+  });
 
   return (
     <Stack gap={10}>
@@ -35,34 +40,15 @@ export function SeasonBars({ weeks, week, position, onChange }) {
         count={weeks.length}
         selected={weeks.indexOf(week)}
         valueText={position}
-        indexAt={x => Math.floor((x / width) * weeks.length)}
+        indexAt={x => Math.floor(x / step)}
         onSelect={index => onChange(weeks[index].monday)}
         onLayout={onLayout}
-        style={styles.bars}
       >
-        {weeks.map(({ monday, phase, plannedS, doneS }) => (
-          <WeekBar
-            key={monday}
-            phase={phase}
-            planned={plannedS / mostS}
-            done={doneS / mostS}
-            isChosen={monday === week.monday}
-          />
-        ))}
+        <Svg aria-hidden width={width} height={HEIGHT}>
+          <Bars bars={bars} />
+        </Svg>
       </Scrubber>
       <PhaseLegend />
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  bars: { height: BAR_HEIGHT, flexDirection: 'row' },
-  slot: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  bar: {
-    width: '76%',
-    minHeight: 3,
-    justifyContent: 'flex-end',
-    overflow: 'hidden',
-    borderRadius: 3,
-  },
-});

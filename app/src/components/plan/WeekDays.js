@@ -1,12 +1,12 @@
 import { addDays, datesBetween, weekdayOf } from '@tercet/core';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectToday } from '../../store/device/selectors.js';
 import { DayRow } from './DayRow.js';
 import { WeekStrip } from './WeekStrip.js';
 
-const daysOf = (plan, { monday, sessions }, today) =>
+const daysOf = (plan, monday, sessions, today) =>
   datesBetween(monday, addDays(monday, 6)).map(date => {
     const own = sessions.filter(session => session.date === date);
     return {
@@ -21,16 +21,24 @@ const daysOf = (plan, { monday, sessions }, today) =>
     };
   });
 
-export function WeekDays({ plan, isFollowed, week, drag, dragged, hovered }) {
+export const WeekDays = memo(function WeekDays({ plan, isFollowed, week, drag, dragged, hovered }) {
   const today = useSelector(selectToday);
-  const days = useMemo(() => daysOf(plan, week, today), [plan, week, today]);
+  const { monday, sessions } = week;
+  const days = useMemo(
+    () => daysOf(plan, monday, sessions, today),
+    [plan, monday, sessions, today],
+  );
+  // A dropped card lies on its new day while the move is confirmed and saved.
+  const landed = session =>
+    session.id === dragged.id ? { ...session, date: dragged.droppedOn } : session;
+  const rows = dragged?.droppedOn ? daysOf(plan, monday, sessions.map(landed), today) : days;
   const verdictOn = date => (dragged && date && date !== dragged.date ? dragged.judge(date) : null);
 
   return (
     <>
       <WeekStrip days={days} onPress={drag.showDay} />
       <View>
-        {days
+        {rows
           .filter(day => day.isInPlan)
           .map(day => (
             <DayRow
@@ -49,4 +57,4 @@ export function WeekDays({ plan, isFollowed, week, drag, dragged, hovered }) {
       </View>
     </>
   );
-}
+});

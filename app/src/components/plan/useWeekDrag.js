@@ -1,4 +1,5 @@
-import { delay, memoize, sortBy } from 'es-toolkit';
+import { mondayOf } from '@tercet/core';
+import { delay, sortBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import {
   useAnimatedReaction,
@@ -16,7 +17,7 @@ import { selectMoveJudge } from '../../store/training/index.js';
 import { useMove } from '../training/useMove.js';
 import { useEdgeScroll } from './useEdgeScroll.js';
 
-const RETURN_MS = 160;
+const SETTLE_MS = 160;
 
 const frameOf = view =>
   new Promise(resolve =>
@@ -59,8 +60,10 @@ export function useWeekDrag() {
   const drag = useMemo(() => {
     let lifted = null;
     let measuring;
-    async function measure() {
-      const days = [...dayViews].map(async ([date, view]) => ({ date, ...(await frameOf(view)) }));
+    async function measure(monday) {
+      const days = [...dayViews]
+        .filter(([date]) => mondayOf(date) === monday)
+        .map(async ([date, view]) => ({ date, ...(await frameOf(view)) }));
       const view = await frameOf(scroller.current.getNativeScrollRef());
       frames.set({ view, days: sortBy(await Promise.all(days), ['date']) });
     }
@@ -84,20 +87,23 @@ export function useWeekDrag() {
       isUnderWay: () => lifted !== null,
       lift(session) {
         haptics.select();
-        lifted = session;
-        setDragged({ ...session, judge: memoize(selectMoveJudge(store.getState(), session)) });
+        lifted = { ...session, judge: selectMoveJudge(store.getState(), session) };
+        setDragged(lifted);
         setHovered(null);
-        measuring = measure();
+        measuring = measure(mondayOf(session.date));
       },
       async drop(session, y) {
         await measuring;
-        const date = y === null ? null : dateAt(frames.get(), y + scrolled.get());
+        if (lifted?.id !== session.id) return;
+        const held = lifted;
+        const date = (y !== null && dateAt(frames.get(), y + scrolled.get())) || held.date;
         frames.set(null);
-        if (!date || date === session.date || !(await move(session, date))) {
-          pointerY.set(withTiming(pressedAt.get().y - scrolled.get(), { duration: RETURN_MS }));
-          await delay(RETURN_MS);
-        }
-        if (lifted?.id === session.id) setDragged((lifted = null));
+        const isMove = date !== held.date;
+        const lands = isMove && !held.judge(date).refusal;
+        if (lands) setDragged({ ...held, droppedOn: date });
+        else pointerY.set(withTiming(pressedAt.get().y - scrolled.get(), { duration: SETTLE_MS }));
+        await Promise.all([isMove && move(session, date), delay(SETTLE_MS)]);
+        if (lifted === held) setDragged((lifted = null));
       },
     };
   }, [
@@ -115,5 +121,5 @@ export function useWeekDrag() {
     store,
   ]);
 
-  return { scroller, drag, dragged, hovered };
+  return { scroller, drag, dragged, hovered: dragged && hovered };
 }

@@ -1,20 +1,14 @@
 import { ZONES } from '@tercet/core';
-import { groupBy, isEqual, sumBy } from 'es-toolkit';
+import { isEqual, sumBy } from 'es-toolkit';
 import { memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { profileBars, spellsOf } from '../../format/profileBars.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { useWidth } from '../../hooks/useWidth.js';
 import { useColors } from '../../theme/index.js';
-
-function outlineOf({ x, y, width, height }) {
-  const r = Math.min(4, width / 2, height / 2);
-  const turn = (dx, dy) => `a${r} ${r} 0 0 1 ${dx * r} ${dy * r}`;
-  const [right, bottom] = [x + width, y + height];
-  return `M${x} ${y + r}${turn(1, -1)}H${right - r}${turn(1, 1)}V${bottom - r}${turn(-1, 1)}H${x + r}${turn(-1, -1)}z`;
-}
+import { Bars } from '../charts/Bars.js';
 
 export const WorkoutProfile = memo(function WorkoutProfile({ blocks, height = 64 }) {
   const t = useTranslate();
@@ -37,9 +31,7 @@ export const WorkoutProfile = memo(function WorkoutProfile({ blocks, height = 64
       style={{ height }}
     >
       <Svg width={width} height={height}>
-        {Object.entries(groupBy(bars, bar => bar.zone)).map(([zone, own]) => (
-          <Path key={zone} d={own.map(outlineOf).join('')} fill={colors.zone[zone]} />
-        ))}
+        <Bars bars={bars.map(bar => ({ ...bar, color: colors.zone[bar.zone] }))} radius={4} />
       </Svg>
     </View>
   );

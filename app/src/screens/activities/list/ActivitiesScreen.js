@@ -8,7 +8,7 @@ import { Chips, IconButton, Screen, ScreenHeader } from '../../../components/ui/
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectLatestWeeks } from '../../../store/activities/index.js';
 import { GUTTER } from '../../../theme/index.js';
-import { ActivityList } from './ActivityList.js';
+import { FilteredLists } from './FilteredLists.js';
 
 export function ActivitiesScreen({ navigation: { navigate } }) {
   const t = useTranslate();
@@ -57,7 +57,7 @@ export function ActivitiesScreen({ navigation: { navigate } }) {
           </ScrollView>
         </View>
       )}
-      <ActivityList key={listed} sport={listed} />
+      <FilteredLists sport={listed} />
     </Screen>
   );
 }

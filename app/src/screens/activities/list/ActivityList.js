@@ -1,5 +1,5 @@
-import { memo, useMemo, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { FlatList, View, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ActivityRow } from '../../../components/activities/ActivityRow.js';
 import { selectLatestWeeks } from '../../../store/activities/index.js';
@@ -8,6 +8,7 @@ import { NoActivities } from './NoActivities.js';
 import { WeekHeading } from './WeekHeading.js';
 
 const PAGE_SIZE = 60;
+const LEAST_LINE_HEIGHT = 60;
 
 /** Each line draws its own part of its week's card, so that the list can drop any of them. */
 const Line = memo(function Line({ activity, opens, closes }) {
@@ -36,8 +37,11 @@ export const ActivityList = memo(function ActivityList({ sport }) {
   const styles = useStyles();
   const [count, setCount] = useState(PAGE_SIZE);
   const [isScrolled, setIsScrolled] = useState(false);
-  const weeks = useSelector(state => selectLatestWeeks(state, sport, count));
-  const lines = useMemo(() => weeks.flatMap(linesOf), [weeks]);
+  const weeks = useDeferredValue(useSelector(state => selectLatestWeeks(state, sport, count)));
+  const { height } = useWindowDimensions();
+  // Most lists are never scrolled, or even shown, and need only a screenful.
+  const limit = isScrolled ? Infinity : Math.ceil(height / LEAST_LINE_HEIGHT);
+  const lines = useMemo(() => weeks.flatMap(linesOf).slice(0, limit), [weeks, limit]);
   return (
     <FlatList
       testID="activities"
@@ -46,8 +50,7 @@ export const ActivityList = memo(function ActivityList({ sport }) {
       keyExtractor={keyOf}
       initialNumToRender={8}
       maxToRenderPerBatch={8}
-      // Until it is scrolled it holds little more than it shows, so that a filter swaps it quickly.
-      windowSize={isScrolled ? 9 : 2}
+      windowSize={5}
       onScroll={() => setIsScrolled(true)}
       onEndReached={() => setCount(lines.length + PAGE_SIZE)}
       onEndReachedThreshold={4}
