@@ -24,7 +24,8 @@ export function dateFormats({ languageTag, uses24HourClock }) {
   const formatter = memoize(
     style => new Intl.DateTimeFormat(languageTag, { ...STYLES[style], timeZone: 'UTC' }),
   );
-  const date = (plainDate, style = 'medium') => formatter(style).format(new Date(plainDate));
+  const datesIn = memoize(style => memoize(day => formatter(style).format(new Date(day))));
+  const date = (plainDate, style = 'medium') => datesIn(style)(plainDate);
   const time = wallClock =>
     formatter(uses24HourClock ? 'time24' : 'time12').format(
       new Date(`${A_SUNDAY}T${wallClock}:00Z`),

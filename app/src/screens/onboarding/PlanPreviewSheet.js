@@ -1,6 +1,6 @@
 import { generatePlan, sportsOfPlan, summarisePlan } from '@tercet/core';
 import { useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { PlanNotice } from '../../components/goal/PlanNotice.js';
 import {
   Button,
@@ -27,7 +27,7 @@ export function PlanPreviewSheet({ goal, onClose, onCreated }) {
   const format = useFormat();
   const run = useRun();
   const today = useSelector(selectToday);
-  const [followedPlan] = useState(useSelector(selectFollowedPlan));
+  const [followedPlan] = useState(selectFollowedPlan(useStore().getState()));
   const [follow, setFollow] = useState(true);
   const draft = useMemo(() => generatePlan(goal, today), [goal, today]);
   const { weekCount, startS, peakS, longest, weeks } = summarisePlan(draft);

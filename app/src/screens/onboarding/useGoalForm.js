@@ -10,7 +10,7 @@ import {
 } from '@tercet/core';
 import { pick } from 'es-toolkit';
 import { useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { selectToday, selectUnits } from '../../store/device/selectors.js';
 import { selectCurrentHours, selectPlans } from '../../store/training/index.js';
 
@@ -19,6 +19,18 @@ const USUAL_HOURS = { beginner: 2.5, intermediate: 5, advanced: 7 };
 
 // What a second plan takes over from the first.
 const HABITS = ['level', 'restDay', 'equipment', 'pool', 'dayMinutes', 'strength'];
+
+const firstAnswers = state => ({
+  type: 'olympic',
+  level: 'intermediate',
+  weeklyHours: selectCurrentHours(state),
+  restDay: 1,
+  equipment: { powerMeter: true, heartRate: true },
+  pool: selectUnits(state) === 'imperial' ? '25yd' : '25m',
+  raceName: '',
+  targetTimeText: '',
+  ...pick(selectPlans(state)[0] ?? {}, HABITS),
+});
 
 function goalOf({ targetTimeText, raceName, ...answers }, today) {
   const { type } = answers;
@@ -50,20 +62,8 @@ function readTargetTime(text, goal) {
 /** The goal that the answers so far add up to. What isn't answered yet follows from what is. */
 export function useGoalForm() {
   const today = useSelector(selectToday);
-  const units = useSelector(selectUnits);
-  const currentHours = useSelector(selectCurrentHours);
-  const [lastPlan = {}] = useSelector(selectPlans);
-  const [answers, setAnswers] = useState({
-    type: 'olympic',
-    level: 'intermediate',
-    weeklyHours: currentHours,
-    restDay: 1,
-    equipment: { powerMeter: true, heartRate: true },
-    pool: units === 'imperial' ? '25yd' : '25m',
-    raceName: '',
-    targetTimeText: '',
-    ...pick(lastPlan, HABITS),
-  });
+  const store = useStore();
+  const [answers, setAnswers] = useState(() => firstAnswers(store.getState()));
 
   return useMemo(() => {
     const goal = goalOf(answers, today);

@@ -18,7 +18,7 @@ export function ProgressScreen({ navigation }) {
   const [view, setView] = useState('overview');
   const Cards = VIEWS[view];
   useEffect(() => {
-    dispatch(prepareProgress());
+    dispatch(prepareProgress(() => new Promise(resolve => requestIdleCallback(resolve))));
   }, [dispatch]);
 
   if (!useSelector(selectHasProgress)) {

@@ -1,3 +1,5 @@
+import { recordSchemas } from '@tercet/core';
+import { isEqual, pick } from 'es-toolkit';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
@@ -21,8 +23,10 @@ import { PALETTES, useIsTextLarge } from '../../theme/index.js';
 
 const colors = PALETTES.dark;
 const TONES = { easy: 'success', moderate: 'warning', hard: 'danger' };
+const WORKOUT_FIELDS = Object.keys(recordSchemas.session.shape);
 
-export const SessionHero = memo(function SessionHero({ session }) {
+/** What is asked for, which stays as it is when the session is marked. */
+const Workout = memo(function Workout(session) {
   const t = useTranslate();
   const navigation = useNavigation();
   const isTextLarge = useIsTextLarge();
@@ -30,32 +34,38 @@ export const SessionHero = memo(function SessionHero({ session }) {
   const { sport, intensity } = session;
   return (
     <>
-      <HeroCard testID="today-session" tint={colors.sport[sport]}>
-        <CardHeader
-          icon={SPORT_ICONS[sport]}
-          tint={colors.sport[sport]}
-          label={t(`sports.${sport}`)}
-        >
-          <Pill tone={TONES[intensity]} label={t(`intensities.${intensity}`)} />
-        </CardHeader>
-        <Touchable
-          testID="open-session"
-          onPress={() => navigation.navigate('Session', { sessionId: session.id })}
-        >
-          <Stack row>
-            <Stack grow gap={4}>
-              <Text variant="sheetTitle">{raceName || t(`workouts.${session.title}.title`)}</Text>
-              <Text tone="second">{t(`workouts.${session.title}.purpose`)}</Text>
-            </Stack>
-            {!isTextLarge && <ChevronRight aria-hidden size={22} color={colors.secondText} />}
+      <CardHeader icon={SPORT_ICONS[sport]} tint={colors.sport[sport]} label={t(`sports.${sport}`)}>
+        <Pill tone={TONES[intensity]} label={t(`intensities.${intensity}`)} />
+      </CardHeader>
+      <Touchable
+        testID="open-session"
+        onPress={() => navigation.navigate('Session', { sessionId: session.id })}
+      >
+        <Stack row>
+          <Stack grow gap={4}>
+            <Text variant="sheetTitle">{raceName || t(`workouts.${session.title}.title`)}</Text>
+            <Text tone="second">{t(`workouts.${session.title}.purpose`)}</Text>
           </Stack>
-        </Touchable>
-        <WorkoutProfile blocks={session.blocks} height={64} />
-        <KeyTargets session={session} />
+          {!isTextLarge && <ChevronRight aria-hidden size={22} color={colors.secondText} />}
+        </Stack>
+      </Touchable>
+      <WorkoutProfile blocks={session.blocks} height={64} />
+      <KeyTargets session={session} />
+    </>
+  );
+}, isEqual);
+
+export const SessionHero = memo(function SessionHero({ session }) {
+  const t = useTranslate();
+  const tint = colors.sport[session.sport];
+  return (
+    <>
+      <HeroCard testID="today-session" tint={tint}>
+        <Workout {...pick(session, WORKOUT_FIELDS)} />
         <SessionActions session={session} />
       </HeroCard>
       {session.status === 'planned' && (
-        <Disclosure icon={ListOrdered} tint={colors.sport[sport]} title={t('today.steps')}>
+        <Disclosure icon={ListOrdered} tint={tint} title={t('today.steps')}>
           <WorkoutBlocks session={session} />
         </Disclosure>
       )}

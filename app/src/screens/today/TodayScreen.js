@@ -82,7 +82,7 @@ export function TodayScreen() {
       {lastPlan && !plan && (
         <UnplannedActivities date={lastPlan.raceDate} title={t('today.raceDay')} />
       )}
-      {plan && <PlannedDay plan={plan} />}
+      {plan && <PlannedDay key={plan.id} plan={plan} />}
       {!lastPlan && <NoPlan />}
     </Screen>
   );

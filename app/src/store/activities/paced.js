@@ -4,13 +4,13 @@ const LONGEST_STRETCH_MS = 12;
 
 /**
  * A function for long work to await between its steps. Whenever the work has run for a while, it
- * passes its argument to `onBreak` and lets taps and drawing through.
+ * passes its argument to `onBreak`, waits for that, and lets taps and drawing through.
  */
 export function paced(onBreak) {
   let sinceMs = Date.now();
   return async progress => {
     if (Date.now() - sinceMs < LONGEST_STRETCH_MS) return;
-    onBreak?.(progress);
+    await onBreak?.(progress);
     await delay(0);
     sinceMs = Date.now();
   };

@@ -3,13 +3,14 @@ import { paced } from './paced.js';
 import { selectFacts, selectPersonalRecords } from './selectors.js';
 
 /** Merges every week ahead of a selector that needs them all, without freezing the screen. */
-export const prepareHistory = () => async (_dispatch, getState) => {
-  const pause = paced();
-  for (const week of selectFacts(getState()).index.byWeek.keys()) {
-    activitiesOfWeek(selectFacts(getState()), week);
-    await pause();
-  }
-};
+export const prepareHistory =
+  (pause = paced()) =>
+  async (_dispatch, getState) => {
+    for (const week of selectFacts(getState()).index.byWeek.keys()) {
+      activitiesOfWeek(selectFacts(getState()), week);
+      await pause();
+    }
+  };
 
 export const findPersonalRecords = () => async (dispatch, getState) => {
   await dispatch(prepareHistory());

@@ -4,11 +4,11 @@ import { selectPlans, selectPlanSessions } from '../training/index.js';
 import { selectFitnessForecast } from './fitness.js';
 import { selectTotals } from './totals.js';
 
-/** Works out the figures that span years before they are asked for, without freezing the screen. */
-export const prepareProgress = () => async (dispatch, getState) => {
-  await dispatch(prepareHistory());
+/** Works out the figures that span years before they are asked for, in the screen's idle moments. */
+export const prepareProgress = whenIdle => async (dispatch, getState) => {
+  const pause = paced(whenIdle);
+  await dispatch(prepareHistory(pause));
   const seasons = selectPlans(getState()).map(plan => state => selectPlanSessions(state, plan.id));
-  const pause = paced();
   for (const select of [...seasons, selectFitnessForecast, state => selectTotals(state, 'all')]) {
     select(getState());
     await pause();

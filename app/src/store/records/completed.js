@@ -1,14 +1,23 @@
 import { PLAN_PART_KINDS, recordSchemas } from '@tercet/core';
 import { difference, mapValues, omitBy, union } from 'es-toolkit';
+import * as z from 'zod';
+import { listOf } from './table.js';
 
 export const idsOf = (records = []) => records.map(record => record.id);
 
 export const idsInPlans = (byId, planIds) =>
-  idsOf(Object.values(byId).filter(record => planIds.includes(record.planId)));
+  idsOf(listOf(byId).filter(record => planIds.includes(record.planId)));
+
+// Sessions come from the coach by the hundred, and its own tests hold them to their schema.
+const SCHEMAS = {
+  ...recordSchemas,
+  session: z.unknown(),
+  mark: recordSchemas.mark.omit({ session: true }),
+};
 
 /** An edit keeps the fields that a newer app wrote. A re-planned session is a new one. */
 function checked(kind, record, stored) {
-  const schema = recordSchemas[kind];
+  const schema = SCHEMAS[kind];
   if (!stored || PLAN_PART_KINDS.includes(kind)) return schema.parse(record);
   return schema.parse({ ...omitBy(stored, (_, field) => field in schema.shape), ...record });
 }

@@ -1,13 +1,19 @@
-import { createAction } from '@reduxjs/toolkit';
+import { SHOULD_AUTOBATCH, createAction } from '@reduxjs/toolkit';
 import { RECORD_KINDS } from '@tercet/core';
 import { changedTable } from './table.js';
 
 /** Speed curves stay in the database until they are shown. */
 export const LOADED_KINDS = RECORD_KINDS.filter(kind => kind !== 'sourceCurve');
 
+// Screens hear of a re-plan with the next frame, by when its form is gone and needn't be drawn again.
+const asAction = change => ({
+  payload: change,
+  meta: { [SHOULD_AUTOBATCH]: Boolean(change?.replan) },
+});
+
 /** A change made here or, with `pulled`, on another phone. */
-export const changeWritten = createAction('records/changeWritten');
-export const changeQueued = createAction('records/changeQueued');
+export const changeWritten = createAction('records/changeWritten', asAction);
+export const changeQueued = createAction('records/changeQueued', asAction);
 /** `{put}`: stored records that the launch had left for later. */
 export const olderRecordsRead = createAction('records/olderRecordsRead');
 export const allRecordsRead = createAction('records/allRecordsRead');

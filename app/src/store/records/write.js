@@ -14,7 +14,7 @@ export const write =
       const change = completed(draft, getState().records);
       await db.write(change);
       dispatch(changeWritten(change));
-      if (touchesRecords(change) || change.image) dispatch(changeQueued());
+      if (touchesRecords(change) || change.image) dispatch(changeQueued(change));
     });
 
 function inverseOf({ put = {}, remove = {} }, records) {

@@ -64,12 +64,15 @@ export const previewScheduleChange = (changes, options) => (_dispatch, getState)
     sessions: selectPlanSessions(state, facts.plan.id).filter(countsAsTraining),
   };
   const changed = { ...result, sessions: derived.sessions.filter(countsAsTraining) };
-  return { ...previewReschedule(current, changed, facts.today), changes, options, current, result };
+  const comparison = previewReschedule(current, changed, facts.today);
+  return { ...comparison, changes, options, current, result, facts };
 };
 
 export const applyScheduleChange = preview => async (dispatch, getState) => {
-  // Worked out again, since an import or midnight may have come while the preview was open.
-  const result = reschedule(getState(), preview);
+  // An import or midnight may have come while the preview was open.
+  const isFresh =
+    preview.facts && preview.facts === selectFacts(getState(), selectFollowedPlan(getState())?.id);
+  const result = isFresh ? preview.result : reschedule(getState(), preview);
   const [before, after] = [selectFollowedPlan(getState()), result.plan];
   const fields = Object.keys(preview.changes).filter(key => !isEqual(before[key], after[key]));
   const figures = { from: pick(before, fields), to: pick(after, fields) };

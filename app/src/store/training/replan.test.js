@@ -1,4 +1,4 @@
-import { addDays, reschedulePlan, weekdayOf } from '@tercet/core';
+import { addDays, recordSchemas, reschedulePlan, weekdayOf } from '@tercet/core';
 import { OLYMPIC_GOAL, startTraining } from '../../../../test/support/training.js';
 import { archivePlans, createPlan } from '../plans/index.js';
 import { write } from '../records/write.js';
@@ -33,6 +33,22 @@ test('a reschedule keeps what is done, skipped or moved by hand, and records its
     from: { sessionsPerWeek: 6 },
     to: { sessionsPerWeek: 4 },
   });
+});
+
+test('what happens while a preview is open is kept when it is applied', async () => {
+  const shown = preview({ sessionsPerWeek: 4 });
+  const marked = phone.sessions().slice(0, 6);
+  for (const { id } of marked) await phone.dispatch(training.skipSession(id));
+  await phone.dispatch(training.applyScheduleChange(shown));
+
+  expect(marked.map(session => find(session).prescribed)).toEqual(marked.map(s => s.prescribed));
+  expect(phone.sessions().filter(({ date }) => date <= marked.at(-1).date)).toHaveLength(6);
+});
+
+test('the sessions of a reschedule are stored as the server takes them', async () => {
+  await change({ sessionsPerWeek: 4, tuneUps: [{ id: 'a', type: 'sprint', date: '2027-03-07' }] });
+  const stored = Object.values(phone.records('session'));
+  expect(stored.map(session => recordSchemas.session.parse(session))).toEqual(stored);
 });
 
 test('a move onto what becomes the rest day is given up', async () => {
