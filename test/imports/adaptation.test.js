@@ -1,6 +1,6 @@
 import { catchUp } from '../../app/src/store/catchUp.js';
 import { createPlan } from '../../app/src/store/plans/index.js';
-import { selectSessions } from '../../app/src/store/training/index.js';
+import { selectSessions } from '../support/sessions.js';
 import { OLYMPIC_GOAL } from '../support/training.js';
 import { beforeEachPhone } from './eachPhone.js';
 import { stravaActivity } from './stravaSamples.js';

@@ -2,7 +2,7 @@ import { deleteActivity } from '../../app/src/store/activities/index.js';
 import { readDevice } from '../../app/src/store/device/watchDevice.js';
 import { disconnect } from '../../app/src/store/imports/index.js';
 import { write } from '../../app/src/store/records/write.js';
-import { selectSessions } from '../../app/src/store/training/index.js';
+import { selectSessions } from '../support/sessions.js';
 import { sampleRecord } from '../support/sampleRecords.js';
 import { beforeEachPhone } from './eachPhone.js';
 import { healthEntry } from './healthSamples.js';

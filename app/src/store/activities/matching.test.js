@@ -2,7 +2,8 @@ import { addDays } from '@tercet/core';
 import { activityStore } from '../../../../test/support/activityStore.js';
 import { aSource } from '../../../../test/support/sources.js';
 import { createPlan } from '../plans/index.js';
-import { markDone, selectSession, selectSessions } from '../training/index.js';
+import { selectSessions } from '../../../../test/support/sessions.js';
+import { markDone, selectSession } from '../training/index.js';
 import { deleteActivity, saveSources } from './index.js';
 
 const { dispatch, activities } = activityStore();

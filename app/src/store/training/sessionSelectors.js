@@ -47,7 +47,6 @@ export function selectSessionsBetween(state, from, to) {
   return trainingIn(`${from}/${to}`)(...plans.map(plan => selectPlanSessions(state, plan.id)));
 }
 
-export const selectSessions = state => selectSessionsBetween(state, '0001-01-01', '9999-12-31');
 export const selectSessionsOn = (state, date) => selectSessionsBetween(state, date, date);
 
 export const selectSessionOfActivity = (state, activity) =>
