@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -23,8 +23,9 @@ const Grip = memo(function Grip({ drag, ...handlers }) {
 export function DraggableSession({ session, drag, isDragged, verdict }) {
   const t = useTranslate();
   const styles = useStyles();
-  const lift = useLatestCallback(() => drag.lift(session));
-  const drop = useLatestCallback(y => drag.drop(session, y));
+  const held = useRef();
+  const lift = useLatestCallback(() => (held.current = drag.lift(session)));
+  const drop = useLatestCallback(y => drag.drop(held.current, y));
   const { offsetY } = drag;
   const position = useAnimatedStyle(() => ({
     transform: [

@@ -91,18 +91,18 @@ export function useWeekDrag() {
         setDragged(lifted);
         setHovered(null);
         measuring = measure(mondayOf(session.date));
+        return lifted;
       },
-      async drop(session, y) {
+      async drop(held, y) {
         await measuring;
-        if (lifted?.id !== session.id) return;
-        const held = lifted;
+        if (held !== lifted) return;
         const date = (y !== null && dateAt(frames.get(), y + scrolled.get())) || held.date;
         frames.set(null);
         const isMove = date !== held.date;
         const lands = isMove && !held.judge(date).refusal;
         if (lands) setDragged({ ...held, droppedOn: date });
         else pointerY.set(withTiming(pressedAt.get().y - scrolled.get(), { duration: SETTLE_MS }));
-        await Promise.all([isMove && move(session, date), delay(SETTLE_MS)]);
+        await Promise.all([isMove && move(held, date), delay(SETTLE_MS)]);
         if (lifted === held) setDragged((lifted = null));
       },
     };
