@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { Provider } from 'react-redux';
 import { AppProviders } from './src/components/AppProviders.js';
@@ -21,9 +22,13 @@ export function App({ runtime }) {
   );
 
   useEffect(() => {
-    if (store) runtime.catchUp();
-    else start();
-  }, [runtime, store, start]);
+    start();
+  }, [start]);
+
+  useEffect(() => {
+    // It fails only where `start` does, which reports it.
+    if (store) runtime.catchUp().catch(noop);
+  }, [runtime, store]);
 
   return (
     <AppProviders runtime={runtime}>

@@ -21,14 +21,21 @@ async function openAccount(account, shared, onEarly) {
   const billing = user && shared.createBilling({ backend, user });
   const context = { ...shared, signal, backend, db, billing, queryClient: cache?.queryClient };
 
-  return {
-    store: await createStore(account, context, onEarly),
-    stop: () => lifetime.abort(),
-    async close({ wipe }) {
-      lifetime.abort();
-      await Promise.all(files.map(file => (wipe ? file.destroy() : file.close())));
-    },
-  };
+  async function close({ wipe }) {
+    lifetime.abort();
+    await Promise.all(files.map(file => (wipe ? file.destroy() : file.close())));
+  }
+
+  try {
+    return {
+      store: await createStore(account, context, onEarly),
+      stop: () => lifetime.abort(),
+      close,
+    };
+  } catch (error) {
+    await close({ wipe: false });
+    throw error;
+  }
 }
 
 /**

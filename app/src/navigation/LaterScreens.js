@@ -14,7 +14,12 @@ export function LaterScreens({ children }) {
   const hasAllRecords = useSelector(selectHasAllRecords);
   const [screens, setScreens] = useState(null);
   useEffect(() => {
-    import('../screens/index.js').then(setScreens);
+    import('../screens/index.js').then(setScreens, error =>
+      // Thrown while drawing, it reaches the error boundary.
+      setScreens(() => {
+        throw error;
+      }),
+    );
   }, []);
   return <ScreensContext value={hasAllRecords ? screens : null}>{children}</ScreensContext>;
 }

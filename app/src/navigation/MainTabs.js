@@ -34,7 +34,6 @@ function ScreenRequests({ navigation }) {
 export function MainTabs({ navigation }) {
   return (
     <>
-      {' '}
       <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
         {TABS}
       </Tabs.Navigator>

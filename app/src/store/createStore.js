@@ -3,6 +3,7 @@ import { watchForCatchUps } from './catchUp.js';
 import { deviceReducer } from './device/deviceSlice.js';
 import { readDevice, watchLanguage, watchNetwork } from './device/watchDevice.js';
 import { FEATURES } from './features.js';
+import { recallPremium } from './premium/status.js';
 import { readOlderRecords, readRecentState } from './records/read.js';
 import { hasAllRecordsReducer, localReducer, recordsReducer } from './records/recordsSlice.js';
 
@@ -25,7 +26,7 @@ const WATCHERS = [
 
 /**
  * One account's store, watching the phone until `context.signal` aborts. Thunks get `context`.
- * `onEarly` gets the store as soon as it can show Today; nothing else runs until all is read.
+ * `onEarly` gets the store as soon as it can show Today; the watchers wait for all the records.
  */
 export async function createStore(account, context, onEarly) {
   const { since, ...stored } = context.db ? await readRecentState(context) : {};
@@ -46,6 +47,7 @@ export async function createStore(account, context, onEarly) {
   });
   store.dispatch(readDevice());
   store.dispatch(watchLanguage());
+  store.dispatch(recallPremium());
   onEarly?.(store);
   if (context.db) await store.dispatch(readOlderRecords(since));
 

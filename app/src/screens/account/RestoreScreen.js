@@ -6,6 +6,7 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { signOut } from '../../store/account/signOut.js';
+import { selectHasAllRecords } from '../../store/records/selectors.js';
 import { selectRestoreProgress, selectSyncStatus, syncEverything } from '../../store/sync/index.js';
 import { DarkTheme } from '../../theme/index.js';
 
@@ -15,6 +16,7 @@ export function RestoreScreen() {
   const format = useFormat();
   const run = useRun();
   const progress = useSelector(selectRestoreProgress);
+  const hasAllRecords = useSelector(selectHasAllRecords);
   const isStalled = ['offline', 'failing'].includes(useSelector(selectSyncStatus));
 
   return (
@@ -49,6 +51,7 @@ export function RestoreScreen() {
             small
             variant="plain"
             label={t('account.signOut.action')}
+            disabled={!hasAllRecords}
             onPress={() => run(signOut())}
           />
         </Stack>

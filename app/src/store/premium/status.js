@@ -24,10 +24,12 @@ export const refreshPremium = () => async (dispatch, _getState, context) => {
   return status;
 };
 
+export const recallPremium = () => (dispatch, _getState, context) =>
+  context.billing && dispatch(statusRead(lastKnownStatus(context)));
+
 export const watchPremium = () => (dispatch, _getState, context) => {
   if (!context.billing) return noop;
   const refresh = () => dispatch(refreshPremium());
-  dispatch(statusRead(lastKnownStatus(context)));
   dispatch(addListener({ predicate: cameOnline, effect: refresh }));
   return context.billing.subscribe(refresh);
 };

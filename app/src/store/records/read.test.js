@@ -80,3 +80,23 @@ test('taps made while the older records are read stand afterwards', async () => 
   expect(whole.records.mark[first.id]).toBeUndefined();
   expect(whole.records.mark[second.id].status).toBe('skipped');
 });
+
+test('where the older records can’t be read, the launch fails whole and can be tried again', async () => {
+  let [isBroken, openFiles] = [true, 0];
+  async function open(name) {
+    const file = await services.database.open(name);
+    openFiles += 1;
+    return {
+      ...file,
+      query: (sql, values) => file.query(isBroken && runtime.getStore() ? 'NOT SQL' : sql, values),
+      close: () => file.close().then(() => (openFiles -= 1)),
+    };
+  }
+  const runtime = createRuntime({ ...services, database: { open } });
+
+  await expect(runtime.start()).rejects.toThrow();
+  expect([runtime.getStore(), openFiles]).toEqual([undefined, 0]);
+  isBroken = false;
+  expect(selectHasAllRecords((await runtime.start()).getState())).toBe(true);
+  await runtime.close();
+});
