@@ -70,8 +70,8 @@ export function SessionScreen({ navigation, route }) {
       </HeroCard>
       <SessionActions session={session} />
       <PlannedVsActual session={session} />
+      <WorkoutBlocks session={session} />
       <BelowFold>
-        <WorkoutBlocks session={session} />
         <TestPrompt session={session} navigation={navigation} />
         <Card tint={colors.accent}>
           <CardHeader icon={Lightbulb} label={t('session.cues')} />
