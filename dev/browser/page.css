@@ -64,35 +64,3 @@ body {
       0 24px 60px #00000040;
   }
 }
-
-/*
- * A phone keeps the views that are out of sight laid out, and doesn't draw them. Left alone, a
- * browser paints every closed tab and waiting page, and lays a covered screen out anew on its return.
- */
-#phone [style*='display: none'][aria-hidden='true'] {
-  display: flex !important;
-  scale: 0;
-}
-
-#phone [style*='z-index: -1'],
-#phone [style*='z-index'] [style*='display: none'][aria-hidden='true'],
-#phone [data-testid='page'][aria-hidden='true'] {
-  content-visibility: hidden;
-}
-
-#phone [style*='z-index'],
-#phone [style*='z-index'] [style*='display:'],
-#phone [data-testid='page'][aria-hidden='true'] {
-  animation: lay-out-first 3s step-end;
-}
-
-@keyframes lay-out-first {
-  from {
-    content-visibility: visible;
-  }
-}
-
-/* Its children would otherwise inherit a new value on each change of tab. */
-#phone [style*='z-index: -1'] > [aria-hidden] {
-  pointer-events: auto;
-}

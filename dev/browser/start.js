@@ -1,11 +1,15 @@
 import { once } from 'es-toolkit';
 import { createRoot } from 'react-dom/client';
+import { InteractionManager } from 'react-native';
 import { App } from '../../app/App.js';
 import { createRuntime } from '../../app/src/runtime.js';
 import { signInAs } from '../panel/signInAs.js';
 import { createStandIns } from '../standIns/index.js';
 import { browserServices } from './services.js';
 import './touches.js';
+
+// Lists then fill on a timer, as on a phone. After a scroll, Chromium may never report being idle.
+InteractionManager.setDeadline(10);
 
 const services = {
   ...browserServices,

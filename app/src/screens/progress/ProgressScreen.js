@@ -11,6 +11,8 @@ import { Overview } from './overview/Overview.js';
 
 const VIEWS = { overview: Overview, analyses: Analyses };
 
+const whenIdle = () => new Promise(resolve => requestIdleCallback(resolve, { timeout: 500 }));
+
 export function ProgressScreen({ navigation }) {
   const t = useTranslate();
   const dispatch = useDispatch();
@@ -18,7 +20,7 @@ export function ProgressScreen({ navigation }) {
   const [view, setView] = useState('overview');
   const Cards = VIEWS[view];
   useEffect(() => {
-    dispatch(prepareProgress(() => new Promise(resolve => requestIdleCallback(resolve))));
+    dispatch(prepareProgress(whenIdle));
   }, [dispatch]);
 
   if (!useSelector(selectHasProgress)) {
