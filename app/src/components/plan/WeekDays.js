@@ -3,6 +3,7 @@ import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectToday } from '../../store/device/selectors.js';
+import { Stack } from '../ui/index.js';
 import { DayRow } from './DayRow.js';
 import { WeekStrip } from './WeekStrip.js';
 
@@ -35,7 +36,7 @@ export const WeekDays = memo(function WeekDays({ plan, isFollowed, week, drag, d
   const verdictOn = date => (dragged && date && date !== dragged.date ? dragged.judge(date) : null);
 
   return (
-    <>
+    <Stack gap={8}>
       <WeekStrip days={days} onPress={drag.showDay} />
       <View>
         {rows
@@ -55,6 +56,6 @@ export const WeekDays = memo(function WeekDays({ plan, isFollowed, week, drag, d
             />
           ))}
       </View>
-    </>
+    </Stack>
   );
 });
