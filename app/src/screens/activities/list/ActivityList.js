@@ -38,9 +38,9 @@ export const ActivityList = memo(function ActivityList({ sport }) {
   const [count, setCount] = useState(PAGE_SIZE);
   const [isScrolled, setIsScrolled] = useState(false);
   const weeks = useDeferredValue(useSelector(state => selectLatestWeeks(state, sport, count)));
-  const { height } = useWindowDimensions();
+  const screenful = Math.ceil(useWindowDimensions().height / LEAST_LINE_HEIGHT);
   // Most lists are never scrolled, or even shown, and need only a screenful.
-  const limit = isScrolled ? Infinity : Math.ceil(height / LEAST_LINE_HEIGHT);
+  const limit = isScrolled ? Infinity : screenful;
   const lines = useMemo(() => weeks.flatMap(linesOf).slice(0, limit), [weeks, limit]);
   return (
     <FlatList
@@ -48,7 +48,7 @@ export const ActivityList = memo(function ActivityList({ sport }) {
       data={lines}
       renderItem={renderLine}
       keyExtractor={keyOf}
-      initialNumToRender={8}
+      initialNumToRender={screenful}
       maxToRenderPerBatch={8}
       windowSize={5}
       onScroll={() => setIsScrolled(true)}

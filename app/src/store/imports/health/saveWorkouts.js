@@ -1,8 +1,11 @@
 import { Refusal, isRealWorkout, measured } from '@tercet/core';
-import { difference, isEqual } from 'es-toolkit';
+import { chunk, difference, isEqual } from 'es-toolkit';
 import { removeSources, saveSources } from '../../activities/index.js';
 import { detailRecords } from '../detailRecords.js';
 import { healthSourceId, summariseRecordings, toSource } from './toSource.js';
+
+// Four weeks of workouts in one write would hold up the screen.
+const BATCH_SIZE = 20;
 
 function storedIdsOf(workoutId, sources) {
   const idOf = leg => healthSourceId({ workoutId, leg });
@@ -36,10 +39,11 @@ export const saveWorkouts =
   ({ workouts, deletedIds = [] }) =>
   async (dispatch, getState, services) => {
     const { records } = getState();
-    const changed = [];
-    for (const workout of workouts)
-      changed.push(...(await readChanged(workout, records, services)));
-    await dispatch(saveSources(changed));
+    for (const batch of chunk(workouts, BATCH_SIZE)) {
+      const changed = [];
+      for (const workout of batch) changed.push(...(await readChanged(workout, records, services)));
+      await dispatch(saveSources(changed));
+    }
 
     // An edit can also take legs away.
     const touched = [...deletedIds, ...workouts.map(({ workoutId }) => workoutId)];
