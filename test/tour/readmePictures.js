@@ -26,7 +26,7 @@ async function showcase({ app, signInSample, choose, visit, stop }) {
   await visit('Session', 'Plan', 'Session', { sessionId: id });
   await app.show('Activities');
   await choose('sports.run');
-  await app.phone.getByTestId('activity').filter({ hasText: 'Sunday miles' }).first().click();
+  await app.phone.getByRole('button', { name: 'Sunday miles' }).first().click();
   await app.text('Fastest stretch').waitFor();
   await stop('Activity');
   await visit('Progress', 'Progress');
