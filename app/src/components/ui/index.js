@@ -6,6 +6,7 @@ export { Button } from './Button.js';
 export { Card, HeroCard } from './Card.js';
 export { CardHeader } from './CardHeader.js';
 export { Chips } from './Chips.js';
+export { Choices } from './Choices.js';
 export { DateField } from './DateField.js';
 export { Disclosure } from './Disclosure.js';
 export { EmptyState } from './EmptyState.js';
