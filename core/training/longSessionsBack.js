@@ -1,7 +1,7 @@
 // After a week or more away, a sport's longest sessions climb back a step every seven days.
 import { clamp, sumBy } from 'es-toolkit';
 import { addDays, MINUTE_S } from '../calendar/index.js';
-import { RUN_LOOKBACK_DAYS } from '../plan/index.js';
+import { longestS, RUN_LOOKBACK_DAYS } from '../plan/index.js';
 import { roundToStepS, sportSeconds } from '../workouts/index.js';
 import { sessionsBetween } from './tally.js';
 
@@ -11,8 +11,7 @@ const CAREFUL_FROM_DAYS = 14;
 const LEAST_STEP_MINUTES = { swim: 15, bike: 30, run: 10 };
 
 const lengthS = slot => slot.prescribed.plannedDurationS;
-const longestS = (slots, sport) =>
-  Math.max(0, ...slots.map(({ prescribed }) => sportSeconds(prescribed, sport)));
+const sessionsOf = slots => slots.map(slot => slot.prescribed);
 
 /** A plan's first week stands for the training before it. */
 function slotsBefore({ startDate }, slots) {
@@ -24,13 +23,13 @@ function slotsBefore({ startDate }, slots) {
 export function climbsOf(absence, slots, first, share) {
   const isCareful = absence.reason === 'injury' || absence.days >= CAREFUL_FROM_DAYS;
   const { start, step } = isCareful ? CLIMBS.careful : CLIMBS.usual;
-  const before = slotsBefore(absence, slots);
+  const before = sessionsOf(slotsBefore(absence, slots));
   return absence.blockedSports.flatMap(sport => {
     const formerS = longestS(before, sport);
     if (!formerS) return [];
     return {
       sport,
-      startS: clamp(longestS(first, sport) * share, formerS * start, formerS * share),
+      startS: clamp(longestS(sessionsOf(first), sport) * share, formerS * start, formerS * share),
       stepS: Math.max(formerS * step, LEAST_STEP_MINUTES[sport] * MINUTE_S),
     };
   });
