@@ -79,7 +79,14 @@ export function PlanCalendar({ plan }) {
             detail={volume}
             onChange={setChosenMonday}
           />
-          <WeekPages weeks={weeks} plan={plan} isFollowed={isFollowed} week={week} {...dragging} />
+          <WeekPages
+            weeks={weeks}
+            plan={plan}
+            settledPlan={settledPlan}
+            isFollowed={isFollowed}
+            week={week}
+            {...dragging}
+          />
           {isFollowed && (
             <Text variant="caption" tone="second" center>
               {t('training.plan.dragHint')}

@@ -7,11 +7,10 @@ import { WeekDays } from './WeekDays.js';
 const PAGE_COUNT = 3;
 
 /** The week in view, and the two beside it drawn ahead. Weeks take turns on the three pages. */
-export function WeekPages({ weeks, week, dragged, hovered, ...shared }) {
+export function WeekPages({ weeks, week, settledPlan, dragged, hovered, ...shared }) {
   const shown = weeks.indexOf(week);
   const settled = useDeferredValue(shown, NaN);
   const settledWeeks = useDeferredValue(weeks);
-  const settledPlan = useDeferredValue(shared.plan);
 
   function weekOn(page) {
     const isOnPage = index => index % PAGE_COUNT === page;

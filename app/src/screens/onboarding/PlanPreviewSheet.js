@@ -27,7 +27,8 @@ export function PlanPreviewSheet({ goal, onClose, onCreated }) {
   const format = useFormat();
   const run = useRun();
   const today = useSelector(selectToday);
-  const [followedPlan] = useState(selectFollowedPlan(useStore().getState()));
+  const store = useStore();
+  const [followedPlan] = useState(() => selectFollowedPlan(store.getState()));
   const [follow, setFollow] = useState(true);
   const draft = useMemo(() => generatePlan(goal, today), [goal, today]);
   const { weekCount, startS, peakS, longest, weeks } = summarisePlan(draft);
