@@ -53,6 +53,7 @@ const WARNINGS = {
     others.some(each => isLongRun(each) && daysTo(each.date) <= LONG_RUN_GAP_DAYS),
   steepWeek: steepensGrowth,
   addsToRecovery: ({ addsTo }) => addsTo?.kind === 'recovery',
+  addsToTuneUp: ({ addsTo }) => addsTo?.kind === 'tuneUp',
   addsToTaper: ({ addsTo }) => addsTo?.kind === 'taper',
 };
 

@@ -1,6 +1,6 @@
 import { moveJudge } from './moves.js';
 
-// Week 1 begins on Monday, 11 January; week 4 is a recovery week.
+// Week 1 begins on Monday, 11 January; week 4 is a recovery week. The tune-up is on a Tuesday.
 const plan = {
   type: 'olympic',
   startDate: '2027-01-11',
@@ -8,6 +8,7 @@ const plan = {
   restDay: 1,
   sportDays: { swim: [2, 4] },
   dayMinutes: [null, null, null, null, null, 45, null],
+  tuneUps: [{ id: 'sprint', type: 'sprint', date: '2027-03-16' }],
 };
 const timeOff = [{ startDate: '2027-03-02', endDate: '2027-03-04', blockedSports: ['run'] }];
 
@@ -61,6 +62,9 @@ test.each([
   ],
   [['addsToRecovery'], '2027-02-02', session('2027-01-31'), []],
   [[], '2027-02-02', session('2027-02-03'), []],
+  [['addsToTuneUp'], '2027-03-20', session('2027-03-23'), []],
+  [['addsToTuneUp'], '2027-03-13', session('2027-03-07'), []],
+  [[], '2027-03-20', session('2027-03-21'), []],
   [['addsToTaper'], '2027-04-28', session('2027-04-17'), []],
 ])('warns of %j for a move to %s', (warnings, date, moved, others) => {
   expect(judge(date, moved, ...others)).toEqual({ refusal: null, warnings });

@@ -80,6 +80,7 @@ export default {
         longRunsTooClose: 'Nah an einem langen Lauf',
         steepWeek: 'Über 10\u00a0% Zuwachs',
         addsToRecovery: 'Erholungswoche',
+        addsToTuneUp: 'Nah an einem Testwettkampf',
         addsToTaper: 'Tapering-Woche',
       },
       warnings: {
@@ -93,6 +94,8 @@ export default {
         longRunsTooClose: 'Zwei lange Läufe in vier Tagen erhöhen das Verletzungsrisiko.',
         steepWeek: 'Eine Woche wäre dann über 10\u00a0% größer als die davor.',
         addsToRecovery: 'Das bringt mehr Training in eine Erholungswoche, die bewusst leicht ist.',
+        addsToTuneUp:
+          'Das bringt mehr Training in eine Woche, die für deinen Testwettkampf leicht bleiben soll.',
         addsToTaper: 'Das bringt mehr Training ins Tapering, in dem du frisch werden sollst.',
       },
     },

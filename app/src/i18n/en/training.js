@@ -80,6 +80,7 @@ export default {
         longRunsTooClose: 'Close to another long run',
         steepWeek: 'Over 10% more in a week',
         addsToRecovery: 'Recovery week',
+        addsToTuneUp: 'Near a tune-up race',
         addsToTaper: 'Taper week',
       },
       warnings: {
@@ -93,6 +94,7 @@ export default {
         longRunsTooClose: 'Two long runs within four days raise the risk of injury.',
         steepWeek: 'One week would then be more than 10% bigger than the one before it.',
         addsToRecovery: 'That adds training to a recovery week, which is light on purpose.',
+        addsToTuneUp: 'That adds training to a week that is kept light for your tune-up race.',
         addsToTaper: 'That adds training to your taper, when you should be getting fresh.',
       },
     },

@@ -82,6 +82,7 @@ export default {
         longRunsTooClose: 'Près d’une sortie longue',
         steepWeek: 'Plus de 10\u00a0% de hausse',
         addsToRecovery: 'Semaine de récupération',
+        addsToTuneUp: 'Près d’une course de préparation',
         addsToTaper: 'Semaine d’affûtage',
       },
       warnings: {
@@ -95,6 +96,7 @@ export default {
         longRunsTooClose: 'Deux sorties longues en quatre jours augmentent le risque de blessure.',
         steepWeek: 'Une semaine dépasserait alors la précédente de plus de 10\u00a0%.',
         addsToRecovery: 'Cela alourdit une semaine de récupération, qui est légère à dessein.',
+        addsToTuneUp: 'Cela alourdit une semaine allégée pour votre course de préparation.',
         addsToTaper: 'Cela alourdit votre affûtage, alors qu’il faut faire le plein de fraîcheur.',
       },
     },
