@@ -14,7 +14,8 @@ export const SeasonCard = memo(function SeasonCard({ plan, weeks, week, onChange
   const position = week.number
     ? t('training.week.number', { number: week.number, total: last.number })
     : t('training.week.leadIn');
-  const theme = week === last ? 'race' : week.kind === 'recovery' ? 'recovery' : week.phase;
+  const isLight = week.kind === 'recovery' || week.kind === 'tuneUp';
+  const theme = week === last ? 'race' : isLight ? week.kind : week.phase;
 
   return (
     <HeroCard tint={tint}>

@@ -112,6 +112,7 @@ export default {
         peak: 'Wettkampftempo üben',
         taper: 'Weniger Umfang, frische Beine',
         recovery: 'Erholungswoche: Das Training wirkt nach',
+        tuneUp: 'Leichtere Woche für deinen Testwettkampf',
         race: 'Wettkampfwoche: spritzig bleiben, gut ausruhen',
       },
     },

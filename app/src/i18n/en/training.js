@@ -111,6 +111,7 @@ export default {
         peak: 'Practising race pace',
         taper: 'Less volume, fresh legs',
         recovery: 'A recovery week, to absorb the work',
+        tuneUp: 'A lighter week, for your tune-up race',
         race: 'Race week: stay sharp and rest well',
       },
     },

@@ -113,6 +113,7 @@ export default {
         peak: 'Travailler l’allure de course',
         taper: 'Moins de volume, des jambes fraîches',
         recovery: 'Semaine de récupération, pour assimiler',
+        tuneUp: 'Semaine allégée pour votre course de préparation',
         race: 'Semaine de course\u00a0: du tonus et du repos',
       },
     },
