@@ -8,7 +8,7 @@ const amount = z.number().nonnegative();
 export const source = record({
   provider: z.enum(PROVIDERS),
   externalId: id,
-  // The athlete's id at the provider.
+  // Who holds it at the provider: the athlete on Strava, or one phone's Health Connect.
   ownerId: id.optional(),
   device: name.nullish(),
   name: name.nullish(),

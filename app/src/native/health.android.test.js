@@ -1,3 +1,4 @@
+import '../../../test/fakes/modules/asyncStorage.js';
 import dayjs from 'dayjs';
 import { device, ExerciseSegmentType } from '../../../test/fakes/healthConnect.js';
 import { writeToHealthConnect } from '../../../test/fakes/healthWriters.js';
@@ -61,36 +62,6 @@ test('reads everything again once the token has expired', async () => {
   writeRun('a');
   device.oldestToken = 1;
   expect((await readAllChanges(health, cursor)).workouts).toMatchObject([{ workoutId: 'a' }]);
-});
-
-describe('after the token has expired', () => {
-  async function readAfterExpiry(meanwhile) {
-    writeRun('old', YESTERDAY.subtract(90, 'day'));
-    writeRun('imported', YESTERDAY.subtract(60, 'day'));
-    writeRun('kept', YESTERDAY.subtract(2, 'day'));
-    const history = await connectAndRead();
-    writeRun('announced');
-    const { cursor } = await readAllChanges(health, history.cursor);
-    await meanwhile();
-    writeRun('new');
-    device.oldestToken = device.changes.length;
-    return readAllChanges(health, cursor);
-  }
-
-  test('finds what was deleted meanwhile', async () => {
-    const { deletedIds } = await readAfterExpiry(() =>
-      ['imported', 'announced'].map(device.delete),
-    );
-    expect(deletedIds).toEqual(['imported', 'announced']);
-  });
-
-  test('does not take a history that is now withheld for deleted', async () => {
-    const { deletedIds } = await readAfterExpiry(() => {
-      device.refused = ['ReadHealthDataHistory'];
-      return health.connect();
-    });
-    expect(deletedIds).toEqual([]);
-  });
 });
 
 test('a pause is not time in motion', async () => {

@@ -1,3 +1,4 @@
+import '../../../test/fakes/modules/asyncStorage.js';
 import { range } from 'es-toolkit';
 import { createHealth } from '../../../dev/standIns/health.js';
 import { device as android } from '../../../test/fakes/healthConnect.js';

@@ -1,3 +1,4 @@
+import '../../../test/fakes/modules/asyncStorage.js';
 import fc from 'fast-check';
 import { device as android } from '../../../test/fakes/healthConnect.js';
 import { device as iphone } from '../../../test/fakes/healthKit.js';

@@ -1,16 +1,11 @@
 import dayjs from 'dayjs';
-import { omit } from 'es-toolkit';
 import { getChanges, readRecords } from 'react-native-health-connect';
 import { readAllRecords, since } from './records.js';
+import { readStoreId } from './storeId.js';
 
 const PAGE_SIZE = 20;
 const ALL_TIME = new Date(0).toISOString();
 const DAYS_WITHOUT_HISTORY_PERMISSION = 30;
-
-const startsById = sessions =>
-  Object.fromEntries(
-    sessions.map(({ metadata, startTime }) => [metadata.id, Date.parse(startTime)]),
-  );
 
 async function fromEarliestAllowed(read) {
   try {
@@ -39,22 +34,29 @@ async function firstPage() {
 }
 
 /** What lies before the oldest readable session may only be withheld, so it doesn't count as gone. */
-async function goneIds(seenStarts) {
+async function readInventory() {
   const sessions = await fromEarliestAllowed(from =>
     readAllRecords('ExerciseSession', since(from)),
   );
-  const readableFrom = Date.parse(sessions.at(-1)?.startTime);
-  const starts = startsById(sessions);
-  return Object.keys(seenStarts).filter(id => !(id in starts) && seenStarts[id] >= readableFrom);
+  if (!sessions.length) return undefined;
+  return {
+    storeId: await readStoreId(),
+    since: new Date(sessions.at(-1).startTime).toISOString(),
+    workoutIds: sessions.map(({ metadata }) => metadata.id),
+  };
 }
 
-async function nextPage(place, seenStarts) {
-  if (!place.changesToken) return firstPage();
-  if (place.pageToken) return historyPage(place);
+/**
+ * One page of sessions: first the history, newest first, and from then on what changed. Where the
+ * store has forgotten its deletions, the `inventory` of what it still holds stands in for them.
+ */
+export async function changedSessions(cursor = {}) {
+  if (!cursor.changesToken) return firstPage();
+  if (cursor.pageToken) return historyPage(cursor);
 
-  const changes = await getChanges({ changesToken: place.changesToken });
+  const changes = await getChanges({ changesToken: cursor.changesToken });
   if (changes.changesTokenExpired) {
-    return { ...(await firstPage()), deletedIds: await goneIds(seenStarts) };
+    return { ...(await firstPage()), inventory: await readInventory() };
   }
   return {
     sessions: changes.upsertionChanges.map(({ record }) => record),
@@ -62,14 +64,4 @@ async function nextPage(place, seenStarts) {
     cursor: { changesToken: changes.nextChangesToken },
     hasMore: changes.hasMore,
   };
-}
-
-/**
- * One page of sessions: first the history, newest first, and from then on what changed.
- * The cursor lists what this store has shown, since the account also holds other phones' workouts.
- */
-export async function changedSessions({ seenStarts = {}, ...place } = {}) {
-  const page = await nextPage(place, seenStarts);
-  const seenNow = omit({ ...seenStarts, ...startsById(page.sessions) }, page.deletedIds);
-  return { ...page, cursor: { ...page.cursor, seenStarts: seenNow } };
 }

@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import { aggregateRecord } from 'react-native-health-connect';
 import { duringWorkout } from './records.js';
 import { partsOf } from './sports.js';
+import { readStoreId } from './storeId.js';
 
 /** A session carries no figures. Each is a query against a quota, and is 0 where missing. */
 async function readFigures(workout, readable) {
@@ -34,11 +35,12 @@ function describe({ metadata, title, startZoneOffset }, { leg, sport, startTime,
 }
 
 export async function readWorkouts(sessions, readable) {
+  const storeId = await readStoreId();
   const workouts = [];
   for (const session of sessions) {
     for (const part of partsOf(session)) {
       const workout = describe(session, part);
-      workouts.push({ ...workout, ...(await readFigures(workout, readable)) });
+      workouts.push({ ...workout, storeId, ...(await readFigures(workout, readable)) });
     }
   }
   return workouts;

@@ -1,7 +1,8 @@
 import { Refusal, isRealWorkout, measured } from '@tercet/core';
-import { chunk, difference, isEqual } from 'es-toolkit';
+import { chunk, difference, isEqual, omit } from 'es-toolkit';
 import { removeSources, saveSources } from '../../activities/index.js';
 import { detailRecords } from '../detailRecords.js';
+import { selectSourcesFrom } from '../selectors.js';
 import { healthSourceId, summariseRecordings, toSource } from './toSource.js';
 
 // Four weeks of workouts in one write would hold up the screen.
@@ -13,6 +14,17 @@ function storedIdsOf(workoutId, sources) {
   for (let leg = 0; sources[idOf(leg)]; leg++) ids.push(idOf(leg));
   return ids;
 }
+
+/** Of the sources that came from one store, those that it no longer holds. */
+function idsMissingFrom({ storeId, since, workoutIds }, state) {
+  const ownIds = selectSourcesFrom(state, 'health')
+    .filter(({ ownerId, startAt }) => ownerId === storeId && startAt >= since)
+    .map(({ id }) => id);
+  const heldIds = workoutIds.flatMap(workoutId => storedIdsOf(workoutId, state.records.source));
+  return difference(ownIds, heldIds);
+}
+
+const figuresOf = source => source && omit(source, ['ownerId']);
 
 /** A recording that can't be read costs the workout its curve, and no more. */
 const readRecordings = (workout, { health, crashReports }) =>
@@ -29,14 +41,16 @@ async function readChanged(workout, records, services) {
   const source = toSource({ ...workout, utcOffsetS: workout.utcOffsetS ?? stored?.utcOffsetS });
   if (!isRealWorkout(source)) return [];
   const calories = measured('calories', workout.calories);
-  if (isEqual(source, stored) && detail?.calories === calories && detail.hasCurve) return [];
+  const isSame = isEqual(figuresOf(source), figuresOf(stored)) && detail?.calories === calories;
+  // It may still have changed owner, after a reinstall or on a new phone.
+  if (isSame && detail.hasCurve) return [{ source }];
 
   const summary = summariseRecordings(workout.sport, await readRecordings(workout, services));
   return [{ source, ...detailRecords(id, { ...summary, calories }) }];
 }
 
 export const saveWorkouts =
-  ({ workouts, deletedIds = [] }) =>
+  ({ workouts, deletedIds = [], inventory }) =>
   async (dispatch, getState, services) => {
     const { records } = getState();
     for (const batch of chunk(workouts, BATCH_SIZE)) {
@@ -49,4 +63,5 @@ export const saveWorkouts =
     const touched = [...deletedIds, ...workouts.map(({ workoutId }) => workoutId)];
     const storedIds = touched.flatMap(workoutId => storedIdsOf(workoutId, records.source));
     await dispatch(removeSources(difference(storedIds, workouts.map(healthSourceId))));
+    if (inventory) await dispatch(removeSources(idsMissingFrom(inventory, getState())));
   };

@@ -14,6 +14,7 @@ export function toSource(workout) {
     id: healthSourceId(workout),
     provider: 'health',
     externalId: externalIdOf(workout),
+    ownerId: workout.storeId,
     sport: workout.sport,
     name: asLabel(workout.name),
     device: asLabel(workout.device),

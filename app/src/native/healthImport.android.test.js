@@ -1,0 +1,110 @@
+import { storedItems } from '../../../test/fakes/modules/asyncStorage.js';
+import dayjs from 'dayjs';
+import { delay, range } from 'es-toolkit';
+import { device } from '../../../test/fakes/healthConnect.js';
+import { writeToHealthConnect } from '../../../test/fakes/healthWriters.js';
+import { startOfflinePhone } from '../../../test/support/phone.js';
+import {
+  connect,
+  importActivities,
+  selectConnection,
+  selectIsAtWork,
+  selectSourcesFrom,
+} from '../store/imports/index.js';
+import { health } from './health.android.js';
+
+jest.mock('react-native-health-connect', () => require('../../../test/fakes/healthConnect.js'));
+
+let phone;
+const select = (selector, ...args) => selector(phone.store.getState(), ...args);
+const importedIds = () =>
+  select(selectSourcesFrom, 'health')
+    .map(source => source.externalId)
+    .sort();
+
+function write(id, daysAgo, sports = ['run']) {
+  const start = dayjs().startOf('day').subtract(daysAgo, 'day');
+  const parts = sports.map((sport, leg) => {
+    const startAt = start.add(10 * leg, 'minute').toISOString();
+    return { sport, startAt, durationS: 600, speedMps: 3 };
+  });
+  writeToHealthConnect({ id, parts });
+}
+
+async function run(thunk) {
+  await phone.store.dispatch(thunk);
+  while (select(selectIsAtWork, 'backfill', 'health')) await delay(1);
+}
+
+function syncAfterExpiry() {
+  write('new', 1);
+  device.oldestToken = device.changes.length;
+  return run(importActivities());
+}
+
+function takeAnotherPhone() {
+  device.reset();
+  storedItems.clear();
+}
+
+beforeEach(async () => {
+  takeAnotherPhone();
+  phone = await startOfflinePhone({ health, now: new Date().toISOString() });
+});
+
+afterEach(async () => {
+  await phone.runtime.close();
+  expect(phone.services.crashReports.errors).toEqual([]);
+});
+
+test('what each page stores of the connection does not grow with the history', async () => {
+  for (const day of range(1, 91)) write(`run-${day}`, day);
+  await run(connect('health'));
+  expect(importedIds()).toHaveLength(90);
+  expect(JSON.stringify(select(selectConnection, 'health')).length).toBeLessThan(300);
+});
+
+describe('after the list of changes has expired', () => {
+  beforeEach(async () => {
+    write('old', 90);
+    write('brick', 60, ['bike', 'run']);
+    write('recent', 3);
+    await run(connect('health'));
+  });
+
+  test('what was deleted meanwhile goes, with all its legs', async () => {
+    write('announced', 10);
+    await run(importActivities());
+    expect(importedIds()).toEqual(['announced', 'brick#0', 'brick#1', 'old', 'recent']);
+    ['brick', 'announced'].forEach(device.delete);
+    await syncAfterExpiry();
+    expect(importedIds()).toEqual(['new', 'old', 'recent']);
+  });
+
+  test('a history that is now withheld is not taken for deleted', async () => {
+    device.refused = ['ReadHealthDataHistory'];
+    await health.connect();
+    await syncAfterExpiry();
+    expect(importedIds()).toEqual(['brick#0', 'brick#1', 'new', 'old', 'recent']);
+  });
+
+  test('what only another phone holds stays', async () => {
+    takeAnotherPhone();
+    write('older', 100);
+    await run(connect('health'));
+    await syncAfterExpiry();
+    expect(importedIds()).toEqual(['brick#0', 'brick#1', 'new', 'old', 'older', 'recent']);
+  });
+
+  test('a phone that took the workouts over follows their deletion, without reading their curves again', async () => {
+    const readRecordings = jest.spyOn(health, 'readRecordings');
+    takeAnotherPhone();
+    write('old', 90);
+    write('recent', 3);
+    await run(connect('health'));
+    expect(readRecordings).not.toHaveBeenCalled();
+    device.delete('recent');
+    await syncAfterExpiry();
+    expect(importedIds()).toEqual(['brick#0', 'brick#1', 'new', 'old']);
+  });
+});
