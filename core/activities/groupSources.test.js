@@ -1,11 +1,10 @@
-import { keyBy } from 'es-toolkit';
 import fc from 'fast-check';
-import { aSource } from '../../test/support/sources.js';
+import { activitiesOf, aSource } from '../../test/support/sources.js';
 import { PROVIDERS } from '../model/vocabulary.js';
-import { decideDeleted, decideUnmerged, mergeSources } from './index.js';
+import { decideDeleted, decideUnmerged } from './index.js';
 
 const groupsOf = (sources, decided = []) =>
-  mergeSources({ sources, decisions: keyBy(decided, decision => decision.id) })
+  activitiesOf({ source: sources, sourceDecision: decided })
     .map(activity => activity.sources.map(source => source.id).join(' '))
     .sort();
 
@@ -107,9 +106,9 @@ test('every source lands in one activity, whatever the order of arrival', () => 
     .chain(all => fc.tuple(fc.constant(all), fc.shuffledSubarray(all, { minLength: all.length })));
 
   const property = fc.property(crowdedMorning, ([sources, shuffled]) => {
-    const decisions = keyBy(decideUnmerged(sources.slice(0, 2), {}), decision => decision.id);
-    const activities = mergeSources({ sources, decisions });
-    expect(mergeSources({ sources: shuffled, decisions })).toEqual(activities);
+    const sourceDecision = decideUnmerged(sources.slice(0, 2), {});
+    const activities = activitiesOf({ source: sources, sourceDecision });
+    expect(activitiesOf({ source: shuffled, sourceDecision })).toEqual(activities);
     expect(activities.flatMap(activity => activity.sources)).toHaveLength(sources.length);
   });
   fc.assert(property, { seed: 5, numRuns: 400 });

@@ -2,7 +2,7 @@ export { decideDeleted, decideRestored, decideUnmerged } from './decisions.js';
 export { activityLoad } from './load.js';
 export { manualRecords, startClockOf } from './manualEntry.js';
 export { canMatch, isDoubtfulMatch, matchDay } from './match.js';
-export { mergeSources, mergeWeek } from './merge.js';
+export { mergeWeek } from './merge.js';
 export { believableSpeedMps } from './metrics.js';
 export { asLabel, isRealWorkout, measured } from './outsideValues.js';
 export { personalRecords } from './personalRecords.js';

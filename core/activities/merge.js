@@ -2,7 +2,7 @@ import { PROVIDERS } from '../model/vocabulary.js';
 import { activityBests } from './bests.js';
 import { groupSources } from './groupSources.js';
 import { byId, newestFirst } from './order.js';
-import { sourcesByWeek, weekNumberOf } from './weeks.js';
+import { weekNumberOf } from './weeks.js';
 
 const byTrust = (a, b) =>
   PROVIDERS.indexOf(a.provider) - PROVIDERS.indexOf(b.provider) || byId(a, b);
@@ -54,8 +54,3 @@ export const mergeWeek = (week, sources, { details = {}, decisions = {} }) =>
     .filter(group => weekNumberOf(group[0].localDate) === week)
     .map(group => activityOf(group, details))
     .sort(newestFirst);
-
-export const mergeSources = ({ sources, ...facts }) =>
-  [...sourcesByWeek(sources)]
-    .sort((a, b) => b[0] - a[0])
-    .flatMap(([week, ofWeek]) => mergeWeek(week, ofWeek, facts));

@@ -1,9 +1,6 @@
-import { keyBy } from 'es-toolkit';
-import { aDetail, aSource } from '../../test/support/sources.js';
-import { mergeSources } from './index.js';
+import { activitiesOf, aDetail, aSource } from '../../test/support/sources.js';
 
-const merged = (sources, details = []) =>
-  mergeSources({ sources, details: keyBy(details, detail => detail.id) });
+const merged = (source, sourceDetail) => activitiesOf({ source, sourceDetail });
 
 test('each field comes from the first source that has it: Strava, health, file, manual', () => {
   const activities = merged(

@@ -1,5 +1,5 @@
-import { aDetail, aSource, anActivity } from '../../test/support/sources.js';
-import { mergeSources, personalRecords } from './index.js';
+import { activitiesOf, aDetail, aSource, anActivity } from '../../test/support/sources.js';
+import { personalRecords } from './index.js';
 
 describe('an activity’s bests', () => {
   test.each([
@@ -22,12 +22,12 @@ describe('an activity’s bests', () => {
   });
 
   test('come from any of its sources', () => {
-    const [{ bests }] = mergeSources({
-      sources: [aSource('strava:a'), aSource('file:a')],
-      details: {
-        'strava:a': aDetail('strava:a', { bests: { fastest5k: 1500 } }),
-        'file:a': aDetail('file:a', { bests: { fastest5k: 1504, fastest10k: 3100 } }),
-      },
+    const [{ bests }] = activitiesOf({
+      source: [aSource('strava:a'), aSource('file:a')],
+      sourceDetail: [
+        aDetail('strava:a', { bests: { fastest5k: 1500 } }),
+        aDetail('file:a', { bests: { fastest5k: 1504, fastest10k: 3100 } }),
+      ],
     });
     expect(bests).toEqual({ fastest5k: 1500, fastest10k: 3100 });
   });

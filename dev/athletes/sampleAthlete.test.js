@@ -1,17 +1,9 @@
-import {
-  matchDay,
-  mergeSources,
-  personalRecords,
-  RECORD_METRICS,
-  recordSchemas,
-} from '@tercet/core';
-import { groupBy, keyBy, sum, sumBy } from 'es-toolkit';
+import { matchDay, personalRecords, RECORD_METRICS, recordSchemas } from '@tercet/core';
+import { groupBy, sum, sumBy } from 'es-toolkit';
+import { activitiesOf } from '../../test/support/sources.js';
 import { sampleAthlete } from './index.js';
 
 const today = '2027-01-12';
-
-const activitiesOf = ({ source, sourceDetail }) =>
-  mergeSources({ sources: source, details: keyBy(sourceDetail, ({ id }) => id) });
 
 test('a seed always gives the same athlete, in valid records', () => {
   const athlete = sampleAthlete({ today });

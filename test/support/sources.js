@@ -1,4 +1,5 @@
-import { mergeSources } from '@tercet/core';
+import { selectActivities } from '../../app/src/store/activities/selectors.js';
+import { changeWritten, recordsReducer } from '../../app/src/store/records/recordsSlice.js';
 
 /** An invented source. `id` is `provider:name`, and `at` a UTC time of day. */
 export function aSource(id, { at = '07:00:00', localDate = '2027-01-05', ...fields } = {}) {
@@ -19,8 +20,16 @@ export function aSource(id, { at = '07:00:00', localDate = '2027-01-05', ...fiel
 
 export const aDetail = (id, fields) => ({ id, bests: {}, hasCurve: true, ...fields });
 
+/** The store's state with `{kind: [records]}` put into it. */
+export const stateWith = (put, before) => ({
+  records: recordsReducer(before?.records, changeWritten({ put })),
+});
+
+/** The activities that the app shows for `{kind: [records]}`. */
+export const activitiesOf = records => selectActivities(stateWith(records));
+
 export const anActivity = (id, { bests, ...fields } = {}) =>
-  mergeSources({
-    sources: [aSource(id, fields)],
-    details: bests && { [id]: aDetail(id, { bests }) },
+  activitiesOf({
+    source: [aSource(id, fields)],
+    sourceDetail: bests && [aDetail(id, { bests })],
   })[0];

@@ -1,8 +1,7 @@
 import { addDays, mergeWeek, weekNumberOf } from '@tercet/core';
 import { omit } from 'es-toolkit';
 import fc from 'fast-check';
-import { aSource } from '../../../../test/support/sources.js';
-import { changeWritten, recordsReducer } from '../records/recordsSlice.js';
+import { aSource, stateWith } from '../../../../test/support/sources.js';
 import {
   selectActivities,
   selectActivitiesBetween,
@@ -10,9 +9,6 @@ import {
   selectLatestWeeks,
 } from './index.js';
 
-const stateWith = (put, before) => ({
-  records: recordsReducer(before?.records, changeWritten({ put })),
-});
 const loadsOf = state =>
   selectActivities(state)
     .map(activity => activity.tss)
