@@ -17,5 +17,5 @@ export {
   SESSIONS_PER_WEEK,
 } from './limits.js';
 export { planWeeks } from './season/weeks.js';
-export { longestS, summarisePlan } from './summary.js';
+export { summarisePlan } from './summary.js';
 export { tuneUpChoices } from './tuneUps.js';

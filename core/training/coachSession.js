@@ -1,32 +1,13 @@
-import { memoize } from 'es-toolkit';
 import {
   MIN_SESSION_S,
-  easeWorkout,
   limitWorkoutRun,
-  resizeWorkout,
-  roundToStepS,
   sportSeconds,
   swapWorkoutSport,
 } from '../workouts/index.js';
+import { resized } from './resized.js';
+import { afterTimeOff } from './sessionBack.js';
 import { atTestedPace, testedCssMps, withinReach } from './swims.js';
 import { hindranceOn } from './timeOff.js';
-
-// Building workouts is most of the work of deriving a season, and few change from tap to tap.
-const sizesOf = memoize(session => memoize(durationS => resizeWorkout(session, durationS)), {
-  cache: new WeakMap(),
-});
-const resized = (session, durationS) => sizesOf(session)(durationS);
-
-/**
- * Rounds the sessions of a comeback so that they add up to their share. Half of a short session is
- * less than any session can be, so some of those become rest: a length of 0.
- */
-function comebackLengthS(wantedS, soFar) {
-  const dueS = soFar.owedS + wantedS;
-  const lengthS = dueS < MIN_SESSION_S / 2 ? 0 : Math.max(MIN_SESSION_S, roundToStepS(dueS));
-  soFar.owedS = dueS - lengthS;
-  return lengthS;
-}
 
 function aroundTimeOff({ plan, timeOff }, date, coached) {
   const hindrance = hindranceOn(date, coached, timeOff);
@@ -35,22 +16,6 @@ function aroundTimeOff({ plan, timeOff }, date, coached) {
   if (!sport || coached.tuneUpId) return { coached, excused: hindrance.reason };
   const leg = resized(swapWorkoutSport(coached, sport, plan), sportSeconds(coached, sport));
   return { coached: leg, adjustment: 'oneLeg' };
-}
-
-function afterTimeOff({ comebacks }, { coached, excused }, soFar) {
-  if (excused || !comebacks.has(coached.id)) return undefined;
-  const { share, mostS } = comebacks.get(coached.id);
-  // Once the easy days are over, only training that is still too long is touched.
-  const isTooLong = coached.plannedDurationS > mostS && !coached.tuneUpId;
-  if (share === Infinity && !isTooLong) return undefined;
-  if (coached.tuneUpId) return { coached, excused: 'comeback' };
-  const lengthS = comebackLengthS(Math.min(share * coached.plannedDurationS, mostS), soFar);
-  const eased = easeWorkout(coached, 'easy');
-  if (!lengthS) return { coached: eased, excused: 'comeback' };
-  return {
-    coached: resized(eased, Math.min(lengthS, coached.plannedDurationS)),
-    adjustment: 'comeback',
-  };
 }
 
 function beforeTimeOff(context, { prescribed, date }, lengthS, soFar) {

@@ -2,6 +2,7 @@ import { range, uniq } from 'es-toolkit';
 import { addDays, daysBetween } from '../calendar/index.js';
 import { ENDURANCE_SPORTS, sportsOfSession } from '../model/index.js';
 import { hasLongTaper } from '../plan/index.js';
+import { sportSeconds } from '../workouts/index.js';
 import { climbsOf, mostS, shareMakingUp } from './longSessionsBack.js';
 import { sessionsBetween } from './tally.js';
 import { absenceOf, blocksSport, timeOffCovers } from './timeOff.js';
@@ -44,8 +45,8 @@ export const absencesOf = ({ timeOff, earlierRaces }) => [
   ...earlierRaces.map(afterRace),
 ];
 
-const daysBack = ({ endDate }, slots, first, last) =>
-  sessionsBetween(slots, addDays(endDate, first), addDays(endDate, last));
+const daysBack = ({ endDate }, legs, first, last) =>
+  sessionsBetween(legs, addDays(endDate, first), addDays(endDate, last));
 
 function stepsByWeek(absence, { shares }, touched) {
   const weeks = range(CLIMB_WEEKS).map(week =>
@@ -54,38 +55,44 @@ function stepsByWeek(absence, { shares }, touched) {
   // An absence before the plan began is in the hours that the plan starts from.
   const isWithinPlan = absence.endDate >= touched[0].date;
   const climbs = isWithinPlan ? climbsOf(absence, touched, weeks[0], shares[0]) : [];
-  return weeks.flatMap((slots, week) => {
-    const share = shares[week] ? shareMakingUp(climbs, week, slots, shares[week]) : Infinity;
-    return slots.map(slot => ({ id: slot.prescribed.id, share, mostS: mostS(climbs, week, slot) }));
+  return weeks.flatMap((legs, week) => {
+    const share = shares[week] ? shareMakingUp(climbs, week, legs, shares[week]) : Infinity;
+    return legs.map(leg => ({ ...leg, share, mostS: mostS(climbs, week, leg) }));
   });
 }
 
 function stepsByDay(absence, { shares, withinDays }, touched) {
   const mustRecover = ['illness', 'injury', 'race'].includes(absence.reason);
-  if (!mustRecover && !touched.some(slot => timeOffCovers(absence, slot.date))) return [];
+  if (!mustRecover && !touched.some(leg => timeOffCovers(absence, leg.date))) return [];
 
   const coming = daysBack(absence, touched, 1, withinDays);
-  const trainingDates = uniq(coming.map(slot => slot.date));
-  return coming.flatMap(({ prescribed, date }) => {
+  const trainingDates = uniq(coming.map(leg => leg.date));
+  return coming.flatMap(({ id, sport, date }) => {
     // One easy day for each day unwell, even once the sessions are back at their full length.
     const staysEasy = mustRecover && daysBetween(absence.endDate, date) <= absence.days;
     const share = shares[trainingDates.indexOf(date)] ?? (staysEasy ? 1 : undefined);
-    return share ? [{ id: prescribed.id, share, mostS: Infinity }] : [];
+    return share ? [{ id, sport, share, mostS: Infinity }] : [];
   });
 }
 
+const legsOf = ({ prescribed, date }) =>
+  sportsOfSession(prescribed).map(sport => ({
+    id: prescribed.id,
+    date,
+    sport,
+    lengthS: sportSeconds(prescribed, sport),
+  }));
+
 function rampSteps(absence, slots) {
   const ramp = comebackRamp(absence.days);
-  const touched = slots.filter(({ prescribed }) =>
-    sportsOfSession(prescribed).some(sport => blocksSport(absence, sport)),
-  );
+  const touched = slots.flatMap(legsOf).filter(({ sport }) => blocksSport(absence, sport));
   if (!touched.length) return [];
   return (ramp.name === 'weeks' ? stepsByWeek : stepsByDay)(absence, ramp, touched);
 }
 
 /**
- * For each session that follows an absence: the most that remains of it, as a `share` and as
- * `mostS`. Either is Infinity where it sets no limit. Of two comebacks, the gentler wins.
+ * For each session that follows an absence, by sport: the most that remains of it, as a `share` and
+ * as `mostS`. Either is Infinity where it sets no limit. Of two comebacks, the gentler wins.
  */
 export function comebackLimits(absences, slots) {
   const bearsOnSlots = ({ endDate }) =>
@@ -93,11 +100,13 @@ export function comebackLimits(absences, slots) {
   const steps = absences.filter(bearsOnSlots).flatMap(each => rampSteps(each, slots));
   const limits = new Map();
   for (const step of steps) {
-    const other = limits.get(step.id) ?? step;
-    limits.set(step.id, {
+    const bySport = limits.get(step.id) ?? {};
+    const other = bySport[step.sport] ?? step;
+    bySport[step.sport] = {
       share: Math.min(step.share, other.share),
       mostS: Math.min(step.mostS, other.mostS),
-    });
+    };
+    limits.set(step.id, bySport);
   }
   return limits;
 }

@@ -11,6 +11,7 @@ export {
   easeWorkout,
   limitWorkoutRun,
   resizeWorkout,
+  shortenBrick,
   shortenWorkout,
   swapWorkoutSport,
 } from './reshape.js';

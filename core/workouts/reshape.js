@@ -21,6 +21,8 @@ const TEMPO_WORKOUTS = {
   brick: WORKOUTS.brickTempo,
 };
 
+const SHORTEST_BRICK_RIDE_S = MIN_SESSION_S - DURATION_STEP_S;
+
 const allowedS = (session, durationS) =>
   clamp(roundToStepS(durationS), MIN_SESSION_S, sessionCapS(session));
 
@@ -39,20 +41,31 @@ function resizing(session, wantedS) {
   const durationS = allowedS(session, wantedS);
   if (session.sport !== 'brick') return { durationS, recipe, intensity };
   const scaledS = roundToStepS((recipe.runS * durationS) / plannedDurationS);
-  const longestS = Math.min(recipe.runS, durationS - 2 * DURATION_STEP_S);
+  const longestS = Math.min(recipe.runS, durationS - SHORTEST_BRICK_RIDE_S);
   const runS = clamp(scaledS, DURATION_STEP_S, longestS);
   return { durationS, recipe: { ...recipe, runS }, intensity };
 }
 
 /** The same workout at another length or, where it no longer fits, an easy one. A race stays. */
-export function resizeWorkout(session, durationS) {
-  const options = resizing(session, durationS);
+function refitted(session, options) {
   if (session.tuneUpId || options.durationS === session.plannedDurationS) return session;
   const own = WORKOUTS[session.title];
   return (
     rebuilt(session, [own], options) ??
     rebuilt(session, [own, PLAIN_WORKOUTS[session.sport]], { ...options, tight: true })
   );
+}
+
+export const resizeWorkout = (session, durationS) =>
+  refitted(session, resizing(session, durationS));
+
+export function shortenBrick(session, rideS, wantedRunS) {
+  const runS = Math.max(roundToStepS(wantedRunS), DURATION_STEP_S);
+  return refitted(session, {
+    durationS: Math.max(roundToStepS(rideS), SHORTEST_BRICK_RIDE_S) + runS,
+    recipe: { ...session.recipe, runS },
+    intensity: session.intensity,
+  });
 }
 
 /** Takes the time from the easy parts first, and from the main set only when it must. */
@@ -67,13 +80,9 @@ export function shortenWorkout(session, durationS) {
 export function limitWorkoutRun(session, limitS) {
   const runningS = sportSeconds(session, 'run');
   if (runningS <= limitS || session.tuneUpId) return session;
-  const runS = Math.max(floorToStepS(limitS), DURATION_STEP_S);
+  const runS = floorToStepS(limitS);
   if (session.sport === 'run') return resizeWorkout(session, runS);
-  return rebuilt(session, [WORKOUTS[session.title], PLAIN_WORKOUTS.brick], {
-    durationS: session.plannedDurationS - runningS + runS,
-    recipe: { ...session.recipe, runS },
-    intensity: session.intensity,
-  });
+  return shortenBrick(session, session.plannedDurationS - runningS, runS);
 }
 
 /** Swaps in a zone 3 workout (`moderate`) or an easy one, unless the session is no harder. */

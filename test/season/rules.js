@@ -105,6 +105,10 @@ export const RULES = {
       .flatMap(off =>
         [0.5, 0.75].map((share, index) => ({
           share,
+          stoppedS: s =>
+            s.sport === 'brick'
+              ? sumBy(off.blockedSports, sport => sportSeconds(s, sport))
+              : s.plannedDurationS,
           week: sessions.filter(
             s =>
               Math.floor((daysBetween(off.endDate, s.date) - 1) / 7) === index &&
@@ -112,10 +116,12 @@ export const RULES = {
           ),
         })),
       )
-      .find(({ share, week }) => {
+      .find(({ share, stoppedS, week }) => {
         const coming = week.filter(s => s.status === 'planned');
-        const mostS = share * totalS(week.map(s => s.prescribed)) + 900;
-        return totalS(coming) > mostS || coming.some(s => s.intensity !== 'easy' || s.test);
+        const mostS = share * sumBy(week, s => stoppedS(s.prescribed)) + 900;
+        return (
+          sumBy(coming, stoppedS) > mostS || coming.some(s => s.intensity !== 'easy' || s.test)
+        );
       })?.week,
 
   'no finished session is lost': ({ sessions, finished }) =>
