@@ -3,7 +3,7 @@ import { HOUR_S, MINUTE_S } from '../calendar/index.js';
 import { SAFE_SWIM_M } from '../workouts/limits.js';
 import { sportSeconds } from '../workouts/measures.js';
 import { allows, usualDays } from './rhythm/availability.js';
-import { totalS } from './season/totals.js';
+import { reportedS } from './season/totals.js';
 import { seasonWeeks } from './season/weeks.js';
 import { testWorkoutFor } from './week/tests.js';
 
@@ -39,7 +39,7 @@ export function readinessNotice(athlete, sessions) {
 function startNotice({ plan, startS }, reports) {
   const first = reports.find(({ week }) => week.kind === 'loading' && week.age === 1);
   if (!first) return null;
-  const firstS = totalS(first.sessions) + totalS(first.standing);
+  const firstS = reportedS(first);
   const currentS = plan.weeklyHours * HOUR_S;
   if (firstS < Math.min(currentS, startS) * (1 - NOTABLE_CHANGE)) return notice('startsBelowHours');
   return firstS > currentS * (1 + NOTABLE_CHANGE) && notice('startsAboveHours');

@@ -1,9 +1,10 @@
 // What a reschedule had to give up, for the athlete to see before confirming.
 import { maxBy } from 'es-toolkit';
 import { dayNumber, MINUTE_S, mondayOfDay } from '../../calendar/index.js';
+import { hasQuietDays } from '../goal/athlete.js';
 import { VOLUME_TOLERANCE } from '../limits.js';
 import { notice } from '../planNotices.js';
-import { byWeek, totalS } from '../season/totals.js';
+import { byWeek, reportedS } from '../season/totals.js';
 import { longestS } from '../summary.js';
 
 const NOTABLY_FEWER = 0.85;
@@ -16,8 +17,7 @@ export const isWholeWeek = ({ week }, { raceDate }, fromDate) =>
 const wholeWeeks = ({ reports, athlete }, fromDate) =>
   reports.filter(report => isWholeWeek(report, athlete.plan, fromDate));
 
-export const fallsShort = ({ volume, sessions, standing }) =>
-  totalS(sessions) + totalS(standing) < volume.hadS * (1 - VOLUME_TOLERANCE);
+export const fallsShort = report => reportedS(report) < report.volume.hadS * (1 - VOLUME_TOLERANCE);
 
 /** The session furthest past its sport's limit, unless that week asked as much before. */
 function jumpNotice({ code, sport, limit }, reports, replaced = []) {
@@ -37,10 +37,11 @@ function jumpNotice({ code, sport, limit }, reports, replaced = []) {
   );
 }
 
+/** Around a race, a week has fewer sessions on purpose. */
 function fewerSessionsNotice(season, fromDate) {
   const wanted = season.athlete.plan.sessionsPerWeek;
   const counts = wholeWeeks(season, fromDate)
-    .filter(({ week }) => week.kind !== 'taper')
+    .filter(({ week }) => week.kind !== 'taper' && !hasQuietDays(season.athlete, week))
     .map(({ sessions, standing }) => sessions.length + standing.length);
   const fewest = Math.min(...counts);
   return fewest < wanted && notice('fewerSessions', { fewest, wanted });

@@ -6,28 +6,42 @@ import { notice, readinessNotice } from '../planNotices.js';
 import { inCalendarOrder } from '../records.js';
 import { phasesOf } from '../season/phases.js';
 import { planSeason } from '../season/planSeason.js';
+import { reportedS } from '../season/totals.js';
 import { refuseUnreadyTuneUps } from '../tuneUps.js';
 import { changeNotices, fallsShort, isWholeWeek } from './changeNotices.js';
 import { changeProblems, tuneUpsOnlyIn } from './changeProblems.js';
 import { nextRevision, sortOutSessions } from './keptSessions.js';
 import { sameVolume, weeksBefore } from './sameVolume.js';
 
+/**
+ * A recovery week that opens the rebuilt weeks would be as full as the shrunken loading week after
+ * it. Gives that week's time, unless the promise to keep volume holds for the recovery week.
+ */
+function loadingAfterOpeningS({ athlete, reports }, today, lighter) {
+  const [first, ...later] = reports.filter(report => isWholeWeek(report, athlete.plan, today));
+  const loading = later.find(({ week }) => week.kind === 'loading');
+  const isFree = first.week.kind === 'recovery' && (lighter || fallsShort(first));
+  return isFree && loading && fallsShort(loading) ? reportedS(loading) : 0;
+}
+
 function rearrange(before, plan, today, sorted, lighter) {
   const weekBefore = weeksBefore(before, sorted);
   const hasShrunk = report => isWholeWeek(report, plan, today) && fallsShort(report);
-  const seasonWith = (sessionsPerWeek, stopsAt) =>
+  const seasonWith = (sessionsPerWeek, { stopsAt, nextLoadingS } = {}) =>
     planSeason({ ...plan, sessionsPerWeek }, today, {
       kept: sorted.kept,
-      volumeOf: sameVolume(weekBefore, today, lighter),
+      volumeOf: sameVolume(weekBefore, today, lighter, nextLoadingS),
       stopsAt,
     });
-  const season = seasonWith(plan.sessionsPerWeek);
-  if (!season.reports.some(hasShrunk)) return { season };
+  const fullest = seasonWith(plan.sessionsPerWeek);
+  if (!fullest.reports.some(hasShrunk)) return { season: fullest };
+  const nextLoadingS = loadingAfterOpeningS(fullest, today, lighter);
+  const season = nextLoadingS ? seasonWith(plan.sessionsPerWeek, { nextLoadingS }) : fullest;
   if (lighter) return { season, notice: notice('weeksLightened') };
   const count = range(plan.sessionsPerWeek + 1, SESSIONS_PER_WEEK.max + 1).find(
     sessionsPerWeek =>
       !changeProblems(plan, { sessionsPerWeek }, today).some(({ blocking }) => blocking) &&
-      !seasonWith(sessionsPerWeek, hasShrunk).reports.some(hasShrunk),
+      !seasonWith(sessionsPerWeek, { stopsAt: hasShrunk }).reports.some(hasShrunk),
   );
   return {
     season,

@@ -83,6 +83,23 @@ test('after a week that the caps shrank, a recovery week gives up the 5% that it
   ]);
 });
 
+test.each([false, true])(
+  'a recovery week that comes first is lighter than the shrunken weeks after it (lighter: %s)',
+  lighter => {
+    const before = planFor({
+      type: 'swim',
+      raceDistanceM: 5000,
+      weeklyHours: 12,
+      sessionsPerWeek: 10,
+    });
+    const after = reschedulePlan(before, { sessionsPerWeek: 3 }, addDays(A_MONDAY, 17), {
+      lighter,
+    });
+    const [recovery, loading] = weeklyMinutes(after).slice(3);
+    expect(recovery / loading).toBeCloseTo(0.7, 1);
+  },
+);
+
 test('when the caps cannot hold a week, the lowest count that can is named', () => {
   const before = planFor({
     type: 'swim',

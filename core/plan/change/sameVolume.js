@@ -35,17 +35,20 @@ export function weeksBefore(plan, { kept, replaced }) {
 /**
  * Stands in for `growingVolume` through one season. It gives each week exactly the time that it
  * had, so that no number of changes makes it drift, unless the loading week before it shrank.
+ * A recovery week that comes first goes by the shrunken week after it, if given as `nextLoadingS`.
  */
-export function sameVolume(weekBefore, today, lighter) {
+export function sameVolume(weekBefore, today, lighter, nextLoadingS) {
   let loadingHadS = 0;
   return ({ plan }, { monday, kind }, { lastLoadingS }) => {
     const { hadS, shareOfSessions } = weekBefore(monday);
+    const isWhole = monday >= dayNumber(today);
+    const goesByNext = nextLoadingS > 0 && isWhole && kind === 'recovery' && !loadingHadS;
     const limitS =
       kind === 'loading'
         ? growthLimitS(lastLoadingS)
-        : lightWeekLimitS(plan, lastLoadingS, hadS, lighter);
-    const weekS = lastLoadingS < loadingHadS ? Math.min(hadS, limitS) : hadS;
-    if (kind === 'loading' && monday >= dayNumber(today)) loadingHadS = hadS;
+        : lightWeekLimitS(plan, goesByNext ? nextLoadingS : lastLoadingS, hadS, lighter);
+    const weekS = goesByNext || lastLoadingS < loadingHadS ? Math.min(hadS, limitS) : hadS;
+    if (kind === 'loading' && isWhole) loadingHadS = hadS;
     return {
       hadS,
       wantedS: weekS,
