@@ -10,7 +10,7 @@ export const MAX_WEEKLY_GROWTH = 1.1;
 export const RECOVERY_WEEK_SHARE = 0.7;
 export const VOLUME_TOLERANCE = 0.05;
 export const RUN_LOOKBACK_DAYS = 30;
-export const QUIET_DAYS_AROUND_TUNE_UP = 3;
+export const QUIET_DAYS_BEFORE_TUNE_UP = 3;
 
 /** A loading week has at least this much time for each of its sessions. */
 export const WORTHWHILE_SESSION_S = 25 * MINUTE_S;

@@ -9,7 +9,9 @@ import {
 } from '../../test/support/planRules.js';
 import { addDays, daysBetween, mondayOf } from '../calendar/index.js';
 import { Refusal } from '../model/index.js';
+import { athleteOf } from './goal/athlete.js';
 import { generatePlan, reschedulePlan, tuneUpChoices } from './index.js';
+import { longestS } from './summary.js';
 
 const half = planFor({ type: 'half', weeks: 20, weeklyHours: 8, sessionsPerWeek: 8 });
 const sundayOf = week => addDays(A_MONDAY, week * 7 - 1);
@@ -34,6 +36,13 @@ function steepWeeks(result) {
   });
 }
 
+/** The longest run before the plan is among the last 30 days' too. */
+function withEarlierRun({ plan, sessions }) {
+  const plannedDurationS = athleteOf(plan).disciplines.run?.recentS ?? 0;
+  const run = { date: addDays(plan.startDate, -1), sport: 'run', plannedDurationS };
+  return { plan, sessions: [run, ...sessions] };
+}
+
 test('a tune-up is a hard session at race pace, with easy days on both sides', () => {
   const { sessions } = withTuneUps(half, olympic);
   const around = sessions.filter(({ date }) => Math.abs(daysBetween(date, olympic.date)) <= 2);
@@ -54,6 +63,44 @@ test.each([10, 13, 14])('a tune-up lightens week %i and no other', week => {
   const [had, has] = [half, added].map(weeklyMinutes);
   expect(has[week - 1]).toBeLessThanOrEqual(0.8 * had[week - 1] + 5);
   expect(has).toEqual(had.with(week - 1, has[week - 1]));
+});
+
+test('after a tune-up in week 1, the long sessions still start from the training before the plan', () => {
+  const before = planFor({ type: 'run', raceDistanceM: 42195, weeklyHours: 6, sessionsPerWeek: 5 });
+  const race = { id: 'a', type: 'run', raceDistanceM: 10000, date: addDays(A_MONDAY, 3) };
+  const [had, has] = [before, withTuneUps(before, race)].map(result => trainingWeeks(result)[1]);
+  expect(minutesOf(has)).toBe(minutesOf(had));
+  expect(longestS(has, 'run')).toBeLessThanOrEqual(longestS(had, 'run'));
+});
+
+test.each([
+  [{ type: 'swim', raceDistanceM: 1500 }, 2],
+  [{ type: 'run', raceDistanceM: 5000 }, 3],
+  [{ type: 'run', raceDistanceM: 10000 }, 4],
+])('after %j, the long ride can come on day %i but no sooner', (race, days) => {
+  const { date } = trainingWeeks(half)[9].find(each => each.long && each.sport === 'brick');
+  const keepsRide = daysBefore =>
+    withTuneUps(half, { id: 'a', ...race, date: addDays(date, -daysBefore) }).sessions.some(
+      each => each.date === date && minutesOf([each]) > 70,
+    );
+  expect([days - 1, days].map(keepsRide)).toEqual([false, true]);
+});
+
+test('the sessions that make way for a tune-up are not reported as a lack of time', () => {
+  const before = planFor({
+    type: 'run',
+    raceDistanceM: 21097,
+    weeklyHours: 7,
+    sessionsPerWeek: 12,
+  });
+  const after = withTuneUps(before, {
+    id: 'a',
+    type: 'run',
+    raceDistanceM: 5000,
+    date: sundayOf(2),
+  });
+  expect(trainingWeeks(after)[1].length).toBeLessThan(12);
+  expect(after.notices).toEqual([]);
 });
 
 test('no run is stretched to fill the week of a tune-up', () => {
@@ -126,7 +173,11 @@ test('any tune-up is either refused or keeps every rule', () =>
     );
     fc.pre(!(error instanceof Refusal));
     expect(error).toBeNull();
-    expect([...scheduleBreaches(result), ...runJumps(result), ...steepWeeks(result)]).toEqual([]);
+    expect([
+      ...scheduleBreaches(result),
+      ...runJumps(withEarlierRun(result)),
+      ...steepWeeks(result),
+    ]).toEqual([]);
   }));
 
 test('a recovery week is not filled with long sessions around a tune-up', () => {

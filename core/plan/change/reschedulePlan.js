@@ -1,7 +1,7 @@
 import { isUndefined, omitBy, range } from 'es-toolkit';
 import { addDays, mondayOf } from '../../calendar/index.js';
 import { refuseIfBlocked, refuseIfMalformed } from '../goal/problems.js';
-import { QUIET_DAYS_AROUND_TUNE_UP, SESSIONS_PER_WEEK } from '../limits.js';
+import { QUIET_DAYS_BEFORE_TUNE_UP, SESSIONS_PER_WEEK } from '../limits.js';
 import { notice, readinessNotice } from '../planNotices.js';
 import { inCalendarOrder } from '../records.js';
 import { phasesOf } from '../season/phases.js';
@@ -63,7 +63,7 @@ function regrow(before, plan, fromDate, { kept }) {
 function firstDateAffected(changes, changedTuneUps, today) {
   if (!changedTuneUps.length || Object.keys(changes).length > 1) return today;
   const [first] = changedTuneUps.map(({ date }) => date).sort();
-  const monday = mondayOf(addDays(first, -QUIET_DAYS_AROUND_TUNE_UP));
+  const monday = mondayOf(addDays(first, -QUIET_DAYS_BEFORE_TUNE_UP));
   return monday > today ? monday : today;
 }
 

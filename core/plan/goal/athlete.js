@@ -1,9 +1,9 @@
 import { clamp, mapValues } from 'es-toolkit';
 import { dayNumber, HOUR_S, MINUTE_S } from '../../calendar/index.js';
-import { isTriathlon, sportsOfPlan } from '../../model/vocabulary.js';
+import { isTriathlon, RACE_DISTANCES_M, sportsOfPlan } from '../../model/vocabulary.js';
 import { floorToStepS, MAX_SESSION_S, MIN_SESSION_S, SAFE_SWIM_M } from '../../workouts/limits.js';
 import { levelInSport } from '../../zones/thresholds.js';
-import { QUIET_DAYS_AROUND_TUNE_UP, WORTHWHILE_SESSION_S } from '../limits.js';
+import { QUIET_DAYS_BEFORE_TUNE_UP, WORTHWHILE_SESSION_S } from '../limits.js';
 import { demandsOf, swimSessionS } from './demands.js';
 import { longSessionOf } from './longSessions.js';
 
@@ -70,6 +70,17 @@ function disciplineOf(plan, sport, { targetS, recentS, shareOfPeak }) {
   };
 }
 
+/** A swim leaves the legs fresh, and the shortest run or ride is soon absorbed. */
+function quietDaysAfter({ type, raceDistanceM }) {
+  if (type === 'swim') return 1;
+  return raceDistanceM <= RACE_DISTANCES_M[type]?.[0] ? 2 : 3;
+}
+
+function tuneUpOf(race) {
+  const day = dayNumber(race.date);
+  return { day, quietFrom: day - QUIET_DAYS_BEFORE_TUNE_UP, quietTo: day + quietDaysAfter(race) };
+}
+
 /** All that the coach reads from a plan's goal, worked out once. */
 export function athleteOf(plan) {
   const { usualWeeks, peakS, longS, toFinishS, raceZones } = demandsOf(plan);
@@ -89,7 +100,7 @@ export function athleteOf(plan) {
     sports: sportsOfPlan(plan),
     firstDay: dayNumber(plan.restartDate ?? plan.startDate),
     raceDay: dayNumber(plan.raceDate),
-    tuneUpDays: (plan.tuneUps ?? []).map(tuneUp => dayNumber(tuneUp.date)),
+    tuneUps: (plan.tuneUps ?? []).map(tuneUpOf),
     startS,
     gentleWeeks: isStartingOut(plan) ? GENTLE_WEEKS : 0,
     disciplines: mapValues(longS, (targetS, sport) =>
@@ -105,5 +116,5 @@ export const isWithinFirst = (weeks, week) => weeks > 0 && week.age <= weeks;
 export const isGentle = (athlete, week) => isWithinFirst(athlete.gentleWeeks, week);
 
 /** Whether a week has any of the quiet days around a tune-up race. */
-export const hasQuietDays = ({ tuneUpDays }, { monday }) =>
-  tuneUpDays.some(day => Math.abs(day - (monday + 3)) <= 3 + QUIET_DAYS_AROUND_TUNE_UP);
+export const hasQuietDays = ({ tuneUps }, { monday }) =>
+  tuneUps.some(({ quietFrom, quietTo }) => quietFrom <= monday + 6 && quietTo >= monday);

@@ -2,7 +2,7 @@ import { clamp, inRange, range } from 'es-toolkit';
 import { dateOfDay, dayNumber, mondayOfDay } from '../../calendar/index.js';
 import { PHASES } from '../../model/vocabulary.js';
 import { hasLongTaper } from '../goal/demands.js';
-import { QUIET_DAYS_AROUND_TUNE_UP } from '../limits.js';
+import { QUIET_DAYS_BEFORE_TUNE_UP } from '../limits.js';
 import { isRecoveryNumber, phaseStartDays, weekNumber } from './phases.js';
 
 function kindOf(number, phase) {
@@ -13,14 +13,15 @@ function kindOf(number, phase) {
 
 /** Whether a week holds a tune-up race, or the quiet days before one. */
 const easesForTuneUp = ({ tuneUps }, { monday }) =>
-  tuneUps?.some(({ date }) => inRange(dayNumber(date) - monday, 7 + QUIET_DAYS_AROUND_TUNE_UP));
+  tuneUps?.some(({ date }) => inRange(dayNumber(date) - monday, 7 + QUIET_DAYS_BEFORE_TUNE_UP));
 
 /**
  * Every week from the plan's start to its race. `age` is the week's number since the athlete last
  * (re)started; `rises` counts the loading weeks from this one to the biggest; `progress` runs from
  * 0 to 1 over that climb, and `phaseProgress` over the week's phase. Between the biggest week and a
  * short taper, a week `easesOff`. The biggest week `leads`, as does every other loading week
- * counted from it. A `tuneUp` week keeps a loading week's place in all this, but is none.
+ * counted from it. A `tuneUp` week keeps a loading week's place in all this, but is none. The
+ * first week `opens` the season, as does any that only such weeks have come before.
  */
 export function seasonWeeks(plan) {
   const starts = [...phaseStartDays(plan), dayNumber(plan.raceDate) + 1];
@@ -44,6 +45,7 @@ export function seasonWeeks(plan) {
       rises: 0,
       easesOff: false,
       leads: false,
+      opens: false,
     };
   });
 
@@ -51,6 +53,7 @@ export function seasonWeeks(plan) {
   // Where Peak has room for it, the biggest week is its last but one.
   const summit = loading.length - (loading.at(-2)?.phase === 'peak' ? 1 : 0);
   let climbed = 0;
+  let isOpeningDue = false;
   for (const week of weeks) {
     if (week.kind === 'loading') climbed += 1;
     week.progress = clamp((climbed - 1) / Math.max(summit - 1, 1), 0, 1);
@@ -58,6 +61,8 @@ export function seasonWeeks(plan) {
     week.easesOff = climbed > summit && !hasLongTaper(plan);
     week.leads = week.kind === 'taper' || (summit - climbed) % 2 === 0;
     if (week.kind === 'loading' && easesForTuneUp(plan, week)) week.kind = 'tuneUp';
+    week.opens = week.age <= 1 || isOpeningDue;
+    isOpeningDue = week.opens && week.kind === 'tuneUp';
   }
   return weeks;
 }

@@ -3,7 +3,6 @@ import { mapValues } from 'es-toolkit';
 import { dayNumber, MINUTE_S, weekdayOfDay } from '../../calendar/index.js';
 import { floorToStepS } from '../../workouts/limits.js';
 import { hasQuietDays } from '../goal/athlete.js';
-import { QUIET_DAYS_AROUND_TUNE_UP } from '../limits.js';
 import { newDay, sessionsWithin } from '../rhythm/availability.js';
 
 const RACE_WEEK_DAYS = 6;
@@ -26,8 +25,9 @@ function makeOpenerDay(day) {
   Object.assign(day, { isEve: true, room: Math.min(day.room, 1), capsS: OPENER_CAPS_S });
 }
 
-function easeForTuneUp(day, daysToGo) {
-  if (Math.abs(daysToGo) > QUIET_DAYS_AROUND_TUNE_UP) return;
+function easeForTuneUp(day, number, tuneUp) {
+  if (number < tuneUp.quietFrom || number > tuneUp.quietTo) return;
+  const daysToGo = tuneUp.day - number;
   day.isQuiet = true;
   if (daysToGo === 0) day.room = 0;
   else if (daysToGo === 1) makeOpenerDay(day);
@@ -56,8 +56,8 @@ export function daysOfWeek(season, { monday }, standing) {
     if (monday + day.index < fromDay) day.room = 0;
     easeForRace(day, athlete.raceDay - monday - day.index, season);
   }
-  for (const tuneUpDay of athlete.tuneUpDays) {
-    for (const day of days) easeForTuneUp(day, tuneUpDay - monday - day.index);
+  for (const tuneUp of athlete.tuneUps) {
+    for (const day of days) easeForTuneUp(day, monday + day.index, tuneUp);
   }
   for (const session of standing) {
     const day = days[dayNumber(session.date) - monday];

@@ -17,11 +17,11 @@ const GROWTH = {
   run: runLimitS,
 };
 
-function growthLimitS({ logbook, fromDay }, week, { sport, recentS }) {
+function growthLimitS({ athlete, logbook, fromDay }, week, { sport, recentS }) {
   // Counted back from Sunday, so that the limit holds on every day of the week.
   const from = week.monday + 6 - RUN_LOOKBACK_DAYS;
   const plannedS = logbook.longestS(sport, from, Math.max(week.monday, fromDay));
-  const isNew = week.age <= 1 || !plannedS;
+  const isNew = (week.opens && from < athlete.firstDay) || !plannedS;
   return floorToStepS(GROWTH[sport](isNew ? Math.max(plannedS, recentS) : plannedS));
 }
 

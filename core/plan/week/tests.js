@@ -25,7 +25,7 @@ export function isTestDue({ athlete, logbook }, week, { sport, index, durationS 
     (durationS <= LONGEST_TEST_SESSION_S || (!lastDay && week.kind === 'recovery')) &&
     day - lastDay >= DAYS_BETWEEN_TESTS[week.kind] &&
     athlete.raceDay - day >= FEWEST_DAYS_TO_RACE[lastDay ? 'repeat' : 'first'] &&
-    athlete.tuneUpDays.every(raceDay => Math.abs(raceDay - day) >= FEWEST_DAYS_FROM_TUNE_UP) &&
+    athlete.tuneUps.every(race => Math.abs(race.day - day) >= FEWEST_DAYS_FROM_TUNE_UP) &&
     testWorkoutFor(athlete.plan, sport) !== undefined
   );
 }
