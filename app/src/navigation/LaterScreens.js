@@ -1,19 +1,27 @@
-// A launch draws Today first. The other screens wait for their code and for the older records.
-import { createContext, useContext, useDeferredValue, useEffect, useState } from 'react';
+// A launch draws Today first. The other screens wait for their code, and most for the older records.
+import { createContext, useContext, useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Stack } from '../components/ui/index.js';
+import { useIsPastFirstFrame } from '../hooks/useIsPastFirstFrame.js';
 import { selectHasAllRecords } from '../store/records/selectors.js';
 import { useColors } from '../theme/index.js';
 
+const SHOWING_RECENT_RECORDS = ['Plan', 'Session'];
+
 const ScreensContext = createContext(null);
 
-export const useAreScreensReady = () => useContext(ScreensContext) !== null;
+export function useReadyScreen(name) {
+  const screens = useContext(ScreensContext);
+  const hasRecords = useSelector(
+    state => SHOWING_RECENT_RECORDS.includes(name) || selectHasAllRecords(state),
+  );
+  return hasRecords ? screens?.[name] : undefined;
+}
 
 export function LaterScreens({ children }) {
-  const hasAllRecords = useSelector(selectHasAllRecords);
   const [screens, setScreens] = useState(null);
-  const isFirstScreenDrawn = useDeferredValue(true, false);
+  const isFirstScreenDrawn = useIsPastFirstFrame();
   useEffect(() => {
     if (!isFirstScreenDrawn) return;
     import('../screens/index.js').then(setScreens, error =>
@@ -23,12 +31,12 @@ export function LaterScreens({ children }) {
       }),
     );
   }, [isFirstScreenDrawn]);
-  return <ScreensContext value={hasAllRecords ? screens : null}>{children}</ScreensContext>;
+  return <ScreensContext value={screens}>{children}</ScreensContext>;
 }
 
 export function LaterScreen(props) {
   const colors = useColors();
-  const Screen = useContext(ScreensContext)?.[props.route.name];
+  const Screen = useReadyScreen(props.route.name);
   if (Screen) return <Screen {...props} />;
   return (
     <Stack grow justify="center">

@@ -3,16 +3,15 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { screenRequested } from '../store/device/deviceSlice.js';
 import { selectRequestedScreen } from '../store/device/selectors.js';
+import { FIRST_SCREENS } from './routes.js';
 import { TabBar } from './TabBar.js';
 import { SCREEN_OPTIONS, TabStack } from './TabStack.js';
 
-const TAB_NAMES = ['Today', 'Plan', 'Activities', 'Progress', 'Profile'];
-
 const Tabs = createBottomTabNavigator();
 
-const TABS = TAB_NAMES.map(name => (
-  <Tabs.Screen key={name} name={`${name}Tab`}>
-    {() => <TabStack first={name} />}
+const TABS = Object.entries(FIRST_SCREENS).map(([name, first]) => (
+  <Tabs.Screen key={name} name={name}>
+    {() => <TabStack first={first} />}
   </Tabs.Screen>
 ));
 

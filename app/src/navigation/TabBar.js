@@ -8,7 +8,7 @@ import { Avatar } from '../components/account/Avatar.js';
 import { Icon, Text, Touchable } from '../components/ui/index.js';
 import { useTranslate } from '../hooks/useTranslate.js';
 import { PALETTES } from '../theme/index.js';
-import { usePreloadedTabs } from './usePreloadedTabs.js';
+import { usePreloadedTab } from './usePreloadedTab.js';
 
 const colors = PALETTES.dark;
 
@@ -22,6 +22,7 @@ const ICONS = {
 const Tab = memo(function Tab({ name, routeKey, isOpen, navigation }) {
   const t = useTranslate();
   const color = isOpen ? colors.text : colors.secondText;
+  usePreloadedTab(name, navigation);
 
   function open() {
     // The open tab's stack hears this and returns to its first screen.
@@ -48,7 +49,6 @@ const Tab = memo(function Tab({ name, routeKey, isOpen, navigation }) {
 });
 
 export function TabBar({ state, navigation, insets }) {
-  usePreloadedTabs(navigation);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => (

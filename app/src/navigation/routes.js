@@ -1,6 +1,14 @@
 import { TodayScreen } from '../screens/today/TodayScreen.js';
 import { LaterScreen } from './LaterScreens.js';
 
+export const FIRST_SCREENS = {
+  TodayTab: 'Today',
+  PlanTab: 'Plan',
+  ActivitiesTab: 'Activities',
+  ProgressTab: 'Progress',
+  ProfileTab: 'Profile',
+};
+
 const LATER_ROUTES = [
   'Account',
   'Activities',

@@ -11,8 +11,6 @@ import { Overview } from './overview/Overview.js';
 
 const VIEWS = { overview: Overview, analyses: Analyses };
 
-const whenIdle = () => new Promise(resolve => requestIdleCallback(resolve, { timeout: 500 }));
-
 export function ProgressScreen({ navigation }) {
   const t = useTranslate();
   const dispatch = useDispatch();
@@ -20,7 +18,7 @@ export function ProgressScreen({ navigation }) {
   const [view, setView] = useState('overview');
   const Cards = VIEWS[view];
   useEffect(() => {
-    dispatch(prepareProgress(whenIdle));
+    dispatch(prepareProgress());
   }, [dispatch]);
 
   if (!useSelector(selectHasProgress)) {

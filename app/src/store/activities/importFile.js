@@ -7,8 +7,8 @@ import {
   readActivityFile,
 } from '@tercet/core';
 import { selectToday } from '../device/selectors.js';
+import { paced } from '../pacing.js';
 import { write } from '../records/write.js';
-import { paced } from './paced.js';
 import { selectActivity } from './selectors.js';
 import { saveSources } from './sources.js';
 

@@ -1,5 +1,5 @@
+import { paced } from '../pacing.js';
 import { activitiesOfWeek } from './history.js';
-import { paced } from './paced.js';
 import { selectFacts, selectPersonalRecords } from './selectors.js';
 
 /** Merges every week ahead of a selector that needs them all, without freezing the screen. */

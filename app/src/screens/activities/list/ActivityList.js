@@ -1,4 +1,5 @@
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { takeWhile } from 'es-toolkit';
+import { memo, useDeferredValue, useState } from 'react';
 import { FlatList, View, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ActivityRow } from '../../../components/activities/ActivityRow.js';
@@ -9,6 +10,7 @@ import { WeekHeading } from './WeekHeading.js';
 
 const PAGE_SIZE = 60;
 const LEAST_LINE_HEIGHT = 60;
+const LEAST_HEADING_HEIGHT = 48;
 
 /** Each line draws its own part of its week's card, so that the list can drop any of them. */
 const Line = memo(function Line({ activity, opens, closes }) {
@@ -30,6 +32,14 @@ const linesOf = week =>
     closes: index === week.length - 1,
   }));
 
+function countToFill(height, lines) {
+  let filled = 0;
+  return takeWhile(lines, ({ opens }) => {
+    filled += LEAST_LINE_HEIGHT + (opens ? LEAST_HEADING_HEIGHT : 0);
+    return filled <= height;
+  }).length;
+}
+
 const renderLine = ({ item }) => <Line {...item} />;
 const keyOf = line => line.activity.id;
 
@@ -38,10 +48,11 @@ export const ActivityList = memo(function ActivityList({ sport }) {
   const [count, setCount] = useState(PAGE_SIZE);
   const [isScrolled, setIsScrolled] = useState(false);
   const weeks = useDeferredValue(useSelector(state => selectLatestWeeks(state, sport, count)));
-  const screenful = Math.ceil(useWindowDimensions().height / LEAST_LINE_HEIGHT);
+  const { height } = useWindowDimensions();
+  const loaded = weeks.flatMap(linesOf);
+  const screenful = countToFill(height, loaded);
   // Most lists are never scrolled, or even shown, and need only a screenful.
-  const limit = isScrolled ? Infinity : screenful;
-  const lines = useMemo(() => weeks.flatMap(linesOf).slice(0, limit), [weeks, limit]);
+  const lines = isScrolled ? loaded : loaded.slice(0, screenful);
   return (
     <FlatList
       testID="activities"

@@ -1,23 +1,17 @@
-import { ACTIVITY_SPORTS, ENDURANCE_SPORTS } from '@tercet/core';
-import { useDeferredValue } from 'react';
+import { ACTIVITY_SPORTS } from '@tercet/core';
 import { StyleSheet } from 'react-native';
 import { Page, Stack } from '../../../components/ui/index.js';
 import { ActivityList } from './ActivityList.js';
 
-const DRAWN_AHEAD = [null, ...ENDURANCE_SPORTS];
-
-/** The list for `sport`, or for all with null. The usual filters' lists are drawn ahead. */
+/** The list for `sport`, or for all with null. The other filters' lists are drawn ahead. */
 export function FilteredLists({ sport }) {
-  const ready = useDeferredValue(DRAWN_AHEAD, []);
   return (
     <Stack grow gap={0}>
-      {[null, ...ACTIVITY_SPORTS]
-        .filter(each => each === sport || ready.includes(each))
-        .map(each => (
-          <Page key={each} isShown={each === sport} style={styles.page}>
-            <ActivityList sport={each} />
-          </Page>
-        ))}
+      {[null, ...ACTIVITY_SPORTS].map(each => (
+        <Page key={each} isShown={each === sport} style={styles.page}>
+          <ActivityList sport={each} />
+        </Page>
+      ))}
     </Stack>
   );
 }
