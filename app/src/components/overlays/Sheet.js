@@ -3,6 +3,7 @@ import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { Fragment, useContext, useEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../hooks/useServices.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -13,7 +14,7 @@ import { Text } from '../ui/Text.js';
 import { InputContext } from '../ui/TextField.js';
 import { useModal } from './useModal.js';
 
-const MOTION = { duration: 220 };
+const MOTION = { duration: 220, easing: Easing.out(Easing.cubic) };
 const DARK_BACKGROUND = { backgroundColor: PALETTES.dark.card };
 
 // The library's own labels are English only, and the close button already serves a screen reader.

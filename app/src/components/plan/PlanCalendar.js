@@ -11,7 +11,16 @@ import { selectFollowedPlan, selectSeasonWeeks } from '../../store/training/inde
 import { GUTTER } from '../../theme/index.js';
 import { SeasonSummary } from '../training/RaceSummaryCard.js';
 import { WeekPager } from '../training/WeekPager.js';
-import { Button, IconButton, Notice, Screen, ScreenHeader, Stack, Text } from '../ui/index.js';
+import {
+  BelowFold,
+  Button,
+  IconButton,
+  Notice,
+  Screen,
+  ScreenHeader,
+  Stack,
+  Text,
+} from '../ui/index.js';
 import { PlanLinks } from './PlanLinks.js';
 import { SeasonCard } from './SeasonCard.js';
 import { WeekPages } from './WeekPages.js';
@@ -65,35 +74,37 @@ export function PlanCalendar({ plan }) {
     <Screen scroll={false} actions={actions}>
       <Animated.ScrollView ref={scroller} testID="plan" contentContainerStyle={styles.content}>
         <ScreenHeader title={t('training.plan.title')} actions={actions} />
-        {plan.status === 'completed' ? (
-          <SeasonSummary plan={plan} />
-        ) : (
-          !isFollowed && <Notice message={t('training.plan.readOnly')} />
-        )}
-        <SeasonCard plan={plan} weeks={weeks} week={week} onChange={setChosenMonday} />
-        <Stack gap={8}>
-          <WeekPager
-            monday={week.monday}
-            first={weeks[0].monday}
-            last={weeks.at(-1).monday}
-            detail={volume}
-            onChange={setChosenMonday}
-          />
-          <WeekPages
-            weeks={weeks}
-            plan={plan}
-            settledPlan={settledPlan}
-            isFollowed={isFollowed}
-            week={week}
-            {...dragging}
-          />
-          {isFollowed && (
-            <Text variant="caption" tone="second" center>
-              {t('training.plan.dragHint')}
-            </Text>
+        <BelowFold after={2}>
+          {plan.status === 'completed' ? (
+            <SeasonSummary plan={plan} />
+          ) : (
+            !isFollowed && <Notice message={t('training.plan.readOnly')} />
           )}
-        </Stack>
-        {isFollowed && <PlanLinks plan={settledPlan} />}
+          <SeasonCard plan={plan} weeks={weeks} week={week} onChange={setChosenMonday} />
+          <Stack gap={8}>
+            <WeekPager
+              monday={week.monday}
+              first={weeks[0].monday}
+              last={weeks.at(-1).monday}
+              detail={volume}
+              onChange={setChosenMonday}
+            />
+            <WeekPages
+              weeks={weeks}
+              plan={plan}
+              settledPlan={settledPlan}
+              isFollowed={isFollowed}
+              week={week}
+              {...dragging}
+            />
+            {isFollowed && (
+              <Text variant="caption" tone="second" center>
+                {t('training.plan.dragHint')}
+              </Text>
+            )}
+          </Stack>
+          {isFollowed && <PlanLinks plan={settledPlan} />}
+        </BelowFold>
       </Animated.ScrollView>
     </Screen>
   );

@@ -3,7 +3,7 @@ import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectToday } from '../../store/device/selectors.js';
-import { Stack } from '../ui/index.js';
+import { BelowFold, Stack } from '../ui/index.js';
 import { DayRow } from './DayRow.js';
 import { WeekStrip } from './WeekStrip.js';
 
@@ -39,22 +39,26 @@ export const WeekDays = memo(function WeekDays({ plan, isFollowed, week, drag, d
     <Stack gap={8}>
       <WeekStrip days={days} onPress={drag.showDay} />
       <View>
-        {rows
-          .filter(day => day.isInPlan)
-          .map(day => (
-            <DayRow
-              key={day.weekday}
-              plan={plan}
-              isFollowed={isFollowed}
-              day={day}
-              drag={drag}
-              verdict={verdictOn(day.date)}
-              isHovered={day.date === hovered}
-              lifted={
-                day.date === dragged?.date ? { id: dragged.id, verdict: verdictOn(hovered) } : null
-              }
-            />
-          ))}
+        <BelowFold after={4}>
+          {rows
+            .filter(day => day.isInPlan)
+            .map(day => (
+              <DayRow
+                key={day.weekday}
+                plan={plan}
+                isFollowed={isFollowed}
+                day={day}
+                drag={drag}
+                verdict={verdictOn(day.date)}
+                isHovered={day.date === hovered}
+                lifted={
+                  day.date === dragged?.date
+                    ? { id: dragged.id, verdict: verdictOn(hovered) }
+                    : null
+                }
+              />
+            ))}
+        </BelowFold>
       </View>
     </Stack>
   );

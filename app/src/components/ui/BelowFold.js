@@ -1,6 +1,7 @@
-import { useDeferredValue } from 'react';
+import { Children } from 'react';
+import { useIsPastFirstFrame } from '../../hooks/useIsPastFirstFrame.js';
 
-/** Draws its children just after the rest of a new screen, so that the tap doesn't wait for them. */
-export function BelowFold({ children }) {
-  return useDeferredValue(true, false) && children;
+/** Draws its children, or those `after` the first few, just after the rest of a new screen. */
+export function BelowFold({ after = 0, children }) {
+  return Children.toArray(children).slice(0, useIsPastFirstFrame() ? Infinity : after);
 }

@@ -5,7 +5,7 @@ import { DataGroup } from '../../components/account/DataGroup.js';
 import { LeaveAccount } from '../../components/account/LeaveAccount.js';
 import { NameForm } from '../../components/account/NameForm.js';
 import { PhotoPicker } from '../../components/account/PhotoPicker.js';
-import { Card, Screen, Text } from '../../components/ui/index.js';
+import { BelowFold, Card, Screen, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectUser } from '../../store/account/selectors.js';
@@ -23,11 +23,13 @@ export function AccountScreen() {
         <NameForm />
       </Card>
       <BackupCard />
-      <DataGroup />
-      <LeaveAccount />
-      <Text variant="caption" tone="second" center>
-        {t(`account.since.${provider}`, { month })}
-      </Text>
+      <BelowFold>
+        <DataGroup />
+        <LeaveAccount />
+        <Text variant="caption" tone="second" center>
+          {t(`account.since.${provider}`, { month })}
+        </Text>
+      </BelowFold>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { RACE_DISTANCES_M } from '@tercet/core';
 import { useState } from 'react';
 import { RaceDateField } from '../../components/goal/RaceDateField.js';
-import { Chips, Field, TextField } from '../../components/ui/index.js';
+import { BelowFold, Chips, Field, TextField } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { PhaseOutline } from './PhaseOutline.js';
@@ -53,7 +53,7 @@ export function RaceStep({ answers, goal, problems, onChange }) {
         value={answers.raceName}
         onChangeText={raceName => onChange({ raceName })}
       />
-      {!isDateRefused && <PhaseOutline goal={goal} />}
+      <BelowFold>{!isDateRefused && <PhaseOutline goal={goal} />}</BelowFold>
     </>
   );
 }

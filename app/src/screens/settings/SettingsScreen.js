@@ -8,7 +8,7 @@ import { LeaveAccount } from '../../components/account/LeaveAccount.js';
 import { DisplaySettings } from '../../components/settings/DisplaySettings.js';
 import { NotificationSettings } from '../../components/settings/NotificationSettings.js';
 import { Logo } from '../../components/ui/Logo.js';
-import { Group, Row, Screen, Stack, Text } from '../../components/ui/index.js';
+import { BelowFold, Group, Row, Screen, Stack, Text } from '../../components/ui/index.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectPremiumStatus } from '../../store/premium/index.js';
@@ -25,30 +25,32 @@ export function SettingsScreen({ navigation }) {
     <Screen title={t('settings.title')}>
       <NotificationSettings />
       <DisplaySettings />
-      <Group label={app.displayName}>
-        <Row
-          icon={Sparkles}
-          title={t('settings.subscription')}
-          value={t(`settings.tiers.${premium ? paidTier : 'free'}`)}
-          onPress={() => navigation.navigate('Paywall')}
-        />
-        {Object.entries(PAGES).map(([page, icon]) => (
+      <BelowFold>
+        <Group label={app.displayName}>
           <Row
-            key={page}
-            role="link"
-            icon={icon}
-            title={t(`settings.pages.${page}`)}
-            onPress={() => links.open(addresses[page])}
+            icon={Sparkles}
+            title={t('settings.subscription')}
+            value={t(`settings.tiers.${premium ? paidTier : 'free'}`)}
+            onPress={() => navigation.navigate('Paywall')}
           />
-        ))}
-      </Group>
-      <LeaveAccount />
-      <Stack row gap={8} justify="center">
-        <Logo size={20} />
-        <Text variant="caption" tone="second">
-          {t('settings.version', { version: app.version })}
-        </Text>
-      </Stack>
+          {Object.entries(PAGES).map(([page, icon]) => (
+            <Row
+              key={page}
+              role="link"
+              icon={icon}
+              title={t(`settings.pages.${page}`)}
+              onPress={() => links.open(addresses[page])}
+            />
+          ))}
+        </Group>
+        <LeaveAccount />
+        <Stack row gap={8} justify="center">
+          <Logo size={20} />
+          <Text variant="caption" tone="second">
+            {t('settings.version', { version: app.version })}
+          </Text>
+        </Stack>
+      </BelowFold>
     </Screen>
   );
 }

@@ -28,12 +28,12 @@ function DaySessions({ plan, today }) {
   const sessions = useSelector(state => selectSessionsOn(state, today));
   const timeOff = useSelector(state => selectTimeOffOn(state, today));
   if (sessions.length > 0) {
-    const [first, ...later] = sessions.map(each => <SessionHero key={each.id} session={each} />);
     return (
-      <>
-        {first}
-        <BelowFold>{later}</BelowFold>
-      </>
+      <BelowFold after={1}>
+        {sessions.map(each => (
+          <SessionHero key={each.id} session={each} />
+        ))}
+      </BelowFold>
     );
   }
   return !(timeOff && today < plan.raceDate) && <OpenDayHero plan={plan} today={today} />;
