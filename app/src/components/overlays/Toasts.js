@@ -29,7 +29,9 @@ function Toast({ toast, setToast, lift }) {
     // The keyboard would cover the reason why a form wasn't saved.
     if (toast.isError) Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), SHOWN_MS);
+    // The next toast may be set already, though not yet drawn.
+    const hide = () => setToast(latest => (latest === toast ? null : latest));
+    const timer = setTimeout(hide, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast, setToast]);
 
