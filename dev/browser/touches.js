@@ -17,3 +17,8 @@ addEventListener('touchend', event => {
   event.preventDefault();
   touched.click();
 });
+
+// On a phone, the caret goes with its field. A browser keeps it, and looks for its place every frame.
+addEventListener('focusout', ({ target, relatedTarget }) => {
+  if (target.matches('input') && !relatedTarget && document.hasFocus()) getSelection().empty();
+});
