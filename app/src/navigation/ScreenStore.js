@@ -1,6 +1,7 @@
 import { debounce } from 'es-toolkit';
 import { useMemo } from 'react';
 import { Provider, useStore } from 'react-redux';
+import { afterTap } from '../store/pacing.js';
 
 const SETTLE_MS = 250;
 
@@ -16,7 +17,7 @@ function laggingOutOfSight(store, navigation) {
         told = store.getState();
         listener();
       }
-      const updateLater = debounce(update, SETTLE_MS);
+      const updateLater = debounce(() => afterTap().then(update), SETTLE_MS);
       const stops = [
         store.subscribe(() => (navigation.isFocused() ? update() : updateLater())),
         navigation.addListener('focus', update),

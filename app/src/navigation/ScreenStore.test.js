@@ -33,13 +33,13 @@ test('the screen in view shows a change at once', () => {
 });
 
 test.each([
-  ['once changes have settled', () => act(() => jest.advanceTimersByTime(1000))],
+  ['once changes have settled', () => act(() => jest.advanceTimersByTimeAsync(1000))],
   ['as soon as it returns', screen => screen.focus()],
-])('a screen out of sight catches up %s', (_when, wait) => {
+])('a screen out of sight catches up %s', async (_when, wait) => {
   const screen = aScreen({ isFocused: false });
   screen.add();
   screen.add();
   expect(screen.shown()).toBe('0');
-  wait(screen);
+  await wait(screen);
   expect(screen.shown()).toBe('2');
 });

@@ -1,7 +1,7 @@
 import { compact, zip } from 'es-toolkit';
 import { sectionsOf } from '../../format/workoutOutline.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { Group } from '../ui/index.js';
+import { BelowFold, Group } from '../ui/index.js';
 import { PairedLines } from './PairedLines.js';
 import { useBlockTexts } from './useBlockTexts.js';
 import { ZoneBadge } from './ZoneBadge.js';
@@ -26,7 +26,7 @@ export function WorkoutBlocks({ session }) {
   const describe = useBlockTexts(session);
   const Line = session.sport === 'strength' ? ExerciseRow : BlockRow;
 
-  return sectionsOf(session.blocks).map(({ sport, part, rounds, blocks }, position) => {
+  const sections = sectionsOf(session.blocks).map(({ sport, part, rounds, blocks }, position) => {
     const section = t(sport ? `sports.${sport}` : `session.parts.${part}`);
     return (
       <Group key={position} label={rounds > 1 ? t('session.rounds', { section, rounds }) : section}>
@@ -36,4 +36,5 @@ export function WorkoutBlocks({ session }) {
       </Group>
     );
   });
+  return <BelowFold after={1}>{sections}</BelowFold>;
 }

@@ -1,5 +1,5 @@
 import { zoneKindOfTest } from '@tercet/core';
-import { useSelector } from 'react-redux';
+import { useStore } from 'react-redux';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { addTest, selectZoneSets } from '../../store/zones/index.js';
@@ -10,7 +10,7 @@ export function useSaveTest() {
   const t = useTranslate();
   const run = useRun();
   const confirm = useConfirm();
-  const zones = useSelector(selectZoneSets);
+  const store = useStore();
 
   const askAboutOwnZones = () =>
     confirm({
@@ -23,7 +23,8 @@ export function useSaveTest() {
     });
 
   return async function saveTest(result) {
-    const options = zones[zoneKindOfTest(result)].custom ? await askAboutOwnZones() : {};
+    const { custom } = selectZoneSets(store.getState())[zoneKindOfTest(result)];
+    const options = custom ? await askAboutOwnZones() : {};
     return options && (await run(addTest(result, options), t('zones.testSaved'))).ok;
   };
 }

@@ -1,4 +1,4 @@
-import { takeWhile } from 'es-toolkit';
+import { isEqual, takeWhile } from 'es-toolkit';
 import { memo, useDeferredValue, useState } from 'react';
 import { FlatList, View, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -23,7 +23,7 @@ const Line = memo(function Line({ activity, opens, closes }) {
       </View>
     </>
   );
-});
+}, isEqual);
 
 const linesOf = week =>
   week.map((activity, index) => ({
@@ -47,7 +47,9 @@ export const ActivityList = memo(function ActivityList({ sport }) {
   const styles = useStyles();
   const [count, setCount] = useState(PAGE_SIZE);
   const [isScrolled, setIsScrolled] = useState(false);
-  const weeks = useDeferredValue(useSelector(state => selectLatestWeeks(state, sport, count)));
+  const weeks = useDeferredValue(
+    useSelector(state => selectLatestWeeks(state, sport, count), isEqual),
+  );
   const { height } = useWindowDimensions();
   const loaded = weeks.flatMap(linesOf);
   const screenful = countToFill(height, loaded);
