@@ -9,7 +9,7 @@ export function planDriver(app, page) {
 
   /** Presses a card, and gives the means to move and release it. A finger holds before it moves. */
   async function grab(card, by, { holds = by === 'touch' } = {}) {
-    await card.scrollIntoViewIfNeeded();
+    await (by === 'touch' ? card.scrollIntoViewIfNeeded() : card.hover());
     const pointer = by === 'touch' ? await fingerOn(page) : mouseOn(page);
     let at = await centreOf(card);
     await pointer.down(at);
