@@ -20,13 +20,15 @@ const takeTurn = name =>
 
 const open = memoize(async name => {
   const endTurn = await takeTurn(name);
-  const { query, batch, close, destroy } = await sqlite.open(name);
-  localStorage.setItem(LEFT_OPEN, name);
   function release() {
     localStorage.removeItem(LEFT_OPEN);
     open.cache.delete(name);
     endTurn();
   }
+  const opening = sqlite.open(name);
+  opening.catch(release);
+  const { query, batch, close, destroy } = await opening;
+  localStorage.setItem(LEFT_OPEN, name);
   return {
     query,
     batch,
