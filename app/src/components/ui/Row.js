@@ -13,6 +13,7 @@ export function Row({
   tint,
   leading,
   title,
+  titleLines,
   tone,
   detail,
   value,
@@ -26,7 +27,7 @@ export function Row({
   const Surface = onPress ? Touchable : View;
   const words = (
     <Stack gap={1} grow={value == null} style={styles.words}>
-      <Text variant="rowTitle" tone={tone}>
+      <Text variant="rowTitle" tone={tone} numberOfLines={titleLines} ellipsizeMode="middle">
         {title}
       </Text>
       {Boolean(detail) && (

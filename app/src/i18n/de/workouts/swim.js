@@ -136,7 +136,7 @@ export const swim = {
   },
   swimTest: {
     title: 'CSS-Test',
-    purpose: 'Ermittelt deine kritische Schwimmgeschwindigkeit und damit deine Zonen.',
+    purpose: 'Ermittelt deine Schwimmschwelle und damit deine Zonen.',
     cues: 'Schwimm die 400 und die 200 so schnell, wie du es gleichmäßig kannst, ohne Startsprung. Notiere beide Zeiten.',
   },
 };

@@ -59,6 +59,7 @@ export const FileCard = memo(function FileCard({ item, onSport }) {
           {...look}
           leading={!look && <Ring size={34} thickness={4} progress={item.share} />}
           title={file.name}
+          titleLines={1}
           detail={item.reason ?? t(`activities.files.${status}`)}
         />
         {status === 'deleted' && (
