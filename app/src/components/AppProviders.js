@@ -4,10 +4,16 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import { ServicesContext } from '../hooks/useServices.js';
 import { noteTouch } from '../store/pacing.js';
 import { SystemTheme } from '../theme/index.js';
+import { noteFinger } from './ui/doubleTap.js';
+
+function noteTouchStart(event) {
+  noteTouch();
+  noteFinger(event);
+}
 
 export function AppProviders({ runtime, children }) {
   return (
-    <GestureHandlerRootView onTouchStart={noteTouch} onTouchEnd={noteTouch}>
+    <GestureHandlerRootView onTouchStart={noteTouchStart} onTouchEnd={noteTouch}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={runtime.services}>
           <I18nextProvider i18n={runtime.i18n}>

@@ -1,10 +1,20 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { acceptPress } from './doubleTap.js';
 
-export function Touchable({ role = 'button', disabled, style, ...props }) {
+/** A double tap counts once, unless the control `repeats`. */
+export function Touchable({
+  role = 'button',
+  repeats = role !== 'button',
+  onPress,
+  disabled,
+  style,
+  ...props
+}) {
   return (
     <Pressable
       role={role}
       disabled={disabled}
+      onPress={event => acceptPress({ repeats }) && onPress(event)}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />
