@@ -1,4 +1,4 @@
-import { parseNumber } from '@tercet/core';
+import { RACE_DISTANCES_M, parseNumber } from '@tercet/core';
 import { createI18n } from '../i18n/createI18n.js';
 import { selectFormat } from '../store/device/selectors.js';
 import { createFormat } from './createFormat.js';
@@ -11,6 +11,16 @@ const german = createFormat(i18n, 'metric', 'de');
 test('rounding never shows sixty seconds or sixty minutes', () => {
   expect(metric.pace(3.337, 'run')).toMatchObject({ value: '5:00', unit: '/km' });
   expect(metric.duration(3590)).toMatchObject({ value: '1:00', unit: 'h' });
+});
+
+test('races go by their usual names in imperial units too', () => {
+  const names = (format, type) =>
+    RACE_DISTANCES_M[type].map(raceDistanceM =>
+      format.raceKind({ type, raceDistanceM }).replace(/\s/g, ' '),
+    );
+  expect(names(imperial, 'bike')).toEqual(['25 mi ride', '62 mi ride', '100 mi ride']);
+  expect(names(metric, 'bike')).toEqual(['40 km ride', '100 km ride', '160 km ride']);
+  expect(names(imperial, 'swim')).toContain('1,500 m swim');
 });
 
 test('a typed distance is shown again as it was typed', () => {
