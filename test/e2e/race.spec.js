@@ -1,4 +1,5 @@
 import { daysBetween } from '@tercet/core';
+import { planDriver } from '../support/planDriver.js';
 import { expect, test } from './fixtures.js';
 import { choose, field, openSession, press, shown } from './zoneSteps.js';
 
@@ -74,7 +75,10 @@ test('the checklist keeps its ticks', async ({ app }) => {
   ]);
 });
 
-test('a tune-up race is hard, eases the days around it, and can be removed', async ({ app }) => {
+test('a tune-up race is hard, eases the days around it, and can be removed', async ({
+  app,
+  page,
+}) => {
   const date = app.phone.getByLabel('Date of the race');
   await openRace(app);
   await press(app, /^Tune-up races/);
@@ -98,6 +102,10 @@ test('a tune-up race is hard, eases the days around it, and can be removed', asy
     session => Math.abs(daysBetween(session.date, race.date)) === 1,
   );
   expect([...new Set(around.map(({ intensity }) => intensity))]).toEqual(['easy']);
+
+  await app.button('Back').click();
+  for (let week = 0; week < 4; week += 1) await app.button('Next week').click();
+  await expect(planDriver(app, page).cards(race.date)).toContainText('Harbour 10');
 
   await app.tab('Today');
   await app.button('Remove Harbour 10').click();

@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useSessionTitle } from '../../hooks/useSessionTitle.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { RADIUS, themedStyles, useColors, useIsTextLarge } from '../../theme/index.js';
 import { Icon, Pill, Stack, Text, Touchable } from '../ui/index.js';
@@ -26,9 +27,11 @@ export const SessionCard = memo(function Card({ session, isDragging, children })
   const isTextLarge = useIsTextLarge();
   const { id, sport, status, excused, intensity } = session;
 
-  const title = t(`workouts.${session.title}.title`);
+  const title = useSessionTitle(session);
+  const workout = t(`workouts.${session.title}.title`);
+  const kind = title === workout ? t(`sports.${sport}`) : workout;
   const duration = format.duration(status === 'done' ? session.doneS : session.plannedDurationS);
-  const detail = `${t(`sports.${sport}`)} · ${duration.text} · `;
+  const detail = `${kind} · ${duration.text} · `;
   const effort = t(`intensities.${intensity}`);
   const outcome = excused ? t(`training.excused.${excused}`) : t(`statuses.${status}`);
   const isOver = status === 'skipped' || status === 'missed';

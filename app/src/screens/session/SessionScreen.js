@@ -17,8 +17,9 @@ import {
 } from '../../components/ui/index.js';
 import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/workout/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useSessionTitle } from '../../hooks/useSessionTitle.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { selectSession, selectTuneUpName } from '../../store/training/index.js';
+import { selectSession } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
 import { SessionExports } from './SessionExports.js';
 import { TestPrompt } from './TestPrompt.js';
@@ -30,7 +31,7 @@ export function SessionScreen({ navigation, route }) {
   const format = useFormat();
   const colors = useColors();
   const session = useSelector(state => selectSession(state, route.params.sessionId));
-  const raceName = useSelector(state => session && selectTuneUpName(state, session));
+  const heading = useSessionTitle(session);
 
   if (!session) {
     return (
@@ -49,10 +50,7 @@ export function SessionScreen({ navigation, route }) {
   const { sport, title, intensity, excused } = session;
   const tint = colors.sport[sport];
   return (
-    <Screen
-      label={format.date(session.date, 'long')}
-      title={raceName || t(`workouts.${title}.title`)}
-    >
+    <Screen label={format.date(session.date, 'long')} title={heading}>
       <Text tone="second">{t(`workouts.${title}.purpose`)}</Text>
       <HeroCard tint={tint}>
         <CardHeader

@@ -4,7 +4,6 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { memo } from 'react';
-import { useSelector } from 'react-redux';
 import { SessionActions } from '../../components/training/SessionActions.js';
 import {
   CardHeader,
@@ -17,8 +16,8 @@ import {
   Touchable,
 } from '../../components/ui/index.js';
 import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/workout/index.js';
+import { useSessionTitle } from '../../hooks/useSessionTitle.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { selectTuneUpName } from '../../store/training/index.js';
 import { PALETTES, useIsTextLarge } from '../../theme/index.js';
 
 const colors = PALETTES.dark;
@@ -30,7 +29,7 @@ const Workout = memo(function Workout(session) {
   const t = useTranslate();
   const navigation = useNavigation();
   const isTextLarge = useIsTextLarge();
-  const raceName = useSelector(state => selectTuneUpName(state, session));
+  const title = useSessionTitle(session);
   const { sport, intensity } = session;
   return (
     <>
@@ -43,7 +42,7 @@ const Workout = memo(function Workout(session) {
       >
         <Stack row>
           <Stack grow gap={4}>
-            <Text variant="sheetTitle">{raceName || t(`workouts.${session.title}.title`)}</Text>
+            <Text variant="sheetTitle">{title}</Text>
             <Text tone="second">{t(`workouts.${session.title}.purpose`)}</Text>
           </Stack>
           {!isTextLarge && <ChevronRight aria-hidden size={22} color={colors.secondText} />}

@@ -6,6 +6,7 @@ import { UnlinkOffer } from '../../../components/activities/UnlinkOffer.js';
 import { Button, Group, Row, SportTile } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useRun } from '../../../hooks/useRun.js';
+import { useSessionTitle } from '../../../hooks/useSessionTitle.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import {
   linkActivity,
@@ -16,11 +17,12 @@ import { useIsTextLarge } from '../../../theme/index.js';
 
 function SessionRow({ session, ...row }) {
   const t = useTranslate();
+  const title = useSessionTitle(session);
   const length = useFormat().duration(session.plannedDurationS).text;
   return (
     <Row
       leading={<SportTile sport={session.sport} />}
-      title={t(`workouts.${session.title}.title`)}
+      title={title}
       detail={`${length} · ${t(`statuses.${session.status}`)}`}
       {...row}
     />
