@@ -1,16 +1,10 @@
 import { expect, test } from './fixtures.js';
-
-async function choose(app, row, option) {
-  await app.show('Profile', 'Settings');
-  await app.text(row, { exact: true }).click();
-  await app.phone.getByRole('radio', { name: option }).click();
-  await app.phone.getByRole('dialog').waitFor({ state: 'detached' });
-}
+import { changeSetting } from './settingSteps.js';
 
 test('units and language reach the whole app, and outlast a restart', async ({ app }) => {
   await app.startWithPlan();
-  await choose(app, 'Units', 'Imperial');
-  await choose(app, 'Language', 'Deutsch');
+  await changeSetting(app, 'Units', 'Imperial');
+  await changeSetting(app, 'Language', 'Deutsch');
   await expect(app.phone.getByRole('heading', { name: 'Einstellungen' })).toBeVisible();
 
   await app.reload();
@@ -21,7 +15,7 @@ test('units and language reach the whole app, and outlast a restart', async ({ a
   await app.phone.getByRole('radio', { name: 'Renntag' }).click();
   await expect(app.phone.getByTestId('pacing-swim')).toContainText('/100 yd');
 
-  await choose(app, 'Sprache', 'Automatisch');
+  await changeSetting(app, 'Sprache', 'Automatisch');
   await expect(app.phone.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
 

@@ -65,6 +65,8 @@ export function Sheet({ dark, ...props }) {
   const navigation = useContext(NavigationContext);
   const { top } = useSafeAreaInsets();
   useModal(props.onClose);
+  // A notification can lead away from the screen that the sheet belongs to.
+  useEffect(() => navigation?.addListener('blur', props.onClose), [navigation, props.onClose]);
 
   useEffect(() => {
     isMounted.current = true;

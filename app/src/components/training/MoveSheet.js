@@ -46,7 +46,8 @@ export function MoveSheet({ session, onClose }) {
   const today = useSelector(selectToday);
   const { raceDate } = useSelector(state => selectPlan(state, session.planId));
   const nextChoice = session.date === today ? addDays(today, 1) : today;
-  const [monday, setMonday] = useState(mondayOf(session.date > today ? session.date : nextChoice));
+  const [chosen, setChosen] = useState(session.date > today ? session.date : nextChoice);
+  const monday = mondayOf(chosen > today ? chosen : today);
 
   async function choose(date) {
     if (await move(session, date)) onClose();
@@ -63,7 +64,7 @@ export function MoveSheet({ session, onClose }) {
         first={mondayOf(today)}
         last={mondayOf(raceDate)}
         detail={monday === mondayOf(today) && t('training.week.current')}
-        onChange={setMonday}
+        onChange={setChosen}
       />
       <Group>
         {datesBetween(monday, addDays(monday, 6))

@@ -53,6 +53,9 @@ export function SessionActions({ session }) {
   // The week may have changed since a session was skipped, so it returns under a move's rules.
   const putBack = () => (date >= today && canMove(session) ? move(session, date) : reopen());
   const immediate = { skip, putBack, notDone: reopen };
+  const actions = lesserActions(session, today, raceDate);
+  // Midnight or an import may come while a sheet is open.
+  if (sheet && !actions.includes(sheet)) setSheet(null);
   const OpenSheet = SHEETS[sheet];
 
   async function finish() {
@@ -70,7 +73,7 @@ export function SessionActions({ session }) {
         <Button label={t('training.actions.addResult')} onPress={addResult} />
       )}
       <Stack row wrap gap={8}>
-        {lesserActions(session, today, raceDate).map(action => (
+        {actions.map(action => (
           <Button
             key={action}
             small

@@ -5,7 +5,7 @@ import { Button, DateField, Notice, Screen } from '../../components/ui/index.js'
 import { useSaveTest } from '../../components/zones/useSaveTest.js';
 import { poolUnitOf, zoneFigure } from '../../format/zoneFigures.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { useFormat } from '../../hooks/useFormat.js';
+import { useHeldFormat } from '../../hooks/useHeldFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectLevelPlan, selectZoneSets } from '../../store/zones/index.js';
@@ -15,9 +15,8 @@ import { ProtocolCard } from './ProtocolCard.js';
 import { readTest, testFields } from '../../format/zoneInput.js';
 import { WayChips, WAYS } from './WayChips.js';
 
-function Outcome({ test }) {
+function Outcome({ test, format }) {
   const t = useTranslate();
-  const format = useFormat();
   const kind = zoneKindOfTest(test);
   const { anchor } = useSelector(selectZoneSets)[kind];
   const [next, now] = [thresholdOfTest(test), anchor].map(
@@ -34,7 +33,6 @@ function Outcome({ test }) {
 
 export function AddTestScreen({ navigation, route: { params } }) {
   const t = useTranslate();
-  const format = useFormat();
   const saveTest = useSaveTest();
   const today = useSelector(selectToday);
   const plan = useSelector(selectLevelPlan);
@@ -43,7 +41,9 @@ export function AddTestScreen({ navigation, route: { params } }) {
   const [date, setDate] = useState(params?.date < today ? params.date : today);
   const [texts, setTexts] = useState({});
   const [triedWay, setTriedWay] = useState(null);
-  const markSaved = useDiscardGuard(Object.values(texts).some(Boolean));
+  const hasInput = Object.values(texts).some(Boolean);
+  const format = useHeldFormat(hasInput);
+  const markSaved = useDiscardGuard(hasInput);
 
   const way = ways[type] ?? Object.keys(WAYS[type])[0];
   const given = WAYS[type][way];
@@ -79,7 +79,7 @@ export function AddTestScreen({ navigation, route: { params } }) {
           onChangeText={text => setTexts({ ...texts, [name]: text })}
         />
       ))}
-      {result && <Outcome test={result} />}
+      {result && <Outcome test={result} format={format} />}
       <DateField
         label={t('zones.testDate')}
         value={date}

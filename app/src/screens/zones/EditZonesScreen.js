@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button, Screen, Text } from '../../components/ui/index.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { useFormat } from '../../hooks/useFormat.js';
+import { useHeldFormat } from '../../hooks/useHeldFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { saveCustomZones, selectZoneSets } from '../../store/zones/index.js';
@@ -12,13 +12,13 @@ import { boundFields, readBounds } from '../../format/zoneInput.js';
 
 export function EditZonesScreen({ navigation, route }) {
   const t = useTranslate();
-  const format = useFormat();
   const run = useRun();
   const { kind } = route.params;
   const zoneSet = useSelector(selectZoneSets)[kind];
   const [edits, setEdits] = useState({});
   const [hasTried, setHasTried] = useState(false);
   const isEdited = Object.keys(edits).length > 0;
+  const format = useHeldFormat(isEdited);
   const markSaved = useDiscardGuard(isEdited);
 
   const fields = boundFields(format, zoneSet);

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useErrorText } from '../../../hooks/useErrorText.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useHeldFormat } from '../../../hooks/useHeldFormat.js';
 import { selectToday } from '../../../store/device/selectors.js';
 import { blankFields, fieldsOf } from './typedFields.js';
 
@@ -14,18 +15,24 @@ export function useEntryForm({ sourceId, sport }) {
   const today = useSelector(selectToday);
   const source = useSelector(state => state.records.source[sourceId]);
   const detail = useSelector(state => state.records.sourceDetail[sourceId]);
-  const [initial] = useState(() =>
+  const [initial, setInitial] = useState(() =>
     source ? fieldsOf(source, detail, format) : blankFields(sport ?? 'run', today),
   );
-  const [typed, setTyped] = useState(initial);
+  const [edits, setEdits] = useState({});
   const [checked, setChecked] = useState([]);
 
+  const typed = { ...initial, ...edits };
+  const hasInput = !isEqual(omit(typed, ['sport']), omit(initial, ['sport']));
+  const wasLeftEmptyOvernight = !sourceId && !hasInput && initial.date !== today;
+  if (wasLeftEmptyOvernight) setInitial({ ...initial, date: today });
+
+  const typedFormat = useHeldFormat(typed.distanceM || typed.elevationM);
   const units = {
-    distanceUnit: format.distanceUnit(typed.sport),
-    elevationUnit: format.elevationUnit(),
+    distanceUnit: typedFormat.distanceUnit(typed.sport),
+    elevationUnit: typedFormat.elevationUnit(),
   };
   const { entry, refusals } = readTypedEntry(typed, { today, ...units });
-  const set = field => value => setTyped(fields => ({ ...fields, [field]: value }));
+  const set = field => value => setEdits(fields => ({ ...fields, [field]: value }));
   const errorOf = field => checked.includes(field) && refusals[field] && errorText(refusals[field]);
 
   return {
@@ -36,7 +43,7 @@ export function useEntryForm({ sourceId, sport }) {
     set,
     errorOf,
     faultyFields: Object.keys(refusals).filter(field => checked.includes(field)),
-    hasInput: !isEqual(omit(typed, ['sport']), omit(initial, ['sport'])),
+    hasInput,
     textField: field => ({
       value: typed[field],
       error: errorOf(field),
