@@ -1,4 +1,4 @@
-// Forms and sheets stay open while the athlete is in another tab, or asleep.
+// Screens and sheets stay open while the athlete is in another tab, or asleep.
 import { addByHand, field, shown } from './activitySteps.js';
 import { expect, test } from './fixtures.js';
 import { changeSetting } from './settingSteps.js';
@@ -61,6 +61,14 @@ test('saving an edit brings back an activity that was deleted meanwhile', async 
   await app.tab('Activities');
   await app.button('Save').click();
   await expect(shown(app, 'activity-summary')).toContainText('55');
+});
+
+test('the Plan tab follows the present week again after paging back to it', async ({ app }) => {
+  await app.tab('Plan');
+  await app.button('Next week').click();
+  await app.button('Previous week').click();
+  await app.setClock('2027-01-18T08:00');
+  await expect(shown(app, 'day-2027-01-18')).toBeVisible();
 });
 
 test('the Move sheet offers the new week once Sunday is over', async ({ app }) => {

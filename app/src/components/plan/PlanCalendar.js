@@ -59,6 +59,8 @@ export function PlanCalendar({ plan }) {
   const { scroller, ...dragging } = useWeekDrag();
 
   const current = weeks.findLast(({ monday }) => monday <= today) ?? weeks[0];
+  // Back on the present week, the calendar moves on with it.
+  if (chosenMonday === current.monday) setChosenMonday(null);
   const week = weeks.find(({ monday }) => monday === chosenMonday) ?? current;
   const volume = t(week.monday > today ? 'training.week.planned' : 'training.week.progress', {
     done: format.hours(week.doneS).value,
