@@ -18,7 +18,7 @@ test('a lighter week explains itself once, and the athlete can keep the original
     .getByTestId('plan-change')
     .filter({ hasText: 'A lighter week', visible: true });
   await expect(cut).toContainText(
-    /You did 0:\d\d of \d:\d\d in the last 8 days, so next week is 10% lighter/,
+    /You did 0:\d\d of \d:\d\d\sh in the last 8 days, so next week is 10% lighter/,
   );
   const [original, adapted] = (await cut.innerText()).match(/\d:\d\d(?=\sh)/g);
   await app.button('Got it').click();

@@ -7,7 +7,7 @@ function adaptedWeek({ reason, date, weekStart, factor, figures }, { t, format, 
   const tense = weekStart > today ? 'next' : weekStart === mondayOf(today) ? 'current' : 'past';
   return t(`training.change.${reason}.${tense}`, {
     done: format.hours(doneS).value,
-    planned: format.hours(plannedS).value,
+    planned: format.hours(plannedS).text,
     days,
     date: format.date(date, 'short'),
     week: format.date(weekStart, 'short'),
@@ -18,7 +18,7 @@ function adaptedWeek({ reason, date, weekStart, factor, figures }, { t, format, 
 function withdrawn({ figures: { doneS, plannedS, days, weekStart } }, { t, format }) {
   return t(`training.change.withdrawn.${plannedS ? 'message' : 'nothingDue'}`, {
     done: format.hours(doneS).value,
-    planned: format.hours(plannedS).value,
+    planned: format.hours(plannedS).text,
     days,
     week: format.date(weekStart, 'short'),
   });
