@@ -116,3 +116,14 @@ test('a recording that cannot be read is reported, and its workout kept', async 
   expect(phone.activities()).toMatchObject([{ distanceM: 1800 }]);
   expect(phone.crashReports.errors.splice(0)).toHaveLength(1);
 });
+
+test('late figures keep the curve and best efforts of a recording that can no longer be read', async () => {
+  const entry = healthEntry(RUN);
+  await phone.health.add(entry);
+  await phone.connect('health');
+  const [{ bests, curveSourceId }] = phone.activities();
+  Object.assign(entry.workout, { avgHr: 150, calories: 400 });
+  phone.health.readRecordings = () => Promise.reject(new Error('Unexpected empty response'));
+  await phone.sync();
+  expect(phone.activities()).toMatchObject([{ avgHr: 150, calories: 400, bests, curveSourceId }]);
+});

@@ -8,7 +8,7 @@ import {
 import { requestAccess, withAccess } from './healthConnect/access.js';
 import { changedSessions } from './healthConnect/changes.js';
 import { readRecordings } from './healthConnect/recordings.js';
-import { readAllRecords, since } from './healthConnect/records.js';
+import { readSessions } from './healthConnect/records.js';
 import { readWorkouts } from './healthConnect/workouts.js';
 
 const STORE_PAGE = 'market://details?id=com.google.android.apps.healthdata';
@@ -20,9 +20,7 @@ export const health = {
   disconnect: noop,
 
   listSince: instant =>
-    withAccess(async readable =>
-      readWorkouts(await readAllRecords('ExerciseSession', since(instant)), readable),
-    ),
+    withAccess(async readable => readWorkouts(await readSessions(instant), readable)),
 
   listChanges: cursor =>
     withAccess(async readable => {

@@ -6,6 +6,7 @@ import { writeToHealthConnect } from '../../../test/fakes/healthWriters.js';
 import { startOfflinePhone } from '../../../test/support/phone.js';
 import {
   connect,
+  disconnect,
   importActivities,
   selectConnection,
   selectIsAtWork,
@@ -22,11 +23,11 @@ const importedIds = () =>
     .map(source => source.externalId)
     .sort();
 
-function write(id, daysAgo, sports = ['run']) {
+function write(id, daysAgo, sports = ['run'], lengthsS = []) {
   const start = dayjs().startOf('day').subtract(daysAgo, 'day');
   const parts = sports.map((sport, leg) => {
     const startAt = start.add(10 * leg, 'minute').toISOString();
-    return { sport, startAt, durationS: 600, speedMps: 3 };
+    return { sport, startAt, durationS: lengthsS[leg] ?? 600, speedMps: 3 };
   });
   writeToHealthConnect({ id, parts });
 }
@@ -62,6 +63,47 @@ test('what each page stores of the connection does not grow with the history', a
   await run(connect('health'));
   expect(importedIds()).toHaveLength(90);
   expect(JSON.stringify(select(selectConnection, 'health')).length).toBeLessThan(300);
+});
+
+test('what was deleted while the connection was off goes on reconnecting', async () => {
+  write('kept', 9);
+  write('deleted', 3);
+  await run(connect('health'));
+  await run(disconnect('health'));
+  device.delete('deleted');
+  await run(connect('health'));
+  expect(importedIds()).toEqual(['kept']);
+});
+
+test('importing goes on when the last workout lies in a history that is withheld', async () => {
+  await phone.services.clock.set(dayjs().subtract(40, 'day').toISOString());
+  write('old', 41);
+  await run(connect('health'));
+  device.refused = ['ReadHealthDataHistory'];
+  await health.connect();
+  write('new', 1);
+  await phone.services.clock.set(new Date().toISOString());
+  await run(importActivities());
+  expect(importedIds()).toEqual(['new', 'old']);
+});
+
+describe('a multisport workout whose first leg was a slip of the finger', () => {
+  beforeEach(async () => {
+    write('race', 20, ['swim', 'bike', 'run'], [0.5]);
+    await run(connect('health'));
+  });
+
+  test('keeps its other legs when the list of changes expires', async () => {
+    await syncAfterExpiry();
+    expect(importedIds()).toEqual(['new', 'race#1', 'race#2']);
+  });
+
+  test('goes whole when it is deleted', async () => {
+    expect(importedIds()).toEqual(['race#1', 'race#2']);
+    device.delete('race');
+    await run(importActivities());
+    expect(importedIds()).toEqual([]);
+  });
 });
 
 describe('after the list of changes has expired', () => {

@@ -1,21 +1,8 @@
-import dayjs from 'dayjs';
 import { getChanges, readRecords } from 'react-native-health-connect';
-import { readAllRecords, since } from './records.js';
+import { fromEarliestAllowed, readSessions, since } from './records.js';
 import { readStoreId } from './storeId.js';
 
 const PAGE_SIZE = 20;
-const ALL_TIME = new Date(0).toISOString();
-const DAYS_WITHOUT_HISTORY_PERMISSION = 30;
-
-async function fromEarliestAllowed(read) {
-  try {
-    return await read(ALL_TIME);
-  } catch (error) {
-    // The library never reports the history permission, so only trying tells.
-    if (error.code !== 'PERMISSION_ERROR') throw error;
-    return read(dayjs().subtract(DAYS_WITHOUT_HISTORY_PERMISSION, 'day').toISOString());
-  }
-}
 
 async function historyPage({ changesToken, from, pageToken }) {
   const page = await readRecords('ExerciseSession', {
@@ -27,17 +14,9 @@ async function historyPage({ changesToken, from, pageToken }) {
   return { sessions: page.records, deletedIds: [], cursor, hasMore: true };
 }
 
-/** The token comes first, so that nothing written while the history is read goes missing. */
-async function firstPage() {
-  const { nextChangesToken: changesToken } = await getChanges({ recordTypes: ['ExerciseSession'] });
-  return fromEarliestAllowed(from => historyPage({ changesToken, from }));
-}
-
 /** What lies before the oldest readable session may only be withheld, so it doesn't count as gone. */
 async function readInventory() {
-  const sessions = await fromEarliestAllowed(from =>
-    readAllRecords('ExerciseSession', since(from)),
-  );
+  const sessions = await readSessions();
   if (!sessions.length) return undefined;
   return {
     storeId: await readStoreId(),
@@ -46,18 +25,23 @@ async function readInventory() {
   };
 }
 
+/** The token comes first, so that nothing written while the history is read goes missing. */
+async function firstPage() {
+  const { nextChangesToken: changesToken } = await getChanges({ recordTypes: ['ExerciseSession'] });
+  const page = await fromEarliestAllowed(from => historyPage({ changesToken, from }));
+  return { ...page, inventory: await readInventory() };
+}
+
 /**
- * One page of sessions: first the history, newest first, and from then on what changed. Where the
- * store has forgotten its deletions, the `inventory` of what it still holds stands in for them.
+ * One page of sessions: first the history, newest first, and from then on what changed. A new token
+ * knows of no earlier deletion, so the `inventory` of what the store still holds stands in for them.
  */
 export async function changedSessions(cursor = {}) {
   if (!cursor.changesToken) return firstPage();
   if (cursor.pageToken) return historyPage(cursor);
 
   const changes = await getChanges({ changesToken: cursor.changesToken });
-  if (changes.changesTokenExpired) {
-    return { ...(await firstPage()), inventory: await readInventory() };
-  }
+  if (changes.changesTokenExpired) return firstPage();
   return {
     sessions: changes.upsertionChanges.map(({ record }) => record),
     deletedIds: changes.deletionChanges.map(({ recordId }) => recordId),

@@ -1,4 +1,8 @@
+import dayjs from 'dayjs';
 import { readRecords } from 'react-native-health-connect';
+
+const ALL_TIME = new Date(0).toISOString();
+const DAYS_WITHOUT_HISTORY_PERMISSION = 30;
 
 /** Only what the workout's own app wrote: a watch and a phone both measure the same run. */
 export const duringWorkout = ({ startAt, endAt, origin }) => ({
@@ -16,3 +20,17 @@ export async function readAllRecords(recordType, options) {
   if (!pageToken) return records;
   return records.concat(await readAllRecords(recordType, { ...options, pageToken }));
 }
+
+export async function fromEarliestAllowed(read, wanted = ALL_TIME) {
+  try {
+    return await read(wanted);
+  } catch (error) {
+    // The library never reports the history permission, so only trying tells.
+    if (error.code !== 'PERMISSION_ERROR') throw error;
+    return read(dayjs().subtract(DAYS_WITHOUT_HISTORY_PERMISSION, 'day').toISOString());
+  }
+}
+
+/** The sessions since an instant, or as far back as may be read, newest first. */
+export const readSessions = wanted =>
+  fromEarliestAllowed(from => readAllRecords('ExerciseSession', since(from)), wanted);

@@ -1,30 +1,27 @@
 import { Refusal, isRealWorkout, measured } from '@tercet/core';
-import { chunk, difference, isEqual, omit } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import { removeSources, saveSources } from '../../activities/index.js';
-import { detailRecords } from '../detailRecords.js';
+import { detailRecords, isSameRecording } from '../detailRecords.js';
 import { selectSourcesFrom } from '../selectors.js';
-import { healthSourceId, summariseRecordings, toSource } from './toSource.js';
+import { healthSourceId, summariseRecordings, toSource, workoutIdOf } from './toSource.js';
 
 // Four weeks of workouts in one write would hold up the screen.
 const BATCH_SIZE = 20;
 
-function storedIdsOf(workoutId, sources) {
-  const idOf = leg => healthSourceId({ workoutId, leg });
-  const ids = sources[idOf()] ? [idOf()] : [];
-  for (let leg = 0; sources[idOf(leg)]; leg++) ids.push(idOf(leg));
-  return ids;
-}
-
-/** Of the sources that came from one store, those that it no longer holds. */
-function idsMissingFrom({ storeId, since, workoutIds }, state) {
-  const ownIds = selectSourcesFrom(state, 'health')
-    .filter(({ ownerId, startAt }) => ownerId === storeId && startAt >= since)
+/** What a page shows to be gone: deleted workouts, and legs that an edit took away. */
+function goneIds({ workouts, deletedIds = [], inventory }, sources) {
+  const touched = new Set([...deletedIds, ...workouts.map(({ workoutId }) => workoutId)]);
+  const listed = new Set(workouts.map(healthSourceId));
+  const held = new Set(inventory?.workoutIds);
+  const wasTakenAway = source => touched.has(workoutIdOf(source)) && !listed.has(source.id);
+  const isMissing = source =>
+    source.ownerId === inventory.storeId &&
+    source.startAt >= inventory.since &&
+    !held.has(workoutIdOf(source));
+  return sources
+    .filter(source => wasTakenAway(source) || (inventory && isMissing(source)))
     .map(({ id }) => id);
-  const heldIds = workoutIds.flatMap(workoutId => storedIdsOf(workoutId, state.records.source));
-  return difference(ownIds, heldIds);
 }
-
-const figuresOf = source => source && omit(source, ['ownerId']);
 
 /** A recording that can't be read costs the workout its curve, and no more. */
 const readRecordings = (workout, { health, crashReports }) =>
@@ -41,27 +38,20 @@ async function readChanged(workout, records, services) {
   const source = toSource({ ...workout, utcOffsetS: workout.utcOffsetS ?? stored?.utcOffsetS });
   if (!isRealWorkout(source)) return [];
   const calories = measured('calories', workout.calories);
-  const isSame = isEqual(figuresOf(source), figuresOf(stored)) && detail?.calories === calories;
-  // It may still have changed owner, after a reinstall or on a new phone.
-  if (isSame && detail.hasCurve) return [{ source }];
+  if (detail?.hasCurve && isSameRecording(stored, source)) {
+    return [{ source, detail: { ...detail, calories } }];
+  }
 
   const summary = summariseRecordings(workout.sport, await readRecordings(workout, services));
   return [{ source, ...detailRecords(id, { ...summary, calories }) }];
 }
 
-export const saveWorkouts =
-  ({ workouts, deletedIds = [], inventory }) =>
-  async (dispatch, getState, services) => {
-    const { records } = getState();
-    for (const batch of chunk(workouts, BATCH_SIZE)) {
-      const changed = [];
-      for (const workout of batch) changed.push(...(await readChanged(workout, records, services)));
-      await dispatch(saveSources(changed));
-    }
-
-    // An edit can also take legs away.
-    const touched = [...deletedIds, ...workouts.map(({ workoutId }) => workoutId)];
-    const storedIds = touched.flatMap(workoutId => storedIdsOf(workoutId, records.source));
-    await dispatch(removeSources(difference(storedIds, workouts.map(healthSourceId))));
-    if (inventory) await dispatch(removeSources(idsMissingFrom(inventory, getState())));
-  };
+export const saveWorkouts = page => async (dispatch, getState, services) => {
+  const { records } = getState();
+  for (const batch of chunk(page.workouts, BATCH_SIZE)) {
+    const changed = [];
+    for (const workout of batch) changed.push(...(await readChanged(workout, records, services)));
+    await dispatch(saveSources(changed));
+  }
+  await dispatch(removeSources(goneIds(page, selectSourcesFrom(getState(), 'health'))));
+};

@@ -4,6 +4,8 @@ import { compact, maxBy, memoize } from 'es-toolkit';
 
 const externalIdOf = ({ workoutId, leg }) => (leg == null ? workoutId : `${workoutId}#${leg}`);
 
+export const workoutIdOf = ({ externalId }) => externalId.replace(/#\d+$/, '');
+
 export const healthSourceId = workout => sourceId('health', externalIdOf(workout));
 
 export function toSource(workout) {

@@ -1,12 +1,11 @@
-import { isEqual, pick, union } from 'es-toolkit';
+import { union } from 'es-toolkit';
 import { saveSources } from '../../activities/index.js';
 import { updateConnection } from '../connection.js';
-import { detailRecords } from '../detailRecords.js';
+import { detailRecords, isSameRecording } from '../detailRecords.js';
 import { selectConnection } from '../selectors.js';
 import { selectFollowedSources } from './selectors.js';
 
 const DAY_S = 86_400;
-const RECORDED_FIELDS = ['sport', 'distanceM', 'elapsedS', 'avgPowerW'];
 
 export const epochS = instant => Math.floor(new Date(instant) / 1000);
 const instantOf = seconds => new Date(seconds * 1000).toISOString();
@@ -23,7 +22,7 @@ function nextBefore(sources, { before = Infinity, count }) {
   return overlaps ? oldest + DAY_S : Math.min(oldest, before - 1);
 }
 
-/** After a crop or a change of sport, the old best efforts go at once and are fetched anew. */
+/** Outdated best efforts go at once and are fetched anew. */
 export const saveListed =
   sources =>
   (dispatch, getState, { clock }) =>
@@ -31,7 +30,7 @@ export const saveListed =
       saveSources(
         sources.map(source => {
           const stored = getState().records.source[source.id] ?? source;
-          return isEqual(pick(stored, RECORDED_FIELDS), pick(source, RECORDED_FIELDS))
+          return isSameRecording(stored, source)
             ? { source }
             : { source, ...detailRecords(source.id, { retryAt: clock.now().toISOString() }) };
         }),
