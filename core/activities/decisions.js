@@ -5,11 +5,23 @@ import { groupSources } from './groupSources.js';
 export const decideDeleted = (sources, decisions) =>
   sources.map(({ id }) => ({ ...decisions[id], id, deleted: true }));
 
-/** The decisions to store so that the sources with these ids are no longer hidden by a delete. */
-export const decideRestored = (ids, allSources, decisions) =>
+const withTwins = (ids, allSources, decisions) =>
   groupSources(allSources, decisions)
     .filter(group => group.some(({ id }) => ids.includes(id)))
-    .flat()
+    .flat();
+
+/** The decisions to store so that what these sources hide stays hidden once they are removed. */
+export function decideHandedOn(ids, allSources, decisions) {
+  const isDeleted = id => decisions[id]?.deleted;
+  const deletedIds = ids.filter(isDeleted);
+  if (!deletedIds.length) return [];
+  const hidden = withTwins(deletedIds, allSources, decisions).filter(({ id }) => !isDeleted(id));
+  return decideDeleted(hidden, decisions);
+}
+
+/** The decisions to store so that the sources with these ids are no longer hidden by a delete. */
+export const decideRestored = (ids, allSources, decisions) =>
+  withTwins(ids, allSources, decisions)
     .filter(({ id }) => decisions[id]?.deleted)
     .map(({ id }) => ({ ...decisions[id], deleted: false }));
 

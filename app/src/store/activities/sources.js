@@ -1,5 +1,6 @@
-import { recordSchemas } from '@tercet/core';
+import { decideHandedOn, recordSchemas } from '@tercet/core';
 import { compact, isEqual, isNil, omitBy, pick } from 'es-toolkit';
+import { listOf } from '../records/table.js';
 import { write } from '../records/write.js';
 
 /** The record to store, or null when it says nothing new. */
@@ -14,28 +15,27 @@ export const readCurve =
   (_dispatch, _getState, { db }) =>
     db.readRecord('sourceCurve', id);
 
-/** Stores `[{source?, detail?, curve?}]`, with any `local` values, in one transaction. */
-export const saveSources =
-  (items, { local } = {}) =>
-  async (dispatch, getState) => {
-    const { records } = getState();
-    const changed = (kind, field) =>
-      compact(items.map(item => ifChanged(kind, item[field], records[kind][item[field]?.id])));
-    const curves = compact(items.map(item => item.curve)).map(async curve =>
-      ifChanged('sourceCurve', curve, await dispatch(readCurve(curve.id))),
-    );
-    const put = {
-      source: changed('source', 'source'),
-      sourceDetail: changed('sourceDetail', 'detail'),
-      sourceCurve: compact(await Promise.all(curves)),
-    };
-    if (local || Object.values(put).flat().length) await dispatch(write({ put, local }));
+/** Stores `[{source?, detail?, curve?}]` in one transaction. */
+export const saveSources = items => async (dispatch, getState) => {
+  const { records } = getState();
+  const changed = (kind, field) =>
+    compact(items.map(item => ifChanged(kind, item[field], records[kind][item[field]?.id])));
+  const curves = compact(items.map(item => item.curve)).map(async curve =>
+    ifChanged('sourceCurve', curve, await dispatch(readCurve(curve.id))),
+  );
+  const put = {
+    source: changed('source', 'source'),
+    sourceDetail: changed('sourceDetail', 'detail'),
+    sourceCurve: compact(await Promise.all(curves)),
   };
+  if (Object.values(put).flat().length) await dispatch(write({ put }));
+};
 
 /** Not a delete: the athlete's decisions stay, and the sources may be imported again. */
-export const removeSources =
-  (ids, { local } = {}) =>
-  async dispatch => {
-    const remove = { source: ids, sourceDetail: ids, sourceCurve: ids };
-    if (local || ids.length) await dispatch(write({ remove, local }));
-  };
+export const removeSources = ids => async (dispatch, getState) => {
+  if (!ids.length) return;
+  const { records } = getState();
+  const sourceDecision = decideHandedOn(ids, listOf(records.source), records.sourceDecision);
+  const remove = { source: ids, sourceDetail: ids, sourceCurve: ids };
+  await dispatch(write({ put: { sourceDecision }, remove }));
+};

@@ -44,6 +44,14 @@ test('removed sources come back, and deleted ones do not', async () => {
   expect(activities()).toEqual([]);
 });
 
+test('a deleted activity’s later twin stays hidden once the deleted source is removed', async () => {
+  await dispatch(saveSources([health]));
+  await dispatch(deleteActivity(activities()[0]));
+  await dispatch(saveSources([strava]));
+  await dispatch(removeSources(['health:a']));
+  expect(activities()).toEqual([]);
+});
+
 test.each([
   ['a delete', deleteActivity, 0],
   ['an unmerge', unmergeActivity, 2],
