@@ -1,9 +1,16 @@
+import { Refusal } from '@tercet/core';
 import { readToken } from './sessionTokens.js';
 
 const TIMEOUT_MS = 30_000;
 
 /** For a megabyte or more over a weak connection. */
 export const LONG_TIMEOUT_MS = 120_000;
+
+/** A Wi-Fi's login page answers 200 too. Our server never answers with text. */
+function refuseText(response) {
+  if (response.data && typeof response.data === 'string') throw new Refusal('serverUnreachable');
+  return response;
+}
 
 /** `signal` ends every call when the account closes, so none goes out under the next one's token. */
 export function createBackend({ http, addresses, keychain, signal }) {
@@ -13,6 +20,7 @@ export function createBackend({ http, addresses, keychain, signal }) {
     if (token) request.headers.setAuthorization(`Bearer ${token}`, false);
     return request;
   });
+  backend.interceptors.response.use(refuseText);
   return backend;
 }
 

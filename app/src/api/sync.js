@@ -17,7 +17,6 @@ const replySchema = z.object({
 export async function postSync(backend, request) {
   const response = await backend.post('/sync', request, { timeout: LONG_TIMEOUT_MS });
   const { data: reply } = replySchema.safeParse(response.data);
-  // A hotel's login page answers 200 too.
   if (!reply) throw new Refusal('serverUnreachable');
   return reply;
 }

@@ -19,7 +19,6 @@ async function requestSession(context, provider) {
   try {
     const credential = await context.signIn[provider]();
     if (!credential) return null;
-    // A Wi-Fi's login page also answers 200.
     return sessionReply.parse((await context.backend.post('/auth/session', credential)).data);
   } catch (error) {
     throw new Refusal(error.isAxiosError && !error.response ? 'serverUnreachable' : 'signInFailed');
