@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { judgeTargetTime, longestRecentS, predictRace, recentTrainingStart } from '@tercet/core';
 import { selectActivitiesBetween } from '../activities/index.js';
 import { selectToday } from '../device/selectors.js';
-import { write } from '../records/write.js';
+import { write, writeFrom } from '../records/write.js';
 import { selectSessionsBetween } from '../training/index.js';
 import { selectThresholds } from '../zones/index.js';
 
@@ -28,8 +28,8 @@ export const selectForecast = createSelector(
   },
 );
 
-export const setTargetTime = (planId, targetTime) => (dispatch, getState) =>
-  dispatch(write({ put: { plan: [{ ...getState().records.plan[planId], targetTime }] } }));
+export const setTargetTime = (planId, targetTime) =>
+  writeFrom(({ records }) => ({ put: { plan: [{ ...records.plan[planId], targetTime }] } }));
 
 const tickKey = (planId, item) => `raceChecklist/${planId}/${item}`;
 

@@ -1,35 +1,49 @@
-import { touchesRecords } from '@tercet/core';
-import { completed } from './completed.js';
+import { Refusal, touchesRecords } from '@tercet/core';
+import { isEqual } from 'es-toolkit';
+import { completed, idsOf } from './completed.js';
 import { LOADED_KINDS, changeQueued, changeWritten } from './recordsSlice.js';
+
+/** `write` for an edit, which must build on the writes that are still ahead of it. */
+export const writeFrom =
+  draftFrom =>
+  (dispatch, getState, { db }) =>
+    db.inTurn(async () => {
+      const change = completed(draftFrom(getState()), getState().records);
+      await db.write(change);
+      dispatch(changeWritten(change));
+      if (touchesRecords(change) || change.image) dispatch(changeQueued(change));
+    });
 
 /**
  * The one write path: rows and their outbox entry in one transaction, and only then Redux.
  * A change is `{put: {kind: records}, remove: {kind: ids}, local: {key: value}, replan: planId}`,
  * and may bring an `image` to upload.
  */
-export const write =
-  draft =>
-  (dispatch, getState, { db }) =>
-    db.inTurn(async () => {
-      const change = completed(draft, getState().records);
-      await db.write(change);
-      dispatch(changeWritten(change));
-      if (touchesRecords(change) || change.image) dispatch(changeQueued(change));
-    });
+export const write = draft => writeFrom(() => draft);
 
+/** The change that puts all that another touches as it is in `records`. */
 function inverseOf({ put = {}, remove = {} }, records) {
   const inverse = { put: {}, remove: {} };
   for (const kind of LOADED_KINDS.filter(name => put[name] || remove[name])) {
-    const ids = [...(put[kind] ?? []).map(record => record.id), ...(remove[kind] ?? [])];
+    const ids = [...idsOf(put[kind]), ...(remove[kind] ?? [])];
     inverse.put[kind] = ids.map(id => records[kind][id]).filter(Boolean);
     inverse.remove[kind] = ids.filter(id => !records[kind][id]);
   }
   return inverse;
 }
 
-/** Writes a change, and resolves to `{undo}`: the thunk that takes it back. */
+// The server's echo of a record has lost its undefined fields.
+const asSynced = change => JSON.parse(JSON.stringify(change));
+
+/** Writes a change, and resolves to `{undo}`: the thunk that takes it back, unless edited since. */
 export const writeUndoable = change => async (dispatch, getState) => {
   const inverse = inverseOf(change, getState().records);
   await dispatch(write(change));
-  return { undo: write(inverse) };
+  const written = inverseOf(change, getState().records);
+  return {
+    undo: writeFrom(({ records }) => {
+      if (isEqual(asSynced(inverseOf(change, records)), asSynced(written))) return inverse;
+      throw new Refusal('unexpected');
+    }),
+  };
 };

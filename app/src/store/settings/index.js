@@ -1,4 +1,4 @@
-import { write } from '../records/write.js';
+import { writeFrom } from '../records/write.js';
 
 const DEFAULT_REMINDERS = {
   id: 'reminders',
@@ -13,10 +13,10 @@ export const selectReminderSettings = state =>
 /** Null while the app follows the phone's language. */
 export const selectChosenLanguage = state => state.records.profile.profile?.locale ?? null;
 
-export const changeReminderSettings = changes => (dispatch, getState) =>
-  dispatch(write({ put: { reminders: [{ ...selectReminderSettings(getState()), ...changes }] } }));
+export const changeReminderSettings = changes =>
+  writeFrom(state => ({ put: { reminders: [{ ...selectReminderSettings(state), ...changes }] } }));
 
-export const changeProfile = changes => (dispatch, getState) => {
-  const profile = { ...getState().records.profile.profile, id: 'profile', ...changes };
-  return dispatch(write({ put: { profile: [profile] } }));
-};
+export const changeProfile = changes =>
+  writeFrom(({ records }) => ({
+    put: { profile: [{ ...records.profile.profile, id: 'profile', ...changes }] },
+  }));
