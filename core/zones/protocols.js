@@ -11,7 +11,7 @@ function requireWithin(code, field, value, [min, max]) {
 }
 
 /** For each type of test: the zones that it sets, its threshold, and the results that can't be. */
-export const PROTOCOLS = {
+const PROTOCOLS = {
   ftp20: {
     kind: 'power',
     threshold: ({ avgPower20 }) => FTP_SHARE_OF_20_MINUTES * avgPower20,

@@ -11,7 +11,7 @@ const asAction = change => ({
   meta: { [SHOULD_AUTOBATCH]: Boolean(change?.replan) },
 });
 
-/** A change made here or, with `pulled`, on another phone. */
+/** A change made here or on another phone. */
 export const changeWritten = createAction('records/changeWritten', asAction);
 export const changeQueued = createAction('records/changeQueued', asAction);
 /** `{put}`: stored records that the launch had left for later. */

@@ -39,7 +39,7 @@ export const takeReply = (entries, reply) => (dispatch, getState, context) =>
     const intake = await intakeOf(page, getState().records, context);
 
     await outbox.settle({ answers, ...intake });
-    dispatch(changeWritten({ ...intake.change, pulled: true }));
+    dispatch(changeWritten(intake.change));
     return {
       isDone: unsentCount === 0 && page.cursor === page.latest,
       hasNews: touchesRecords(intake.change),

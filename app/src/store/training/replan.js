@@ -79,16 +79,14 @@ export const applyScheduleChange = preview => async (dispatch, getState) => {
   await dispatch(saveRebuild(result, { reason: 'schedule', figures }));
 };
 
-/** Follows a plan from today, rebuilt from the athlete's current hours; or, with null, none. */
+/** Follows a plan from today, rebuilt from the athlete's current hours. */
 export const followPlan = planId => async (dispatch, getState) => {
   const state = getState();
-  const following = [selectNextFollowing(state, planId)];
-  if (!planId) return dispatch(write({ put: { following } }));
-  if (planId === selectFollowedPlan(state)?.id) return undefined;
+  if (planId === selectFollowedPlan(state)?.id) return;
 
   const weeklyHours = selectCurrentHours(state) ?? selectLastPlan(state)?.weeklyHours;
   const result = rebuild(state, planId, restartPlan, { weeklyHours });
   const plan = { ...result.plan, status: 'active' };
   const change = { reason: 'restart', figures: { weeklyHours: plan.weeklyHours } };
-  return dispatch(saveRebuild({ ...result, plan }, change, following));
+  await dispatch(saveRebuild({ ...result, plan }, change, [selectNextFollowing(state, planId)]));
 };
