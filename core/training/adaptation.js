@@ -52,3 +52,9 @@ export function dueAdaptations(facts, sessions) {
   }
   return due;
 }
+
+/** Opens again the cuts of weeks that began while one phone couldn't hear of another's training. */
+export const reopenedCuts = ({ adaptations, today }, apartSince) =>
+  adaptations
+    .filter(({ factor, weekStart }) => factor < 1 && apartSince < weekStart && weekStart <= today)
+    .map(cut => ({ ...cut, caughtUpOn: today }));

@@ -2,12 +2,14 @@ import { changeSchema, PLAN_PART_KINDS, RECORD_KINDS } from '@tercet/core';
 import { putRecords, removeOthersOfPlan, removeRecords } from '../db/records.js';
 import { claimEntry } from '../db/syncLog.js';
 import { describeProblems } from '../middleware/errors.js';
+import { reconciled } from './conflicts.js';
 
 // PostgreSQL's classes for bad data, a broken constraint and too great a size, and JavaScript's
 // error for nesting without end. Sending the entry again would fail again.
 const isEntrysFault = error => /^(21|22|23|54)/.test(error.code) || error instanceof RangeError;
 
-async function applyChange(db, userId, { put = {}, remove = {}, replan }) {
+async function applyChange(db, userId, entry) {
+  const { put, remove, replan } = await reconciled(db, userId, entry);
   for (const [kind, ids] of Object.entries(remove)) await removeRecords(db, userId, kind, ids);
   for (const kind of replan ? PLAN_PART_KINDS : []) {
     const keptIds = (put[kind] ?? []).map(record => record.id);

@@ -2,7 +2,12 @@ import { errorCodeOf } from '../../api/backend.js';
 import { postSync } from '../../api/sync.js';
 import { changeWritten } from '../records/recordsSlice.js';
 import { countOutbox } from './countOutbox.js';
-import { selectIsRestoring, selectSyncPosition } from './selectors.js';
+import {
+  selectIsRestoring,
+  selectSyncedAt,
+  selectSyncPosition,
+  selectUnsentCount,
+} from './selectors.js';
 import { changesPulled } from './syncSlice.js';
 import { takeReply } from './takeReply.js';
 
@@ -32,6 +37,7 @@ const exchange =
   };
 
 export const syncRecords = () => async (dispatch, getState) => {
+  const apartSince = selectUnsentCount(getState()) ? selectSyncedAt(getState()) : undefined;
   let hasNews = selectIsRestoring(getState());
   let outcome;
   do {
@@ -39,5 +45,5 @@ export const syncRecords = () => async (dispatch, getState) => {
     hasNews ||= outcome.hasNews;
     await dispatch(countOutbox());
   } while (!outcome.isDone);
-  if (hasNews) dispatch(changesPulled());
+  if (hasNews) dispatch(changesPulled({ apartSince }));
 };

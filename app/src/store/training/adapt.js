@@ -1,8 +1,9 @@
 import { addListener } from '@reduxjs/toolkit';
-import { dueAdaptations } from '@tercet/core';
+import { dueAdaptations, localDateOf, reopenedCuts } from '@tercet/core';
 import { selectIsBackfilling } from '../imports/selectors.js';
 import { write } from '../records/write.js';
 import { selectIsRestoring } from '../sync/selectors.js';
+import { changesPulled } from '../sync/syncSlice.js';
 import { selectFacts } from './derivedPlan.js';
 import { selectFollowedPlan } from './planSelectors.js';
 import { selectPlanSessions } from './sessionSelectors.js';
@@ -22,19 +23,29 @@ export const adaptPlan = () => async (dispatch, getState) => {
   if (due.length) await dispatch(write({ put: { adaptation: due } }));
 };
 
-/** Adapts after each import, sync or mark that changes what was done, once they have settled. */
-export const watchTraining =
-  () =>
-  (dispatch, _getState, { signal }) =>
-    dispatch(
-      addListener({
-        predicate: (_action, state, before) =>
-          selectIsArriving(state) !== selectIsArriving(before) ||
-          COMPLIANCE_KINDS.some(kind => state.records[kind] !== before.records[kind]),
-        async effect(_action, listener) {
-          listener.cancelActiveListeners();
-          await listener.delay(SETTLE_MS);
-          if (!signal.aborted) await dispatch(adaptPlan());
-        },
-      }),
-    );
+async function judgeCutsAgain({ payload: { apartSince } }, { dispatch, getState }) {
+  const plan = selectFollowedPlan(getState());
+  if (!plan || !apartSince) return;
+  const adaptation = reopenedCuts(selectFacts(getState(), plan.id), localDateOf(apartSince));
+  if (!adaptation.length) return;
+  await dispatch(write({ put: { adaptation } }));
+  await dispatch(adaptPlan());
+}
+
+const changesWhatWasDone = (_action, state, before) =>
+  selectIsArriving(state) !== selectIsArriving(before) ||
+  COMPLIANCE_KINDS.some(kind => state.records[kind] !== before.records[kind]);
+
+async function adaptOnceSettled(_action, { cancelActiveListeners, delay, dispatch, extra }) {
+  cancelActiveListeners();
+  await delay(SETTLE_MS);
+  if (!extra.signal.aborted) await dispatch(adaptPlan());
+}
+
+export const watchTraining = () => dispatch => {
+  const stops = [
+    { predicate: changesWhatWasDone, effect: adaptOnceSettled },
+    { actionCreator: changesPulled, effect: judgeCutsAgain },
+  ].map(listener => dispatch(addListener(listener)));
+  return () => stops.forEach(stop => stop());
+};
