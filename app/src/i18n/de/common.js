@@ -96,6 +96,7 @@ export default {
   },
   refusals: {
     unexpected: 'Das hat nicht geklappt. Bitte versuche es erneut.',
+    changedSince: 'Das wurde inzwischen geändert und lässt sich nicht mehr rückgängig machen.',
     serverUnreachable:
       'Der Server von Tercet ist nicht erreichbar. Prüfe deine Verbindung und versuche es erneut.',
     signInFailed: 'Die Anmeldung hat nicht geklappt. Bitte versuche es erneut.',

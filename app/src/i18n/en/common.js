@@ -95,6 +95,7 @@ export default {
   },
   refusals: {
     unexpected: 'That didn’t work. Please try again.',
+    changedSince: 'That has changed since, so it can’t be undone.',
     serverUnreachable: 'Tercet’s server can’t be reached. Check your connection and try again.',
     signInFailed: 'Sign-in didn’t work. Please try again.',
     writeFailed:

@@ -96,6 +96,7 @@ export default {
   },
   refusals: {
     unexpected: 'Cela n’a pas fonctionné. Veuillez réessayer.',
+    changedSince: 'Cela a changé entre-temps et ne peut plus être annulé.',
     serverUnreachable:
       'Le serveur de Tercet est injoignable. Vérifiez votre connexion et réessayez.',
     signInFailed: 'La connexion a échoué. Veuillez réessayer.',

@@ -43,7 +43,7 @@ export const writeUndoable = change => async (dispatch, getState) => {
   return {
     undo: writeFrom(({ records }) => {
       if (isEqual(asSynced(inverseOf(change, records)), asSynced(written))) return inverse;
-      throw new Refusal('unexpected');
+      throw new Refusal('changedSince');
     }),
   };
 };
