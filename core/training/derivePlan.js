@@ -11,7 +11,7 @@ export const inSessionOrder = (a, b) =>
   dayNumber(a.date) - dayNumber(b.date) || a.prescribed.order - b.prescribed.order;
 
 /** Each prescribed session with its mark and its date, and finished ones that a re-plan dropped. */
-function slotsOf({ sessions, marks }) {
+function slotsOf({ plan, sessions, marks }) {
   const sessionOf = keyBy(sessions, session => session.id);
   const markOf = keyBy(marks, mark => mark.id);
   const dropped = marks
@@ -20,7 +20,8 @@ function slotsOf({ sessions, marks }) {
   return [...sessions, ...dropped]
     .map(prescribed => {
       const mark = markOf[prescribed.id] ?? UNMARKED;
-      return { prescribed, mark, date: mark.movedTo ?? prescribed.date };
+      const raceName = plan.tuneUps?.find(({ id }) => id === prescribed.tuneUpId)?.name;
+      return { prescribed, mark, raceName, date: mark.movedTo ?? prescribed.date };
     })
     .sort((a, b) => inSessionOrder(a, b) || (a.prescribed.id < b.prescribed.id ? -1 : 1));
 }

@@ -5,11 +5,15 @@ import { shortenWorkout, sportSeconds } from '../workouts/index.js';
 const NONE = [];
 
 /** A session as the athlete sees it, before anything is known of its outcome. */
-export function plannedSession({ prescribed, mark, date }, { coached, adjustment, excused }) {
+export function plannedSession(
+  { prescribed, mark, date, raceName },
+  { coached, adjustment, excused },
+) {
   const isShortened = Boolean(mark.shortenedToS) && mark.shortenedToS < coached.plannedDurationS;
   return {
     ...(isShortened ? shortenWorkout(coached, mark.shortenedToS) : coached),
     date,
+    raceName,
     prescribed,
     coached,
     adjustment: isShortened ? 'shortened' : (adjustment ?? null),

@@ -1,6 +1,7 @@
 import { addDays, datesBetween, mondayOf } from '@tercet/core';
 import { profileBars } from '../format/profileBars.js';
 import { sessionLine } from '../format/sessionLine.js';
+import { sessionTitle } from '../format/sessionTitle.js';
 import { COBALT, PALETTES } from '../theme/tokens.js';
 
 const DAYS_AHEAD = 27;
@@ -22,12 +23,12 @@ const message = (t, name) => ({
 function sessionFace(sessions, { t, format }) {
   const toDo = sessions.filter(({ status }) => status === 'planned');
   const session = toDo[0] ?? sessions.findLast(({ status }) => status === 'done') ?? sessions[0];
-  const { status, sport, title, blocks } = session;
+  const { status, sport, blocks } = session;
   const today =
     toDo.length > 1 ? t('widget.todayAndMore', { more: toDo.length - 1 }) : t('widget.today');
   return {
     label: status === 'planned' ? today : t(`statuses.${status}`),
-    title: t(`workouts.${title}.title`),
+    title: sessionTitle(session, t),
     detail: sessionLine(session, { t, format }),
     color: colors.sport[sport],
     profile: profileBars(blocks, PROFILE_SIZE).map(({ zone, ...bar }) => ({

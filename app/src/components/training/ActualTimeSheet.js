@@ -1,16 +1,15 @@
 import { MINUTE_S, parseActualTime } from '@tercet/core';
 import { attempt } from 'es-toolkit';
 import { useState } from 'react';
+import { sessionTitle } from '../../format/sessionTitle.js';
 import { useErrorText } from '../../hooks/useErrorText.js';
 import { useRun } from '../../hooks/useRun.js';
-import { useSessionTitle } from '../../hooks/useSessionTitle.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { markDone } from '../../store/training/index.js';
 import { Button, Sheet, TextField } from '../ui/index.js';
 
 export function ActualTimeSheet({ session, onClose }) {
   const t = useTranslate();
-  const title = useSessionTitle(session);
   const run = useRun();
   const errorText = useErrorText();
   const [typed, setTyped] = useState(String(Math.round(session.doneS / MINUTE_S)));
@@ -24,7 +23,11 @@ export function ActualTimeSheet({ session, onClose }) {
   }
 
   return (
-    <Sheet label={title} title={t('training.actualTime.title')} onClose={onClose}>
+    <Sheet
+      label={sessionTitle(session, t)}
+      title={t('training.actualTime.title')}
+      onClose={onClose}
+    >
       <TextField
         label={t('training.actualTime.label')}
         hint={t('training.actualTime.hint')}

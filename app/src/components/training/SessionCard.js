@@ -3,8 +3,8 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useSessionTitle } from '../../hooks/useSessionTitle.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { RADIUS, themedStyles, useColors, useIsTextLarge } from '../../theme/index.js';
 import { Icon, Pill, Stack, Text, Touchable } from '../ui/index.js';
@@ -27,7 +27,7 @@ export const SessionCard = memo(function Card({ session, isDragging, children })
   const isTextLarge = useIsTextLarge();
   const { id, sport, status, excused, intensity } = session;
 
-  const title = useSessionTitle(session);
+  const title = sessionTitle(session, t);
   const workout = t(`workouts.${session.title}.title`);
   const kind = title === workout ? t(`sports.${sport}`) : workout;
   const duration = format.duration(status === 'done' ? session.doneS : session.plannedDurationS);

@@ -16,8 +16,8 @@ import {
   Text,
 } from '../../components/ui/index.js';
 import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/workout/index.js';
+import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useSessionTitle } from '../../hooks/useSessionTitle.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectSession } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
@@ -31,7 +31,6 @@ export function SessionScreen({ navigation, route }) {
   const format = useFormat();
   const colors = useColors();
   const session = useSelector(state => selectSession(state, route.params.sessionId));
-  const heading = useSessionTitle(session);
 
   if (!session) {
     return (
@@ -50,7 +49,7 @@ export function SessionScreen({ navigation, route }) {
   const { sport, title, intensity, excused } = session;
   const tint = colors.sport[sport];
   return (
-    <Screen label={format.date(session.date, 'long')} title={heading}>
+    <Screen label={format.date(session.date, 'long')} title={sessionTitle(session, t)}>
       <Text tone="second">{t(`workouts.${title}.purpose`)}</Text>
       <HeroCard tint={tint}>
         <CardHeader

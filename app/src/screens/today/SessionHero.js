@@ -16,20 +16,19 @@ import {
   Touchable,
 } from '../../components/ui/index.js';
 import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/workout/index.js';
-import { useSessionTitle } from '../../hooks/useSessionTitle.js';
+import { sessionTitle } from '../../format/sessionTitle.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { PALETTES, useIsTextLarge } from '../../theme/index.js';
 
 const colors = PALETTES.dark;
 const TONES = { easy: 'success', moderate: 'warning', hard: 'danger' };
-const WORKOUT_FIELDS = Object.keys(recordSchemas.session.shape);
+const WORKOUT_FIELDS = [...Object.keys(recordSchemas.session.shape), 'raceName'];
 
 /** What is asked for, which stays as it is when the session is marked. */
 const Workout = memo(function Workout(session) {
   const t = useTranslate();
   const navigation = useNavigation();
   const isTextLarge = useIsTextLarge();
-  const title = useSessionTitle(session);
   const { sport, intensity } = session;
   return (
     <>
@@ -42,7 +41,7 @@ const Workout = memo(function Workout(session) {
       >
         <Stack row>
           <Stack grow gap={4}>
-            <Text variant="sheetTitle">{title}</Text>
+            <Text variant="sheetTitle">{sessionTitle(session, t)}</Text>
             <Text tone="second">{t(`workouts.${session.title}.purpose`)}</Text>
           </Stack>
           {!isTextLarge && <ChevronRight aria-hidden size={22} color={colors.secondText} />}

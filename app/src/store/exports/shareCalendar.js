@@ -1,6 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { calendarEventIds, writeCalendarFile } from '@tercet/core';
 import { omit, unionBy } from 'es-toolkit';
+import { sessionTitle } from '../../format/sessionTitle.js';
 import { selectFormat, selectToday } from '../device/selectors.js';
 import { write } from '../records/write.js';
 import { selectPlan, selectPlanSessions } from '../training/index.js';
@@ -21,7 +22,7 @@ function comingEvents(state, planId, i18n) {
     date: session.date,
     title: t('exports.event', {
       sport: t(`sports.${session.sport}`),
-      title: t(`workouts.${session.title}.title`),
+      title: sessionTitle(session, t),
       duration: format.duration(session.plannedDurationS).text,
     }),
     description: session.blocks

@@ -1,12 +1,13 @@
 import { writeFitWorkout, writeZwiftWorkout } from '@tercet/core';
 import { kebabCase } from 'es-toolkit';
+import { sessionTitle } from '../../format/sessionTitle.js';
 import { selectBlockDescriber, selectTargetContext } from '../zones/index.js';
 import { shareBytes, shareText } from './share.js';
 
 // A device takes one sport in a workout, so a brick leaves as one file for each leg.
 function workoutOf(state, session, sport, i18n) {
   const describe = selectBlockDescriber(state, session, i18n);
-  const title = i18n.t(`workouts.${session.title}.title`);
+  const title = sessionTitle(session, i18n.t);
   const isLeg = sport !== session.sport;
   return {
     ...session,

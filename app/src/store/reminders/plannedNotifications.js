@@ -1,6 +1,7 @@
 import { addDays, datesBetween, mondayOf } from '@tercet/core';
 import dayjs from 'dayjs';
 import { sessionLine } from '../../format/sessionLine.js';
+import { sessionTitle } from '../../format/sessionTitle.js';
 import { selectToday } from '../device/selectors.js';
 import { selectReminderSettings } from '../settings/index.js';
 import {
@@ -31,7 +32,7 @@ function sessionReminders(state, wording) {
   return datesBetween(today, addDays(today, DAYS_AHEAD)).flatMap(date => {
     const sessions = selectSessionsOn(state, date).filter(({ status }) => status === 'planned');
     if (sessions.length === 0) return [];
-    const titles = sessions.map(({ title }) => t(`workouts.${title}.title`)).join(' + ');
+    const titles = sessions.map(session => sessionTitle(session, t)).join(' + ');
     return notification('session', date, dailyTime, {
       title: t('notifications.session', { titles }),
       body: sessions.map(session => sessionLine(session, wording)).join(', '),

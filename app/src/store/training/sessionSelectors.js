@@ -86,6 +86,3 @@ export const selectMoveJudge = createSelector(
 /** Whether a session is a test whose result has yet to be entered. */
 export const selectLacksResult = (state, { test, date }) =>
   Boolean(test) && !selectAll('test')(state).some(each => each.type === test && each.date >= date);
-
-export const selectTuneUpName = (state, { planId, tuneUpId }) =>
-  state.records.plan[planId]?.tuneUps?.find(({ id }) => id === tuneUpId)?.name;

@@ -4,9 +4,9 @@ import { useSelector } from 'react-redux';
 import { ComparisonCard } from '../../../components/activities/ComparisonCard.js';
 import { UnlinkOffer } from '../../../components/activities/UnlinkOffer.js';
 import { Button, Group, Row, SportTile } from '../../../components/ui/index.js';
+import { sessionTitle } from '../../../format/sessionTitle.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useRun } from '../../../hooks/useRun.js';
-import { useSessionTitle } from '../../../hooks/useSessionTitle.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import {
   linkActivity,
@@ -17,12 +17,11 @@ import { useIsTextLarge } from '../../../theme/index.js';
 
 function SessionRow({ session, ...row }) {
   const t = useTranslate();
-  const title = useSessionTitle(session);
   const length = useFormat().duration(session.plannedDurationS).text;
   return (
     <Row
       leading={<SportTile sport={session.sport} />}
-      title={title}
+      title={sessionTitle(session, t)}
       detail={`${length} · ${t(`statuses.${session.status}`)}`}
       {...row}
     />
