@@ -4,7 +4,7 @@ import { Provider } from 'react-redux';
 import { AppProviders } from './src/components/AppProviders.js';
 import { ErrorBoundary } from './src/components/ErrorBoundary.js';
 import { StartFailure } from './src/components/StartFailure.js';
-import { Formats, Translations } from './src/components/Wording.js';
+import { Formats } from './src/components/Wording.js';
 import { RootNavigator } from './src/navigation/RootNavigator.js';
 import { selectUser } from './src/store/account/selectors.js';
 
@@ -34,20 +34,14 @@ export function App({ runtime }) {
     <AppProviders runtime={runtime}>
       {store && (
         <Provider key={selectUser(store.getState())?.id} store={store}>
-          <Translations>
-            <ErrorBoundary>
-              <Formats>
-                <RootNavigator />
-              </Formats>
-            </ErrorBoundary>
-          </Translations>
+          <ErrorBoundary>
+            <Formats>
+              <RootNavigator />
+            </Formats>
+          </ErrorBoundary>
         </Provider>
       )}
-      {!store && failed && (
-        <Translations>
-          <StartFailure onRetry={start} />
-        </Translations>
-      )}
+      {!store && failed && <StartFailure onRetry={start} />}
     </AppProviders>
   );
 }

@@ -4,7 +4,7 @@ import { Provider } from 'react-redux';
 import { AppProviders } from '../../app/src/components/AppProviders.js';
 import { Overlays } from '../../app/src/components/overlays/Overlays.js';
 import { Text } from '../../app/src/components/ui/index.js';
-import { Formats, Translations } from '../../app/src/components/Wording.js';
+import { Formats } from '../../app/src/components/Wording.js';
 import { GUTTER, themedStyles } from '../../app/src/theme/index.js';
 import { BillingSection } from './BillingSection.js';
 import { DeviceSection } from './DeviceSection.js';
@@ -32,13 +32,11 @@ export function DevPanel({ runtime }) {
     <AppProviders runtime={runtime}>
       {store && (
         <Provider store={store}>
-          <Translations>
-            <Formats>
-              <Overlays>
-                <Sections runtime={runtime} />
-              </Overlays>
-            </Formats>
-          </Translations>
+          <Formats>
+            <Overlays>
+              <Sections runtime={runtime} />
+            </Overlays>
+          </Formats>
         </Provider>
       )}
     </AppProviders>

@@ -2,7 +2,6 @@ import { configureStore } from '@reduxjs/toolkit';
 import { render } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { AppProviders } from '../../app/src/components/AppProviders.js';
-import { Translations } from '../../app/src/components/Wording.js';
 import { createI18n } from '../../app/src/i18n/createI18n.js';
 import { recordsReducer } from '../../app/src/store/records/recordsSlice.js';
 
@@ -13,9 +12,7 @@ export function renderInApp(element, services = {}) {
   const store = configureStore({ reducer: { records: recordsReducer, device: () => DEVICE } });
   return render(
     <AppProviders runtime={{ services, i18n: createI18n() }}>
-      <Provider store={store}>
-        <Translations>{element}</Translations>
-      </Provider>
+      <Provider store={store}>{element}</Provider>
     </AppProviders>,
   );
 }

@@ -5,6 +5,7 @@ import { ServicesContext } from '../hooks/useServices.js';
 import { noteTouch } from '../store/pacing.js';
 import { SystemTheme } from '../theme/index.js';
 import { noteFinger } from './ui/doubleTap.js';
+import { Translations } from './Wording.js';
 
 function noteTouchStart(event) {
   noteTouch();
@@ -17,7 +18,9 @@ export function AppProviders({ runtime, children }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={runtime.services}>
           <I18nextProvider i18n={runtime.i18n}>
-            <SystemTheme>{children}</SystemTheme>
+            <Translations>
+              <SystemTheme>{children}</SystemTheme>
+            </Translations>
           </I18nextProvider>
         </ServicesContext>
       </SafeAreaProvider>

@@ -1,7 +1,6 @@
 // Nearly every component needs texts and figures, so one subscription each serves them all.
-// A change of language or units draws every screen again, in slices that give way to taps.
 import { memoize } from 'es-toolkit';
-import { useContext, useDeferredValue, useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { I18nContext, useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { FormatContext } from '../hooks/useFormat.js';
@@ -14,11 +13,11 @@ export function Translations({ children }) {
     const plainText = memoize(key => t(key));
     return (key, values) => (values ? t(key, values) : plainText(key));
   }, [t]);
-  return <TranslateContext value={useDeferredValue(translate)}>{children}</TranslateContext>;
+  return <TranslateContext value={translate}>{children}</TranslateContext>;
 }
 
 export function Formats({ children }) {
   const { i18n } = useContext(I18nContext);
   const format = useSelector(state => selectFormat(state, i18n));
-  return <FormatContext value={useDeferredValue(format)}>{children}</FormatContext>;
+  return <FormatContext value={format}>{children}</FormatContext>;
 }
