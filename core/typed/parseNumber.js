@@ -2,6 +2,8 @@ import { Refusal } from '../model/Refusal.js';
 
 const DECIMAL = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED = /^-?[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*((?!\1)[.,]\d+)?$/;
+// Between digits, a space can only mark thousands: `7 5` is a slip, not 75.
+const HARMLESS_SPACE = /(?<!\d) | (?!\d)| (?=\d{3}(?!\d))/g;
 
 const asDecimal = digits => Number(digits.replace(',', '.'));
 
@@ -21,7 +23,8 @@ export function parseNumber(text, { min = 0, max = 1e9, unit = '' } = {}) {
   const typed = text
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[\s'’]/g, '');
+    .replace(/[\s'’]+/g, ' ')
+    .replace(HARMLESS_SPACE, '');
   const digits = typed.endsWith(unit.toLowerCase())
     ? typed.slice(0, typed.length - unit.length)
     : typed;

@@ -110,6 +110,8 @@ export default {
     ambiguousNumber:
       '„{{text}}“ kann Tausender oder Nachkommastellen meinen. Lass das Tausenderzeichen weg oder nimm zwei Nachkommastellen.',
     notATime: 'Gib eine Zeit wie 45:30, 1:30:00 oder 90 min ein.',
+    decimalOrClock:
+      'Das lässt sich als Dezimalzahl oder wie auf der Uhr lesen. Schreibe es mit Doppelpunkt, etwa 1:30 h oder 6:30 min.',
     ambiguousTime:
       '„{{text}}“ lässt sich auf zwei Arten lesen. Ergänze die Einheit (h, min oder s) oder schreibe h:mm:ss.',
   },

@@ -108,6 +108,8 @@ export default {
     ambiguousNumber:
       '“{{text}}” could mean thousands or decimals. Leave out the thousands mark, or use two decimals.',
     notATime: 'Enter a time such as 45:30, 1:30:00 or 90 min.',
+    decimalOrClock:
+      'That can be read as a decimal or as a clock time. Write it with a colon, as in 1:30 h or 6:30 min.',
     ambiguousTime:
       '“{{text}}” can be read two ways. Add its unit (h, min or s), or write it as h:mm:ss.',
   },

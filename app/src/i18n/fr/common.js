@@ -110,6 +110,8 @@ export default {
     ambiguousNumber:
       '«\u00a0{{text}}\u00a0» peut désigner des milliers ou des décimales. Retirez le séparateur de milliers ou gardez deux décimales.',
     notATime: 'Saisissez une durée comme 45:30, 1:30:00 ou 90 min.',
+    decimalOrClock:
+      'Cela peut se lire comme un nombre décimal ou comme un chrono. Utilisez deux-points, comme dans 1:30\u00a0h ou 6:30\u00a0min.',
     ambiguousTime:
       '«\u00a0{{text}}\u00a0» peut se lire de deux façons. Ajoutez l’unité (h, min ou s) ou écrivez h:mm:ss.',
   },
