@@ -1,4 +1,5 @@
 import { FitBaseType, FitEncoder } from 'fit-file-parser/encoder';
+import { oneLine, piecesWithin } from './text.js';
 
 // Each field's number and type in the FIT profile.
 const MESSAGES = {
@@ -40,9 +41,11 @@ const MESSAGES = {
   },
 };
 const BYTES = { Enum: 1, Uint16: 2, Uint32: 4, Uint32z: 4 };
+const LONGEST_TEXT_BYTES = 254;
 
 // A watch's font has no subscripts or special spaces.
-const encodeText = text => FitEncoder.string(text.normalize('NFKC'));
+const encodeText = text =>
+  FitEncoder.string(piecesWithin(LONGEST_TEXT_BYTES, oneLine(text.normalize('NFKC')))[0]);
 
 export function writeMessage(encoder, name, values) {
   const message = MESSAGES[name];

@@ -1,9 +1,10 @@
 import { round } from 'es-toolkit';
 import { XMLBuilder } from 'fast-xml-parser';
 import { sportTarget } from '../zones/targets.js';
+import { oneLine } from './text.js';
 
 const element = (tag, attributes, children = []) => ({ [tag]: children, ':@': attributes });
-const textElement = (tag, text) => element(tag, {}, [{ '#text': text }]);
+const textElement = (tag, text) => element(tag, {}, [{ '#text': oneLine(text) }]);
 
 // A trainer holds one power, so each range becomes its middle.
 function shareOfFtp(block, context) {

@@ -78,3 +78,14 @@ test('any title stays the text of one event', () => {
     { seed: 3, numRuns: 500 },
   );
 });
+
+test.each(['🏃', '東', 'é'])(
+  'a long title of %s is folded between characters, by bytes',
+  letter => {
+    for (const title of [letter.repeat(100), `x${letter.repeat(100)}`]) {
+      const file = writeCalendarFile([{ id: 'a', date: '2027-12-31', title }], new Date(0));
+      expect(readCalendar(Buffer.from(file))[0].summary).toBe(title);
+      expect(file.split('\r\n').filter(line => Buffer.byteLength(line) > 75)).toEqual([]);
+    }
+  },
+);

@@ -117,6 +117,27 @@ test('files suit a yard pool and a bike without a power meter', async () => {
   );
 });
 
+describe('the name of a tune-up race', () => {
+  const race = raceName => ({ ...sessionOf('bikeThreshold'), raceName });
+  const inFit = async name =>
+    (await readFitWorkout((await phone.shared(shareFitWorkout(race(name), 'bike'))).bytes)).workout
+      .wkt_name;
+  const inZwift = async name =>
+    readZwiftWorkout((await phone.shared(shareZwiftWorkout(race(name)))).bytes).name;
+
+  test.each([
+    ['Tom & "Zoé", </name> 東京 🚴', 'Tom & "Zoé", </name> 東京 🚴'],
+    ['Pasted\r\nfrom\va\0page\uffff', 'Pasted from a page'],
+  ])('%j stays text on one line', async (name, read) => {
+    expect([await inFit(name), await inZwift(name)]).toEqual([read, read]);
+  });
+
+  test('is cut between characters where FIT has no room for it', async () => {
+    expect(await inFit('東'.repeat(100))).toBe('東'.repeat(84));
+    expect(await inFit('🚴'.repeat(100))).toBe('🚴'.repeat(63));
+  });
+});
+
 test.each(['fr', 'de', 'en'])('every workout has its names in %s', async language => {
   const { i18n } = phone.runtime;
   await i18n.changeLanguage(language);
