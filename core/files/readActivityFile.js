@@ -5,11 +5,16 @@ import { summariseRecording } from '../activities/recording.js';
 import { Refusal } from '../model/Refusal.js';
 import { checkFileSize } from './fileSize.js';
 import { readFit } from './fit/readFit.js';
+import { timedPoints } from './timedPoints.js';
 import { distancesOf } from './trackDistance.js';
 import { startOf } from './trackStart.js';
 import { completeTotals } from './trackTotals.js';
 import { unpacked } from './unpack.js';
 import { readXml } from './xml/readXml.js';
+
+// Converters pass on a sensor's marks for no reading: 255 bpm and 65535 W.
+const HIGHEST_BPM = 250;
+const HIGHEST_W = 3000;
 
 const isFit = bytes => String.fromCharCode(...bytes.subarray(8, 12)) === '.FIT';
 
@@ -21,19 +26,21 @@ function readTracks(bytes, onProgress) {
 
 function recordingOf(sport, points, startMs) {
   const column = field => points.map(point => point[field]);
+  const upTo = (most, field) => points.map(point => (point[field] <= most ? point[field] : null));
   return {
     sport,
     timeS: points.map(point => (point.atMs - startMs) / 1000),
     distanceM: distancesOf(points),
     speedMps: column('speedMps'),
-    altitudeM: column('altitudeM'),
-    hr: column('hr'),
-    powerW: column('powerW'),
+    // A receiver without a fix writes 0.
+    altitudeM: points.map(point => point.altitudeM || null),
+    hr: upTo(HIGHEST_BPM, 'hr'),
+    powerW: upTo(HIGHEST_W, 'powerW'),
   };
 }
 
 async function legOf(track, sport, pause) {
-  const points = track.points.filter(point => point.atMs).sort((a, b) => a.atMs - b.atMs);
+  const points = timedPoints(track.points);
   const startMs = track.startMs || points[0]?.atMs;
   if (!startMs) return null;
   await pause();

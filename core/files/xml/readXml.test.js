@@ -65,7 +65,7 @@ test('a stop is left out of the time in motion', async () => {
 });
 
 test('an altimeter’s wobble is not climbing, and a lost fix is not distance', async () => {
-  const points = steadyPoints().map((point, index) => ({ ...point, altitudeM: 2 * (index % 2) }));
+  const points = steadyPoints().map((point, index) => ({ ...point, altitudeM: index % 2 ? 7 : 5 }));
   points[50].latitude = 0;
   expect(await read(gpxText({ points }))).toMatchObject([{ elevationM: 0, distanceM: 5400 }]);
 });
