@@ -1,7 +1,10 @@
 // The later arrival wins, except where a phone would undo what it had not heard of.
-import { isFinished } from '@tercet/core';
-import { difference, pick } from 'es-toolkit';
+import { isFinished, recordSchemas } from '@tercet/core';
+import { difference, isEqual, pick } from 'es-toolkit';
 import { readRecords } from '../db/records.js';
+
+const EDITABLE_FIELDS = ['status', 'targetTime'];
+const REPLANNED_FIELDS = difference(Object.keys(recordSchemas.plan.shape), EDITABLE_FIELDS);
 
 const readStored = async (db, userId, kind, ids) =>
   (await readRecords(db, userId, kind, ids)).map(({ json }) => JSON.parse(json));
@@ -18,8 +21,9 @@ async function keepingReplans(db, userId, plans) {
   const storedPlans = await readStored(db, userId, 'plan', idsOf(plans));
   return plans.map(plan => {
     const stored = storedPlans.find(({ id }) => id === plan.id) ?? plan;
-    if (stored.revision === plan.revision) return plan;
-    return { ...stored, ...pick(plan, ['status', 'targetTime']) };
+    // The revision alone can't tell: two phones that re-plan at once count up to the same one.
+    const isCurrent = REPLANNED_FIELDS.every(field => isEqual(stored[field], plan[field]));
+    return isCurrent ? plan : { ...stored, ...pick(plan, EDITABLE_FIELDS) };
   });
 }
 

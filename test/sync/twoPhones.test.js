@@ -2,6 +2,7 @@ import { Refusal, datesBetween } from '@tercet/core';
 import { catchUp } from '../../app/src/store/catchUp.js';
 import { archivePlans, createPlan } from '../../app/src/store/plans/index.js';
 import { setTargetTime } from '../../app/src/store/race/index.js';
+import { write } from '../../app/src/store/records/write.js';
 import * as training from '../../app/src/store/training/index.js';
 import { OLYMPIC_GOAL } from '../support/training.js';
 import { networkError, setUpPhones } from './phones.js';
@@ -43,6 +44,28 @@ test.each([
   await syncInTurn(phone, tablet, phone);
 
   expect([phone, tablet].map(planOn)).toEqual(Array(2).fill({ ...replanned, ...edited }));
+});
+
+test('an edit on the phone whose re-plan lost leaves the winning re-plan whole', async () => {
+  cutOff(tablet);
+  await reschedule(phone, { restDay: 5, raceDate: '2027-06-06' });
+  await phone.sync();
+  cutOff(phone);
+  await reschedule(tablet, { restDay: 3 });
+  const [replanned, sessions] = [planOn(tablet), tablet.state().records.session];
+  await phone.dispatch(setTargetTime(planId, 9000));
+  await syncInTurn(tablet, phone, tablet);
+
+  for (const each of [phone, tablet]) {
+    expect(planOn(each)).toEqual({ ...replanned, targetTime: 9000 });
+    expect(each.state().records.session).toEqual(sessions);
+  }
+});
+
+test("an edit that missed no re-plan brings a newer app's field", async () => {
+  await phone.dispatch(write({ put: { plan: [{ ...planOn(phone), bibNumber: 7 }] } }));
+  await syncInTurn(phone, tablet);
+  expect(planOn(tablet).bibNumber).toBe(7);
 });
 
 test('a re-plan that drops a shortened session spares a Done that it had not heard of', async () => {
