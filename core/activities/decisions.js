@@ -1,29 +1,46 @@
-import { union } from 'es-toolkit';
+import { isEqual, mapValues, once, pick, union } from 'es-toolkit';
 import { groupSources } from './groupSources.js';
 
 /** The decisions to store so that these sources, and their later twins, stay out of history. */
 export const decideDeleted = (sources, decisions) =>
   sources.map(({ id }) => ({ ...decisions[id], id, deleted: true }));
 
-const withTwins = (ids, allSources, decisions) =>
-  groupSources(allSources, decisions)
-    .filter(group => group.some(({ id }) => ids.includes(id)))
-    .flat();
+/** The function from ids to their sources and those sources' twins. */
+function twinFinder(allSources, decisions) {
+  const groups = once(() => groupSources(allSources, decisions));
+  return ids => {
+    const isNamed = group => group.some(({ id }) => ids.includes(id));
+    return ids.length ? groups().filter(isNamed).flat() : [];
+  };
+}
 
 /** The decisions to store so that what these sources hide stays hidden once they are removed. */
 export function decideHandedOn(ids, allSources, decisions) {
   const isDeleted = id => decisions[id]?.deleted;
-  const deletedIds = ids.filter(isDeleted);
-  if (!deletedIds.length) return [];
-  const hidden = withTwins(deletedIds, allSources, decisions).filter(({ id }) => !isDeleted(id));
+  const withTwins = twinFinder(allSources, decisions);
+  const hidden = withTwins(ids.filter(isDeleted)).filter(({ id }) => !isDeleted(id));
   return decideDeleted(hidden, decisions);
 }
 
+/** The marks to store so that these sources' links and unlinks hold once they are removed. */
+export function linksHandedOn(ids, allSources, decisions, marks) {
+  const leaving = new Set(ids);
+  const withTwins = twinFinder(allSources, decisions);
+  const heirsOf = named => withTwins(named.filter(id => leaving.has(id))).map(({ id }) => id);
+  return marks.flatMap(mark => {
+    const before = pick(mark, ['linkedSourceIds', 'unlinkedSourceIds']);
+    const after = mapValues(before, named => named && union(named, heirsOf(named)));
+    return isEqual(after, before) ? [] : [{ ...mark, ...after }];
+  });
+}
+
 /** The decisions to store so that the sources with these ids are no longer hidden by a delete. */
-export const decideRestored = (ids, allSources, decisions) =>
-  withTwins(ids, allSources, decisions)
+export function decideRestored(ids, allSources, decisions) {
+  const withTwins = twinFinder(allSources, decisions);
+  return withTwins(ids)
     .filter(({ id }) => decisions[id]?.deleted)
     .map(({ id }) => ({ ...decisions[id], deleted: false }));
+}
 
 /** The decisions to store so that each of these sources is an activity of its own. */
 export const decideUnmerged = (sources, decisions) =>

@@ -1,4 +1,10 @@
-export { decideDeleted, decideHandedOn, decideRestored, decideUnmerged } from './decisions.js';
+export {
+  decideDeleted,
+  decideHandedOn,
+  decideRestored,
+  decideUnmerged,
+  linksHandedOn,
+} from './decisions.js';
 export { activityLoad } from './load.js';
 export { manualRecords, startClockOf } from './manualEntry.js';
 export { canMatch, isDoubtfulMatch, matchDay } from './match.js';

@@ -3,8 +3,8 @@ import { activityStore } from '../../../../test/support/activityStore.js';
 import { aSource } from '../../../../test/support/sources.js';
 import { createPlan } from '../plans/index.js';
 import { selectSessions } from '../../../../test/support/sessions.js';
-import { markDone, selectSession } from '../training/index.js';
-import { deleteActivity, saveSources } from './index.js';
+import { linkActivity, markDone, selectSession, unlinkActivity } from '../training/index.js';
+import { deleteActivity, removeSources, saveSources } from './index.js';
 
 const { dispatch, activities } = activityStore();
 const select = selector => dispatch((_dispatch, getState) => selector(getState()));
@@ -54,4 +54,15 @@ test('a session marked Done takes its activity without counting twice', async ()
   await dispatch(markDone(first.id));
   await importRun({ durationS: 2000 });
   expect(now(first)).toMatchObject({ status: 'done', activityId: 'strava:a', doneS: 2000 });
+});
+
+test.each([
+  ['a link', linkActivity, 'bike', { status: 'done', activityId: 'health:a' }],
+  ['an unlink', unlinkActivity, 'run', { status: 'planned', activityId: null }],
+])('%s by hand passes to a later twin when its source is removed', async (_, edit, sport, kept) => {
+  await importRun({ sport });
+  await dispatch(edit(first.id, activities()[0]));
+  await dispatch(saveSources([{ source: aSource('health:a', { localDate: first.date, sport }) }]));
+  await dispatch(removeSources(['strava:a']));
+  expect(now(first)).toMatchObject(kept);
 });

@@ -1,7 +1,7 @@
-import { decideHandedOn, recordSchemas } from '@tercet/core';
+import { decideHandedOn, linksHandedOn, recordSchemas } from '@tercet/core';
 import { compact, isEqual, isNil, omitBy, pick } from 'es-toolkit';
 import { listOf } from '../records/table.js';
-import { write } from '../records/write.js';
+import { write, writeFrom } from '../records/write.js';
 
 /** The record to store, or null when it says nothing new. */
 function ifChanged(kind, record, stored) {
@@ -31,11 +31,18 @@ export const saveSources = items => async (dispatch, getState) => {
   if (Object.values(put).flat().length) await dispatch(write({ put }));
 };
 
+function removalOf(ids, { source, sourceDecision, mark }) {
+  const sources = listOf(source);
+  return {
+    put: {
+      sourceDecision: decideHandedOn(ids, sources, sourceDecision),
+      mark: linksHandedOn(ids, sources, sourceDecision, listOf(mark)),
+    },
+    remove: { source: ids, sourceDetail: ids, sourceCurve: ids },
+  };
+}
+
 /** Not a delete: the athlete's decisions stay, and the sources may be imported again. */
-export const removeSources = ids => async (dispatch, getState) => {
-  if (!ids.length) return;
-  const { records } = getState();
-  const sourceDecision = decideHandedOn(ids, listOf(records.source), records.sourceDecision);
-  const remove = { source: ids, sourceDetail: ids, sourceCurve: ids };
-  await dispatch(write({ put: { sourceDecision }, remove }));
+export const removeSources = ids => async dispatch => {
+  if (ids.length) await dispatch(writeFrom(({ records }) => removalOf(ids, records)));
 };
