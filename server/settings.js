@@ -15,6 +15,7 @@ export const settingsSchema = z.object({
   TRUSTED_PROXIES: count.default(0),
   SIGN_INS_PER_MINUTE: count.min(1).default(30),
   REQUESTS_PER_MINUTE: count.min(1).default(600),
+  RECORD_QUOTA_MB: count.min(1).default(1000),
   MEDIA_QUOTA_MB: count.default(50),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
   ...appleSignInSettings,

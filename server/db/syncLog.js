@@ -1,8 +1,12 @@
+const BYTES_PER_ENTRY = 100;
+
+/** Where an account's changes have got to, and its size there: of its records, and in all. */
 export async function readPosition(db, userId) {
   const { rows } = await db.query({
     name: 'readPosition',
-    text: `SELECT latest_version(id) AS latest, last_entry_id AS "lastEntryId"
-           FROM users WHERE id = $1`,
+    text: `SELECT latest, last_entry_id AS "lastEntryId", record_bytes::float AS "recordBytes",
+             record_bytes + entry_count::float * ${BYTES_PER_ENTRY} AS "usedBytes"
+           FROM users, latest_version(id) WHERE id = $1`,
     values: [userId],
   });
   return rows[0];
@@ -15,7 +19,8 @@ export async function claimEntry(db, userId, entryId) {
     text: `WITH claimed AS (
              INSERT INTO applied_entries VALUES ($1, $2) ON CONFLICT DO NOTHING RETURNING id
            )
-           UPDATE users SET last_entry_id = claimed.id FROM claimed WHERE users.id = $1`,
+           UPDATE users SET last_entry_id = claimed.id, entry_count = entry_count + 1
+           FROM claimed WHERE users.id = $1`,
     values: [userId, entryId],
   });
   return rowCount > 0;

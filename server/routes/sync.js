@@ -1,4 +1,5 @@
 import { MAX_SYNC_ENTRIES } from '@tercet/core';
+import { pick } from 'es-toolkit';
 import { json, Router } from 'express';
 import * as z from 'zod';
 import { inTransaction } from '../db/pool.js';
@@ -18,7 +19,7 @@ const requestSchema = z.object({
   pull: z.boolean().default(true),
 });
 
-async function sync(db, userId, { cursor, lastEntryId, entries, pull }) {
+async function sync(db, userId, { cursor, lastEntryId, entries, pull }, quotaMb) {
   await lockAthlete(db, userId);
   const before = await readPosition(db, userId);
 
@@ -29,9 +30,10 @@ async function sync(db, userId, { cursor, lastEntryId, entries, pull }) {
     (await wasApplied(db, userId, lastEntryId));
   if (!knowsLastEntry || cursor > before.latest) throw new HttpError(409, 'history_lost');
 
-  const refused = await applyEntries(db, userId, entries);
+  const isFull = before.usedBytes >= quotaMb * 1024 * 1024;
+  const refused = await applyEntries(db, userId, entries, { isFull });
   const after = entries.length ? await readPosition(db, userId) : before;
-  const reply = { ...after, refused, cursor, put: {}, remove: {} };
+  const reply = { ...pick(after, ['latest', 'lastEntryId']), refused, cursor, put: {}, remove: {} };
 
   // A phone that was up to date has no use for an echo of its own entries.
   if (cursor === before.latest) return { ...reply, cursor: after.latest };
@@ -44,9 +46,11 @@ function replyText({ put, ...rest }) {
   return `{"put":{${kinds.join()}},${JSON.stringify(rest).slice(1)}`;
 }
 
-export const syncRoutes = ({ pool }) =>
+export const syncRoutes = ({ pool, settings }) =>
   Router().post('/sync', json({ limit: '5mb' }), async ({ userId, body }, response) => {
     const request = requestSchema.parse(body);
-    const reply = await inTransaction(pool, db => sync(db, userId, request));
+    const reply = await inTransaction(pool, db =>
+      sync(db, userId, request, settings.RECORD_QUOTA_MB),
+    );
     response.type('json').send(replyText(reply));
   });

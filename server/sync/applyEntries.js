@@ -1,6 +1,6 @@
 import { changeSchema, PLAN_PART_KINDS, RECORD_KINDS } from '@tercet/core';
 import { putRecords, removeOthersOfPlan, removeRecords } from '../db/records.js';
-import { claimEntry } from '../db/syncLog.js';
+import { claimEntry, readPosition } from '../db/syncLog.js';
 import { describeProblems } from '../middleware/errors.js';
 import { reconciled } from './conflicts.js';
 
@@ -21,14 +21,21 @@ async function applyChange(db, userId, entry) {
   }
 }
 
+async function applyIfItMakesRoom(db, userId, entry) {
+  const before = await readPosition(db, userId);
+  await applyChange(db, userId, entry);
+  const after = await readPosition(db, userId);
+  if (after.recordBytes >= before.recordBytes) throw new RangeError('quota_exceeded');
+}
+
 /** Applies an entry once and whole, or gives what is wrong with it. */
-async function applyEntry(db, userId, entry) {
+async function applyEntry(db, userId, entry, apply) {
   const { error: invalid } = changeSchema.safeParse(entry);
   if (invalid) return describeProblems(invalid);
 
   await db.query('SAVEPOINT entry');
   try {
-    if (await claimEntry(db, userId, entry.id)) await applyChange(db, userId, entry);
+    if (await claimEntry(db, userId, entry.id)) await apply(db, userId, entry);
     return null;
   } catch (error) {
     if (!isEntrysFault(error)) throw error;
@@ -38,10 +45,11 @@ async function applyEntry(db, userId, entry) {
 }
 
 /** Gives the entries that were refused. The others are stored, now or earlier. */
-export async function applyEntries(db, userId, entries) {
+export async function applyEntries(db, userId, entries, { isFull }) {
+  const apply = isFull ? applyIfItMakesRoom : applyChange;
   const refused = [];
   for (const entry of entries) {
-    const problems = await applyEntry(db, userId, entry);
+    const problems = await applyEntry(db, userId, entry, apply);
     if (problems) refused.push({ id: entry.id, problems });
   }
   return refused;

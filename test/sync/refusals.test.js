@@ -1,5 +1,6 @@
 import { write } from '../../app/src/store/records/write.js';
 import {
+  selectIsAccountFull,
   selectRefusedKinds,
   selectSyncStatus,
   syncEverything,
@@ -7,7 +8,7 @@ import {
 import { sampleReplan } from '../support/sampleRecords.js';
 import { setUpPhones, statusError } from './phones.js';
 
-const world = setUpPhones();
+const world = setUpPhones({ settings: { RECORD_QUOTA_MB: 1 } });
 
 /** Acts as a server too old to know a kind. */
 const notKnowing = kind => (request, send) =>
@@ -23,6 +24,7 @@ test('a refused entry is kept and shown, holds up no other, and is taken later',
 
   expect(tablet.state().records).toEqual({ ...phone.state().records, timeOff: {} });
   expect(selectRefusedKinds(phone.state())).toEqual(['timeOff']);
+  expect(selectIsAccountFull(phone.state())).toBe(false);
 
   await phone.close();
   phone.mend();
@@ -60,4 +62,23 @@ test('an entry too large for a proxy is refused alone and, taken late, undoes no
   phone.mend();
   await phone.dispatch(syncEverything());
   expect((await world.newPhone()).state().records.profile.profile.displayName).toBe('Taken');
+});
+
+test('what a full account refuses stays on the phone, and is taken once there is room', async () => {
+  const phone = await world.newPhone();
+  for (const id of 'abcdef') await phone.put('test', { id, ballast: 'x'.repeat(180_000) });
+  await phone.sync();
+  await phone.put('timeOff');
+  await phone.sync();
+  await phone.close();
+  await phone.launch();
+  await phone.dispatch(syncEverything());
+  expect(selectIsAccountFull(phone.state())).toBe(true);
+  expect(phone.state().records.timeOff).toHaveProperty('timeOff');
+
+  await phone.dispatch(write({ remove: { test: ['a'] } }));
+  await phone.sync();
+  await phone.dispatch(syncEverything());
+  expect(selectIsAccountFull(phone.state())).toBe(false);
+  expect((await world.newPhone()).state().records).toEqual(phone.state().records);
 });

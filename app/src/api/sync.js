@@ -9,7 +9,7 @@ const replySchema = z.object({
   cursor: z.int(),
   latest: z.int(),
   lastEntryId: z.string().nullable(),
-  refused: z.array(identified),
+  refused: z.array(z.object({ id: z.string(), problems: z.array(z.string()) })),
   put: z.record(z.string(), z.array(identified)),
   remove: z.record(z.string(), z.array(z.string())),
 });

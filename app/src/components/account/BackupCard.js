@@ -3,7 +3,12 @@ import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { selectRefusedKinds, selectSyncedAt, syncEverything } from '../../store/sync/index.js';
+import {
+  selectIsAccountFull,
+  selectRefusedKinds,
+  selectSyncedAt,
+  syncEverything,
+} from '../../store/sync/index.js';
 import { useColors } from '../../theme/index.js';
 import { Button, Card, CardHeader, Notice, Stack, Text } from '../ui/index.js';
 import { useSyncStatus } from './useSyncStatus.js';
@@ -19,14 +24,13 @@ function topicOf(kind) {
 function Refusals() {
   const t = useTranslate();
   const kinds = useSelector(selectRefusedKinds);
+  const reason = useSelector(selectIsAccountFull) ? 'accountFull' : 'refusedRecords';
   const topics = uniq(kinds.filter(kind => kind !== 'image').map(topicOf))
     .map(topic => t(`account.sync.topics.${topic}`))
     .join(', ');
   return (
     <>
-      {topics !== '' && (
-        <Notice tone="warning" message={t('account.sync.refusedRecords', { topics })} />
-      )}
+      {topics !== '' && <Notice tone="warning" message={t(`account.sync.${reason}`, { topics })} />}
       {kinds.includes('image') && (
         <Notice tone="warning" message={t('account.sync.refusedImage')} />
       )}

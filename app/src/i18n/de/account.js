@@ -31,6 +31,8 @@ export default {
       now: 'Jetzt sichern',
       refusedRecords:
         'Der Server hat Änderungen abgelehnt: {{topics}}. Sie bleiben auf diesem Handy, und Tercet versucht es bei jedem Öffnen erneut.',
+      accountFull:
+        'Der Speicher deines Kontos ist voll, daher hat der Server Änderungen abgelehnt: {{topics}}. Sie bleiben auf diesem Handy. Um Platz zu schaffen, entferne importierte Aktivitäten unter Verbindungen.',
       refusedImage:
         'Der Server hat ein Bild abgelehnt: Es ist nicht lesbar, oder der Bildspeicher deines Kontos ist voll. Wähle ein anderes Foto oder lösche deine Fortschrittsbilder.',
       topics: {

@@ -30,6 +30,8 @@ export default {
       now: 'Back up now',
       refusedRecords:
         'The server turned down changes to: {{topics}}. They’re safe on this phone, and Tercet tries again each time you open it.',
+      accountFull:
+        'Your account’s storage is full, so the server turned down changes to: {{topics}}. They’re safe on this phone. To make room, remove imported activities under Connections.',
       refusedImage:
         'The server turned down an image: it can’t be read, or your account’s image storage is full. Choose another photo, or delete your progress images.',
       topics: {

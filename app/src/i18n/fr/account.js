@@ -31,6 +31,8 @@ export default {
       now: 'Sauvegarder maintenant',
       refusedRecords:
         'Le serveur a refusé des modifications\u00a0: {{topics}}. Elles restent sur ce téléphone et Tercet réessaie à chaque ouverture.',
+      accountFull:
+        'L’espace de votre compte est plein et le serveur a refusé des modifications\u00a0: {{topics}}. Elles restent sur ce téléphone. Pour faire de la place, retirez des activités importées dans Connexions.',
       refusedImage:
         'Le serveur a refusé une image\u00a0: elle est illisible ou l’espace de votre compte est plein. Choisissez une autre photo ou supprimez vos images de progression.',
       topics: {

@@ -8,6 +8,8 @@ export const selectUnsentCount = state => state.sync.unsentCount;
 export const selectRefusedCount = state => state.sync.refusedCount;
 export const selectSyncProblem = state => state.sync.problem;
 export const selectRefusedKinds = state => state.sync.refusedKinds;
+export const selectIsAccountFull = state =>
+  selectRefusedCount(state) > 0 && state.local.wasAccountFull === true;
 
 /** A returning athlete's training has yet to reach this phone for the first time. */
 export const selectIsRestoring = state =>

@@ -6,9 +6,12 @@ import { selectSyncPosition } from './selectors.js';
 // Activities come in page by page. The rest waits for the last page, or half a re-plan could show.
 const standsAlone = kind => kind.startsWith('source');
 
+const isOverQuota = ({ problems }) => problems.includes('quota_exceeded');
+
 async function intakeOf(reply, records, { db, clock }) {
   const { cursor, latest, lastEntryId } = reply;
   const local = { syncPosition: { cursor, latest, lastEntryId } };
+  if (reply.refused.length) local.wasAccountFull = reply.refused.some(isOverQuota);
   const refusedEntries = await db.outbox.readRefused();
   const changeOf = pulled => ({ ...sparingRefused(pulled, refusedEntries, records), local });
 
