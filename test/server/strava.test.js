@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { delay, range } from 'es-toolkit';
+import supertest from 'supertest';
+import { createApp } from '../../server/app.js';
+import { createLogger } from '../../server/logger.js';
 import { createStrava } from '../../server/providers/strava.js';
+import { readSettings } from '../../server/settings.js';
 import { startTestServer } from '../support/server.js';
 
 const HOUR_MS = 3_600_000;
@@ -8,9 +13,9 @@ let server;
 beforeAll(async () => (server = await startTestServer()));
 afterAll(() => server.close());
 
-/** A new athlete who has just pressed "Authorize" on Strava's page. */
-async function consenting(scope = 'read,activity:read_all') {
-  const { api, user } = await server.signIn();
+/** An athlete who has just pressed "Authorize" on Strava's page. */
+async function consenting(scope = 'read,activity:read_all', subject = randomUUID()) {
+  const { api, user, token } = await server.signIn({ subject });
   const login = randomUUID();
   const { clientId, state } = (await api.post('/strava/authorization').expect(200)).body;
   const { body } = await server.api
@@ -19,6 +24,7 @@ async function consenting(scope = 'read,activity:read_all') {
   return {
     api,
     user,
+    token,
     reply: { ...body, state },
     atStrava: server.standIns.strava.athletes.get(login),
     connect: changes => api.post('/strava/connection').send({ ...body, state, ...changes }),
@@ -71,6 +77,31 @@ test('phones that ask together for a token that has run out share one refresh', 
   const answers = await Promise.all([access(), access(), access(), access()]);
   expect(atStrava.refreshCount).toBe(1);
   expect(answers.map(a => a.accessToken)).toEqual(Array(4).fill(atStrava.grant.accessToken));
+});
+
+test('refreshes that wait on a slow Strava leave database connections for syncs', async () => {
+  const settings = readSettings(server.environment);
+  const athletes = await Promise.all(range(settings.DATABASE_POOL_SIZE).map(connected));
+  server.clock.advance(7 * HOUR_MS);
+  let answer;
+  const answered = new Promise(resolve => (answer = resolve));
+  const strava = { refresh: () => answered };
+  const app = createApp({ ...server, settings, strava, logger: createLogger('silent') });
+  const post = (path, { token }) => supertest(app).post(path).auth(token, { type: 'bearer' });
+
+  const refreshes = Promise.all(athletes.map(each => post('/strava/token', each).expect(200)));
+  await delay(500);
+  const syncing = post('/sync', athletes[0]).send({ cursor: 0, entries: [] });
+  await Promise.resolve(syncing.expect(200)).finally(() => answer(null));
+  await refreshes;
+});
+
+test('connecting another Strava athlete revokes the one before', async () => {
+  const first = await connected();
+  const second = await consenting(undefined, first.user.authSubject);
+  await second.connect().expect(200);
+  expect(first.atStrava.grant).toBeNull();
+  expect(await first.access()).toMatchObject({ accessToken: second.atStrava.grant.accessToken });
 });
 
 test('only a refused refresh means expired', async () => {
