@@ -4,6 +4,7 @@ import {
   sportSeconds,
   swapWorkoutSport,
 } from '../workouts/index.js';
+import { isFinished } from './rebuild.js';
 import { resized } from './resized.js';
 import { afterTimeOff } from './sessionBack.js';
 import { atTestedPace, testedCssMps, withinReach } from './swims.js';
@@ -43,6 +44,7 @@ export function coachSession(context, slot, lengthS, soFar) {
   const usual = beforeTimeOff(context, slot, lengthS, soFar);
   const possible = usual.excused ? usual : (aroundTimeOff(context, date, usual.coached) ?? usual);
   const asked = afterTimeOff(context, possible, soFar) ?? possible;
-  // What was marked done stays as it was when the athlete did it.
-  return mark.status === 'done' ? { coached: mark.session, adjustment: asked.adjustment } : asked;
+  // What was marked done or linked stays as it was when the athlete did it.
+  if (mark.status === 'done') return { coached: mark.session, adjustment: asked.adjustment };
+  return isFinished(mark) ? { ...asked, coached: mark.session } : asked;
 }

@@ -27,7 +27,7 @@ function slotsOf({ plan, sessions, marks }) {
 }
 
 function unfollowed(slot) {
-  const coached = slot.mark.status === 'done' ? slot.mark.session : slot.prescribed;
+  const coached = isFinished(slot.mark) ? slot.mark.session : slot.prescribed;
   return withOutcome({ ...plannedSession(slot, { coached }), followed: false });
 }
 

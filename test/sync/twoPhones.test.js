@@ -1,9 +1,11 @@
 import { Refusal, datesBetween } from '@tercet/core';
+import { saveSources, selectActivities } from '../../app/src/store/activities/index.js';
 import { catchUp } from '../../app/src/store/catchUp.js';
 import { archivePlans, createPlan } from '../../app/src/store/plans/index.js';
 import { setTargetTime } from '../../app/src/store/race/index.js';
 import { write } from '../../app/src/store/records/write.js';
 import * as training from '../../app/src/store/training/index.js';
+import { aSource } from '../support/sources.js';
 import { OLYMPIC_GOAL } from '../support/training.js';
 import { networkError, setUpPhones } from './phones.js';
 
@@ -60,6 +62,22 @@ test('an edit on the phone whose re-plan lost leaves the winning re-plan whole',
     expect(planOn(each)).toEqual({ ...replanned, targetTime: 9000 });
     expect(each.state().records.session).toEqual(sessions);
   }
+});
+
+test('a session linked under the re-plan that lost stays what it was', async () => {
+  cutOff(tablet);
+  await reschedule(phone, { restDay: 5 });
+  await reschedule(tablet, { restDay: 3 });
+  const rivals = tablet.state().records.session;
+  const { id, date, sport } = sessionsOn(phone).find(
+    session => rivals[session.id] && rivals[session.id].sport !== session.sport,
+  );
+  await phone.services.clock.set(`${date}T20:00`);
+  await phone.dispatch(saveSources([{ source: aSource('health:a', { localDate: date }) }]));
+  await phone.dispatch(training.linkActivity(id, selectActivities(phone.state())[0]));
+  await syncInTurn(phone, tablet, phone);
+
+  expect(training.selectSession(phone.state(), id)).toMatchObject({ status: 'done', sport });
 });
 
 test("an edit that missed no re-plan brings a newer app's field", async () => {
