@@ -59,8 +59,13 @@ export function candidatesOf({ athlete, logbook }, week, { slots }) {
 export const tiredDaysOf = slots =>
   slots.filter(slot => slot.durationS >= BIG_DAY_S).map(slot => slot.index + 1);
 
+/** In Peak, a beginner needs their one swim a week for open water and for the distance. */
+const isKeptForRehearsal = ({ sport, isAlone, outlook }, { phase }) =>
+  isAlone && sport === 'swim' && phase === 'peak' && outlook.level === 'beginner';
+
 export function suitsHardWork({ logbook }, week, slot, tiredDays) {
   if (!HARD_SESSIONS[slot.outlook.level][week.phase]) return false;
+  if (isKeptForRehearsal(slot, week)) return false;
   if (slot.runOff) return true;
   if (slot.tires && tiredDays.includes(slot.index)) return false;
   const daysSince = week.monday + slot.index - logbook.lastHardDay[slot.sport];

@@ -1,5 +1,7 @@
 import { FROM_BUILD, UNTIL_PEAK } from './phases.js';
 
+const unbroken = distance => `${distance} Z2 r1min`;
+
 export const swim = {
   swimFirstLengths: {
     kind: 'learn',
@@ -212,7 +214,7 @@ export const swim = {
     kind: 'long',
     phases: FROM_BUILD,
     topUp: 'countStrokes',
-    steps: [400, 600, 800, 1000, 1500, 2000, 2500, 3000].map(distance => `${distance} Z2 r1min`),
+    steps: [400, 600, 800, 1000, 1500, 2000, 2500, 3000].map(unbroken),
   },
   swimOpenWater: {
     kind: 'long',
@@ -222,6 +224,14 @@ export const swim = {
     steps: [200, 300, 500, 800].map(
       distance => `100 Z3 r30s deepStart, 2x100 RP r20s sighting, *x${distance} Z2 r30s sighting`,
     ),
+  },
+  swimRehearsal: {
+    kind: 'long',
+    phases: ['peak'],
+    experienced: false,
+    rehearses: true,
+    topUp: 'sighting',
+    steps: [600, 750, 1000, 1250, 1500, 1750, 2000, 2500, 3000].map(unbroken),
   },
 
   swimSharpener: {

@@ -119,6 +119,11 @@ export const swim = {
     purpose: 'Beweist dir, dass du ohne Pause am Rand durchhältst.',
     cues: 'Beginne sehr ruhig. Brauchst du Luft, werde langsamer, statt anzuhalten.',
   },
+  swimRehearsal: {
+    title: 'Distanzprobe',
+    purpose: 'Eine lange Strecke ohne Pause, damit der Wettkampf kein großer Sprung wird.',
+    cues: 'Beginne langsamer, als du möchtest, und ruh dich nicht am Rand aus. Geht dir die Luft aus, schwimm eine Bahn Brust und mach weiter.',
+  },
   swimOpenWater: {
     title: 'Freiwasser',
     purpose: 'Gewöhnt dich an Neopren, Kälte und Orientierung.',

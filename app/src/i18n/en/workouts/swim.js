@@ -119,6 +119,11 @@ export const swim = {
     purpose: 'Proves that you can keep going with no wall to rest on.',
     cues: 'Start very gently. If you need a break, slow down instead of stopping.',
   },
+  swimRehearsal: {
+    title: 'Distance rehearsal',
+    purpose: 'A long swim without a stop, so that race day is no leap.',
+    cues: 'Start slower than feels right, and don’t rest at the wall. If you get breathless, swim a length of breaststroke and carry on.',
+  },
   swimOpenWater: {
     title: 'Open-water swim',
     purpose: 'Gets you used to the wetsuit, the cold and finding your way.',

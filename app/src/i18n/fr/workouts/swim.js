@@ -119,6 +119,11 @@ export const swim = {
     purpose: 'Prouve que vous pouvez durer sans vous reposer au mur.',
     cues: 'Partez très doucement. Pour souffler, ralentissez au lieu de vous arrêter.',
   },
+  swimRehearsal: {
+    title: 'Répétition de la distance',
+    purpose: 'Une longue nage sans arrêt, pour aborder la course en confiance.',
+    cues: 'Partez plus lentement que d’habitude, sans pause au mur. Si le souffle manque, nagez une longueur en brasse et continuez.',
+  },
   swimOpenWater: {
     title: 'Nage en eau libre',
     purpose: 'Habitue à la combinaison, au froid et à l’orientation.',

@@ -1,0 +1,16 @@
+// How the long sessions and the hard work lead up to the race.
+import { planFor } from '../../test/support/goals.js';
+import { unbrokenM } from '../workouts/swimmer.js';
+
+const BEGINNER = { level: 'beginner', weeklyHours: 2.5 };
+
+test.each([
+  { raceM: 750, type: 'sprint', weeks: 12, sessionsPerWeek: 5 },
+  { raceM: 1500, type: 'olympic', weeks: 16, sessionsPerWeek: 5 },
+  { raceM: 1900, type: 'half', weeks: 20, sessionsPerWeek: 5 },
+  { raceM: 1500, type: 'swim', raceDistanceM: 1500, weeks: 12, sessionsPerWeek: 3 },
+])('a beginner swims most of the $type’s $raceM m unbroken beforehand', ({ raceM, ...goal }) => {
+  const swims = planFor({ ...BEGINNER, ...goal }).sessions.filter(({ sport }) => sport === 'swim');
+  expect(Math.max(...swims.map(unbrokenM))).toBeGreaterThanOrEqual(0.75 * raceM);
+  expect(swims.map(({ title }) => title)).toContain('swimOpenWater');
+});
