@@ -1,8 +1,13 @@
 // How the long sessions and the hard work lead up to the race.
 import { planFor } from '../../test/support/goals.js';
+import { trainingWeeks } from '../../test/support/planRules.js';
 import { unbrokenM } from '../workouts/swimmer.js';
+import { longestS } from './summary.js';
 
 const BEGINNER = { level: 'beginner', weeklyHours: 2.5 };
+
+const longRunMinutes = goal =>
+  trainingWeeks(planFor({ type: 'run', ...goal })).map(week => longestS(week, 'run') / 60);
 
 test.each([
   { raceM: 750, type: 'sprint', weeks: 12, sessionsPerWeek: 5 },
@@ -13,4 +18,10 @@ test.each([
   const swims = planFor({ ...BEGINNER, ...goal }).sessions.filter(({ sport }) => sport === 'swim');
   expect(Math.max(...swims.map(unbrokenM))).toBeGreaterThanOrEqual(0.75 * raceM);
   expect(swims.map(({ title }) => title)).toContain('swimOpenWater');
+});
+
+test('a long run that is behind its climb still steps back in recovery weeks', () => {
+  const runs = longRunMinutes({ ...BEGINNER, raceDistanceM: 42195, sessionsPerWeek: 4 });
+  const shares = [3, 7, 11].map(at => runs[at] / runs[at - 1]);
+  expect(Math.max(...shares)).toBeLessThanOrEqual(0.8);
 });

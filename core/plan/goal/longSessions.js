@@ -37,10 +37,14 @@ export const longSessionOf = (plan, sport, figures) => ({
   comfortableS: comfortableS(sport, figures),
 });
 
-/** It climbs from what the athlete does now to what the race asks. */
-export function longWishS(long, week, isKeyLong) {
+/**
+ * It climbs from what the athlete does now to what the race asks. Where the safe length, `growthS`,
+ * lags behind that climb, a light week steps back from there.
+ */
+export function longWishS(long, week, isKeyLong, growthS) {
   const climbedS = Math.max(lerp(long.firstS, long.targetS, week.progress), long.shortestS);
-  if (week.kind === 'recovery' || week.kind === 'taper') return climbedS * LIGHT_WEEK_SHARE;
+  const isLight = week.kind === 'recovery' || week.kind === 'taper';
+  if (isLight) return Math.min(climbedS, growthS) * LIGHT_WEEK_SHARE;
   if (week.easesOff) return climbedS * STEP_BACK_SHARE;
   if (isKeyLong || week.phase === 'peak' || climbedS <= long.veryLongS) return climbedS;
   return Math.max(climbedS * STEP_BACK_SHARE, long.veryLongS);

@@ -52,7 +52,7 @@ function outlookOf(season, week, discipline, gentle) {
     growthS,
     longS: Math.min(long.comfortableS, growthS),
     otherS: sport === 'run' ? otherRunS(level, growthS) : growthS,
-    longWishS: longWishS(long, week, isKeyLong),
+    longWishS: longWishS(long, week, isKeyLong, growthS),
   };
 }
 
