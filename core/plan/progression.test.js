@@ -25,3 +25,9 @@ test('a long run that is behind its climb still steps back in recovery weeks', (
   const shares = [3, 7, 11].map(at => runs[at] / runs[at - 1]);
   expect(Math.max(...shares)).toBeLessThanOrEqual(0.8);
 });
+
+test('a first half marathon’s long run grows from the start, and nears two hours', () => {
+  const runs = longRunMinutes({ ...BEGINNER, raceDistanceM: 21097, sessionsPerWeek: 4 });
+  expect(runs[1]).toBeGreaterThan(runs[0]);
+  expect(Math.max(...runs)).toBeGreaterThanOrEqual(110);
+});

@@ -7,6 +7,8 @@ import { usualLengthS } from '../rhythm/jobs.js';
 const USEFUL_QUALITY_S = 40 * MINUTE_S;
 // With few sessions a week, each may run this far over its usual length.
 const STRETCH = 1.12;
+// A long run grows too slowly to make up a lost week, so the others together shrink this far for it.
+const OTHER_RUNS_OF_LONG = 1.3;
 
 /** The race's peak volume, or as much of it as the athlete's sessions and days hold in comfort. */
 export function comfortablePeakS(athlete, rhythm, days) {
@@ -36,9 +38,12 @@ export function setWishes(athlete, { slots, openS }) {
   }
   const spareShare = (openS - longTotalS) / otherTotalS;
   if (spareShare >= 1) return;
-  const share = Math.max(spareShare, clamp(4.5 / slots.length, 0.45, 0.65));
+  const isRunner = athlete.plan.type === 'run';
+  const runnersShare = isRunner ? (longTotalS * OTHER_RUNS_OF_LONG) / otherTotalS : 1;
+  const leastShare = Math.min(clamp(4.5 / slots.length, 0.45, 0.65), runnersShare);
+  const share = Math.max(spareShare, leastShare);
   // Quality sessions keep a useful length, except where a runner's long run needs the time.
-  const usefulS = athlete.plan.type === 'run' ? 0 : USEFUL_QUALITY_S;
+  const usefulS = isRunner ? 0 : USEFUL_QUALITY_S;
   for (const slot of slots) {
     if (slot.isQuality) slot.wishS = Math.max(slot.wishS * share, Math.min(slot.wishS, usefulS));
     else if (slot.role !== 'long') slot.wishS *= share;
