@@ -1,10 +1,21 @@
 // How the long sessions and the hard work lead up to the race.
 import { planFor } from '../../test/support/goals.js';
 import { trainingWeeks } from '../../test/support/planRules.js';
+import { mondayOf } from '../calendar/index.js';
 import { unbrokenM } from '../workouts/swimmer.js';
+import { planWeeks } from './season/weeks.js';
 import { longestS } from './summary.js';
 
 const BEGINNER = { level: 'beginner', weeklyHours: 2.5 };
+
+const isHard = session => session.intensity === 'hard';
+
+function peakWeeks(goal) {
+  const { plan, sessions } = planFor(goal);
+  return planWeeks(plan)
+    .filter(({ phase, kind }) => phase === 'peak' && kind === 'loading')
+    .map(({ monday }) => sessions.filter(({ date }) => mondayOf(date) === monday));
+}
 
 const longRunMinutes = goal =>
   trainingWeeks(planFor({ type: 'run', ...goal })).map(week => longestS(week, 'run') / 60);
@@ -30,4 +41,28 @@ test('a first half marathon’s long run grows from the start, and nears two hou
   const runs = longRunMinutes({ ...BEGINNER, raceDistanceM: 21097, sessionsPerWeek: 4 });
   expect(runs[1]).toBeGreaterThan(runs[0]);
   expect(Math.max(...runs)).toBeGreaterThanOrEqual(110);
+});
+
+test('a 10 km runner’s Peak has race pace every week, but not the same two workouts', () => {
+  const weeks = peakWeeks({ type: 'run', raceDistanceM: 10000, sessionsPerWeek: 5 });
+  expect(weeks.map(week => week.filter(isHard).map(({ title }) => title))).toEqual([
+    ['runRaceRepeats', 'runBrokenRace'],
+    [expect.stringMatching(/runCruise|runThreshold/), 'runRaceRepeats'],
+  ]);
+});
+
+test.each([
+  { type: 'run', raceDistanceM: 42195 },
+  { type: 'swim', raceDistanceM: 5000 },
+])('before a long $type, an expert’s two quality sessions include race pace', race => {
+  const weeks = peakWeeks({ ...race, level: 'advanced', weeklyHours: 7 });
+  const quality = weeks.at(-1).filter(({ long, intensity }) => !long && intensity !== 'easy');
+  expect(quality.map(({ intensity }) => intensity).sort()).toEqual(['hard', 'moderate']);
+  expect(quality.find(session => !isHard(session)).title).toMatch(/RaceRhythm|RaceFinish/);
+});
+
+test('a marathon’s taper has no more hard sessions than a week of Peak', () => {
+  const goal = { type: 'run', raceDistanceM: 42195, level: 'advanced' };
+  const { sessions, phases } = planFor(goal);
+  expect(sessions.filter(({ date }) => date >= phases[3].startDate).filter(isHard)).toHaveLength(1);
 });

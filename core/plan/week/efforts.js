@@ -90,7 +90,7 @@ export function setEfforts(season, week, draft) {
   const candidates = candidatesOf(season, week, draft);
   const standing = draft.standing.filter(isHard).length;
   const tests = setTests(season, week, draft, candidates, MOST_TESTS[athlete.level] - standing);
-  const quota = hardQuota(athlete, week, draft.rhythm.length) - standing;
+  const quota = hardQuota(athlete, week, draft.rhythm) - standing;
   const hard = setHardWork(season, week, draft, candidates, quota - tests);
   if (week.kind === 'recovery') return;
   setSteadyWork(week, draft, qualityQuota(athlete, week, draft) - tests - hard);

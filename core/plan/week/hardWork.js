@@ -16,18 +16,23 @@ const DAYS_BETWEEN_HARD_LONG = 10;
 export const demandingShare = ({ level, sports }) =>
   sports.includes('run') || level === 'beginner' ? 0.45 : 0.7;
 
-/** Race pace in zone 3, or a beginner's longest weeks, replace one of Peak's hard sessions. */
+/** Race pace in zone 3, or a beginner's longest weeks, replace one hard session from Peak on. */
 function peakIsFull({ level, sports, raceZones }) {
   const zones = sports.length > 1 ? [raceZones.bike, raceZones.run] : Object.values(raceZones);
   const topZone = zones.sort().at(-1);
   return topZone === 'Z3' || (topZone === 'Z2' && level === 'beginner');
 }
 
-export function hardQuota(athlete, { kind, phase }, sessionCount) {
+/** In a single sport, race pace and hard work compete for the same few sessions. */
+const placesIn = ({ sports }, rhythm) =>
+  sports.length > 1 ? Infinity : rhythm.filter(slot => slot.isQuality).length;
+
+export function hardQuota(athlete, { kind, phase }, rhythm) {
   const quota = HARD_SESSIONS[athlete.level][kind === 'recovery' ? kind : phase];
+  const givesWay = (phase === 'peak' || phase === 'taper') && peakIsFull(athlete);
   const most = Math.min(
-    Math.floor(sessionCount * demandingShare(athlete)),
-    phase === 'peak' && peakIsFull(athlete) ? quota - 1 : quota,
+    Math.floor(rhythm.length * demandingShare(athlete)),
+    givesWay ? Math.min(quota, placesIn(athlete, rhythm)) - 1 : quota,
   );
   return Math.min(quota, Math.max(1, most));
 }

@@ -3,7 +3,7 @@ import { minBy } from 'es-toolkit';
 import { PLAIN_WORKOUTS } from '../../workouts/library/index.js';
 
 // In Peak a rehearsal comes first, once so many days have passed since the last one like it.
-const DAYS_BETWEEN_REHEARSALS = { long: 10, easy: 13, other: 6 };
+const DAYS_BETWEEN_REHEARSALS = { long: 10, easy: 13, hard: 8, other: 6 };
 
 /** The phase whose workouts a week takes, or `rehearsal` where it also practises the race. */
 export function periodOf(athlete, { phase, kind, age }) {
