@@ -66,3 +66,9 @@ test('a marathon’s taper has no more hard sessions than a week of Peak', () =>
   const { sessions, phases } = planFor(goal);
   expect(sessions.filter(({ date }) => date >= phases[3].startDate).filter(isHard)).toHaveLength(1);
 });
+
+test('a brick at race pace is a beginner’s only hard running of the week', () => {
+  const weeks = peakWeeks({ ...BEGINNER, type: 'sprint', weeks: 12, sessionsPerWeek: 5 });
+  const hardSports = weeks.flatMap(week => week.filter(isHard).map(({ sport }) => sport));
+  expect(hardSports).toEqual(['brick', 'brick']);
+});

@@ -39,7 +39,7 @@ export function hardQuota(athlete, { kind, phase }, rhythm) {
 
 /**
  * The slots that could take hard work, the sport that has waited longest first. Before a short
- * triathlon, the brick comes first of all and is the week's hard ride.
+ * triathlon, the brick comes first of all and is the week's hard ride, and a beginner's hard run.
  */
 export function candidatesOf({ athlete, logbook }, week, { slots }) {
   const isBrickHard =
@@ -53,6 +53,7 @@ export function candidatesOf({ athlete, logbook }, week, { slots }) {
     .filter(
       slot =>
         (slot.runOff ? isBrickHard : slot.isQuality || slot.isAlone) &&
+        !(isBrickHard && slot.sport === 'run' && slot.outlook.level === 'beginner') &&
         !slot.day.isQuiet &&
         !slot.outlook.isSettling &&
         !slot.runOff?.outlook.isSettling,
