@@ -72,3 +72,10 @@ test('a brick at race pace is a beginner’s only hard running of the week', () 
   const hardSports = weeks.flatMap(week => week.filter(isHard).map(({ sport }) => sport));
   expect(hardSports).toEqual(['brick', 'brick']);
 });
+
+test('long rides and runs don’t squeeze an expert’s swims to a quarter of an hour', () => {
+  const goal = { type: 'ironman', level: 'advanced', weeks: 28, weeklyHours: 7 };
+  const weeks = trainingWeeks(planFor({ ...goal, sessionsPerWeek: 10 })).slice(0, 3);
+  const swims = weeks.flat().filter(({ sport }) => sport === 'swim');
+  expect(Math.min(...swims.map(swim => swim.plannedDurationS / 60))).toBeGreaterThanOrEqual(25);
+});

@@ -5,6 +5,8 @@ import { floorToStepS, MAX_SESSION_S } from '../../workouts/limits.js';
 import { usualLengthS } from '../rhythm/jobs.js';
 
 const USEFUL_QUALITY_S = 40 * MINUTE_S;
+// A shorter swim is not worth the trip to the pool.
+const USEFUL_EASY_S = { swim: 25 * MINUTE_S };
 // With few sessions a week, each may run this far over its usual length.
 const STRETCH = 1.12;
 // A long run grows too slowly to make up a lost week, so the others together shrink this far for it.
@@ -45,7 +47,8 @@ export function setWishes(athlete, { slots, openS }) {
   // Quality sessions keep a useful length, except where a runner's long run needs the time.
   const usefulS = isRunner ? 0 : USEFUL_QUALITY_S;
   for (const slot of slots) {
-    if (slot.isQuality) slot.wishS = Math.max(slot.wishS * share, Math.min(slot.wishS, usefulS));
-    else if (slot.role !== 'long') slot.wishS *= share;
+    if (slot.role === 'long') continue;
+    const keptS = slot.isQuality ? usefulS : (USEFUL_EASY_S[slot.sport] ?? 0);
+    slot.wishS = Math.max(slot.wishS * share, Math.min(slot.wishS, keptS));
   }
 }
