@@ -1,8 +1,9 @@
 // How the long sessions and the hard work lead up to the race.
-import { planFor } from '../../test/support/goals.js';
+import { A_MONDAY, aGoal, planFor } from '../../test/support/goals.js';
 import { trainingWeeks } from '../../test/support/planRules.js';
-import { mondayOf } from '../calendar/index.js';
+import { addDays, mondayOf } from '../calendar/index.js';
 import { unbrokenM } from '../workouts/swimmer.js';
+import { generatePlan } from './generatePlan.js';
 import { planWeeks } from './season/weeks.js';
 import { longestS } from './summary.js';
 
@@ -78,4 +79,12 @@ test('long rides and runs don’t squeeze an expert’s swims to a quarter of an
   const weeks = trainingWeeks(planFor({ ...goal, sessionsPerWeek: 10 })).slice(0, 3);
   const swims = weeks.flat().filter(({ sport }) => sport === 'swim');
   expect(Math.min(...swims.map(swim => swim.plannedDurationS / 60))).toBeGreaterThanOrEqual(25);
+});
+
+test.each([
+  { type: 'swim', raceDistanceM: 1500 },
+  { type: 'bike', raceDistanceM: 100000 },
+])('a $type plan begun on a Friday opens with a session of the usual length', race => {
+  const goal = aGoal({ ...BEGINNER, ...race, sessionsPerWeek: 3 });
+  expect(generatePlan(goal, addDays(A_MONDAY, -3)).sessions[0].plannedDurationS).toBe(50 * 60);
 });

@@ -31,6 +31,12 @@ function otherRunS(level, limitS) {
   return Math.min(shareS, limitS, level === 'beginner' ? BEGINNERS_OTHER_RUNS_S : Infinity);
 }
 
+/** A lead-in's few sessions don't swell past the athlete's usual one to fill its days. */
+function otherSessionS({ plan, startS }, week, { sport, level }, growthS) {
+  const mostS = sport === 'run' ? otherRunS(level, growthS) : growthS;
+  return week.age ? mostS : Math.min(mostS, floorToStepS(startS / plan.sessionsPerWeek));
+}
+
 /**
  * `capS` is the length that no ceiling lifts, and `growthS` the one that the weeks before allow.
  * `longS` and `otherS` are the most that is comfortable for the long session and for any other.
@@ -51,7 +57,7 @@ function outlookOf(season, week, discipline, gentle) {
     capS: isLearning && sport === 'swim' ? LONGEST_LEARNERS_SWIM_S : discipline.capS,
     growthS,
     longS: Math.min(long.comfortableS, growthS),
-    otherS: sport === 'run' ? otherRunS(level, growthS) : growthS,
+    otherS: otherSessionS(season.athlete, week, discipline, growthS),
     longWishS: longWishS(long, week, isKeyLong, growthS),
   };
 }
