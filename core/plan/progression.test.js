@@ -88,3 +88,18 @@ test.each([
   const goal = aGoal({ ...BEGINNER, ...race, sessionsPerWeek: 3 });
   expect(generatePlan(goal, addDays(A_MONDAY, -3)).sessions[0].plannedDurationS).toBe(50 * 60);
 });
+
+test.each([
+  { type: 'run', raceDistanceM: 42195, sessionsPerWeek: 6 },
+  { type: 'bike', raceDistanceM: 100000, sessionsPerWeek: 5 },
+])('an expert’s $type weeks don’t repeat the hard work of the week before', race => {
+  const weeks = trainingWeeks(planFor({ ...race, level: 'advanced', weeklyHours: 7 }));
+  const menus = weeks.map(week =>
+    week
+      .filter(isHard)
+      .map(({ title }) => title)
+      .sort()
+      .join(),
+  );
+  expect(menus.filter((menu, at) => menu === menus[at - 1])).toEqual([]);
+});

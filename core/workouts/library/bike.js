@@ -96,7 +96,6 @@ export const bike = {
   },
   bikeThreshold: {
     kind: 'hard',
-    phases: FROM_BUILD,
     steps: [
       '2x5min Z4 r2min',
       '3x5min Z4 r3min',

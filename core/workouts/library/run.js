@@ -98,7 +98,6 @@ export const run = {
   },
   runCruise: {
     kind: 'hard',
-    phases: FROM_BUILD,
     steps: [
       '3x3min Z4 r1min',
       '3x4min Z4 r1min',
