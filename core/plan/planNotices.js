@@ -36,13 +36,14 @@ export function readinessNotice(athlete, sessions) {
   return weeks < usualWeeks * BRIEF_PLAN_SHARE && notice('briefPlan', { weeks, usualWeeks });
 }
 
-function startNotice({ plan, startS }, reports) {
+function startNotice({ plan, startS, peakS }, reports) {
   const first = reports.find(({ week }) => week.kind === 'loading' && week.age === 1);
   if (!first) return null;
   const firstS = reportedS(first);
   const currentS = plan.weeklyHours * HOUR_S;
   if (firstS < Math.min(currentS, startS) * (1 - NOTABLE_CHANGE)) return notice('startsBelowHours');
-  return firstS > currentS * (1 + NOTABLE_CHANGE) && notice('startsAboveHours');
+  if (firstS > currentS * (1 + NOTABLE_CHANGE)) return notice('startsAboveHours');
+  return Math.min(firstS, currentS) >= peakS && notice('holdsHours');
 }
 
 export function planNotices({ athlete, sessions, reports }) {

@@ -5,7 +5,7 @@ import { addDays, mondayOf } from '../calendar/index.js';
 import { unbrokenM } from '../workouts/swimmer.js';
 import { generatePlan } from './generatePlan.js';
 import { planWeeks } from './season/weeks.js';
-import { longestS } from './summary.js';
+import { longestS, summarisePlan } from './summary.js';
 
 const BEGINNER = { level: 'beginner', weeklyHours: 2.5 };
 
@@ -102,4 +102,12 @@ test.each([
       .join(),
   );
   expect(menus.filter((menu, at) => menu === menus[at - 1])).toEqual([]);
+});
+
+test('an athlete who already trains enough for the race is told why their hours don’t rise', () => {
+  const goal = { type: 'swim', raceDistanceM: 1500, weeks: 12, sessionsPerWeek: 5 };
+  const held = planFor({ ...goal, weeklyHours: 5 });
+  expect(summarisePlan(held)).toMatchObject({ startS: 5 * 3600, peakS: 5 * 3600 });
+  expect(held.notices).toEqual([{ code: 'holdsHours', values: {} }]);
+  expect(planFor({ ...goal, weeklyHours: 3 }).notices).toEqual([]);
 });

@@ -20,6 +20,8 @@ export default {
       'Der Plan beginnt unter deinem jetzigen Umfang, weil diese Einheiten ihn nicht sicher fassen. Mehr Einheiten oder mehr Zeit pro Tag würden helfen.',
     startsAboveHours:
       'So viele Einheiten ergeben mehr, als du jetzt trainierst. Mit weniger wäre der Einstieg sanfter.',
+    holdsHours:
+      'Du trainierst schon so viel, wie dieser Wettkampf verlangt, daher steigt dein Umfang nicht. Der Fortschritt kommt aus anspruchsvolleren Einheiten.',
     noBikeTest:
       'Ohne Leistungsmesser und Pulssensor gibt es keinen Radtest, und du fährst nach Gefühl.',
     runsJump:

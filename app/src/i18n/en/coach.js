@@ -20,6 +20,8 @@ export default {
       'The plan starts below your current hours, since these sessions can’t safely hold them. More sessions, or more time a day, would.',
     startsAboveHours:
       'So many sessions add up to more than you train now. Fewer would be a gentler start.',
+    holdsHours:
+      'You already train as much as this race needs, so your hours don’t rise. Your progress comes from harder workouts.',
     noBikeTest:
       'With no power meter or heart-rate sensor there is no bike test, and you ride by feel.',
     runsJump:

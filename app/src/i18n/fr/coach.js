@@ -20,6 +20,8 @@ export default {
       'Le plan démarre sous votre volume actuel, que ces séances ne peuvent pas contenir sans risque. Il faudrait plus de séances ou plus de temps par jour.',
     startsAboveHours:
       'Autant de séances dépassent votre volume actuel. En choisir moins ferait un début plus doux.',
+    holdsHours:
+      'Votre volume suffit déjà pour cette course : il n’augmente donc pas. Vous progresserez grâce à des séances plus exigeantes.',
     noBikeTest:
       'Sans capteur de puissance ni cardio, il n’y a pas de test à vélo : vous roulez à la sensation.',
     runsJump:
