@@ -15,7 +15,11 @@ import { selectToday, selectUnits } from '../../store/device/selectors.js';
 import { selectCurrentHours, selectPlans } from '../../store/training/index.js';
 
 const USUAL_WEEKS = { sprint: 12, olympic: 16, half: 20, ironman: 28, run: 16, bike: 14, swim: 12 };
-const USUAL_HOURS = { beginner: 2.5, intermediate: 5, advanced: 7 };
+const USUAL_HOURS = {
+  swim: { beginner: 1.5, intermediate: 2.5, advanced: 3.5 },
+  run: { beginner: 2.5, intermediate: 4, advanced: 5 },
+  other: { beginner: 2.5, intermediate: 5, advanced: 7 },
+};
 
 // What a second plan takes over from the first.
 const HABITS = ['level', 'restDay', 'equipment', 'pool', 'dayMinutes', 'strength'];
@@ -36,7 +40,8 @@ function goalOf({ targetTimeText, raceName, ...answers }, today) {
   const { type } = answers;
   const sports = sportsOfPlan(answers);
   const distances = RACE_DISTANCES_M[type];
-  const weeklyHours = answers.weeklyHours ?? USUAL_HOURS[answers.level];
+  const weeklyHours =
+    answers.weeklyHours ?? (USUAL_HOURS[type] ?? USUAL_HOURS.other)[answers.level];
   return {
     raceDate: addDays(mondayOf(addDays(today, 6)), 7 * USUAL_WEEKS[type] - 1),
     sessionsPerWeek: defaultSessionsPerWeek({ ...answers, weeklyHours }),
