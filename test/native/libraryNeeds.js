@@ -96,7 +96,7 @@ export const NEEDS = {
     info: ['UIBackgroundModes', '<string>fetch</string>', 'com.transistorsoft.fetch'],
     privacy: ['NSPrivacyAccessedAPICategoryUserDefaults', 'CA92.1'],
   },
-  'react-native-gesture-handler': { providers: ['<GestureHandlerRootView>'] },
+  'react-native-gesture-handler': { providers: ['<GestureHandlerRootView'] },
   'react-native-get-random-values': { polyfills: ["import 'react-native-get-random-values'"] },
   'react-native-health-connect': {
     rootGradle: ['minSdkVersion = 26'],
