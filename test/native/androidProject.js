@@ -10,6 +10,9 @@ const FROM_LIBRARIES = ['layout/rn_widget'];
 
 const manifest = read(`${MAIN}/AndroidManifest.xml`);
 
+const inKotlin = pattern =>
+  filesLike('android/*.kt').flatMap(file => captures(read(file), pattern));
+
 function resourcesIn(file) {
   const [, type, name] = file.match(/res\/([a-z]+)[^/]*\/(\w+)\./);
   if (type !== 'values') return [`${type}/${name}`];
@@ -23,15 +26,20 @@ describe('the Android project', () => {
     assert.deepEqual(difference(used, [...defined, ...FROM_LIBRARIES]), []);
   });
 
-  test('has each class that its manifest names', () => {
+  test('has each component that its manifest names, and no other', () => {
     const named = captures(
       manifest,
       /<(?:application|activity|receiver)\s+android:name="\.(\w+)"/g,
     );
-    const classes = filesLike('android/*.kt').flatMap(file =>
-      captures(read(file), /^class (\w+)/gm),
-    );
+    const classes = inKotlin(/^class (\w+) : \w*(?:Application|Activity|Provider|Receiver)\(/gm);
     assert.deepEqual(named.sort(), classes.sort());
+  });
+
+  test('registers the module that background work calls', () => {
+    const call = /NativeModules\.(\w+)\.(\w+)/.exec(read('src/native/backgroundFetch.js'));
+    assert.deepEqual(inKotlin(/MODULE_NAME = "(\w+)"/g), [call[1]]);
+    assert.deepEqual(inKotlin(/@ReactMethod\s+fun (\w+)/g), [call[2]]);
+    assert.deepEqual(inKotlin(/add\((\w+)\(\)\)/g), inKotlin(/^class (\w+) : BaseReactPackage/gm));
   });
 
   test('finds React Native in the workspace', () => {

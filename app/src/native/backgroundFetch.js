@@ -1,6 +1,15 @@
+import { AppRegistry, NativeModules, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
 const INTERVAL_MINUTES = 60;
+const TASK_NAME = 'FetchWhileOpen';
+
+// Behind another app, Android fires timers only during a headless task, and the library starts one
+// only once the app has been closed.
+function asHeadlessTask(run) {
+  AppRegistry.registerHeadlessTask(TASK_NAME, () => data => run(data.taskId));
+  return taskId => NativeModules.HeadlessTasks.start(TASK_NAME, { taskId });
+}
 
 /** Runs `work` whenever the system grants time, on Android also once the app has been closed. */
 export function runInBackground(work, onError) {
@@ -20,7 +29,7 @@ export function runInBackground(work, onError) {
       stopOnTerminate: false,
       startOnBoot: true,
     },
-    run,
+    Platform.OS === 'android' ? asHeadlessTask(run) : run,
     finish,
   ).catch(() => {
     // The athlete has switched background refresh off. The app catches up when it is opened.

@@ -1,6 +1,6 @@
 import { jest } from '@jest/globals';
 import { DeviceEventEmitter } from 'react-native';
-import { install } from './install.js';
+import { install, runHeadlessTask } from './install.js';
 
 const STATUS_AVAILABLE = 2;
 
@@ -8,6 +8,8 @@ export const backgroundFetch = install('RNBackgroundFetch', {
   configure: jest.fn(async () => STATUS_AVAILABLE),
   finish: jest.fn(),
 });
+
+install('HeadlessTasks', { start: runHeadlessTask });
 
 /** Resolves to the id of the task that the app finishes. */
 export const wakeInBackground = event =>

@@ -13,5 +13,25 @@ jest
   .spyOn(AppRegistry, 'registerHeadlessTask')
   .mockImplementation((name, provide) => headlessTasks.set(name, provide));
 
+let runningTaskCount = 0;
+
 /** What Android does to run JavaScript while the app is closed. */
-export const runHeadlessTask = (name, data) => headlessTasks.get(name)()(data);
+export async function runHeadlessTask(name, data) {
+  runningTaskCount += 1;
+  try {
+    return await headlessTasks.get(name)()(data);
+  } finally {
+    runningTaskCount -= 1;
+  }
+}
+
+/** While another app is in front, Android fires timers only during a headless task. */
+export async function behindAnotherApp(action) {
+  const { setTimeout } = global;
+  global.setTimeout = (callback, ms) => setTimeout(() => runningTaskCount > 0 && callback(), ms);
+  try {
+    return await action();
+  } finally {
+    global.setTimeout = setTimeout;
+  }
+}
