@@ -15,6 +15,7 @@ export const device = {
       observers: new Set(),
       openProxies: new Set(),
       backgroundTypes: [],
+      backgroundObserver: null,
       missingTypes: [],
       refuses: false,
       locked: false,
@@ -114,12 +115,19 @@ export const getRequestStatusForAuthorization = async ({ toRead }) =>
     toRead.every(type => device.asked.has(type)) ? 'unnecessary' : 'shouldRequest'
   ];
 
-export function subscribeToChanges(_type, observer) {
+export function subscribeToChanges(type, observer) {
+  if (device.backgroundTypes.includes(type)) device.backgroundObserver = observer;
   device.observers.add(observer);
   return { remove: () => device.observers.delete(observer) };
 }
 
-export const configureBackgroundTypes = async types => Boolean((device.backgroundTypes = types));
+/** Tears down the background query, and with it the subscription that was routed through it. */
+export async function configureBackgroundTypes(types) {
+  device.observers.delete(device.backgroundObserver);
+  device.backgroundTypes = types;
+  return true;
+}
+
 export const clearBackgroundTypes = () => configureBackgroundTypes([]);
 export const isHealthDataAvailable = () => true;
 export const isProtectedDataAvailable = () => !device.locked;

@@ -1,20 +1,18 @@
 import {
   AuthorizationRequestStatus,
   clearBackgroundTypes,
-  configureBackgroundTypes,
   getRequestStatusForAuthorization,
   isHealthDataAvailable,
   isProtectedDataAvailable,
   queryWorkoutSamples,
   queryWorkoutSamplesWithAnchor,
   requestAuthorization,
-  subscribeToChanges,
-  UpdateFrequency,
 } from '@kingstinct/react-native-healthkit';
 import { Refusal } from '@tercet/core';
 import { Linking } from 'react-native';
+import { subscribeToWorkouts, wakeForWorkouts } from './healthKit/changes.js';
 import { readRecordings } from './healthKit/recordings.js';
-import { typesToRead, WORKOUT } from './healthKit/types.js';
+import { typesToRead } from './healthKit/types.js';
 import { readWorkouts } from './healthKit/workouts.js';
 
 const PAGE_SIZE = 20;
@@ -50,7 +48,7 @@ export const health = {
   async connect() {
     if (!isHealthDataAvailable()) throw new Refusal('healthUnavailable');
     await requestAuthorization({ toRead: typesToRead() });
-    await configureBackgroundTypes([WORKOUT], UpdateFrequency.immediate);
+    await wakeForWorkouts();
   },
 
   disconnect: () => clearBackgroundTypes(),
@@ -73,6 +71,6 @@ export const health = {
     }),
 
   readRecordings: workout => withAccess(() => readRecordings(workout)),
-  subscribe: listener => subscribeToChanges(WORKOUT, () => listener()).remove,
+  subscribe: subscribeToWorkouts,
   openSettings: () => Linking.openURL('x-apple-health://'),
 };

@@ -69,3 +69,14 @@ test('announces new workouts, and wakes the app for them until it is disconnecte
   await health.disconnect();
   expect(device.backgroundTypes).toEqual([]);
 });
+
+test('goes on announcing workouts after the athlete reconnects', async () => {
+  const listener = jest.fn();
+  await health.connect();
+  const unsubscribe = health.subscribe(listener);
+  await health.connect();
+  writeToHealthKit({ id: 'a', parts: [RIDE] });
+  unsubscribe();
+  writeToHealthKit({ id: 'b', parts: [RIDE] });
+  expect(listener).toHaveBeenCalledTimes(1);
+});
