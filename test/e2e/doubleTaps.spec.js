@@ -1,17 +1,15 @@
-import { centreOf } from '../support/pointers.js';
+import { centreOf, fingerOn } from '../support/pointers.js';
 import { expect, test } from './fixtures.js';
 
-/** Two taps on one spot, the second once the screen has answered, with the page's time held still. */
+/** Two taps on one spot, dated `apartMs` apart. The second arrives once the screen has answered. */
 async function tapTwice(control, { answer, apartMs = 150 }) {
-  const page = control.page();
+  const finger = await fingerOn(control.page());
   await control.tap({ trial: true });
-  const { x, y } = await centreOf(control);
-  const startMs = (await page.evaluate(() => Date.now())) + 1000;
-  await page.clock.setFixedTime(startMs);
-  await page.touchscreen.tap(x, y);
+  const spot = await centreOf(control);
+  const startS = Date.now() / 1000 - 1;
+  await finger.down(spot, startS).then(finger.up);
   await answer.waitFor();
-  await page.clock.setFixedTime(startMs + apartMs);
-  await page.touchscreen.tap(x, y);
+  await finger.down(spot, startS + apartMs / 1000).then(finger.up);
 }
 
 test('a double tap on Next skips no question, and two unhurried taps both count', async ({

@@ -6,10 +6,10 @@ export async function centreOf(locator) {
 // Playwright can tap, but only Chromium's own protocol can move a finger.
 export async function fingerOn(page) {
   const session = await page.context().newCDPSession(page);
-  const send = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const send = (type, touchPoints, timestamp) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   return {
-    down: point => send('touchStart', [point]),
+    down: (point, atS) => send('touchStart', [point], atS),
     move: point => send('touchMove', [point]),
     up: () => send('touchEnd', []),
   };
