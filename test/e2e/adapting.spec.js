@@ -20,7 +20,7 @@ test('a lighter week explains itself once, and the athlete can keep the original
   await expect(cut).toContainText(
     /You did 0:\d\d of \d:\d\d\sh in the last 8 days, so next week is 10% lighter/,
   );
-  const [original, adapted] = (await cut.innerText()).match(/\d:\d\d(?=\sh)/g);
+  const [, original, adapted] = (await cut.innerText()).match(/\d:\d\d(?=\sh)/g);
   await app.button('Got it').click();
   await expect(cut).toHaveCount(0);
 
