@@ -1,14 +1,30 @@
 import { limitAsync } from 'es-toolkit';
 import { startTransition, useEffect, useState } from 'react';
-import { whenIdle } from '../store/pacing.js';
+import { nextTouch, whenIdle } from '../store/pacing.js';
 
 const nextIdleTurn = limitAsync(whenIdle, 1);
 
-/** Turns true when it is time to draw something that waits out of sight: one at a time, when idle. */
-export function useDrawAhead(isReady = true) {
-  const [isDue, setIsDue] = useState(false);
+/**
+ * Whether to draw something: at once when it `isShown`, and otherwise in an idle moment of its own.
+ * A finger calls off a drawing that is under way, until a later turn.
+ */
+export function useDrawAhead(isShown) {
+  const [isDrawn, setIsDrawn] = useState(isShown);
+  if (isShown && !isDrawn) setIsDrawn(true);
   useEffect(() => {
-    if (isReady) nextIdleTurn().then(() => startTransition(() => setIsDue(true)));
-  }, [isReady]);
-  return isDue;
+    let isWaiting = !isDrawn;
+    async function draw() {
+      await nextIdleTurn();
+      startTransition(() => setIsDrawn(true));
+      await nextTouch();
+      if (!isWaiting) return;
+      setIsDrawn(false);
+      draw();
+    }
+    if (isWaiting) draw();
+    return () => {
+      isWaiting = false;
+    };
+  }, [isDrawn]);
+  return isDrawn;
 }

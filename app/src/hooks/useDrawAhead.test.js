@@ -9,28 +9,39 @@ global.requestIdleCallback = callback => setTimeout(callback, IDLE_AFTER_MS);
 
 const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
-test('views take one idle moment each, and one that is not ready holds up no other', async () => {
+test('hidden views take one idle moment each, and one that is shown does not wait', async () => {
   const { result, rerender } = renderHook(
-    isFirstReady => [useDrawAhead(isFirstReady), useDrawAhead(), useDrawAhead()],
+    isLastShown => [useDrawAhead(false), useDrawAhead(false), useDrawAhead(isLastShown)],
     { initialProps: false },
   );
   await wait(IDLE_AFTER_MS);
-  expect(result.current).toEqual([false, true, false]);
-  await wait(1000);
-  expect(result.current).toEqual([false, true, true]);
+  expect(result.current).toEqual([true, false, false]);
 
   rerender(true);
-  await wait(IDLE_AFTER_MS);
+  rerender(false);
+  expect(result.current).toEqual([true, false, true]);
+  await wait(1000);
   expect(result.current).toEqual([true, true, true]);
 });
 
 test('nothing is drawn ahead from the press of a finger until its tap is answered', async () => {
-  const { result } = renderHook(() => useDrawAhead());
+  const { result } = renderHook(() => useDrawAhead(false));
   noteTouch();
   await wait(120);
   noteTouch();
   await wait(100);
   expect(result.current).toBe(false);
   await wait(200);
+  expect(result.current).toBe(true);
+});
+
+test('a finger calls off a drawing that is under way, until after its tap', async () => {
+  const { result } = renderHook(() => useDrawAhead(false));
+  await act(async () => {
+    await jest.advanceTimersByTimeAsync(IDLE_AFTER_MS);
+    noteTouch();
+  });
+  expect(result.current).toBe(false);
+  await wait(300);
   expect(result.current).toBe(true);
 });

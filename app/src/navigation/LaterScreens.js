@@ -1,11 +1,9 @@
 // A launch draws Today first. The other screens wait for their code, and most for the older records.
 import { createContext, useContext, useEffect, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Stack } from '../components/ui/index.js';
 import { useIsPastFirstFrame } from '../hooks/useIsPastFirstFrame.js';
 import { selectHasAllRecords } from '../store/records/selectors.js';
-import { useColors } from '../theme/index.js';
+import { Loading } from './Loading.js';
 
 const SHOWING_RECENT_RECORDS = ['Plan', 'Session'];
 
@@ -35,12 +33,6 @@ export function LaterScreens({ children }) {
 }
 
 export function LaterScreen(props) {
-  const colors = useColors();
-  const Screen = useReadyScreen(props.route.name);
-  if (Screen) return <Screen {...props} />;
-  return (
-    <Stack grow justify="center">
-      <ActivityIndicator aria-hidden color={colors.accentText} />
-    </Stack>
-  );
+  const Screen = useReadyScreen(props.route.name) ?? Loading;
+  return <Screen {...props} />;
 }

@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, startTransition, useEffect, useState } from 'react';
+import { memo, useDeferredValue } from 'react';
+import { useDrawAhead } from '../hooks/useDrawAhead.js';
+import { Loading } from './Loading.js';
 import { ROUTES } from './routes.js';
 import { ScreenStore } from './ScreenStore.js';
 
@@ -14,17 +16,6 @@ const SCREENS = Object.entries(ROUTES).map(([name, component]) => (
 
 const withOwnStore = props => <ScreenStore {...props} />;
 
-/** A tab that is loaded ahead is drawn in slices that give way to taps, or at once if it is opened. */
-function useIsDrawn() {
-  const isOpen = useIsFocused();
-  const [isDrawn, setIsDrawn] = useState(isOpen);
-  if (isOpen && !isDrawn) setIsDrawn(true);
-  useEffect(() => {
-    startTransition(() => setIsDrawn(true));
-  }, []);
-  return isDrawn;
-}
-
 const Stack = memo(function Stack({ first }) {
   return (
     <Screens.Navigator
@@ -37,6 +28,9 @@ const Stack = memo(function Stack({ first }) {
   );
 });
 
+/** A tab that is opened before it was drawn ahead answers the tap first. */
 export function TabStack({ first }) {
-  return useIsDrawn() && <Stack first={first} />;
+  const isOpen = useIsFocused();
+  if (useDrawAhead(useDeferredValue(isOpen))) return <Stack first={first} />;
+  return isOpen && <Loading />;
 }

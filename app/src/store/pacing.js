@@ -5,13 +5,17 @@ const LONGEST_STRETCH_MS = 12;
 // Long enough for a finger to lift, and then for the screen to answer.
 const TAP_MS = 200;
 
+const awaitingTouch = [];
 let isTapping = false;
 const endTap = debounce(() => (isTapping = false), TAP_MS);
 
 export function noteTouch() {
   isTapping = true;
   endTap();
+  awaitingTouch.splice(0).forEach(resolve => resolve());
 }
+
+export const nextTouch = () => new Promise(resolve => awaitingTouch.push(resolve));
 
 export async function afterTap() {
   while (isTapping) await delay(LONGEST_STRETCH_MS);

@@ -73,9 +73,9 @@ export function SessionActions({ session }) {
         <Button label={t('training.actions.addResult')} onPress={addResult} />
       )}
       <Stack row wrap gap={8}>
-        {actions.map(action => (
+        {actions.map((action, place) => (
           <Button
-            key={action}
+            key={place}
             small
             grow
             variant="secondary"

@@ -1,13 +1,9 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDrawAhead } from '../../hooks/useDrawAhead.js';
 
 /** One of several views in the same place. Unless shown it waits out of sight, ready drawn. */
 export function Page({ isShown, style, children }) {
-  const isDue = useDrawAhead();
-  const [wasShown, setWasShown] = useState(isShown);
-  if (isShown && !wasShown) setWasShown(true);
-  if (!isDue && !wasShown) return null;
+  if (!useDrawAhead(isShown)) return null;
   return (
     <View
       testID="page"

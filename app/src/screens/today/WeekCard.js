@@ -1,5 +1,6 @@
 import { mondayOf } from '@tercet/core';
 import Moon from 'lucide-react-native/icons/moon';
+import { memo, useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { Card, Figure, FigureRow, Ring, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -7,15 +8,12 @@ import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectConsistency, selectWeek } from '../../store/training/index.js';
 import { useColors, useIsTextLarge } from '../../theme/index.js';
 
-export function WeekCard({ today }) {
+const WeekFigures = memo(function WeekFigures({ week, consistency }) {
   const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const isTextLarge = useIsTextLarge();
-  const { doneCount, plannedCount, doneS, plannedS } = useSelector(state =>
-    selectWeek(state, mondayOf(today)),
-  );
-  const consistency = useSelector(selectConsistency);
+  const { doneCount, plannedCount, doneS, plannedS } = week;
   return (
     <Card tint={colors.success}>
       <Stack row={!isTextLarge} gap={16}>
@@ -58,4 +56,11 @@ export function WeekCard({ today }) {
       </Stack>
     </Card>
   );
+});
+
+/** It lies below the day's sessions, so a tap on one of them doesn't wait for it. */
+export function WeekCard({ today }) {
+  const week = useSelector(state => selectWeek(state, mondayOf(today)));
+  const consistency = useSelector(selectConsistency);
+  return <WeekFigures week={useDeferredValue(week)} consistency={useDeferredValue(consistency)} />;
 }
