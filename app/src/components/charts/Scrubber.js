@@ -3,7 +3,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
-import { useIsPastFirstFrame } from '../../hooks/useIsPastFirstFrame.js';
 import { useServices } from '../../hooks/useServices.js';
 
 const STEPS = { increment: 1, decrement: -1 };
@@ -12,7 +11,6 @@ const MOST_STEPS = 60;
 
 /** Lies over the chart rather than around it, so that redrawing doesn't rebind the gestures. */
 const TouchPane = memo(function TouchPane({ onPoint }) {
-  if (!useIsPastFirstFrame()) return null;
   const gesture = Gesture.Race(
     // A drag up or down is left to the page, which scrolls.
     Gesture.Pan().runOnJS(true).activeOffsetX([-6, 6]).failOffsetY([-12, 12]).onUpdate(onPoint),

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
-import { useIsPastFirstFrame } from '../../hooks/useIsPastFirstFrame.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { RADIUS, themedStyles } from '../../theme/index.js';
 import { SessionCard } from '../training/SessionCard.js';
@@ -13,7 +12,6 @@ import { dragGesture } from './dragGesture.js';
 
 /** Lies over the card rather than around it, so that a change of week doesn't rebind the gestures. */
 const Grip = memo(function Grip({ drag, ...handlers }) {
-  if (!useIsPastFirstFrame()) return null;
   return (
     <GestureDetector gesture={dragGesture(drag, handlers)} touchAction="pan-y">
       <View style={StyleSheet.absoluteFill} />
