@@ -86,7 +86,7 @@ test('a drag that breaks the 48 hours asks first', async ({ app, page }) => {
   await plan.drag(hard.first(), tooClose, 'mouse');
   await expect(app.phone.getByRole('alertdialog')).toContainText('less than 48 hours');
   await app.button('Cancel').click();
-  await expect(app.phone.getByTestId('dragged')).toHaveCount(0);
+  await expect(plan.cards(dates[0]).and(hard)).toBeVisible();
   expect(await moves(app)).toEqual([]);
 
   await plan.drag(hard.first(), tooClose, 'mouse');
