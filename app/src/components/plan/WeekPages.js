@@ -9,7 +9,7 @@ const PAGE_COUNT = 3;
 /** The week in view, and the two beside it drawn ahead. Weeks take turns on the three pages. */
 export function WeekPages({ weeks, week, settledPlan, dragged, hovered, ...shared }) {
   const shown = weeks.indexOf(week);
-  const settled = useDeferredValue(shown, NaN);
+  const settled = useDeferredValue(shown);
   const settledWeeks = useDeferredValue(weeks);
 
   function weekOn(page) {
