@@ -1,15 +1,10 @@
 import { ACTIVITY_SPORTS } from '@tercet/core';
 import { Keyboard } from 'react-native';
-import { useSelector } from 'react-redux';
 import { Button, Chips, Field, Screen, Text } from '../../../components/ui/index.js';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard.js';
 import { useRun } from '../../../hooks/useRun.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
-import {
-  restoreSources,
-  saveManualEntry,
-  selectActivity,
-} from '../../../store/activities/index.js';
+import { saveManualEntry } from '../../../store/activities/index.js';
 import { FigureFields } from './FigureFields.js';
 import { StartFields } from './StartFields.js';
 import { useEntryForm } from './useEntryForm.js';
@@ -19,14 +14,12 @@ export function ActivityFormScreen({ route, navigation }) {
   const run = useRun();
   const form = useEntryForm(route.params ?? {});
   const markSaved = useDiscardGuard(form.hasInput);
-  const isDeleted = useSelector(state => form.source && !selectActivity(state, form.source.id));
   const sports = ACTIVITY_SPORTS.map(value => ({ value, label: t(`sports.${value}`) }));
 
   async function save() {
     // The keyboard could be covering the field that is at fault.
     Keyboard.dismiss();
     if (!form.check()) return;
-    if (isDeleted && !(await run(restoreSources([form.source.id]))).ok) return;
     const { ok } = await run(saveManualEntry(form.entry, form.source), t('activities.form.saved'));
     if (!ok) return;
     markSaved();
