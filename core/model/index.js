@@ -19,3 +19,5 @@ export const recordSchemas = {
 };
 
 export const RECORD_KINDS = Object.keys(recordSchemas);
+
+export const idsOf = (records = []) => records.map(record => record.id);

@@ -1,5 +1,5 @@
 // The later arrival wins, except where a phone would undo what it had not heard of.
-import { isFinished, recordSchemas } from '@tercet/core';
+import { idsOf, isFinished, recordSchemas } from '@tercet/core';
 import { difference, isEqual, pick } from 'es-toolkit';
 import { readRecords } from '../db/records.js';
 
@@ -8,8 +8,6 @@ const REPLANNED_FIELDS = difference(Object.keys(recordSchemas.plan.shape), EDITA
 
 const readStored = async (db, userId, kind, ids) =>
   (await readRecords(db, userId, kind, ids)).map(({ json }) => JSON.parse(json));
-
-const idsOf = records => records.map(({ id }) => id);
 
 async function sparingFinished(db, userId, markIds) {
   const marks = await readStored(db, userId, 'mark', markIds);

@@ -1,10 +1,9 @@
+import { idsOf } from '@tercet/core';
 import { difference, groupBy } from 'es-toolkit';
 import { readRecords } from '../db/records.js';
 import { readVersionsAfter } from '../db/syncLog.js';
 
 const PAGE = { maxRecords: 1000, maxBytes: 1_000_000 };
-
-const idsOf = items => items.map(item => item.id);
 
 /** The oldest changes above a cursor, each record as JSON text, and the cursor after them. */
 export async function readPage(db, userId, cursor) {

@@ -1,9 +1,7 @@
-import { PLAN_PART_KINDS, recordSchemas } from '@tercet/core';
+import { PLAN_PART_KINDS, idsOf, recordSchemas } from '@tercet/core';
 import { difference, mapValues, omitBy, union } from 'es-toolkit';
 import * as z from 'zod';
 import { listOf } from './table.js';
-
-export const idsOf = (records = []) => records.map(record => record.id);
 
 export const idsInPlans = (byId, planIds) =>
   idsOf(listOf(byId).filter(record => planIds.includes(record.planId)));

@@ -1,6 +1,6 @@
-import { Refusal, touchesRecords } from '@tercet/core';
+import { Refusal, idsOf, touchesRecords } from '@tercet/core';
 import { isEqual } from 'es-toolkit';
-import { completed, idsOf } from './completed.js';
+import { completed } from './completed.js';
 import { LOADED_KINDS, changeQueued, changeWritten } from './recordsSlice.js';
 
 /** `write` for an edit, which must build on the writes that are still ahead of it. */

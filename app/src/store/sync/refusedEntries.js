@@ -1,8 +1,8 @@
 // The server refuses an entry mostly when it is older than the app, and takes it once updated. Until
 // then the entry's records stay on this phone as the athlete left them.
-import { filterChange, PLAN_PART_KINDS } from '@tercet/core';
+import { PLAN_PART_KINDS, filterChange, idsOf } from '@tercet/core';
 import { compact, difference, mapValues, uniq } from 'es-toolkit';
-import { idsInPlans, idsOf } from '../records/completed.js';
+import { idsInPlans } from '../records/completed.js';
 
 function idsTouched({ put = {}, remove = {}, replan }, records) {
   const ids = mapValues({ ...put, ...remove }, (_, kind) =>
