@@ -44,6 +44,7 @@ const NEED_ONLY_LINKING = [
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
   '@react-native-healthkit/core',
+  'react-native-file-access',
   'react-native-haptic-feedback',
   'react-native-keychain',
   'react-native-nitro-modules',
