@@ -67,7 +67,7 @@ test('a cancelled consent changes nothing', async () => {
 test.each([
   [403, 'stravaRejectsApp'],
   [500, 'stravaFailing'],
-  [503, 'stravaUnreachable'],
+  [503, 'stravaFailing'],
 ])('a %i is an error that passes, and never holds up the coach', async (outage, problem) => {
   phone.strava.outage = outage;
   await phone.connect('strava');

@@ -24,5 +24,8 @@ export function createBackend({ http, addresses, keychain, signal }) {
   return backend;
 }
 
+/** A server that answers, however badly, was reached: the athlete's connection is not to blame. */
+export const failureOf = error => (error.response ? 'serverFailing' : 'serverUnreachable');
+
 /** The code of our own server's refusal. A proxy's error page has none. */
 export const errorCodeOf = error => error.response?.data?.error;

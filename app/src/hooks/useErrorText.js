@@ -1,5 +1,6 @@
 import { Refusal } from '@tercet/core';
 import { useCallback } from 'react';
+import { failureOf } from '../api/backend.js';
 import { useServices } from './useServices.js';
 import { useTranslate } from './useTranslate.js';
 
@@ -10,7 +11,7 @@ export function useErrorText() {
   return useCallback(
     error => {
       if (error instanceof Refusal) return t(`refusals.${error.code}`, error.values);
-      if (error.isAxiosError) return t('refusals.serverUnreachable');
+      if (error.isAxiosError) return t(`refusals.${failureOf(error)}`);
       crashReports.record(error);
       return t('refusals.unexpected');
     },

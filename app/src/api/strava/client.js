@@ -3,13 +3,7 @@ import { fetchStravaAccess, knownStravaAccess } from './connection.js';
 import { exhaustedUntil, scarceUntil } from './quota.js';
 import { readActivity, readRecording, STREAM_KEYS } from './replies.js';
 
-const REFUSALS = {
-  401: 'stravaRejectsApp',
-  403: 'stravaRejectsApp',
-  502: 'stravaUnreachable',
-  503: 'stravaUnreachable',
-  504: 'stravaUnreachable',
-};
+const REJECTS_APP = [401, 403];
 
 const lacksScope = ({ data }) => data?.errors?.[0]?.code === 'missing';
 const activityPath = ({ externalId }) => `/activities/${encodeURIComponent(externalId)}`;
@@ -61,7 +55,7 @@ export async function openStravaClient(services) {
     if (status === 429) {
       throw new Refusal('stravaBusy', { until: exhaustedUntil(headers, clock.now()) });
     }
-    throw new Refusal(REFUSALS[status] ?? 'stravaFailing');
+    throw new Refusal(REJECTS_APP.includes(status) ? 'stravaRejectsApp' : 'stravaFailing');
   }
 
   return {

@@ -5,10 +5,12 @@ const REFUSALS = {
   strava_scope: 'stravaScope',
   strava_state: 'stravaTooSlow',
   strava_code: 'stravaTooSlow',
+  strava_unavailable: 'stravaFailing',
 };
 
 function refuse({ response }) {
-  throw new Refusal(REFUSALS[response?.data?.error] ?? 'stravaUnreachable');
+  if (!response) throw new Refusal('stravaUnreachable');
+  throw new Refusal(REFUSALS[response.data?.error] ?? 'serverFailing');
 }
 
 const post = (backend, path, body) => backend.post(path, body).then(({ data }) => data, refuse);

@@ -83,6 +83,10 @@ export default {
       confirm: 'Entfernen',
       done: 'Importierte Aktivitäten entfernt',
     },
+    importedBefore_one: '{{count, number}} aus einem früheren Import',
+    importedBefore_other: '{{count, number}} aus früheren Importen',
+    lastRead: 'Zuletzt gelesen am {{moment}}',
+    neverRead: 'Noch nicht gelesen',
   },
   refusals: {
     healthDenied: 'Der Zugriff wurde verweigert. {{directions}}',
@@ -104,5 +108,11 @@ export default {
     stravaFailing: 'Strava hat gerade Probleme. Tercet versucht es von selbst wieder.',
     stravaRejectsApp:
       'Strava nimmt gerade keine Anfragen von Tercet an. Das liegt an uns, nicht an deinem Konto.',
+    healthHidden:
+      '{{name}} hat bisher Trainings gezeigt und zeigt jetzt keine mehr. Vielleicht wurde der Zugriff entzogen. {{directions}}',
+    stravaPublicOnly:
+      'Strava teilt nur deine öffentlichen Aktivitäten. Alles mit „Nur du“ fehlt. Verbinde neu und setze das Häkchen bei den privaten Aktivitäten.',
+    serverFailing:
+      'Der Server von Tercet hat gerade Probleme. Deine Verbindung ist in Ordnung, versuche es gleich noch einmal.',
   },
 };

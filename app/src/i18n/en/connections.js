@@ -73,6 +73,10 @@ export default {
       confirm: 'Remove',
       done: 'Imported activities removed',
     },
+    importedBefore_one: '{{count, number}} from an earlier import',
+    importedBefore_other: '{{count, number}} from earlier imports',
+    lastRead: 'Last read {{moment}}',
+    neverRead: 'Not read yet',
   },
   refusals: {
     healthDenied: 'Access was denied. {{directions}}',
@@ -91,5 +95,11 @@ export default {
     stravaFailing: 'Strava is having trouble. Tercet will try again by itself.',
     stravaRejectsApp:
       'Strava isn’t accepting requests from Tercet at the moment. The fault is ours, and your account is fine.',
+    healthHidden:
+      '{{name}} showed workouts before, and now shows none. Access may have been switched off. {{directions}}',
+    stravaPublicOnly:
+      'Strava shares only your public activities, so those set to “Only you” are left out. Reconnect, and tick the box for private activities.',
+    serverFailing:
+      'Tercet’s server is having trouble. Your connection is fine, so try again in a little while.',
   },
 };

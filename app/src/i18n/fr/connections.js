@@ -81,6 +81,10 @@ export default {
       confirm: 'Retirer',
       done: 'Activités importées retirées',
     },
+    importedBefore_one: '{{count, number}} d’un import précédent',
+    importedBefore_other: '{{count, number}} d’imports précédents',
+    lastRead: 'Dernière lecture le {{moment}}',
+    neverRead: 'Pas encore lu',
   },
   refusals: {
     healthDenied: 'L’accès a été refusé. {{directions}}',
@@ -101,5 +105,11 @@ export default {
     stravaFailing: 'Strava rencontre un problème. Tercet réessaiera tout seul.',
     stravaRejectsApp:
       'Strava refuse les requêtes de Tercet pour le moment. Le problème vient de nous, pas de votre compte.',
+    healthHidden:
+      '{{name}} montrait des entraînements et n’en montre plus aucun. L’accès a peut-être été retiré. {{directions}}',
+    stravaPublicOnly:
+      'Strava ne partage que vos activités publiques\u00a0: celles réservées à «\u00a0Vous uniquement\u00a0» manquent. Reconnectez-le en cochant la case des activités privées.',
+    serverFailing:
+      'Le serveur de Tercet rencontre un problème. Votre connexion fonctionne\u00a0: réessayez dans un moment.',
   },
 };

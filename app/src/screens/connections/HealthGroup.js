@@ -10,17 +10,19 @@ export function HealthGroup() {
   const t = useTranslate();
   const run = useRun();
   const health = useProvider('health');
+  const isEmpty = health.hasHistory && !health.foundAt;
   return (
     <ProviderGroup
       provider={health}
       detail={t('connections.health.about')}
       hint={!health.isOn && t('connections.health.hint')}
+      isEmpty={isEmpty}
       onSwitchOff={() => run(disconnect('health'))}
     >
       {!health.hasHistory && (
         <Working title={t('connections.history.title')} detail={t('connections.history.detail')} />
       )}
-      {health.hasHistory && !health.foundAt && (
+      {isEmpty && (
         <ProblemNotice
           provider={health}
           problem="healthEmpty"

@@ -8,8 +8,10 @@ import { connect } from '../../store/imports/index.js';
 const REMEDIES = {
   stravaExpired: 'reconnect',
   stravaScope: 'reconnect',
+  stravaPublicOnly: 'reconnect',
   healthUnasked: 'reconnect',
   healthDenied: 'settings',
+  healthHidden: 'settings',
   healthEmpty: 'settings',
   healthOutdated: 'install',
 };

@@ -2,21 +2,32 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Group, Pill, Row, Stack, SwitchRow, Text, useConfirm } from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { connect, removeImported, selectSourcesFrom } from '../../store/imports/index.js';
+import { connect, removeImported, selectImportedCount } from '../../store/imports/index.js';
 import { GUTTER } from '../../theme/index.js';
 import { ProblemNotice } from './ProblemNotice.js';
 
 const TONES = { connected: 'success', syncing: 'accent', expired: 'warning', error: 'danger' };
 
-function Status({ provider, count }) {
+function Status({ provider: { id, status, isSyncing, lastSyncAt }, count, isEmpty }) {
   const t = useTranslate();
-  const status = provider.isSyncing ? 'syncing' : provider.status;
+  const format = useFormat();
+  const shown = isSyncing ? 'syncing' : status;
   return (
-    <Stack row wrap justify="space-between">
-      <Pill label={t(`connections.status.${status}`)} tone={TONES[status]} />
-      <Text variant="rowTitle">{t('connections.imported', { count })}</Text>
+    <Stack gap={6} testID={`${id}-status`}>
+      <Stack row wrap justify="space-between">
+        <Pill label={t(`connections.status.${shown}`)} tone={TONES[shown]} />
+        <Text variant="rowTitle">
+          {t(isEmpty && count ? 'connections.importedBefore' : 'connections.imported', { count })}
+        </Text>
+      </Stack>
+      <Text variant="caption" tone="second">
+        {lastSyncAt
+          ? t('connections.lastRead', { moment: format.moment(lastSyncAt) })
+          : t('connections.neverRead')}
+      </Text>
     </Stack>
   );
 }
@@ -48,10 +59,10 @@ function RemoveRow({ provider: { id, name }, count }) {
 }
 
 /** A provider's switch and state. Children show while it is on and nothing is wrong. */
-export function ProviderGroup({ provider, detail, hint, onSwitchOff, children }) {
+export function ProviderGroup({ provider, detail, hint, isEmpty, onSwitchOff, children }) {
   const { id, name, icon, tint, isOn, problem } = provider;
   const run = useRun();
-  const count = useSelector(state => selectSourcesFrom(state, id).length);
+  const count = useSelector(state => selectImportedCount(state, id));
   const [switchingTo, setSwitchingTo] = useState(null);
 
   async function flip(on) {
@@ -73,7 +84,7 @@ export function ProviderGroup({ provider, detail, hint, onSwitchOff, children })
       />
       {(isOn || problem) && (
         <Stack style={styles.state}>
-          {isOn && <Status provider={provider} count={count} />}
+          {isOn && <Status provider={provider} count={count} isEmpty={isEmpty} />}
           {problem ? <ProblemNotice provider={provider} problem={problem} /> : children}
         </Stack>
       )}

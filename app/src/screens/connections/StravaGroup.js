@@ -2,6 +2,7 @@ import { useConfirm } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { disconnect } from '../../store/imports/index.js';
+import { ProblemNotice } from './ProblemNotice.js';
 import { ProviderGroup } from './ProviderGroup.js';
 import { StravaProgress } from './StravaProgress.js';
 import { useProvider } from './useProvider.js';
@@ -37,6 +38,7 @@ export function StravaGroup() {
       onSwitchOff={switchOff}
     >
       <StravaProgress provider={strava} />
+      {strava.isPublicOnly && <ProblemNotice provider={strava} problem="stravaPublicOnly" />}
     </ProviderGroup>
   );
 }

@@ -13,6 +13,7 @@ const LASTING = {
   stravaExpired: 'expired',
   stravaScope: 'error',
   healthDenied: 'error',
+  healthHidden: 'error',
   healthUnasked: 'error',
   healthOutdated: 'error',
   healthUnavailable: 'error',

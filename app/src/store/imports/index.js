@@ -3,6 +3,7 @@ export {
   isOn,
   selectConnection,
   selectHasConnection,
+  selectImportedCount,
   selectIsAtWork,
   selectIsBackfilling,
   selectIsStalled,

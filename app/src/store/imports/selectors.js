@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { compact, groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
+import { selectActivity } from '../activities/selectors.js';
 import { selectAll } from '../records/selectors.js';
 
 export const CONNECTIONS = ['health', 'strava'];
@@ -19,10 +20,13 @@ export const isOn = connection => connection.status !== 'disconnected';
 const connectionsOf = state => CONNECTIONS.map(provider => selectConnection(state, provider));
 
 export const selectHasConnection = state => connectionsOf(state).some(isOn);
+
+/** The instant up to which every provider that is on has been read, if there is one. */
 export const selectLastImportAt = state =>
-  compact(connectionsOf(state).map(({ lastSyncAt }) => lastSyncAt))
-    .sort()
-    .at(-1);
+  connectionsOf(state)
+    .filter(isOn)
+    .map(({ lastSyncAt }) => lastSyncAt ?? '')
+    .sort()[0] || null;
 
 /** Whether a connection has stopped in a way that only the athlete can mend. */
 export const selectIsStalled = state =>
@@ -46,3 +50,16 @@ const selectSourcesByProvider = createSelector([selectAll('source')], sources =>
 
 export const selectSourcesFrom = (state, provider) =>
   selectSourcesByProvider(state)[provider] ?? NONE;
+
+const selectDaysWithDeletes = createSelector(
+  [selectAll('sourceDecision'), state => state.records.source],
+  (decisions, sources) =>
+    new Set(decisions.filter(({ deleted }) => deleted).map(({ id }) => sources[id]?.localDate)),
+);
+
+/** A delete also hides a twin that came later, so on such a day only the history can tell. */
+export function selectImportedCount(state, provider) {
+  const days = selectDaysWithDeletes(state);
+  const isShown = ({ id, localDate }) => !days.has(localDate) || selectActivity(state, id);
+  return selectSourcesFrom(state, provider).filter(isShown).length;
+}

@@ -1,7 +1,8 @@
 import { Refusal } from '@tercet/core';
 import dayjs from 'dayjs';
+import { maxBy } from 'es-toolkit';
 import { resetConnection, syncedAt, updateConnection } from '../connection.js';
-import { isOn, selectConnection } from '../selectors.js';
+import { isOn, selectConnection, selectSourcesFrom } from '../selectors.js';
 import { saveWorkouts } from './saveWorkouts.js';
 
 const RECENT_DAYS = 28;
@@ -43,6 +44,18 @@ export const backfillStep =
     return page.hasMore;
   };
 
+/** iOS never says that access was withdrawn: the workouts that were there just vanish, undeleted. */
+const refuseIfHidden =
+  () =>
+  async (dispatch, getState, { health }) => {
+    const newest = maxBy(selectSourcesFrom(getState(), 'health'), each => Date.parse(each.startAt));
+    if (!newest || (await health.listSince(newest.startAt)).length > 0) return;
+    const { workouts, hasMore } = await health.listChanges();
+    if (workouts.length > 0 || hasMore) return;
+    await dispatch(updateConnection('health', { cursor: null }));
+    throw new Refusal('healthHidden');
+  };
+
 export const importRecent =
   () =>
   async (dispatch, getState, { health, clock }) => {
@@ -56,6 +69,7 @@ export const importRecent =
     const workouts = await health.listSince(since.toISOString());
     await dispatch(saveWorkouts({ workouts }));
     if (connection.hasHistory) await dispatch(backfillStep());
+    if (connection.foundAt && workouts.length === 0) await dispatch(refuseIfHidden());
 
     const found = workouts.length > 0 && { foundAt: now.toISOString() };
     await dispatch(updateConnection('health', { ...syncedAt(now), ...found }));

@@ -62,7 +62,8 @@ const listRecent =
 
     const isFresh = historyReadAt && dayjs(now).diff(historyReadAt, 'day') < HISTORY_KEEPS_DAYS;
     const history = !isFresh && !historyBefore && { historyBefore: before || since };
-    await dispatch(updateConnection('strava', { ...syncedAt(now), ...history }));
+    const isPublicOnly = !strava.readsPrivate;
+    await dispatch(updateConnection('strava', { ...syncedAt(now), ...history, isPublicOnly }));
   };
 
 export const importRecent = () => async (dispatch, getState) => {
