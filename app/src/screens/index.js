@@ -8,7 +8,7 @@ export { ConnectionsScreen as Connections } from './connections/ConnectionsScree
 export { OnboardingScreen as Onboarding } from './onboarding/OnboardingScreen.js';
 export { PlanChangesScreen as PlanChanges } from './plan/PlanChangesScreen.js';
 export { PlanScreen as Plan } from './plan/PlanScreen.js';
-export { TimeOffScreen as TimeOff } from './plan/TimeOffScreen.js';
+export { TimeOffScreen as TimeOff } from './timeOff/TimeOffScreen.js';
 export { PaywallScreen as Paywall } from './premium/PaywallScreen.js';
 export { PlansScreen as Plans } from './premium/PlansScreen.js';
 export { ProfileScreen as Profile } from './profile/ProfileScreen.js';

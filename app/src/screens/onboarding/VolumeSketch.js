@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PhaseLegend } from '../../components/plan/PhaseLegend.js';
+import { PhaseLegend } from '../../components/charts/PhaseLegend.js';
 import { Stack } from '../../components/ui/index.js';
 import { useColors } from '../../theme/index.js';
 

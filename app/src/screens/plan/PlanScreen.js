@@ -1,9 +1,9 @@
 import { useSelector } from 'react-redux';
 import { NoPlan } from '../../components/goal/NoPlan.js';
-import { PlanCalendar } from '../../components/plan/PlanCalendar.js';
 import { Button, Screen } from '../../components/ui/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectLastPlan, selectPlan, selectPlans } from '../../store/training/index.js';
+import { PlanCalendar } from './PlanCalendar.js';
 
 export function PlanScreen({ navigation, route }) {
   const t = useTranslate();

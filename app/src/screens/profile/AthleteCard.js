@@ -1,11 +1,11 @@
 import { useSelector } from 'react-redux';
 import { Avatar } from '../../components/account/Avatar.js';
-import { SyncStatus } from '../../components/account/SyncStatus.js';
 import { HeroCard, Pill, Stack, Text } from '../../components/ui/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectDisplayName } from '../../store/account/selectors.js';
 import { selectIsPremium } from '../../store/premium/index.js';
 import { COBALT } from '../../theme/index.js';
+import { SyncStatus } from './SyncStatus.js';
 
 export function AthleteCard({ onPress }) {
   const t = useTranslate();

@@ -1,7 +1,6 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useSelector } from 'react-redux';
-import { PlannedVsActual } from '../../components/activities/PlannedVsActual.js';
 import { SessionActions } from '../../components/training/SessionActions.js';
 import {
   BelowFold,
@@ -21,6 +20,7 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectSession } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
+import { PlannedVsActual } from './PlannedVsActual.js';
 import { SessionExports } from './SessionExports.js';
 import { TestPrompt } from './TestPrompt.js';
 

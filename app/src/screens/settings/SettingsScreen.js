@@ -5,13 +5,13 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useSelector } from 'react-redux';
 import app from '../../../app.json';
 import { LeaveAccount } from '../../components/account/LeaveAccount.js';
-import { DisplaySettings } from '../../components/settings/DisplaySettings.js';
-import { NotificationSettings } from '../../components/settings/NotificationSettings.js';
-import { Logo } from '../../components/ui/Logo.js';
 import { BelowFold, Group, Row, Screen, Stack, Text } from '../../components/ui/index.js';
+import { Logo } from '../../components/ui/Logo.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectPremiumStatus } from '../../store/premium/index.js';
+import { DisplaySettings } from './DisplaySettings.js';
+import { NotificationSettings } from './NotificationSettings.js';
 
 const PAGES = { support: LifeBuoy, privacy: ShieldCheck, terms: FileText };
 

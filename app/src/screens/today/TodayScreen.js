@@ -1,11 +1,7 @@
 import { useSelector } from 'react-redux';
-import { StalledImportRow } from '../../components/connections/StalledImportRow.js';
 import { NoPlan } from '../../components/goal/NoPlan.js';
-import { ReminderOffer } from '../../components/reminders/ReminderOffer.js';
-import { CoachCards } from '../../components/training/CoachCards.js';
 import { RaceSummaryCard } from '../../components/training/RaceSummaryCard.js';
 import { BelowFold, PageGlow, Screen } from '../../components/ui/index.js';
-import { ThresholdOffer } from '../../components/zones/ThresholdOffer.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectHasAllRecords } from '../../store/records/selectors.js';
@@ -15,11 +11,15 @@ import {
   selectSessionsOn,
   selectTimeOffOn,
 } from '../../store/training/index.js';
+import { CoachCards } from './CoachCards.js';
 import { Greeting } from './Greeting.js';
 import { MissedYesterday } from './MissedYesterday.js';
 import { OpenDayHero } from './OpenDayHero.js';
 import { RaceCountdown } from './RaceCountdown.js';
+import { ReminderOffer } from './ReminderOffer.js';
 import { SessionHero } from './SessionHero.js';
+import { StalledImportRow } from './StalledImportRow.js';
+import { ThresholdOffer } from './ThresholdOffer.js';
 import { Tomorrow } from './Tomorrow.js';
 import { UnplannedActivities } from './UnplannedActivities.js';
 import { WeekCard } from './WeekCard.js';

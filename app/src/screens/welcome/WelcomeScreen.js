@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SignedOutNotice } from '../../components/account/SignedOutNotice.js';
 import { LegalLinks } from '../../components/LegalLinks.js';
 import { ClearOfToasts } from '../../components/overlays/ClearOfToasts.js';
 import { Button, Logo, PageGlow, Screen, Stack, Text } from '../../components/ui/index.js';
@@ -10,6 +9,7 @@ import { signIn } from '../../store/account/signIn.js';
 import { DarkTheme, GUTTER } from '../../theme/index.js';
 import { Courses } from './Courses.js';
 import { AppleMark, GoogleMark } from './ProviderMarks.js';
+import { SignedOutNotice } from './SignedOutNotice.js';
 
 export function WelcomeScreen() {
   const t = useTranslate();

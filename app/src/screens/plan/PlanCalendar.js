@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarCog from 'lucide-react-native/icons/calendar-cog';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
+import { SeasonSummary } from '../../components/training/RaceSummaryCard.js';
+import { WeekPager } from '../../components/training/WeekPager.js';
+import {
+  BelowFold,
+  Button,
+  IconButton,
+  Notice,
+  Screen,
+  ScreenHeader,
+  Stack,
+  Text,
+} from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
+import { selectToday } from '../../store/device/selectors.js';
+import { selectFollowedPlan, selectSeasonWeeks } from '../../store/training/index.js';
+import { GUTTER } from '../../theme/index.js';
+import { PlanLinks } from './PlanLinks.js';
+import { SeasonCard } from './SeasonCard.js';
+import { useWeekDrag } from './week/useWeekDrag.js';
+import { WeekPages } from './week/WeekPages.js';
+
+function Actions({ isElsewhere, onChoose }) {
+  const t = useTranslate();
+  const navigation = useNavigation();
+  return (
+    <>
+      {isElsewhere && (
+        <Button
+          small
+          variant="secondary"
+          label={t('training.week.current')}
+          onPress={() => onChoose(null)}
+        />
+      )}
+      <IconButton
+        icon={CalendarCog}
+        label={t('training.links.EditSchedule.title')}
+        onPress={() => navigation.navigate('EditSchedule')}
+      />
+    </>
+  );
+}
+
+export function PlanCalendar({ plan }) {
+  const t = useTranslate();
+  const format = useFormat();
+  const today = useSelector(selectToday);
+  const isFollowed = useSelector(selectFollowedPlan) === plan;
+  const weeks = useSelector(state => selectSeasonWeeks(state, plan.id));
+  const [chosenMonday, setChosenMonday] = useState(null);
+  const settledPlan = useDeferredValue(plan);
+  const { scroller, ...dragging } = useWeekDrag();
+
+  const current = weeks.findLast(({ monday }) => monday <= today) ?? weeks[0];
+  // Back on the present week, the calendar moves on with it.
+  if (chosenMonday === current.monday) setChosenMonday(null);
+  const week = weeks.find(({ monday }) => monday === chosenMonday) ?? current;
+  const volume = t(week.monday > today ? 'training.week.planned' : 'training.week.progress', {
+    done: format.hours(week.doneS).value,
+    planned: format.hours(week.plannedS).text,
+  });
+  const isElsewhere = week !== current;
+  const actions = useMemo(
+    () => isFollowed && <Actions isElsewhere={isElsewhere} onChoose={setChosenMonday} />,
+    [isFollowed, isElsewhere],
+  );
+
+  return (
+    <Screen scroll={false} actions={actions}>
+      <Animated.ScrollView ref={scroller} testID="plan" contentContainerStyle={styles.content}>
+        <ScreenHeader title={t('training.plan.title')} actions={actions} />
+        <BelowFold after={2}>
+          {plan.status === 'completed' ? (
+            <SeasonSummary plan={plan} />
+          ) : (
+            !isFollowed && <Notice message={t('training.plan.readOnly')} />
+          )}
+          <SeasonCard plan={plan} weeks={weeks} week={week} onChange={setChosenMonday} />
+          <Stack gap={8}>
+            <WeekPager
+              monday={week.monday}
+              first={weeks[0].monday}
+              last={weeks.at(-1).monday}
+              detail={volume}
+              onChange={setChosenMonday}
+            />
+            <WeekPages
+              weeks={weeks}
+              plan={plan}
+              settledPlan={settledPlan}
+              isFollowed={isFollowed}
+              week={week}
+              {...dragging}
+            />
+            {isFollowed && (
+              <Text variant="caption" tone="second" center>
+                {t('training.plan.dragHint')}
+              </Text>
+            )}
+          </Stack>
+          {isFollowed && <PlanLinks plan={settledPlan} />}
+        </BelowFold>
+      </Animated.ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: GUTTER, padding: GUTTER, paddingBottom: 2 * GUTTER },
+});

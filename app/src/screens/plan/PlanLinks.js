@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarCog from 'lucide-react-native/icons/calendar-cog';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Flag from 'lucide-react-native/icons/flag';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { memo } from 'react';
+import { Group, Row } from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
+import { ExportCalendarRow } from './ExportCalendarRow.js';
+
+const LINKS = {
+  EditSchedule: CalendarCog,
+  TimeOff: CirclePause,
+  PlanChanges: ListChecks,
+  Race: Flag,
+};
+
+export const PlanLinks = memo(function Links({ plan }) {
+  const t = useTranslate();
+  const navigation = useNavigation();
+  const schedule = { sessions: plan.sessionsPerWeek, day: useFormat().weekday(plan.restDay) };
+  return (
+    <Group label={t('training.plan.manage')}>
+      {Object.entries(LINKS).map(([route, icon]) => (
+        <Row
+          key={route}
+          icon={icon}
+          title={t(`training.links.${route}.title`)}
+          detail={t(`training.links.${route}.detail`, schedule)}
+          onPress={() => navigation.navigate(route)}
+        />
+      ))}
+      <ExportCalendarRow planId={plan.id} />
+    </Group>
+  );
+});

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { weekdayOf } from '@tercet/core';
+import Flag from 'lucide-react-native/icons/flag';
+import Moon from 'lucide-react-native/icons/moon';
+import { CardHeader, HeroCard, Stack, Text } from '../../../components/ui/index.js';
+import { useFormat } from '../../../hooks/useFormat.js';
+import { useTranslate } from '../../../hooks/useTranslate.js';
+import { RADIUS, themedStyles, useColors } from '../../../theme/index.js';
+
+export function RaceDay({ plan, isFollowed }) {
+  const t = useTranslate();
+  const navigation = useNavigation();
+  const openRace = () => navigation.navigate('Race');
+  return (
+    <HeroCard tint={useColors().accent} glow={0.5} onPress={isFollowed ? openRace : undefined}>
+      <CardHeader icon={Flag} label={t('training.week.raceDay')} />
+      <Text variant="section">{useFormat().raceName(plan)}</Text>
+    </HeroCard>
+  );
+}
+
+export function FreeDay({ plan, date }) {
+  const t = useTranslate();
+  const styles = useStyles();
+  const colors = useColors();
+  const isRestDay = weekdayOf(date) === plan.restDay;
+  return (
+    <Stack row gap={8} style={[styles.free, isRestDay && styles.rest]}>
+      {isRestDay && <Moon aria-hidden size={16} color={colors.secondText} />}
+      <Text tone="second">
+        {isRestDay ? t('training.week.restDay') : t('training.week.noSession')}
+      </Text>
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  free: {
+    minHeight: 48,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.row,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.track,
+  },
+  rest: { borderWidth: 0, backgroundColor: colors.inset },
+}));

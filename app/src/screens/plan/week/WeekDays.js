@@ -1,0 +1,65 @@
+import { addDays, datesBetween, weekdayOf } from '@tercet/core';
+import { memo, useMemo } from 'react';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { BelowFold, Stack } from '../../../components/ui/index.js';
+import { selectToday } from '../../../store/device/selectors.js';
+import { DayRow } from './DayRow.js';
+import { WeekStrip } from './WeekStrip.js';
+
+const daysOf = (plan, monday, sessions, today) =>
+  datesBetween(monday, addDays(monday, 6)).map(date => {
+    const own = sessions.filter(session => session.date === date);
+    return {
+      date,
+      // Days and cards are keyed by position, so a change of week updates them instead of mounting.
+      weekday: weekdayOf(date),
+      number: Number(date.slice(-2)),
+      sessions: own,
+      isToday: date === today,
+      isRaceDay: date === plan.raceDate,
+      isInPlan: own.length > 0 || (plan.startDate <= date && date <= plan.raceDate),
+    };
+  });
+
+export const WeekDays = memo(function WeekDays({ plan, isFollowed, week, drag, dragged, hovered }) {
+  const today = useSelector(selectToday);
+  const { monday, sessions } = week;
+  const days = useMemo(
+    () => daysOf(plan, monday, sessions, today),
+    [plan, monday, sessions, today],
+  );
+  // A dropped card lies on its new day while the move is confirmed and saved.
+  const landed = session =>
+    session.id === dragged.id ? { ...session, date: dragged.droppedOn } : session;
+  const rows = dragged?.droppedOn ? daysOf(plan, monday, sessions.map(landed), today) : days;
+  const verdictOn = date => (dragged && date && date !== dragged.date ? dragged.judge(date) : null);
+
+  return (
+    <Stack gap={8}>
+      <WeekStrip days={days} onPress={drag.showDay} />
+      <View>
+        <BelowFold after={4}>
+          {rows
+            .filter(day => day.isInPlan)
+            .map(day => (
+              <DayRow
+                key={day.weekday}
+                plan={plan}
+                isFollowed={isFollowed}
+                day={day}
+                drag={drag}
+                verdict={verdictOn(day.date)}
+                isHovered={day.date === hovered}
+                lifted={
+                  day.date === dragged?.date
+                    ? { id: dragged.id, verdict: verdictOn(hovered) }
+                    : null
+                }
+              />
+            ))}
+        </BelowFold>
+      </View>
+    </Stack>
+  );
+});

@@ -1,0 +1,72 @@
+import { canMatch } from '@tercet/core';
+import Link from 'lucide-react-native/icons/link';
+import { useState } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
+import { ActivityRow } from '../../components/activities/ActivityRow.js';
+import { ComparisonCard } from '../../components/activities/ComparisonCard.js';
+import { UnlinkOffer } from '../../components/activities/UnlinkOffer.js';
+import { Button, Group, Sheet } from '../../components/ui/index.js';
+import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
+import { selectActivitiesBetween } from '../../store/activities/index.js';
+import { linkActivity, selectSessionOfActivity } from '../../store/training/index.js';
+
+const selectUnmatchedOn = (state, date) =>
+  selectActivitiesBetween(state, date, date).filter(
+    activity => canMatch(activity) && !selectSessionOfActivity(state, activity),
+  );
+
+function LinkOffer({ session }) {
+  const t = useTranslate();
+  const run = useRun();
+  const [choosing, setChoosing] = useState(false);
+  const unmatched = useSelector(state => selectUnmatchedOn(state, session.date), shallowEqual);
+  if (!unmatched.length) return null;
+
+  function link(activity) {
+    setChoosing(false);
+    run(linkActivity(session.id, activity), t('activities.linked'));
+  }
+  return (
+    <>
+      <Button
+        small
+        variant="secondary"
+        icon={Link}
+        label={t('activities.linkActivity')}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <Sheet title={t('activities.whichActivity')} onClose={() => setChoosing(false)}>
+          <Group>
+            {unmatched.map(activity => (
+              <ActivityRow key={activity.id} activity={activity} onPress={() => link(activity)} />
+            ))}
+          </Group>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** What was done beside what was planned, with the ways to correct the match. */
+export function PlannedVsActual({ session }) {
+  const t = useTranslate();
+  return (
+    <>
+      {session.activities.length > 0 && (
+        <>
+          <ComparisonCard session={session}>
+            <UnlinkOffer session={session} />
+          </ComparisonCard>
+          <Group label={t('activities.recordedAs')}>
+            {session.activities.map(activity => (
+              <ActivityRow key={activity.id} activity={activity} />
+            ))}
+          </Group>
+        </>
+      )}
+      {session.followed && <LinkOffer session={session} />}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { TIME_OFF_REASONS } from '@tercet/core';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { StyleSheet } from 'react-native';
+import { TIME_OFF_ICONS } from '../../components/training/timeOffLook.js';
+import { Button, Card, CardHeader, Stack, Text } from '../../components/ui/index.js';
+import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
+import { dismissSilence } from '../../store/training/index.js';
+import { useColors } from '../../theme/index.js';
+
+export function SilenceCard({ silence: { days, ...dates } }) {
+  const t = useTranslate();
+  const navigation = useNavigation();
+  const run = useRun();
+
+  return (
+    <Card testID="silence" tint={useColors().accent}>
+      <CardHeader icon={MessageCircle} label={t('training.silence.label')} />
+      <Stack gap={4}>
+        <Text variant="section">{t('training.silence.title')}</Text>
+        <Text tone="second">{t('training.silence.message', { days })}</Text>
+      </Stack>
+      <Stack row wrap gap={8}>
+        {TIME_OFF_REASONS.map(reason => (
+          <Button
+            key={reason}
+            small
+            grow
+            variant="secondary"
+            style={styles.reason}
+            icon={TIME_OFF_ICONS[reason]}
+            label={t(`training.timeOff.reasons.${reason}`)}
+            onPress={() => navigation.navigate('TimeOff', { reason, ...dates })}
+          />
+        ))}
+      </Stack>
+      <Button
+        small
+        variant="plain"
+        label={t('training.silence.trained')}
+        onPress={() => run(dismissSilence(), t('training.silence.dismissed'))}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ reason: { minWidth: '45%' } });
