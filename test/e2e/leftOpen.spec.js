@@ -82,7 +82,7 @@ test('the Move sheet offers the new week once Sunday is over', async ({ app }) =
 
 test('a sheet closes once the session no longer allows its action', async ({ app }) => {
   await openSession(app, ({ date }) => date === '2027-01-12');
-  await app.button('Short on time').click();
+  await app.adjust('Short on time');
   await expect(sheet(app)).toBeInViewport({ ratio: 0.9 });
   await app.setClock('2027-01-13T00:01');
   await expect(sheet(app)).toBeHidden();

@@ -29,7 +29,7 @@ test('check 7: a session left unmarked past midnight is missed, and consistency 
 
 test('Done takes the actual time, and refuses one that makes no sense', async ({ app }) => {
   await app.button('Done').click();
-  await app.button('Edit time').click();
+  await app.adjust('Edit time');
   const field = app.phone.getByLabel('Actual time');
   await field.fill('0');
   await field.press('Enter');
@@ -38,7 +38,7 @@ test('Done takes the actual time, and refuses one that makes no sense', async ({
   await field.fill('42');
   await field.press('Enter');
   await expect(app.text('Done in 42 min')).toBeVisible();
-  await app.button('Not done').click();
+  await app.adjust('Not done');
   await expect(app.button('Done')).toBeVisible();
 });
 
@@ -56,11 +56,11 @@ test('Done and Skip can be undone, and a skipped session put back later', async 
 });
 
 test('Short on time shortens today’s session, and can give its length back', async ({ app }) => {
-  await app.button('Short on time').click();
+  await app.adjust('Short on time');
   await app.phone.getByRole('button', { name: /^Shorten to/ }).click();
   await expect(app.text('You shortened this session')).toBeVisible();
 
-  await app.button('Short on time').click();
+  await app.adjust('Short on time');
   await app.phone.getByRole('button', { name: /^Back to/ }).click();
   await expect(app.text('You shortened this session')).toHaveCount(0);
 });

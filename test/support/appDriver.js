@@ -48,6 +48,14 @@ export function appDriver(page, url) {
       await app.finishOnboarding(4);
     },
 
+    /** Takes one of the rows of a session's Adjust sheet. */
+    async adjust(name) {
+      const sheet = phone.getByRole('dialog', { name: 'Adjust' });
+      await app.button('Adjust').click();
+      await sheet.getByRole('button', { name }).click();
+      await sheet.waitFor({ state: 'detached' });
+    },
+
     /** Goes straight to a screen, as a notification does. */
     show: (tab, name, params) =>
       page.evaluate(

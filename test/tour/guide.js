@@ -47,7 +47,7 @@ export function guide(app, inspect) {
 
     /** Stops at the sheet or dialog that was just opened, then leaves it by the button `exit`. */
     async overlay(name, exit = 'common.close') {
-      await overlay.waitFor();
+      await overlay.last().waitFor();
       await stop(name);
       await overlay.getByRole('button', { name: await textOf(exit), exact: true }).click();
       await overlay.waitFor({ state: 'detached' });

@@ -24,10 +24,13 @@ export async function firstDay({ app, press, choose, visit, stop, overlay }) {
   await app.startWithPlan();
   await press('training.actions.move');
   await overlay('Move sheet');
+  await press('session.adjust.title');
+  await stop('Adjust sheet');
   await press('training.actions.shorten');
   await overlay('Short on time sheet');
   await press('training.actions.done');
   await stop('Today, done');
+  await press('session.adjust.title');
   await press('training.actions.editTime');
   await overlay('Actual time sheet');
   await visit('Race, estimated', 'Today', 'Race');

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { MIN_SESSION_S, canMove } from '@tercet/core';
+import { canMove } from '@tercet/core';
+import { compact } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
@@ -14,25 +15,23 @@ import {
   skipSession,
 } from '../../store/training/index.js';
 import { Button, Stack } from '../ui/index.js';
-import { ActualTimeSheet } from './ActualTimeSheet.js';
+import { AdjustSheet, adjustmentsFor } from './AdjustSheet.js';
 import { MoveSheet } from './MoveSheet.js';
 import { SessionNote } from './SessionNote.js';
-import { ShortenSheet } from './ShortenSheet.js';
 import { useMove } from './useMove.js';
 
-const SHEETS = { move: MoveSheet, shorten: ShortenSheet, editTime: ActualTimeSheet };
-
-function lesserActions(session, today, raceDate) {
-  const { status, date, coached, tuneUpId } = session;
-  if (status === 'done') return session.activityId ? [] : ['editTime', 'notDone'];
-  const canShorten =
-    status === 'planned' && date === today && !tuneUpId && coached.plannedDurationS > MIN_SESSION_S;
-  return [
-    !session.excused && (status === 'skipped' ? 'putBack' : 'skip'),
-    canMove(session) && today < raceDate && 'move',
-    canShorten && 'shorten',
-  ].filter(Boolean);
-}
+const SKIP = {
+  title: 'training.actions.skip',
+  thunk: skipSession,
+  toast: 'training.toasts.skipped',
+};
+const PUT_BACK = {
+  title: 'training.actions.putBack',
+  thunk: reopenSession,
+  toast: 'training.toasts.reopened',
+};
+const MOVE = { title: 'training.actions.move', Sheet: MoveSheet };
+const ADJUST = { title: 'session.adjust.title', Sheet: AdjustSheet };
 
 /** All that the athlete can do with a session as it stands. */
 export function SessionActions({ session }) {
@@ -43,20 +42,27 @@ export function SessionActions({ session }) {
   const today = useSelector(selectToday);
   const raceDate = useSelector(state => selectPlan(state, session.planId).raceDate);
   const lacksResult = useSelector(state => selectLacksResult(state, session));
-  const [sheet, setSheet] = useState(null);
+  const [open, setOpen] = useState(null);
   const { id, date, status } = session;
   if (!session.followed) return null;
 
-  const addResult = () => navigation.navigate('AddTest', { type: session.test, date });
-  const reopen = () => run(reopenSession(id), t('training.toasts.reopened'));
-  const skip = () => run(skipSession(id), t('training.toasts.skipped'));
-  // The week may have changed since a session was skipped, so it returns under a move's rules.
-  const putBack = () => (date >= today && canMove(session) ? move(session, date) : reopen());
-  const immediate = { skip, putBack, notDone: reopen };
-  const actions = lesserActions(session, today, raceDate);
+  const adjustments = adjustmentsFor(session, today);
+  const lesserActions = compact([
+    status !== 'done' && !session.excused && (status === 'skipped' ? PUT_BACK : SKIP),
+    status !== 'done' && canMove(session) && today < raceDate && MOVE,
+    adjustments.length > 0 && ADJUST,
+  ]);
   // Midnight or an import may come while a sheet is open.
-  if (sheet && !actions.includes(sheet)) setSheet(null);
-  const OpenSheet = SHEETS[sheet];
+  if (open && ![...lesserActions, ...adjustments].includes(open)) setOpen(null);
+
+  function take(action) {
+    setOpen(action.Sheet ? action : null);
+    // The week may have changed since a session was skipped, so it returns under a move's rules.
+    if (action === PUT_BACK && date >= today && canMove(session)) return move(session, date);
+    return action.thunk && run(action.thunk(id), t(action.toast));
+  }
+
+  const addResult = () => navigation.navigate('AddTest', { type: session.test, date });
 
   async function finish() {
     const { ok } = await run(markDone(id), t('training.toasts.done'));
@@ -73,18 +79,25 @@ export function SessionActions({ session }) {
         <Button label={t('training.actions.addResult')} onPress={addResult} />
       )}
       <Stack row wrap gap={8}>
-        {actions.map((action, place) => (
+        {lesserActions.map((action, place) => (
           <Button
             key={place}
             small
             grow
             variant="secondary"
-            label={t(`training.actions.${action}`)}
-            onPress={immediate[action] ?? (() => setSheet(action))}
+            label={t(action.title)}
+            onPress={() => take(action)}
           />
         ))}
       </Stack>
-      {OpenSheet && <OpenSheet session={session} onClose={() => setSheet(null)} />}
+      {open && (
+        <open.Sheet
+          session={session}
+          adjustments={adjustments}
+          onChoose={take}
+          onClose={() => setOpen(null)}
+        />
+      )}
     </Stack>
   );
 }

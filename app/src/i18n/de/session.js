@@ -3,6 +3,12 @@ export default {
     goneTitle: 'Diese Einheit ist nicht mehr geplant',
     goneMessage:
       'Dein Plan hat sich inzwischen geändert. Im Tab Plan siehst du, was jetzt ansteht.',
+    adjust: {
+      title: 'Anpassen',
+      shorten: 'Die Einheit auf deine Zeit kürzen',
+      editTime: 'Eintragen, wie lange es wirklich gedauert hat',
+      notDone: 'Die Einheit wieder öffnen',
+    },
     parts: {
       warmUp: 'Aufwärmen',
       main: 'Hauptteil',

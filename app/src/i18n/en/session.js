@@ -2,6 +2,12 @@ export default {
   session: {
     goneTitle: 'This session is no longer planned',
     goneMessage: 'Your plan has changed since. The Plan tab shows what is coming now.',
+    adjust: {
+      title: 'Adjust',
+      shorten: 'Fit the session into the time you have',
+      editTime: 'Say how long it really took',
+      notDone: 'Open the session again',
+    },
     parts: {
       warmUp: 'Warm-up',
       main: 'Main set',

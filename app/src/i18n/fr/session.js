@@ -2,6 +2,12 @@ export default {
   session: {
     goneTitle: 'Cette séance n’est plus prévue',
     goneMessage: 'Votre plan a changé depuis. L’onglet Plan montre la suite.',
+    adjust: {
+      title: 'Ajuster',
+      shorten: 'Adapter la séance au temps disponible',
+      editTime: 'Indiquer sa durée réelle',
+      notDone: 'Rouvrir la séance',
+    },
     parts: {
       warmUp: 'Échauffement',
       main: 'Corps de séance',

@@ -1,0 +1,67 @@
+import { MIN_SESSION_S } from '@tercet/core';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Timer from 'lucide-react-native/icons/timer';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { sessionTitle } from '../../format/sessionTitle.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
+import { reopenSession } from '../../store/training/index.js';
+import { Group, Row, Sheet } from '../ui/index.js';
+import { ActualTimeSheet } from './ActualTimeSheet.js';
+import { ShortenSheet } from './ShortenSheet.js';
+
+const isOnlyMarkedDone = ({ status, activityId }) => status === 'done' && !activityId;
+
+/**
+ * Each opens its `Sheet`, or else runs its `thunk` on the session's id and shows its `toast`.
+ * Texts are named by their keys.
+ */
+const ADJUSTMENTS = [
+  {
+    title: 'training.actions.shorten',
+    detail: 'session.adjust.shorten',
+    icon: Hourglass,
+    Sheet: ShortenSheet,
+    suits: ({ status, date, tuneUpId, coached }, today) =>
+      status === 'planned' &&
+      date === today &&
+      !tuneUpId &&
+      coached.plannedDurationS > MIN_SESSION_S,
+  },
+  {
+    title: 'training.actions.editTime',
+    detail: 'session.adjust.editTime',
+    icon: Timer,
+    Sheet: ActualTimeSheet,
+    suits: isOnlyMarkedDone,
+  },
+  {
+    title: 'training.actions.notDone',
+    detail: 'session.adjust.notDone',
+    icon: Undo2,
+    thunk: reopenSession,
+    toast: 'training.toasts.reopened',
+    suits: isOnlyMarkedDone,
+  },
+];
+
+export const adjustmentsFor = (session, today) =>
+  ADJUSTMENTS.filter(({ suits }) => suits(session, today));
+
+export function AdjustSheet({ session, adjustments, onChoose, onClose }) {
+  const t = useTranslate();
+  return (
+    <Sheet label={sessionTitle(session, t)} title={t('session.adjust.title')} onClose={onClose}>
+      <Group>
+        {adjustments.map(adjustment => (
+          <Row
+            key={adjustment.title}
+            icon={adjustment.icon}
+            title={t(adjustment.title)}
+            detail={t(adjustment.detail)}
+            onPress={() => onChoose(adjustment)}
+          />
+        ))}
+      </Group>
+    </Sheet>
+  );
+}
