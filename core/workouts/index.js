@@ -12,7 +12,7 @@ export {
   limitWorkoutRun,
   resizeWorkout,
   shortenBrick,
-  shortenWorkout,
   swapWorkoutSport,
 } from './reshape.js';
+export { mainSetS, shortenWorkout } from './shorten.js';
 export { learnersSwim, paceSwim, unbrokenM } from './swimmer.js';

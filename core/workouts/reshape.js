@@ -36,7 +36,7 @@ export function rebuilt(session, workouts, { durationS, recipe, intensity, tight
   return null;
 }
 
-function resizing(session, wantedS) {
+export function resizing(session, wantedS) {
   const { recipe, intensity, plannedDurationS } = session;
   const durationS = allowedS(session, wantedS);
   if (session.sport !== 'brick') return { durationS, recipe, intensity };
@@ -66,14 +66,6 @@ export function shortenBrick(session, rideS, wantedRunS) {
     recipe: { ...session.recipe, runS },
     intensity: session.intensity,
   });
-}
-
-/** Takes the time from the easy parts first, and from the main set only when it must. */
-export function shortenWorkout(session, durationS) {
-  const resized = resizeWorkout(session, durationS);
-  if (resized === session || resized.recipe.step === session.recipe.step) return resized;
-  const options = { ...resizing(session, durationS), tight: true };
-  return rebuilt(session, [WORKOUTS[session.title]], options) ?? resized;
 }
 
 /** The session with at most so much running. A brick keeps its ride. */

@@ -6,13 +6,8 @@ import { INTENSITIES, recordSchemas } from '../model/index.js';
 import { generatePlan } from '../plan/index.js';
 import { sessionCapS } from './limits.js';
 import { blockSeconds, sportSeconds } from './measures.js';
-import {
-  easeWorkout,
-  limitWorkoutRun,
-  resizeWorkout,
-  shortenWorkout,
-  swapWorkoutSport,
-} from './reshape.js';
+import { easeWorkout, limitWorkoutRun, resizeWorkout, swapWorkoutSport } from './reshape.js';
+import { shortenWorkout } from './shorten.js';
 
 const sample = title => sampleWorkouts().find(session => session.title === title);
 const hardBlocks = ({ blocks }) => blocks.filter(block => block.zone >= 'Z4');

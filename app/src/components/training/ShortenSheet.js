@@ -1,4 +1,10 @@
-import { DURATION_STEP_S, MIN_SESSION_S, roundToStepS, shortenWorkout } from '@tercet/core';
+import {
+  DURATION_STEP_S,
+  MIN_SESSION_S,
+  mainSetS,
+  roundToStepS,
+  shortenWorkout,
+} from '@tercet/core';
 import { useState } from 'react';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
@@ -8,6 +14,20 @@ import { Button, Notice, Sheet, Stepper, Text } from '../ui/index.js';
 import { WorkoutProfile } from '../workout/WorkoutProfile.js';
 
 const SUGGESTED_SHARE = 0.75;
+
+function MainSetNote({ full, shortened }) {
+  const t = useTranslate();
+  const format = useFormat();
+  if (shortened.title !== full.title) {
+    const title = t(`workouts.${shortened.title}.title`);
+    return <Notice message={t('training.shorten.swapped', { title })} />;
+  }
+  const [fullS, keptS] = [full, shortened].map(mainSetS);
+  if (keptS >= fullS)
+    return <Text tone="second">{t(fullS ? 'mainSet.kept' : 'mainSet.none')}</Text>;
+  const [from, to] = [fullS, keptS].map(seconds => format.duration(seconds).text);
+  return <Text tone="second">{t('mainSet.trimmed', { from, to })}</Text>;
+}
 
 export function ShortenSheet({ session, onClose }) {
   const t = useTranslate();
@@ -33,13 +53,7 @@ export function ShortenSheet({ session, onClose }) {
       onClose={onClose}
     >
       <WorkoutProfile blocks={shortened.blocks} height={64} />
-      {shortened.title === coached.title ? (
-        <Text tone="second">{t('training.shorten.message')}</Text>
-      ) : (
-        <Notice
-          message={t('training.shorten.swapped', { title: t(`workouts.${shortened.title}.title`) })}
-        />
-      )}
+      <MainSetNote full={coached} shortened={shortened} />
       <Stepper
         label={t('training.shorten.label')}
         size="large"

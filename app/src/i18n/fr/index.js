@@ -12,6 +12,7 @@ export { default as session } from './session.js';
 export { default as settings } from './settings.js';
 export { default as today } from './today.js';
 export { default as training } from './training.js';
+export { default as week } from './week.js';
 export { default as welcome } from './welcome.js';
 export { default as workouts } from './workouts.js';
 export { default as zones } from './zones.js';

@@ -1,0 +1,7 @@
+export default {
+  mainSet: {
+    kept: 'Der Hauptteil bleibt ganz. Gekürzt werden die lockeren Teile.',
+    none: 'Genauso locker, nur kürzer.',
+    trimmed: 'Auch der Hauptteil wird kürzer: von {{from}} auf {{to}}.',
+  },
+};

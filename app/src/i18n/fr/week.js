@@ -1,0 +1,7 @@
+export default {
+  mainSet: {
+    kept: 'Vous gardez tout le corps de séance. Le temps est pris sur les parties faciles.',
+    none: 'Le même effort facile, moins longtemps.',
+    trimmed: 'Le corps de séance raccourcit aussi\u00a0: de {{from}} à {{to}}.',
+  },
+};
