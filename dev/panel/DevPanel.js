@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { ScrollView } from 'react-native';
 import { Provider } from 'react-redux';
 import { AppProviders } from '../../app/src/components/AppProviders.js';
-import { Overlays } from '../../app/src/components/overlays/Overlays.js';
+import { Toasts } from '../../app/src/components/overlays/Toasts.js';
 import { Text } from '../../app/src/components/ui/index.js';
 import { Formats } from '../../app/src/components/Wording.js';
 import { GUTTER, themedStyles } from '../../app/src/theme/index.js';
@@ -26,6 +26,7 @@ function Sections({ runtime }) {
   );
 }
 
+/** It hosts no sheets: their library shares one size among all hosts, and this one is often hidden. */
 export function DevPanel({ runtime }) {
   const store = useSyncExternalStore(runtime.subscribe, runtime.getStore);
   return (
@@ -33,9 +34,9 @@ export function DevPanel({ runtime }) {
       {store && (
         <Provider store={store}>
           <Formats>
-            <Overlays>
+            <Toasts>
               <Sections runtime={runtime} />
-            </Overlays>
+            </Toasts>
           </Formats>
         </Provider>
       )}
