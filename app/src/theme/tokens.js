@@ -13,7 +13,7 @@ const shared = {
     bike: '#f5a11e',
     run: '#1fb16b',
     brick: '#8b5cf6',
-    strength: '#6b7280',
+    strength: '#db4f8c',
     other: '#6b7280',
   },
   zone: {
@@ -49,7 +49,7 @@ export const PALETTES = {
   dark: {
     ...shared,
     isDark: true,
-    sport: { ...shared.sport, strength: '#9aa1ae', other: '#9aa1ae' },
+    sport: { ...shared.sport, other: '#9aa1ae' },
     page: '#0a0a0a',
     card: '#1a1a1d',
     hairline: 'rgba(255, 255, 255, 0.1)',

@@ -12,6 +12,7 @@ export function WeekPager({ monday, first, last, detail, onChange }) {
   return (
     <Stack row gap={8}>
       <IconButton
+        repeats
         icon={ChevronLeft}
         label={t('training.week.previous')}
         disabled={monday <= first}
@@ -28,6 +29,7 @@ export function WeekPager({ monday, first, last, detail, onChange }) {
         )}
       </Stack>
       <IconButton
+        repeats
         icon={ChevronRight}
         label={t('training.week.next')}
         disabled={monday >= last}

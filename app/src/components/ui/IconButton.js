@@ -7,7 +7,6 @@ export function IconButton({ icon, label, primary, style, ...props }) {
   const colors = useColors();
   return (
     <Touchable
-      repeats
       aria-label={label}
       style={[styles.base, primary && styles.primary, style]}
       {...props}

@@ -16,12 +16,14 @@ export function Stepper({ label, value, onChange, min, max, step = 1, figure = {
         <Figure label={label} size={size} {...figure} />
       </Stack>
       <IconButton
+        repeats
         icon={Minus}
         label={t('common.less', { label })}
         disabled={value <= min}
         onPress={() => move(-step)}
       />
       <IconButton
+        repeats
         icon={Plus}
         label={t('common.more', { label })}
         disabled={value >= max}
