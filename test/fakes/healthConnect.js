@@ -13,6 +13,7 @@ export const device = {
       changes: [],
       granted: [],
       refused: [],
+      unlistedApps: [],
       sdkStatus: 3,
       readsLeft: Infinity,
       oldestToken: 0,
@@ -69,7 +70,8 @@ const meanSample = (records, valueOf) =>
   ) || 0;
 const energyOf = records => ({ inKilocalories: sumBy(records, r => r.energy.inKilocalories) });
 const secondsOf = ({ startTime, endTime }) => (Date.parse(endTime) - Date.parse(startTime)) / 1000;
-const pausesOf = ({ segments }) => segments.filter(({ segmentType }) => segmentType === 39);
+const pausesOf = ({ segments }) =>
+  segments.filter(({ segmentType }) => [39, 44].includes(segmentType));
 
 const AGGREGATES = {
   ExerciseSession: records => ({
@@ -87,8 +89,12 @@ const AGGREGATES = {
   Power: records => ({ POWER_AVG: { inWatts: meanSample(records, s => s.power.inWatts) } }),
 };
 
+/** Sums leave out every app that isn't on the user's priority list. Averages of samples don't. */
+const counts = ({ samples, metadata }) =>
+  samples || !device.unlistedApps.includes(metadata.dataOrigin);
+
 export const aggregateRecord = async ({ recordType, ...filters }) =>
-  AGGREGATES[recordType](find(recordType, filters));
+  AGGREGATES[recordType](find(recordType, filters).filter(counts));
 
 export async function getChanges({ changesToken = String(device.changes.length) }) {
   admit('ExerciseSession');

@@ -64,9 +64,48 @@ test('reads everything again once the token has expired', async () => {
   expect((await readAllChanges(health, cursor)).workouts).toMatchObject([{ workoutId: 'a' }]);
 });
 
-test('a pause is not time in motion', async () => {
-  const [startTime, endTime] = [100, 220].map(s => YESTERDAY.add(s, 'second').toISOString());
-  const segments = [{ segmentType: ExerciseSegmentType.PAUSE, startTime, endTime }];
-  writeRun('a', YESTERDAY, { segments });
-  expect((await connectAndRead()).workouts).toMatchObject([{ durationS: 480 }]);
+const secondsIn = (fromS, toS) => ({
+  startTime: YESTERDAY.add(fromS, 'second').toISOString(),
+  endTime: YESTERDAY.add(toS, 'second').toISOString(),
+});
+
+describe.each([
+  ['on', []],
+  ['missing from', ['com.acme.a']],
+])('an app %s the priority list', (_name, unlistedApps) => {
+  beforeEach(() => {
+    device.unlistedApps = unlistedApps;
+  });
+
+  test('gives its distance, climb and calories', async () => {
+    writeRun('a');
+    expect((await connectAndRead()).workouts).toMatchObject([
+      { distanceM: 1800, elevationM: 40, calories: 120, avgHr: 150 },
+    ]);
+  });
+
+  test('a pause or a rest is not time in motion', async () => {
+    const segments = [
+      { segmentType: ExerciseSegmentType.PAUSE, ...secondsIn(100, 220) },
+      { segmentType: ExerciseSegmentType.REST, ...secondsIn(300, 330) },
+    ];
+    writeRun('a', YESTERDAY, { segments });
+    expect((await connectAndRead()).workouts).toMatchObject([{ durationS: 450 }]);
+  });
+});
+
+test("an unlisted app's total is not added to its parts, nor what it measured afterwards", async () => {
+  device.unlistedApps = ['com.acme.a'];
+  writeRun('a');
+  const metadata = { dataOrigin: 'com.acme.a' };
+  device.insert([
+    { recordType: 'Distance', ...secondsIn(0, 600), distance: { inMeters: 1800 }, metadata },
+    {
+      recordType: 'ActiveCaloriesBurned',
+      ...secondsIn(0, 900),
+      energy: { inKilocalories: 150 },
+      metadata,
+    },
+  ]);
+  expect((await connectAndRead()).workouts).toMatchObject([{ distanceM: 1800, calories: 100 }]);
 });
