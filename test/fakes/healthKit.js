@@ -1,16 +1,26 @@
 // @kingstinct/react-native-healthkit, after its Swift modules. `device` plays the iPhone.
-import { meanBy, orderBy, sumBy } from 'es-toolkit';
+import { chunk, groupBy, meanBy, orderBy, range, sumBy } from 'es-toolkit';
 
-export { WorkoutActivityType } from '../../node_modules/@kingstinct/react-native-healthkit/src/generated/healthkit.generated.ts';
+export {
+  WorkoutActivityType,
+  WorkoutEventType,
+} from '../../node_modules/@kingstinct/react-native-healthkit/src/generated/healthkit.generated.ts';
 export const AuthorizationRequestStatus = { unknown: 0, shouldRequest: 1, unnecessary: 2 };
 export const UpdateFrequency = { immediate: 1, hourly: 2, daily: 3, weekly: 4 };
 
 const UNITS = { Rate: 'count/min', Burned: 'kcal', Power: 'W', Speed: 'm/s', Distance: 'm' };
 
+function asSeries(series) {
+  const combine = /Distance|Burned/.test(series[0].quantityType) ? sumBy : meanBy;
+  const quantity = combine(series, sample => sample.quantity);
+  return { ...series[0], endDate: series.at(-1).endDate, quantity, series };
+}
+
 export const device = {
   reset: () =>
     Object.assign(device, {
       log: [],
+      looseSamples: [],
       asked: new Set(),
       observers: new Set(),
       openProxies: new Set(),
@@ -24,6 +34,12 @@ export const device = {
   save(workout) {
     device.log.push({ workout });
     device.observers.forEach(observer => observer({ typeIdentifier: 'HKWorkoutTypeIdentifier' }));
+  },
+  /** What becomes of an Apple workout after some months: each `count` samples make one series. */
+  condense(uuid, count) {
+    const { workout } = device.log.find(entry => entry.workout?.uuid === uuid);
+    const byType = Object.values(groupBy(workout.samples, sample => sample.quantityType));
+    workout.samples = byType.flatMap(samples => chunk(samples, count).map(asSeries));
   },
   delete(uuid) {
     device.log = device.log.map(entry => (entry.workout?.uuid === uuid ? {} : entry));
@@ -53,17 +69,46 @@ function findSamples(type, { unit, filter: { workout: proxy, date } }) {
   return readLog()
     .filter(({ workout }) => workout && (!proxy || workout.uuid === proxy.uuid))
     .flatMap(({ workout }) => workout.samples)
+    .concat(proxy ? [] : device.looseSamples)
     .filter(sample => sample.quantityType === type && overlaps(sample, date));
 }
 
-export async function queryStatisticsForQuantity(type, [statistic], options) {
-  const samples = findSamples(type, options);
-  const [field, combine] = {
-    cumulativeSum: ['sumQuantity', sumBy],
-    discreteAverage: ['averageQuantity', meanBy],
+function shareWithin({ startDate, endDate }, date = { startDate, endDate }) {
+  const sharedMs = Math.min(endDate, date.endDate) - Math.max(startDate, date.startDate);
+  return endDate > startDate ? sharedMs / (endDate - startDate) : 1;
+}
+
+/** Statistics see the quantities within a series, and share out one that crosses their bounds. */
+function statisticsOf(samples, statistic, unit, date) {
+  const within = samples
+    .flatMap(sample => sample.series ?? sample)
+    .filter(each => overlaps(each, date));
+  const [field, quantity] = {
+    cumulativeSum: ['sumQuantity', sumBy(within, each => each.quantity * shareWithin(each, date))],
+    discreteAverage: ['averageQuantity', meanBy(within, each => each.quantity)],
   }[statistic];
-  const quantity = combine(samples, sample => sample.quantity);
-  return { sources: [], ...(samples.length && { [field]: { unit: options.unit, quantity } }) };
+  return { ...date, sources: [], ...(within.length && { [field]: { unit, quantity } }) };
+}
+
+export const queryStatisticsForQuantity = async (type, [statistic], options) =>
+  statisticsOf(findSamples(type, options), statistic, options.unit, options.filter.date);
+
+/** The library passes on no interval below a minute. */
+export async function queryStatisticsCollectionForQuantity(
+  type,
+  [statistic],
+  anchor,
+  { minute },
+  options,
+) {
+  const samples = findSamples(type, options);
+  const stepMs = Math.trunc(minute) * 60_000;
+  return range(Number(anchor), Number(samples.at(-1).endDate), stepMs).map(ms =>
+    statisticsOf(samples, statistic, options.unit, {
+      startDate: new Date(ms),
+      endDate: new Date(ms + stepMs),
+    }),
+  );
 }
 
 function proxyOf({ samples, routes, ...fields }) {
@@ -81,7 +126,9 @@ function proxyOf({ samples, routes, ...fields }) {
   return proxy;
 }
 
-export const queryQuantitySamples = async (type, options) => findSamples(type, options);
+/** The library can't open a series, nor tell one from a plain sample. */
+export const queryQuantitySamples = async (type, options) =>
+  findSamples(type, options).map(({ series, ...sample }) => sample);
 
 export async function queryWorkoutSamples({ limit, ascending, filter: { uuid, date } }) {
   const found = readLog()

@@ -16,7 +16,7 @@ const KIT_TYPES = { swim: 46, bike: 13, run: 37, strength: 50, other: 24, transi
 const KIT_NAMES = { swim: 'Swimming', bike: 'Cycling', run: 'Running' };
 const dates = ([startDate, endDate]) => ({ startDate, endDate });
 
-function kitSamples(part) {
+export function kitSamples(part) {
   const name = KIT_NAMES[part.sport] ?? 'Running';
   const quantities = Object.entries({
     [`Distance${name.replace('Running', 'WalkingRunning')}`]: part.speedMps * STEP_S,

@@ -1,6 +1,9 @@
-import { queryQuantitySamples, queryWorkoutSamples } from '@kingstinct/react-native-healthkit';
+import { queryWorkoutSamples } from '@kingstinct/react-native-healthkit';
 import { distanceRecording, powerRecording, speedRecording } from '../healthRecordings.js';
-import { DISTANCE, isReadable, POWER, SPEED } from './types.js';
+import { ownedBy, readSamples, spanMs } from './samples.js';
+import { DISTANCE, POWER, SPEED } from './types.js';
+
+const LONGEST_FINE_STEP_MS = 30_000;
 
 const toSample = ({ startDate, quantity }) => ({ atMs: startDate.getTime(), value: quantity });
 
@@ -21,17 +24,17 @@ export async function readRecordings(workout) {
   const [proxy] = await queryWorkoutSamples({ limit: 1, filter: { uuid: workout.workoutId } });
   if (!proxy) return {};
 
-  const date = { startDate: new Date(workout.startAt), endDate: new Date(workout.endAt) };
-  const options = { limit: 0, ascending: true, filter: { workout: proxy, date } };
-  const read = async ({ [workout.sport]: type }, unit, convert) =>
-    isReadable(type) ? (await queryQuantitySamples(type, { ...options, unit })).map(convert) : [];
+  const span = { startDate: new Date(workout.startAt), endDate: new Date(workout.endAt) };
+  const read = async (types, convert) =>
+    (await readSamples(types[workout.sport], ownedBy(proxy, span))).map(convert);
+  const isFine = recording => recording?.timeS.length * LONGEST_FINE_STEP_MS >= spanMs(span);
 
   try {
-    const speed = speedRecording(workout, await read(SPEED, 'm/s', toSample));
-    const distance = distanceRecording(workout, await read(DISTANCE, 'm', toStretch));
-    const power = powerRecording(workout, await read(POWER, 'W', toSample));
-    if (speed || distance) return { speed, distance, power };
-    return { speed: speedRecording(workout, await routeSpeeds(proxy)), distance, power };
+    const speed = speedRecording(workout, await read(SPEED, toSample));
+    const distance = distanceRecording(workout, await read(DISTANCE, toStretch));
+    const power = powerRecording(workout, await read(POWER, toSample));
+    if (isFine(speed) || isFine(distance)) return { speed, distance, power };
+    return { speed: speedRecording(workout, await routeSpeeds(proxy)) ?? speed, distance, power };
   } finally {
     proxy.dispose();
   }

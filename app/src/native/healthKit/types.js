@@ -13,6 +13,22 @@ export const DISTANCE = {
   run: quantity('DistanceWalkingRunning'),
 };
 
+const UNITS = Object.fromEntries([
+  [HEART_RATE, 'count/min'],
+  [ENERGY, 'kcal'],
+  [POWER.bike, 'W'],
+  ...Object.values(SPEED).map(type => [type, 'm/s']),
+  ...Object.values(DISTANCE).map(type => [type, 'm']),
+]);
+const SUMMED = [ENERGY, ...Object.values(DISTANCE)];
+
+export const unitOf = type => UNITS[type];
+
+export const statisticOf = type =>
+  SUMMED.includes(type)
+    ? { option: 'cumulativeSum', field: 'sumQuantity' }
+    : { option: 'discreteAverage', field: 'averageQuantity' };
+
 /** Speed and power came with iOS 16 and 17. */
 export const isReadable = type => Boolean(type) && isObjectTypeAvailable(type);
 

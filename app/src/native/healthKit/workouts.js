@@ -1,23 +1,28 @@
-import {
-  queryStatisticsForQuantity,
-  WorkoutActivityType,
-} from '@kingstinct/react-native-healthkit';
-import { DISTANCE, ENERGY, HEART_RATE, isReadable, POWER, sportOf } from './types.js';
+import { WorkoutActivityType, WorkoutEventType } from '@kingstinct/react-native-healthkit';
+import { meanBy, sumBy } from 'es-toolkit';
+import { ownedBy, readHeartRateDuring, readStatistic, spanMs } from './samples.js';
+import { DISTANCE, ENERGY, HEART_RATE, isReadable, POWER, sportOf, unitOf } from './types.js';
 import { utcOffsetAt } from './utcOffset.js';
 
-const OPTIONS = { sumQuantity: 'cumulativeSum', averageQuantity: 'discreteAverage' };
-
-/** Only the workout's own samples count: the phone measures the same steps as the watch. */
-async function measure(proxy, { startDate, endDate }, type, unit, statistic) {
-  if (!isReadable(type)) return null;
-  const filter = { workout: proxy, date: { startDate, endDate } };
-  const result = await queryStatisticsForQuantity(type, [OPTIONS[statistic]], { filter, unit });
-  return result[statistic]?.quantity;
+async function average(proxy, part, type) {
+  const stored =
+    part === proxy && isReadable(type) ? await proxy.getStatistic(type, unitOf(type)) : null;
+  return stored?.averageQuantity?.quantity ?? readStatistic(type, ownedBy(proxy, part));
 }
 
-async function average(proxy, part, type, unit) {
-  const stored = part === proxy && isReadable(type) ? await proxy.getStatistic(type, unit) : null;
-  return stored?.averageQuantity?.quantity ?? measure(proxy, part, type, unit, 'averageQuantity');
+async function averageHeartRate(proxy, part) {
+  const own = await average(proxy, part, HEART_RATE);
+  return own ?? (meanBy(await readHeartRateDuring(part), ({ quantity }) => quantity) || null);
+}
+
+/** In a pool the timer runs on at the wall, and the watch times each length as a lap. */
+function timeInMotionS(proxy, part, sport, timerS) {
+  if (sport !== 'swim' || !proxy.metadata.HKLapLength) return timerS;
+  const lengths = (proxy.events ?? []).filter(
+    ({ type, startDate }) =>
+      type === WorkoutEventType.lap && startDate >= part.startDate && startDate < part.endDate,
+  );
+  return sumBy(lengths, spanMs) / 1000 || timerS;
 }
 
 async function describe(proxy, part, sport) {
@@ -28,15 +33,16 @@ async function describe(proxy, part, sport) {
     startAt: part.startDate.toISOString(),
     endAt: part.endDate.toISOString(),
     utcOffsetS: utcOffsetAt(part.startDate, proxy.metadata.HKTimeZone),
-    avgHr: await average(proxy, part, HEART_RATE, 'count/min'),
-    avgPowerW: await average(proxy, part, POWER[sport], 'W'),
+    avgHr: await averageHeartRate(proxy, part),
+    avgPowerW: await average(proxy, part, POWER[sport]),
   };
 }
 
 async function readWhole(proxy) {
+  const sport = sportOf(proxy.workoutActivityType);
   return {
-    ...(await describe(proxy, proxy, sportOf(proxy.workoutActivityType))),
-    durationS: proxy.duration.quantity,
+    ...(await describe(proxy, proxy, sport)),
+    durationS: timeInMotionS(proxy, proxy, sport, proxy.duration.quantity),
     distanceM: proxy.totalDistance?.quantity,
     elevationM: proxy.metadata.HKElevationAscended?.quantity,
     calories: proxy.totalEnergyBurned?.quantity,
@@ -48,9 +54,9 @@ async function readLeg(proxy, part, leg) {
   return {
     ...(await describe(proxy, part, sport)),
     leg,
-    durationS: part.duration,
-    distanceM: await measure(proxy, part, DISTANCE[sport], 'm', 'sumQuantity'),
-    calories: await measure(proxy, part, ENERGY, 'kcal', 'sumQuantity'),
+    durationS: timeInMotionS(proxy, part, sport, part.duration),
+    distanceM: await readStatistic(DISTANCE[sport], ownedBy(proxy, part)),
+    calories: await readStatistic(ENERGY, ownedBy(proxy, part)),
   };
 }
 

@@ -32,15 +32,20 @@ export function toSource(workout) {
   };
 }
 
+const LONGEST_FINE_STEP_M = 100;
+
+const isFine = ({ distanceM }) => distanceM.at(-1) <= distanceM.length * LONGEST_FINE_STEP_M;
+
 /**
- * A health store keeps each sensor on its own time axis. Measured distance gives truer best efforts
- * than summed speed; the curve comes from whichever was sampled more often.
+ * A health store keeps each sensor on its own time axis. The curve comes from whichever was sampled
+ * more often. Measured distance gives truer best efforts than summed speed, unless its long steps blur them.
  */
 export function summariseRecordings(sport, { speed, distance, power }) {
   const summarise = memoize(recording => recording && summariseRecording({ sport, ...recording }));
   const finest = maxBy(compact([distance, speed]), ({ timeS }) => timeS.length);
+  const truest = distance && isFine(distance) ? distance : finest;
   return {
     speedSeries: summarise(finest)?.speedSeries,
-    bests: { ...summarise(distance ?? speed)?.bests, ...summarise(power)?.bests },
+    bests: { ...summarise(truest)?.bests, ...summarise(power)?.bests },
   };
 }
