@@ -13,7 +13,12 @@ const chooseFiles = options =>
 export const pickers = {
   async files() {
     const files = await chooseFiles({ multiple: true });
-    return files.map(file => ({ name: file.name, size: file.size, read: () => bytesOf(file) }));
+    return files.map(file => ({
+      name: file.name,
+      size: file.size,
+      read: () => bytesOf(file),
+      discard() {},
+    }));
   },
   async image() {
     const [file] = await chooseFiles({ accept: 'image/*' });

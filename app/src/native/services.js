@@ -13,7 +13,7 @@ import { links } from './links.js';
 import { locale } from './locale.js';
 import { network } from './network.js';
 import { createNotifier } from './notifier.js';
-import { pickers } from './pickers.js';
+import { createPickers } from './pickers.js';
 import { captureView, sharing } from './sharing.js';
 import { signIn } from './signIn.js';
 import { stravaAuth } from './stravaAuth.js';
@@ -26,6 +26,7 @@ import { createWidget } from './widget';
 export const createServices = () => ({
   crashReports: startCrashReports(),
   notifier: createNotifier(),
+  pickers: createPickers(),
   widget: createWidget(),
   platform: Platform.OS,
   addresses: config.addresses,
@@ -43,7 +44,6 @@ export const createServices = () => ({
   links,
   locale,
   network,
-  pickers,
   sharing,
   signIn,
   stravaAuth,

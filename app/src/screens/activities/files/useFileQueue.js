@@ -1,5 +1,5 @@
 import { Mutex, attemptAsync } from 'es-toolkit';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 import { useErrorText } from '../../../hooks/useErrorText.js';
@@ -14,6 +14,18 @@ export function useFileQueue() {
   const errorText = useErrorText();
   const [items, setItems] = useState([]);
   const [turn] = useState(() => new Mutex());
+  const [unanswered] = useState(() => new Set());
+
+  // The queue goes on after the screen has closed, but nobody is left to name a sport.
+  useEffect(
+    () => () => {
+      turn.acquire().then(() => {
+        unanswered.forEach(file => file.discard());
+        turn.release();
+      });
+    },
+    [turn, unanswered],
+  );
 
   const read = useCallback(
     async ({ id, file }, sport) => {
@@ -28,9 +40,11 @@ export function useFileQueue() {
         dispatch(importFile(file, { sport, onProgress })),
       );
       update(outcome ?? { status: 'refused', reason: errorText(error) });
+      if (outcome?.status === 'needsSport') unanswered.add(file);
+      else file.discard();
       turn.release();
     },
-    [dispatch, errorText, turn],
+    [dispatch, errorText, turn, unanswered],
   );
 
   function add(files) {
