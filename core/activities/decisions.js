@@ -1,4 +1,5 @@
-import { isEqual, mapValues, once, pick, union } from 'es-toolkit';
+import { difference, isEqual, mapValues, once, pick, union } from 'es-toolkit';
+import { idsOf } from '../model/index.js';
 import { groupSources } from './groupSources.js';
 
 /** The decisions to store so that these sources, and their later twins, stay out of history. */
@@ -42,13 +43,36 @@ export function decideRestored(ids, allSources, decisions) {
     .map(({ id }) => ({ ...decisions[id], deleted: false }));
 }
 
+/** Each source names the others under `field`, and no longer under `opposite`. */
+const decideRelated = (field, opposite) => (sources, decisions) =>
+  sources.map(({ id }) => {
+    const others = idsOf(sources).filter(otherId => otherId !== id);
+    const { [field]: named = [], [opposite]: unnamed = [] } = decisions[id] ?? {};
+    return {
+      ...decisions[id],
+      id,
+      [field]: union(named, others),
+      [opposite]: difference(unnamed, others),
+    };
+  });
+
 /** The decisions to store so that each of these sources is an activity of its own. */
-export const decideUnmerged = (sources, decisions) =>
+export const decideUnmerged = decideRelated('separateFrom', 'sameAs');
+
+/** The decisions to store so that these sources are one activity, however they differ. */
+export const decideMerged = decideRelated('sameAs', 'separateFrom');
+
+/** The decisions to store for a sport and a name. What the provider says anyway goes on following it. */
+export const decideCorrected = (sources, decisions, { sport, name }) =>
   sources.map(({ id }) => ({
     ...decisions[id],
     id,
-    separateFrom: union(
-      decisions[id]?.separateFrom ?? [],
-      sources.map(other => other.id).filter(otherId => otherId !== id),
-    ),
+    sport: sources.every(source => source.sport === sport) ? null : sport,
+    name: name === sources.find(source => source.name)?.name ? null : name,
   }));
+
+/** The marks to store so that no session is linked by hand to these sources. */
+export const linksDropped = (ids, marks) =>
+  marks
+    .filter(mark => mark.linkedSourceIds?.some(id => ids.includes(id)))
+    .map(mark => ({ ...mark, linkedSourceIds: difference(mark.linkedSourceIds, ids) }));

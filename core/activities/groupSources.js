@@ -10,19 +10,25 @@ function mustStayApart(a, b, byDay, decisions) {
   return (onA?.deleted || onB?.deleted) && (a.provider === 'manual' || b.provider === 'manual');
 }
 
-/** The sources of each workout, deleted ones included. */
+/** The sources of each workout, deleted ones included. The athlete's own merges come first. */
 export function groupSources(sources, decisions) {
   const groupOf = new Map();
-  sources.forEach(source => groupOf.set(source, [source]));
-  twinPairs(sources).forEach(({ a, b, byDay }) => {
-    const first = groupOf.get(a);
-    const second = groupOf.get(b);
-    if (first === second) return;
+  sources.forEach(source => groupOf.set(source.id, [source]));
+
+  function join(first, second, byDay) {
+    if (!second || first === second) return;
     if (first.some(x => second.some(y => mustStayApart(x, y, byDay, decisions)))) return;
     second.forEach(source => {
       first.push(source);
-      groupOf.set(source, first);
+      groupOf.set(source.id, first);
     });
-  });
+  }
+
+  sources.forEach(({ id }) =>
+    decisions[id]?.sameAs?.forEach(otherId => join(groupOf.get(id), groupOf.get(otherId), false)),
+  );
+  twinPairs(sources).forEach(({ a, b, byDay }) =>
+    join(groupOf.get(a.id), groupOf.get(b.id), byDay),
+  );
   return [...new Set(groupOf.values())];
 }

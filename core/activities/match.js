@@ -1,4 +1,5 @@
 import { byId, oldestFirst } from './order.js';
+import { overlap } from './twins.js';
 
 // Far more than a real day yields, so the search is exact there and still ends on an absurd one.
 const MOST_PAIRINGS = 200;
@@ -10,6 +11,12 @@ const isAmong = (activity, sourceIds) =>
   sourceIds?.length > 0 && activity.sources.some(source => sourceIds.includes(source.id));
 
 const totalS = activities => activities.reduce((sum, activity) => sum + activity.durationS, 0);
+
+const longestFirst = (a, b) => b.durationS - a.durationS || byId(a, b);
+
+/** Of two recordings of the same time, as when a merge has come apart, the longer counts. */
+const withoutDoubles = activities =>
+  activities.filter(a => !activities.some(b => longestFirst(b, a) < 0 && overlap(a, b)));
 
 function brickOptions(activities) {
   const ordered = [...activities].sort(oldestFirst);
@@ -25,9 +32,10 @@ function brickOptions(activities) {
 
 /** Each set of activities that could be this session. */
 function optionsFor(session, activities) {
-  const allowed = activities.filter(activity => !isAmong(activity, session.unlinkedSourceIds));
-  if (session.sport === 'brick') return brickOptions(allowed);
-  return allowed.filter(activity => activity.sport === session.sport).map(activity => [activity]);
+  if (session.sport === 'brick') return brickOptions(activities);
+  return activities
+    .filter(activity => activity.sport === session.sport)
+    .map(activity => [activity]);
 }
 
 const bestFirst = (a, b) => b.taken.length - a.taken.length || a.misfit - b.misfit;
@@ -62,9 +70,11 @@ export function matchDay(sessions, activities) {
   ordered.forEach(({ id, linkedSourceIds }) => {
     const linked = linkedSourceIds && free.filter(activity => isAmong(activity, linkedSourceIds));
     if (!linked?.length) return;
-    matches.set(id, linked.sort(oldestFirst));
+    matches.set(id, withoutDoubles(linked).sort(oldestFirst));
     free = free.filter(activity => !linked.includes(activity));
   });
+  // What was unlinked waits for the athlete, or Unlink would tick off the day's other session.
+  free = free.filter(activity => !sessions.some(each => isAmong(activity, each.unlinkedSourceIds)));
 
   let pairings = [{ taken: [], misfit: 0 }];
   ordered.forEach(session => {

@@ -99,6 +99,22 @@ describe('by hand', () => {
     expect(matched([session], activities)).toEqual({ run: 'jog' });
   });
 
+  test('an unlinked activity does not tick off the day’s other session', () => {
+    const day = [
+      planned('early', 'swim', 40, { unlinkedSourceIds: ['strava:a'] }),
+      planned('late', 'swim', 30),
+    ];
+    expect(matched(day, [did('a', 'swim', 40)])).toEqual({});
+  });
+
+  test('a linked ride whose sources came apart counts once', () => {
+    const session = planned('ride', 'bike', 90, {
+      linkedSourceIds: ['strava:whole', 'strava:cropped'],
+    });
+    const rides = [did('whole', 'bike', 90), did('cropped', 'bike', 60, '07:20:00')];
+    expect(matched([session], rides)).toEqual({ ride: 'whole' });
+  });
+
   test('a link to a deleted activity no longer holds the session', () => {
     const session = planned('run', 'run', 45, { linkedSourceIds: ['strava:gone'] });
     expect(matched([session], activities)).toEqual({ run: 'run' });

@@ -15,14 +15,16 @@ function firstMeasured(records, field) {
   return null;
 }
 
-function activityOf(sources, detailsById) {
+function activityOf(sources, detailsById, decisions) {
   const lead = sources[0];
   const timed = sources.find(source => !source.startHidden) ?? lead;
   const details = sources.map(source => detailsById[source.id]);
+  const corrections = sources.map(source => decisions[source.id]);
+  const sport = firstMeasured(corrections, 'sport') ?? lead.sport;
   const activity = {
     id: lead.id,
-    sport: lead.sport,
-    name: firstMeasured(sources, 'name'),
+    sport,
+    name: firstMeasured(corrections, 'name') ?? firstMeasured(sources, 'name'),
     startAt: timed.startAt,
     startHidden: timed.startHidden === true,
     localDate: lead.localDate,
@@ -39,7 +41,9 @@ function activityOf(sources, detailsById) {
     curveSourceId: details.find(detail => detail?.hasCurve)?.id ?? null,
     bests: null,
   };
-  activity.bests = activityBests(activity, details);
+  // A recording was searched only for the efforts of the sport that it came as.
+  const searched = details.filter((_detail, index) => sources[index].sport === sport);
+  activity.bests = activityBests(activity, searched);
   return activity;
 }
 
@@ -52,5 +56,5 @@ export const mergeWeek = (week, sources, { details = {}, decisions = {} }) =>
     .filter(group => !group.some(source => decisions[source.id]?.deleted))
     .map(group => group.sort(byTrust))
     .filter(group => weekNumberOf(group[0].localDate) === week)
-    .map(group => activityOf(group, details))
+    .map(group => activityOf(group, details, decisions))
     .sort(newestFirst);

@@ -47,3 +47,11 @@ function twinsByDay(sources) {
 
 /** Every pair of sources that could be one workout, the most convincing first. */
 export const twinPairs = sources => twinsByStart(sources).concat(twinsByDay(sources));
+
+/** Whether two workouts of a sport share time. A few minutes are only two clocks that differ. */
+export function overlap(a, b) {
+  if (a.sport !== b.sport || a.startHidden || b.startHidden) return false;
+  const [startA, startB] = [Date.parse(a.startAt), Date.parse(b.startAt)];
+  const endMs = Math.min(startA + a.elapsedS * 1000, startB + b.elapsedS * 1000);
+  return endMs - Math.max(startA, startB) > START_TOLERANCE_MS;
+}

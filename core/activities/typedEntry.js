@@ -17,6 +17,7 @@ const OWN_FIELDS = {
 
 export const entryFieldsOf = sport => [
   'date',
+  'time',
   'durationS',
   ...OWN_FIELDS[sport],
   'avgHr',
@@ -36,6 +37,11 @@ function readDate(date, today) {
   return date;
 }
 
+function readTime({ date, time }, today, timeNow) {
+  if (date === today && time > timeNow) throw new Refusal('entryLaterToday');
+  return time;
+}
+
 function readAmount(text, range) {
   if (!text?.trim()) return null;
   // Where a figure can reach thousands, nobody means `1,500` as one and a half.
@@ -49,13 +55,14 @@ function readLength(text, { name, metres }, mostM) {
 }
 
 /**
- * A workout as the athlete typed it, in their units (each `{name, metres}`).
+ * A workout as the athlete typed it, in their units (each `{name, metres}`). `timeNow` is `HH:mm`.
  * @returns `{entry, refusals}`, with a Refusal under each field that is at fault
  */
-export function readTypedEntry(typed, { today, distanceUnit, elevationUnit }) {
-  const { sport, time } = typed;
+export function readTypedEntry(typed, { today, timeNow, distanceUnit, elevationUnit }) {
+  const { sport } = typed;
   const readers = {
     date: () => readDate(typed.date, today),
+    time: () => readTime(typed, today, timeNow),
     durationS: () => readDuration(typed.durationS, sport),
     distanceM: () => readLength(typed.distanceM, distanceUnit, LONGEST_M),
     elevationM: () => readLength(typed.elevationM, elevationUnit, HIGHEST_M),
@@ -63,7 +70,7 @@ export function readTypedEntry(typed, { today, distanceUnit, elevationUnit }) {
     avgPowerW: () => readAmount(typed.avgPowerW, { unit: 'W', max: 999 }),
     calories: () => readAmount(typed.calories, { unit: 'kcal', max: 25_000 }),
   };
-  const entry = { sport, time };
+  const entry = { sport };
   const refusals = {};
   for (const field of entryFieldsOf(sport)) {
     const [refusal, value] = attempt(readers[field]);

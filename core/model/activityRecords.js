@@ -43,4 +43,8 @@ export const sourceCurve = record({
 export const sourceDecision = record({
   deleted: z.boolean().optional(),
   separateFrom: z.array(id).optional(),
+  sameAs: z.array(id).optional(),
+  // The athlete's corrections of what the provider says.
+  sport: z.enum(ACTIVITY_SPORTS).nullish(),
+  name: name.nullish(),
 });

@@ -107,6 +107,8 @@ export default {
         '{{velocity}} wäre schneller als der Weltrekord. Prüfe Distanz und Dauer; so zählt es für keinen Rekord.',
       check: 'Bitte prüfe: {{fields}}',
       saved: 'Aktivität gespeichert',
+      name: 'Name',
+      onlyHere: 'Das ändert sie nur in Tercet. Die Werte bleiben wie aufgezeichnet.',
     },
     files: {
       title: 'Dateien importieren',
@@ -123,6 +125,7 @@ export default {
       deleted: 'Du hast diese Aktivität gelöscht',
       restore: 'Zurückholen',
       needsSport: 'Welche Sportart war das?',
+      partlyDeleted: 'Du hast einen Teil dieser Aufzeichnung gelöscht',
     },
   },
   refusals: {
@@ -144,5 +147,23 @@ export default {
     fileUndated:
       'Die Uhr des Geräts war nicht gestellt, daher fehlt das Datum. Trage die Aktivität von Hand ein.',
     fileInFuture: 'Das Datum dieser Datei liegt in der Zukunft. Prüfe das Datum auf Handy und Uhr.',
+    entryLaterToday: 'Diese Uhrzeit liegt heute noch vor dir.',
+  },
+  merging: {
+    question: 'Ist das dasselbe Training?',
+    resembles:
+      'An dem Tag gibt es schon „{{title}}“ ({{duration}}, {{provider}}). Vereint zählen beide nur einmal.',
+    doubts: {
+      overlap:
+        '„{{title}}“ vom {{date}} überschneidet sich mit einer Aktivität von {{duration}} ({{provider}}), und beide zählen.',
+      typed:
+        '„{{title}}“ vom {{date}} passt zu deinem Eintrag von {{duration}} ({{provider}}), daher zählen beide nur einmal.',
+    },
+    merge: 'Ja, vereinen',
+    keepBoth: 'Nein, beide behalten',
+    mergeWith: 'Mit anderer vereinen',
+    which: 'Welche ist dasselbe Training?',
+    merged: 'Vereint. Sie zählt einmal.',
+    keptBoth: 'Beide zählen',
   },
 };

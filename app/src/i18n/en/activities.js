@@ -100,6 +100,8 @@ export default {
         '{{velocity}} would beat the world’s best. Check the distance and duration; as it is, it sets no record.',
       check: 'Please check: {{fields}}',
       saved: 'Activity saved',
+      name: 'Name',
+      onlyHere: 'This changes it in Tercet only. Its figures stay as recorded.',
     },
     files: {
       title: 'Import files',
@@ -116,6 +118,7 @@ export default {
       deleted: 'You deleted this activity',
       restore: 'Restore',
       needsSport: 'Which sport was this?',
+      partlyDeleted: 'You deleted part of this recording',
     },
   },
   refusals: {
@@ -134,5 +137,23 @@ export default {
     fileUndated:
       'The device’s clock wasn’t set, so this file has no date. Add the activity by hand.',
     fileInFuture: 'This file is dated in the future. Check the date on your phone and your watch.',
+    entryLaterToday: 'That time hasn’t come yet today.',
+  },
+  merging: {
+    question: 'Is this the same workout?',
+    resembles:
+      'That day already has “{{title}}” ({{duration}}, {{provider}}). Merged, the two count once.',
+    doubts: {
+      overlap:
+        '“{{title}}” of {{date}} overlaps another of {{duration}} ({{provider}}), and both count.',
+      typed:
+        '“{{title}}” of {{date}} matches your entry of {{duration}} ({{provider}}), so they count once.',
+    },
+    merge: 'Yes, merge',
+    keepBoth: 'No, keep both',
+    mergeWith: 'Merge with another',
+    which: 'Which is the same workout?',
+    merged: 'Merged. It counts once.',
+    keptBoth: 'Both count',
   },
 };

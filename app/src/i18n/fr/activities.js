@@ -108,6 +108,9 @@ export default {
         '{{velocity}}, c’est mieux que le record du monde. Vérifiez la distance et la durée ; en l’état, aucun record ne sera retenu.',
       check: 'À vérifier : {{fields}}',
       saved: 'Activité enregistrée',
+      name: 'Nom',
+      onlyHere:
+        'Ce changement ne vaut que dans Tercet. Les chiffres restent ceux de l’enregistrement.',
     },
     files: {
       title: 'Importer des fichiers',
@@ -124,6 +127,7 @@ export default {
       deleted: 'Vous avez supprimé cette activité',
       restore: 'Restaurer',
       needsSport: 'De quel sport s’agit-il ?',
+      partlyDeleted: 'Vous avez supprimé une partie de cet enregistrement',
     },
   },
   refusals: {
@@ -146,5 +150,23 @@ export default {
       'L’horloge de l’appareil n’était pas réglée : ce fichier n’a pas de date. Saisissez l’activité à la main.',
     fileInFuture:
       'Ce fichier est daté dans le futur. Vérifiez la date de votre téléphone et de votre montre.',
+    entryLaterToday: 'Cette heure n’est pas encore passée aujourd’hui.',
+  },
+  merging: {
+    question: 'Est-ce la même séance ?',
+    resembles:
+      'Ce jour-là compte déjà « {{title}} » ({{duration}}, {{provider}}). Fusionnées, les deux ne comptent qu’une fois.',
+    doubts: {
+      overlap:
+        '« {{title}} » du {{date}} chevauche une autre activité de {{duration}} ({{provider}}), et les deux comptent.',
+      typed:
+        '« {{title}} » du {{date}} correspond à votre saisie de {{duration}} ({{provider}}) : elles ne comptent qu’une fois.',
+    },
+    merge: 'Oui, fusionner',
+    keepBoth: 'Non, garder les deux',
+    mergeWith: 'Fusionner avec une autre',
+    which: 'Laquelle est la même séance ?',
+    merged: 'Fusionnées. Elles comptent une fois.',
+    keptBoth: 'Les deux comptent',
   },
 };

@@ -1,21 +1,55 @@
-import { decideDeleted, decideUnmerged, manualRecords } from '@tercet/core';
-import { v4 as uuid } from 'uuid';
+import {
+  asLabel,
+  decideCorrected,
+  decideDeleted,
+  decideMerged,
+  decideUnmerged,
+  idsOf,
+  linksDropped,
+} from '@tercet/core';
+import { listOf } from '../records/table.js';
 import { writeUndoable } from '../records/write.js';
-import { restoreSources } from './importFile.js';
-import { selectActivity } from './selectors.js';
-import { saveSources } from './sources.js';
 
-const decide = (decision, activity) => (dispatch, getState) => {
-  const sourceDecision = decision(activity.sources, getState().records.sourceDecision);
-  return dispatch(writeUndoable({ put: { sourceDecision } }));
-};
+/** Stores what `decision` gives for `sources`, and takes `unlinked` off the sessions linked to them. */
+const decide =
+  (decision, sources, unlinked = []) =>
+  (dispatch, getState) => {
+    const { sourceDecision, mark } = getState().records;
+    const put = {
+      sourceDecision: decision(sources, sourceDecision),
+      mark: linksDropped(idsOf(unlinked), listOf(mark)),
+    };
+    return dispatch(writeUndoable({ put }));
+  };
 
-export const deleteActivity = activity => decide(decideDeleted, activity);
+const sourcesOf = activities => activities.flatMap(activity => activity.sources);
 
-export const unmergeActivity = activity => decide(decideUnmerged, activity);
+export const deleteActivity = activity => decide(decideDeleted, activity.sources);
 
-/** With `source`, the entry replaces that one, even if it was deleted while being edited. */
-export const saveManualEntry = (entry, source) => async (dispatch, getState) => {
-  if (source && !selectActivity(getState(), source.id)) await dispatch(restoreSources([source.id]));
-  await dispatch(saveSources([manualRecords(entry, source ?? { externalId: uuid() })]));
-};
+export const mergeActivities = activities => decide(decideMerged, sourcesOf(activities));
+
+/** A link made by hand stays with the first source that it names, so that the time counts once. */
+export const unmergeActivity =
+  ({ sources }) =>
+  (dispatch, getState) => {
+    const linkedIds = listOf(getState().records.mark).flatMap(mark => mark.linkedSourceIds ?? []);
+    const linked = sources.filter(({ id }) => linkedIds.includes(id));
+    return dispatch(decide(decideUnmerged, sources, linked.slice(1)));
+  };
+
+/** Answers a merge doubt with "two workouts". Recordings that are merged stay so. */
+export function keepApart({ kind, activities }) {
+  if (kind === 'overlap') return decide(decideUnmerged, activities);
+  const { sources } = activities[0];
+  const typed = sources.at(-1);
+  const decideTyped = (all, decisions) => decideUnmerged(all, decisions).slice(-1);
+  return decide(decideTyped, sources, [typed]);
+}
+
+/** A link that was made for one sport doesn't hold for another. */
+export const correctActivity = (activity, { sport, name }) =>
+  decide(
+    (sources, decisions) => decideCorrected(sources, decisions, { sport, name: asLabel(name) }),
+    activity.sources,
+    sport === activity.sport ? [] : activity.sources,
+  );

@@ -59,10 +59,11 @@ export function activitiesBetween(facts, from, to) {
 /** The latest weeks' activities, of one sport or of all: whole weeks, until there are `count`. */
 export function latestWeeks(facts, sport, count) {
   const isWanted = each => !sport || each.sport === sport;
+  const mayBeWanted = source => isWanted(source) || facts.decisions[source.id]?.sport === sport;
   const found = [];
   let missing = count;
   for (let week = facts.index.last; week >= facts.index.first && missing > 0; week--) {
-    if (!facts.index.byWeek.get(week)?.some(isWanted)) continue;
+    if (!facts.index.byWeek.get(week)?.some(mayBeWanted)) continue;
     const activities = activitiesOfWeek(facts, week).filter(isWanted);
     if (activities.length) found.push(activities);
     missing -= activities.length;

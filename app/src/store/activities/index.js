@@ -1,12 +1,21 @@
-export { deleteActivity, saveManualEntry, unmergeActivity } from './edits.js';
+export {
+  correctActivity,
+  deleteActivity,
+  keepApart,
+  mergeActivities,
+  unmergeActivity,
+} from './edits.js';
 export { importFile, restoreSources } from './importFile.js';
+export { saveManualEntry, selectTwinOfEntry } from './manualEntries.js';
 export { findPersonalRecords, prepareHistory } from './prepareHistory.js';
 export {
   selectActivities,
   selectActivitiesBetween,
   selectActivity,
   selectHistoryVersion,
+  selectLatestMergeDoubt,
   selectLatestWeeks,
+  selectMergeDoubt,
   selectPersonalRecords,
 } from './selectors.js';
 export { readCurve, removeSources, saveSources } from './sources.js';

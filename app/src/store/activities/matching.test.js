@@ -4,7 +4,14 @@ import { aSource } from '../../../../test/support/sources.js';
 import { createPlan } from '../plans/index.js';
 import { selectSessions } from '../../../../test/support/sessions.js';
 import { linkActivity, markDone, selectSession, unlinkActivity } from '../training/index.js';
-import { deleteActivity, removeSources, saveSources } from './index.js';
+import {
+  correctActivity,
+  deleteActivity,
+  removeSources,
+  saveManualEntry,
+  saveSources,
+  unmergeActivity,
+} from './index.js';
 
 const { dispatch, activities } = activityStore();
 const select = selector => dispatch((_dispatch, getState) => selector(getState()));
@@ -65,4 +72,31 @@ test.each([
   await dispatch(saveSources([{ source: aSource('health:a', { localDate: first.date, sport }) }]));
   await dispatch(removeSources(['strava:a']));
   expect(now(first)).toMatchObject(kept);
+});
+
+test('unmerging a ride that was linked by hand leaves the session its time', async () => {
+  await importRun({ sport: 'bike' });
+  const typed = { sport: 'bike', date: first.date, durationS: 3500 };
+  await dispatch(saveManualEntry(typed, undefined, { isSame: true }));
+  await dispatch(linkActivity(first.id, activities()[0]));
+  await dispatch(unmergeActivity(activities()[0]));
+  expect(activities()).toHaveLength(2);
+  expect(now(first)).toMatchObject({ status: 'done', doneS: 3600 });
+});
+
+test('a linked run that is edited to Strength no longer completes the run', async () => {
+  const typed = { sport: 'run', date: first.date, durationS: 1800 };
+  await dispatch(saveManualEntry(typed));
+  await dispatch(linkActivity(first.id, activities()[0]));
+  await dispatch(saveManualEntry({ ...typed, sport: 'strength' }, activities()[0].sources[0]));
+  expect(now(first).status).toBe('planned');
+});
+
+test('a corrected sport decides what an import completes', async () => {
+  await importRun({ sport: 'other' });
+  await dispatch(correctActivity(activities()[0], { sport: 'run' }));
+  expect(now(first).status).toBe('done');
+  await dispatch(linkActivity(first.id, activities()[0]));
+  await dispatch(correctActivity(activities()[0], { sport: 'bike' }));
+  expect(now(first).status).toBe('planned');
 });

@@ -1,10 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { addDays, personalRecords, thresholdsOn } from '@tercet/core';
+import { addDays, mergeDoubt, personalRecords, thresholdsOn } from '@tercet/core';
 import { isEqual, memoize, sortBy } from 'es-toolkit';
 import { selectAll } from '../records/selectors.js';
 import { activitiesBetween, indexByWeek, latestWeeks } from './history.js';
 
 const FIRST_DATE = '0001-01-01';
+const DOUBTED_COUNT = 30;
 
 const selectStatedLevels = createSelector(
   [state => state.records.plan],
@@ -59,11 +60,15 @@ export const selectActivitiesBetween = (state, from, to) =>
 
 export const selectActivities = state => selectActivitiesBetween(state, FIRST_DATE, '9999-12-31');
 
+/** With the days on either side, since one workout's sources can lie either side of midnight. */
+export const selectActivitiesAround = (state, date) =>
+  selectActivitiesBetween(state, addDays(date, -1), addDays(date, 1));
+
 /** Finds an activity by any of its source ids, so an id stays good when a twin arrives. */
 export function selectActivity(state, id) {
   const date = state.records.source[id]?.localDate;
   if (!date) return undefined;
-  return selectActivitiesBetween(state, addDays(date, -1), addDays(date, 1)).find(activity =>
+  return selectActivitiesAround(state, date).find(activity =>
     activity.sources.some(source => source.id === id),
   );
 }
@@ -74,3 +79,18 @@ export const selectLatestWeeks = createSelector(
   [selectFacts, (_state, sport) => sport, (_state, _sport, count) => count],
   latestWeeks,
 );
+
+export const selectMergeDoubt = createSelector(
+  [
+    (_state, activity) => activity,
+    (state, activity) => selectActivitiesAround(state, activity.localDate),
+    state => state.records.sourceDecision,
+  ],
+  mergeDoubt,
+);
+
+/** The newest doubt in the last few weeks' activities. An older one waits on its Activity screen. */
+export const selectLatestMergeDoubt = createSelector([selectFacts], facts => {
+  const recent = latestWeeks(facts, null, DOUBTED_COUNT).flat().slice(0, DOUBTED_COUNT);
+  return recent.map(activity => mergeDoubt(activity, recent, facts.decisions)).find(Boolean);
+});

@@ -2,16 +2,24 @@ import { startClockOf } from '@tercet/core';
 import { compact } from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { activityTitle } from '../../../components/activities/activityTitle.js';
 import { BelowFold, Button, EmptyState, IconButton, Screen } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useRun } from '../../../hooks/useRun.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
-import { deleteActivity, selectActivity } from '../../../store/activities/index.js';
+import {
+  deleteActivity,
+  selectActivity,
+  selectMergeDoubt,
+} from '../../../store/activities/index.js';
+import { MergeQuestion } from '../MergeQuestion.js';
 import { BestEfforts } from './BestEfforts.js';
+import { CorrectionSheet } from './CorrectionSheet.js';
 import { CurveCard } from './CurveCard.js';
 import { LinkedSession } from './LinkedSession.js';
+import { MergeOffer } from './MergeOffer.js';
 import { Sources } from './Sources.js';
 import { SummaryCard } from './SummaryCard.js';
 
@@ -20,7 +28,12 @@ function Details({ activity, navigation }) {
   const format = useFormat();
   const run = useRun();
   const clock = startClockOf(activity);
-  const edit = () => navigation.navigate('ActivityForm', { sourceId: activity.id });
+  const doubt = useSelector(state => selectMergeDoubt(state, activity));
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  const edit = () =>
+    activity.isManual
+      ? navigation.navigate('ActivityForm', { sourceId: activity.id })
+      : setIsCorrecting(true);
 
   function remove() {
     navigation.goBack();
@@ -34,20 +47,23 @@ function Details({ activity, navigation }) {
       )}
       actions={
         <>
-          {activity.isManual && (
-            <IconButton icon={Pencil} label={t('common.edit')} onPress={edit} />
-          )}
+          <IconButton icon={Pencil} label={t('common.edit')} onPress={edit} />
           <IconButton icon={Trash} label={t('common.delete')} onPress={remove} />
         </>
       }
     >
       <SummaryCard activity={activity} />
+      {doubt && <MergeQuestion doubt={doubt} />}
       <BelowFold>
         <CurveCard activity={activity} />
         <LinkedSession activity={activity} />
         <BestEfforts activity={activity} />
         <Sources activity={activity} />
+        <MergeOffer activity={activity} />
       </BelowFold>
+      {isCorrecting && (
+        <CorrectionSheet activity={activity} onClose={() => setIsCorrecting(false)} />
+      )}
     </Screen>
   );
 }

@@ -46,11 +46,10 @@ export const FileCard = memo(function FileCard({ item, onSport }) {
   const t = useTranslate();
   const run = useRun();
   const { file, sourceIds = [] } = item;
-  const activities = useSelector(
-    state => uniq(compact(sourceIds.map(id => selectActivity(state, id)))),
-    shallowEqual,
-  );
-  const status = sourceIds.length && !activities.length ? 'deleted' : item.status;
+  const legs = useSelector(state => sourceIds.map(id => selectActivity(state, id)), shallowEqual);
+  const activities = uniq(compact(legs));
+  const status = legs.includes(undefined) ? 'deleted' : item.status;
+  const isPartlyDeleted = status === 'deleted' && activities.length > 0;
   const look = looksOf(useColors())[status];
   return (
     <View testID="picked-file">
@@ -60,7 +59,9 @@ export const FileCard = memo(function FileCard({ item, onSport }) {
           leading={!look && <Ring size={34} thickness={4} progress={item.share} />}
           title={file.name}
           titleLines={1}
-          detail={item.reason ?? t(`activities.files.${status}`)}
+          detail={
+            item.reason ?? t(`activities.files.${isPartlyDeleted ? 'partlyDeleted' : status}`)
+          }
         />
         {status === 'deleted' && (
           <Row

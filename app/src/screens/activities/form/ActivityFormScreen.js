@@ -1,26 +1,59 @@
-import { ACTIVITY_SPORTS } from '@tercet/core';
 import { Keyboard } from 'react-native';
-import { Button, Chips, Field, Screen, Text } from '../../../components/ui/index.js';
+import { useStore } from 'react-redux';
+import { activityTitle } from '../../../components/activities/activityTitle.js';
+import { Button, Screen, Text, useConfirm } from '../../../components/ui/index.js';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard.js';
+import { useFormat } from '../../../hooks/useFormat.js';
 import { useRun } from '../../../hooks/useRun.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
-import { saveManualEntry } from '../../../store/activities/index.js';
+import { saveManualEntry, selectTwinOfEntry } from '../../../store/activities/index.js';
+import { SportField } from '../SportField.js';
 import { FigureFields } from './FigureFields.js';
 import { StartFields } from './StartFields.js';
 import { useEntryForm } from './useEntryForm.js';
 
+/** Asks whether an entry is a workout that is already there. False if the athlete goes on editing. */
+function useTwinQuestion() {
+  const t = useTranslate();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const store = useStore();
+  return ({ entry, source }) => {
+    const twin = selectTwinOfEntry(store.getState(), entry, source);
+    if (!twin) return {};
+    return confirm({
+      title: t('merging.question'),
+      message: t('merging.resembles', {
+        title: activityTitle(twin, t),
+        duration: format.duration(twin.durationS).text,
+        provider: t(`activities.providers.${twin.sources[0].provider}`),
+      }),
+      choices: [
+        { label: t('merging.keepBoth'), value: { isSame: false } },
+        { label: t('merging.merge'), value: { isSame: true }, variant: 'secondary' },
+      ],
+      cancelLabel: t('common.keepEditing'),
+    });
+  };
+}
+
 export function ActivityFormScreen({ route, navigation }) {
   const t = useTranslate();
   const run = useRun();
+  const askAboutTwin = useTwinQuestion();
   const form = useEntryForm(route.params ?? {});
   const markSaved = useDiscardGuard(form.hasInput);
-  const sports = ACTIVITY_SPORTS.map(value => ({ value, label: t(`sports.${value}`) }));
 
   async function save() {
     // The keyboard could be covering the field that is at fault.
     Keyboard.dismiss();
     if (!form.check()) return;
-    const { ok } = await run(saveManualEntry(form.entry, form.source), t('activities.form.saved'));
+    const answer = await askAboutTwin(form);
+    if (!answer) return;
+    const { ok } = await run(
+      saveManualEntry(form.entry, form.source, answer),
+      t('activities.form.saved'),
+    );
     if (!ok) return;
     markSaved();
     navigation.goBack();
@@ -41,15 +74,7 @@ export function ActivityFormScreen({ route, navigation }) {
         </>
       }
     >
-      <Field label={t('activities.form.sport')}>
-        <Chips
-          fill
-          label={t('activities.form.sport')}
-          options={sports}
-          value={form.typed.sport}
-          onChange={form.set('sport')}
-        />
-      </Field>
+      <SportField value={form.typed.sport} onChange={form.chooseSport} />
       <StartFields form={form} />
       <FigureFields form={form} />
     </Screen>

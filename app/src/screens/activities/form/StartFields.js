@@ -38,6 +38,7 @@ export function StartFields({ form }) {
             mode="time"
             label={t('activities.form.time')}
             value={time}
+            error={form.errorOf('time')}
             onChange={setTime}
           />
           <IconButton

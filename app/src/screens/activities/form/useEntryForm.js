@@ -1,17 +1,20 @@
 import { readTypedEntry } from '@tercet/core';
+import dayjs from 'dayjs';
 import { isEqual, omit } from 'es-toolkit';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useErrorText } from '../../../hooks/useErrorText.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useHeldFormat } from '../../../hooks/useHeldFormat.js';
+import { useServices } from '../../../hooks/useServices.js';
 import { selectToday } from '../../../store/device/selectors.js';
-import { blankFields, fieldsOf } from './typedFields.js';
+import { blankFields, distanceFor, fieldsOf } from './typedFields.js';
 
 /** A new entry, or the manual source `sourceId`. A fault shows once its field has been left. */
 export function useEntryForm({ sourceId, sport }) {
   const format = useFormat();
   const errorText = useErrorText();
+  const { clock } = useServices();
   const today = useSelector(selectToday);
   const source = useSelector(state => state.records.source[sourceId]);
   const detail = useSelector(state => state.records.sourceDetail[sourceId]);
@@ -31,12 +34,26 @@ export function useEntryForm({ sourceId, sport }) {
     distanceUnit: typedFormat.distanceUnit(typed.sport),
     elevationUnit: typedFormat.elevationUnit(),
   };
-  const { entry, refusals } = readTypedEntry(typed, { today, ...units });
+  // A start that was saved further east can lie ahead of this clock.
+  const isStartKept = typed.date === initial.date && typed.time === initial.time;
+  const timeNow = isStartKept ? typed.time : dayjs(clock.now()).format('HH:mm');
+  const { entry, refusals } = readTypedEntry(typed, { today, timeNow, ...units });
   const set = field => value => setEdits(fields => ({ ...fields, [field]: value }));
   const errorOf = field => checked.includes(field) && refusals[field] && errorText(refusals[field]);
 
+  function chooseSport(chosen) {
+    const distance = {
+      text: typed.distanceM,
+      distanceM: entry.distanceM,
+      unit: units.distanceUnit,
+      isStored: Boolean(source),
+    };
+    setEdits({ ...edits, sport: chosen, distanceM: distanceFor(chosen, distance, typedFormat) });
+  }
+
   return {
     ...units,
+    chooseSport,
     source,
     typed,
     entry,

@@ -3,8 +3,9 @@ import { memo, useDeferredValue, useState } from 'react';
 import { FlatList, View, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ActivityRow } from '../../../components/activities/ActivityRow.js';
-import { selectLatestWeeks } from '../../../store/activities/index.js';
+import { selectLatestMergeDoubt, selectLatestWeeks } from '../../../store/activities/index.js';
 import { GUTTER, RADIUS, themedStyles } from '../../../theme/index.js';
+import { MergeQuestion } from '../MergeQuestion.js';
 import { NoActivities } from './NoActivities.js';
 import { WeekHeading } from './WeekHeading.js';
 
@@ -40,6 +41,11 @@ function countToFill(height, lines) {
   }).length;
 }
 
+function LatestDoubt() {
+  const doubt = useSelector(selectLatestMergeDoubt);
+  return doubt ? <MergeQuestion doubt={doubt} /> : null;
+}
+
 const renderLine = ({ item }) => <Line {...item} />;
 const keyOf = line => line.activity.id;
 
@@ -67,6 +73,7 @@ export const ActivityList = memo(function ActivityList({ sport }) {
       onScroll={() => setIsScrolled(true)}
       onEndReached={() => setCount(lines.length + PAGE_SIZE)}
       onEndReachedThreshold={4}
+      ListHeaderComponent={sport ? null : LatestDoubt}
       ListEmptyComponent={<NoActivities sport={sport} />}
       contentContainerStyle={styles.content}
     />
