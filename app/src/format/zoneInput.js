@@ -7,7 +7,8 @@ import { isPaceKind, zoneFigure } from './zoneFigures.js';
 const amountOf = (format, kind) => {
   const show = value => zoneFigure(format, kind, value);
   const { unit } = show(1);
-  return { unit, show, read: text => parseNumber(text, { unit }) };
+  // The check that follows knows what is possible, and says so in the athlete's terms.
+  return { unit, show, read: text => parseNumber(text, { unit, min: -Infinity, max: Infinity }) };
 };
 
 const timeNear = (format, typicalS) => ({

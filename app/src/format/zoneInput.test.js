@@ -82,3 +82,10 @@ test('whatever is typed gives a usable threshold or a refusal beside a field', (
     { seed: 11, numRuns: 2000 },
   );
 });
+
+test('a negative bound is answered with the range that a bound can have', () => {
+  const fields = boundFields(metric, { kind: 'power', bounds: [110, 150, 180, 210, 240] });
+  const { refusals } = readBounds('power', fields, ['-5', '150', '180', '210', '240']);
+  expect(refusals[0].code).toBe('zoneBoundRange');
+  expect(refusals[0].values.max).toBeLessThan(2500);
+});

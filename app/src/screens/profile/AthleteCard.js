@@ -15,12 +15,16 @@ export function AthleteCard({ onPress }) {
     <HeroCard tint={COBALT} glow={0.5} onPress={onPress}>
       <Stack row gap={16}>
         <Avatar size={64} />
-        <Stack grow gap={6} align="flex-start">
-          <Text variant="figureSmall">{name || t('profile.athlete')}</Text>
-          <Pill
-            tone={isPremium ? 'accent' : 'second'}
-            label={isPremium ? t('profile.rows.Paywall.title') : t('profile.free')}
-          />
+        <Stack grow gap={6}>
+          <Text variant="figureSmall" numberOfLines={3}>
+            {name || t('profile.athlete')}
+          </Text>
+          <Stack row>
+            <Pill
+              tone={isPremium ? 'accent' : 'second'}
+              label={isPremium ? t('profile.rows.Paywall.title') : t('profile.free')}
+            />
+          </Stack>
         </Stack>
       </Stack>
       <SyncStatus />

@@ -55,6 +55,7 @@ export function TimeOffFields({ draft, problem, onChange }) {
     : 'open';
 
   const setReason = chosen =>
+    chosen !== reason &&
     onChange({
       reason: chosen,
       blockedSports: chosen === 'injury' && asksSports(chosen) ? ['run'] : ENDURANCE_SPORTS,
