@@ -5,6 +5,7 @@ import { Router } from 'express';
 import { createStores } from '../../server/providers/stores.js';
 import { devAppStore } from './appStore.js';
 import { devPlayStore } from './playStore.js';
+import { devStoreFront } from './storeFront.js';
 
 const MONTH_MS = 30 * 86_400_000;
 
@@ -18,33 +19,35 @@ export function devStores({ url, clock }) {
     return purchase;
   }
 
+  /** Gives the store's own record of the sale: change it to renew, cancel or refund. */
+  function sell(fields) {
+    const purchase = {
+      id: randomUUID(),
+      productId: PREMIUM_PRODUCTS.monthly,
+      environment: 'Production',
+      state: 'active',
+      untilMs: clock.now().getTime() + MONTH_MS,
+      renews: true,
+      ...fields,
+    };
+    purchases.set(purchase.id, purchase);
+    return purchase;
+  }
+
   const shared = { url: `${url}/dev/stores`, clock, findPurchase };
   const [apple, google] = [devAppStore(shared), devPlayStore(shared)];
+  const front = devStoreFront({ url, clock, apple, findPurchase, sell });
   const failWhileDown = (_, response, next) => (isDown ? response.sendStatus(503) : next());
 
   return {
     apple,
     google,
     settings: { ...apple.settings, ...google.settings },
-    routes: Router().use('/dev/stores', failWhileDown, apple.routes, google.routes),
+    routes: Router().use('/dev/stores', failWhileDown, apple.routes, google.routes, front),
     createProvider: settings =>
       createStores(settings, clock, { apple: apple.trust, google: google.trust }),
     forget: ({ id }) => purchases.delete(id),
     setDown: down => (isDown = down),
-
-    /** Gives the store's own record of the sale: change it to renew, cancel or refund. */
-    sell(fields) {
-      const purchase = {
-        id: randomUUID(),
-        productId: PREMIUM_PRODUCTS.monthly,
-        environment: 'Production',
-        state: 'active',
-        untilMs: clock.now().getTime() + MONTH_MS,
-        renews: true,
-        ...fields,
-      };
-      purchases.set(purchase.id, purchase);
-      return purchase;
-    },
+    sell,
   };
 }

@@ -1,79 +1,71 @@
-import { FREE_STATUS, Refusal } from '@tercet/core';
-import dayjs from 'dayjs';
+import { Refusal } from '@tercet/core';
+import { claimPurchase, fetchPremiumStatus } from '../../app/src/api/billing.js';
 import { remembered } from './remembered.js';
+import { createTaps } from './taps.js';
 
-const TRIAL = { unit: 'week', count: 2 };
-const PERIODS = { yearly: 'year', monthly: 'month' };
-const OFFERS = [
-  { plan: 'yearly', displayPrice: '€59.99', price: 59.99 },
-  { plan: 'monthly', displayPrice: '€7.99', price: 7.99 },
-];
-
-/** A store that lives in storage: its Billing, and controls that act on the signed-in account. */
-export async function billingStandIns({ storage, clock, network }) {
-  const subscriptions = await remembered(storage, 'subscriptions', {});
+/**
+ * Billing at the dev server's App Store, whose receipts go to the real billing routes, and
+ * controls that act on the signed-in account.
+ */
+export async function billingStandIns({ storage, clock, http, apiUrl }) {
   const outcome = await remembered(storage, 'purchaseOutcome', 'purchased');
-  let userId, pendingPlan;
+  const pendingPlans = await remembered(storage, 'pendingPlans', {});
+  const { tap: announce, subscribe } = createTaps();
+  let account;
 
-  const hadTrial = () => Boolean(subscriptions.get()[userId]);
-  const save = status => subscriptions.set({ ...subscriptions.get(), [userId]: status });
+  const setPending = plan => pendingPlans.set({ ...pendingPlans.get(), [account.user.id]: plan });
 
-  function start(plan, trial = !hadTrial()) {
-    const now = dayjs(clock.now());
-    const end = trial ? now.add(TRIAL.count, TRIAL.unit) : now.add(1, PERIODS[plan]);
-    const premiumUntil = end.toISOString();
-    return save({ premium: true, premiumUntil, trial, renews: true, plan, store: 'apple' });
-  }
+  const atStore = (action, fields) =>
+    http
+      .post(`${apiUrl}/dev/stores/customers/${account.user.id}/${action}`, {
+        ...fields,
+        nowMs: clock.now().getTime(),
+      })
+      .then(
+        ({ data }) => data,
+        () => Promise.reject(new Refusal(action === 'buy' ? 'purchaseFailed' : 'storeUnreachable')),
+      );
 
-  function checkOnline() {
-    if (!network.online.get()) throw new Refusal('storeUnreachable');
-  }
+  const claim = ({ receipt }) => receipt && claimPurchase(account.backend, 'apple', receipt);
+  const buy = (plan, trial) => atStore('buy', { plan, trial }).then(claim);
 
   async function getStatus() {
-    checkOnline();
-    let status = subscriptions.get()[userId] ?? FREE_STATUS;
-    while (status.premium && new Date(status.premiumUntil) <= clock.now()) {
-      const premiumUntil = dayjs(status.premiumUntil).add(1, PERIODS[status.plan]).toISOString();
-      status = status.renews ? { ...status, trial: false, premiumUntil } : FREE_STATUS;
-    }
-    return status;
+    const { endsAt } = await atStore('look');
+    const status = await fetchPremiumStatus(account.backend);
+    // The server knows nothing of the dev clock, so the end is given in this phone's time.
+    return status.premium && endsAt ? { ...status, premiumUntil: endsAt } : status;
   }
 
   const billing = {
     getStatus,
-    restore: getStatus,
-    subscribe: subscriptions.subscribe,
-    async getOffers() {
-      checkOnline();
-      return OFFERS.map(offer => ({ ...offer, trial: hadTrial() ? null : TRIAL }));
-    },
+    subscribe,
+    getOffers: async () => (await atStore('look')).offers,
+    restore: () => atStore('look').then(claim).then(getStatus),
     async purchase(plan) {
-      if (outcome.get() === 'failed' || !network.online.get()) throw new Refusal('purchaseFailed');
-      if (outcome.get() === 'pending') pendingPlan = plan;
-      if (outcome.get() === 'purchased') await start(plan);
+      if (outcome.get() === 'failed') throw new Refusal('purchaseFailed');
+      if (outcome.get() === 'pending') await setPending(plan);
+      if (outcome.get() === 'purchased') await buy(plan);
       return outcome.get();
     },
     // There is no store page to open, so this does what athletes go there for.
-    async manage() {
-      const status = await getStatus();
-      await save({ ...status, renews: !status.renews });
-    },
+    manage: () => atStore('switchRenewal'),
   };
 
   return {
-    createBilling({ user }) {
-      [userId, pendingPlan] = [user.id, null];
+    createBilling(signedIn) {
+      account = signedIn;
       return billing;
     },
     localStore: {
       outcome,
       async approve() {
-        if (pendingPlan) await start(pendingPlan);
-        pendingPlan = null;
+        const plan = pendingPlans.get()[account.user.id];
+        await setPending(null);
+        if (plan) await buy(plan).then(announce);
       },
-      startTrial: () => start('yearly', true),
-      lapse: () => save(FREE_STATUS),
-      forget: () => save(null),
+      startTrial: () => buy('yearly', true).then(announce),
+      lapse: () => atStore('lapse').then(announce),
+      forget: () => atStore('forget').then(announce),
     },
   };
 }

@@ -1,6 +1,7 @@
 import { FREE_STATUS } from '@tercet/core';
 import { phoneServices } from '../support/phone.js';
 import { startShop } from '../support/shop.js';
+import { localBilling } from './localPhone.js';
 import { openStorePhone } from './storePhone.js';
 
 const shops = {};
@@ -10,12 +11,11 @@ beforeAll(async () => {
 afterAll(() => Promise.all(Object.values(shops).map(shop => shop.close())));
 
 async function openLocalPhone() {
-  const { createBilling, localStore, network } = await phoneServices();
-  await network.online.set(true);
+  const services = await phoneServices({ apiUrl: shops.apple.url, now: new Date() });
   return {
-    ...localStore,
-    setOutcome: localStore.outcome.set,
-    signIn: () => createBilling({ user: { id: crypto.randomUUID() } }),
+    ...services.localStore,
+    setOutcome: services.localStore.outcome.set,
+    signIn: () => localBilling(shops.apple, services),
   };
 }
 

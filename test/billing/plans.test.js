@@ -10,7 +10,7 @@ import {
   selectPlanSessions,
   selectWeek,
 } from '../../app/src/store/training/index.js';
-import { startPhoneWithStore } from './localPhone.js';
+import { phonesWithStore } from './localPhone.js';
 
 const GOAL = {
   type: 'olympic',
@@ -22,6 +22,7 @@ const GOAL = {
   sportDays: { swim: [2, 4], bike: [3, 6], run: [5, 0] },
 };
 
+const startPhoneWithStore = phonesWithStore();
 let runtime, services, store, shop, first;
 const create = options => store.dispatch(createPlan(GOAL, options));
 const followedId = () => selectFollowedPlan(store.getState())?.id;

@@ -2,6 +2,7 @@ import { PREMIUM_PRODUCTS, Refusal } from '@tercet/core';
 import { compact, findKey, noop } from 'es-toolkit';
 import { Platform } from 'react-native';
 import * as iap from 'react-native-iap';
+import { claimPurchase, fetchPremiumStatus } from '../../api/billing.js';
 import { appStore } from './appStore.js';
 import { checkOut } from './checkout.js';
 import { playStore } from './playStore.js';
@@ -25,18 +26,14 @@ export function createBilling({ backend, user }) {
   const store = Platform.OS === 'ios' ? appStore : playStore;
   let isBuying = false;
 
-  const readStatus = async () => (await backend.get('/billing/status')).data;
-
   /** A purchase stays unfinished, and so comes back, until our server has credited its owner. */
   async function confirm(purchase) {
     const finish = () => iap.finishTransaction({ purchase, isConsumable: false }).catch(noop);
     try {
-      const receipt = purchase.purchaseToken;
-      await backend.post('/billing/purchases', { store: store.name, receipt });
-    } catch (error) {
-      if (error.response?.status !== 409) throw new Refusal('purchaseUnconfirmed');
-      await finish();
-      throw new Refusal('purchaseOfOtherAccount');
+      await claimPurchase(backend, store.name, purchase.purchaseToken);
+    } catch (refusal) {
+      if (refusal.code === 'purchaseOfOtherAccount') await finish();
+      throw refusal;
     }
     await finish();
   }
@@ -56,7 +53,7 @@ export function createBilling({ backend, user }) {
   return {
     async getStatus() {
       await iap.initConnection().then(store.unfinishedPurchases).then(confirmAll).catch(noop);
-      return readStatus();
+      return fetchPremiumStatus(backend);
     },
 
     async getOffers() {
@@ -91,7 +88,7 @@ export function createBilling({ backend, user }) {
         if (error.code !== 'user-cancelled') throw new Refusal('storeUnreachable');
       }
       await confirmAll(await iap.getAvailablePurchases());
-      return readStatus();
+      return fetchPremiumStatus(backend);
     },
 
     manage: plan =>

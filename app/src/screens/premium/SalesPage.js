@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { SeasonArtwork } from '../../components/charts/index.js';
 import { Button, PageGlow, Screen, Text, useToast } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { buyPremium, restorePremium } from '../../store/premium/index.js';
+import { buyPremium, restorePremium, selectIsPaymentPending } from '../../store/premium/index.js';
 import { ArchiveInstead } from './ArchiveInstead.js';
 import { Benefits } from './Benefits.js';
 import { Offers, offerTerms } from './Offers.js';
@@ -16,12 +17,11 @@ export function SalesPage({ reason = 'any', planId, onUnlocked }) {
   const toast = useToast();
   const { offers, retry } = useOffers();
   const [plan, setPlan] = useState('yearly');
-  const [isPending, setIsPending] = useState(false);
+  const isPending = useSelector(selectIsPaymentPending);
   const offer = offers?.find(each => each.plan === plan) ?? offers?.[0];
 
   async function subscribe() {
     const { result } = await run(buyPremium(offer.plan));
-    if (result === 'pending') setIsPending(true);
     if (result !== 'purchased') return;
     toast({ message: t('premium.welcome') });
     onUnlocked();
@@ -34,9 +34,14 @@ export function SalesPage({ reason = 'any', planId, onUnlocked }) {
 
   const footer = offer && (
     <>
-      <Button label={t('premium.subscribe')} disabled={isPending} onPress={subscribe} />
-      <Text aria-live="polite" variant="caption" tone={isPending ? 'warning' : 'second'} center>
-        {isPending ? t('premium.pending') : offerTerms(offer, t)}
+      {isPending && (
+        <Text role="alert" variant="caption" tone="warning" center>
+          {t('premium.pending')}
+        </Text>
+      )}
+      <Button label={t('premium.subscribe')} onPress={subscribe} />
+      <Text variant="caption" tone="second" center>
+        {offerTerms(offer, t)}
       </Text>
     </>
   );

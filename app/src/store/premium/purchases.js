@@ -1,5 +1,15 @@
-import { Refusal } from '@tercet/core';
+import { Refusal, daysBetween } from '@tercet/core';
+import { selectToday } from '../device/selectors.js';
+import { write } from '../records/write.js';
 import { refreshPremium } from './status.js';
+
+// Neither store tells of a payment that was turned down, and both give up on one within this time.
+const PENDING_DAYS = 3;
+
+export function selectIsPaymentPending(state) {
+  const since = state.local.paymentPendingSince;
+  return Boolean(since) && Math.abs(daysBetween(since, selectToday(state))) <= PENDING_DAYS;
+}
 
 export const loadOffers =
   () =>
@@ -9,8 +19,11 @@ export const loadOffers =
 /** Resolves to `purchased`, `pending` or `cancelled`. */
 export const buyPremium =
   plan =>
-  async (dispatch, _getState, { billing }) => {
+  async (dispatch, getState, { billing }) => {
     const outcome = await billing.purchase(plan);
+    if (outcome === 'pending') {
+      await dispatch(write({ local: { paymentPendingSince: selectToday(getState()) } }));
+    }
     if (outcome === 'purchased' && !(await dispatch(refreshPremium())).premium) {
       throw new Refusal('purchaseUnconfirmed');
     }

@@ -2,6 +2,7 @@ import { addListener, weakMapMemoize } from '@reduxjs/toolkit';
 import { FREE_STATUS, unconfirmedStatus } from '@tercet/core';
 import { Mutex, noop } from 'es-toolkit';
 import { cameOnline } from '../device/selectors.js';
+import { write } from '../records/write.js';
 import { statusRead } from './premiumSlice.js';
 
 const queryKey = ['premium'];
@@ -13,7 +14,7 @@ const lastKnownStatus = ({ queryClient, clock }) =>
   unconfirmedStatus(queryClient.getQueryData(queryKey) ?? FREE_STATUS, clock.now());
 
 /** Resolves to the status: Billing's, or the last known one where that can't be read. */
-export const refreshPremium = () => async (dispatch, _getState, context) => {
+export const refreshPremium = () => async (dispatch, getState, context) => {
   const { billing, queryClient } = context;
   await turnsAt(billing).acquire();
   const status = await queryClient
@@ -21,6 +22,9 @@ export const refreshPremium = () => async (dispatch, _getState, context) => {
     .catch(() => lastKnownStatus(context));
   turnsAt(billing).release();
   dispatch(statusRead(status));
+  if (status.premium && getState().local.paymentPendingSince) {
+    await dispatch(write({ local: { paymentPendingSince: null } })).catch(noop);
+  }
   return status;
 };
 
