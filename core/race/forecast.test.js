@@ -58,11 +58,13 @@ describe('prediction', () => {
 
   test('every single-sport race has a few round checkpoints, in either units', () => {
     const kilometres = raceCheckpoints(predict(marathon).legs[0], 1000);
-    expect(kilometres.map(point => point.distanceM)).toEqual([10000, 20000, 30000, 40000]);
+    expect(kilometres.map(point => point.distanceM)).toEqual([10000, 20000, 30000, 40000, 42195]);
+    const miles = raceCheckpoints({ distanceM: 10000, fastS: 3000, slowS: 3200 }, MILE_M);
+    expect(miles.at(-1)).toEqual({ distanceM: 10000, fastS: 3000, slowS: 3200 });
     for (const [sport, distances] of Object.entries(RACE_DISTANCES_M)) {
       for (const unitM of sport === 'swim' ? [1, YARD_M] : [1000, MILE_M]) {
         const counts = distances.map(distanceM => raceCheckpoints({ distanceM }, unitM).length);
-        expect(counts.filter(count => count < 2 || count > 5)).toEqual([]);
+        expect(counts.filter(count => count < 2 || count > 6)).toEqual([]);
       }
     }
   });

@@ -9,6 +9,8 @@ const GOOD_DAY_FADE = 0.25;
 
 const ROUND_STEPS = [1, 2, 5, 10, 20, 40, 250, 500, 1000];
 const MOST_CHECKPOINTS = 5;
+// Six miles into a 10K is as good as the finish.
+const LAST_CHECKPOINT = 0.95;
 
 /** The range of finishes to expect today. `longestS` holds each sport's longest recent session. */
 export function predictRace(race, thresholds, longestS) {
@@ -34,13 +36,16 @@ export function predictRace(race, thresholds, longestS) {
   };
 }
 
-/** When to expect a few round distances along a predicted leg, counted in units of `unitM`. */
+/** When to expect a few round distances, counted in units of `unitM`, and then the finish. */
 export function raceCheckpoints({ distanceM, fastS, slowS }, unitM) {
   const stepM = ROUND_STEPS.map(step => step * unitM).find(
     metres => distanceM / metres <= MOST_CHECKPOINTS + 1,
   );
-  return range(1, Math.ceil(distanceM / stepM)).map(count => {
-    const share = (count * stepM) / distanceM;
-    return { distanceM: count * stepM, fastS: fastS * share, slowS: slowS * share };
+  const marksM = range(1, Math.ceil((LAST_CHECKPOINT * distanceM) / stepM)).map(
+    count => count * stepM,
+  );
+  return [...marksM, distanceM].map(markM => {
+    const share = markM / distanceM;
+    return { distanceM: markM, fastS: fastS * share, slowS: slowS * share };
   });
 }

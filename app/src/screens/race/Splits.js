@@ -6,7 +6,7 @@ import { PairedLines } from '../../components/workout/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors, useIsTextLarge } from '../../theme/index.js';
-import { timeRange } from './raceTimes.js';
+import { roundedSplits, timeRange } from './raceTimes.js';
 
 function Split({ leg, prediction }) {
   const t = useTranslate();
@@ -35,7 +35,7 @@ function Transition({ number, durationS }) {
 }
 
 export function TriathlonSplits({ prediction }) {
-  const { legs, transitionsS } = prediction;
+  const { legs, transitionsS } = roundedSplits(prediction);
   const colors = useColors();
   return (
     <>

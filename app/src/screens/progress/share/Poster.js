@@ -15,7 +15,7 @@ const Print = ({ ink, ...props }) => (
   <Text allowFontScaling={false} role={undefined} style={{ color: ink }} {...props} />
 );
 
-function SportTotal({ total, ink }) {
+function SportTotal({ total, ink, isTight }) {
   const t = useTranslate();
   const format = useFormat();
   const Icon = SPORT_ICONS[total.sport];
@@ -23,7 +23,7 @@ function SportTotal({ total, ink }) {
     <Stack gap={6} grow>
       <Icon aria-hidden size={22} color={ink} />
       <View>
-        <Print ink={ink} variant="section">
+        <Print ink={ink} variant={isTight ? 'rowTitle' : 'section'}>
           {totalTime(total, format).text}
         </Print>
         <Print ink={ink} variant="caption">
@@ -47,7 +47,7 @@ export function Poster({ ref, period, look: { ground, ink, strokes } }) {
     year: today.slice(0, 4),
     all: t('progress.periods.all'),
   };
-  const sports = totals.sports.filter(total => total.count > 0).slice(0, 3);
+  const sports = totals.sports.filter(total => total.count > 0);
 
   return (
     <View
@@ -82,7 +82,7 @@ export function Poster({ ref, period, look: { ground, ink, strokes } }) {
       <PosterStrokes color={strokes} />
       <Stack row gap={4}>
         {sports.map(total => (
-          <SportTotal key={total.sport} total={total} ink={ink} />
+          <SportTotal key={total.sport} total={total} ink={ink} isTight={sports.length > 3} />
         ))}
       </Stack>
     </View>
