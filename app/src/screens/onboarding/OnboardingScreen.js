@@ -44,6 +44,13 @@ export function OnboardingScreen({ navigation }) {
   const [previewing, setPreviewing] = useState(false);
   const { name, Fields, fields } = STEPS[step];
   const isLast = step === STEPS.length - 1;
+  const blockingIn = asked =>
+    form.problems.find(({ field, blocking }) => blocking && (asked?.includes(field) ?? true));
+
+  // Midnight can bring the race too near while a later step or the preview is open.
+  const staleStep = STEPS.slice(0, step).findIndex(earlier => blockingIn(earlier.fields));
+  if (staleStep >= 0) setStep(staleStep);
+  if (previewing && blockingIn()) setPreviewing(false);
 
   // The system's Back goes to the step before, and loses no answer.
   usePreventRemove(step > 0, ({ data: { action } }) => {
@@ -57,9 +64,7 @@ export function OnboardingScreen({ navigation }) {
   }
 
   function next() {
-    const problem = form.problems.find(
-      ({ field, blocking }) => blocking && (fields?.includes(field) ?? true),
-    );
+    const problem = blockingIn(fields);
     toast(problem && { message: t(`refusals.${problem.code}`, problem.values), isError: true });
     if (problem) return;
     if (isLast) setPreviewing(true);
