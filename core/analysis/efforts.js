@@ -5,14 +5,15 @@ const effortsOfSession = session =>
   ACTIVITY_SPORTS.filter(sport => sportSeconds(session, sport) > 0).map(sport => {
     const { date, doneS, plannedDurationS, plannedTss } = session;
     const durationS = (doneS * sportSeconds(session, sport)) / plannedDurationS;
-    return { sport, localDate: date, durationS, tss: (plannedTss * durationS) / plannedDurationS };
+    const tss = (plannedTss * durationS) / plannedDurationS;
+    return { id: `${session.id}/${sport}`, sport, localDate: date, durationS, tss, session };
   });
 
 const isDoneByHand = ({ status, activityId }) => status === 'done' && !activityId;
 
 /**
  * All the training that was done, each in an activity's shape: the activities, and the sessions
- * marked Done that no activity has replaced yet.
+ * marked Done that no activity has replaced yet. Only those have a `session`.
  */
 export const effortsOf = (activities, sessions) =>
   activities.concat(sessions.filter(isDoneByHand).flatMap(effortsOfSession));

@@ -1,5 +1,11 @@
 import { saveSources } from '../../app/src/store/activities/index.js';
 import { selectRequestedScreen } from '../../app/src/store/device/selectors.js';
+import { archivePlans } from '../../app/src/store/plans/index.js';
+import {
+  selectLogWeeks,
+  selectTotals,
+  selectWeekTotal,
+} from '../../app/src/store/progress/index.js';
 import { write } from '../../app/src/store/records/write.js';
 import { switchNotifications } from '../../app/src/store/reminders/index.js';
 import {
@@ -74,6 +80,41 @@ test('a week with any training is summed up on Sunday evening, and is still ther
   const [summary] = athlete.showing('week');
   expect(summary.body).toMatch(/^1 of \d sessions, 45\smin in all\.$/);
   expect(screenOpenedBy(summary)).toEqual({ tab: 'Progress' });
+});
+
+test('a week has one total everywhere, with what was unplanned or only marked Done', async () => {
+  await athlete.does(markDone(athlete.sessionsOn(TODAY)[0].id, 2400));
+  const extras = [
+    aSource('file:ride', { sport: 'bike', localDate: '2027-01-11', durationS: 7800 }),
+    aSource('file:hike', { sport: 'other', localDate: '2027-01-11', at: '14:00:00' }),
+  ];
+  await athlete.does(saveSources(extras.map(source => ({ source }))));
+
+  const state = athlete.store.getState();
+  const [log] = selectLogWeeks(state, null, 60);
+  expect(log.map(({ durationS }) => durationS)).toEqual([2400, 3600, 7800]);
+  expect(selectWeekTotal(state, '2027-01-11').doneS).toBe(10_200);
+  expect(selectTotals(state, 'week').durationS).toBe(10_200);
+  expect(athlete.waiting('week')[0].body).toMatch(/^1 of \d sessions, 2:50\sh in all/);
+  expect(athlete.services.widget.timeline.get().days[TODAY].week.caption).toMatch(/2:50\sh/);
+});
+
+test('a plan dropped after one session earns no praise for a full week', async () => {
+  await athlete.does(markDone(athlete.sessionsOn(TODAY)[0].id, 2400));
+  await athlete.does(archivePlans([athlete.plan.id]));
+  expect(athlete.waiting('week')).toMatchObject([
+    { title: 'Your week in training', body: '40\u00a0min of training in all.' },
+  ]);
+});
+
+test('a reminder opens the session that it names', () => {
+  const [{ id: sessionId }] = athlete.sessionsOn('2027-01-13');
+  const [reminder] = athlete.waiting('session');
+  expect(screenOpenedBy(reminder)).toEqual({
+    tab: 'Today',
+    name: 'Session',
+    params: { sessionId },
+  });
 });
 
 test('an adapted week is explained the evening before, unless Today already has', async () => {

@@ -1,4 +1,4 @@
-import { addDays, datesBetween, mondayOf } from '@tercet/core';
+import { addDays, datesBetween, mondayOf, weekdayOf } from '@tercet/core';
 import { profileBars } from '../format/profileBars.js';
 import { sessionLine } from '../format/sessionLine.js';
 import { sessionTitle } from '../format/sessionTitle.js';
@@ -47,17 +47,19 @@ function dayFace(date, { plan, sessionsOn, isTimeOff }, wording) {
   }
   const sessions = sessionsOn(date);
   if (sessions.length > 0) return sessionFace(sessions, wording);
-  return { ...message(t, isTimeOff(date) ? 'timeOff' : 'rest'), label };
+  const kind = weekdayOf(date) === plan.restDay ? 'rest' : 'free';
+  return { ...message(t, isTimeOff(date) ? 'timeOff' : kind), label };
 }
 
-function weekOf({ doneCount: done, plannedCount: planned }, { t }) {
+function weekOf({ doneCount: done, plannedCount: planned, doneS }, { t, format }) {
   if (planned === 0) return null;
+  const time = format.duration(doneS).text;
   return {
     done,
     planned,
     count: `${done}/${planned}`,
-    caption: t('widget.thisWeek'),
-    spoken: t('widget.weekSpoken', { done, planned }),
+    caption: doneS ? time : t('widget.thisWeek'),
+    spoken: t('widget.weekSpoken', { done, planned, time }),
   };
 }
 

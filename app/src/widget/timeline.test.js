@@ -41,7 +41,8 @@ test.each([
 
 test('a day without a session says why', () => {
   const title = training => faceOn(timelineOf(training), TODAY).title;
-  expect(title({})).toBe('Rest day');
+  expect(title({})).toBe('No session');
+  expect(faceOn(timelineOf({}), '2027-01-18').title).toBe('Rest day');
   expect(title({ isTimeOff: () => true })).toBe('Time off');
   expect(title({ plan: undefined })).toBe('Create a plan');
 });

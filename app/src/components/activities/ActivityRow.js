@@ -5,16 +5,18 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { useIsTextLarge } from '../../theme/index.js';
 import { Row, SportTile, Stack, Text } from '../ui/index.js';
-import { activityTitle } from './activityTitle.js';
+import { activityRoute, activityTitle } from './activityTitle.js';
 
-/** Opens the activity, unless `onPress` says otherwise. */
+/** An activity, or a session that was only marked Done. Opens it, unless `onPress` says otherwise. */
 export const ActivityRow = memo(function ActivityRow({ activity, dateStyle, onPress }) {
   const t = useTranslate();
   const { navigate } = useNavigation();
   const format = useFormat();
   const isTextLarge = useIsTextLarge();
-  const { sport, distanceM, durationS } = activity;
-  const origins = uniq(activity.sources.map(each => t(`activities.providers.${each.provider}`)));
+  const { sport, distanceM, durationS, session } = activity;
+  const origins = session
+    ? [t('log.markedDone')]
+    : uniq(activity.sources.map(each => t(`activities.providers.${each.provider}`)));
   const figures = compact([
     distanceM && format.distance(distanceM, sport).text,
     format.duration(durationS).text,
@@ -27,7 +29,7 @@ export const ActivityRow = memo(function ActivityRow({ activity, dateStyle, onPr
       detail={`${format.date(activity.localDate, dateStyle)} · ${origins.join(' + ')}`}
       value={isTextLarge ? figures.join(' · ') : null}
       chevron={false}
-      onPress={onPress ?? (() => navigate('Activity', { activityId: activity.id }))}
+      onPress={onPress ?? (() => navigate(...activityRoute(activity)))}
     >
       {!isTextLarge && (
         <Stack gap={1} align="flex-end">

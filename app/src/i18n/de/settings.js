@@ -70,13 +70,14 @@ export default {
     record_one: 'Neuer persönlicher Rekord',
     record_other: '{{count}} neue persönliche Rekorde',
     recordFigures: '{{name}}: {{now}} (vorher {{before}})',
+    weekTime: 'Insgesamt {{time}} Training.',
   },
   widget: {
     name: 'Tercet',
     today: 'Heute',
     todayAndMore: 'Heute · +{{more}} weitere',
     thisWeek: 'diese Woche',
-    weekSpoken: '{{done}} von {{planned}} diese Woche erledigt',
+    weekSpoken: '{{done}} von {{planned}} diese Woche erledigt, insgesamt {{time}}',
     rest: {
       title: 'Ruhetag',
       detail: 'Zeit zum Erholen',
@@ -97,6 +98,10 @@ export default {
     outOfDate: {
       title: 'Öffne Tercet',
       detail: 'Bring deinen Plan auf den neuesten Stand.',
+    },
+    free: {
+      title: 'Keine Einheit',
+      detail: 'Heute ist nichts geplant',
     },
   },
   crash: {

@@ -4,4 +4,9 @@ export default {
     none: 'Genauso locker, nur kürzer.',
     trimmed: 'Auch der Hauptteil wird kürzer: von {{from}} auf {{to}}.',
   },
+  log: {
+    markedDone: 'Abgehakt',
+    unplanned: 'Außer Plan · {{time}}',
+    other: '{{time}} Sonstiges',
+  },
 };

@@ -68,13 +68,14 @@ export default {
     record_one: 'New personal record',
     record_other: '{{count}} new personal records',
     recordFigures: '{{name}}: {{now}} (was {{before}})',
+    weekTime: '{{time}} of training in all.',
   },
   widget: {
     name: 'Tercet',
     today: 'Today',
     todayAndMore: 'Today · +{{more}} more',
     thisWeek: 'this week',
-    weekSpoken: '{{done}} of {{planned}} done this week',
+    weekSpoken: '{{done}} of {{planned}} done this week, {{time}} in all',
     rest: {
       title: 'Rest day',
       detail: 'Time to recover',
@@ -95,6 +96,10 @@ export default {
     outOfDate: {
       title: 'Open Tercet',
       detail: 'Bring your plan up to date.',
+    },
+    free: {
+      title: 'No session',
+      detail: 'Nothing is planned today',
     },
   },
   crash: {

@@ -4,4 +4,9 @@ export default {
     none: 'The same easy effort, for less time.',
     trimmed: 'The main set gets shorter too: from {{from}} to {{to}}.',
   },
+  log: {
+    markedDone: 'Marked done',
+    unplanned: 'Not in this plan · {{time}}',
+    other: '{{time}} other',
+  },
 };

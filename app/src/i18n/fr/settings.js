@@ -70,13 +70,14 @@ export default {
     record_one: 'Nouveau record personnel',
     record_other: '{{count}} nouveaux records personnels',
     recordFigures: '{{name}}\u00a0: {{now}} (contre {{before}})',
+    weekTime: '{{time}} d’entraînement au total.',
   },
   widget: {
     name: 'Tercet',
     today: 'Aujourd’hui',
     todayAndMore: 'Aujourd’hui · +{{more}}',
     thisWeek: 'cette semaine',
-    weekSpoken: '{{done}} sur {{planned}} cette semaine',
+    weekSpoken: '{{done}} sur {{planned}} cette semaine, {{time}} au total',
     rest: {
       title: 'Jour de repos',
       detail: 'Place à la récupération',
@@ -97,6 +98,10 @@ export default {
     outOfDate: {
       title: 'Ouvrez Tercet',
       detail: 'Mettez votre plan à jour.',
+    },
+    free: {
+      title: 'Pas de séance',
+      detail: 'Rien de prévu aujourd’hui',
     },
   },
   crash: {

@@ -4,4 +4,9 @@ export default {
     none: 'Le même effort facile, moins longtemps.',
     trimmed: 'Le corps de séance raccourcit aussi\u00a0: de {{from}} à {{to}}.',
   },
+  log: {
+    markedDone: 'Marquée faite',
+    unplanned: 'Hors plan · {{time}}',
+    other: '{{time}} autre',
+  },
 };

@@ -19,6 +19,7 @@ import {
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
+import { selectWeekTotal } from '../../store/progress/index.js';
 import { selectFollowedPlan, selectSeasonWeeks } from '../../store/training/index.js';
 import { GUTTER } from '../../theme/index.js';
 import { PlanLinks } from './PlanLinks.js';
@@ -62,9 +63,12 @@ export function PlanCalendar({ plan }) {
   // Back on the present week, the calendar moves on with it.
   if (chosenMonday === current.monday) setChosenMonday(null);
   const week = weeks.find(({ monday }) => monday === chosenMonday) ?? current;
+  const { doneS, plannedS } = useSelector(state =>
+    isFollowed || plan.status === 'completed' ? selectWeekTotal(state, week.monday) : week,
+  );
   const volume = t(week.monday > today ? 'training.week.planned' : 'training.week.progress', {
-    done: format.hours(week.doneS).value,
-    planned: format.hours(week.plannedS).text,
+    done: format.hours(doneS).value,
+    planned: format.hours(plannedS).text,
   });
   const isElsewhere = week !== current;
   const actions = useMemo(

@@ -5,7 +5,8 @@ import { useSelector } from 'react-redux';
 import { Card, Figure, FigureRow, Ring, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { selectConsistency, selectWeek } from '../../store/training/index.js';
+import { selectWeekTotal } from '../../store/progress/index.js';
+import { selectConsistency } from '../../store/training/index.js';
 import { useColors, useIsTextLarge } from '../../theme/index.js';
 
 const WeekFigures = memo(function WeekFigures({ week, consistency }) {
@@ -37,7 +38,7 @@ const WeekFigures = memo(function WeekFigures({ week, consistency }) {
             {t('today.week')}
           </Text>
           <FigureRow>
-            {plannedCount > 0 && (
+            {plannedS + doneS > 0 && (
               <Figure
                 size="small"
                 label={t('today.timeDone')}
@@ -60,7 +61,7 @@ const WeekFigures = memo(function WeekFigures({ week, consistency }) {
 
 /** It lies below the day's sessions, so a tap on one of them doesn't wait for it. */
 export function WeekCard({ today }) {
-  const week = useSelector(state => selectWeek(state, mondayOf(today)));
+  const week = useSelector(state => selectWeekTotal(state, mondayOf(today)));
   const consistency = useSelector(selectConsistency);
   return <WeekFigures week={useDeferredValue(week)} consistency={useDeferredValue(consistency)} />;
 }

@@ -1,6 +1,7 @@
 export { selectConsistencyBreakdown, selectRecentTally } from './consistency.js';
 export { selectFitnessForecast, selectFitnessHistory, selectLoadTrend } from './fitness.js';
 export { prepareProgress } from './prepareProgress.js';
+export { selectLogWeeks } from './log.js';
 export { shareProgressImage } from './share.js';
-export { selectTotals } from './totals.js';
-export { selectHasProgress, selectWeeklyLoad } from './volume.js';
+export { selectTotals, selectWeekTotal } from './totals.js';
+export { selectEfforts, selectHasProgress, selectWeeklyLoad } from './volume.js';

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { addDays, addTotals, periodStart, sportTotals } from '@tercet/core';
+import { addDays, addTotals, MINUTE_S, periodStart, roundedParts, sportTotals } from '@tercet/core';
 import { selectToday } from '../device/selectors.js';
+import { selectWeek } from '../training/index.js';
 import { selectEfforts } from './volume.js';
 
 // No plan under way reaches further back, so a tap leaves the totals before this as they are.
@@ -17,8 +18,27 @@ const selectAllTimeTotals = createSelector(
   addTotals,
 );
 
-export function selectTotals(state, period) {
+function selectExactTotals(state, period) {
   if (period === 'all') return selectAllTimeTotals(state);
   const today = selectToday(state);
   return selectTotalsBetween(state, periodStart(period, today), today);
 }
+
+export const selectTotals = createSelector([selectExactTotals], ({ sports, ...overall }) => {
+  const partsS = roundedParts(
+    sports.map(({ durationS }) => durationS),
+    MINUTE_S,
+  );
+  return { ...overall, sports: sports.map((total, at) => ({ ...total, durationS: partsS[at] })) };
+});
+
+/** A week wherever it is summed up. `doneS` is all its training, planned or not. */
+export const selectWeekTotal = createSelector(
+  [selectWeek, (state, monday) => selectTotalsBetween(state, monday, addDays(monday, 6))],
+  ({ doneCount, plannedCount, plannedS }, { durationS }) => ({
+    doneCount,
+    plannedCount,
+    plannedS,
+    doneS: durationS,
+  }),
+);

@@ -1,5 +1,11 @@
 const KINDS = {
-  session: { setting: 'sessionReminders', screen: () => ({ tab: 'Today' }) },
+  session: {
+    setting: 'sessionReminders',
+    screen: sessionId => ({
+      tab: 'Today',
+      ...(sessionId && { name: 'Session', params: { sessionId } }),
+    }),
+  },
   week: { setting: 'progressNotifications', screen: () => ({ tab: 'Progress' }) },
   change: {
     setting: 'progressNotifications',

@@ -3,12 +3,14 @@ import dayjs from 'dayjs';
 import { sessionLine } from '../../format/sessionLine.js';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { selectToday } from '../device/selectors.js';
+import { selectWeekTotal } from '../progress/index.js';
 import { selectReminderSettings } from '../settings/index.js';
 import {
   describeChange,
+  selectLastPlan,
   selectPlanChanges,
   selectSessionsOn,
-  selectWeek,
+  selectTimeOffOn,
 } from '../training/index.js';
 import { notificationId } from './notificationIds.js';
 import { selectIsNotifying } from './phoneSlice.js';
@@ -20,9 +22,9 @@ const DAYS_AHEAD = 30;
 const CHANGE_TIME = '18:00';
 const SUMMARY_TIME = '20:00';
 
-function notification(kind, date, time, texts) {
+function notification(kind, date, time, { subject, ...texts }) {
   const at = dayjs(`${date}T${time}`).toDate();
-  return { id: notificationId(kind, at), ...texts };
+  return { id: notificationId(kind, at, subject), ...texts };
 }
 
 function sessionReminders(state, wording) {
@@ -34,6 +36,7 @@ function sessionReminders(state, wording) {
     if (sessions.length === 0) return [];
     const titles = sessions.map(session => sessionTitle(session, t)).join(' + ');
     return notification('session', date, dailyTime, {
+      subject: sessions[0].id,
       title: t('notifications.session', { titles }),
       body: sessions.map(session => sessionLine(session, wording)).join(', '),
     });
@@ -42,11 +45,16 @@ function sessionReminders(state, wording) {
 
 function weekSummary(state, { t, format }) {
   const monday = mondayOf(selectToday(state));
-  const { doneCount, plannedCount, doneS } = selectWeek(state, monday);
-  if (doneCount === 0) return [];
-  return notification('week', addDays(monday, 6), SUMMARY_TIME, {
-    title: t(doneCount === plannedCount ? 'notifications.fullWeek' : 'notifications.week'),
-    body: t('notifications.weekFigures', {
+  const sunday = addDays(monday, 6);
+  const { doneCount, plannedCount, doneS } = selectWeekTotal(state, monday);
+  if (doneS === 0) return [];
+  // What a dropped plan or time off took away is no longer counted, but it wasn't done either.
+  const hasPlan = plannedCount > 0 && Boolean(selectLastPlan(state));
+  const isWhole = !datesBetween(monday, sunday).some(date => selectTimeOffOn(state, date));
+  const isFull = hasPlan && isWhole && doneCount === plannedCount;
+  return notification('week', sunday, SUMMARY_TIME, {
+    title: t(isFull ? 'notifications.fullWeek' : 'notifications.week'),
+    body: t(hasPlan ? 'notifications.weekFigures' : 'notifications.weekTime', {
       done: doneCount,
       count: plannedCount,
       time: format.duration(doneS).text,

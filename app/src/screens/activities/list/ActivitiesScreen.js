@@ -6,14 +6,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Chips, IconButton, Screen, ScreenHeader } from '../../../components/ui/index.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
-import { selectLatestWeeks } from '../../../store/activities/index.js';
+import { selectLogWeeks } from '../../../store/progress/index.js';
 import { GUTTER } from '../../../theme/index.js';
 import { FilteredLists } from './FilteredLists.js';
 
 export function ActivitiesScreen({ navigation: { navigate } }) {
   const t = useTranslate();
   const [sport, setSport] = useState(null);
-  const hasHistory = useSelector(state => selectLatestWeeks(state, null, 1).length > 0);
+  const hasHistory = useSelector(state => selectLogWeeks(state, null, 1).length > 0);
   const listed = hasHistory ? sport : null;
   const filters = [
     { value: null, label: t('activities.allSports') },

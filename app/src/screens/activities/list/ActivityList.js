@@ -3,7 +3,8 @@ import { memo, useDeferredValue, useState } from 'react';
 import { FlatList, View, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ActivityRow } from '../../../components/activities/ActivityRow.js';
-import { selectLatestMergeDoubt, selectLatestWeeks } from '../../../store/activities/index.js';
+import { selectLatestMergeDoubt } from '../../../store/activities/index.js';
+import { selectLogWeeks } from '../../../store/progress/index.js';
 import { GUTTER, RADIUS, themedStyles } from '../../../theme/index.js';
 import { MergeQuestion } from '../MergeQuestion.js';
 import { NoActivities } from './NoActivities.js';
@@ -54,7 +55,7 @@ export const ActivityList = memo(function ActivityList({ sport }) {
   const [count, setCount] = useState(PAGE_SIZE);
   const [isScrolled, setIsScrolled] = useState(false);
   const weeks = useDeferredValue(
-    useSelector(state => selectLatestWeeks(state, sport, count), isEqual),
+    useSelector(state => selectLogWeeks(state, sport, count), isEqual),
   );
   const { height } = useWindowDimensions();
   const loaded = weeks.flatMap(linesOf);

@@ -1,4 +1,4 @@
-import { addDays, mondayOf } from '@tercet/core';
+import { addDays, mondayOf, sportTotals } from '@tercet/core';
 import { compact, sumBy } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -22,9 +22,12 @@ export function WeekHeading({ activities }) {
   const [{ sport, localDate }] = activities;
   const total = field => sumBy(activities, activity => activity[field]);
   const distanceM = activities.every(activity => activity.sport === sport) && total('distanceM');
+  const trainedS = sportTotals(activities).durationS;
+  const otherS = Math.round(total('durationS') - trainedS);
   const totals = compact([
     distanceM && format.distance(distanceM, sport).text,
-    format.duration(total('durationS')).text,
+    trainedS && format.duration(trainedS).text,
+    otherS && t('log.other', { time: format.duration(otherS).text }),
     t('activities.weekLoad', { load: format.number(total('tss')) }),
   ]);
   return (

@@ -9,6 +9,7 @@ import { useFormat } from '../../../hooks/useFormat.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import { faded, RADIUS, useColors, useIsTextLarge } from '../../../theme/index.js';
 import { DraggableSession } from './DraggableSession.js';
+import { ExtraTraining } from './ExtraTraining.js';
 import { FreeDay, RaceDay } from './SessionlessDay.js';
 
 /**
@@ -28,7 +29,7 @@ export const DayRow = memo(function Day({
   const colors = useColors();
   const isTextLarge = useIsTextLarge();
   const format = useFormat();
-  const { date, number, sessions, isToday, isRaceDay } = day;
+  const { date, number, sessions, extras, isToday, isRaceDay } = day;
   const look = verdict && verdictLook(verdict, t);
   const tone = look?.tone ?? (isToday ? 'accent' : 'second');
   const tinted = look && {
@@ -75,7 +76,10 @@ export const DayRow = memo(function Day({
           ),
         )}
         {isRaceDay && <RaceDay plan={plan} isFollowed={isFollowed} />}
-        {!isRaceDay && sessions.length === 0 && <FreeDay plan={plan} date={date} />}
+        {extras.map(effort => (
+          <ExtraTraining key={effort.id} effort={effort} />
+        ))}
+        {!isRaceDay && sessions.length + extras.length === 0 && <FreeDay plan={plan} date={date} />}
       </Stack>
     </View>
   );

@@ -4,35 +4,53 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { BelowFold, Stack } from '../../../components/ui/index.js';
 import { selectToday } from '../../../store/device/selectors.js';
+import { selectEfforts } from '../../../store/progress/index.js';
 import { DayRow } from './DayRow.js';
 import { WeekStrip } from './WeekStrip.js';
 
-const daysOf = (plan, monday, sessions, today) =>
+const NONE = [];
+
+const isPartOf = (sessions, effort) =>
+  sessions.some(
+    ({ id, activities }) =>
+      id === effort.session?.id || activities.some(activity => activity.id === effort.id),
+  );
+
+const daysOf = (plan, monday, sessions, efforts, today) =>
   datesBetween(monday, addDays(monday, 6)).map(date => {
     const own = sessions.filter(session => session.date === date);
+    const extras = efforts.filter(each => each.localDate === date && !isPartOf(sessions, each));
     return {
       date,
       // Days and cards are keyed by position, so a change of week updates them instead of mounting.
       weekday: weekdayOf(date),
       number: Number(date.slice(-2)),
       sessions: own,
+      extras: extras.reverse(),
       isToday: date === today,
       isRaceDay: date === plan.raceDate,
-      isInPlan: own.length > 0 || (plan.startDate <= date && date <= plan.raceDate),
+      isInPlan: own.length + extras.length > 0 || (plan.startDate <= date && date <= plan.raceDate),
     };
   });
 
 export const WeekDays = memo(function WeekDays({ plan, isFollowed, week, drag, dragged, hovered }) {
   const today = useSelector(selectToday);
   const { monday, sessions } = week;
+  const efforts = useSelector(state =>
+    isFollowed || plan.status === 'completed'
+      ? selectEfforts(state, monday, addDays(monday, 6))
+      : NONE,
+  );
   const days = useMemo(
-    () => daysOf(plan, monday, sessions, today),
-    [plan, monday, sessions, today],
+    () => daysOf(plan, monday, sessions, efforts, today),
+    [plan, monday, sessions, efforts, today],
   );
   // A dropped card lies on its new day while the move is confirmed and saved.
   const landed = session =>
     session.id === dragged.id ? { ...session, date: dragged.droppedOn } : session;
-  const rows = dragged?.droppedOn ? daysOf(plan, monday, sessions.map(landed), today) : days;
+  const rows = dragged?.droppedOn
+    ? daysOf(plan, monday, sessions.map(landed), efforts, today)
+    : days;
   const verdictOn = date => (dragged && date && date !== dragged.date ? dragged.judge(date) : null);
 
   return (
