@@ -7,6 +7,7 @@ export * from './model/index.js';
 export * from './plan/index.js';
 export * from './premium/index.js';
 export * from './race/index.js';
+export * from './recordings/index.js';
 export * from './sync/index.js';
 export * from './training/index.js';
 export * from './typed/index.js';

@@ -16,7 +16,6 @@ export { mergeDoubt } from './mergeDoubts.js';
 export { believableSpeedMps } from './metrics.js';
 export { asLabel, isRealWorkout, measured } from './outsideValues.js';
 export { personalRecords } from './personalRecords.js';
-export { summariseRecording } from './recording.js';
 export { sourceId } from './sourceId.js';
 export { twinPairs } from './twins.js';
 export { entryFieldsOf, readTypedEntry } from './typedEntry.js';

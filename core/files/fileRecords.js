@@ -1,16 +1,17 @@
+import { pick } from 'es-toolkit';
 import { sourceId } from '../activities/sourceId.js';
+import { source } from '../model/activityRecords.js';
+import { recordingRecords } from '../recordings/index.js';
 
 /**
  * The records for one leg of a file. Its id comes from when it was recorded, so a file that was
  * renamed, or exported again, adds nothing.
  */
-export function fileRecords({ calories, bests, speedSeries, ...summary }) {
-  const externalId = `${Math.floor(Date.parse(summary.startAt) / 1000)}-${summary.elapsedS}`;
+export function fileRecords({ calories, bests, curve, ...leg }) {
+  const externalId = `${Math.floor(Date.parse(leg.startAt) / 1000)}-${leg.elapsedS}`;
   const id = sourceId('file', externalId);
-  const hasCurve = speedSeries.length > 0;
   return {
-    source: { id, provider: 'file', externalId, ...summary },
-    detail: { id, calories, bests, hasCurve },
-    curve: hasCurve ? { id, speedSeries } : undefined,
+    source: { id, provider: 'file', externalId, ...pick(leg, Object.keys(source.shape)) },
+    ...recordingRecords(id, { calories, bests, curve }),
   };
 }

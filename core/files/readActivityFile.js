@@ -1,8 +1,8 @@
 import { noop } from 'es-toolkit';
 import { activityBests } from '../activities/bests.js';
 import { asLabel } from '../activities/outsideValues.js';
-import { summariseRecording } from '../activities/recording.js';
 import { Refusal } from '../model/Refusal.js';
+import { chartPoints, summariseRecording, unpackRecording } from '../recordings/index.js';
 import { checkFileSize } from './fileSize.js';
 import { readFit } from './fit/readFit.js';
 import { timedPoints } from './timedPoints.js';
@@ -39,6 +39,19 @@ function recordingOf(sport, points, startMs) {
   };
 }
 
+/** A leg's curves as plain `[{t, v}]`, and its laps. */
+function outlineOf({ curve = {} }) {
+  const recording = unpackRecording(curve);
+  const points = chartPoints(recording);
+  const series = channel => points.flatMap(({ t, [channel]: v }) => (v == null ? [] : { t, v }));
+  return {
+    speedSeries: series('speedMps'),
+    hrSeries: series('hr'),
+    powerSeries: series('powerW'),
+    laps: recording.laps,
+  };
+}
+
 async function legOf(track, sport, pause) {
   const points = timedPoints(track.points);
   const startMs = track.startMs || points[0]?.atMs;
@@ -56,8 +69,9 @@ async function legOf(track, sport, pause) {
     device: asLabel(track.device),
     ...totals,
     ...summary,
+    ...outlineOf(summary),
   };
-  const detail = { ...summary, hasCurve: summary.speedSeries.length > 0 };
+  const detail = { ...summary, hasCurve: leg.speedSeries.length > 0 };
   return { ...leg, ...startOf(track, startMs), bests: activityBests(leg, [detail]) };
 }
 

@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit';
 import { measured } from '../activities/outsideValues.js';
-import { withoutLeaps } from '../activities/recording.js';
-import { accumulate, pauseGapS, seriesOf } from '../activities/series.js';
+import { withoutLeaps } from '../recordings/distance.js';
+import { accumulate, pauseGapS, seriesOf } from '../recordings/series.js';
 
 const SLOWEST_MOVING_MPS = { swim: 0.15, run: 0.5, bike: 1, other: 0.2 };
 // An altimeter wanders by a metre or two on level ground.
@@ -36,19 +36,17 @@ function ascentM(altitudesM) {
   return totalM;
 }
 
-const averageOf = series => accumulate(series).values.at(-1) / recordedS(series.times);
+function averageOf(series) {
+  const totals = accumulate(series);
+  return totals.values.at(-1) / totals.recordedS.at(-1);
+}
 
 /** The totals that the file states, with those that it leaves out worked out from its samples. */
 export function completeTotals(stated, { sport, timeS, distanceM, altitudeM, hr, powerW }) {
   const total = (field, workOut) => measured(field, stated[field]) ?? measured(field, workOut());
-  const covered = once(() => withoutLeaps(sport, seriesOf(timeS, distanceM)));
+  const covered = once(() => withoutLeaps(sport, seriesOf({ timeS, distanceM }, 'distanceM')));
   const inMotionS = total('durationS', () => movingS(sport, covered()) || recordedS(timeS));
   const elapsedS = total('elapsedS', () => Math.max(timeS.at(-1) ?? 0, inMotionS));
-  const beats = () =>
-    seriesOf(
-      timeS,
-      hr.map(bpm => bpm || null),
-    );
   return {
     durationS: Math.min(inMotionS ?? elapsedS, elapsedS),
     elapsedS,
@@ -56,8 +54,10 @@ export function completeTotals(stated, { sport, timeS, distanceM, altitudeM, hr,
     elevationM:
       measured('elevationM', stated.elevationM ?? ascentM(altitudeM.filter(Number.isFinite))) ?? 0,
     calories: measured('calories', stated.calories),
-    avgHr: total('avgHr', () => averageOf(beats())),
+    avgHr: total('avgHr', () => averageOf(seriesOf({ timeS, hr }, 'hr'))),
     avgPowerW:
-      sport === 'bike' ? total('avgPowerW', () => averageOf(seriesOf(timeS, powerW))) : null,
+      sport === 'bike'
+        ? total('avgPowerW', () => averageOf(seriesOf({ timeS, powerW }, 'powerW')))
+        : null,
   };
 }

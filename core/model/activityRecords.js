@@ -18,6 +18,8 @@ export const source = record({
   utcOffsetS: z.int().nullish(),
   // The time of day is unknown: hidden on Strava, or left out of a manual entry.
   startHidden: z.boolean().optional(),
+  // Its file ends early, as when a battery dies.
+  incomplete: z.boolean().optional(),
   // Time in motion.
   durationS: seconds,
   elapsedS: seconds,
@@ -31,13 +33,32 @@ export const source = record({
 export const sourceDetail = record({
   calories: amount.nullish(),
   bests: z.looseObject(Object.fromEntries(RECORD_METRICS.map(key => [key, amount.nullish()]))),
+  // Whether speed was recorded, and whether anything was. The first release looked only for speed.
   hasCurve: z.boolean(),
+  hasRecording: z.boolean().optional(),
   // When to ask again for a recording that the provider failed to give.
   retryAt: instant.optional(),
 });
 
+const packedColumns = z.record(
+  name,
+  z
+    .string()
+    .max(20_000)
+    .regex(/^[A-Za-z0-9+/]*$/),
+);
+
+/** Written and read by `core/recordings`. The first release stored `speedSeries` alone. */
 export const sourceCurve = record({
-  speedSeries: z.array(z.object({ t: seconds, v: amount })).max(1000),
+  stepS: z.int().positive().optional(),
+  channels: packedColumns.optional(),
+  laps: packedColumns.optional(),
+  peaks: z.record(name, z.record(name, amount)).optional(),
+  weightedPowerW: z.int().positive().optional(),
+  speedSeries: z
+    .array(z.object({ t: seconds, v: amount }))
+    .max(1000)
+    .optional(),
 });
 
 export const sourceDecision = record({

@@ -14,7 +14,10 @@ const DAYS_BETWEEN_TESTS = 120;
 
 // Earlier years are recorded coarsely, which keeps ten of them to a few megabytes.
 const SAMPLE_S = { recent: 15, earlier: 120 };
-const withoutCurve = ({ source, detail }) => ({ source, detail: { ...detail, hasCurve: false } });
+const withoutCurve = ({ source, detail }) => ({
+  source,
+  detail: { ...detail, hasCurve: false, hasRecording: false },
+});
 
 function recordAll(outings, today, random) {
   let previousEnd;

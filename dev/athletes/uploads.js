@@ -1,4 +1,4 @@
-import { sourceId, summariseRecording } from '@tercet/core';
+import { recordingRecords, sourceId, summariseRecording } from '@tercet/core';
 
 const TWIN_SHARE = 0.25;
 const STRAVA_DEVICES = { bike: 'Garmin Edge 540', run: 'Garmin Forerunner 265' };
@@ -10,11 +10,10 @@ function providersOf(sport, random) {
 
 /** The records that importing one effort leaves: some arrive from two providers. */
 export function uploadsOf({ recording, calories, ...effort }, { number, name, start }, random) {
-  const { speedSeries, bests } = summariseRecording({ sport: effort.sport, ...recording });
+  const { curve, bests } = summariseRecording({ sport: effort.sport, ...recording });
   return providersOf(effort.sport, random).map((provider, copy) => {
     const externalId = `sample-${number}`;
     const id = sourceId(provider, externalId);
-    const hasCurve = speedSeries.length > 0 && !copy;
     return {
       source: {
         ...effort,
@@ -28,8 +27,7 @@ export function uploadsOf({ recording, calories, ...effort }, { number, name, st
         utcOffsetS: start.utcOffset() * 60 || 0,
         elapsedS: effort.durationS,
       },
-      detail: { id, calories, bests, hasCurve },
-      curve: hasCurve ? { id, speedSeries } : null,
+      ...recordingRecords(id, { calories, bests, curve: copy ? undefined : curve }),
     };
   });
 }

@@ -1,6 +1,6 @@
 import { Refusal } from '@tercet/core';
 import { range } from 'es-toolkit';
-import { readCurve } from '../../app/src/store/activities/index.js';
+import { readRecording } from '../../app/src/store/activities/index.js';
 import { beforeEachPhone } from './eachPhone.js';
 import { healthEntry } from './healthSamples.js';
 
@@ -28,15 +28,15 @@ test('a ride arrives with its curve and best power, also offline', async () => {
   ]);
 });
 
-test('laps give the best efforts, and finer speed samples the curve', async () => {
+test('measured distance gives the best efforts, and finer speed samples the curve', async () => {
   const entry = healthEntry(RUN);
-  const timeS = range(0, 1801, 150);
+  const timeS = range(0, 1801, 25);
   entry.recordings.distance = { timeS, distanceM: timeS.map(t => 4 * t) };
   await phone.health.add(entry);
   await phone.connect('health');
-  const [{ bests, curveSourceId }] = phone.activities();
-  const { speedSeries } = await phone.dispatch(readCurve(curveSourceId));
-  expect([bests.fastest5k, speedSeries[50].v]).toEqual([1250, 3]);
+  const [run] = phone.activities();
+  const { speedMps } = await phone.dispatch(readRecording(run));
+  expect([run.bests.fastest5k, speedMps[50]]).toEqual([1250, 3]);
 });
 
 test("a run just after Berlin's midnight counts in the new year", async () => {

@@ -41,7 +41,7 @@ describe.each([
         bests: { fastest5k: 1667 },
       },
     ]);
-    expect(JSON.stringify(legs)).not.toMatch(/51\.4|itude/);
+    expect(JSON.stringify(legs)).not.toMatch(/51\.4|latitude|longitude/);
   });
 
   test.each(SAVED_OTHERWISE)('reads the same with %s', async (_how, save) => {

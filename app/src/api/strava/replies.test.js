@@ -1,4 +1,4 @@
-import { recordSchemas, summariseRecording } from '@tercet/core';
+import { recordSchemas, recordingRecords, summariseRecording } from '@tercet/core';
 import fc from 'fast-check';
 import { readActivity, readRecording } from './replies.js';
 
@@ -93,9 +93,9 @@ test('any damaged streams give a valid curve and best efforts', () => {
       fc.constantFrom('bike', 'run'),
       (reply, sport) => {
         const summary = summariseRecording({ sport, ...readRecording(reply, { avgPowerW: 1 }) });
-        const record = { id: 'a', hasCurve: true, ...summary };
-        expect(recordSchemas.sourceCurve.safeParse(record).error).toBeUndefined();
-        expect(recordSchemas.sourceDetail.safeParse(record).error).toBeUndefined();
+        const { curve, detail } = recordingRecords('a', summary);
+        expect(recordSchemas.sourceCurve.optional().safeParse(curve).error).toBeUndefined();
+        expect(recordSchemas.sourceDetail.safeParse(detail).error).toBeUndefined();
       },
     ),
     { seed: 1, numRuns: 2000 },

@@ -1,8 +1,9 @@
 // What real watches leave in HealthKit, as the athlete then sees it.
+import { summariseSensors, unpackRecording } from '@tercet/core';
 import { range } from 'es-toolkit';
 import { device, WorkoutEventType } from '../../../../test/fakes/healthKit.js';
 import { kitSamples, writeToHealthKit } from '../../../../test/fakes/healthWriters.js';
-import { summariseRecordings, toSource } from '../../store/imports/health/toSource.js';
+import { toSource } from '../../store/imports/health/toSource.js';
 import { health } from '../health.ios.js';
 
 jest.mock('@kingstinct/react-native-healthkit', () =>
@@ -16,7 +17,8 @@ const from = (fromS, durationS, part) => ({ startAt: at(fromS).toISOString(), du
 async function imported() {
   const [workout] = await health.listSince(START);
   const recordings = await health.readRecordings(workout);
-  return { ...toSource(workout), ...summariseRecordings(workout.sport, recordings) };
+  const { bests, curve = {} } = summariseSensors(workout.sport, recordings);
+  return { ...toSource(workout), bests, ...unpackRecording(curve) };
 }
 
 beforeEach(async () => {
@@ -47,9 +49,9 @@ describe('an hour with 20 hard minutes in it, once condensed', () => {
     const speedAt = second =>
       RUN.findLast(({ startAt }) => new Date(startAt) <= at(second)).speedMps;
     const locations = range(3600).map(second => ({ date: at(second), speed: speedAt(second) }));
-    const { bests, speedSeries } = await condensed(RUN, 30, [{ locations }]);
+    const { bests, speedMps } = await condensed(RUN, 30, [{ locations }]);
     expect(bests.fastest5k).toBe(1200);
-    expect(Math.max(...speedSeries.map(({ v }) => v))).toBe(4.17);
+    expect(Math.max(...speedMps)).toBe(4.17);
   });
 
   test('keeps its best power', async () => {
@@ -62,7 +64,7 @@ test('a total written as one sample draws no curve', async () => {
   const run = from(0, 3600, { sport: 'run', speedMps: 3 });
   const total = { ...kitSamples(run)[0], endDate: at(3600), quantity: 10_800 };
   writeToHealthKit({ id: 'a', parts: [run], samples: [total] });
-  expect((await imported()).speedSeries ?? []).toEqual([]);
+  expect((await imported()).speedMps).toBeUndefined();
 });
 
 describe('a pool swim of 10 × 100 m in 2:00, with 30 s at the wall', () => {

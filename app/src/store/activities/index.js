@@ -18,4 +18,4 @@ export {
   selectMergeDoubt,
   selectPersonalRecords,
 } from './selectors.js';
-export { readCurve, removeSources, saveSources } from './sources.js';
+export { readCurve, readRecording, removeSources, saveSources } from './sources.js';

@@ -1,4 +1,4 @@
-import { decideHandedOn, linksHandedOn, recordSchemas } from '@tercet/core';
+import { activityRecording, decideHandedOn, linksHandedOn, recordSchemas } from '@tercet/core';
 import { compact, isEqual, isNil, omitBy, pick } from 'es-toolkit';
 import { listOf } from '../records/table.js';
 import { write, writeFrom } from '../records/write.js';
@@ -14,6 +14,15 @@ export const readCurve =
   id =>
   (_dispatch, _getState, { db }) =>
     db.readRecord('sourceCurve', id);
+
+/** An activity's curves and laps, or null. They stay in the database until they are wanted. */
+export const readRecording = activity => async (dispatch, getState) => {
+  const { sourceDetail } = getState().records;
+  // A curve outlives an edit at the provider, until the new one is fetched.
+  const isCurrent = id => sourceDetail[id]?.hasCurve || sourceDetail[id]?.hasRecording;
+  const curves = activity.sources.map(({ id }) => isCurrent(id) && dispatch(readCurve(id)));
+  return activityRecording(activity, await Promise.all(curves));
+};
 
 /** Stores `[{source?, detail?, curve?}]` in one transaction. */
 export const saveSources = items => async (dispatch, getState) => {

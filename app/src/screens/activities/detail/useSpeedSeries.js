@@ -1,7 +1,8 @@
+import { chartPoints } from '@tercet/core';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { useRecordings } from '../../../hooks/useRecordings.js';
 import { useRun } from '../../../hooks/useRun.js';
-import { readCurve } from '../../../store/activities/index.js';
 import { selectIsOnline } from '../../../store/device/selectors.js';
 import { importDetails } from '../../../store/imports/index.js';
 
@@ -14,25 +15,25 @@ const selectAwaitsStrava = ({ records: { sourceDetail } }, sources) =>
  * `{series}`, or else `{absence}`: `loading`, `waiting` for Strava, or `unrecorded`.
  * Opening an activity also moves it to the front of Strava's queue.
  */
-export function useSpeedSeries({ sources, curveSourceId }) {
+export function useSpeedSeries(activity) {
+  const { sources } = activity;
   const run = useRun();
   const isOnline = useSelector(selectIsOnline);
   const awaitsStrava = useSelector(state => selectAwaitsStrava(state, sources));
   const [hasAsked, setHasAsked] = useState(false);
-  const [curve, setCurve] = useState({ id: null });
+  const recordings = useRecordings([activity]);
 
   useEffect(() => {
     const ask = async () => isOnline && run(importDetails(sources.map(source => source.id)));
     ask().then(() => setHasAsked(true));
   }, [run, sources, isOnline]);
 
-  useEffect(() => {
-    if (!curveSourceId) return;
-    run(readCurve(curveSourceId)).then(({ result }) => setCurve(result ?? { id: curveSourceId }));
-  }, [run, curveSourceId]);
-
-  if (curveSourceId && curve.speedSeries) return { series: curve.speedSeries };
-  const isLoading = curveSourceId ? curve.id !== curveSourceId : awaitsStrava && !hasAsked;
+  if (recordings?.[0]?.speedMps) {
+    return {
+      series: chartPoints(recordings[0]).map(({ t, speedMps }) => ({ t, v: speedMps ?? 0 })),
+    };
+  }
+  const isLoading = !recordings || (awaitsStrava && !hasAsked);
   if (isLoading) return { absence: 'loading' };
   return { absence: awaitsStrava ? 'waiting' : 'unrecorded' };
 }

@@ -1,9 +1,9 @@
-import { Refusal, isRealWorkout, measured } from '@tercet/core';
+import { Refusal, isRealWorkout, measured, recordingRecords, summariseSensors } from '@tercet/core';
 import { chunk } from 'es-toolkit';
 import { removeSources, saveSources } from '../../activities/index.js';
-import { detailRecords, isSameRecording } from '../detailRecords.js';
+import { isSameRecording } from '../detailRecords.js';
 import { selectSourcesFrom } from '../selectors.js';
-import { healthSourceId, summariseRecordings, toSource, workoutIdOf } from './toSource.js';
+import { healthSourceId, toSource, workoutIdOf } from './toSource.js';
 
 // Four weeks of workouts in one write would hold up the screen.
 const BATCH_SIZE = 20;
@@ -42,8 +42,8 @@ async function readChanged(workout, records, services) {
     return [{ source, detail: { ...detail, calories } }];
   }
 
-  const summary = summariseRecordings(workout.sport, await readRecordings(workout, services));
-  return [{ source, ...detailRecords(id, { ...summary, calories }) }];
+  const summary = summariseSensors(workout.sport, await readRecordings(workout, services));
+  return [{ source, ...recordingRecords(id, { ...summary, calories }) }];
 }
 
 export const saveWorkouts = page => async (dispatch, getState, services) => {

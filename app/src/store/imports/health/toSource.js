@@ -1,6 +1,5 @@
-import { asLabel, measured, sourceId, summariseRecording } from '@tercet/core';
+import { asLabel, measured, sourceId } from '@tercet/core';
 import dayjs from 'dayjs';
-import { compact, maxBy, memoize } from 'es-toolkit';
 
 const externalIdOf = ({ workoutId, leg }) => (leg == null ? workoutId : `${workoutId}#${leg}`);
 
@@ -29,23 +28,5 @@ export function toSource(workout) {
     elevationM: measured('elevationM', workout.elevationM),
     avgHr: measured('avgHr', workout.avgHr),
     avgPowerW: measured('avgPowerW', workout.avgPowerW),
-  };
-}
-
-const LONGEST_FINE_STEP_M = 100;
-
-const isFine = ({ distanceM }) => distanceM.at(-1) <= distanceM.length * LONGEST_FINE_STEP_M;
-
-/**
- * A health store keeps each sensor on its own time axis. The curve comes from whichever was sampled
- * more often. Measured distance gives truer best efforts than summed speed, unless its long steps blur them.
- */
-export function summariseRecordings(sport, { speed, distance, power }) {
-  const summarise = memoize(recording => recording && summariseRecording({ sport, ...recording }));
-  const finest = maxBy(compact([distance, speed]), ({ timeS }) => timeS.length);
-  const truest = distance && isFine(distance) ? distance : finest;
-  return {
-    speedSeries: summarise(finest)?.speedSeries,
-    bests: { ...summarise(truest)?.bests, ...summarise(power)?.bests },
   };
 }

@@ -1,7 +1,6 @@
-import { summariseRecording } from '@tercet/core';
+import { recordingRecords, summariseRecording } from '@tercet/core';
 import dayjs from 'dayjs';
 import { removeSources, saveSources } from '../../activities/index.js';
-import { detailRecords } from '../detailRecords.js';
 import { saveListed } from './listing.js';
 
 const FAILED = Symbol('failed');
@@ -32,7 +31,7 @@ export const importSourceDetails =
     // Without access to private activities, a 404 may only mean that it was made private.
     if (!activity && strava.readsPrivate) return dispatch(removeSources([source.id]));
     const details = await readDetails(strava, source, activity, clock.now());
-    await dispatch(saveSources([detailRecords(source.id, details)]));
+    await dispatch(saveSources([recordingRecords(source.id, details)]));
   };
 
 /** Absence from a list proves nothing: only a 404 on the activity itself is a deletion. */

@@ -1,7 +1,8 @@
+import { recordingRecords } from '@tercet/core';
 import { union } from 'es-toolkit';
 import { saveSources } from '../../activities/index.js';
 import { updateConnection } from '../connection.js';
-import { detailRecords, isSameRecording } from '../detailRecords.js';
+import { isSameRecording } from '../detailRecords.js';
 import { selectConnection } from '../selectors.js';
 import { selectFollowedSources } from './selectors.js';
 
@@ -32,7 +33,7 @@ export const saveListed =
           const stored = getState().records.source[source.id] ?? source;
           return isSameRecording(stored, source)
             ? { source }
-            : { source, ...detailRecords(source.id, { retryAt: clock.now().toISOString() }) };
+            : { source, ...recordingRecords(source.id, { retryAt: clock.now().toISOString() }) };
         }),
       ),
     );

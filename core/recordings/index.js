@@ -1,0 +1,2 @@
+export { activityRecording, chartPoints, unpackRecording } from './recording.js';
+export { recordingRecords, summariseRecording, summariseSensors } from './summary.js';

@@ -1,0 +1,105 @@
+import { isEmptyObject, range } from 'es-toolkit';
+import { measured } from '../activities/outsideValues.js';
+import { bestEfforts, peaksOf, weightedPower } from './bestEfforts.js';
+import { withoutLeaps } from './distance.js';
+import { packLaps } from './laps.js';
+import { pack } from './packing.js';
+import { accumulate, growthBetween, meansBetween, seriesOf } from './series.js';
+
+// Fine enough to find a repeat of 30 seconds.
+const FINEST_STEP_S = 5;
+const MOST_STEPS = 3000;
+const LONGEST_FINE_STEP_M = 100;
+// 20 kB, less room for the id.
+const MOST_BYTES = 19_500;
+
+function curvesOf({ speedMps: distance, hr, powerW, altitudeM }, spanS, stepS) {
+  const edgesS = range(Math.max(1, Math.round(spanS / stepS)) + 1).map(step => step * stepS);
+  // The last step is seldom whole.
+  edgesS[edgesS.length - 1] = spanS;
+  const metres = growthBetween(edgesS, distance.times, distance.values);
+  return pack({
+    speedMps: metres.map((stepM, step) => stepM / (edgesS[step + 1] - edgesS[step])),
+    hr: meansBetween(edgesS, hr),
+    powerW: meansBetween(edgesS, powerW),
+    altitudeM: meansBetween(edgesS, altitudeM),
+  });
+}
+
+/** `figures`, with the finest curves that fit beside them. */
+function withCurves(figures, totals) {
+  const endsS = Object.values(totals).map(({ times }) => times.at(-1) ?? 0);
+  const spanS = Math.max(1, ...endsS);
+  const finestS = FINEST_STEP_S * Math.ceil(spanS / MOST_STEPS / FINEST_STEP_S);
+  for (let stepS = finestS; ; stepS += finestS) {
+    const curve = { stepS, channels: curvesOf(totals, spanS, stepS), ...figures };
+    if (JSON.stringify(curve).length <= MOST_BYTES) return curve;
+  }
+}
+
+/** Whoever writes to a provider can stamp a sample in any year. */
+const ifBelievable = samples =>
+  measured('elapsedS', samples?.timeS.findLast(Number.isFinite)) ? samples : undefined;
+
+const summed = (samples, channel) => accumulate(seriesOf(ifBelievable(samples), channel));
+
+/**
+ * The curve comes from whichever was sampled more often. Measured distance gives truer best efforts
+ * than summed speed, unless its long steps blur them.
+ */
+function distancesOf(sport, distance, speed) {
+  const counted = withoutLeaps(sport, seriesOf(ifBelievable(distance), 'distanceM'));
+  const countedM = counted.values.at(-1);
+  if (countedM && !(speed?.timeS.length > distance.timeS.length)) {
+    return { truest: counted, finest: counted };
+  }
+  const finest = withoutLeaps(sport, summed(speed, 'speedMps'));
+  const isFine = countedM && countedM <= counted.values.length * LONGEST_FINE_STEP_M;
+  return { truest: isFine ? counted : finest, finest };
+}
+
+/**
+ * What is kept of a recording whose sensors each have their own time axis, as in a health store.
+ * @returns `{bests, curve}`, with no `curve` where nothing was measured
+ */
+export function summariseSensors(sport, { distance, speed, hr, power, altitude, laps = [] }) {
+  const { truest, finest } = distancesOf(sport, distance, speed);
+  const totals = {
+    speedMps: truest,
+    hr: summed(hr, 'hr'),
+    powerW: summed(sport === 'bike' ? power : null, 'powerW'),
+    altitudeM: summed(sport === 'swim' ? null : altitude, 'altitudeM'),
+  };
+  const figures = {
+    laps: packLaps(sport, laps, totals),
+    peaks: peaksOf(sport, totals),
+    weightedPowerW: weightedPower(totals.powerW),
+  };
+  const curve = withCurves(figures, { ...totals, speedMps: finest });
+  const isEmpty = isEmptyObject(curve.channels) && laps.length < 2;
+  return { bests: bestEfforts(sport, totals), curve: isEmpty ? undefined : curve };
+}
+
+/**
+ * The same for samples on one axis. `timeS` is clock time since the start, and `distanceM` (a running
+ * total), `speedMps`, `hr`, `powerW` and `altitudeM` run beside it. Each may be absent or hold nulls.
+ */
+export const summariseRecording = ({ sport, laps, ...samples }) =>
+  summariseSensors(sport, {
+    distance: samples,
+    speed: samples,
+    hr: samples,
+    power: samples,
+    altitude: samples,
+    laps,
+  });
+
+/** A source's detail and curve, from its summary and any other fields of its detail. */
+export function recordingRecords(id, { curve, bests = {}, ...fields }) {
+  const channels = Object.keys(curve?.channels ?? {});
+  const hasCurve = channels.includes('speedMps');
+  return {
+    detail: { id, bests, hasCurve, hasRecording: Boolean(curve), ...fields },
+    ...(curve && { curve: { id, ...curve } }),
+  };
+}
