@@ -25,7 +25,9 @@ function offersOf(os, id, hasBought) {
 export function createNativeStore(os, shop) {
   const sales = [];
   const updateListeners = [];
+  const unheardErrors = [];
   let errorListener;
+  let hasPrices = true;
   let outcome = 'purchased';
 
   const purchaseOf = sale => ({
@@ -41,7 +43,8 @@ export function createNativeStore(os, shop) {
     quantity: 1,
   });
   const announce = sale => updateListeners.forEach(listener => listener?.(purchaseOf(sale)));
-  const fail = code => errorListener({ code, message: code });
+  const fail = code =>
+    errorListener ? errorListener({ code, message: code }) : unheardErrors.push(code);
   const activeSales = () => sales.filter(sale => sale.state === 'active');
 
   function sell({ apple, google }) {
@@ -61,7 +64,9 @@ export function createNativeStore(os, shop) {
 
   return {
     sales,
+    fail,
     setOutcome: next => (outcome = next),
+    setHasPrices: has => (hasPrices = has),
     approve: () => announce(Object.assign(sales.at(-1), { state: 'active' })),
     lapse: () => shop.change(sales.at(-1), { state: 'expired', renews: false }),
 
@@ -71,11 +76,19 @@ export function createNativeStore(os, shop) {
       syncIOS: async () => true,
       addPurchaseUpdatedListener: listener => updateListeners.push(listener) - 1,
       removePurchaseUpdatedListener: token => (updateListeners[token] = null),
-      addPurchaseErrorListener: listener => (errorListener = listener),
+      addPurchaseErrorListener(listener) {
+        errorListener = listener;
+        queueMicrotask(() => unheardErrors.splice(0).forEach(fail));
+      },
       removePurchaseErrorListener: () => (errorListener = null),
       isEligibleForIntroOfferIOS: async group => group === 'premium' && sales.length === 0,
-      fetchProducts: async skus =>
-        skus.map(id => ({
+      async fetchProducts(skus) {
+        if (!hasPrices) {
+          // The failure is announced as a purchase error too.
+          fail('query-product');
+          throw new Error(JSON.stringify({ code: 'query-product' }));
+        }
+        return skus.map(id => ({
           id,
           title: id,
           description: id,
@@ -84,7 +97,8 @@ export function createNativeStore(os, shop) {
           ...(os === 'ios' && { displayPrice: `€${PRICES[id]}`, price: PRICES[id] }),
           subscriptionGroupIdIOS: 'premium',
           subscriptionOffers: JSON.stringify(offersOf(os, id, sales.length > 0)),
-        })),
+        }));
+      },
       async requestPurchase(request) {
         setTimeout(() => sell(request));
       },

@@ -39,6 +39,33 @@ describe.each(['apple', 'google'])('Billing with %s', store => {
     expect(phone.sales).toHaveLength(1);
   });
 
+  describe('prices that fail to load are no failed purchase', () => {
+    async function failToLoadPrices() {
+      const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+      phone.setHasPrices(false);
+      await expect(billing.getOffers()).rejects.toThrow();
+      phone.setHasPrices(true);
+      logged.mockRestore();
+    }
+
+    test('before it', async () => {
+      await failToLoadPrices();
+      expect(await billing.purchase('yearly')).toBe('purchased');
+    });
+
+    test("while the store's sheet is open", async () => {
+      const { requestPurchase } = phone.nativeModule;
+      phone.nativeModule.requestPurchase = order =>
+        failToLoadPrices().then(() => requestPurchase(order));
+      expect(await billing.purchase('yearly')).toBe('purchased');
+    });
+  });
+
+  test('an error from before a purchase is not its outcome', async () => {
+    phone.fail('init-connection');
+    expect(await billing.purchase('yearly')).toBe('purchased');
+  });
+
   test('the status is read on a phone whose store is switched off', async () => {
     await billing.purchase('yearly');
     const logged = jest.spyOn(console, 'error').mockImplementation(() => {});

@@ -1,4 +1,8 @@
+import { noop } from 'es-toolkit';
 import { purchaseErrorListener, purchaseUpdatedListener, requestPurchase } from 'react-native-iap';
+
+/** The library keeps errors that nobody hears for the next listener, which would be a checkout. */
+export const dropStrayErrors = () => purchaseErrorListener(noop);
 
 /** Shows the store's payment sheet. Its outcome comes through listeners, not from the request. */
 export function checkOut(request) {
@@ -9,7 +13,8 @@ export function checkOut(request) {
         // Apple answers an athlete who is subscribed already with a transaction seen before.
         dedupeTransactionIOS: false,
       }),
-      purchaseErrorListener(reject),
+      // Prices that fail to load meanwhile are announced here too.
+      purchaseErrorListener(error => error.code !== 'query-product' && reject(error)),
     );
     requestPurchase({ type: 'subs', request }).catch(reject);
   }).finally(() => listeners.forEach(listener => listener.remove()));

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import * as iap from 'react-native-iap';
 import { claimPurchase, fetchPremiumStatus } from '../../api/billing.js';
 import { appStore } from './appStore.js';
-import { checkOut } from './checkout.js';
+import { checkOut, dropStrayErrors } from './checkout.js';
 import { playStore } from './playStore.js';
 
 const ANDROID_PACKAGE = 'app.tercet';
@@ -25,6 +25,7 @@ async function fetchProducts(skus) {
 export function createBilling({ backend, user }) {
   const store = Platform.OS === 'ios' ? appStore : playStore;
   let isBuying = false;
+  dropStrayErrors();
 
   /** A purchase stays unfinished, and so comes back, until our server has credited its owner. */
   async function confirm(purchase) {
