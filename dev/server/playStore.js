@@ -31,11 +31,21 @@ class AuthClient extends JWT {
 
 const stateOf = ({ state, renews }) => (state === 'active' && !renews ? 'CANCELED' : STATES[state]);
 
+/** A resubscription in the Play Store names only what it follows, and that until it is acknowledged. */
+const outOfAppContextOf = ({ follows, finished }) =>
+  follows && !finished
+    ? {
+        expiredPurchaseToken: follows.id,
+        expiredExternalAccountIdentifiers: { obfuscatedExternalAccountId: follows.accountId },
+      }
+    : undefined;
+
 const describe = purchase => ({
   subscriptionState: `SUBSCRIPTION_STATE_${stateOf(purchase)}`,
   acknowledgementState: `ACKNOWLEDGEMENT_STATE_${purchase.finished ? 'ACKNOWLEDGED' : 'PENDING'}`,
   linkedPurchaseToken: purchase.replaces,
   externalAccountIdentifiers: { obfuscatedExternalAccountId: purchase.accountId },
+  outOfAppPurchaseContext: outOfAppContextOf(purchase),
   lineItems: [
     {
       productId: purchase.productId,

@@ -66,18 +66,22 @@ export function createPlayStore(settings, clock, { issuer, keysUrl, apiUrl, Auth
       const [item] = purchase.lineItems;
       const entitled = ENTITLED_STATES.includes(purchase.subscriptionState);
       const isUnacknowledged = purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
+      // A resubscription made in the Play Store names only the subscription that ran out.
+      const former = purchase.outOfAppPurchaseContext;
       const acknowledge = () =>
         call('POST', `subscriptions/${item.productId}/tokens/${token}:acknowledge`);
       return {
         productId: item.productId,
-        accountId: purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId,
+        accountId:
+          purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId ??
+          former?.expiredExternalAccountIdentifiers?.obfuscatedExternalAccountId,
         entitledUntil: entitled ? new Date(item.expiryTime) : null,
         trial: Boolean(item.offerPhase?.freeTrial),
         renews: Boolean(item.autoRenewingPlan?.autoRenewEnabled),
         // A change of plan that is not paid for leaves the old subscription running.
         replaces: purchase.subscriptionState.includes('PENDING')
           ? null
-          : purchase.linkedPurchaseToken,
+          : (purchase.linkedPurchaseToken ?? former?.expiredPurchaseToken),
         ...(entitled && isUnacknowledged && { acknowledge }),
       };
     },

@@ -35,6 +35,18 @@ test('a change of plan stays with the account, and the token that it replaces is
   expect(body.premium).toBe(false);
 });
 
+test('each resubscription in the Play Store is credited and acknowledged with the app closed', async () => {
+  let latest = await athlete.subscribe();
+  for (const time of ['first', 'second']) {
+    await shop.change(latest, { state: 'expired', renews: false });
+    latest = athlete.buy({ accountId: undefined, follows: latest });
+    await shop.change(latest, {});
+    expect([time, (await athlete.status()).premium, latest.finished]).toEqual([time, true, true]);
+  }
+  shop.clock.advance(2 * DAY_MS);
+  expect(await athlete.status()).toMatchObject({ premium: true });
+});
+
 test('a purchase that Play no longer knows runs to the end of what was paid', async () => {
   shop.standIns.stores.forget(await athlete.subscribe());
   shop.clock.advance(2 * DAY_MS);
