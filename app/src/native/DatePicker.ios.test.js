@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { instantOnWheels } from '../../../test/fakes/modules/dateTimePicker.js';
 import { renderInApp } from '../../../test/support/renderInApp.js';
 import { DatePicker } from './DatePicker.ios.js';
 
@@ -12,8 +13,10 @@ function turnTo(localTime, field) {
     </DatePicker>,
   );
   fireEvent.press(screen.getByText('Field'));
-  const nativeEvent = { timestamp: new Date(localTime).getTime() };
-  fireEvent(screen.UNSAFE_getByType('RNDateTimePicker'), 'change', { nativeEvent });
+  const picker = screen.UNSAFE_getByType('RNDateTimePicker');
+  fireEvent(picker, 'change', {
+    nativeEvent: { timestamp: instantOnWheels(localTime, picker.props) },
+  });
 }
 
 test.each([
