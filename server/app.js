@@ -12,8 +12,9 @@ import { billingRoutes, storeNotificationRoutes } from './routes/billing.js';
 import { healthRoutes } from './routes/health.js';
 import { mediaRoutes } from './routes/media.js';
 import { signInRoutes } from './routes/signIn.js';
-import { stravaRoutes } from './routes/strava.js';
+import { stravaEventRoutes, stravaRoutes } from './routes/strava.js';
 import { syncRoutes } from './routes/sync.js';
+import { keepUpWithStrava } from './stravaGrants.js';
 
 function forbidCaching(_request, response, next) {
   response.set('Cache-Control', 'no-store');
@@ -22,7 +23,8 @@ function forbidCaching(_request, response, next) {
 
 export function createApp({ settings, logger, pool, identity, strava, stores, clock }) {
   const cipher = createCipher(settings.ENCRYPTION_KEY);
-  const deps = { settings, pool, identity, strava, stores, clock, cipher };
+  const deps = { settings, logger, pool, identity, strava, stores, clock, cipher };
+  keepUpWithStrava(deps);
 
   return (
     express()
@@ -30,7 +32,12 @@ export function createApp({ settings, logger, pool, identity, strava, stores, cl
       .disable('etag')
       .use(pinoHttp({ logger, serializers: logSerializers, wrapSerializers: false }))
       .use(helmet(), forbidCaching, compression({ level: 1, threshold: '8kb' }))
-      .use(healthRoutes(deps), signInRoutes(deps), storeNotificationRoutes(deps))
+      .use(
+        healthRoutes(deps),
+        signInRoutes(deps),
+        storeNotificationRoutes(deps),
+        stravaEventRoutes(deps),
+      )
       // Every route below needs a session.
       .use(authenticate(deps), limitByAthlete(settings.REQUESTS_PER_MINUTE))
       .use(syncRoutes(deps), mediaRoutes(deps))

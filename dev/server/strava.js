@@ -15,7 +15,20 @@ export function devStrava({ url, clock }) {
       STRAVA_CLIENT_SECRET: 'dev',
       STRAVA_REDIRECT_URI: 'app.tercet://localhost/strava',
       STRAVA_OAUTH_URL: `${url}/dev/strava/oauth`,
+      STRAVA_VERIFY_TOKEN: 'dev',
     },
+    announceRevocation: ({ id }) =>
+      fetch(`${url}/strava/events`, {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/json' },
+        body: JSON.stringify({
+          aspect_type: 'update',
+          object_type: 'athlete',
+          object_id: id,
+          owner_id: id,
+          updates: { authorized: 'false' },
+        }),
+      }),
   };
   return {
     ...strava,

@@ -7,14 +7,17 @@ const CONTROLS = {
   upload: (athlete, activities) =>
     (athlete.activities = unionBy(athlete.activities, activities, ({ id }) => id)),
   deleteLast: athlete => athlete.activities.pop(),
-  revoke: athlete => (athlete.grant = null),
-  useUpQuota: (athlete, _, now) => countReads(athlete, now, athlete.readLimits[0]),
+  revoke(athlete, _, { announceRevocation }) {
+    athlete.grant = null;
+    return announceRevocation(athlete);
+  },
+  useUpQuota: (athlete, _, { clock }) => countReads(athlete, clock.now(), athlete.readLimits[0]),
   goDown: athlete => (athlete.outage = 503),
   recover: athlete => Object.assign(athlete, { outage: null, reads: new Map() }),
 };
 
-export const controlRoutes = ({ athletes, clock }) =>
-  Router().post('/:login/:control', json({ limit: '50mb' }), ({ params, body }, response) => {
-    CONTROLS[params.control](athletes.get(params.login), body, clock.now());
+export const controlRoutes = strava =>
+  Router().post('/:login/:control', json({ limit: '50mb' }), async ({ params, body }, response) => {
+    await CONTROLS[params.control](strava.athletes.get(params.login), body, strava);
     response.sendStatus(204);
   });

@@ -42,7 +42,8 @@ export function oauthRoutes({ athletes, clock, settings }) {
 
   function refresh(body, response) {
     const athlete = athletes.holding('refreshToken', body.refresh_token);
-    if (!athlete) return fault(response, 400, 'RefreshToken', 'refresh_token');
+    // Strava has been seen to call the field both `refresh_token` and `code`.
+    if (!athlete) return fault(response, 400, 'RefreshToken', 'code');
     if (athlete.outage) return response.sendStatus(athlete.outage);
     athlete.refreshCount += 1;
     const { expiresAtMs, scopes } = athlete.grant;

@@ -7,6 +7,7 @@ export const stravaSettings = {
   STRAVA_CLIENT_ID: text.optional(),
   STRAVA_CLIENT_SECRET: text.optional(),
   STRAVA_REDIRECT_URI: z.url().optional(),
+  STRAVA_VERIFY_TOKEN: text.optional(),
   STRAVA_OAUTH_URL: z.url().default('https://www.strava.com/oauth'),
 };
 
@@ -23,7 +24,9 @@ const exchangeReply = refreshReply.extend({
   }),
 });
 
-const blames = (error, field) => error.response?.data?.errors?.some(cause => cause.field === field);
+// By resource, since the field that Strava names for one fault varies.
+const blames = (error, ...resources) =>
+  error.response?.data?.errors?.some(({ resource }) => resources.includes(resource));
 const unavailable = cause => new HttpError(502, 'strava_unavailable', { cause });
 
 /** Null where no credentials are set: Tercet is complete without Strava. */
@@ -69,7 +72,8 @@ export function createStrava(settings, clock) {
           athleteName: [athlete.firstname, athlete.lastname].join(' ').trim(),
         };
       } catch (error) {
-        throw blames(error, 'code') ? new HttpError(400, 'strava_code') : unavailable(error);
+        const isCodeRefused = blames(error, 'AuthorizationCode', 'RequestToken');
+        throw isCodeRefused ? new HttpError(400, 'strava_code') : unavailable(error);
       }
     },
 
@@ -79,7 +83,7 @@ export function createStrava(settings, clock) {
         const fields = { grant_type: 'refresh_token', refresh_token: refreshToken };
         return tokensOf(await requestTokens(refreshReply, fields));
       } catch (error) {
-        if (blames(error, 'refresh_token')) return null;
+        if (blames(error, 'RefreshToken')) return null;
         throw unavailable(error);
       }
     },

@@ -1,78 +1,34 @@
 import { randomUUID } from 'node:crypto';
 import { limitAsync } from 'es-toolkit';
-import { Router } from 'express';
+import { json, Router } from 'express';
 import * as z from 'zod';
-import { inTransaction } from '../db/pool.js';
-import {
-  deleteStravaGrant,
-  lockStravaGrant,
-  redeemStravaState,
-  saveStravaGrant,
-  saveStravaState,
-} from '../db/strava.js';
+import { doubtStravaGrants, saveStravaState } from '../db/strava.js';
 import { HttpError } from '../HttpError.js';
+import { limitByAddress } from '../middleware/rateLimits.js';
+import { connectStrava, freshGrant, revokeStrava, settleDoubts } from '../stravaGrants.js';
+
+export { revokeStrava };
 
 const STATE_LIFE_MS = 30 * 60_000;
-const REFRESH_AHEAD_MS = 30 * 60_000;
 
 const short = z.string().max(500);
 const connectRequest = z.object({ code: short.min(1), state: z.uuid(), scope: short });
 const tokenRequest = z.object({ rejectedToken: short.optional() }).default({});
-
-const isLive = grant => grant && !grant.refused;
+const disconnectRequest = z.object({ connectionId: z.uuid().optional() });
+const handshake = z.object({ 'hub.challenge': short, 'hub.verify_token': short });
+const deauthorization = z.object({
+  object_type: z.literal('athlete'),
+  owner_id: z.coerce.string().regex(/^\d{1,20}$/),
+  updates: z.object({ authorized: z.literal(['false', false]) }),
+});
 
 function describe(grant) {
   if (!grant) return { status: 'disconnected' };
-  const { athleteId, athleteName, readsPrivate, accessToken, refused } = grant;
-  if (refused) return { status: 'expired', athleteId, athleteName };
-  return { status: 'connected', athleteId, athleteName, readsPrivate, accessToken };
+  const { connectionId, athleteId, athleteName, readsPrivate, accessToken, refused } = grant;
+  const athlete = { connectionId, athleteId, athleteName };
+  if (refused) return { status: 'expired', ...athlete };
+  return { status: 'connected', ...athlete, readsPrivate, accessToken };
 }
-
-async function connect({ pool, strava, cipher, clock }, userId, request, log) {
-  if (!(await redeemStravaState(pool, userId, request.state, clock.now()))) {
-    throw new HttpError(400, 'strava_state');
-  }
-  const { scope, ...exchanged } = await strava.exchange(request.code);
-  const scopes = (scope ?? request.scope).split(/[, ]/);
-  const readsPrivate = scopes.includes('activity:read_all');
-  if (!readsPrivate && !scopes.includes('activity:read')) {
-    // A grant that is of no use would still take one of the athlete places that Strava allots.
-    await strava.revoke(exchanged.refreshToken);
-    throw new HttpError(422, 'strava_scope');
-  }
-  const grant = { ...exchanged, readsPrivate, refused: false };
-  const former = await inTransaction(pool, async client => {
-    const stored = await lockStravaGrant(client, cipher, userId);
-    await saveStravaGrant(client, cipher, userId, grant);
-    return stored;
-  });
-  // Nothing could revoke it later. The same athlete's earlier token would take the new one with it.
-  if (isLive(former) && former.athleteId !== grant.athleteId) {
-    await strava.revoke(former.refreshToken).catch(error => log.warn(error, "Couldn't revoke"));
-  }
-  return grant;
-}
-
-/** Each refresh kills the refresh token before it, so two at once would lose the connection. */
-const freshGrant = ({ pool, strava, cipher, clock }, userId, rejectedToken) =>
-  inTransaction(pool, async client => {
-    const grant = await lockStravaGrant(client, cipher, userId);
-    if (!isLive(grant)) return grant;
-    const lastsLong = grant.expiresAt - clock.now() > REFRESH_AHEAD_MS;
-    if (lastsLong && grant.accessToken !== rejectedToken) return grant;
-
-    const tokens = await strava.refresh(grant.refreshToken);
-    const refreshed = { ...grant, ...tokens, refused: !tokens };
-    await saveStravaGrant(client, cipher, userId, refreshed);
-    return refreshed;
-  });
-
-export const revokeStrava = ({ pool, strava, cipher }, userId) =>
-  inTransaction(pool, async client => {
-    const grant = await lockStravaGrant(client, cipher, userId);
-    if (isLive(grant)) await strava?.revoke(grant.refreshToken);
-    await deleteStravaGrant(client, userId);
-  });
 
 export function stravaRoutes(deps) {
   const { pool, strava, clock, settings } = deps;
@@ -88,15 +44,39 @@ export function stravaRoutes(deps) {
       await saveStravaState(pool, userId, state, new Date(clock.now().getTime() + STATE_LIFE_MS));
       response.json({ ...strava.consentPage, state });
     })
-    .post('/strava/connection', async ({ userId, body, log }, response) => {
-      response.json(describe(await connect(deps, userId, connectRequest.parse(body), log)));
+    .post('/strava/connection', async ({ userId, body }, response) => {
+      const request = connectRequest.parse(body);
+      response.json(describe(await inTurn(() => connectStrava(deps, userId, request))));
     })
     .post('/strava/token', async ({ userId, body }, response) => {
       const { rejectedToken } = tokenRequest.parse(body);
       response.json(describe(await inTurn(() => freshGrant(deps, userId, rejectedToken))));
     })
-    .delete('/strava/connection', async ({ userId }, response) => {
-      await inTurn(() => revokeStrava(deps, userId));
+    .delete('/strava/connection', async ({ userId, query }, response) => {
+      const { connectionId } = disconnectRequest.parse(query);
+      await inTurn(() => revokeStrava(deps, userId, connectionId));
       response.sendStatus(204);
+    });
+}
+
+/** Strava's webhook. Its events are unsigned, so one can only make us ask Strava. */
+export function stravaEventRoutes(deps) {
+  const { pool, strava, settings } = deps;
+  if (!strava) return Router();
+  const settleInTurn = limitAsync(userIds => settleDoubts(deps, userIds), 1);
+
+  return Router()
+    .use('/strava/events', limitByAddress(settings.REQUESTS_PER_MINUTE), json())
+    .get('/strava/events', ({ query }, response) => {
+      const { 'hub.verify_token': token, ...challenge } = handshake.parse(query);
+      if (token !== settings.STRAVA_VERIFY_TOKEN) throw new HttpError(403, 'strava_verify_token');
+      response.json(challenge);
+    })
+    .post('/strava/events', async ({ body }, response) => {
+      const { data: event } = deauthorization.safeParse(body);
+      const userIds = event ? await doubtStravaGrants(pool, event.owner_id) : [];
+      // Strava waits only two seconds.
+      response.status(200).end();
+      if (userIds.length) await settleInTurn(userIds);
     });
 }

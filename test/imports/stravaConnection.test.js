@@ -84,10 +84,44 @@ test('offline, a sync keeps the connection and its last time', async () => {
   phone.network.online.set(false);
   phone.clock.set('2027-01-08T12:00:00Z');
   await phone.sync();
-  await expect(phone.run(disconnect('strava'))).rejects.toMatchObject({
-    code: 'stravaUnreachable',
-  });
   expect(connection()).toEqual(before);
+});
+
+test('switching off works offline, and revokes after a restart, back online', async () => {
+  phone.strava.activities = dailyRuns(3);
+  await phone.connect('strava');
+  phone.network.online.set(false);
+  await phone.run(disconnect('strava', { remove: true }));
+  expect([connection().status, phone.activities()]).toEqual(['disconnected', []]);
+
+  await phone.restart();
+  phone.network.online.set(true);
+  await phone.sync();
+  expect([connection().status, phone.activities(), phone.strava.grant]).toEqual([
+    'disconnected',
+    [],
+    null,
+  ]);
+});
+
+test('switching off works while Strava is down', async () => {
+  await phone.connect('strava');
+  phone.strava.outage = 503;
+  await phone.run(disconnect('strava'));
+  await phone.sync();
+  expect(connection().status).toBe('disconnected');
+});
+
+test('a switch-off that arrives late spares what another phone has connected since', async () => {
+  const other = await world.startPhone(phone.subject);
+  await phone.connect('strava');
+  phone.network.online.set(false);
+  await phone.run(disconnect('strava'));
+  await other.connect('strava');
+  phone.network.online.set(true);
+  await phone.sync();
+  expect([connection().status, other.strava.grant]).toEqual(['connected', expect.anything()]);
+  await other.close();
 });
 
 test('disconnecting during a backfill revokes, and what is removed stays removed', async () => {

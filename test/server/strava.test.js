@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { delay, range } from 'es-toolkit';
 import supertest from 'supertest';
 import { createApp } from '../../server/app.js';
+import { createCipher } from '../../server/cipher.js';
 import { createLogger } from '../../server/logger.js';
 import { createStrava } from '../../server/providers/strava.js';
 import { readSettings } from '../../server/settings.js';
+import { catchUpWithStrava } from '../../server/stravaGrants.js';
 import { startTestServer } from '../support/server.js';
 
 const HOUR_MS = 3_600_000;
@@ -14,9 +16,12 @@ beforeAll(async () => (server = await startTestServer()));
 afterAll(() => server.close());
 
 /** An athlete who has just pressed "Authorize" on Strava's page. */
-async function consenting(scope = 'read,activity:read_all', subject = randomUUID()) {
+async function consenting(
+  scope = 'read,activity:read_all',
+  subject = randomUUID(),
+  login = randomUUID(),
+) {
   const { api, user, token } = await server.signIn({ subject });
-  const login = randomUUID();
   const { clientId, state } = (await api.post('/strava/authorization').expect(200)).body;
   const { body } = await server.api
     .post('/dev/strava/oauth/mobile/authorize')
@@ -25,6 +30,7 @@ async function consenting(scope = 'read,activity:read_all', subject = randomUUID
     api,
     user,
     token,
+    login,
     reply: { ...body, state },
     atStrava: server.standIns.strava.athletes.get(login),
     connect: changes => api.post('/strava/connection').send({ ...body, state, ...changes }),
@@ -42,6 +48,7 @@ test('the app gets an access token, and the database only ciphertext', async () 
   const { access, atStrava, user } = await connected();
   expect(await access()).toEqual({
     status: 'connected',
+    connectionId: expect.any(String),
     athleteId: String(atStrava.id),
     athleteName: 'Robin Marsh',
     readsPrivate: true,
@@ -126,19 +133,112 @@ test('tokens that no longer decrypt ask for a reconnection', async () => {
   expect(await access()).toMatchObject({ status: 'expired' });
 });
 
-test('disconnecting revokes, and keeps the grant until it could', async () => {
-  const { api, access, atStrava } = await connected();
-  atStrava.outage = 503;
-  await api.delete('/strava/connection').expect(502);
-  atStrava.outage = null;
-  await api.delete('/strava/connection').expect(204);
-  expect([await access(), atStrava.grant]).toEqual([{ status: 'disconnected' }, null]);
+function catchUp() {
+  const settings = readSettings(server.environment);
+  return catchUpWithStrava({
+    ...server,
+    strava: createStrava(settings, server.clock),
+    cipher: createCipher(settings.ENCRYPTION_KEY),
+    logger: createLogger('silent'),
+  });
+}
+
+describe.each(['/strava/connection', '/account'])('DELETE %s', path => {
+  test('revokes', async () => {
+    const { api, atStrava } = await connected();
+    await api.delete(path).expect(204);
+    expect(atStrava.grant).toBeNull();
+  });
+
+  test('works while Strava is down, and revokes once it is back', async () => {
+    const { api, atStrava } = await connected();
+    atStrava.outage = 503;
+    await api.delete(path).expect(204);
+    await catchUp();
+    expect(atStrava.grant).not.toBeNull();
+    atStrava.outage = null;
+    await catchUp();
+    expect(atStrava.grant).toBeNull();
+  });
 });
 
-test('deleting the account revokes', async () => {
-  const { api, atStrava } = await connected();
-  await api.delete('/account').expect(204);
-  expect(atStrava.grant).toBeNull();
+test('a revocation that had to wait spares the connection made since', async () => {
+  const { api, access, atStrava, user, login } = await connected();
+  const { connectionId } = await access();
+  atStrava.outage = 503;
+  await api.delete('/strava/connection').expect(204);
+  expect(await access()).toEqual({ status: 'disconnected' });
+
+  atStrava.outage = null;
+  await (await consenting(undefined, user.authSubject, login)).connect().expect(200);
+  await api.delete('/strava/connection').query({ connectionId }).expect(204);
+  await catchUp();
+  expect(await access()).toMatchObject({ accessToken: atStrava.grant.accessToken });
+});
+
+describe("Strava's webhook", () => {
+  const stored = async ({ user }) =>
+    (
+      await server.pool.query('SELECT refused, doubted FROM strava_grants WHERE user_id = $1', [
+        user.id,
+      ])
+    ).rows[0];
+
+  async function announce(athlete) {
+    const { status } = await server.standIns.strava.announceRevocation(athlete.atStrava);
+    expect(status).toBe(200);
+    while (!athlete.atStrava.outage && (await stored(athlete)).doubted) await delay(5);
+  }
+
+  test('answers the challenge only with our verify token', async () => {
+    const ask = token =>
+      server.api
+        .get('/strava/events')
+        .query({ 'hub.mode': 'subscribe', 'hub.challenge': '15f7', 'hub.verify_token': token });
+    await ask('dev').expect(200, { 'hub.challenge': '15f7' });
+    await ask('guess').expect(403);
+    await ask(undefined).expect(400);
+  });
+
+  test('a deauthorisation ends the grant with no phone asking', async () => {
+    const athlete = await connected();
+    athlete.atStrava.grant = null;
+    await announce(athlete);
+    expect(await stored(athlete)).toMatchObject({ refused: true });
+    expect(await athlete.access()).toMatchObject({ status: 'expired' });
+  });
+
+  test('one that Strava does not confirm changes nothing', async () => {
+    const athlete = await connected();
+    await announce(athlete);
+    expect(athlete.atStrava.refreshCount).toBe(1);
+    expect(await athlete.access()).toMatchObject({ status: 'connected' });
+  });
+
+  test('one that comes while Strava is down is checked later', async () => {
+    const athlete = await connected();
+    athlete.atStrava.outage = 503;
+    await announce(athlete);
+    await catchUp();
+    expect(await stored(athlete)).toEqual({ refused: false, doubted: true });
+    Object.assign(athlete.atStrava, { outage: null, grant: null });
+    await catchUp();
+    expect(await stored(athlete)).toEqual({ refused: true, doubted: false });
+  });
+
+  test('other events are acknowledged, and cost no refresh', async () => {
+    const { atStrava } = await connected();
+    const upload = {
+      object_type: 'activity',
+      aspect_type: 'create',
+      owner_id: atStrava.id,
+      updates: {},
+    };
+    for (const event of [upload, {}, undefined])
+      await server.api.post('/strava/events').send(event).expect(200);
+    await catchUp();
+    expect(atStrava.refreshCount).toBe(0);
+  });
 });
 
 test('a server runs without Strava, but not with half its credentials', async () => {

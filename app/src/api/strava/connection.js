@@ -35,4 +35,5 @@ export async function authorizeStrava({ backend, stravaAuth }) {
   return consent && post(backend, '/strava/connection', { ...consent, state: request.state });
 }
 
-export const revokeStrava = ({ backend }) => backend.delete('/strava/connection').catch(refuse);
+export const revokeStrava = ({ backend }, params) =>
+  backend.delete('/strava/connection', { params }).catch(refuse);

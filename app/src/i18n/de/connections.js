@@ -41,6 +41,7 @@ export default {
       title: 'Es kommen keine Trainings mehr an',
       detail: 'Eine Verbindung braucht deine Hilfe.',
     },
+    keepOrRemove: 'Aktivitäten behalten oder entfernen',
     remedies: {
       reconnect: 'Neu verbinden',
       settings: 'Einstellungen öffnen',
@@ -98,7 +99,7 @@ export default {
       'Auf diesem Gerät gibt es kein {{name}}. Nutze Strava oder importiere Dateien.',
     healthBusy: '{{name}} ist gerade nicht lesbar. Tercet macht von selbst weiter.',
     stravaExpired:
-      'Tercets Zugriff auf Strava ist beendet. Verbinde neu, um weiter zu importieren. Was schon da ist, bleibt.',
+      'Tercets Zugriff auf Strava ist beendet. Verbinde neu, um weiter zu importieren. Hast du ihn selbst beendet, entscheide, ob die Aktivitäten von Strava hier bleiben.',
     stravaScope:
       'Strava durfte deine Aktivitäten nicht teilen. Verbinde neu und lass das Häkchen bei deinen Aktivitäten stehen.',
     stravaTooSlow: 'Stravas Freigabe ist abgelaufen. Bitte verbinde noch einmal.',

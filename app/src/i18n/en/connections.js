@@ -35,6 +35,7 @@ export default {
       title: 'Workouts have stopped arriving',
       detail: 'A connection needs your attention.',
     },
+    keepOrRemove: 'Keep or remove activities',
     remedies: { reconnect: 'Reconnect', settings: 'Open settings', install: 'Get Health Connect' },
     health: {
       name: { ios: 'Apple Health', android: 'Health Connect' },
@@ -86,7 +87,7 @@ export default {
     healthUnavailable: 'This device has no {{name}}. You can use Strava or import files instead.',
     healthBusy: '{{name}} can’t be read just now. Tercet will carry on by itself.',
     stravaExpired:
-      'Tercet’s access to Strava has ended. Reconnect to go on importing. What’s already here stays.',
+      'Tercet’s access to Strava has ended. Reconnect to go on importing. If you ended it yourself, choose whether what came from Strava stays here.',
     stravaScope:
       'Strava wasn’t allowed to share your activities. Reconnect, and leave the box for your activities ticked.',
     stravaTooSlow: 'Strava’s approval ran out. Please connect again.',

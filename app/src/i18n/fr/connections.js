@@ -39,6 +39,7 @@ export default {
       title: 'Vos activités n’arrivent plus',
       detail: 'Une connexion demande votre attention.',
     },
+    keepOrRemove: 'Garder ou retirer les activités',
     remedies: {
       reconnect: 'Reconnecter',
       settings: 'Ouvrir les réglages',
@@ -96,7 +97,7 @@ export default {
       '{{name}} n’existe pas sur cet appareil. Utilisez Strava ou importez des fichiers.',
     healthBusy: '{{name}} n’est pas lisible pour l’instant. Tercet reprendra tout seul.',
     stravaExpired:
-      'L’accès de Tercet à Strava a pris fin. Reconnectez-le pour continuer à importer. Ce qui est déjà là reste.',
+      'L’accès de Tercet à Strava a pris fin. Reconnectez-le pour continuer à importer. Si vous y avez mis fin vous-même, choisissez si ce qui vient de Strava reste ici.',
     stravaScope:
       'Strava n’a pas été autorisé à partager vos activités. Reconnectez-le en laissant cochée la case de vos activités.',
     stravaTooSlow: 'L’autorisation de Strava a expiré. Veuillez recommencer la connexion.',

@@ -1,7 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Group, Pill, Row, Stack, SwitchRow, Text, useConfirm } from '../../components/ui/index.js';
+import {
+  Button,
+  Group,
+  Pill,
+  Row,
+  Stack,
+  SwitchRow,
+  Text,
+  useConfirm,
+} from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -60,7 +69,8 @@ function RemoveRow({ provider: { id, name }, count }) {
 
 /** A provider's switch and state. Children show while it is on and nothing is wrong. */
 export function ProviderGroup({ provider, detail, hint, isEmpty, onSwitchOff, children }) {
-  const { id, name, icon, tint, isOn, problem } = provider;
+  const { id, name, icon, tint, isOn, status, problem } = provider;
+  const t = useTranslate();
   const run = useRun();
   const count = useSelector(state => selectImportedCount(state, id));
   const [switchingTo, setSwitchingTo] = useState(null);
@@ -86,6 +96,14 @@ export function ProviderGroup({ provider, detail, hint, isEmpty, onSwitchOff, ch
         <Stack style={styles.state}>
           {isOn && <Status provider={provider} count={count} isEmpty={isEmpty} />}
           {problem ? <ProblemNotice provider={provider} problem={problem} /> : children}
+          {status === 'expired' && (
+            <Button
+              small
+              variant="secondary"
+              label={t(count ? 'connections.keepOrRemove' : 'connections.disconnect.confirm')}
+              onPress={() => onSwitchOff(count)}
+            />
+          )}
         </Stack>
       )}
       {!isOn && count > 0 && <RemoveRow provider={provider} count={count} />}

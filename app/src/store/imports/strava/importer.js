@@ -1,17 +1,15 @@
 import { Refusal } from '@tercet/core';
 import dayjs from 'dayjs';
-import {
-  authorizeStrava,
-  fetchStravaAccess,
-  revokeStrava,
-} from '../../../api/strava/connection.js';
+import { authorizeStrava, fetchStravaAccess } from '../../../api/strava/connection.js';
 import { resetConnection, syncedAt, updateConnection } from '../connection.js';
 import { isOn, selectConnection } from '../selectors.js';
 import { epochS, importPage } from './listing.js';
+import { forgetQueuedRevocation, sendQueuedRevocation } from './revocation.js';
 import { selectMayAskStrava } from './selectors.js';
 import { withStrava } from './withStrava.js';
 
 export { backfillStep } from './backfill.js';
+export { disconnect } from './revocation.js';
 
 // Strava's lists go by when an activity happened and tell of no edit. So recent weeks are listed
 // at every sync, and the whole history once a week.
@@ -21,21 +19,24 @@ const HISTORY_KEEPS_DAYS = 7;
 
 export const connect = () => async (dispatch, _getState, services) => {
   try {
-    if (!(await authorizeStrava(services))) return false;
+    const access = await authorizeStrava(services);
+    if (!access) return false;
+    await dispatch(forgetQueuedRevocation());
+    await dispatch(
+      resetConnection('strava', { status: 'connected', connectionId: access.connectionId }),
+    );
+    return true;
   } catch (error) {
     if (error.code !== 'stravaScope') throw error;
     await dispatch(updateConnection('strava', { problem: error.code }));
     return false;
   }
-  await dispatch(resetConnection('strava', { status: 'connected' }));
-  return true;
 };
-
-export const disconnect = () => (_dispatch, _getState, services) => revokeStrava(services);
 
 /** The connection belongs to the account, so another phone may have made or ended it. */
 const followAccount = () => async (dispatch, getState, services) => {
-  const { status, athleteId, athleteName } = await fetchStravaAccess(services);
+  await dispatch(sendQueuedRevocation());
+  const { status, connectionId, athleteId, athleteName } = await fetchStravaAccess(services);
   const known = selectConnection(getState(), 'strava');
   const isAbsent = status === 'absent';
   if (isAbsent || status === 'disconnected') {
@@ -46,6 +47,7 @@ const followAccount = () => async (dispatch, getState, services) => {
   if (!isOn(known) || known.athleteId !== athleteId) {
     await dispatch(resetConnection('strava', { status, athleteId, athleteName }));
   }
+  await dispatch(updateConnection('strava', { connectionId }));
   if (status === 'expired') throw new Refusal('stravaExpired');
   return true;
 };
