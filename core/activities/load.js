@@ -22,7 +22,8 @@ function heartIntensity(share) {
 function intensityOf(activity, thresholds) {
   const { sport, avgPowerW, avgHr } = activity;
   if (sport === 'bike' && avgPowerW) return avgPowerW / thresholds.ftpW;
-  if (avgHr) return heartIntensity(avgHr / thresholds.lthrBpm);
+  const lthrBpm = sport === 'bike' ? thresholds.bikeLthrBpm : thresholds.lthrBpm;
+  if (avgHr) return heartIntensity(avgHr / lthrBpm);
   const speedMps = believableSpeedMps(activity);
   const zone = speedMps && zoneOfSpeed(sport, speedMps, thresholds);
   return ZONE_LOAD_FACTORS[zone ?? ASSUMED_ZONES[sport]];

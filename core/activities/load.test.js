@@ -1,7 +1,7 @@
 import { anActivity } from '../../test/support/sources.js';
 import { activityLoad } from './index.js';
 
-const thresholds = { ftpW: 200, lthrBpm: 160, runSpeedMps: 4, cssMps: 1 };
+const thresholds = { ftpW: 200, lthrBpm: 160, bikeLthrBpm: 160, runSpeedMps: 4, cssMps: 1 };
 
 test.each([
   ['bike power before heart rate', { sport: 'bike', avgPowerW: 200, avgHr: 120 }, 100],

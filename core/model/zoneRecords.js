@@ -6,6 +6,10 @@ export const test = record({
   type: z.enum(TEST_TYPES),
   date,
   values: z.record(z.string(), z.number().positive()),
+  // A heart-rate test without a sport holds for both.
+  sport: z.enum(['bike', 'run']).optional(),
+  // The athlete gave the threshold itself, and `values` are the result that would lead to it.
+  known: z.boolean().optional(),
   createdAt: instant,
 });
 

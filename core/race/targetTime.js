@@ -3,7 +3,7 @@ import { daysBetween } from '../calendar/index.js';
 import { Refusal } from '../model/Refusal.js';
 import { parseDuration } from '../typed/index.js';
 import { THRESHOLD_FIELDS, thresholdsOn } from '../zones/thresholds.js';
-import { ZONE_KIND_OF_SPORT } from '../zones/zoneSets.js';
+import { measurableZoneSets, ZONE_KIND_OF_SPORT } from '../zones/zoneSets.js';
 import { POWER_PER_SPEED_EXPONENT } from './bikeSpeed.js';
 import { speedRatioFor, supportedRace } from './legs.js';
 
@@ -57,8 +57,9 @@ export function judgeTargetTime(plan, { prediction, thresholds }, today) {
   const weeksLeft = daysBetween(today, plan.raceDate) / 7;
   const gain = clamp(GAIN.fromTaper + GAIN.perWeek * weeksLeft, GAIN.fromTaper, GAIN.most);
   const needed = thresholdsForTarget(plan, thresholds);
-  const needs = prediction.legs.map(({ sport }) => {
+  const needs = prediction.legs.flatMap(({ sport }) => {
     const kind = ZONE_KIND_OF_SPORT[sport];
+    if (!measurableZoneSets(sport, plan.equipment).includes(kind)) return [];
     const field = THRESHOLD_FIELDS[kind];
     return { kind, now: thresholds[field], needed: needed[field] };
   });

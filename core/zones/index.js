@@ -1,6 +1,22 @@
 export { ZONE_LOAD_FACTORS } from './loadFactors.js';
 export { offerEvidenceStart, thresholdOffer } from './offers.js';
-export { checkTest, testTypeOfKind, thresholdOfTest, zoneKindOfTest } from './protocols.js';
+export {
+  checkTest,
+  knownThresholdTest,
+  TEST_OF_ZONE_SET,
+  testsOfZoneSet,
+  thresholdOfTest,
+  zoneKindOfTest,
+} from './protocols.js';
 export { blockTargets, ZONE_EFFORTS } from './targets.js';
-export { newestTestsFirst, thresholdsOn } from './thresholds.js';
-export { checkZoneBounds, ZONE_KIND_OF_SPORT, zoneOfSpeed, zoneSets } from './zoneSets.js';
+export { missingResults } from './testResults.js';
+export { levelInSport, newestTestsFirst, thresholdsOn } from './thresholds.js';
+export {
+  checkZoneBounds,
+  heartZoneSetOf,
+  kindOfZoneSet,
+  measurableZoneSets,
+  ZONE_KIND_OF_SPORT,
+  zoneOfSpeed,
+  zoneSets,
+} from './zoneSets.js';

@@ -1,5 +1,12 @@
+import { inverseLerp, lerp } from 'es-toolkit';
 import { ZONES } from '../model/vocabulary.js';
-import { ZONE_KIND_OF_SPORT } from './zoneSets.js';
+import {
+  computedBounds,
+  heartZoneSetOf,
+  measurableZoneSets,
+  ZONE_KIND_OF_SPORT,
+  zoneWithin,
+} from './zoneSets.js';
 
 /** Perceived effort, out of 10. */
 export const ZONE_EFFORTS = {
@@ -29,33 +36,45 @@ function zoneTarget({ kind, bounds }, zone) {
   return { kind, low: edges[index], high: edges[index + 1] };
 }
 
-/** A block's target in its sport's own measure: watts, pace or swim pace. */
-export function sportTarget({ zone, racePace }, sport, { zones, pacing }) {
-  // In a newcomer's first weeks the plan holds race-pace blocks below the race's own zone.
-  const isAtRacePace = racePace && zone >= pacing[sport]?.zone;
-  return isAtRacePace ? pacing[sport] : zoneTarget(zones[ZONE_KIND_OF_SPORT[sport]], zone);
+/** Race pace keeps its zone: where custom bounds would put it in another, it moves with them. */
+function racePaceTarget({ kind, low, high }, zoneSet) {
+  const middle = (low + high) / 2;
+  const computed = { kind, bounds: computedBounds(zoneSet) };
+  const zone = zoneWithin(computed.bounds, middle);
+  if (zoneWithin(zoneSet.bounds, middle) === zone) return { kind, low, high, zone };
+  const [from, to] = [computed, zoneSet].map(set => zoneTarget(set, zone));
+  const scale = lerp(to.low, to.high, inverseLerp(from.low, from.high, middle)) / middle;
+  return { kind, low: low * scale, high: high * scale, zone };
 }
 
+/** A block's target in its sport's own measure (watts, pace or swim pace), and the zone it lies in. */
+export function sportTarget({ zone, racePace }, sport, { zones, pacing }) {
+  const zoneSet = zones[ZONE_KIND_OF_SPORT[sport]];
+  // In a newcomer's first weeks the plan holds race-pace blocks below the race's own zone.
+  const isAtRacePace = racePace && zone >= pacing[sport]?.zone;
+  return isAtRacePace
+    ? racePaceTarget(pacing[sport], zoneSet)
+    : { ...zoneTarget(zoneSet, zone), zone };
+}
+
+const effortIn = zone => ({ kind: 'effort', ...ZONE_EFFORTS[zone], zone });
+
 /**
- * What to aim for in a block, as `{kind, low, high}`, the best guide first. `kind` is a kind of
- * zone or `effort`. `pacing` holds the race's target for each sport.
+ * What to aim for in a block, as `{kind, low, high, zone, estimated}`, the best guide first. `kind`
+ * is a kind of zone or `effort`. `pacing` holds the race's target for each sport.
  */
 export function blockTargets(block, { sport: sessionSport, zones, pacing, equipment }) {
-  if (block.allOut) return [{ kind: 'effort', ...ZONE_EFFORTS.Z6 }];
+  if (block.allOut) return [{ ...effortIn('Z6'), zone: block.zone }];
   const sport = block.sport ?? sessionSport;
-  const effort = { kind: 'effort', ...ZONE_EFFORTS[block.zone] };
-  const ownZones = zones[ZONE_KIND_OF_SPORT[sport]];
-  if (!ownZones || block.byFeel) return [effort];
+  const [ownSet, heartSet] = [ZONE_KIND_OF_SPORT[sport], heartZoneSetOf(sport)];
+  if (!ownSet || block.byFeel) return [effortIn(block.zone)];
 
   const own = sportTarget(block, sport, { zones, pacing });
-  const hasMeter = sport !== 'bike' || equipment?.powerMeter !== false;
-  const hasPulse =
-    sport !== 'swim' &&
-    equipment?.heartRate !== false &&
-    (block.zone <= 'Z2' || block.durationS >= PULSE_SETTLES_S);
-  const pulse = hasPulse ? [zoneTarget(zones.hr, block.zone)] : [];
-
-  if (!hasMeter) return hasPulse ? [...pulse, effort] : [effort, own];
-  const isEstimated = ownZones.estimated || (hasPulse && zones.hr.estimated);
-  return isEstimated ? [own, ...pulse, effort] : [own, ...pulse];
+  const { zone } = own;
+  const bySet = { [ownSet]: own, [heartSet]: { ...zoneTarget(zones[heartSet], zone), zone } };
+  const measured = measurableZoneSets(sport, equipment)
+    .filter(name => name === ownSet || zone <= 'Z2' || block.durationS >= PULSE_SETTLES_S)
+    .map(name => ({ ...bySet[name], estimated: zones[name].estimated }));
+  const isSure = measured[0]?.kind === own.kind && !measured.some(target => target.estimated);
+  return isSure ? measured : [...measured, effortIn(zone)];
 }

@@ -1,10 +1,11 @@
 import { mapValues, memoize, sortBy, uniqBy } from 'es-toolkit';
 import sortedLastIndex from 'es-toolkit/compat/sortedLastIndex';
 import { dayNumber } from '../calendar/index.js';
-import { thresholdOfTest, zoneKindOfTest } from './protocols.js';
+import { TEST_OF_ZONE_SET, testsOfZoneSet, thresholdOfTest } from './protocols.js';
 
 export const THRESHOLD_FIELDS = {
   hr: 'lthrBpm',
+  bikeHr: 'bikeLthrBpm',
   pace: 'runSpeedMps',
   power: 'ftpW',
   swim: 'cssMps',
@@ -25,9 +26,9 @@ export const newestTestsFirst = tests => sortBy(tests, ['date', 'createdAt']).re
 // Every activity of a long history asks for its thresholds, so each list of tests is sorted once.
 const timelinesOf = memoize(
   tests =>
-    mapValues(THRESHOLD_FIELDS, (_field, kind) => {
-      const ofKind = newestTestsFirst(tests.filter(test => zoneKindOfTest(test) === kind));
-      const lastOfEachDay = uniqBy(ofKind, test => test.date).reverse();
+    mapValues(TEST_OF_ZONE_SET, (_test, name) => {
+      const ofSet = newestTestsFirst(testsOfZoneSet(tests, name));
+      const lastOfEachDay = uniqBy(ofSet, test => test.date).reverse();
       return {
         days: lastOfEachDay.map(test => dayNumber(test.date)),
         results: lastOfEachDay.map(thresholdOfTest),
@@ -45,13 +46,15 @@ export function thresholdsOn(tests, date, plan) {
   const day = dayNumber(date);
   const power = resultOn(timelines.power, day);
   const hr = resultOn(timelines.hr, day);
+  const bikeHr = resultOn(timelines.bikeHr, day);
   const pace = resultOn(timelines.pace, day);
   const swim = resultOn(timelines.swim, day);
   return {
     ftpW: power ?? ESTIMATES[levelInSport(plan, 'bike')].power,
-    lthrBpm: hr ?? ESTIMATES[levelInSport(plan, 'run')].hr,
+    lthrBpm: hr ?? bikeHr ?? ESTIMATES[levelInSport(plan, 'run')].hr,
+    bikeLthrBpm: bikeHr ?? hr ?? ESTIMATES[levelInSport(plan, 'bike')].hr,
     runSpeedMps: pace ?? ESTIMATES[levelInSport(plan, 'run')].pace,
     cssMps: swim ?? ESTIMATES[levelInSport(plan, 'swim')].swim,
-    estimated: { power: !power, hr: !hr, pace: !pace, swim: !swim },
+    estimated: { power: !power, hr: !hr && !bikeHr, pace: !pace, swim: !swim },
   };
 }

@@ -94,6 +94,7 @@ describe('thresholds', () => {
     expect(thresholdsOn([tested('lthr', { avgHr: 171 })], TODAY, plan)).toEqual({
       ftpW: 260,
       lthrBpm: 171,
+      bikeLthrBpm: 171,
       runSpeedMps: 1000 / 260,
       cssMps: 100 / 150,
       estimated: { power: true, hr: false, pace: true, swim: true },
@@ -164,8 +165,8 @@ describe('targets', () => {
 
   test('a block takes the range of its zone', () => {
     expect(blockTargets(threshold, { sport: 'bike', zones })).toEqual([
-      { kind: 'power', low: 213.75, high: 249.375 },
-      { kind: 'hr', low: 159.8, high: 170 },
+      { kind: 'power', low: 213.75, high: 249.375, zone: 'Z4', estimated: false },
+      { kind: 'hr', low: 159.8, high: 170, zone: 'Z4', estimated: false },
     ]);
   });
 
@@ -177,12 +178,7 @@ describe('targets', () => {
       { equipment: { powerMeter: false, heartRate: true } },
       ['hr', 'effort'],
     ],
-    [
-      'no sensor',
-      threshold,
-      { equipment: { powerMeter: false, heartRate: false } },
-      ['effort', 'power'],
-    ],
+    ['no sensor', threshold, { equipment: { powerMeter: false, heartRate: false } }, ['effort']],
     ['a swim', threshold, { sport: 'swim' }, ['swim']],
     ["a brick's run", { ...threshold, sport: 'run' }, { sport: 'brick' }, ['pace', 'hr']],
     ['a sprint', { ...threshold, durationS: 30, zone: 'Z6' }, {}, ['power']],
@@ -191,6 +187,37 @@ describe('targets', () => {
     ['an exercise', threshold, { sport: 'strength' }, ['effort']],
   ])('with %s', (_name, block, context, kinds) => {
     expect(kindsOf(block, context)).toEqual(kinds);
+  });
+
+  test('a guessed heart rate keeps its mark once power is tested', () => {
+    const targets = blockTargets(threshold, { sport: 'bike', zones: zonesFrom([ALL_TESTED[0]]) });
+    expect(targets.filter(target => target.estimated)).toMatchObject([{ kind: 'hr' }]);
+  });
+
+  describe('at race pace', () => {
+    const block = { repeat: 1, durationS: 1200, zone: 'Z3', racePace: true };
+    const targetOf = (low, high, bounds) =>
+      blockTargets(block, {
+        sport: 'bike',
+        zones: zoneSets(
+          thresholdsOn([], TODAY, { level: 'intermediate' }),
+          bounds && { power: { bounds } },
+        ),
+        pacing: { bike: { kind: 'power', low, high, zone: 'Z3' } },
+      })[0];
+
+    test('lie in the custom zone that they are badged with', () => {
+      const { zone, low, high } = targetOf(156, 166, [180, 240, 280, 320, 370]);
+      expect([zone, Math.round(low), Math.round(high)]).toEqual(['Z3', 247, 263]);
+    });
+
+    test('stay as they are where custom zones agree', () => {
+      expect(targetOf(156, 166, [110, 145, 185, 210, 240])).toMatchObject({ low: 156, high: 166 });
+    });
+
+    test('are badged with the zone that a modest target time eases them into', () => {
+      expect(targetOf(135, 143)).toMatchObject({ zone: 'Z2', low: 135 });
+    });
   });
 
   test('the outer zones have both ends at every level', () => {

@@ -14,7 +14,7 @@ test('figures keep the units that they were typed in', async ({ app, page }) => 
   await shown(app, 'activity').click();
   await app.button('Edit').click();
   await field(app, 'Elevation gain').fill('120');
-  await app.show('Today', 'AddTest', { type: 'threshold_pace' });
+  await app.show('Today', 'AddTest', { zoneSet: 'pace' });
   await field(app, 'Average pace').fill('5:00');
   await app.show('Plan', 'EditZones', { kind: 'pace' });
   await field(app, /^Z2/).fill('8:20');

@@ -13,7 +13,9 @@ test('units and language reach the whole app, and outlast a restart', async ({ a
   await expect(app.text('24,9')).toBeVisible();
   await expect(app.text(/\bkm\b/)).toHaveCount(0);
   await app.phone.getByRole('radio', { name: 'Renntag' }).click();
-  await expect(app.phone.getByTestId('pacing-swim')).toContainText('/100 yd');
+  await expect(app.phone.getByTestId('pacing-run')).toContainText('/mi');
+  // Swims keep the unit of the athlete's pool.
+  await expect(app.phone.getByTestId('pacing-swim')).toContainText('/100 m');
 
   await changeSetting(app, 'Sprache', 'Automatisch');
   await expect(app.phone.getByRole('heading', { name: 'Settings' })).toBeVisible();

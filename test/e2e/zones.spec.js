@@ -124,3 +124,32 @@ test('an effort above a threshold is offered, and changes zones only if taken', 
   await choose(app, 'Run pace');
   await expect(shown(app, 'threshold')).toContainText('4:25 /km');
 });
+
+test('a pace and a heart rate typed under two tabs are both saved', async ({ app }) => {
+  await openZones(app);
+  await app.button('Add test').click();
+  await choose(app, 'Run pace');
+  await field(app, 'Average pace').fill('4:30');
+  await choose(app, 'Heart rate');
+  await field(app, 'Average heart rate').fill('172');
+  await app.button('Save test').click();
+  await expect(shown(app, 'threshold')).toContainText(/running.*172\sbpm\s*Tested/i);
+  await choose(app, 'Bike');
+  await expect(shown(app, 'threshold')).toContainText(/172\sbpm\s*Borrowed/);
+  await choose(app, 'Run pace');
+  await expect(shown(app, 'threshold')).toContainText('4:30 /km');
+});
+
+test('a known FTP is taken as typed, and Today stops calling a target estimated', async ({
+  app,
+}) => {
+  await expect(shown(app, 'key-targets')).toContainText('Estimated');
+  await openZones(app);
+  await press(app, /I know my numbers/);
+  const numbers = { FTP: '279', 'Threshold pace': '4:30', CSS: '1:40', running: '172' };
+  for (const [label, text] of Object.entries(numbers)) await field(app, label).fill(text);
+  await app.button('Save').click();
+  await expect(shown(app, 'threshold')).toContainText('279 W');
+  await app.tab('Today');
+  await expect(shown(app, 'key-targets')).not.toContainText('Estimated');
+});

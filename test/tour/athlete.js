@@ -81,7 +81,7 @@ export async function profile({ app, signInSample, press, type, visit, stop, ove
   await press('account.delete.action');
   await overlay('Delete account dialog', 'common.cancel');
   for (const kind of ['power', 'pace', 'swim', 'hr']) {
-    await visit(`Zones, ${kind}`, 'Profile', 'Zones', { kind });
+    await visit(`Zones, ${kind}`, 'Profile', 'Zones', { zoneSet: kind });
   }
   await visit('Edit zones', 'Profile', 'EditZones', { kind: 'pace' });
   await app.show('Profile', 'Connections');
@@ -89,7 +89,8 @@ export async function profile({ app, signInSample, press, type, visit, stop, ove
   await press('connections.strava.name', 'switch');
   await press('connections.syncNow');
   await stop('Connections');
-  await app.show('Today', 'AddTest', { type: 'css' });
+  await visit('Known numbers', 'Profile', 'KnownNumbers');
+  await app.show('Today', 'AddTest', { zoneSet: 'swim' });
   await type('zones.fields.t400', '6:00');
   await type('zones.fields.t200', '2:45');
   await stop('Add test');

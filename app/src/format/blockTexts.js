@@ -25,13 +25,16 @@ export function describeBlock(block, context, { t, format }) {
     block.recovery?.label ? `blockLabels.${block.recovery.label}` : `session.recoveries.${sport}`,
   );
 
+  const targets = blockTargets(block, context);
+
   return {
+    zone: targets[0].zone,
     name: t(nameKey(block)),
     length: block.repeat > 1 ? `${block.repeat}\u00a0×\u00a0${once}` : once,
     recoveryName,
     recovery:
       block.recovery && `${recoveryName}\u00a0${timeText(block.recovery.durationS, { t, format })}`,
-    targets: blockTargets(block, context).map(target => {
+    targets: targets.map(target => {
       const figure = targetFigure(format, target, poolUnit);
       const text =
         target.kind === 'effort' ? t('session.effort', { effort: figure.value }) : figure.text;

@@ -20,8 +20,8 @@ function clock(durationS) {
 }
 
 /** Most of these give `{value, unit, text}`: the parts for a big figure, the text for a sentence. */
-export function figureFormats({ units, languageTag, t }) {
-  const system = SYSTEMS[units];
+export function figureFormats({ units, swimUnit = SYSTEMS[units].pool, languageTag, t }) {
+  const system = { ...SYSTEMS[units], pool: swimUnit };
   const numberFormat = memoize(
     digits => new Intl.NumberFormat(languageTag, { maximumFractionDigits: digits }),
   );

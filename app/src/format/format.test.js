@@ -52,7 +52,10 @@ test.each([
   ['en-GB', false, '12:05 am', '7:30 pm'],
   ['de-DE', true, '00:05', '19:30'],
 ])('in %s, times follow a 24-hour switch that is %s', (languageTag, uses24HourClock, ...shown) => {
-  const state = { records: { profile: {} }, device: { locale: { languageTag, uses24HourClock } } };
+  const state = {
+    records: { profile: {}, plan: {}, following: {} },
+    device: { locale: { languageTag, uses24HourClock } },
+  };
   const { time } = selectFormat(state, i18n);
   expect(['00:05', '19:30'].map(clock => time(clock).replace(/\s/, ' '))).toEqual(shown);
 });

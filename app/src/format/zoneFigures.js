@@ -8,11 +8,7 @@ const FIGURES = {
 
 export const isPaceKind = kind => kind === 'pace' || kind === 'swim';
 
-/** A pool sets the unit of what is swum in it. A race has none, and so takes the athlete's own. */
-export function poolUnitOf({ pool, isRace }) {
-  if (isRace) return undefined;
-  return pool === '25yd' ? 'yd' : 'm';
-}
+export const poolUnitOf = ({ pool }) => (pool === '25yd' ? 'yd' : 'm');
 
 /** A threshold or a bound, in the measure of its kind of zone. */
 export const zoneFigure = (format, kind, value, poolUnit) => FIGURES[kind](format, value, poolUnit);

@@ -1,5 +1,12 @@
 // Turns what is typed on the zone screens into the units that records hold.
-import { checkTest, checkZoneBounds, parseDuration, parseNumber } from '@tercet/core';
+import {
+  checkTest,
+  checkZoneBounds,
+  kindOfZoneSet,
+  knownThresholdTest,
+  parseDuration,
+  parseNumber,
+} from '@tercet/core';
 import { attempt } from 'es-toolkit';
 import { isPaceKind, zoneFigure } from './zoneFigures.js';
 
@@ -51,9 +58,18 @@ const TEST_FIELDS = {
 /** The measure of each field of a test. `given` are its values that are chosen, not typed. */
 export const testFields = (format, type, given) => TEST_FIELDS[type](format, given);
 
+const measureNear = (format, kind, typical) =>
+  isPaceKind(kind) ? speedNear(format, kind, typical) : amountOf(format, kind);
+
 /** The measure of each bound of a zone set. */
 export const boundFields = (format, { kind, bounds }) =>
-  bounds.map(bound => (isPaceKind(kind) ? speedNear(format, kind, bound) : amountOf(format, kind)));
+  bounds.map(bound => measureNear(format, kind, bound));
+
+const TYPICAL_THRESHOLD_MPS = { pace: 3, swim: 0.85 };
+
+/** The measure of a zone set's threshold. */
+export const thresholdField = (format, name) =>
+  measureNear(format, kindOfZoneSet(name), TYPICAL_THRESHOLD_MPS[name]);
 
 function readFields(fields, texts, check) {
   const values = {};
@@ -83,3 +99,17 @@ export const readBounds = (kind, fields, texts) =>
     checkZoneBounds(kind, bounds);
     return bounds;
   });
+
+/** `{results, refusals}` for thresholds typed as they are, by zone set. Blank ones are left out. */
+export function readKnownNumbers(format, texts, today) {
+  const results = [];
+  const refusals = {};
+  for (const name of Object.keys(texts).filter(each => texts[each].trim())) {
+    const [refusal, result] = attempt(() =>
+      knownThresholdTest(name, thresholdField(format, name).read(texts[name]), today),
+    );
+    if (refusal) refusals[name] = refusal;
+    else results.push(result);
+  }
+  return { results, refusals };
+}

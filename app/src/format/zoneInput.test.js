@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { createI18n } from '../i18n/createI18n.js';
 import { createFormat } from './createFormat.js';
 import { zoneFigure } from './zoneFigures.js';
-import { boundFields, readBounds, readTest, testFields } from './zoneInput.js';
+import { boundFields, readBounds, readKnownNumbers, readTest, testFields } from './zoneInput.js';
 
 const TODAY = '2027-01-07';
 const [metric, imperial] = ['metric', 'imperial'].map(units =>
@@ -88,4 +88,15 @@ test('a negative bound is answered with the range that a bound can have', () => 
   const { refusals } = readBounds('power', fields, ['-5', '150', '180', '210', '240']);
   expect(refusals[0].code).toBe('zoneBoundRange');
   expect(refusals[0].values.max).toBeLessThan(2500);
+});
+
+test('known numbers are shown again as typed, a swim’s in the unit of the pool', () => {
+  const inYardPool = createFormat(createI18n(), 'metric', 'en', true, 'yd');
+  const texts = { power: '279', pace: '4:30', swim: '1:35', hr: ' ', bikeHr: '17' };
+  const { results, refusals } = readKnownNumbers(inYardPool, texts, TODAY);
+  const shown = ['power', 'pace', 'swim'].map((kind, index) =>
+    zoneFigure(inYardPool, kind, thresholdOfTest(results[index])).text.replace(/\s/g, ' '),
+  );
+  expect(shown).toEqual(['279 W', '4:30 /km', '1:35 /100 yd']);
+  expect(Object.keys(refusals)).toEqual(['bikeHr']);
 });

@@ -20,6 +20,7 @@ const LATER_ROUTES = [
   'EditSchedule',
   'EditZones',
   'FileImport',
+  'KnownNumbers',
   'Paywall',
   'Plan',
   'PlanChanges',

@@ -23,4 +23,5 @@ export { SessionScreen as Session } from './session/SessionScreen.js';
 export { SettingsScreen as Settings } from './settings/SettingsScreen.js';
 export { AddTestScreen as AddTest } from './zones/AddTestScreen.js';
 export { EditZonesScreen as EditZones } from './zones/EditZonesScreen.js';
+export { KnownNumbersScreen as KnownNumbers } from './zones/KnownNumbersScreen.js';
 export { ZonesScreen as Zones } from './zones/ZonesScreen.js';

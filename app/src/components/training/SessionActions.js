@@ -7,13 +7,8 @@ import { useSelector } from 'react-redux';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
-import {
-  markDone,
-  reopenSession,
-  selectLacksResult,
-  selectPlan,
-  skipSession,
-} from '../../store/training/index.js';
+import { markDone, reopenSession, selectPlan, skipSession } from '../../store/training/index.js';
+import { selectMissingResults } from '../../store/zones/index.js';
 import { Button, Stack } from '../ui/index.js';
 import { AdjustSheet, adjustmentsFor } from './AdjustSheet.js';
 import { MoveSheet } from './MoveSheet.js';
@@ -41,7 +36,7 @@ export function SessionActions({ session }) {
   const move = useMove();
   const today = useSelector(selectToday);
   const raceDate = useSelector(state => selectPlan(state, session.planId).raceDate);
-  const lacksResult = useSelector(state => selectLacksResult(state, session));
+  const lacksResult = useSelector(state => selectMissingResults(state, session).length > 0);
   const [open, setOpen] = useState(null);
   const { id, date, status } = session;
   if (!session.followed) return null;
@@ -62,7 +57,7 @@ export function SessionActions({ session }) {
     return action.thunk && run(action.thunk(id), t(action.toast));
   }
 
-  const addResult = () => navigation.navigate('AddTest', { type: session.test, date });
+  const addResult = () => navigation.navigate('AddTest', { sessionId: id });
 
   async function finish() {
     const { ok } = await run(markDone(id), t('training.toasts.done'));

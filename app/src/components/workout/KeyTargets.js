@@ -31,6 +31,9 @@ export function KeyTargets({ session }) {
     name,
     ...figures.slice(BIG_FIGURES).map(({ text }) => text),
   ];
+  const estimated = targets
+    .filter(target => target.estimated)
+    .map(({ kind }) => t(`zones.measures.${kind}`));
 
   return (
     <Stack gap={8} testID="key-targets">
@@ -47,6 +50,11 @@ export function KeyTargets({ session }) {
       {session.sport !== 'strength' && (
         <Text variant="caption" tone="second">
           {remarks.join(' · ')}
+        </Text>
+      )}
+      {estimated.length > 0 && (
+        <Text variant="caption" tone="warning">
+          {t('zones.estimatedTargets', { measures: estimated.join(', ') })}
         </Text>
       )}
     </Stack>

@@ -31,7 +31,7 @@ export function WorkoutBlocks({ session }) {
     return (
       <Group key={position} label={rounds > 1 ? t('session.rounds', { section, rounds }) : section}>
         {blocks.map((block, index) => (
-          <Line key={index} zone={block.zone} {...describe(block)} />
+          <Line key={index} {...describe(block)} />
         ))}
       </Group>
     );

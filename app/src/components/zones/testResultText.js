@@ -19,4 +19,5 @@ const TEXTS = {
 };
 
 /** What the athlete did in a test, as against the threshold that follows from it. */
-export const testResultText = ({ type, values }, words) => TEXTS[type](values, words);
+export const testResultText = ({ type, values, known }, words) =>
+  known ? words.t('zones.known.given') : TEXTS[type](values, words);

@@ -5,7 +5,7 @@ import { useTranslate } from '../../hooks/useTranslate.js';
 import { addTest, selectZoneSets } from '../../store/zones/index.js';
 import { useConfirm } from '../ui/index.js';
 
-/** Saves a result and resolves to whether it did. Zones set by hand give way only if asked to. */
+/** Saves results and resolves to whether it did. Zones set by hand give way only if asked to. */
 export function useSaveTest() {
   const t = useTranslate();
   const run = useRun();
@@ -22,9 +22,11 @@ export function useSaveTest() {
       ],
     });
 
-  return async function saveTest(result) {
-    const { custom } = selectZoneSets(store.getState())[zoneKindOfTest(result)];
+  return async function saveTest(...results) {
+    const zones = selectZoneSets(store.getState());
+    const custom = results.some(result => zones[zoneKindOfTest(result)].custom);
     const options = custom ? await askAboutOwnZones() : {};
-    return options && (await run(addTest(result, options), t('zones.testSaved'))).ok;
+    const saved = results[0].known ? t('zones.known.saved') : t('zones.testSaved');
+    return options && (await run(addTest(results, options), saved)).ok;
   };
 }

@@ -12,7 +12,8 @@ export default {
       power: 'Schwellenleistung (FTP)',
       pace: 'Schwellenpace',
       swim: 'Schwimmschwelle (CSS)',
-      hr: 'Schwellenpuls (LTHR)',
+      hr: 'Schwellenpuls beim Laufen',
+      bikeHr: 'Schwellenpuls auf dem Rad',
     },
     meanings: {
       power: 'Die Leistung, die du etwa eine Stunde halten kannst.',
@@ -20,10 +21,6 @@ export default {
       swim: 'Die Pace, die du im Wettkampf 20 bis 30 Minuten halten kannst.',
       hr: 'Dein Puls in einem Wettkampf von etwa einer Stunde.',
     },
-    estimated: 'Geschätzt',
-    tested: 'Getestet',
-    estimateHint: 'Bis du einen Test einträgst, folgt der Wert deinem Niveau.',
-    inPool: '{{pace}} in deinem Becken',
     yourZones: 'Deine Zonen',
     customZones: 'Deine eigenen Zonen',
     names: {
@@ -42,8 +39,6 @@ export default {
       Z5: 'Kein Wort mehr',
       Z6: 'Vollgas',
     },
-    pulseOnBike:
-      'Auf dem Rad liegt der Puls bei gleicher Anstrengung oft 5 bis 10 Schläge tiefer als beim Laufen.',
     premium: 'Premium',
     lapsed: 'Deine eigenen Zonen bleiben gespeichert und gelten mit Premium wieder.',
     reset: 'Auf berechnete Zonen zurücksetzen',
@@ -144,6 +139,34 @@ export default {
       decline: 'Jetzt nicht',
       declined: 'Deine Zonen bleiben, wie sie sind',
       view: 'Aktivität ansehen',
+    },
+    origins: {
+      estimated: 'Geschätzt',
+      tested: 'Getestet',
+      known: 'Dein Wert',
+      borrowed: 'Übernommen',
+    },
+    originHints: {
+      estimated: 'Bis du einen Test einträgst, folgt der Wert deinem Niveau.',
+      borrowed:
+        'Bis zum Test stammt er aus der anderen Sportart. Auf dem Rad liegt er oft 5 bis 10 Schläge tiefer.',
+    },
+    customPulse: 'Deine eigenen Pulszonen gelten fürs Laufen und fürs Rad.',
+    measures: {
+      power: 'Leistung',
+      pace: 'Pace',
+      swim: 'Pace',
+      hr: 'Puls',
+    },
+    estimatedTargets: 'Geschätzt: {{measures}}. Im Zweifel zählt dein Gefühl.',
+    estimatedPulse: 'Der Puls ist geschätzt',
+    known: {
+      title: 'Ich kenne meine Werte',
+      detail: 'Trag deine Schwellen direkt ein',
+      intro:
+        'Trag ein, was du kennst. Jeder Wert zählt als Test von heute, und deine Vorgaben folgen sofort.',
+      given: 'Ohne Test eingetragen',
+      saved: 'Werte gespeichert',
     },
   },
   refusals: {

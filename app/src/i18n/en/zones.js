@@ -12,7 +12,8 @@ export default {
       power: 'Threshold power (FTP)',
       pace: 'Threshold pace',
       swim: 'Critical swim speed (CSS)',
-      hr: 'Threshold heart rate (LTHR)',
+      hr: 'Threshold heart rate, running',
+      bikeHr: 'Threshold heart rate, riding',
     },
     meanings: {
       power: 'The power you can hold for about an hour.',
@@ -20,10 +21,6 @@ export default {
       swim: 'The pace you could race for 20 to 30 minutes.',
       hr: 'Your pulse in a race of about an hour.',
     },
-    estimated: 'Estimated',
-    tested: 'Tested',
-    estimateHint: 'Until you add a test, it comes from your level.',
-    inPool: '{{pace}} in your pool',
     yourZones: 'Your zones',
     customZones: 'Your custom zones',
     names: {
@@ -42,7 +39,6 @@ export default {
       Z5: 'No talking',
       Z6: 'Flat out',
     },
-    pulseOnBike: 'On the bike, the same effort often shows 5 to 10 beats less than on a run.',
     premium: 'Premium',
     lapsed: 'Your custom zones are kept, and return with Premium.',
     reset: 'Reset to computed zones',
@@ -141,6 +137,34 @@ export default {
       decline: 'Not now',
       declined: 'Your zones stay as they are',
       view: 'View the activity',
+    },
+    origins: {
+      estimated: 'Estimated',
+      tested: 'Tested',
+      known: 'Your number',
+      borrowed: 'Borrowed',
+    },
+    originHints: {
+      estimated: 'Until you add a test, it comes from your level.',
+      borrowed:
+        'Until you test it, it comes from the other sport. Riding is often 5 to 10 beats below running.',
+    },
+    customPulse: 'Your custom heart-rate zones hold for running and riding.',
+    measures: {
+      power: 'power',
+      pace: 'pace',
+      swim: 'pace',
+      hr: 'heart rate',
+    },
+    estimatedTargets: 'Estimated: {{measures}}. If it feels wrong, go by effort.',
+    estimatedPulse: 'The heart rate is estimated',
+    known: {
+      title: 'I know my numbers',
+      detail: 'Type your thresholds as they are',
+      intro:
+        'Fill in those you know. Each counts as a test taken today, and your targets follow at once.',
+      given: 'Entered without a test',
+      saved: 'Numbers saved',
     },
   },
   refusals: {

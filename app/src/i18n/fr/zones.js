@@ -12,7 +12,8 @@ export default {
       power: 'Puissance au seuil (FTP)',
       pace: 'Allure au seuil',
       swim: 'Vitesse critique (CSS)',
-      hr: 'Fréquence cardiaque au seuil',
+      hr: 'FC au seuil, en course',
+      bikeHr: 'FC au seuil, à vélo',
     },
     meanings: {
       power: 'La puissance que vous pouvez tenir environ une heure.',
@@ -20,10 +21,6 @@ export default {
       swim: 'L’allure que vous tiendriez 20 à 30 minutes en course.',
       hr: 'Votre pouls sur une course d’environ une heure.',
     },
-    estimated: 'Estimation',
-    tested: 'Mesure',
-    estimateHint: 'Sans test, la valeur découle de votre niveau.',
-    inPool: '{{pace}} dans votre bassin',
     yourZones: 'Vos zones',
     customZones: 'Vos zones personnalisées',
     names: {
@@ -42,7 +39,6 @@ export default {
       Z5: 'Plus un mot',
       Z6: 'À fond',
     },
-    pulseOnBike: 'À vélo, le même effort donne souvent 5 à 10 battements de moins qu’à pied.',
     premium: 'Premium',
     lapsed: 'Vos zones personnalisées sont conservées et reviendront avec Premium.',
     reset: 'Revenir aux zones calculées',
@@ -143,6 +139,34 @@ export default {
       decline: 'Pas maintenant',
       declined: 'Vos zones restent inchangées',
       view: 'Voir l’activité',
+    },
+    origins: {
+      estimated: 'Estimation',
+      tested: 'Mesure',
+      known: 'Votre valeur',
+      borrowed: 'Reprise',
+    },
+    originHints: {
+      estimated: 'Sans test, la valeur découle de votre niveau.',
+      borrowed:
+        'Sans test, elle vient de l’autre sport. À vélo, elle est souvent plus basse de 5 à 10 battements.',
+    },
+    customPulse: 'Vos zones cardiaques personnalisées valent en course comme à vélo.',
+    measures: {
+      power: 'puissance',
+      pace: 'allure',
+      swim: 'allure',
+      hr: 'fréquence cardiaque',
+    },
+    estimatedTargets: 'Estimation : {{measures}}. En cas de doute, fiez-vous à l’effort.',
+    estimatedPulse: 'La fréquence cardiaque est estimée',
+    known: {
+      title: 'Je connais mes valeurs',
+      detail: 'Saisissez vos seuils tels quels',
+      intro:
+        'Remplissez celles que vous connaissez. Chacune vaut un test fait aujourd’hui, et vos cibles suivent aussitôt.',
+      given: 'Saisie sans test',
+      saved: 'Valeurs enregistrées',
     },
   },
   refusals: {

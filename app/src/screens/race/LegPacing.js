@@ -12,7 +12,7 @@ export function LegPacing({ plan, leg: { sport, distanceM, durationS } }) {
   const t = useTranslate();
   const format = useFormat();
   const tint = useColors().sport[sport];
-  const race = { planId: plan.id, sport, isRaceLeg: true };
+  const race = { planId: plan.id, sport };
   const zone = useSelector(state => selectTargetContext(state, race).pacing[sport].zone);
   const [first, ...others] = useBlockTexts(race)({
     repeat: 1,

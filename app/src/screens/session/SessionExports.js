@@ -7,13 +7,14 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { shareFitWorkout, shareZwiftWorkout } from '../../store/exports/index.js';
-import { selectThresholds } from '../../store/zones/index.js';
+import { selectLevelPlan, selectThresholds } from '../../store/zones/index.js';
 
 export function SessionExports({ session }) {
   const t = useTranslate();
   const format = useFormat();
   const run = useRun();
   const { ftpW } = useSelector(state => selectThresholds(state, session.planId));
+  const { equipment } = useSelector(state => selectLevelPlan(state, session.planId));
   const sports = uniq(session.blocks.map(block => block.sport ?? session.sport));
 
   return (
@@ -31,7 +32,7 @@ export function SessionExports({ session }) {
           onPress={() => run(shareFitWorkout(session, sport))}
         />
       ))}
-      {sports.includes('bike') && (
+      {sports.includes('bike') && equipment?.powerMeter !== false && (
         <Row
           icon={MonitorPlay}
           title={t('exports.zwift')}

@@ -1,10 +1,8 @@
-import { testTypeOfKind } from '@tercet/core';
+import { heartZoneSetOf, kindOfZoneSet } from '@tercet/core';
 import Gauge from 'lucide-react-native/icons/gauge';
-import { useSelector } from 'react-redux';
 import { Group, Row } from '../../components/ui/index.js';
 import { useBlockTexts } from '../../components/workout/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { selectZoneSets } from '../../store/zones/index.js';
 import { useColors } from '../../theme/index.js';
 
 /** Says when a session's targets rest on an estimate, and leads to the test that replaces it. */
@@ -12,20 +10,22 @@ export function TestPrompt({ session, navigation }) {
   const t = useTranslate();
   const { warning } = useColors();
   const describe = useBlockTexts(session);
-  const zones = useSelector(state => selectZoneSets(state, session.planId));
-  const estimatedKind = session.blocks
-    .map(block => describe(block).targets[0].kind)
-    .find(kind => zones[kind]?.estimated);
-  if (session.test || !estimatedKind) return null;
+  const [estimatedSet] = session.blocks.flatMap(block =>
+    describe(block)
+      .targets.filter(target => target.estimated)
+      .map(({ kind }) => (kind === 'hr' ? heartZoneSetOf(block.sport ?? session.sport) : kind)),
+  );
+  if (session.test || !estimatedSet) return null;
+  const isOnlyPulse = kindOfZoneSet(estimatedSet) === 'hr';
 
   return (
     <Group>
       <Row
         icon={Gauge}
         tint={warning}
-        title={t('session.estimatedTitle')}
+        title={isOnlyPulse ? t('zones.estimatedPulse') : t('session.estimatedTitle')}
         detail={t('session.estimatedDetail')}
-        onPress={() => navigation.navigate('AddTest', { type: testTypeOfKind(estimatedKind) })}
+        onPress={() => navigation.navigate('AddTest', { zoneSet: estimatedSet })}
       />
     </Group>
   );

@@ -1,61 +1,65 @@
-import { testTypeOfKind, thresholdOfTest, zoneKindOfTest } from '@tercet/core';
-import { useState } from 'react';
+import { thresholdOfTest } from '@tercet/core';
 import { useSelector } from 'react-redux';
-import { Button, DateField, Notice, Screen } from '../../components/ui/index.js';
+import { Button, DateField, Group, Notice, Screen } from '../../components/ui/index.js';
+import { MeasureField } from '../../components/zones/MeasureField.js';
 import { useSaveTest } from '../../components/zones/useSaveTest.js';
-import { poolUnitOf, zoneFigure } from '../../format/zoneFigures.js';
+import { zoneFigure } from '../../format/zoneFigures.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { useHeldFormat } from '../../hooks/useHeldFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
-import { selectLevelPlan, selectZoneSets } from '../../store/zones/index.js';
-import { KindSegments } from './KindSegments.js';
-import { MeasureField } from './MeasureField.js';
+import { selectZoneSets } from '../../store/zones/index.js';
+import { KnownNumbersRow } from './KnownNumbersRow.js';
 import { ProtocolCard } from './ProtocolCard.js';
-import { readTest, testFields } from '../../format/zoneInput.js';
-import { WayChips, WAYS } from './WayChips.js';
+import { useTestForm } from './useTestForm.js';
+import { WayChips } from './WayChips.js';
+import { ZoneSetChoice } from './ZoneSetChoice.js';
 
-function Outcome({ test, format }) {
+function ResultFields({ entry, isOptional }) {
   const t = useTranslate();
-  const kind = zoneKindOfTest(test);
-  const { anchor } = useSelector(selectZoneSets)[kind];
-  const [next, now] = [thresholdOfTest(test), anchor].map(
+  const plain = isOptional ? t('activities.form.optional') : undefined;
+  return Object.entries(entry.fields).map(([name, measure]) => (
+    <MeasureField
+      key={name}
+      label={t(`zones.fields.${name}`)}
+      placeholder={measure.isTime ? t('zones.timeShape') : plain}
+      measure={measure}
+      refusal={isOptional && !entry.texts[name] ? undefined : entry.refusals[name]}
+      value={entry.texts[name]}
+      onChangeText={text => entry.setText(name, text)}
+    />
+  ));
+}
+
+function Outcome({ entry: { name, result }, format }) {
+  const t = useTranslate();
+  const { kind, anchor } = useSelector(selectZoneSets)[name];
+  const [next, now] = [thresholdOfTest(result), anchor].map(
     value => zoneFigure(format, kind, value).text,
   );
   return (
     <Notice
       tone="success"
-      title={t(`zones.thresholds.${kind}`)}
+      title={t(`zones.thresholds.${name}`)}
       message={t('zones.outcome', { next, now })}
     />
   );
 }
 
-export function AddTestScreen({ navigation, route: { params } }) {
+export function AddTestScreen({ navigation, route }) {
   const t = useTranslate();
   const saveTest = useSaveTest();
   const today = useSelector(selectToday);
-  const plan = useSelector(selectLevelPlan);
-  const [type, setType] = useState(params?.type ?? 'ftp20');
-  const [ways, setWays] = useState(plan && poolUnitOf(plan) === 'yd' ? { css: 'yards' } : {});
-  const [date, setDate] = useState(params?.date < today ? params.date : today);
-  const [texts, setTexts] = useState({});
-  const [triedWay, setTriedWay] = useState(null);
-  const hasInput = Object.values(texts).some(Boolean);
-  const format = useHeldFormat(hasInput);
-  const markSaved = useDiscardGuard(hasInput);
-
-  const way = ways[type] ?? Object.keys(WAYS[type])[0];
-  const given = WAYS[type][way];
-  const fields = testFields(format, type, given);
-  const { result, refusals } = readTest({ type, date, given, fields, texts }, today);
-  const shownRefusals = triedWay === way ? refusals : {};
+  const form = useTestForm(route.params ?? {});
+  const markSaved = useDiscardGuard(form.hasInput);
+  const { entry, heartEntry, filled } = form;
+  const isOfRide =
+    filled.length > 0 && filled.every(({ name }) => ['power', 'bikeHr'].includes(name));
 
   async function save() {
-    setTriedWay(way);
-    if (!result || !(await saveTest(result))) return;
+    const results = form.check();
+    if (!results || !(await saveTest(...results))) return;
     markSaved();
-    navigation.popTo('Zones', { kind: zoneKindOfTest(result) });
+    navigation.popTo('Zones', { zoneSet: (filled.includes(entry) ? entry : filled[0]).name });
   }
 
   return (
@@ -63,31 +67,30 @@ export function AddTestScreen({ navigation, route: { params } }) {
       title={t('zones.addTest')}
       footer={<Button label={t('zones.saveTest')} onPress={save} />}
     >
-      <KindSegments
-        value={zoneKindOfTest({ type })}
-        onChange={kind => setType(testTypeOfKind(kind))}
+      <ZoneSetChoice
+        value={entry.name}
+        heartSport={isOfRide ? 'bike' : form.plan?.type}
+        onChange={form.chooseZoneSet}
       />
-      <WayChips type={type} value={way} onChange={chosen => setWays({ ...ways, [type]: chosen })} />
-      {Object.entries(fields).map(([name, measure]) => (
-        <MeasureField
-          key={name}
-          label={t(`zones.fields.${name}`)}
-          placeholder={measure.isTime ? t('zones.timeShape') : undefined}
-          measure={measure}
-          refusal={shownRefusals[name]}
-          value={texts[name] ?? ''}
-          onChangeText={text => setTexts({ ...texts, [name]: text })}
-        />
-      ))}
-      {result && <Outcome test={result} format={format} />}
+      <WayChips type={entry.type} value={entry.way} onChange={form.chooseWay} />
+      <ResultFields entry={entry} />
+      {heartEntry && <ResultFields isOptional entry={heartEntry} />}
+      {filled.map(
+        each => each.result && <Outcome key={each.name} entry={each} format={form.format} />,
+      )}
       <DateField
         label={t('zones.testDate')}
-        value={date}
+        value={form.date}
         max={today}
-        onChange={setDate}
-        error={shownRefusals.date && t('refusals.testInFuture')}
+        onChange={form.setDate}
+        error={entry.refusals.date && t('refusals.testInFuture')}
       />
-      <ProtocolCard protocol={given.distanceM ? 'race' : type} />
+      {!form.hasInput && (
+        <Group>
+          <KnownNumbersRow onPress={() => navigation.replace('KnownNumbers')} />
+        </Group>
+      )}
+      <ProtocolCard protocol={entry.given.distanceM ? 'race' : entry.type} />
     </Screen>
   );
 }

@@ -2,12 +2,12 @@ import { ZONES } from '@tercet/core';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button, Screen, Text } from '../../components/ui/index.js';
+import { MeasureField } from '../../components/zones/MeasureField.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useHeldFormat } from '../../hooks/useHeldFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { saveCustomZones, selectZoneSets } from '../../store/zones/index.js';
-import { MeasureField } from './MeasureField.js';
 import { boundFields, readBounds } from '../../format/zoneInput.js';
 
 export function EditZonesScreen({ navigation, route }) {

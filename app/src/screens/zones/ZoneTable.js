@@ -26,7 +26,7 @@ export function ZoneTable({ kind, bounds, custom }) {
   return (
     <Group
       label={custom ? t('zones.customZones') : t('zones.yourZones')}
-      hint={kind === 'hr' && t('zones.pulseOnBike')}
+      hint={kind === 'hr' && custom && t('zones.customPulse')}
     >
       {ZONES.map((zone, index) => (
         <PairedLines

@@ -1,4 +1,4 @@
-import { testTypeOfKind, ZONE_KIND_OF_SPORT, zoneKindOfTest } from '@tercet/core';
+import { isTriathlon, measurableZoneSets, testsOfZoneSet } from '@tercet/core';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -11,12 +11,14 @@ import {
   resetCustomZones,
   selectLevelPlan,
   selectTests,
+  selectThresholds,
   selectZoneSets,
 } from '../../store/zones/index.js';
 import { useIsTextLarge } from '../../theme/index.js';
-import { KindSegments } from './KindSegments.js';
+import { KnownNumbersRow } from './KnownNumbersRow.js';
 import { TestHistory } from './TestHistory.js';
 import { ThresholdCard } from './ThresholdCard.js';
+import { ZoneSetChoice } from './ZoneSetChoice.js';
 import { ZoneTable } from './ZoneTable.js';
 
 function CustomZoneRows({ kind, custom, navigation }) {
@@ -32,6 +34,7 @@ function CustomZoneRows({ kind, custom, navigation }) {
 
   return (
     <Group hint={hasStored && !isPremium && t('zones.lapsed')}>
+      <KnownNumbersRow onPress={() => navigation.navigate('KnownNumbers')} />
       <Row
         icon={SlidersHorizontal}
         title={t('zones.edit.title')}
@@ -52,25 +55,37 @@ function CustomZoneRows({ kind, custom, navigation }) {
   );
 }
 
+function firstZoneSet(plan) {
+  if (!plan) return 'power';
+  if (isTriathlon(plan.type)) return plan.equipment?.powerMeter === false ? 'pace' : 'power';
+  return measurableZoneSets(plan.type, plan.equipment)[0] ?? 'bikeHr';
+}
+
 export function ZonesScreen({ navigation, route }) {
   const t = useTranslate();
   const plan = useSelector(selectLevelPlan);
-  const kind = route.params?.kind ?? ZONE_KIND_OF_SPORT[plan?.type] ?? 'power';
-  const zoneSet = useSelector(selectZoneSets)[kind];
-  const tests = useSelector(selectTests).filter(test => zoneKindOfTest(test) === kind);
-  const addTest = () => navigation.navigate('AddTest', { type: testTypeOfKind(kind) });
+  const name = route.params?.zoneSet ?? firstZoneSet(plan);
+  const zoneSet = useSelector(selectZoneSets)[name];
+  const { kind } = zoneSet;
+  const isEstimated = useSelector(selectThresholds).estimated[kind];
+  const tests = testsOfZoneSet(useSelector(selectTests), name);
+  const addTest = () => navigation.navigate('AddTest', { zoneSet: name });
 
   return (
     <Screen
       title={t('zones.title')}
       footer={<Button icon={Plus} label={t('zones.addTest')} onPress={addTest} />}
     >
-      <KindSegments value={kind} onChange={chosen => navigation.setParams({ kind: chosen })} />
-      <ThresholdCard zoneSet={zoneSet} lastTest={tests[0]} plan={plan} />
+      <ZoneSetChoice
+        value={name}
+        heartSport={plan?.type}
+        onChange={chosen => navigation.setParams({ zoneSet: chosen })}
+      />
+      <ThresholdCard name={name} zoneSet={zoneSet} lastTest={tests[0]} isEstimated={isEstimated} />
       <ZoneTable {...zoneSet} />
       <BelowFold>
         <CustomZoneRows {...zoneSet} navigation={navigation} />
-        {tests.length > 0 && <TestHistory key={kind} kind={kind} tests={tests} />}
+        {tests.length > 0 && <TestHistory key={name} kind={kind} tests={tests} />}
       </BelowFold>
     </Screen>
   );

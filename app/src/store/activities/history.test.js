@@ -26,13 +26,23 @@ test('an activity is scored with the FTP of its date, and the first test covers 
   expect(loadsOf(stateWith({ test: [ftpTest('2027-01-05', 300)] }, state))).toEqual([100, 100, 44]);
 });
 
-test('without a test, a new plan’s level rescores nothing before it', () => {
+describe('without a test', () => {
   const plan = [
-    { id: 'first', level: 'beginner', createdAt: '2026-11-01T12:00:00Z' },
-    { id: 'second', level: 'advanced', createdAt: '2027-01-01T12:00:00Z' },
+    { id: 'first', type: 'olympic', level: 'intermediate', createdAt: '2026-11-01T12:00:00Z' },
+    { id: 'faster', type: 'half', level: 'advanced', createdAt: '2026-12-30T12:00:00Z' },
+    { id: 'swim', type: 'swim', level: 'beginner', createdAt: '2026-12-31T12:00:00Z' },
   ];
   const source = ['2026-10-01', '2026-12-01', '2027-01-06'].map(rideOn);
-  expect(loadsOf(stateWith({ plan, source }))).toEqual([184, 184, 53]);
+  const from = (startDate, planId) => ({ id: startDate, startDate, planId });
+
+  test.each([
+    ['a plan that is not followed rescores nothing', [], [90, 90, 90]],
+    ['a new plan’s level rescores nothing before it', [from('2027-01-01', 'faster')], [90, 90, 53]],
+    ['a swim plan’s level rescores no ride', [from('2027-01-01', 'swim')], [90, 90, 90]],
+  ])('%s', (_, later, loads) => {
+    const following = [from('2026-11-01', 'first'), ...later];
+    expect(loadsOf(stateWith({ plan, following, source }))).toEqual(loads);
+  });
 });
 
 test('twins either side of Sunday midnight are one activity, found by either id', () => {

@@ -1,40 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { addDays, mergeDoubt, personalRecords, thresholdsOn } from '@tercet/core';
-import { isEqual, memoize, sortBy } from 'es-toolkit';
+import { addDays, mergeDoubt, personalRecords } from '@tercet/core';
 import { selectAll } from '../records/selectors.js';
+import { selectThresholdsAt } from '../zones/thresholds.js';
 import { activitiesBetween, indexByWeek, latestWeeks } from './history.js';
 
 const FIRST_DATE = '0001-01-01';
 const DOUBTED_COUNT = 30;
-
-const selectStatedLevels = createSelector(
-  [state => state.records.plan],
-  plans =>
-    sortBy(Object.values(plans), ['createdAt']).map(({ createdAt, level, sportLevels }) => ({
-      since: createdAt.slice(0, 10),
-      level,
-      sportLevels,
-    })),
-  { memoizeOptions: { resultEqualityCheck: isEqual } },
-);
-
-// Equal thresholds are one object, so a new test scores again only the weeks that it bears on.
-const shared = memoize(thresholds => thresholds, { getCacheKey: JSON.stringify });
-
-// Without a test, a date goes by the level last stated by then, so a new plan rewrites no history.
-const selectThresholdsAt = createSelector(
-  [state => state.records.test, selectStatedLevels],
-  (testsById, levels) => {
-    const tests = Object.values(testsById);
-    const levelOn = date => levels.findLast(({ since }) => since <= date) ?? levels[0];
-    const changeDates = [
-      ...tests.map(test => test.date),
-      ...levels.map(level => level.since),
-    ].sort();
-    const from = memoize(date => shared(thresholdsOn(tests, date, levelOn(date))));
-    return memoize(date => from(changeDates.findLast(each => each <= date) ?? FIRST_DATE));
-  },
-);
 
 export const selectFacts = createSelector(
   [

@@ -1,5 +1,7 @@
 import { LANGUAGES } from '@tercet/core';
 import { createFormat } from '../../format/createFormat.js';
+import { poolUnitOf } from '../../format/zoneFigures.js';
+import { selectPoolPlan } from '../zones/thresholds.js';
 
 export const selectToday = state => state.device.today;
 export const selectHour = state => state.device.hour;
@@ -32,4 +34,5 @@ export const selectFormat = (state, i18n) =>
     selectUnits(state),
     selectLanguageTag(state),
     state.device.locale.uses24HourClock,
+    selectPoolPlan(state) && poolUnitOf(selectPoolPlan(state)),
   );

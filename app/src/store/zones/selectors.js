@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
+  missingResults,
   newestTestsFirst,
   offerEvidenceStart,
   raceOfSession,
@@ -15,16 +16,24 @@ import { selectFormat, selectToday } from '../device/selectors.js';
 import { selectIsPremium } from '../premium/index.js';
 import { selectAll } from '../records/selectors.js';
 import { selectFollowedPlan, selectPlans } from '../training/index.js';
+import { selectThresholdsAt } from './thresholds.js';
 
 export const selectTests = createSelector([selectAll('test')], newestTestsFirst);
 
-/** The plan whose levels stand in for missing tests: the one named, or else the athlete's present one. */
+/** The plan that gives the pool and equipment: the one named, or else the athlete's present one. */
 export const selectLevelPlan = (state, planId) =>
   state.records.plan[planId] ?? selectFollowedPlan(state) ?? selectPlans(state)[0];
 
+/** Today's thresholds. A plan that isn't followed goes by its own levels where tests are missing. */
 export const selectThresholds = createSelector(
-  [selectTests, selectToday, selectLevelPlan],
-  thresholdsOn,
+  [
+    selectThresholdsAt,
+    selectTests,
+    selectToday,
+    (state, planId) => planId !== selectFollowedPlan(state)?.id && state.records.plan[planId],
+  ],
+  (thresholdsAt, tests, today, otherPlan) =>
+    otherPlan ? thresholdsOn(tests, today, otherPlan) : thresholdsAt(today),
 );
 
 // A lapse hides the athlete's own zones and keeps them, so that they return with Premium.
@@ -40,15 +49,13 @@ export const selectTargetContext = createSelector(
     (state, session) => selectZoneSets(state, session.planId),
     (_state, session) => session.sport,
     (_state, session) => session.tuneUpId,
-    (_state, session) => session.isRaceLeg,
   ],
-  (plan, thresholds, zones, sport, tuneUpId, isRaceLeg) => ({
+  (plan, thresholds, zones, sport, tuneUpId) => ({
     sport,
     zones,
     pacing: racePacing(raceOfSession({ tuneUpId }, plan), thresholds),
     equipment: plan.equipment,
     pool: plan.pool,
-    isRace: Boolean(isRaceLeg || tuneUpId),
   }),
 );
 
@@ -62,6 +69,15 @@ export const selectBlockDescriber = createSelector(
   // A season's calendar describes thousands of blocks, most of them alike.
   (context, format, { t }) =>
     memoize(block => describeBlock(block, context, { t, format }), { getCacheKey: JSON.stringify }),
+);
+
+export const selectMissingResults = createSelector(
+  [
+    (_state, session) => session,
+    selectTests,
+    (state, session) => selectLevelPlan(state, session.planId).equipment,
+  ],
+  missingResults,
 );
 
 export const selectThresholdOffer = createSelector(

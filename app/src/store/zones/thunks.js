@@ -1,16 +1,19 @@
 import { checkTest, checkZoneBounds, Refusal, zoneKindOfTest } from '@tercet/core';
+import { uniq } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
 import { selectToday } from '../device/selectors.js';
 import { selectIsPremium } from '../premium/index.js';
 import { writeUndoable } from '../records/write.js';
 
+/** Saves one result or several, all or none. */
 export const addTest =
   (result, { dropCustomZones } = {}) =>
   (dispatch, getState, { clock }) => {
-    checkTest(result, selectToday(getState()));
-    const test = { ...result, id: uuid(), createdAt: clock.now().toISOString() };
-    const remove = dropCustomZones ? { customZones: [zoneKindOfTest(test)] } : {};
-    return dispatch(writeUndoable({ put: { test: [test] }, remove }));
+    const createdAt = clock.now().toISOString();
+    const test = [result].flat().map(each => ({ ...each, id: uuid(), createdAt }));
+    test.forEach(each => checkTest(each, selectToday(getState())));
+    const remove = dropCustomZones ? { customZones: uniq(test.map(zoneKindOfTest)) } : {};
+    return dispatch(writeUndoable({ put: { test }, remove }));
   };
 
 export const removeTest = id => writeUndoable({ remove: { test: [id] } });

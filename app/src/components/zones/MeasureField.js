@@ -1,4 +1,4 @@
-import { TextField } from '../../components/ui/index.js';
+import { TextField } from '../ui/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 
 /** A field for a measure, which words a refusal's limits in that same measure. */
