@@ -1,3 +1,6 @@
-export { changeSchema, PLAN_PART_KINDS } from './changes.js';
-export { IMAGE_TYPES, MAX_IMAGE_BYTES, MAX_SYNC_ENTRIES } from './limits.js';
-export { filterChange, mergeChanges, splitChange, touchesRecords } from './reshape.js';
+export * from './changes.js';
+export { namingDone } from './done.js';
+export * from './limits.js';
+export { latestStamp, mergeCopies } from './merge.js';
+export { DEFAULT_REMINDERS } from './mergeRules.js';
+export { chosenParts, editedParts, editsOf, partsOf } from './parts.js';

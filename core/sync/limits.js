@@ -1,3 +1,6 @@
+/** Of the sync protocol and the records that it carries. */
+export const SYNC_VERSION = 2;
+
 export const MAX_SYNC_ENTRIES = 50;
 export const MAX_IMAGE_BYTES = 5 * 1024 * 1024;
 

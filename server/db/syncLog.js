@@ -1,5 +1,7 @@
 const BYTES_PER_ENTRY = 100;
 
+export const STAMPS = "coalesce(stamps, jsonb_build_object('*', version))";
+
 /** Where an account's changes have got to, and its size there: of its records, and in all. */
 export async function readPosition(db, userId) {
   const { rows } = await db.query({
@@ -12,35 +14,55 @@ export async function readPosition(db, userId) {
   return rows[0];
 }
 
-/** True only the first time that it is asked about an entry. */
+/** Gives an entry its receipt and its stamp, but only the first time that it is asked. */
 export async function claimEntry(db, userId, entryId) {
-  const { rowCount } = await db.query({
+  const { rows } = await db.query({
     name: 'claimEntry',
     text: `WITH claimed AS (
-             INSERT INTO applied_entries VALUES ($1, $2) ON CONFLICT DO NOTHING RETURNING id
-           )
-           UPDATE users SET last_entry_id = claimed.id, entry_count = entry_count + 1
-           FROM claimed WHERE users.id = $1`,
+             INSERT INTO applied_entries VALUES ($1, $2) ON CONFLICT DO NOTHING RETURNING user_id
+           ), receipt AS (INSERT INTO receipts (user_id) TABLE claimed RETURNING id)
+           UPDATE users SET last_entry_id = receipt.id, entry_count = entry_count + 1
+           FROM receipt WHERE users.id = $1 RETURNING stamp_now()::float AS stamp`,
     values: [userId, entryId],
   });
+  return rows[0]?.stamp;
+}
+
+export async function knowsReceipt(db, userId, receipt) {
+  const { rowCount } = await db.query('SELECT FROM receipts WHERE user_id = $1 AND id = $2', [
+    userId,
+    receipt,
+  ]);
   return rowCount > 0;
 }
 
-export async function wasApplied(db, userId, entryId) {
-  const { rowCount } = await db.query(
-    'SELECT FROM applied_entries WHERE user_id = $1 AND id = $2',
-    [userId, entryId],
+const COPIES = 'jsonb_to_recordset($3) AS copy (id text, stamps jsonb)';
+const stampsJson = copies => JSON.stringify(copies.map(({ id, stamps }) => ({ id, stamps })));
+
+/** For records that have just been written, and so have their new version. */
+export const setStamps = (db, userId, kind, copies) =>
+  db.query(
+    `UPDATE record_versions AS known SET stamps = copy.stamps FROM ${COPIES}
+     WHERE (user_id, kind, known.id) = ($1, $2, copy.id) AND known.id = ANY ($4)`,
+    [userId, kind, stampsJson(copies), copies.map(copy => copy.id)],
   );
-  return rowCount > 0;
-}
+
+/** For records that stay as they are, but must reach the phones again. */
+export const renewVersions = (db, userId, kind, copies) =>
+  db.query(
+    `SELECT note_change($1, $2, copy.id, coalesce(
+       (SELECT bytes FROM record_versions WHERE (user_id, kind, id) = ($1, $2, copy.id)), 0
+     ), copy.stamps) FROM ${COPIES}`,
+    [userId, kind, stampsJson(copies)],
+  );
 
 export async function readVersionsAfter(db, userId, cursor, { maxRecords, maxBytes }) {
   const { rows } = await db.query(
-    `SELECT kind, id, version FROM (
-       SELECT kind, id, version, sum(bytes) OVER (ORDER BY version) AS bytes_so_far
+    `SELECT kind, id, version, ${STAMPS} AS stamps FROM (
+       SELECT *, sum(bytes) OVER (ORDER BY version) AS bytes_so_far
        FROM record_versions WHERE user_id = $1 AND version > $2 ORDER BY version LIMIT $3
      ) AS next
-     WHERE bytes_so_far <= $4 ORDER BY version`,
+     WHERE bytes_so_far <= coalesce($4, bytes_so_far) ORDER BY version`,
     [userId, cursor, maxRecords, maxBytes],
   );
   return rows;

@@ -1,42 +1,37 @@
-import { MAX_SYNC_ENTRIES } from '@tercet/core';
 import { pick } from 'es-toolkit';
-import { json, Router } from 'express';
-import * as z from 'zod';
+import { Router } from 'express';
 import { inTransaction } from '../db/pool.js';
-import { readPosition, wasApplied } from '../db/syncLog.js';
+import { knowsReceipt, readPosition } from '../db/syncLog.js';
 import { lockAthlete } from '../db/users.js';
 import { HttpError } from '../HttpError.js';
 import { applyEntries } from '../sync/applyEntries.js';
-import { readPage } from '../sync/readPage.js';
+import { readPage, readStamps } from '../sync/readPage.js';
+import { readRequest, syncBody } from '../sync/readRequest.js';
 
-const requestSchema = z.object({
-  cursor: z.int32().nonnegative(),
-  lastEntryId: z.uuid().nullish(),
-  entries: z
-    .array(z.unknown())
-    .max(MAX_SYNC_ENTRIES)
-    .pipe(z.array(z.looseObject({ id: z.uuid() }))),
-  pull: z.boolean().default(true),
-});
+/** The phone has seen what this database never has, so the database was restored from a backup. */
+async function hasLostHistory(db, userId, { cursor, lastEntryId }, position) {
+  if (cursor > position.latest) return true;
+  if (!lastEntryId || lastEntryId === position.lastEntryId) return false;
+  return !(await knowsReceipt(db, userId, lastEntryId));
+}
 
-async function sync(db, userId, { cursor, lastEntryId, entries, pull }, quotaMb) {
+async function sync(db, userId, request, quotaMb) {
+  const { cursor, entries, pull } = request;
   await lockAthlete(db, userId);
   const before = await readPosition(db, userId);
-
-  // The phone has seen what this database never has, so the database was restored from a backup.
-  const knowsLastEntry =
-    !lastEntryId ||
-    lastEntryId === before.lastEntryId ||
-    (await wasApplied(db, userId, lastEntryId));
-  if (!knowsLastEntry || cursor > before.latest) throw new HttpError(409, 'history_lost');
+  if (await hasLostHistory(db, userId, request, before)) throw new HttpError(409, 'history_lost');
 
   const isFull = before.usedBytes >= quotaMb * 1024 * 1024;
-  const refused = await applyEntries(db, userId, entries, { isFull });
+  const { refused, needsEcho } = await applyEntries(db, userId, entries, { cursor, isFull });
   const after = entries.length ? await readPosition(db, userId) : before;
-  const reply = { ...pick(after, ['latest', 'lastEntryId']), refused, cursor, put: {}, remove: {} };
+  const noNews = { cursor, put: {}, remove: {}, stamps: {} };
+  const reply = { ...pick(after, ['latest', 'lastEntryId']), refused, ...noNews };
 
+  if (cursor === after.latest) return reply;
   // A phone that was up to date has no use for an echo of its own entries.
-  if (cursor === before.latest) return { ...reply, cursor: after.latest };
+  if (cursor === before.latest && !needsEcho) {
+    return { ...reply, cursor: after.latest, stamps: await readStamps(db, userId, cursor) };
+  }
   return pull ? { ...reply, ...(await readPage(db, userId, cursor)) } : reply;
 }
 
@@ -47,8 +42,8 @@ function replyText({ put, ...rest }) {
 }
 
 export const syncRoutes = ({ pool, settings }) =>
-  Router().post('/sync', json({ limit: '5mb' }), async ({ userId, body }, response) => {
-    const request = requestSchema.parse(body);
+  Router().post('/sync', syncBody, async ({ userId, body }, response) => {
+    const request = readRequest(body);
     const reply = await inTransaction(pool, db =>
       sync(db, userId, request, settings.RECORD_QUOTA_MB),
     );

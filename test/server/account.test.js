@@ -43,7 +43,7 @@ test('the export holds the account, every record and every image', async () => {
   expect(body.media).toMatchObject([{ type: 'image/png', base64: SAMPLE_PNG.toString('base64') }]);
 });
 
-test("deleting leaves nothing, revokes Apple's tokens and tells the other phones", async () => {
+test("deleting leaves only the id, revokes Apple's tokens and tells the other phones", async () => {
   const person = { provider: 'apple', subject: 'leaving' };
   const iphone = await athleteWithEverything(person);
   const android = await server.signIn({
@@ -58,7 +58,7 @@ test("deleting leaves nothing, revokes Apple's tokens and tells the other phones
 
   await iphone.api.delete('/account').expect(204);
 
-  expect(await tablesNaming(iphone.user.id)).toEqual([]);
+  expect(await tablesNaming(iphone.user.id)).toEqual(['deleted_accounts']);
   expect(appleGrants.size).toBe(0);
   expect(await pullAll(bystander)).toEqual(kept);
   expect((await server.signIn(person)).isNew).toBe(true);

@@ -1,11 +1,13 @@
+import { omit, range } from 'es-toolkit';
 import { write } from '../../app/src/store/records/write.js';
+import { changeProfile } from '../../app/src/store/settings/index.js';
 import {
   selectIsAccountFull,
   selectRefusedKinds,
   selectSyncStatus,
   syncEverything,
 } from '../../app/src/store/sync/index.js';
-import { sampleReplan } from '../support/sampleRecords.js';
+import { sampleRecord } from '../support/sampleRecords.js';
 import { setUpPhones, statusError } from './phones.js';
 
 const world = setUpPhones({ settings: { RECORD_QUOTA_MB: 1 } });
@@ -35,20 +37,33 @@ test('a refused entry is kept and shown, holds up no other, and is taken later',
   expect(tablet.state().records.timeOff).toHaveProperty('timeOff');
 });
 
-test("the server's older copy does not overwrite a refused edit", async () => {
+test("the server's older copy does not overwrite a refused edit, and both hold in the end", async () => {
   const [phone, tablet] = [await world.newPhone(), await world.newPhone()];
-  await tablet.dispatch(write(sampleReplan('Old', ['a', 'b'])));
+  await tablet.dispatch(changeProfile({ displayName: 'Old', units: 'imperial' }));
   await tablet.sync();
-  phone.wire = notKnowing('plan');
-  await phone.dispatch(write(sampleReplan('New', ['b', 'c'])));
-  const { records } = phone.state();
+  phone.wire = notKnowing('profile');
+  await phone.dispatch(changeProfile({ displayName: 'New' }));
   await phone.sync();
-  expect(phone.state().records).toEqual(records);
+  expect(phone.state().records.profile.profile.displayName).toBe('New');
 
   phone.mend();
   await phone.dispatch(syncEverything());
   await tablet.sync();
-  expect(tablet.state().records).toEqual(records);
+  for (const { records } of [phone.state(), tablet.state()]) {
+    expect(records.profile.profile).toMatchObject({ displayName: 'New', units: 'imperial' });
+  }
+});
+
+test('one refused record holds back none of the 199 written with it', async () => {
+  const phone = await world.newPhone();
+  const source = range(200).map(n => sampleRecord('source', { id: `${n}` }));
+  source[137].startAt = '0000-01-01T00:00:00.000Z';
+  await phone.dispatch(write({ put: { source } }));
+  await phone.sync();
+
+  expect(phone.state().sync).toMatchObject({ refusedCount: 1, unsentCount: 0 });
+  const { records } = (await world.newPhone()).state();
+  expect(records.source).toEqual(omit(phone.state().records.source, ['137']));
 });
 
 test('an entry too large for a proxy is refused alone and, taken late, undoes no edit', async () => {

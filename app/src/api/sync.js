@@ -1,4 +1,4 @@
-import { Refusal } from '@tercet/core';
+import { Refusal, SYNC_VERSION } from '@tercet/core';
 import * as z from 'zod';
 import { LONG_TIMEOUT_MS } from './backend.js';
 
@@ -12,10 +12,12 @@ const replySchema = z.object({
   refused: z.array(z.object({ id: z.string(), problems: z.array(z.string()) })),
   put: z.record(z.string(), z.array(identified)),
   remove: z.record(z.string(), z.array(z.string())),
+  stamps: z.record(z.string(), z.array(identified)),
 });
 
 export async function postSync(backend, request) {
-  const response = await backend.post('/sync', request, { timeout: LONG_TIMEOUT_MS });
+  const body = { version: SYNC_VERSION, ...request };
+  const response = await backend.post('/sync', body, { timeout: LONG_TIMEOUT_MS });
   const { data: reply } = replySchema.safeParse(response.data);
   if (!reply) throw new Refusal('serverUnreachable');
   return reply;

@@ -1,5 +1,6 @@
 import { limitAsync } from 'es-toolkit';
 import { changeStatements } from './changeStatements.js';
+import { doubtsIn } from './doubts.js';
 import { failedWrite } from './failedWrite.js';
 import { imagesIn } from './images.js';
 import { migrate } from './migrations.js';
@@ -24,6 +25,7 @@ export async function openAccountDatabase({ database, crashReports }, userId) {
     /** For work that reads, then writes, and must see no other write in between. */
     inTurn: limitAsync(work => work(), 1),
     outbox: outboxIn(connection),
+    doubts: doubtsIn(connection),
     images: imagesIn(connection),
     close: () => connection.close(),
     destroy: () => connection.destroy(),

@@ -1,8 +1,9 @@
-import { splitChange, touchesRecords } from '@tercet/core';
+import { splitChange, touchedBy } from '@tercet/core';
 import { v4 as uuid } from 'uuid';
 
 const PUT = 'INSERT OR REPLACE INTO records (kind, id, body) VALUES (?, ?, ?)';
 const REMOVE = 'DELETE FROM records WHERE kind = ? AND id = ?';
+const STAMP = 'INSERT OR REPLACE INTO stamps (kind, id, stamps) VALUES (?, ?, ?)';
 const SET_LOCAL = 'INSERT OR REPLACE INTO local_values (key, value) VALUES (?, ?)';
 const ENQUEUE = 'INSERT INTO outbox (id, size, change) VALUES (?, ?, ?)';
 const PUT_IMAGE = `INSERT OR REPLACE INTO images (id, state, purpose, type, base64)
@@ -10,6 +11,8 @@ const PUT_IMAGE = `INSERT OR REPLACE INTO images (id, state, purpose, type, base
 const DROP_OLD_AVATARS = "DELETE FROM images WHERE purpose = 'avatar' AND id IS NOT ?";
 
 const LARGE_ENTRY_SIZE = 1_000_000;
+const LARGE_ENTRY_RECORDS = 2000;
+const RECORDS_PER_PIECE = 50;
 
 const forEachKind = (itemsByKind, statement) =>
   Object.entries(itemsByKind).flatMap(([kind, items]) => items.map(item => statement(kind, item)));
@@ -19,21 +22,24 @@ export const imageStatement = ({ id, purpose, type, base64 }, state) => [
   [id, state, purpose, type, base64],
 ];
 
-export const rowStatements = ({ put = {}, remove = {}, local = {}, image }) => [
+export const rowStatements = ({ put = {}, remove = {}, stamps = {}, local = {}, image }) => [
   ...forEachKind(remove, (kind, id) => [REMOVE, [kind, id]]),
   ...forEachKind(put, (kind, record) => [PUT, [kind, record.id, JSON.stringify(record)]]),
+  ...forEachKind(stamps, (kind, each) => [STAMP, [kind, each.id, JSON.stringify(each.stamps)]]),
   ...Object.entries(local).map(([key, value]) => [SET_LOCAL, [key, JSON.stringify(value ?? null)]]),
   ...(image ? [imageStatement(image, 'unsent')] : []),
   ...(put.avatar || remove.avatar ? [[DROP_OLD_AVATARS, [put.avatar?.[0]?.mediaId ?? null]]] : []),
 ];
 
-export function entryStatements({ put, remove, replan }) {
-  const change = { put, remove, replan };
-  if (!touchesRecords(change)) return [];
+/** A long import goes in pieces that a weak connection can carry. */
+export function entryStatements({ put, remove, edited, stamps, replan }) {
+  const change = { put, remove, edited, stamps, replan };
+  const count = touchedBy(change).length;
+  if (!count) return [];
   const whole = JSON.stringify(change);
   const texts =
-    whole.length > LARGE_ENTRY_SIZE
-      ? splitChange(change).map(piece => JSON.stringify(piece))
+    whole.length > LARGE_ENTRY_SIZE || count > LARGE_ENTRY_RECORDS
+      ? splitChange(change, RECORDS_PER_PIECE).map(piece => JSON.stringify(piece))
       : [whole];
   return texts.map(text => [ENQUEUE, [uuid(), text.length, text]]);
 }

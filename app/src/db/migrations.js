@@ -36,6 +36,25 @@ export const MIGRATIONS = [
      )`,
     'CREATE INDEX records_date ON records (kind, date) WHERE date IS NOT NULL',
   ],
+  [
+    // A row with no record is a tombstone.
+    `CREATE TABLE stamps (
+       kind TEXT NOT NULL,
+       id TEXT NOT NULL,
+       stamps TEXT NOT NULL,
+       is_doubted INTEGER NOT NULL DEFAULT 0,
+       PRIMARY KEY (kind, id)
+     )`,
+    'CREATE INDEX stamps_doubted ON stamps (kind) WHERE is_doubted',
+    // The server counts the first release's versions as stamps, so the cursor dates all that is here.
+    `INSERT OR IGNORE INTO stamps (kind, id, stamps)
+     SELECT kind, known.id, json_object('*', local_values.value ->> '$.cursor') FROM (
+       SELECT kind, id FROM records UNION ALL
+       SELECT kinds.key, ids.value
+       FROM outbox, json_each(change, '$.remove') AS kinds, json_each(kinds.value) AS ids
+       WHERE state = 'sent'
+     ) AS known, local_values WHERE key = 'syncPosition' AND value ->> '$.cursor' > 0`,
+  ],
 ];
 
 export async function migrate(connection, migrations = MIGRATIONS) {

@@ -1,4 +1,4 @@
-import { MAX_SYNC_ENTRIES } from '@tercet/core';
+import { MAX_SYNC_ENTRIES, touchesRecords } from '@tercet/core';
 import { entryStatements, rowStatements } from './changeStatements.js';
 
 const BATCH_SIZE = 500_000;
@@ -14,12 +14,10 @@ const OLDEST_UNSENT = `
   WHERE size_so_far <= max(size, ${BATCH_SIZE}) ORDER BY position`;
 const REFUSED = "SELECT id, change FROM outbox WHERE state = 'refused' ORDER BY position";
 const COUNT_UNSENT = "SELECT count(*) AS count FROM outbox WHERE state = 'unsent'";
-const ANSWER = "UPDATE outbox SET state = ?, answered_at = datetime('now') WHERE id = ?";
+const ANSWER = 'UPDATE outbox SET state = ? WHERE id = ?';
 
-// Sent entries stay this long, to make good what a server restored from a backup has lost.
-const DROP_OLD = `DELETE FROM outbox
-                  WHERE state = 'sent' AND answered_at < datetime('now', '-14 days')`;
-const RESEND_SENT = "UPDATE outbox SET state = 'unsent' WHERE state = 'sent'";
+// A sent entry stays until its stamps have come, since only they date the edit after a restore.
+const DROP_SENT = "DELETE FROM outbox WHERE state = 'sent'";
 
 const HELD = 'SELECT change FROM held_changes ORDER BY position';
 const HOLD = 'INSERT INTO held_changes (change) VALUES (?)';
@@ -36,18 +34,15 @@ export function outboxIn({ query, batch }) {
     countUnsent: async () => (await query(COUNT_UNSENT, []))[0].count,
 
     /** Stores one reply: the answer to each entry, a change to apply, and one to hold back. */
-    settle: ({ answers, change, hold, releasesHeld }) =>
+    settle: ({ answers, change = {}, hold, isCaughtUp }) =>
       batch([
         ...answers.map(({ id, state }) => [ANSWER, [state, id]]),
-        [DROP_OLD, []],
         ...rowStatements(change),
-        ...(hold ? [[HOLD, [JSON.stringify(hold)]]] : []),
-        ...(releasesHeld ? [[DROP_HELD, []]] : []),
+        ...(hold && touchesRecords(hold) ? [[HOLD, [JSON.stringify(hold)]]] : []),
+        ...(isCaughtUp ? [DROP_HELD, DROP_SENT].map(sql => [sql, []]) : []),
       ]),
 
-    replace: (id, change) =>
-      batch([['DELETE FROM outbox WHERE id = ?', [id]], ...entryStatements(change)]),
-
-    startOver: change => batch([[RESEND_SENT, []], [DROP_HELD, []], ...rowStatements(change)]),
+    replace: (id, changes) =>
+      batch([['DELETE FROM outbox WHERE id = ?', [id]], ...changes.flatMap(entryStatements)]),
   };
 }

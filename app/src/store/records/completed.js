@@ -1,5 +1,6 @@
-import { PLAN_PART_KINDS, idsOf, recordSchemas } from '@tercet/core';
+import { PLAN_PART_KINDS, editsOf, idsOf, namingDone, recordSchemas } from '@tercet/core';
 import { difference, mapValues, omitBy, union } from 'es-toolkit';
+import { v4 as uuid } from 'uuid';
 import * as z from 'zod';
 import { listOf } from './table.js';
 
@@ -20,16 +21,17 @@ function checked(kind, record, stored) {
   return schema.parse({ ...omitBy(stored, (_, field) => field in schema.shape), ...record });
 }
 
-/** A draft with its records checked, and with all that it removes spelled out. */
+/** A draft with its records checked, and with all that it removes and edits spelled out. */
 export function completed(draft, records) {
   const put = mapValues(draft.put ?? {}, (items, kind) =>
     items.map(item => checked(kind, item, records[kind]?.[item.id])),
   );
+  if (put.mark) put.mark = put.mark.map(mark => namingDone(mark, records.mark[mark.id], uuid));
   const remove = { ...draft.remove };
   const planIds = (remove.plan ?? []).concat(draft.replan ?? []);
   for (const kind of planIds.length ? PLAN_PART_KINDS : []) {
     const leftOut = difference(idsInPlans(records[kind], planIds), idsOf(put[kind]));
     remove[kind] = union(remove[kind] ?? [], leftOut);
   }
-  return { ...draft, put, remove };
+  return { ...draft, put, remove, edited: editsOf({ put, remove }, records) };
 }

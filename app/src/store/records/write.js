@@ -1,5 +1,4 @@
-import { Refusal, idsOf, touchesRecords } from '@tercet/core';
-import { isEqual } from 'es-toolkit';
+import { Refusal, editedParts, idsOf, touchedBy, touchesRecords } from '@tercet/core';
 import { completed } from './completed.js';
 import { LOADED_KINDS, changeQueued, changeWritten } from './recordsSlice.js';
 
@@ -32,18 +31,17 @@ function inverseOf({ put = {}, remove = {} }, records) {
   return inverse;
 }
 
-// The server's echo of a record has lost its undefined fields.
-const asSynced = change => JSON.parse(JSON.stringify(change));
-
 /** Writes a change, and resolves to `{undo}`: the thunk that takes it back, unless edited since. */
 export const writeUndoable = change => async (dispatch, getState) => {
   const inverse = inverseOf(change, getState().records);
   await dispatch(write(change));
-  const written = inverseOf(change, getState().records);
+  const written = getState().records;
   return {
     undo: writeFrom(({ records }) => {
-      if (isEqual(asSynced(inverseOf(change, records)), asSynced(written))) return inverse;
-      throw new Refusal('changedSince');
+      const isEdited = ({ kind, id }) =>
+        editedParts(kind, written[kind][id], records[kind][id]).length > 0;
+      if (touchedBy(inverse).some(isEdited)) throw new Refusal('changedSince');
+      return inverse;
     }),
   };
 };

@@ -1,11 +1,5 @@
+import { DEFAULT_REMINDERS } from '@tercet/core';
 import { writeFrom } from '../records/write.js';
-
-const DEFAULT_REMINDERS = {
-  id: 'reminders',
-  dailyTime: '07:00',
-  sessionReminders: true,
-  progressNotifications: true,
-};
 
 export const selectReminderSettings = state =>
   state.records.reminders.reminders ?? DEFAULT_REMINDERS;

@@ -1,15 +1,16 @@
-import { pickBy, uniq } from 'es-toolkit';
+import { touchedBy } from '@tercet/core';
+import { uniq } from 'es-toolkit';
 import { outboxCounted } from './syncSlice.js';
 
-const kindsOf = ({ put = {}, remove = {} }) =>
-  [put, remove].flatMap(itemsByKind => Object.keys(pickBy(itemsByKind, items => items.length)));
+const kindsOf = entry => touchedBy(entry).map(({ kind }) => kind);
 
 export const countOutbox =
   () =>
   (dispatch, _getState, { db }) =>
     db.inTurn(async () => {
-      const [unsentCount, unsentImages, refused, refusedImages] = await Promise.all([
+      const [unsentCount, hasDoubts, unsentImages, refused, refusedImages] = await Promise.all([
         db.outbox.countUnsent(),
+        db.doubts.exist(),
         db.images.list('unsent'),
         db.outbox.readRefused(),
         db.images.list('refused'),
@@ -19,6 +20,7 @@ export const countOutbox =
       dispatch(
         outboxCounted({
           unsentCount: unsentCount + unsentImages.filter(isOwnChange).length,
+          hasDoubts,
           refusedCount: refused.length + refusedImages.length,
           refusedKinds: uniq([...refused.flatMap(kindsOf), ...refusedImages.map(() => 'image')]),
         }),

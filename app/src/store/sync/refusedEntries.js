@@ -1,45 +1,41 @@
 // The server refuses an entry mostly when it is older than the app, and takes it once updated. Until
 // then the entry's records stay on this phone as the athlete left them.
-import { PLAN_PART_KINDS, filterChange, idsOf } from '@tercet/core';
-import { compact, difference, mapValues, uniq } from 'es-toolkit';
-import { idsInPlans } from '../records/completed.js';
+import { filterChange, recordKey, splitChange, touchedBy } from '@tercet/core';
 
-function idsTouched({ put = {}, remove = {}, replan }, records) {
-  const ids = mapValues({ ...put, ...remove }, (_, kind) =>
-    idsOf(put[kind]).concat(remove[kind] ?? []),
-  );
-  for (const kind of replan ? PLAN_PART_KINDS : []) {
-    ids[kind] = idsInPlans(records[kind], [replan]).concat(ids[kind] ?? []);
-  }
-  return mapValues(ids, uniq);
+const PIECES = 10;
+
+export function sparingRefused(pulled, refusedEntries) {
+  const keys = refusedEntries.flatMap(touchedBy).map(({ kind, id }) => recordKey(kind, id));
+  const spared = new Set(keys);
+  return filterChange(pulled, (kind, id) => !spared.has(recordKey(kind, id)));
 }
 
-export const sparingRefused = (pulled, refusedEntries, records) =>
-  refusedEntries.reduce((change, entry) => {
-    const touched = mapValues(idsTouched(entry, records), ids => new Set(ids));
-    const isReplanned = (kind, record) =>
-      PLAN_PART_KINDS.includes(kind) && record && record.planId === entry.replan;
-    return filterChange(
-      change,
-      (kind, id, record) => !touched[kind]?.has(id) && !isReplanned(kind, record),
-    );
-  }, pulled);
-
 /** The entry with its records as they are now, so that it undoes no later edit. */
-async function asItStands(entry, records, db) {
-  const change = { put: {}, remove: {}, replan: records.plan[entry.replan]?.id };
-  for (const [kind, ids] of Object.entries(idsTouched(entry, records))) {
-    change.put[kind] = compact(await Promise.all(ids.map(id => db.readRecord(kind, id))));
-    change.remove[kind] = difference(ids, idsOf(change.put[kind]));
+async function asItStands({ edited = {}, stamps, ...entry }, db) {
+  const change = { put: {}, remove: {}, edited, stamps };
+  for (const { kind, id } of touchedBy(entry)) {
+    const record = await db.readRecord(kind, id);
+    (change[record ? 'put' : 'remove'][kind] ??= []).push(record ?? id);
   }
   return change;
 }
 
 export const requeueRefused =
   () =>
-  (_dispatch, getState, { db }) =>
+  (_dispatch, _getState, { db }) =>
     db.inTurn(async () => {
       for (const entry of await db.outbox.readRefused()) {
-        await db.outbox.replace(entry.id, await asItStands(entry, getState().records, db));
+        await db.outbox.replace(entry.id, [await asItStands(entry, db)]);
+      }
+    });
+
+/** Sends refused entries again in ever smaller pieces, so that one bad record holds back no other. */
+export const narrowDown =
+  entries =>
+  (_dispatch, _getState, { db }) =>
+    db.inTurn(async () => {
+      for (const entry of entries.filter(each => touchedBy(each).length > 1)) {
+        const size = Math.ceil(touchedBy(entry).length / PIECES);
+        await db.outbox.replace(entry.id, splitChange(await asItStands(entry, db), size));
       }
     });

@@ -21,9 +21,9 @@ export function selectRestoreProgress(state) {
 }
 
 export function selectSyncStatus(state) {
-  const { unsentCount, refusedCount, failures } = state.sync;
+  const { unsentCount, hasDoubts, refusedCount, failures } = state.sync;
   if (refusedCount) return 'refused';
   if (!selectIsOnline(state)) return 'offline';
   if (failures) return 'failing';
-  return unsentCount ? 'sending' : 'synced';
+  return unsentCount || hasDoubts ? 'sending' : 'synced';
 }

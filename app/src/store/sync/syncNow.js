@@ -1,6 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { Refusal } from '@tercet/core';
 import { limitAsync } from 'es-toolkit';
+import { failureOf } from '../../api/backend.js';
 import { revokeEndedSessions } from '../account/signOut.js';
 import { downloadAvatar } from '../media/avatar.js';
 import { uploadImages } from '../media/images.js';
@@ -23,7 +24,7 @@ const syncOnce =
     } catch (error) {
       const isExpected = signal.aborted || error.isAxiosError || error instanceof Refusal;
       if (!isExpected) crashReports.record(error);
-      dispatch(syncFailed(error instanceof Refusal ? error.code : 'serverUnreachable'));
+      dispatch(syncFailed(error instanceof Refusal ? error.code : failureOf(error)));
       return false;
     }
   };

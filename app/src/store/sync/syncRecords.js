@@ -1,7 +1,9 @@
+import { Refusal, idsOf } from '@tercet/core';
 import { errorCodeOf } from '../../api/backend.js';
 import { postSync } from '../../api/sync.js';
-import { changeWritten } from '../records/recordsSlice.js';
 import { countOutbox } from './countOutbox.js';
+import { doubtEverything, offerDoubted } from './offers.js';
+import { narrowDown } from './refusedEntries.js';
 import {
   selectIsRestoring,
   selectSyncedAt,
@@ -9,7 +11,7 @@ import {
   selectUnsentCount,
 } from './selectors.js';
 import { changesPulled } from './syncSlice.js';
-import { takeReply } from './takeReply.js';
+import { isOverQuota, takeReply } from './takeReply.js';
 
 const TOO_LARGE = 413;
 
@@ -21,29 +23,34 @@ const exchange =
     const pull = entries.length === (await db.outbox.countUnsent());
     const { cursor, lastEntryId } = selectSyncPosition(getState());
     try {
-      const reply = await postSync(backend, { cursor, lastEntryId, entries, pull });
-      return await dispatch(takeReply(entries, reply));
+      const reply = await postSync(backend, { position: { cursor, lastEntryId }, entries, pull });
+      const hasNews = await dispatch(takeReply(entries, reply));
+      const faultyIds = idsOf(reply.refused.filter(refusal => !isOverQuota(refusal)));
+      await dispatch(narrowDown(entries.filter(({ id }) => faultyIds.includes(id))));
+      return { hasNews, isCaughtUp: selectSyncPosition(getState()).cursor === reply.latest };
     } catch (error) {
-      if (errorCodeOf(error) === 'history_lost') {
-        const change = { local: { syncPosition: null } };
-        await db.outbox.startOver(change);
-        dispatch(changeWritten(change));
-      } else if (error.response?.status === TOO_LARGE && entries.length) {
+      if (errorCodeOf(error) === 'app_outdated') throw new Refusal('appOutdated');
+      if (errorCodeOf(error) === 'history_lost') await dispatch(doubtEverything());
+      else if (error.response?.status === TOO_LARGE && entries.length) {
         if (entries.length > 1) return dispatch(exchange(1));
-        await db.outbox.settle({ answers: [{ id: entries[0].id, state: 'refused' }], change: {} });
+        await db.outbox.settle({ answers: [{ id: entries[0].id, state: 'refused' }] });
+        await dispatch(narrowDown(entries));
       } else throw error;
-      return { isDone: false };
+      return {};
     }
   };
 
-export const syncRecords = () => async (dispatch, getState) => {
-  const apartSince = selectUnsentCount(getState()) ? selectSyncedAt(getState()) : undefined;
-  let hasNews = selectIsRestoring(getState());
-  let outcome;
-  do {
-    outcome = await dispatch(exchange());
-    hasNews ||= outcome.hasNews;
-    await dispatch(countOutbox());
-  } while (!outcome.isDone);
-  if (hasNews) dispatch(changesPulled({ apartSince }));
-};
+export const syncRecords =
+  () =>
+  async (dispatch, getState, { db }) => {
+    const apartSince = selectUnsentCount(getState()) ? selectSyncedAt(getState()) : undefined;
+    let hasNews = selectIsRestoring(getState());
+    for (let isDone = false; !isDone;) {
+      const outcome = await dispatch(exchange());
+      hasNews ||= outcome.hasNews;
+      const isIdle = outcome.isCaughtUp && (await db.outbox.countUnsent()) === 0;
+      isDone = isIdle && !(await dispatch(offerDoubted()));
+      await dispatch(countOutbox());
+    }
+    if (hasNews) dispatch(changesPulled({ apartSince }));
+  };

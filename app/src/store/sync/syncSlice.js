@@ -6,7 +6,15 @@ export const changesPulled = createAction('sync/changesPulled');
 
 const syncSlice = createSlice({
   name: 'sync',
-  initialState: { unsentCount: 0, refusedCount: 0, refusedKinds: [], failures: 0, problem: null },
+  initialState: {
+    // Nothing is known to be backed up until the outbox has been counted.
+    hasDoubts: true,
+    unsentCount: 0,
+    refusedCount: 0,
+    refusedKinds: [],
+    failures: 0,
+    problem: null,
+  },
   reducers: {
     outboxCounted: (state, { payload }) => Object.assign(state, payload),
     syncFailed(state, { payload: problem }) {

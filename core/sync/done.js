@@ -1,0 +1,47 @@
+// Each tap on Done has an id of its own in the mark's `doneIds`. Another status takes away the ids
+// that its phone knew, so it can't take back a Done that it never saw.
+import { difference, isNil, maxBy, omit } from 'es-toolkit';
+
+// The first release gave its Done no id.
+const UNNAMED = ['done'];
+
+function doneIdsOf(mark) {
+  if (mark?.status !== 'done') return [];
+  return Array.isArray(mark.doneIds) && mark.doneIds.length ? mark.doneIds : UNNAMED;
+}
+
+export const withDoneIds = mark =>
+  mark.status === 'done' ? { ...mark, doneIds: doneIdsOf(mark) } : omit(mark, ['doneIds']);
+
+/** The mark as a phone stores it in place of `stored`. */
+export const namingDone = (mark, stored, newId) =>
+  withDoneIds({ ...mark, doneIds: stored?.status === 'done' ? stored.doneIds : [newId()] });
+
+const lengthOf = mark => mark.shortenedToS ?? mark.session.plannedDurationS;
+const doneTimeOf = mark => mark.actualDurationS ?? lengthOf(mark);
+
+/** Of two taps on Done that crossed, typed minutes say more than the plan's. */
+function witnessOf(marks) {
+  const timed = marks.filter(mark => !isNil(mark.actualDurationS));
+  return maxBy(timed.length ? timed : marks, doneTimeOf);
+}
+
+/** A Done that the other side hadn't seen keeps its workout, its day and its time. */
+export function keepingDone(merged, earlier, later) {
+  const standing = merged.doneIds ?? [];
+  if (!standing.length) {
+    return withDoneIds(merged.status === 'done' ? { ...merged, status: null } : merged);
+  }
+  const isNewsTo = (other, mark) =>
+    difference(doneIdsOf(mark), doneIdsOf(other)).some(id => standing.includes(id));
+  const witness = witnessOf([
+    ...(isNewsTo(later, earlier) ? [earlier] : []),
+    ...(isNewsTo(earlier, later) ? [later] : []),
+  ]);
+  if (!witness) return { ...merged, status: 'done' };
+
+  const { session, movedTo, actualDurationS } = witness;
+  const done = { ...merged, status: 'done', session, movedTo, actualDurationS };
+  const doneS = doneTimeOf(witness);
+  return doneTimeOf(done) === doneS ? done : { ...done, actualDurationS: doneS };
+}

@@ -1,0 +1,43 @@
+// A kind that isn't named here merges field by field, and a removal takes the whole record.
+import { keepingDone, withDoneIds } from './done.js';
+
+export const DEFAULT_REMINDERS = {
+  id: 'reminders',
+  dailyTime: '07:00',
+  sessionReminders: true,
+  progressNotifications: true,
+};
+
+const DAY_MS = 86_400_000;
+
+const isOnItsDate = ({ startAt, localDate, utcOffsetS }) => {
+  const sinceMidnightMs = Date.parse(startAt) + utcOffsetS * 1000 - Date.parse(localDate);
+  return !Number.isInteger(utcOffsetS) || (sinceMidnightMs >= 0 && sinceMidnightMs < DAY_MS);
+};
+
+/** Where two edits together make no sense, the later one stands alone. */
+const laterUnless = makesSense => (merged, _earlier, later) =>
+  makesSense(merged) ? merged : later;
+
+/**
+ * - `sets`: lists of ids that merge id by id.
+ * - `defaults`: values that a new record has without anyone choosing them.
+ * - `isWhole`: the fields belong together, so the later record replaces the earlier.
+ * - `gathers`: the record collects separate remarks, so a removal takes only those its phone knew.
+ * - `prepare(record)` and `settle(merged, earlier, later)` run before and after the merge.
+ */
+const RULES = {
+  reminders: { defaults: DEFAULT_REMINDERS },
+  mark: {
+    sets: ['doneIds', 'linkedSourceIds', 'unlinkedSourceIds'],
+    gathers: true,
+    prepare: withDoneIds,
+    settle: keepingDone,
+  },
+  timeOff: { settle: laterUnless(({ startDate, endDate }) => !endDate || startDate <= endDate) },
+  source: { settle: laterUnless(isOnItsDate) },
+  sourceCurve: { isWhole: true },
+  sourceDecision: { sets: ['separateFrom'], gathers: true },
+};
+
+export const mergeRuleOf = kind => RULES[kind] ?? {};
