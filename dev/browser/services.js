@@ -4,6 +4,23 @@ import { database } from './database.js';
 import { DatePicker } from './DatePicker.js';
 import { captureView, pickers, sharing } from './files.js';
 
+export const speaker = {
+  speak(text, lang) {
+    speechSynthesis.cancel();
+    speechSynthesis.speak(Object.assign(new SpeechSynthesisUtterance(text), { lang }));
+  },
+  // Chromium reports an error for a page that vibrates before it was touched.
+  vibrate: () => navigator.userActivation.hasBeenActive && navigator.vibrate?.(300),
+};
+
+function keepScreenOn() {
+  // A browser refuses while its tab is hidden.
+  const request = navigator.wakeLock.request().catch(() => null);
+  return () => {
+    request.then(lock => lock?.release());
+  };
+}
+
 /** What a browser can do in place of a phone's own libraries. */
 export const browserServices = {
   platform: 'ios',
@@ -27,6 +44,7 @@ export const browserServices = {
     open: async url => window.open(url, '_blank', 'noopener'),
     openSettings: async () => console.info('A phone opens its system settings here.'),
   },
+  keepScreenOn,
   sharing,
   captureView,
   pickers,

@@ -5,7 +5,7 @@ import { App } from '../../app/App.js';
 import { createRuntime } from '../../app/src/runtime.js';
 import { signInAs } from '../panel/signInAs.js';
 import { createStandIns } from '../standIns/index.js';
-import { browserServices } from './services.js';
+import { browserServices, speaker } from './services.js';
 import './touches.js';
 
 // Lists then fill on a timer, as on a phone. After a scroll, Chromium may never report being idle.
@@ -13,7 +13,11 @@ InteractionManager.setDeadline(10);
 
 const services = {
   ...browserServices,
-  ...(await createStandIns({ storage: browserServices.storage, apiUrl: `${location.origin}/api` })),
+  ...(await createStandIns({
+    storage: browserServices.storage,
+    apiUrl: `${location.origin}/api`,
+    speaker,
+  })),
 };
 const runtime = createRuntime(services);
 createRoot(document.getElementById('phone')).render(<App runtime={runtime} />);

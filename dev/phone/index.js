@@ -18,8 +18,9 @@ async function createDevRuntime() {
   const { clock } = standIns;
   // Setting the dev clock is what wakes the app, so a return to the foreground sets it.
   real.clock.subscribe(() => clock.offsetMs.set(clock.offsetMs.get()));
-  // These two need no account, and only a phone can show them.
-  return createRuntime({ ...real, ...standIns, notifier: real.notifier, widget: real.widget });
+  // These need no account, and only a phone can show them.
+  const { notifier, widget, cues, appleWatch } = real;
+  return createRuntime({ ...real, ...standIns, notifier, widget, cues, appleWatch });
 }
 
 const starting = createDevRuntime();

@@ -1,19 +1,28 @@
+import { watchStandIns } from './appleWatch.js';
 import { billingStandIns } from './billing.js';
 import { createClock } from './clock.js';
+import { cueStandIns } from './cues.js';
 import { importStandIns } from './imports.js';
 import { createNetwork } from './network.js';
 import { reminderStandIns } from './reminders.js';
 import { createSignIn } from './signIn.js';
 
 /** The stand-ins for everything that needs an account somewhere. They run in a browser, on a phone and in Node. */
-export async function createStandIns({ storage, apiUrl }) {
+export async function createStandIns({ storage, apiUrl, speaker }) {
   const [clock, { http, network }] = await Promise.all([
     createClock(storage),
     createNetwork(storage),
   ]);
-  const world = { storage, apiUrl, clock, http, network };
+  const world = { storage, apiUrl, speaker, clock, http, network };
   const [signIn, ...features] = await Promise.all(
-    [createSignIn, billingStandIns, importStandIns, reminderStandIns].map(create => create(world)),
+    [
+      createSignIn,
+      billingStandIns,
+      importStandIns,
+      reminderStandIns,
+      cueStandIns,
+      watchStandIns,
+    ].map(create => create(world)),
   );
   const addresses = {
     api: apiUrl,

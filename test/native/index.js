@@ -2,5 +2,6 @@
 import './libraries.js';
 import './xcodeProject.js';
 import './androidProject.js';
+import './ownModules.js';
 import './sources.js';
 import './bundles.js';

@@ -39,11 +39,13 @@ const HEALTH_READS = [
 ];
 
 const NEED_ONLY_LINKING = [
+  '@mhpdev/react-native-speech',
   '@react-native-async-storage/async-storage',
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
   '@react-native-healthkit/core',
+  '@sayem314/react-native-keep-awake',
   'react-native-file-access',
   'react-native-haptic-feedback',
   'react-native-keychain',

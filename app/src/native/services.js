@@ -1,8 +1,10 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import axios from 'axios';
 import { Platform } from 'react-native';
 import config from '../../config.json';
+import { appleWatch } from './appleWatch.js';
 import { createBilling } from './billing/index.js';
 import { clock } from './clock.js';
 import { startCrashReports } from './crashReports.js';
@@ -18,13 +20,20 @@ import { captureView, sharing } from './sharing.js';
 import { signIn } from './signIn.js';
 import { stravaAuth } from './stravaAuth.js';
 // With no extension, Metro takes the .ios.js or the .android.js file.
+import { createCues } from './cues';
 import { DatePicker } from './DatePicker';
 import { health } from './health';
 import { createWidget } from './widget';
 
+function keepScreenOn() {
+  activateKeepAwake();
+  return deactivateKeepAwake;
+}
+
 /** Everything that touches the phone or the outside. Call it once, as the app starts. */
 export const createServices = () => ({
   crashReports: startCrashReports(),
+  cues: createCues(),
   notifier: createNotifier(),
   pickers: createPickers(),
   widget: createWidget(),
@@ -34,12 +43,14 @@ export const createServices = () => ({
   storage: AsyncStorage,
   SheetTextInput: BottomSheetTextInput,
   DatePicker,
+  appleWatch,
   captureView,
   clock,
   createBilling,
   database,
   haptics,
   health,
+  keepScreenOn,
   keychain,
   links,
   locale,

@@ -3,6 +3,7 @@
 import './appleAuth.js';
 import './asyncStorage.js';
 import './backgroundFetch.js';
+import './cues.js';
 import './dateTimePicker.js';
 import './device.js';
 import './files.js';
