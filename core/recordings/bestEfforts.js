@@ -1,5 +1,5 @@
 import { range, round } from 'es-toolkit';
-import { RECORDS, isPossible } from '../activities/metrics.js';
+import { RECORDS, beats, isPossible } from '../activities/metrics.js';
 import { growthBetween } from './series.js';
 
 // Sixteen lengths of 25 m must make 400 m, whatever floating point says.
@@ -52,6 +52,16 @@ export function bestEfforts(sport, totals) {
   for (const record of RECORDS.filter(each => each.sport === sport)) {
     const value = Math.round(bestEffort(record, totals));
     if (Number.isFinite(value) && isPossible(record, value)) bests[record.metric] = value;
+  }
+  return bests;
+}
+
+/** The better of two accounts of one recording's best efforts. */
+export function betterBests(some, others) {
+  const bests = { ...others, ...some };
+  for (const record of RECORDS) {
+    const other = others[record.metric];
+    if (other && beats(record, other, bests[record.metric])) bests[record.metric] = other;
   }
   return bests;
 }

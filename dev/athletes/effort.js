@@ -10,6 +10,10 @@ const SHARES = {
 const HILLINESS = { swim: 0.015, bike: 0.22, run: 0.045, other: 0.15 };
 const CLIMB_PER_M = { bike: 0.009, run: 0.008, other: 0.05 };
 const HR_BELOW_RUNNING = { swim: 10, bike: 8, run: 0, strength: 20, other: 22 };
+const RESTING_BPM = 85;
+const PULSE_LAG_S = 35;
+const HOME_M = 180;
+const GRADE_PER_CLIMB = 5;
 
 function speedIn(sport, zone, ability) {
   if (sport === 'bike') return 8.1 * ((ability.ftpW * SHARES.bike[zone]) / 170) ** 0.38;
@@ -41,8 +45,15 @@ function rollingGround(random) {
 export function perform({ sport, blocks }, ability, random, sampleS = 15) {
   const slopeAt = rollingGround(random);
   const form = random.around(0.99, 0.015);
-  const recording = { timeS: [0], distanceM: [0], powerW: [0] };
-  const total = { timeS: 0, distanceM: 0, workJ: 0, beats: 0 };
+  const recording = {
+    timeS: [0],
+    distanceM: [0],
+    powerW: [0],
+    hr: [RESTING_BPM],
+    altitudeM: [HOME_M],
+    laps: [],
+  };
+  const total = { timeS: 0, distanceM: 0, workJ: 0, beats: 0, climbM: 0 };
 
   for (const { zone, still, ...stretch } of stretchesOf(sport, blocks)) {
     const aimMps = still ? 0 : speedIn(sport, zone, ability) * random.around(form, 0.01);
@@ -50,6 +61,7 @@ export function perform({ sport, blocks }, ability, random, sampleS = 15) {
       stretch.distanceM ? stretch.distanceM / aimMps : stretch.durationS,
     );
     const speedMps = stretch.distanceM ? stretch.distanceM / durationS : aimMps;
+    recording.laps.push({ startS: total.timeS, elapsedS: durationS });
     for (let leftS = durationS; leftS > 0; leftS -= sampleS) {
       const stepS = Math.min(leftS, sampleS);
       const slope = slopeAt(total.timeS);
@@ -60,21 +72,29 @@ export function perform({ sport, blocks }, ability, random, sampleS = 15) {
       total.timeS += stepS;
       total.distanceM += speedMps * ground * stepS;
       total.workJ += powerW * stepS;
-      total.beats += (ability.lthrBpm * SHARES.hr[zone] - HR_BELOW_RUNNING[sport]) * stepS;
+      const aimBpm = ability.lthrBpm * SHARES.hr[zone] - HR_BELOW_RUNNING[sport] + 3 * slope;
+      const bpm = aimBpm + (recording.hr.at(-1) - aimBpm) * Math.exp(-stepS / PULSE_LAG_S);
+      const grade = slope * GRADE_PER_CLIMB * (CLIMB_PER_M[sport] ?? 0);
+      total.beats += bpm * stepS;
+      total.climbM += Math.max(0, grade * speedMps * stepS);
+      recording.hr.push(Math.round(bpm));
+      recording.altitudeM.push(
+        Math.round((recording.altitudeM.at(-1) + grade * speedMps * stepS) * 10) / 10,
+      );
       recording.timeS.push(total.timeS);
       recording.distanceM.push(Math.round(total.distanceM * 10) / 10);
       recording.powerW.push(Math.round(powerW));
     }
   }
 
-  const avgHr = Math.round(random.around(total.beats / total.timeS, 0.02));
+  const avgHr = Math.round(total.beats / total.timeS);
   return {
     sport,
     recording,
     avgHr,
     durationS: total.timeS,
     distanceM: Math.round(total.distanceM) || null,
-    elevationM: Math.round(random.around(total.distanceM * CLIMB_PER_M[sport], 0.5)) || null,
+    elevationM: Math.round(total.climbM) || null,
     avgPowerW: sport === 'bike' ? Math.round(total.workJ / total.timeS) : null,
     calories: Math.round(sport === 'bike' ? total.workJ / 950 : (total.timeS * (avgHr - 65)) / 420),
   };

@@ -22,11 +22,18 @@ export const asStravaActivity = ({ recording, ...effort }, { name, start }) => (
   average_watts: effort.avgPowerW,
   device_watts: Boolean(effort.avgPowerW),
   calories: effort.calories,
-  streams: { time: recording.timeS, distance: recording.distanceM, watts: recording.powerW },
+  laps: recording.laps.map(({ elapsedS }) => ({ elapsed_time: elapsedS, moving_time: elapsedS })),
+  streams: {
+    time: recording.timeS,
+    distance: recording.distanceM,
+    heartrate: recording.hr,
+    watts: recording.powerW,
+    altitude: recording.altitudeM,
+  },
 });
 
 export const asHealthEntry = (
-  { recording: { timeS, distanceM, powerW }, ...effort },
+  { recording: { timeS, distanceM, hr, powerW, altitudeM, laps }, ...effort },
   { start },
 ) => ({
   workout: {
@@ -39,5 +46,8 @@ export const asHealthEntry = (
   recordings: {
     distance: { timeS, distanceM },
     power: effort.avgPowerW ? { timeS, powerW } : null,
+    hr: { timeS, hr },
+    altitude: { timeS, altitudeM },
+    laps,
   },
 });

@@ -31,6 +31,8 @@ export async function createHealth(storage) {
       };
     },
 
+    findWorkout: async id => workoutsOf(await readLog()).filter(w => w.workoutId === id),
+
     readRecordings: async ({ workoutId }) =>
       (await readLog()).findLast(({ workout }) => workout?.workoutId === workoutId)?.recordings ??
       {},

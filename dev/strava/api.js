@@ -36,7 +36,7 @@ function list({ activities, query }, response) {
   response.json(
     orderBy(within, [startOf], [query.after && !query.before ? 'asc' : 'desc'])
       .slice((page - 1) * pageSize, page * pageSize)
-      .map(activity => omit(activity, ['calories', 'streams'])),
+      .map(activity => omit(activity, ['calories', 'laps', 'streams'])),
   );
 }
 

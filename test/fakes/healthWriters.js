@@ -91,6 +91,7 @@ export function writeToHealthConnect({ id, parts, ...overrides }) {
       recordType: 'ExerciseSession',
       exerciseType: legs.length ? 0 : SESSION_TYPES[parts[0].sport],
       title: null,
+      laps: [],
       startZoneOffset: { id: '+01:00', totalSeconds: 3600 },
       segments: legs.map(leg => ({ ...times(spanOf(leg)), segmentType: SEGMENT_TYPES[leg.sport] })),
       metadata: { ...metadata, id },

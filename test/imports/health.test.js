@@ -126,4 +126,5 @@ test('late figures keep the curve and best efforts of a recording that can no lo
   phone.health.readRecordings = () => Promise.reject(new Error('Unexpected empty response'));
   await phone.sync();
   expect(phone.activities()).toMatchObject([{ avgHr: 150, calories: 400, bests, curveSourceId }]);
+  expect(phone.crashReports.errors.splice(0)).toHaveLength(1);
 });

@@ -22,6 +22,7 @@ export function healthEntry({ startAt, durationS, speedMps = 3, hr, powerW, ...f
     recordings: {
       speed: { timeS, speedMps: timeS.map(() => speedMps) },
       distance: { timeS, distanceM: timeS.map(t => t * speedMps) },
+      hr: hr ? { timeS, hr: timeS.map(() => hr) } : null,
       power: powerW ? { timeS, powerW: timeS.map(() => powerW) } : null,
     },
   };

@@ -8,7 +8,7 @@ import {
 import { requestAccess, withAccess } from './healthConnect/access.js';
 import { changedSessions } from './healthConnect/changes.js';
 import { readRecordings } from './healthConnect/recordings.js';
-import { readSessions } from './healthConnect/records.js';
+import { readSessions, readSessionsAround } from './healthConnect/records.js';
 import { readWorkouts } from './healthConnect/workouts.js';
 
 const STORE_PAGE = 'market://details?id=com.google.android.apps.healthdata';
@@ -26,6 +26,15 @@ export const health = {
     withAccess(async readable => {
       const { sessions, ...page } = await changedSessions(cursor);
       return { ...page, workouts: await readWorkouts(sessions, readable) };
+    }),
+
+  findWorkout: (workoutId, startAt) =>
+    withAccess(async readable => {
+      const sessions = await readSessionsAround(startAt);
+      return readWorkouts(
+        sessions.filter(({ metadata }) => metadata.id === workoutId),
+        readable,
+      );
     }),
 
   readRecordings: workout => withAccess(readable => readRecordings(workout, readable)),

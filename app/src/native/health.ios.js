@@ -70,6 +70,12 @@ export const health = {
       };
     }),
 
+  findWorkout: uuid =>
+    withAccess(async () => {
+      const found = await readWorkouts(await queryWorkoutSamples({ limit: 1, filter: { uuid } }));
+      return found.filter(({ workoutId }) => workoutId === uuid);
+    }),
+
   readRecordings: workout => withAccess(() => readRecordings(workout)),
   subscribe: subscribeToWorkouts,
   openSettings: () => Linking.openURL('x-apple-health://'),

@@ -1,8 +1,9 @@
 import '../../../test/fakes/modules/asyncStorage.js';
+import { summariseSensors, unpackRecording } from '@tercet/core';
 import { range } from 'es-toolkit';
 import { createHealth } from '../../../dev/standIns/health.js';
 import { device as android } from '../../../test/fakes/healthConnect.js';
-import { device as iphone } from '../../../test/fakes/healthKit.js';
+import { device as iphone, WorkoutEventType } from '../../../test/fakes/healthKit.js';
 import { writeToHealthConnect, writeToHealthKit } from '../../../test/fakes/healthWriters.js';
 import { healthEntry, readAllChanges } from '../../../test/imports/healthSamples.js';
 import { health as healthConnect } from './health.android.js';
@@ -51,10 +52,18 @@ describe.each(ALL)('%s', (_name, open, write, remove) => {
       avgHr: 140,
       avgPowerW: 200,
     });
-    const { speed, distance, power } = await health.readRecordings(ride);
+    const { speed, distance, hr, power } = await health.readRecordings(ride);
     expect([speed.timeS[3], speed.speedMps[3]]).toEqual([30, 8]);
     expect([distance.timeS.at(-1), distance.distanceM.at(-1)]).toEqual([2000, 16000]);
     expect([power.timeS[3], power.powerW[3]]).toEqual([30, 200]);
+    expect([hr.timeS[3], hr.hr[3]]).toEqual([30, 140]);
+  });
+
+  test('finds one workout again, unless another phone holds it', async () => {
+    await write({ id: 'a', parts: [RUN] });
+    await write({ id: 'b', parts: [RUN] });
+    expect(await health.findWorkout('b', RUN.startAt)).toMatchObject([{ workoutId: 'b' }]);
+    expect(await health.findWorkout('c', RUN.startAt)).toEqual([]);
   });
 
   test('pages through the history, and then gives only what changed', async () => {
@@ -96,6 +105,28 @@ describe.each(PHONES)('%s', (_name, open, write) => {
     const [workout] = (await readAllChanges(health)).workouts;
     expect(workout).toMatchObject({ sport, avgPowerW: null });
     expect((await health.readRecordings(workout)).power).toBeNull();
+  });
+
+  test('gives the laps', async () => {
+    const [start, pressed, end] = [0, 600, 2000].map(
+      s => new Date(Date.parse(RUN.startAt) + s * 1000),
+    );
+    const events = [{ type: WorkoutEventType.marker, startDate: pressed, endDate: pressed }];
+    const laps = [
+      [start, pressed],
+      [pressed, end],
+    ].map(([from, to]) => ({
+      startTime: from.toISOString(),
+      endTime: to.toISOString(),
+      length: { inMeters: 0 },
+    }));
+    write({ id: 'a', parts: [{ ...RUN, hr: 150 }], events, laps });
+    const [run] = await health.findWorkout('a', RUN.startAt);
+    const { curve } = summariseSensors('run', await health.readRecordings(run));
+    expect(unpackRecording(curve).laps).toMatchObject([
+      { startS: 0, durationS: 600, distanceM: 2400, avgHr: 150 },
+      { startS: 600, durationS: 1400, distanceM: 5600, avgHr: 150 },
+    ]);
   });
 
   test('splits a triathlon into its legs', async () => {

@@ -22,7 +22,16 @@ export const speedRecording = (workout, samples) =>
     samples.filter(({ value }) => value >= 0),
   );
 
+export const pulseRecording = (workout, samples) => recordingOf('hr', workout, samples);
+export const altitudeRecording = (workout, samples) => recordingOf('altitudeM', workout, samples);
 export const powerRecording = (workout, samples) => recordingOf('powerW', workout, samples);
+
+export const lapsOf = ({ startAt }, stretches) =>
+  stretches.map(({ fromMs, toMs, distanceM }) => ({
+    startS: (fromMs - Date.parse(startAt)) / 1000,
+    elapsedS: (toMs - fromMs) / 1000,
+    distanceM: distanceM || null,
+  }));
 
 /** From `{fromMs, toMs, distanceM}` stretches. The gaps between them are rests. */
 export function distanceRecording(workout, stretches) {

@@ -15,6 +15,15 @@ const SPORTS = new Map(
 const optional = schema => schema.nullish().catch(null);
 const seconds = z.int().nonnegative();
 
+const lapReply = z.object({
+  start_date: optional(z.iso.datetime()),
+  moving_time: seconds,
+  elapsed_time: seconds,
+  distance: optional(z.number()),
+  average_heartrate: optional(z.number()),
+  average_watts: optional(z.number()),
+});
+
 const activityReply = z.object({
   id: z.number(),
   id_str: optional(z.string().regex(/^\d{1,20}$/)),
@@ -34,6 +43,7 @@ const activityReply = z.object({
   device_watts: optional(z.boolean()),
   calories: optional(z.number()),
   manual: optional(z.boolean()),
+  laps: optional(z.array(lapReply)),
 });
 
 function sourceOf(activity, ownerId) {
@@ -64,13 +74,36 @@ function sourceOf(activity, ownerId) {
   };
 }
 
+function lapsOf(replies, source) {
+  let reachedS = 0;
+  return replies.map(lap => {
+    const datedS = (Date.parse(lap.start_date) - Date.parse(replies[0].start_date)) / 1000;
+    // Where the start is hidden, so are the laps' own.
+    const startS = Math.max(datedS || 0, reachedS);
+    reachedS = startS + lap.elapsed_time;
+    return {
+      startS,
+      elapsedS: lap.elapsed_time,
+      durationS: lap.moving_time,
+      distanceM: lap.distance,
+      avgHr: lap.average_heartrate,
+      avgPowerW: source.avgPowerW && lap.average_watts,
+    };
+  });
+}
+
 /** Null for an activity that can't be read, so that one odd entry never stops the rest. */
 export function readActivity(reply, ownerId) {
   const { data } = activityReply.safeParse(reply);
   const source = data && sourceOf(data, ownerId);
   if (!source || !isRealWorkout(source)) return null;
-  const isRecorded = !data.manual && Boolean(source.distanceM || source.avgPowerW);
-  return { source, calories: measured('calories', data.calories), isRecorded };
+  const isRecorded = !data.manual && Boolean(source.distanceM || source.avgPowerW || source.avgHr);
+  return {
+    source,
+    calories: measured('calories', data.calories),
+    isRecorded,
+    laps: lapsOf(data.laps ?? [], source),
+  };
 }
 
 const LARGEST_SAMPLE = 1e7;
@@ -80,14 +113,14 @@ const stream = optional(
   z.object({ data: z.array(z.unknown()).transform(data => data.map(sample)) }),
 );
 
+export const STREAM_KEYS = 'time,distance,velocity_smooth,heartrate,watts,altitude';
+
 const streamsReply = z
   .preprocess(
     reply => (Array.isArray(reply) ? keyBy(reply, item => String(item?.type)) : reply),
-    z.object({ time: stream, distance: stream, velocity_smooth: stream, watts: stream }),
+    z.object(Object.fromEntries(STREAM_KEYS.split(',').map(key => [key, stream]))),
   )
   .catch({});
-
-export const STREAM_KEYS = 'time,distance,velocity_smooth,watts';
 
 export function readRecording(reply, { avgPowerW }) {
   const streams = streamsReply.parse(reply);
@@ -95,6 +128,8 @@ export function readRecording(reply, { avgPowerW }) {
     timeS: streams.time?.data ?? [],
     distanceM: streams.distance?.data,
     speedMps: streams.velocity_smooth?.data,
+    hr: streams.heartrate?.data,
+    altitudeM: streams.altitude?.data,
     powerW: avgPowerW ? streams.watts?.data : undefined,
   };
 }

@@ -86,6 +86,8 @@ test('any damaged streams give a valid curve and best efforts', () => {
     distance: stream,
     velocity_smooth: stream,
     watts: stream,
+    heartrate: stream,
+    altitude: stream,
   });
   fc.assert(
     fc.property(

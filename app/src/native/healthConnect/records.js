@@ -34,3 +34,11 @@ export async function fromEarliestAllowed(read, wanted = ALL_TIME) {
 /** The sessions since an instant, or as far back as may be read, newest first. */
 export const readSessions = wanted =>
   fromEarliestAllowed(from => readAllRecords('ExerciseSession', since(from)), wanted);
+
+/** A day either side takes in the whole of a triathlon, from any of its legs. */
+export function readSessionsAround(instant) {
+  const [startTime, endTime] = [-1, 1].map(days => dayjs(instant).add(days, 'day').toISOString());
+  return readAllRecords('ExerciseSession', {
+    timeRangeFilter: { operator: 'between', startTime, endTime },
+  });
+}

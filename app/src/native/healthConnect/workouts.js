@@ -1,9 +1,10 @@
-import { compact } from 'es-toolkit';
+import { compact, inRange } from 'es-toolkit';
 import { partsOf } from './sports.js';
 import { readStoreId } from './storeId.js';
 import { readTotals } from './totals.js';
 
-function describe({ metadata, title, startZoneOffset }, { leg, sport, startTime, endTime }) {
+function describe({ metadata, title, startZoneOffset, laps }, { leg, sport, startTime, endTime }) {
+  const isWithin = lap => inRange(...[lap.startTime, startTime, endTime].map(Date.parse));
   return {
     workoutId: metadata.id,
     origin: metadata.dataOrigin,
@@ -14,6 +15,7 @@ function describe({ metadata, title, startZoneOffset }, { leg, sport, startTime,
     startAt: new Date(startTime).toISOString(),
     endAt: new Date(endTime).toISOString(),
     utcOffsetS: startZoneOffset?.totalSeconds,
+    laps: laps.filter(isWithin),
   };
 }
 

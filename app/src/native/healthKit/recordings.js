@@ -1,7 +1,15 @@
 import { queryWorkoutSamples } from '@kingstinct/react-native-healthkit';
-import { distanceRecording, powerRecording, speedRecording } from '../healthRecordings.js';
-import { ownedBy, readSamples, spanMs } from './samples.js';
-import { DISTANCE, POWER, SPEED } from './types.js';
+import {
+  altitudeRecording,
+  distanceRecording,
+  lapsOf,
+  powerRecording,
+  pulseRecording,
+  speedRecording,
+} from '../healthRecordings.js';
+import { lapSpans } from './laps.js';
+import { ownedBy, readHeartRateDuring, readSamples, spanMs } from './samples.js';
+import { DISTANCE, HEART_RATE, POWER, SPEED } from './types.js';
 
 const LONGEST_FINE_STEP_MS = 30_000;
 
@@ -13,11 +21,22 @@ const toStretch = ({ startDate, endDate, quantity }) => ({
   distanceM: quantity,
 });
 
-async function routeSpeeds(proxy) {
-  const routes = await proxy.getWorkoutRoutes();
-  return routes
-    .flatMap(route => route.locations)
-    .map(({ date, speed }) => ({ atMs: date.getTime(), value: speed }));
+/** Of a route, only speed and altitude are taken. A negative accuracy means no altitude. */
+async function readRoute(proxy) {
+  const locations = (await proxy.getWorkoutRoutes()).flatMap(route => route.locations);
+  const samplesOf = field => location => ({
+    atMs: location.date.getTime(),
+    value: location[field],
+  });
+  return {
+    speeds: locations.map(samplesOf('speed')),
+    altitudes: locations.filter(each => each.verticalAccuracy >= 0).map(samplesOf('altitude')),
+  };
+}
+
+async function readPulse(proxy, span) {
+  const own = await readSamples(HEART_RATE, ownedBy(proxy, span));
+  return (own.length ? own : await readHeartRateDuring(span)).map(toSample);
 }
 
 export async function readRecordings(workout) {
@@ -32,9 +51,16 @@ export async function readRecordings(workout) {
   try {
     const speed = speedRecording(workout, await read(SPEED, toSample));
     const distance = distanceRecording(workout, await read(DISTANCE, toStretch));
-    const power = powerRecording(workout, await read(POWER, toSample));
-    if (isFine(speed) || isFine(distance)) return { speed, distance, power };
-    return { speed: speedRecording(workout, await routeSpeeds(proxy)) ?? speed, distance, power };
+    // A route that fails to load must not cost the other sensors.
+    const { speeds = [], altitudes = [] } = await readRoute(proxy).catch(() => ({}));
+    return {
+      speed: isFine(speed) || isFine(distance) ? speed : (speedRecording(workout, speeds) ?? speed),
+      distance,
+      hr: pulseRecording(workout, await readPulse(proxy, span)),
+      power: powerRecording(workout, await read(POWER, toSample)),
+      altitude: altitudeRecording(workout, altitudes),
+      laps: lapsOf(workout, lapSpans(proxy, span).map(toStretch)),
+    };
   } finally {
     proxy.dispose();
   }

@@ -108,3 +108,22 @@ describe('heart rate that belongs to no workout', () => {
     expect(await imported()).toMatchObject({ avgHr });
   });
 });
+
+test('an interval run has its steps as laps, and the altitude of its route', async () => {
+  const activities = [
+    [0, 600],
+    [600, 780],
+    [780, 900],
+  ].map(([fromS, toS]) => ({ startDate: at(fromS), endDate: at(toS) }));
+  const locations = range(900).map(t => ({
+    date: at(t),
+    speed: 3,
+    altitude: t < 5 ? 0 : 412,
+    verticalAccuracy: t < 5 ? -1 : 2,
+  }));
+  const parts = [from(0, 900, { sport: 'run', speedMps: 3 })];
+  writeToHealthKit({ id: 'a', parts, activities, routes: [{ locations }] });
+  const { laps, altitudeM } = await imported();
+  expect(laps.map(lap => lap.distanceM)).toEqual([1800, 540, 360]);
+  expect(new Set(altitudeM)).toEqual(new Set([412]));
+});

@@ -11,5 +11,5 @@ export {
   selectSourcesFrom,
 } from './selectors.js';
 export { selectIsHistoryArriving } from './selectIsHistoryArriving.js';
-export { importDetails } from './strava/importDetails.js';
+export { importDetails } from './importDetails.js';
 export { selectDetailProgress } from './strava/selectors.js';

@@ -1,7 +1,7 @@
 import { Refusal, isRealWorkout, measured, recordingRecords, summariseSensors } from '@tercet/core';
 import { chunk } from 'es-toolkit';
 import { removeSources, saveSources } from '../../activities/index.js';
-import { isSameRecording } from '../detailRecords.js';
+import { isSameRecording, renewed } from '../detailRecords.js';
 import { selectSourcesFrom } from '../selectors.js';
 import { healthSourceId, toSource, workoutIdOf } from './toSource.js';
 
@@ -31,6 +31,8 @@ const readRecordings = (workout, { health, crashReports }) =>
     return {};
   });
 
+const isWhole = (detail, source) => detail.hasRecording && (detail.hasCurve || !source.distanceM);
+
 async function readChanged(workout, records, services) {
   const id = healthSourceId(workout);
   const [stored, detail] = [records.source[id], records.sourceDetail[id]];
@@ -38,12 +40,13 @@ async function readChanged(workout, records, services) {
   const source = toSource({ ...workout, utcOffsetS: workout.utcOffsetS ?? stored?.utcOffsetS });
   if (!isRealWorkout(source)) return [];
   const calories = measured('calories', workout.calories);
-  if (detail?.hasCurve && isSameRecording(stored, source)) {
-    return [{ source, detail: { ...detail, calories } }];
+  const kept = isSameRecording(stored, source) ? detail : undefined;
+  if (kept && isWhole(kept, source) && stored.avgHr === source.avgHr) {
+    return [{ source, detail: { ...kept, calories } }];
   }
 
   const summary = summariseSensors(workout.sport, await readRecordings(workout, services));
-  return [{ source, ...recordingRecords(id, { ...summary, calories }) }];
+  return [{ source, ...renewed(kept, recordingRecords(id, { ...summary, calories })) }];
 }
 
 export const saveWorkouts = page => async (dispatch, getState, services) => {

@@ -1,6 +1,7 @@
 import { recordingRecords, summariseRecording } from '@tercet/core';
 import dayjs from 'dayjs';
 import { removeSources, saveSources } from '../../activities/index.js';
+import { renewed } from '../detailRecords.js';
 import { saveListed } from './listing.js';
 
 const FAILED = Symbol('failed');
@@ -16,22 +17,23 @@ async function readDetails(strava, source, activity, now) {
   const later = { retryAt: dayjs(now).add(1, 'day').toISOString() };
   if (!activity) return {};
   if (activity === FAILED) return later;
-  const { calories, isRecorded } = activity;
+  const { calories, isRecorded, laps } = activity;
   if (!isRecorded) return { calories };
   const recording = await orFailed(strava.recording(source));
   if (recording === FAILED) return { calories, ...later };
-  return { calories, ...summariseRecording({ sport: source.sport, ...recording }) };
+  return { calories, ...summariseRecording({ sport: source.sport, laps, ...recording }) };
 }
 
-/** Fetches a source's calories, best efforts and curve. */
+/** Fetches a source's calories, best efforts, curves and laps. */
 export const importSourceDetails =
   (strava, source) =>
-  async (dispatch, _getState, { clock }) => {
+  async (dispatch, getState, { clock }) => {
     const activity = await orFailed(strava.activity(source));
     // Without access to private activities, a 404 may only mean that it was made private.
     if (!activity && strava.readsPrivate) return dispatch(removeSources([source.id]));
     const details = await readDetails(strava, source, activity, clock.now());
-    await dispatch(saveSources([recordingRecords(source.id, details)]));
+    const stored = getState().records.sourceDetail[source.id];
+    await dispatch(saveSources([renewed(stored, recordingRecords(source.id, details))]));
   };
 
 /** Absence from a list proves nothing: only a 404 on the activity itself is a deletion. */
