@@ -1,6 +1,7 @@
 import * as accountRecords from './accountRecords.js';
 import * as activityRecords from './activityRecords.js';
 import { phase, plan, session } from './planRecords.js';
+import * as seasonRecords from './seasonRecords.js';
 import * as trainingRecords from './trainingRecords.js';
 import * as zoneRecords from './zoneRecords.js';
 
@@ -14,6 +15,7 @@ export const recordSchemas = {
   phase,
   session,
   ...trainingRecords,
+  ...seasonRecords,
   ...zoneRecords,
   ...activityRecords,
 };

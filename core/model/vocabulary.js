@@ -1,5 +1,6 @@
 export const TRIATHLON_TYPES = ['sprint', 'olympic', 'half', 'ironman'];
 export const ENDURANCE_SPORTS = ['swim', 'bike', 'run'];
+export const TRIATHLON_PARTS = ['swim', 't1', 'bike', 't2', 'run'];
 export const PLAN_TYPES = [...TRIATHLON_TYPES, 'run', 'bike', 'swim'];
 export const SESSION_SPORTS = [...ENDURANCE_SPORTS, 'brick', 'strength'];
 export const ACTIVITY_SPORTS = [...ENDURANCE_SPORTS, 'strength', 'other'];

@@ -1,6 +1,8 @@
 import { writeCalendarFile } from '@tercet/core';
 import fc from 'fast-check';
 import { shareCalendar } from '../../app/src/store/exports/index.js';
+import { archivePlans, createPlan } from '../../app/src/store/plans/index.js';
+import { write } from '../../app/src/store/records/write.js';
 import {
   applyScheduleChange,
   moveSession,
@@ -8,6 +10,7 @@ import {
   skipSession,
 } from '../../app/src/store/training/index.js';
 import { readCalendar } from '../support/exportedFiles.js';
+import { aGoal } from '../support/goals.js';
 import { startSharingPhone } from './sharingPhone.js';
 
 let phone;
@@ -51,6 +54,28 @@ test('importing again after a rebuild and a skip leaves exactly the new plan', a
   const [skipped, ...kept] = sessions();
   await phone.store.dispatch(skipSession(skipped.id));
   expect(datesOf(imported(before, await exported()))).toEqual([...datesOf(kept), '2027-05-02']);
+});
+
+test('the next plan’s export cancels the events of an archived one', async () => {
+  const before = await exported();
+  await phone.store.dispatch(archivePlans([phone.plan.id]));
+  phone.plan = await phone.store.dispatch(createPlan(aGoal({ raceDate: '2027-03-07' })));
+  expect(datesOf(imported(before, await exported()))).toEqual([
+    ...datesOf(sessions()),
+    '2027-03-07',
+  ]);
+});
+
+test('what another phone exported, or the first release on this one, is cancelled too', async () => {
+  const event = id => ({ id, date: '2027-02-02' });
+  await phone.store.dispatch(
+    write({
+      put: { calendarExport: [{ id: 'other phone', events: [event('theirs')] }] },
+      local: { 'exportedEvents/old': [{ ...event('ours'), title: 'Run' }] },
+    }),
+  );
+  const cancelled = (await exported()).filter(({ status }) => status === 'CANCELLED');
+  expect(cancelled.map(({ uid }) => uid)).toEqual(['theirs@tercet', 'ours@tercet']);
 });
 
 test('any title stays the text of one event', () => {

@@ -46,6 +46,8 @@ const SAMPLES = {
   timeOff: { reason: 'illness', startDate: date, endDate: null, blockedSports: ['run'] },
   planChange: { planId: 'plan', at, date, reason: 'schedule', figures: {} },
   changeReply: { seen: true, keepOriginal: false },
+  raceResult: { finishS: 3120, partsS: {} },
+  calendarExport: { events: [{ id: 'plan-race', date }] },
   test: { type: 'ftp20', date, values: { avgPower20: 250 }, createdAt: at },
   declinedOffer: { id: 'ftp20', date, threshold: 250 },
   customZones: { id: 'hr', bounds: [130, 140, 150, 160, 170], updatedAt: at },

@@ -9,4 +9,7 @@ export default {
     unplanned: 'Außer Plan · {{time}}',
     other: '{{time}} Sonstiges',
   },
+  exports: {
+    cancelled: 'Tercet: nicht mehr geplant',
+  },
 };

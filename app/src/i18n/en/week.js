@@ -9,4 +9,7 @@ export default {
     unplanned: 'Not in this plan · {{time}}',
     other: '{{time}} other',
   },
+  exports: {
+    cancelled: 'Tercet: no longer planned',
+  },
 };

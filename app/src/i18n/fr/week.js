@@ -9,4 +9,7 @@ export default {
     unplanned: 'Hors plan · {{time}}',
     other: '{{time}} autre',
   },
+  exports: {
+    cancelled: 'Tercet\u00a0: n’est plus prévu',
+  },
 };

@@ -1,8 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { calendarEventIds, writeCalendarFile } from '@tercet/core';
-import { omit, unionBy } from 'es-toolkit';
+import { calendarEventIds, idsOf, writeCalendarFile } from '@tercet/core';
+import { unionBy } from 'es-toolkit';
+import { v4 as uuid } from 'uuid';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { selectFormat, selectToday } from '../device/selectors.js';
+import { selectAll } from '../records/selectors.js';
 import { write } from '../records/write.js';
 import { selectPlan, selectPlanSessions } from '../training/index.js';
 import { selectBlockDescriber } from '../zones/index.js';
@@ -42,17 +44,26 @@ function comingEvents(state, planId, i18n) {
   ];
 }
 
-/** Events of earlier exports that the plan no longer holds go out again as cancelled. */
+// Version 1.0 kept each plan's exported events on the phone alone.
+const keptOnPhone = ({ local }) =>
+  Object.keys(local).flatMap(key => (key.startsWith('exportedEvents/') ? local[key] : []));
+
+/** What any phone exported before, of any plan, goes out as cancelled unless this plan holds it. */
 export const shareCalendar =
   planId =>
   async (dispatch, getState, { i18n, clock, sharing }) => {
     const state = getState();
-    const key = `exportedEvents/${planId}`;
-    const earlier = (state.local[key] ?? [])
+    const exports = selectAll('calendarExport')(state);
+    const title = i18n.t('exports.cancelled');
+    const earlier = [...exports.flatMap(each => each.events), ...keptOnPhone(state)]
       .filter(({ date }) => date >= selectToday(state))
-      .map(event => ({ ...event, cancelled: true }));
+      .map(event => ({ ...event, title, cancelled: true }));
     const events = unionBy(comingEvents(state, planId, i18n), earlier, ({ id }) => id);
-    await dispatch(write({ local: { [key]: events.map(event => omit(event, ['description'])) } }));
+    // A record of its own, so that two phones which export offline don't overwrite each other.
+    const record = { id: uuid(), events };
+    await dispatch(
+      write({ put: { calendarExport: [record] }, remove: { calendarExport: idsOf(exports) } }),
+    );
     const file = { name: 'tercet-plan.ics', type: 'text/calendar' };
     await shareText(sharing, file, writeCalendarFile(events, clock.now()));
   };
