@@ -3,4 +3,5 @@ export { longestRecentS, recentTrainingStart } from './endurance.js';
 export { raceFuelling } from './fuelling.js';
 export { raceOfSession, racePacing } from './pacing.js';
 export { predictRace, raceCheckpoints } from './prediction.js';
+export { againstForecast, racePartsOf, readResult, recordedResult } from './result.js';
 export { judgeTargetTime, parseTargetTime } from './targetTime.js';

@@ -28,6 +28,7 @@ const LATER_ROUTES = [
   'Profile',
   'Progress',
   'Race',
+  'RaceResult',
   'Record',
   'Session',
   'Settings',

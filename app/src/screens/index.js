@@ -18,6 +18,7 @@ export { ShareScreen as ShareProgress } from './progress/share/ShareScreen.js';
 export { AddTuneUpScreen as AddTuneUp } from './race/AddTuneUpScreen.js';
 export { RaceScreen as Race } from './race/RaceScreen.js';
 export { TuneUpsScreen as TuneUps } from './race/TuneUpsScreen.js';
+export { RaceResultScreen as RaceResult } from './raceResult/RaceResultScreen.js';
 export { EditScheduleScreen as EditSchedule } from './schedule/EditScheduleScreen.js';
 export { SessionScreen as Session } from './session/SessionScreen.js';
 export { SettingsScreen as Settings } from './settings/SettingsScreen.js';

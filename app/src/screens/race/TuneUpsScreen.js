@@ -19,13 +19,15 @@ import { selectToday } from '../../store/device/selectors.js';
 import { applyScheduleChange, selectFollowedPlan } from '../../store/training/index.js';
 import { NoRace } from './NoRace.js';
 
-function TuneUpRow({ tuneUp, plan }) {
+function TuneUpRow({ tuneUp, plan, navigation }) {
   const t = useTranslate();
   const format = useFormat();
   const run = useRun();
   const confirm = useConfirm();
   const today = useSelector(selectToday);
   const name = tuneUp.name || format.raceKind(tuneUp);
+  const result = useSelector(state => state.records.raceResult[tuneUp.id]);
+  const openResult = () => navigation.navigate('RaceResult', { raceId: tuneUp.id });
 
   async function remove() {
     const isSure = await confirm({
@@ -43,6 +45,8 @@ function TuneUpRow({ tuneUp, plan }) {
       testID="tune-up"
       icon={Medal}
       title={name}
+      value={result && format.clock(result.finishS)}
+      onPress={tuneUp.date < today ? openResult : undefined}
       detail={[tuneUp.name && format.raceKind(tuneUp), format.date(tuneUp.date, 'full')]
         .filter(Boolean)
         .join(' · ')}
@@ -74,7 +78,7 @@ export function TuneUpsScreen({ navigation }) {
       {tuneUps.length > 0 ? (
         <Group hint={t('tuneUps.intro')}>
           {tuneUps.map(tuneUp => (
-            <TuneUpRow key={tuneUp.id} tuneUp={tuneUp} plan={plan} />
+            <TuneUpRow key={tuneUp.id} tuneUp={tuneUp} plan={plan} navigation={navigation} />
           ))}
         </Group>
       ) : (

@@ -1,6 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useSelector } from 'react-redux';
+import { ResultRow } from '../../components/race/ResultRow.js';
 import { SessionActions } from '../../components/training/SessionActions.js';
 import {
   BelowFold,
@@ -66,6 +67,7 @@ export function SessionScreen({ navigation, route }) {
         <KeyTargets session={session} />
       </HeroCard>
       <SessionActions session={session} />
+      {session.tuneUpId && <ResultRow raceId={session.tuneUpId} />}
       <PlannedVsActual session={session} />
       <WorkoutBlocks session={session} />
       <BelowFold>

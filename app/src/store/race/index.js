@@ -6,6 +6,8 @@ import { write, writeFrom } from '../records/write.js';
 import { selectSessionsBetween } from '../training/index.js';
 import { selectThresholds } from '../zones/index.js';
 
+export * from './results.js';
+
 const recent = selectBetween => state =>
   selectBetween(state, recentTrainingStart(selectToday(state)), selectToday(state));
 

@@ -14,6 +14,7 @@ import { describeBlock } from '../../format/blockTexts.js';
 import { selectActivitiesBetween } from '../activities/index.js';
 import { selectFormat, selectToday } from '../device/selectors.js';
 import { selectIsPremium } from '../premium/index.js';
+import { selectFinishedRaces } from '../race/results.js';
 import { selectAll } from '../records/selectors.js';
 import { selectFollowedPlan, selectPlans } from '../training/index.js';
 import { selectThresholdsAt } from './thresholds.js';
@@ -84,11 +85,12 @@ export const selectThresholdOffer = createSelector(
   [
     state =>
       selectActivitiesBetween(state, offerEvidenceStart(selectToday(state)), selectToday(state)),
+    state => selectFinishedRaces(state, offerEvidenceStart(selectToday(state))),
     selectTests,
     selectThresholds,
     state => state.records.declinedOffer,
     selectToday,
   ],
-  (activities, tests, thresholds, declined, today) =>
-    thresholdOffer({ activities, tests, thresholds, declined }, today),
+  (activities, races, tests, thresholds, declined, today) =>
+    thresholdOffer({ activities, races, tests, thresholds, declined }, today),
 );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { weekdayOf } from '@tercet/core';
 import Flag from 'lucide-react-native/icons/flag';
 import Moon from 'lucide-react-native/icons/moon';
+import { ResultRow } from '../../../components/race/ResultRow.js';
 import { CardHeader, HeroCard, Stack, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
@@ -12,10 +13,13 @@ export function RaceDay({ plan, isFollowed }) {
   const navigation = useNavigation();
   const openRace = () => navigation.navigate('Race');
   return (
-    <HeroCard tint={useColors().accent} glow={0.5} onPress={isFollowed ? openRace : undefined}>
-      <CardHeader icon={Flag} label={t('training.week.raceDay')} />
-      <Text variant="section">{useFormat().raceName(plan)}</Text>
-    </HeroCard>
+    <>
+      <HeroCard tint={useColors().accent} glow={0.5} onPress={isFollowed ? openRace : undefined}>
+        <CardHeader icon={Flag} label={t('training.week.raceDay')} />
+        <Text variant="section">{useFormat().raceName(plan)}</Text>
+      </HeroCard>
+      {plan.status !== 'archived' && <ResultRow raceId={plan.id} />}
+    </>
   );
 }
 
