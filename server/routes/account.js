@@ -5,7 +5,7 @@ import { readAppleGrants } from '../db/appleGrants.js';
 import { deleteAuthSession } from '../db/authSessions.js';
 import { deleteUser, readUser } from '../db/users.js';
 import { bearerTokenOf } from '../middleware/authenticate.js';
-import { revokeStrava } from './strava.js';
+import { revokeStrava } from '../stravaGrants.js';
 
 async function revokeApple({ pool, identity, cipher }, userId) {
   const grants = await readAppleGrants(pool, userId);

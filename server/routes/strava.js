@@ -7,8 +7,6 @@ import { HttpError } from '../HttpError.js';
 import { limitByAddress } from '../middleware/rateLimits.js';
 import { connectStrava, freshGrant, revokeStrava, settleDoubts } from '../stravaGrants.js';
 
-export { revokeStrava };
-
 const STATE_LIFE_MS = 30 * 60_000;
 
 const short = z.string().max(500);
