@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { TextInput } from 'react-native';
+import { AppleButton } from '../../app/src/screens/welcome/ProviderButtons.js';
 import { database } from './database.js';
 import { DatePicker } from './DatePicker.js';
 import { captureView, pickers, sharing } from './files.js';
@@ -48,6 +49,7 @@ export const browserServices = {
   sharing,
   captureView,
   pickers,
+  AppleButton,
   DatePicker,
   SheetTextInput: TextInput,
 };

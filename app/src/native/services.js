@@ -21,6 +21,7 @@ import { signIn } from './signIn.js';
 import { stravaAuth } from './stravaAuth.js';
 // With no extension, Metro takes the .ios.js or the .android.js file.
 import { createCues } from './cues';
+import { AppleButton } from './AppleButton';
 import { DatePicker } from './DatePicker';
 import { health } from './health';
 import { createWidget } from './widget';
@@ -42,6 +43,7 @@ export const createServices = () => ({
   http: axios,
   storage: AsyncStorage,
   SheetTextInput: BottomSheetTextInput,
+  AppleButton,
   DatePicker,
   appleWatch,
   captureView,

@@ -2,18 +2,20 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LegalLinks } from '../../components/LegalLinks.js';
 import { ClearOfToasts } from '../../components/overlays/ClearOfToasts.js';
-import { Button, Logo, PageGlow, Screen, Stack, Text } from '../../components/ui/index.js';
+import { Logo, PageGlow, Screen, Stack, Text } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
+import { useServices } from '../../hooks/useServices.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { signIn } from '../../store/account/signIn.js';
 import { DarkTheme, GUTTER } from '../../theme/index.js';
 import { Courses } from './Courses.js';
-import { AppleMark, GoogleMark } from './ProviderMarks.js';
+import { GoogleButton } from './ProviderButtons.js';
 import { SignedOutNotice } from './SignedOutNotice.js';
 
 export function WelcomeScreen() {
   const t = useTranslate();
   const { bottom } = useSafeAreaInsets();
+  const { AppleButton } = useServices();
   const run = useRun();
   const withApple = () => run(signIn('apple'));
   const withGoogle = () => run(signIn('google'));
@@ -35,18 +37,8 @@ export function WelcomeScreen() {
         <Text tone="second">{t('welcome.promise')}</Text>
         <SignedOutNotice />
         <ClearOfToasts style={[styles.buttons, { paddingBottom: bottom }]}>
-          <Button
-            variant="inverse"
-            icon={AppleMark}
-            label={t('welcome.apple')}
-            onPress={withApple}
-          />
-          <Button
-            variant="secondary"
-            icon={GoogleMark}
-            label={t('welcome.google')}
-            onPress={withGoogle}
-          />
+          <AppleButton label={t('welcome.apple')} onPress={withApple} />
+          <GoogleButton label={t('welcome.google')} onPress={withGoogle} />
           <LegalLinks />
         </ClearOfToasts>
       </Screen>
