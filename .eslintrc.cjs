@@ -79,6 +79,10 @@ module.exports = {
             message: 'VoiceOver can adjust only accessibilityRole="adjustable".',
           },
           {
+            selector: 'ImportSpecifier[imported.name="StatusBar"]',
+            message: "It does nothing from iOS 27. Use the screen's statusBarStyle option.",
+          },
+          {
             selector: 'Property[key.name="freezeOnBlur"]',
             message: 'After quick switches it can leave a phone stuck on the wrong tab.',
           },

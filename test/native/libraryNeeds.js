@@ -129,7 +129,10 @@ export const NEEDS = {
   },
   'react-native-notify-kit': { notificationIcon: ['<vector'] },
   'react-native-safe-area-context': { providers: ['<SafeAreaProvider'] },
-  'react-native-screens': { activity: ['fragmentFactory = RNScreensFragmentFactory()'] },
+  'react-native-screens': {
+    activity: ['fragmentFactory = RNScreensFragmentFactory()'],
+    info: ['UIViewControllerBasedStatusBarAppearance</key>\n\t<true/>'],
+  },
   'react-native-share': { info: ['NSPhotoLibraryAddUsageDescription'] },
   'react-native-worklets': { babel: ["'react-native-worklets/plugin']"] },
 };

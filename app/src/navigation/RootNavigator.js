@@ -34,17 +34,20 @@ function selectScreens(state) {
 const selectIsFirstVisit = state => selectIsNewUser(state) && selectPlans(state).length === 0;
 
 export function RootNavigator() {
+  const colors = useColors();
   const screens = useSelector(selectScreens);
   const isFirstVisit = useSelector(selectIsFirstVisit);
   return (
     <NavigationContainer
-      theme={navigationTheme(useColors())}
+      theme={navigationTheme(colors)}
       initialState={isFirstVisit ? FIRST_VISIT : undefined}
       documentTitle={{ enabled: false }}
     >
       <Overlays>
         <LaterScreens>
-          <Root.Navigator screenOptions={{ headerShown: false }}>
+          <Root.Navigator
+            screenOptions={{ headerShown: false, statusBarStyle: colors.isDark ? 'light' : 'dark' }}
+          >
             {Object.entries(screens).map(([name, component]) => (
               <Root.Screen key={name} name={name} component={component} />
             ))}

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StatusBar } from 'react-native';
+import { useNavigation, useTheme } from '@react-navigation/native';
+import { useLayoutEffect, useState } from 'react';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, themedStyles, useColors } from '../../theme/index.js';
 import { ClearOfToasts } from '../overlays/ClearOfToasts.js';
@@ -8,9 +8,14 @@ import { BackBar, ScreenHeader } from './ScreenHeader.js';
 
 const TITLE_HEIGHT = 44;
 
-function ScreenStatusBar() {
+/** The root navigator matches the status bar to the theme. A page that is always dark overrides it. */
+function useLightStatusBar() {
+  const navigation = useNavigation();
+  const { dark: isThemeDark } = useTheme();
   const { isDark } = useColors();
-  return useIsFocused() && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />;
+  useLayoutEffect(() => {
+    if (isDark && !isThemeDark) navigation.setOptions({ statusBarStyle: 'light' });
+  }, [navigation, isDark, isThemeDark]);
 }
 
 /**
@@ -31,9 +36,9 @@ export function Screen({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
+  useLightStatusBar();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: top }]}>
-      <ScreenStatusBar />
       {backdrop}
       {topBar ?? <BackBar title={title} actions={actions} isScrolled={isScrolled} />}
       {scroll ? (
