@@ -19,6 +19,7 @@ const press = (app, name) =>
 
 async function switchOn(app, name) {
   await toggle(app, name).click();
+  if (name !== 'Strava') await app.button('Continue').click();
   await expect(app.text(/^Last synced/)).toBeVisible();
   await expect(toggle(app, name)).toBeEnabled();
 }
@@ -86,6 +87,7 @@ test('refused health access points to the settings, also where it only looks emp
 }) => {
   await setHealthAccess(app, 'Denied');
   await toggle(app, 'Apple Health').click();
+  await app.button('Continue').click();
   await expect(app.text(/Access was denied.*settings/)).toBeVisible();
   await expect(toggle(app, 'Apple Health')).not.toBeChecked();
 
@@ -96,4 +98,31 @@ test('refused health access points to the settings, also where it only looks emp
   await app.button('Open settings').click();
   await app.button('Sync now').click();
   await expect(app.text('1 activity')).toBeVisible();
+});
+
+test('health data is explained before the system asks, and a no reads nothing', async ({ app }) => {
+  await press(app, 'Add to Health');
+  await toggle(app, 'Apple Health').click();
+  const dialog = app.phone.getByRole('alertdialog');
+  for (const fact of ['heart rate, power, altitude, laps', 'in the background', 'are backed up']) {
+    await expect(dialog).toContainText(fact);
+  }
+  await app.button('Cancel').click();
+  await expect(toggle(app, 'Apple Health')).not.toBeChecked();
+  expect(await app.records('source')).toEqual([]);
+});
+
+test('after revoking at Strava, the athlete is asked what stays, and can answer offline', async ({
+  app,
+}) => {
+  await press(app, 'Add to Strava');
+  await switchOn(app, 'Strava');
+  await press(app, 'Revoke access');
+  await app.button('Sync now').click();
+  await expect(status(app, 'Expired')).toBeVisible();
+  await app.setOnline(false);
+  await app.button('Keep or remove activities').click();
+  await app.button('Disconnect and remove').click();
+  await expect(toggle(app, 'Strava')).not.toBeChecked();
+  await expect.poll(() => app.records('source')).toEqual([]);
 });

@@ -86,6 +86,7 @@ export async function profile({ app, signInSample, press, type, visit, stop, ove
   await visit('Edit zones', 'Profile', 'EditZones', { kind: 'pace' });
   await app.show('Profile', 'Connections');
   await press('connections.health.name.ios', 'switch');
+  await overlay('Health disclosure', 'connections.disclosure.confirm');
   await press('connections.strava.name', 'switch');
   await press('connections.syncNow');
   await stop('Connections');

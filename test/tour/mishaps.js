@@ -9,6 +9,7 @@ export async function mishaps({ app, page, press, visit, stop, overlay }) {
   await app.show('Profile', 'Connections');
   await inPanel('radio', 'Denied');
   await press('connections.health.name.ios', 'switch');
+  await press('connections.disclosure.confirm');
   await press('connections.strava.name', 'switch');
   await app.phone.getByRole('switch', { checked: true }).waitFor();
   await stop('Connections, access denied');

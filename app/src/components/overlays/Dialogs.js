@@ -11,11 +11,11 @@ const ConfirmContext = createContext(null);
 
 /**
  * `await confirm({title, message, confirmLabel, danger?, cancelLabel?})` is true or false. With
- * `choices: [{label, value, variant?}]` it is the chosen value, or false.
+ * `choices: [{label, value, variant?}]` it is the chosen value, or false. A `body` is drawn below the message.
  */
 export const useConfirm = () => useContext(ConfirmContext);
 
-function Dialog({ title, message, confirmLabel, cancelLabel, danger, choices, onAnswer }) {
+function Dialog({ title, message, body, confirmLabel, cancelLabel, danger, choices, onAnswer }) {
   const t = useTranslate();
   const styles = useStyles();
   const margins = useIsTextLarge() && styles.slim;
@@ -29,8 +29,9 @@ function Dialog({ title, message, confirmLabel, cancelLabel, danger, choices, on
       <ScrollView style={styles.dialog} contentContainerStyle={[styles.content, margins]}>
         <Stack gap={8}>
           <Text variant="section">{title}</Text>
-          <Text tone="second">{message}</Text>
+          {message && <Text tone="second">{message}</Text>}
         </Stack>
+        {body}
         <Stack gap={8}>
           {answers.map(({ label, value, variant }) => (
             <Button key={label} label={label} variant={variant} onPress={() => onAnswer(value)} />

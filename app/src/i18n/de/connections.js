@@ -47,6 +47,27 @@ export default {
       settings: 'Einstellungen öffnen',
       install: 'Health Connect holen',
     },
+    disclosure: {
+      title: '{{name}} verbinden',
+      reads: {
+        title: 'Tercet liest deine Trainings',
+        detail:
+          'Samt Distanz, Tempo, Puls, Leistung, Höhe, Runden und Kalorien. Wo du warst, speichert es nie.',
+      },
+      background: {
+        title: 'Auch im Hintergrund',
+        detail: 'Selbst bei geschlossener App haken sie Einheiten ab und passen deinen Plan an.',
+      },
+      backup: {
+        title: 'Sie werden gesichert',
+        detail: 'In deinem Konto auf Tercets Server. Nur dir werden sie gezeigt.',
+      },
+      recovery: {
+        title: 'Erholung wird eigens erfragt',
+        detail: 'HRV, Ruhepuls und Schlaf bleiben auf diesem Handy und werden nie gesichert.',
+      },
+      confirm: 'Fortfahren',
+    },
     health: {
       name: { ios: 'Apple Health', android: 'Health Connect' },
       about: 'Trainings von Uhr und Apps',

@@ -37,6 +37,28 @@ export default {
     },
     keepOrRemove: 'Keep or remove activities',
     remedies: { reconnect: 'Reconnect', settings: 'Open settings', install: 'Get Health Connect' },
+    disclosure: {
+      title: 'Connect {{name}}',
+      reads: {
+        title: 'Tercet reads your workouts',
+        detail:
+          'With their distance, speed, heart rate, power, altitude, laps and calories. It never keeps where you were.',
+      },
+      background: {
+        title: 'Also in the background',
+        detail: 'While the app is closed, they tick off sessions and adapt your plan.',
+      },
+      backup: {
+        title: 'They are backed up',
+        detail: 'In your account on Tercet’s server, and shown only to you.',
+      },
+      recovery: {
+        title: 'Recovery is asked for separately',
+        detail:
+          'Heart rate variability, resting heart rate and sleep stay on this phone, and are never backed up.',
+      },
+      confirm: 'Continue',
+    },
     health: {
       name: { ios: 'Apple Health', android: 'Health Connect' },
       about: 'Workouts from your watch and apps',

@@ -45,6 +45,28 @@ export default {
       settings: 'Ouvrir les réglages',
       install: 'Obtenir Santé Connect',
     },
+    disclosure: {
+      title: 'Connecter {{name}}',
+      reads: {
+        title: 'Tercet lit vos entraînements',
+        detail:
+          'Avec distance, vitesse, fréquence cardiaque, puissance, altitude, tours et calories. Votre position n’est jamais gardée.',
+      },
+      background: {
+        title: 'Aussi en arrière-plan',
+        detail: 'Même quand l’app est fermée, ils valident vos séances et adaptent votre plan.',
+      },
+      backup: {
+        title: 'Ils sont sauvegardés',
+        detail: 'Dans votre compte, sur le serveur de Tercet, et ne sont montrés qu’à vous.',
+      },
+      recovery: {
+        title: 'La récupération est demandée à part',
+        detail:
+          'Variabilité cardiaque, fréquence au repos et sommeil restent sur ce téléphone, sans jamais être sauvegardés.',
+      },
+      confirm: 'Continuer',
+    },
     health: {
       name: { ios: 'Apple Santé', android: 'Santé Connect' },
       about: 'Les activités de votre montre et de vos apps',

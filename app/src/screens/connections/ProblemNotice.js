@@ -1,9 +1,9 @@
 import { Button, Notice } from '../../components/ui/index.js';
+import { useConnect } from '../../hooks/useConnect.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { connect } from '../../store/imports/index.js';
 
 const REMEDIES = {
   stravaExpired: 'reconnect',
@@ -22,6 +22,7 @@ export function ProblemNotice({ provider: { id, name, status, resumeAt }, proble
   const { health, platform } = useServices();
   const format = useFormat();
   const run = useRun();
+  const connect = useConnect();
   const remedy = REMEDIES[problem];
   const message = t(`refusals.${problem}`, {
     name,
@@ -40,7 +41,7 @@ export function ProblemNotice({ provider: { id, name, status, resumeAt }, proble
           small
           variant={remedy === 'reconnect' ? 'primary' : 'secondary'}
           label={t(`connections.remedies.${remedy}`)}
-          onPress={() => run(remedy === 'reconnect' ? connect(id) : () => health.openSettings())}
+          onPress={() => (remedy === 'reconnect' ? connect(id) : run(() => health.openSettings()))}
         />
       )}
     </>

@@ -11,10 +11,11 @@ import {
   Text,
   useConfirm,
 } from '../../components/ui/index.js';
+import { useConnect } from '../../hooks/useConnect.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { connect, removeImported, selectImportedCount } from '../../store/imports/index.js';
+import { removeImported, selectImportedCount } from '../../store/imports/index.js';
 import { GUTTER } from '../../theme/index.js';
 import { ProblemNotice } from './ProblemNotice.js';
 
@@ -71,13 +72,13 @@ function RemoveRow({ provider: { id, name }, count }) {
 export function ProviderGroup({ provider, detail, hint, isEmpty, onSwitchOff, children }) {
   const { id, name, icon, tint, isOn, status, problem } = provider;
   const t = useTranslate();
-  const run = useRun();
+  const connect = useConnect();
   const count = useSelector(state => selectImportedCount(state, id));
   const [switchingTo, setSwitchingTo] = useState(null);
 
   async function flip(on) {
     setSwitchingTo(on);
-    await (on ? run(connect(id)) : onSwitchOff(count));
+    await (on ? connect(id) : onSwitchOff(count));
     setSwitchingTo(null);
   }
 
