@@ -7,7 +7,7 @@ function timeText(durationS, { t, format }) {
   return t('session.minutesAndSeconds', { clock: format.clock(durationS) });
 }
 
-function nameKey({ label, allOut, racePace, zone }) {
+export function nameKey({ label, allOut, racePace, zone }) {
   if (label) return `blockLabels.${label}`;
   if (allOut) return 'session.allOut';
   if (racePace) return 'session.racePace';

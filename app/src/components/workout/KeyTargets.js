@@ -1,5 +1,6 @@
 import { sessionDistanceM } from '@tercet/core';
 import { useSelector } from 'react-redux';
+import { effortWords } from '../../format/stepTexts.js';
 import { poolUnitOf } from '../../format/zoneFigures.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -49,7 +50,8 @@ export function KeyTargets({ session }) {
       </FigureRow>
       {session.sport !== 'strength' && (
         <Text variant="caption" tone="second">
-          {remarks.join(' · ')}
+          <Text variant="rowTitle">{effortWords(block, block.sport ?? session.sport, t)}</Text>
+          {` · ${remarks.join(' · ')}`}
         </Text>
       )}
       {estimated.length > 0 && (

@@ -1,16 +1,17 @@
 import { compact, zip } from 'es-toolkit';
+import { useState } from 'react';
+import { effortWords } from '../../format/stepTexts.js';
 import { sectionsOf } from '../../format/workoutOutline.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { BelowFold, Group } from '../ui/index.js';
+import { BelowFold, Group, Touchable } from '../ui/index.js';
+import { BlockSheet } from './BlockSheet.js';
 import { PairedLines } from './PairedLines.js';
 import { useBlockTexts } from './useBlockTexts.js';
 import { ZoneBadge } from './ZoneBadge.js';
 
-function BlockRow({ zone, name, length, recovery, targets }) {
-  const details = compact([name, recovery]);
-  const words = targets.length > 1 ? details : [details.join(' · ')];
+function BlockRow({ zone, name, length, recovery, effort, targets }) {
   const lines = zip(
-    [length, ...words],
+    compact([length, name, effort, recovery]),
     targets.map(({ text }) => text),
   );
   return <PairedLines padded testID="block" leading={<ZoneBadge zone={zone} />} lines={lines} />;
@@ -24,17 +25,31 @@ function ExerciseRow({ name, length, recovery }) {
 export function WorkoutBlocks({ session }) {
   const t = useTranslate();
   const describe = useBlockTexts(session);
+  const [explained, setExplained] = useState(null);
   const Line = session.sport === 'strength' ? ExerciseRow : BlockRow;
 
   const sections = sectionsOf(session.blocks).map(({ sport, part, rounds, blocks }, position) => {
     const section = t(sport ? `sports.${sport}` : `session.parts.${part}`);
     return (
-      <Group key={position} label={rounds > 1 ? t('session.rounds', { section, rounds }) : section}>
+      <Group
+        key={position}
+        hint={position === 0 && t('glossary.stepHint')}
+        label={rounds > 1 ? t('session.rounds', { section, rounds }) : section}
+      >
         {blocks.map((block, index) => (
-          <Line key={index} {...describe(block)} />
+          <Touchable key={index} onPress={() => setExplained(block)}>
+            <Line {...describe(block)} effort={effortWords(block, sport ?? session.sport, t)} />
+          </Touchable>
         ))}
       </Group>
     );
   });
-  return <BelowFold after={1}>{sections}</BelowFold>;
+  return (
+    <>
+      <BelowFold after={1}>{sections}</BelowFold>
+      {explained && (
+        <BlockSheet session={session} block={explained} onClose={() => setExplained(null)} />
+      )}
+    </>
+  );
 }

@@ -23,6 +23,7 @@ import { selectSession } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
 import { PlannedVsActual } from './PlannedVsActual.js';
 import { SessionExports } from './SessionExports.js';
+import { Terms } from './Terms.js';
 import { TestPrompt } from './TestPrompt.js';
 
 const STATUS_TONES = { planned: 'accent', done: 'success', skipped: 'second', missed: 'danger' };
@@ -76,6 +77,7 @@ export function SessionScreen({ navigation, route }) {
           <CardHeader icon={Lightbulb} label={t('session.cues')} />
           <Text>{t(`workouts.${title}.cues`)}</Text>
         </Card>
+        <Terms session={session} />
         <SessionExports session={session} />
       </BelowFold>
     </Screen>

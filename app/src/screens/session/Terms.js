@@ -1,0 +1,41 @@
+import { useContext, useState } from 'react';
+import { I18nContext } from 'react-i18next';
+import { Button, Sheet, Stack, Text } from '../../components/ui/index.js';
+import { useBlockTexts } from '../../components/workout/index.js';
+import { termsOf } from '../../format/terms.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
+
+/** Each word of the trade on a session's page, to be opened. */
+export function Terms({ session }) {
+  const t = useTranslate();
+  const { i18n } = useContext(I18nContext);
+  const terms = termsOf(session, useBlockTexts(session), i18n.getFixedT('en'));
+  const [open, setOpen] = useState(null);
+  return (
+    <Stack gap={8} testID="terms">
+      <Text role="heading" variant="label" tone="second">
+        {t('glossary.title')}
+      </Text>
+      <Stack row wrap gap={8}>
+        {terms.map(term => (
+          <Button
+            key={term}
+            small
+            variant="secondary"
+            label={t(`terms.${term}.title`)}
+            onPress={() => setOpen(term)}
+          />
+        ))}
+      </Stack>
+      {open && (
+        <Sheet
+          label={t('glossary.title')}
+          title={t(`terms.${open}.title`)}
+          onClose={() => setOpen(null)}
+        >
+          <Text>{t(`terms.${open}.text`)}</Text>
+        </Sheet>
+      )}
+    </Stack>
+  );
+}
