@@ -1,4 +1,5 @@
 // The codes here are those of the FIT profile.
+import { zipSync } from 'fflate';
 import { FitEncoder } from 'fit-file-parser/encoder';
 import { POOL_LENGTHS_M } from '../model/vocabulary.js';
 import { writeMessage } from './fitMessages.js';
@@ -24,9 +25,12 @@ const TARGETS = {
   power: { targetType: 4, encode: watts => watts + 1000 },
 };
 
-function sportFields({ sport, title, tuneUpId, pool = '25m' }) {
+export const isOpenWater = ({ title, tuneUpId }) => Boolean(tuneUpId) || title === 'swimOpenWater';
+
+function sportFields(workout) {
+  const { sport, pool = '25m' } = workout;
   if (sport !== 'swim') return SPORTS[sport];
-  if (tuneUpId || title === 'swimOpenWater') return SPORTS.openWaterSwim;
+  if (isOpenWater(workout)) return SPORTS.openWaterSwim;
   return {
     ...SPORTS.poolSwim,
     poolLengthCm: POOL_LENGTHS_M[pool] * 100,
@@ -84,4 +88,13 @@ export function writeFitWorkout(workout, createdAt) {
   writeMessage(encoder, 'workout', { name, stepCount: steps.length, ...sportFields(workout) });
   steps.forEach((step, index) => writeMessage(encoder, 'step', { index, ...step }));
   return encoder.close();
+}
+
+/** Several, each under its `fileStem`, as the bytes of a zip. A number tells two of a kind apart. */
+export function writeFitWorkouts(workouts, createdAt) {
+  const files = workouts.map((workout, index) => [
+    `${workout.fileStem}-${index + 1}.fit`,
+    writeFitWorkout(workout, createdAt),
+  ]);
+  return zipSync(Object.fromEntries(files), { mtime: createdAt });
 }

@@ -1,4 +1,5 @@
 export { writeCalendarFile } from './calendarFile.js';
 export { calendarEventIds } from './eventIds.js';
-export { writeFitWorkout } from './fitWorkout.js';
+export { writeFitWorkout, writeFitWorkouts } from './fitWorkout.js';
+export { watchWorkout } from './watchWorkout.js';
 export { writeZwiftWorkout } from './zwiftWorkout.js';

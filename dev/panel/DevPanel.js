@@ -11,6 +11,7 @@ import { DeviceSection } from './DeviceSection.js';
 import { ImportSection } from './ImportSection.js';
 import { LoginSection } from './LoginSection.js';
 import { ReminderSection } from './ReminderSection.js';
+import { WatchSection } from './WatchSection.js';
 
 function Sections({ runtime }) {
   const styles = useStyles();
@@ -22,6 +23,7 @@ function Sections({ runtime }) {
       <ImportSection />
       <BillingSection />
       <ReminderSection />
+      <WatchSection />
     </ScrollView>
   );
 }

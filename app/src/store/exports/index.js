@@ -1,2 +1,4 @@
+export { selectSendsToWatch } from './publishWatch.js';
+export { sendToWatch } from './sendToWatch.js';
 export { shareCalendar } from './shareCalendar.js';
-export { shareFitWorkout, shareZwiftWorkout } from './shareWorkout.js';
+export { shareComingWorkouts, shareFitWorkout, shareZwiftWorkout } from './shareWorkout.js';

@@ -1,30 +1,8 @@
-import { writeFitWorkout, writeZwiftWorkout } from '@tercet/core';
-import { kebabCase } from 'es-toolkit';
-import { sessionTitle } from '../../format/sessionTitle.js';
-import { selectBlockDescriber, selectTargetContext } from '../zones/index.js';
+import { Refusal, writeFitWorkout, writeFitWorkouts, writeZwiftWorkout } from '@tercet/core';
+import { selectToday } from '../device/selectors.js';
+import { selectTargetContext } from '../zones/index.js';
 import { shareBytes, shareText } from './share.js';
-
-// A device takes one sport in a workout, so a brick leaves as one file for each leg.
-function workoutOf(state, session, sport, i18n) {
-  const describe = selectBlockDescriber(state, session, i18n);
-  const title = sessionTitle(session, i18n.t);
-  const isLeg = sport !== session.sport;
-  return {
-    ...session,
-    sport,
-    pool: selectTargetContext(state, session).pool,
-    name: isLeg ? `${i18n.t(`sports.${sport}`)}: ${title}` : title,
-    description: i18n.t(`workouts.${session.title}.purpose`),
-    fileStem: `${session.date}-${kebabCase(isLeg ? `${session.title} ${sport}` : session.title)}`,
-    blocks: session.blocks
-      .filter(block => !isLeg || block.sport === sport)
-      .map(block => {
-        const { name, recoveryName, targets } = describe(block);
-        const notes = targets.map(({ text }) => text).join(', ');
-        return { ...block, name, recoveryName, notes, target: targets[0] };
-      }),
-  };
-}
+import { comingWorkouts, workoutOf } from './workouts.js';
 
 export const shareFitWorkout =
   (session, sport) =>
@@ -32,6 +10,15 @@ export const shareFitWorkout =
     const workout = workoutOf(getState(), session, sport, i18n);
     const file = { name: `${workout.fileStem}.fit`, type: 'application/vnd.ant.fit' };
     return shareBytes(sharing, file, writeFitWorkout(workout, clock.now()));
+  };
+
+export const shareComingWorkouts =
+  () =>
+  (_dispatch, getState, { i18n, clock, sharing }) => {
+    const workouts = comingWorkouts(getState(), i18n);
+    if (workouts.length === 0) throw new Refusal('noComingWorkouts');
+    const file = { name: `tercet-${selectToday(getState())}.zip`, type: 'application/zip' };
+    return shareBytes(sharing, file, writeFitWorkouts(workouts, clock.now()));
   };
 
 export const shareZwiftWorkout =

@@ -3,7 +3,14 @@ import { selectUser } from '../account/selectors.js';
 import { selectReminderSettings } from '../settings/index.js';
 
 /** What the phone allows, and what it was last handed. */
-const UNKNOWN = { permission: null, isPunctual: true, timeline: null, notifications: {} };
+const UNKNOWN = {
+  permission: null,
+  isPunctual: true,
+  timeline: null,
+  notifications: {},
+  watchAuthorization: 'unsupported',
+  watchCount: 0,
+};
 
 export const phoneChanged = createAction('phone/changed');
 
@@ -13,6 +20,10 @@ export const phoneReducer = (state = UNKNOWN, action) =>
 /** `granted`, `denied` or `unasked`; null until the phone has answered. */
 export const selectPermission = state => state.phone.permission;
 export const selectIsPunctual = state => state.phone.isPunctual;
+
+/** As a permission, or `unsupported` on Android and before iOS 17. */
+export const selectWatchAuthorization = state => state.phone.watchAuthorization;
+export const selectWatchCount = state => state.phone.watchCount;
 
 /** `setting` is `sessionReminders` or `progressNotifications`. */
 export const selectIsNotifying = (state, setting) =>

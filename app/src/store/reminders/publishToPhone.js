@@ -1,6 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { limitAsync } from 'es-toolkit';
 import { selectFormat, selectLanguage } from '../device/selectors.js';
+import { publishWatch } from '../exports/publishWatch.js';
 import { afterTap } from '../pacing.js';
 import { selectIsRestoring } from '../sync/index.js';
 import { announceRecords } from './announceRecords.js';
@@ -10,12 +11,12 @@ import { publishWidget } from './publishWidget.js';
 // Shared by all stores, so that what one account began can't land after the next has cleared up.
 const inTurn = limitAsync(work => work(), 1);
 
-/** Brings the widget and the notifications up to date. Never rejects. */
+/** Brings the widget, the notifications and the watch up to date. Never rejects. */
 export const publishToPhone =
   () =>
   (dispatch, getState, { i18n, signal, crashReports }) =>
     inTurn(async () => {
-      for (const publish of [publishWidget, publishNotifications, announceRecords]) {
+      for (const publish of [publishWidget, publishNotifications, announceRecords, publishWatch]) {
         await afterTap();
         const state = getState();
         if (signal.aborted || selectIsRestoring(state)) return;
