@@ -3,6 +3,8 @@ export * from './analysis/index.js';
 export * from './calendar/index.js';
 export * from './exports/index.js';
 export * from './files/index.js';
+export * from './lessons/index.js';
+export * from './live/index.js';
 export * from './model/index.js';
 export * from './plan/index.js';
 export * from './premium/index.js';

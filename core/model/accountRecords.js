@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { name, record } from './fields.js';
+import { date, name, record } from './fields.js';
 import { UNITS } from './vocabulary.js';
 
 /** A field that is absent follows the phone, or the name given at sign-in. */
@@ -8,6 +8,8 @@ export const profile = record({
   displayName: name.nullish(),
   units: z.enum(UNITS).nullish(),
   locale: name.nullish(),
+  lessonsRead: z.array(name).optional(),
+  lessonReadOn: date.optional(),
 });
 
 /** Apart from the profile, so that a phone which changes units offline can't undo a new photo. */

@@ -1,6 +1,7 @@
 import { selectUser } from '../../app/src/store/account/selectors.js';
 import { signIn } from '../../app/src/store/account/signIn.js';
 import { signOut } from '../../app/src/store/account/signOut.js';
+import { createPlan } from '../../app/src/store/plans/index.js';
 import { seedAccount } from '../athletes/seedAccount.js';
 
 export async function signInAs(runtime, login) {
@@ -9,4 +10,5 @@ export async function signInAs(runtime, login) {
   if (login.sample) await seedAccount(runtime.services, login);
   await runtime.services.signIn.login.set(login);
   await runtime.getStore().dispatch(signIn('apple'));
+  if (login.goal) await runtime.getStore().dispatch(createPlan(login.goal));
 }

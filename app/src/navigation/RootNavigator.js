@@ -1,11 +1,13 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memoize } from 'es-toolkit';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { Overlays } from '../components/overlays/Overlays.js';
 import { RestoreScreen } from '../screens/account/RestoreScreen.js';
+import { LiveScreen } from '../screens/live/LiveScreen.js';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen.js';
 import { selectIsNewUser, selectUser } from '../store/account/selectors.js';
+import { selectLiveSession } from '../store/live/index.js';
 import { selectIsRestoring } from '../store/sync/index.js';
 import { selectPlans } from '../store/training/index.js';
 import { useColors } from '../theme/index.js';
@@ -16,8 +18,7 @@ const Root = createNativeStackNavigator();
 
 const SIGNED_OUT = { Welcome: WelcomeScreen };
 const RESTORING = { Restore: RestoreScreen };
-const SIGNED_IN = { Main: MainTabs, Onboarding: LaterScreen };
-const FIRST_VISIT = { index: 1, routes: [{ name: 'Main' }, { name: 'Onboarding' }] };
+const SIGNED_IN = { Main: MainTabs, Onboarding: LaterScreen, Live: LiveScreen };
 
 const navigationTheme = memoize(colors => ({
   ...DefaultTheme,
@@ -30,17 +31,24 @@ function selectScreens(state) {
   return selectIsRestoring(state) ? RESTORING : SIGNED_IN;
 }
 
+const overTabs = route => ({ index: 1, routes: [{ name: 'Main' }, route] });
+
 // Android can make the screens anew over a running store, as when the text size changes.
-const selectIsFirstVisit = state => selectIsNewUser(state) && selectPlans(state).length === 0;
+function firstScreens(state) {
+  const session = selectLiveSession(state);
+  if (session) return overTabs({ name: 'Live', params: { sessionId: session.id } });
+  if (selectIsNewUser(state) && selectPlans(state).length === 0)
+    return overTabs({ name: 'Onboarding' });
+}
 
 export function RootNavigator() {
   const colors = useColors();
   const screens = useSelector(selectScreens);
-  const isFirstVisit = useSelector(selectIsFirstVisit);
+  const store = useStore();
   return (
     <NavigationContainer
       theme={navigationTheme(colors)}
-      initialState={isFirstVisit ? FIRST_VISIT : undefined}
+      initialState={firstScreens(store.getState())}
       documentTitle={{ enabled: false }}
     >
       <Overlays>

@@ -1,4 +1,5 @@
 import * as imports from './imports/wiring.js';
+import * as live from './live/wiring.js';
 import * as premium from './premium/wiring.js';
 import * as reminders from './reminders/wiring.js';
 import * as sync from './sync/wiring.js';
@@ -9,4 +10,4 @@ import * as training from './training/wiring.js';
  * function that stops it; and `catchUp`, a thunk for its share of the work that falls due over time.
  * They catch up in this order, since each builds on what the one before brought in.
  */
-export const FEATURES = [sync, premium, imports, training, reminders];
+export const FEATURES = [sync, premium, imports, training, live, reminders];

@@ -8,29 +8,24 @@ import { useTranslate } from '../../hooks/useTranslate.js';
 import { markDone } from '../../store/training/index.js';
 import { Button, Sheet, TextField } from '../ui/index.js';
 
-export function ActualTimeSheet({ session, onClose }) {
+/** Asks how long a session took. */
+export function MinutesSheet({ session, suggestedS, hint, onSave, children, ...sheet }) {
   const t = useTranslate();
-  const run = useRun();
   const errorText = useErrorText();
-  const [typed, setTyped] = useState(String(Math.round(session.doneS / MINUTE_S)));
+  const [typed, setTyped] = useState(String(Math.round(suggestedS / MINUTE_S)));
   const [error, setError] = useState(null);
 
-  async function save() {
+  function save() {
     const [refusal, durationS] = attempt(() => parseActualTime(typed, session));
     setError(refusal && errorText(refusal));
-    if (refusal) return;
-    if ((await run(markDone(session.id, durationS), t('training.toasts.timeSaved'))).ok) onClose();
+    return refusal ? null : onSave(durationS);
   }
 
   return (
-    <Sheet
-      label={sessionTitle(session, t)}
-      title={t('training.actualTime.title')}
-      onClose={onClose}
-    >
+    <Sheet label={sessionTitle(session, t)} title={t('training.actualTime.title')} {...sheet}>
       <TextField
         label={t('training.actualTime.label')}
-        hint={t('training.actualTime.hint')}
+        hint={hint}
         unit={t('units.min')}
         error={error}
         inputMode="decimal"
@@ -40,6 +35,26 @@ export function ActualTimeSheet({ session, onClose }) {
         onSubmitEditing={save}
       />
       <Button label={t('common.save')} onPress={save} />
+      {children}
     </Sheet>
+  );
+}
+
+export function ActualTimeSheet({ session, onClose }) {
+  const t = useTranslate();
+  const run = useRun();
+
+  async function save(durationS) {
+    if ((await run(markDone(session.id, durationS), t('training.toasts.timeSaved'))).ok) onClose();
+  }
+
+  return (
+    <MinutesSheet
+      session={session}
+      suggestedS={session.doneS}
+      hint={t('training.actualTime.hint')}
+      onSave={save}
+      onClose={onClose}
+    />
   );
 }

@@ -1,16 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { canMove } from '@tercet/core';
 import { compact } from 'es-toolkit';
-import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
-import { markDone, reopenSession, selectPlan, skipSession } from '../../store/training/index.js';
-import { selectMissingResults } from '../../store/zones/index.js';
+import { selectLiveSession } from '../../store/live/index.js';
+import { reopenSession, selectPlan, skipSession } from '../../store/training/index.js';
 import { Button, Stack } from '../ui/index.js';
 import { AdjustSheet, adjustmentsFor } from './AdjustSheet.js';
+import { BackToLive, MainActions } from './MainActions.js';
 import { MoveSheet } from './MoveSheet.js';
 import { SessionNote } from './SessionNote.js';
 import { useMove } from './useMove.js';
@@ -31,14 +30,14 @@ const ADJUST = { title: 'session.adjust.title', Sheet: AdjustSheet };
 /** All that the athlete can do with a session as it stands. */
 export function SessionActions({ session }) {
   const t = useTranslate();
-  const navigation = useNavigation();
   const run = useRun();
   const move = useMove();
   const today = useSelector(selectToday);
   const raceDate = useSelector(state => selectPlan(state, session.planId).raceDate);
-  const lacksResult = useSelector(state => selectMissingResults(state, session).length > 0);
+  const isUnderWay = useSelector(state => selectLiveSession(state)?.id === session.id);
   const [open, setOpen] = useState(null);
   const { id, date, status } = session;
+  if (isUnderWay) return <BackToLive sessionId={id} />;
   if (!session.followed) return null;
 
   const adjustments = adjustmentsFor(session, today);
@@ -57,22 +56,10 @@ export function SessionActions({ session }) {
     return action.thunk && run(action.thunk(id), t(action.toast));
   }
 
-  const addResult = () => navigation.navigate('AddTest', { sessionId: id });
-
-  async function finish() {
-    const { ok } = await run(markDone(id), t('training.toasts.done'));
-    if (ok && lacksResult) addResult();
-  }
-
   return (
     <Stack gap={8}>
+      <MainActions session={session} />
       <SessionNote session={session} />
-      {date <= today && ['planned', 'missed'].includes(status) && (
-        <Button icon={Check} label={t('training.actions.done')} onPress={finish} />
-      )}
-      {status === 'done' && lacksResult && (
-        <Button label={t('training.actions.addResult')} onPress={addResult} />
-      )}
       <Stack row wrap gap={8}>
         {lesserActions.map((action, place) => (
           <Button

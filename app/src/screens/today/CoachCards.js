@@ -3,25 +3,47 @@ import { useSelector } from 'react-redux';
 import { ChangeCard } from '../../components/training/ChangeCard.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
+import { selectLesson } from '../../store/lessons.js';
+import { selectHasAllRecords } from '../../store/records/selectors.js';
+import { selectShouldOfferReminders } from '../../store/reminders/index.js';
 import { selectSilence, selectTimeOff, selectUnreadChange } from '../../store/training/index.js';
+import { selectThresholdOffer } from '../../store/zones/index.js';
+import { LessonCard } from './LessonCard.js';
+import { ReminderOffer } from './ReminderOffer.js';
 import { SilenceCard } from './SilenceCard.js';
+import { ThresholdOffer } from './ThresholdOffer.js';
 import { TimeOffCard } from './TimeOffCard.js';
 
-/** What the coach has to say or to ask today. The question goes first: its answer changes the plan. */
-export function CoachCards() {
+function NewChange({ change }) {
   const t = useTranslate();
+  return <ChangeCard change={change} label={t('training.change.label')} />;
+}
+
+/** Taking an offer sets off work on the whole history, so it waits until that is read. */
+const onceRead = select => state => selectHasAllRecords(state) && select(state);
+
+/** A question first, since its answer changes the plan; then a change, an offer, a lesson. */
+const REMARKS = [
+  { select: selectSilence, card: silence => <SilenceCard silence={silence} /> },
+  { select: selectUnreadChange, card: change => <NewChange change={change} /> },
+  { select: onceRead(selectThresholdOffer), card: () => <ThresholdOffer /> },
+  { select: onceRead(selectShouldOfferReminders), card: () => <ReminderOffer /> },
+  { select: onceRead(selectLesson), card: lesson => <LessonCard lesson={lesson} /> },
+];
+
+/** The coach says one thing at a time, and the others wait. */
+export function CoachCards() {
   const today = useSelector(selectToday);
   const timeOff = useSelector(selectTimeOff).filter(record => timeOffCovers(record, today));
-  const silence = useSelector(selectSilence);
-  const change = useSelector(selectUnreadChange);
+  const remark = useSelector(state => REMARKS.find(({ select }) => select(state)));
+  const subject = useSelector(state => remark?.select(state));
 
   return (
     <>
       {timeOff.map(record => (
         <TimeOffCard key={record.id} timeOff={record} />
       ))}
-      {silence && <SilenceCard silence={silence} />}
-      {change && !silence && <ChangeCard change={change} label={t('training.change.label')} />}
+      {subject && remark.card(subject)}
     </>
   );
 }

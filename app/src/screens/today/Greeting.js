@@ -4,6 +4,7 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectDisplayName } from '../../store/account/selectors.js';
 import { selectHour, selectToday } from '../../store/device/selectors.js';
+import { useRoom } from './useRoom.js';
 
 function partOfDay(hour) {
   if (hour < 12) return 'morning';
@@ -16,14 +17,15 @@ export function Greeting() {
   const today = useSelector(selectToday);
   const hour = useSelector(selectHour);
   const firstName = useSelector(selectDisplayName)?.split(' ')[0];
+  const variant = useRoom().isTall ? 'title' : 'section';
   return (
     <Stack gap={4}>
       <Text variant="label" tone="second">
         {format.date(today, 'long')}
       </Text>
-      <Text variant="title">
+      <Text variant={variant}>
         {t(`today.greeting.${partOfDay(hour)}`)}
-        <Text variant="title" role={undefined} tone="accent">
+        <Text variant={variant} role={undefined} tone="accent">
           {firstName || t('today.athlete')}
         </Text>
       </Text>

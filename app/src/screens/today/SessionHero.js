@@ -19,6 +19,7 @@ import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/work
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { PALETTES, useIsTextLarge } from '../../theme/index.js';
+import { useRoom } from './useRoom.js';
 
 const colors = PALETTES.dark;
 const TONES = { easy: 'success', moderate: 'warning', hard: 'danger' };
@@ -29,6 +30,7 @@ const Workout = memo(function Workout(session) {
   const t = useTranslate();
   const navigation = useNavigation();
   const isTextLarge = useIsTextLarge();
+  const { isTall, fitsProfile } = useRoom();
   const { sport, intensity } = session;
   return (
     <>
@@ -42,12 +44,12 @@ const Workout = memo(function Workout(session) {
         <Stack row>
           <Stack grow gap={4}>
             <Text variant="sheetTitle">{sessionTitle(session, t)}</Text>
-            <Text tone="second">{t(`workouts.${session.title}.purpose`)}</Text>
+            {isTall && <Text tone="second">{t(`workouts.${session.title}.purpose`)}</Text>}
           </Stack>
           {!isTextLarge && <ChevronRight aria-hidden size={22} color={colors.secondText} />}
         </Stack>
       </Touchable>
-      <WorkoutProfile blocks={session.blocks} height={64} />
+      {fitsProfile && <WorkoutProfile blocks={session.blocks} height={isTall ? 56 : 40} />}
       <KeyTargets session={session} />
     </>
   );

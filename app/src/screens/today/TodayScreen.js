@@ -4,7 +4,6 @@ import { RaceSummaryCard } from '../../components/training/RaceSummaryCard.js';
 import { BelowFold, PageGlow, Screen } from '../../components/ui/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
-import { selectHasAllRecords } from '../../store/records/selectors.js';
 import {
   selectFollowedPlan,
   selectLastPlan,
@@ -16,12 +15,12 @@ import { Greeting } from './Greeting.js';
 import { MissedYesterday } from './MissedYesterday.js';
 import { OpenDayHero } from './OpenDayHero.js';
 import { RaceCountdown } from './RaceCountdown.js';
-import { ReminderOffer } from './ReminderOffer.js';
 import { SessionHero } from './SessionHero.js';
 import { StalledImportRow } from './StalledImportRow.js';
-import { ThresholdOffer } from './ThresholdOffer.js';
 import { Tomorrow } from './Tomorrow.js';
+import { UnfinishedSession } from './UnfinishedSession.js';
 import { UnplannedActivities } from './UnplannedActivities.js';
+import { useRoom } from './useRoom.js';
 import { WeekCard } from './WeekCard.js';
 
 function DaySessions({ plan, today }) {
@@ -39,31 +38,23 @@ function DaySessions({ plan, today }) {
   return !(timeOff && today < plan.raceDate) && <OpenDayHero plan={plan} today={today} />;
 }
 
-/** Taking one sets off work on the whole history, so they wait until that is read. */
-function Offers({ isBeforeRace }) {
-  if (!useSelector(selectHasAllRecords)) return null;
-  return (
-    <>
-      <ThresholdOffer />
-      {isBeforeRace && <ReminderOffer />}
-    </>
-  );
-}
-
 function PlannedDay({ plan }) {
   const t = useTranslate();
   const today = useSelector(selectToday);
   const isBeforeRace = today < plan.raceDate;
+  const { isTall } = useRoom();
+  const countdown = isBeforeRace && <RaceCountdown plan={plan} today={today} />;
   return (
     <>
-      {isBeforeRace && <RaceCountdown plan={plan} today={today} />}
-      {isBeforeRace && <CoachCards />}
+      {isTall && countdown}
       <DaySessions plan={plan} today={today} />
+      {isBeforeRace && <CoachCards />}
+      <StalledImportRow />
+      {!isTall && countdown}
       <BelowFold>
         <UnplannedActivities date={today} title={t('today.recorded')} />
         {isBeforeRace && <MissedYesterday today={today} />}
         <WeekCard today={today} />
-        <Offers isBeforeRace={isBeforeRace} />
         {isBeforeRace && <Tomorrow plan={plan} today={today} />}
       </BelowFold>
     </>
@@ -77,7 +68,8 @@ export function TodayScreen() {
   return (
     <Screen backdrop={<PageGlow />}>
       <Greeting />
-      <StalledImportRow />
+      <UnfinishedSession />
+      {!plan && <StalledImportRow />}
       <RaceSummaryCard />
       {lastPlan && !plan && (
         <UnplannedActivities date={lastPlan.raceDate} title={t('today.raceDay')} />

@@ -1,0 +1,31 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { lessonOfWeek, mondayOf } from '@tercet/core';
+import { selectToday } from './device/selectors.js';
+import { changeProfile } from './settings/index.js';
+import { selectFollowedPlan, selectPlanSessions } from './training/index.js';
+
+const selectProfile = state => state.records.profile.profile;
+
+const selectUnreadLesson = createSelector(
+  [
+    selectFollowedPlan,
+    state => selectPlanSessions(state, selectFollowedPlan(state).id),
+    selectProfile,
+    selectToday,
+  ],
+  (plan, sessions, profile, today) =>
+    lessonOfWeek({ plan, sessions, read: profile?.lessonsRead ?? [] }, today),
+);
+
+/** A beginner gets one lesson a week, and none twice, whichever plan or phone it came on. */
+export function selectLesson(state) {
+  const hasReadOne = selectProfile(state)?.lessonReadOn >= mondayOf(selectToday(state));
+  return selectFollowedPlan(state)?.level === 'beginner' && !hasReadOne
+    ? selectUnreadLesson(state)
+    : undefined;
+}
+
+export const dismissLesson = name => (dispatch, getState) => {
+  const lessonsRead = [...(selectProfile(getState())?.lessonsRead ?? []), name];
+  return dispatch(changeProfile({ lessonsRead, lessonReadOn: selectToday(getState()) }));
+};

@@ -1,0 +1,2 @@
+export * from './selectors.js';
+export * from './thunks.js';

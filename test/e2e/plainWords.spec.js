@@ -1,0 +1,51 @@
+import { NEW_RUNNER, trainUntil } from '../support/liveDriver.js';
+import { shown } from './activitySteps.js';
+import { expect, test } from './fixtures.js';
+
+test('a beginner can read every target as effort, and open each step and term', async ({ app }) => {
+  await trainUntil(app, NEW_RUNNER);
+  await expect(shown(app, 'key-targets')).toContainText('You can chat');
+  await shown(app, 'open-session').click();
+  await shown(app, 'block').filter({ hasText: 'Gentle jog' }).first().click();
+  await expect(app.phone.getByRole('dialog')).toContainText('you could hold a conversation');
+  await app.button('Close').click();
+  await app.button('Zones, Z1 to Z6').click();
+  await expect(app.text('Six levels of effort')).toBeVisible();
+});
+
+test('a first-timer gets one lesson a week', async ({ app }) => {
+  await trainUntil(app, NEW_RUNNER);
+  await app.button('Remind me').click();
+  await expect(shown(app, 'lesson')).toContainText('running shoes');
+  await app.button('Thanks, noted').click();
+  await expect(shown(app, 'lesson')).toBeHidden();
+  await app.button('Done').click();
+  await app.setClock('2027-01-18T08:00');
+  await expect(shown(app, 'lesson')).toContainText('Easy means easy');
+});
+
+const STATUS_BAR = 20;
+
+for (const [width, height] of [
+  [320, 568],
+  [360, 640],
+  [360, 800],
+]) {
+  test.describe(`at ${width} by ${height}, in German`, () => {
+    test.use({ locale: 'de-DE', viewport: { width, height } });
+
+    test('each day’s session and its Start are in view without scrolling', async ({ app }) => {
+      let days = 0;
+      await trainUntil(app, { weeks: 8 }, async () => {
+        await app.phone
+          .getByRole('heading')
+          .first()
+          .evaluate(greeting => greeting.scrollIntoView({ block: 'end' }));
+        const start = await app.button('Start').first().boundingBox();
+        const tabs = await app.phone.getByRole('tab').first().boundingBox();
+        expect(start.y + start.height + STATUS_BAR).toBeLessThanOrEqual(tabs.y);
+        return ++days === 20;
+      });
+    });
+  });
+}
