@@ -1,6 +1,7 @@
 export * from './activities/index.js';
 export * from './analysis/index.js';
 export * from './calendar/index.js';
+export * from './debrief/index.js';
 export * from './exports/index.js';
 export * from './files/index.js';
 export * from './lessons/index.js';
@@ -10,6 +11,7 @@ export * from './plan/index.js';
 export * from './premium/index.js';
 export * from './race/index.js';
 export * from './recordings/index.js';
+export * from './recovery/index.js';
 export * from './sync/index.js';
 export * from './training/index.js';
 export * from './typed/index.js';

@@ -1,0 +1,2 @@
+export { debriefSession } from './debrief.js';
+export { hardEffort } from './whole.js';

@@ -1,0 +1,181 @@
+import { debriefSession, hardEffort, MINUTE_S } from '@tercet/core';
+import { createRandom } from '../../dev/athletes/random.js';
+import { aWorkout, targetContext } from './attempts.js';
+import { recordOuting } from './outing.js';
+
+// The athlete's thresholds are 4:20 /km, 168 bpm and 250 W.
+const ESTIMATED = { estimated: { power: true, hr: true, pace: true, swim: true } };
+const perKm = (minutes, seconds) => 1000 / (minutes * MINUTE_S + seconds);
+const [JOG, EASY, THRESHOLD] = [perKm(6, 0), perKm(5, 15), perKm(4, 25)];
+
+const part = (minutes, effort, more) => ({
+  durationS: minutes * MINUTE_S,
+  effort,
+  hr: 145,
+  ...more,
+});
+const set = (efforts, more) => efforts.flatMap(effort => [part(4, effort, more), part(1, JOG)]);
+const run = (parts, options) => recordOuting('run', parts.flat(), createRandom(7), options);
+const typed = (sport, minutes, { speedMps = 0, ...figures }) => ({
+  activity: {
+    sport,
+    durationS: minutes * MINUTE_S,
+    distanceM: minutes * MINUTE_S * speedMps,
+    ...figures,
+  },
+  recording: null,
+});
+
+function debrief(workout, outings, options) {
+  const session = { ...workout, activities: outings.map(each => each.activity) };
+  const recordings = outings.map(each => each.recording);
+  return debriefSession(session, recordings, targetContext(workout.sport, options));
+}
+
+describe('an easy run', () => {
+  const easyRun = (outing, options) => debrief(aWorkout('runEasy', 40), [outing], options);
+
+  test.each([{}, ESTIMATED])('at 4:13 and 172 bpm is much too hard', options => {
+    const { verdict, grade, value, target } = easyRun(
+      typed('run', 40, { speedMps: perKm(4, 13), avgHr: 172 }),
+      options,
+    );
+    expect([verdict, grade]).toEqual(['muchTooHard', 'wrong']);
+    expect([value, target.high, target.low].map(mps => Math.round(1000 / mps))).toEqual([
+      253, 295, 333,
+    ]);
+  });
+
+  test('is not condemned by one estimate alone', () => {
+    expect(easyRun(typed('run', 40, { speedMps: perKm(4, 13) }), ESTIMATED).verdict).toBe(
+      'aboveEstimate',
+    );
+  });
+
+  test.each([
+    ['onTarget', 40, { speedMps: EASY }],
+    ['gentle', 40, { speedMps: JOG }],
+    ['tooEasy', 40, { speedMps: perKm(10, 0) }],
+    ['tooHard', 40, { speedMps: perKm(4, 42) }],
+    ['onTarget', 40, { speedMps: perKm(4, 42), avgHr: 145 }],
+    ['tooHard', 40, { speedMps: EASY, avgHr: 170 }],
+    ['short', 25, { speedMps: EASY }],
+    ['long', 75, { speedMps: EASY }],
+    ['unmeasured', 40, {}],
+  ])('is %s after %i minutes with %j', (verdict, minutes, figures) => {
+    expect(easyRun(typed('run', minutes, figures)).verdict).toBe(verdict);
+  });
+
+  test('that hides intervals in its average is found out', () => {
+    const outing = run([part(12, JOG), set(Array(5).fill(perKm(4, 15))), part(8, JOG)]);
+    expect(easyRun(outing).verdict).toBe('hardInParts');
+  });
+});
+
+describe('four times four minutes at threshold', () => {
+  const cruise = (outing, options) => debrief(aWorkout('runCruise', 45), [outing], options);
+  const outcomesOf = outing => cruise(outing).legs[0].repeats?.map(each => each.outcome);
+  const framed = (parts, options) => run([part(15, EASY), ...parts, part(10, JOG)], options);
+  const ALL_HIT = ['hit', 'hit', 'hit', 'hit'];
+  const asAsked = set(Array(4).fill(THRESHOLD));
+
+  test.each(['none', 'automatic', 'pressed'])('tells each repeat apart, with laps: %s', lapping => {
+    const outing = framed(set([THRESHOLD, perKm(4, 0), perKm(4, 52)]), { lapping });
+    expect(outcomesOf(outing)).toEqual(['hit', 'over', 'under', 'missing']);
+    expect(cruise(outing).legs[0].basis).toBe(lapping === 'pressed' ? 'laps' : 'recording');
+  });
+
+  test('is on target after a warm-up twice as long', () => {
+    expect(cruise(run([part(30, EASY), asAsked, part(10, JOG)]))).toMatchObject({
+      verdict: 'onTarget',
+      hits: 4,
+    });
+  });
+
+  test('is on target with a minute at a red light, within a lap', () => {
+    const halted = [
+      part(2, THRESHOLD),
+      part(1, 0, { sameLap: true }),
+      part(2, THRESHOLD, { sameLap: true }),
+    ];
+    expect(outcomesOf(framed([halted, asAsked.slice(1)], { lapping: 'pressed' }))).toEqual(ALL_HIT);
+  });
+
+  test('is on target up a hill, at the same effort', () => {
+    const outing = framed(set(Array(4).fill(THRESHOLD), { slope: 0.04 }));
+    expect(cruise(outing)).toMatchObject({ verdict: 'onTarget', hits: 4, basis: 'hills' });
+  });
+
+  test('is not found in an easy run, nor in one hard effort', () => {
+    expect(cruise(run([part(45, EASY)]))).toMatchObject({ verdict: 'noRepeats', basis: 'whole' });
+    expect(cruise(run([part(45, THRESHOLD, { hr: 166 })]))).toMatchObject({
+      verdict: 'tooHard',
+      basis: 'whole',
+    });
+  });
+
+  test('is not found in the ups and downs of a brisk run', () => {
+    const waves = Array(9).fill([part(3.5, perKm(4, 35)), part(1.5, perKm(4, 55))]);
+    expect(cruise(run(waves))).toMatchObject({ verdict: 'unsure', grade: 'open' });
+  });
+
+  test('is neither praised nor faulted without a recording', () => {
+    expect(cruise(typed('run', 45, { speedMps: perKm(5, 0) }))).toMatchObject({
+      verdict: 'unsure',
+      grade: 'open',
+      basis: 'whole',
+    });
+  });
+
+  test('is found, and not faulted, where an estimate was far too fast', () => {
+    const slower = [part(15, EASY), ...asAsked, part(10, JOG)].map(each => ({
+      ...each,
+      effort: 0.8 * each.effort,
+    }));
+    const { verdict, grade, repeats } = cruise(run(slower), ESTIMATED);
+    expect([verdict, grade]).toEqual(['belowEstimate', 'open']);
+    expect(repeats.map(({ startS }) => Math.floor(startS / MINUTE_S))).toEqual([15, 20, 25, 30]);
+  });
+
+  test('is judged by the recording that holds it, where the warm-up has its own', () => {
+    const outings = [run([part(25, EASY)]), run(asAsked)];
+    expect(debrief(aWorkout('runCruise', 45), outings)).toMatchObject({
+      verdict: 'onTarget',
+      hits: 4,
+    });
+  });
+});
+
+test('a brick is as good as its worse leg, and needs both', () => {
+  const brick = aWorkout('brickEasy', 110);
+  const ride = typed('bike', 90, { avgPowerW: 165 });
+  expect(debrief(brick, [ride, typed('run', 20, { speedMps: EASY })]).verdict).toBe('onTarget');
+  expect(debrief(brick, [ride, typed('run', 20, { speedMps: THRESHOLD })])).toMatchObject({
+    sport: 'run',
+    verdict: 'muchTooHard',
+  });
+  expect(debrief(brick, [ride])).toMatchObject({ sport: 'run', verdict: 'legMissing' });
+});
+
+test('a test can’t be too hard', () => {
+  const outing = typed('run', 50, { speedMps: perKm(3, 50), avgHr: 180 });
+  expect(debrief(aWorkout('runTest', 50), [outing]).grade).toBe('right');
+});
+
+describe('what was really hard', () => {
+  const isHard = ({ activity, recording }, options) =>
+    Boolean(hardEffort(activity, recording, targetContext(activity.sport, options)));
+
+  test('is a quarter of an hour at threshold, in one piece or several', () => {
+    expect(isHard(run([part(20, JOG), set(Array(5).fill(THRESHOLD))]))).toBe(true);
+    expect(isHard(run([part(60, EASY), set([THRESHOLD, THRESHOLD])]))).toBe(false);
+    expect(isHard(typed('bike', 40, { avgPowerW: 240 }))).toBe(true);
+    expect(isHard(typed('bike', 240, { avgPowerW: 170 }))).toBe(false);
+  });
+
+  test('takes pace and pulse together while zones are estimated', () => {
+    expect(isHard(typed('run', 30, { speedMps: THRESHOLD }), ESTIMATED)).toBe(false);
+    expect(isHard(typed('run', 30, { speedMps: THRESHOLD, avgHr: 140 }), ESTIMATED)).toBe(false);
+    expect(isHard(typed('run', 30, { speedMps: THRESHOLD, avgHr: 172 }), ESTIMATED)).toBe(true);
+  });
+});
