@@ -11,9 +11,10 @@ const blend = (known, share, fresh) => share * known + Math.sqrt(1 - share ** 2)
 
 /**
  * What one athlete's watch records on the mornings of `dates`, as samples by kind. From
- * `strainedFrom` on, HRV is 1.5 standard deviations lower and resting heart rate 7 bpm higher.
+ * `strainedFrom` on, HRV is 1.5 standard deviations lower and resting heart rate 7 bpm higher,
+ * or so many `times` that.
  */
-export function sampleNights(dates, random, { strainedFrom } = {}) {
+export function sampleNights(dates, random, { strainedFrom, times = 1 } = {}) {
   const usual = {
     hrv: random.between(35, 95),
     restingHr: random.between(44, 62),
@@ -31,7 +32,7 @@ export function sampleNights(dates, random, { strainedFrom } = {}) {
     const [hrv, restingHr, sleep] = Object.values(spread).map(
       size => size * blend(tiredness, SHARED, bell(random)),
     );
-    const strain = Number(date >= strainedFrom);
+    const strain = date >= strainedFrom ? times : 0;
     const waking = new Date(`${date}T06:00`);
     const taken = { source: SOURCE, at: waking.toISOString() };
     samples.hrv.push({ ...taken, value: usual.hrv * Math.exp(-hrv - 1.5 * strain * spread.hrv) });

@@ -2,13 +2,21 @@
 import { chunk, groupBy, meanBy, orderBy, range, sumBy } from 'es-toolkit';
 
 export {
+  CategoryValueSleepAnalysis,
   WorkoutActivityType,
   WorkoutEventType,
 } from '../../node_modules/@kingstinct/react-native-healthkit/src/generated/healthkit.generated.ts';
 export const AuthorizationRequestStatus = { unknown: 0, shouldRequest: 1, unnecessary: 2 };
 export const UpdateFrequency = { immediate: 1, hourly: 2, daily: 3, weekly: 4 };
 
-const UNITS = { Rate: 'count/min', Burned: 'kcal', Power: 'W', Speed: 'm/s', Distance: 'm' };
+const UNITS = {
+  Variability: 'ms',
+  Rate: 'count/min',
+  Burned: 'kcal',
+  Power: 'W',
+  Speed: 'm/s',
+  Distance: 'm',
+};
 
 function asSeries(series) {
   const combine = /Distance|Burned/.test(series[0].quantityType) ? sumBy : meanBy;
@@ -66,11 +74,14 @@ const overlaps = (sample, { startDate = -Infinity, endDate = Infinity } = {}) =>
 function findSamples(type, { unit, filter: { workout: proxy, date } }) {
   checkReadable(type, unit);
   if (proxy && !device.openProxies.has(proxy)) throw new Error('The object was disposed');
-  return readLog()
+  if (device.refuses) return [];
+  return device.log
     .filter(({ workout }) => workout && (!proxy || workout.uuid === proxy.uuid))
     .flatMap(({ workout }) => workout.samples)
     .concat(proxy ? [] : device.looseSamples)
-    .filter(sample => sample.quantityType === type && overlaps(sample, date));
+    .filter(
+      sample => (sample.quantityType ?? sample.categoryType) === type && overlaps(sample, date),
+    );
 }
 
 function shareWithin({ startDate, endDate }, date = { startDate, endDate }) {
@@ -129,6 +140,8 @@ function proxyOf({ samples, routes, ...fields }) {
 /** The library can't open a series, nor tell one from a plain sample. */
 export const queryQuantitySamples = async (type, options) =>
   findSamples(type, options).map(({ series, ...sample }) => sample);
+
+export const queryCategorySamples = async (type, options) => findSamples(type, options);
 
 export async function queryWorkoutSamples({ limit, ascending, filter: { uuid, date } }) {
   const found = readLog()

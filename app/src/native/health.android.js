@@ -5,13 +5,29 @@ import {
   openHealthConnectSettings,
   SdkAvailabilityStatus,
 } from 'react-native-health-connect';
-import { requestAccess, withAccess } from './healthConnect/access.js';
+import { accessTo } from './healthConnect/access.js';
 import { changedSessions } from './healthConnect/changes.js';
 import { readRecordings } from './healthConnect/recordings.js';
 import { readSessions, readSessionsAround } from './healthConnect/records.js';
+import { recovery } from './healthConnect/recovery.js';
 import { readWorkouts } from './healthConnect/workouts.js';
 
 const STORE_PAGE = 'market://details?id=com.google.android.apps.healthdata';
+
+const { requestAccess, withAccess } = accessTo({
+  oneOf: ['ExerciseSession'],
+  also: [
+    'Distance',
+    'Speed',
+    'HeartRate',
+    'Power',
+    'ElevationGained',
+    'ActiveCaloriesBurned',
+    'TotalCaloriesBurned',
+    'ReadHealthDataHistory',
+    'BackgroundAccessPermission',
+  ],
+});
 
 export const health = {
   connect: requestAccess,
@@ -38,6 +54,8 @@ export const health = {
     }),
 
   readRecordings: workout => withAccess(readable => readRecordings(workout, readable)),
+
+  recovery,
 
   // Health Connect announces no changes.
   subscribe: () => noop,

@@ -1,39 +1,19 @@
 import {
-  AuthorizationRequestStatus,
   clearBackgroundTypes,
-  getRequestStatusForAuthorization,
-  isHealthDataAvailable,
-  isProtectedDataAvailable,
   queryWorkoutSamples,
   queryWorkoutSamplesWithAnchor,
-  requestAuthorization,
 } from '@kingstinct/react-native-healthkit';
-import { Refusal } from '@tercet/core';
 import { Linking } from 'react-native';
+import { accessTo } from './healthKit/access.js';
 import { subscribeToWorkouts, wakeForWorkouts } from './healthKit/changes.js';
 import { readRecordings } from './healthKit/recordings.js';
+import { recovery } from './healthKit/recovery.js';
 import { typesToRead } from './healthKit/types.js';
 import { readWorkouts } from './healthKit/workouts.js';
 
 const PAGE_SIZE = 20;
 
-/** HealthKit tells whether it has asked, never what the answer was: a refusal reads as empty. */
-async function checkAccess() {
-  if (!isProtectedDataAvailable()) throw new Refusal('healthBusy');
-  const status = await getRequestStatusForAuthorization({ toRead: typesToRead() });
-  if (status === AuthorizationRequestStatus.shouldRequest) throw new Refusal('healthUnasked');
-}
-
-async function withAccess(read) {
-  await checkAccess();
-  try {
-    return await read();
-  } catch (error) {
-    // The phone may have been locked meanwhile.
-    await checkAccess();
-    throw error;
-  }
-}
+const { requestAccess, withAccess } = accessTo(typesToRead);
 
 async function queryPage(anchor) {
   try {
@@ -46,8 +26,7 @@ async function queryPage(anchor) {
 
 export const health = {
   async connect() {
-    if (!isHealthDataAvailable()) throw new Refusal('healthUnavailable');
-    await requestAuthorization({ toRead: typesToRead() });
+    await requestAccess();
     await wakeForWorkouts();
   },
 
@@ -77,6 +56,7 @@ export const health = {
     }),
 
   readRecordings: workout => withAccess(() => readRecordings(workout)),
+  recovery,
   subscribe: subscribeToWorkouts,
   openSettings: () => Linking.openURL('x-apple-health://'),
 };

@@ -1,6 +1,7 @@
 import * as imports from './imports/wiring.js';
 import * as live from './live/wiring.js';
 import * as premium from './premium/wiring.js';
+import * as recovery from './recovery/wiring.js';
 import * as reminders from './reminders/wiring.js';
 import * as sync from './sync/wiring.js';
 import * as training from './training/wiring.js';
@@ -8,6 +9,7 @@ import * as training from './training/wiring.js';
 /**
  * A feature's wiring may export `reducers`; `watch`, a thunk that starts listening and returns the
  * function that stops it; and `catchUp`, a thunk for its share of the work that falls due over time.
- * They catch up in this order, since each builds on what the one before brought in.
+ * They catch up in this order, since each builds on what the one before brought in. Recovery
+ * builds on nothing, and must not wait for the network.
  */
-export const FEATURES = [sync, premium, imports, training, live, reminders];
+export const FEATURES = [recovery, sync, premium, imports, training, live, reminders];

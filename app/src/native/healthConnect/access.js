@@ -7,19 +7,6 @@ import {
   SdkAvailabilityStatus,
 } from 'react-native-health-connect';
 
-const PERMISSIONS = [
-  'ExerciseSession',
-  'Distance',
-  'Speed',
-  'HeartRate',
-  'Power',
-  'ElevationGained',
-  'ActiveCaloriesBurned',
-  'TotalCaloriesBurned',
-  'ReadHealthDataHistory',
-  'BackgroundAccessPermission',
-].map(recordType => ({ accessType: 'read', recordType }));
-
 // A background task runs in a process of its own, so every use starts the client.
 async function startClient() {
   const status = await getSdkStatus();
@@ -28,25 +15,31 @@ async function startClient() {
   await initialize();
 }
 
-function readableTypes(permissions) {
-  const types = permissions.filter(p => p.accessType === 'read').map(p => p.recordType);
-  if (!types.includes('ExerciseSession')) throw new Refusal('healthDenied');
-  return new Set(types);
-}
-
-export async function requestAccess() {
-  await startClient();
-  readableTypes(await requestPermission(PERMISSIONS));
-}
-
-/** Runs `read` with the set of record types that the athlete lets us read. */
-export async function withAccess(read) {
-  await startClient();
-  try {
-    return await read(readableTypes(await getGrantedPermissions()));
-  } catch (error) {
-    // A granted type is still refused in the background, unless that was allowed too.
-    const willPass = error.code === 'PERMISSION_ERROR' || /quota/i.test(error.message);
-    throw willPass ? new Refusal('healthBusy') : error;
+/** One permission. It is denied without `oneOf` some record types, and may `also` ask for more. */
+export function accessTo({ oneOf, also }) {
+  function readableTypes(permissions) {
+    const types = new Set(permissions.filter(p => p.accessType === 'read').map(p => p.recordType));
+    if (!oneOf.some(type => types.has(type))) throw new Refusal('healthDenied');
+    return types;
   }
+
+  return {
+    async requestAccess() {
+      await startClient();
+      const wanted = [...oneOf, ...also].map(recordType => ({ accessType: 'read', recordType }));
+      readableTypes(await requestPermission(wanted));
+    },
+
+    /** Runs `read` with the set of record types that the athlete lets us read. */
+    async withAccess(read) {
+      await startClient();
+      try {
+        return await read(readableTypes(await getGrantedPermissions()));
+      } catch (error) {
+        // A granted type is still refused in the background, unless that was allowed too.
+        const willPass = error.code === 'PERMISSION_ERROR' || /quota/i.test(error.message);
+        throw willPass ? new Refusal('healthBusy') : error;
+      }
+    },
+  };
 }

@@ -1,0 +1,1 @@
+export { readRecovery as catchUp } from './index.js';
