@@ -7,8 +7,6 @@ import { useTranslate } from '../../hooks/useTranslate.js';
 import { RADIUS, themedStyles, useColors } from '../../theme/index.js';
 import { Card, CardHeader, Figure, Meter, Pill, Stack, Text } from '../ui/index.js';
 
-const ON_TARGET = 0.2;
-
 /** A bar for what was done, with a mark where the plan was. */
 function Measure({ label, planned, actual, figureOf, color }) {
   const t = useTranslate();
@@ -59,10 +57,7 @@ export function ComparisonCard({ session, children }) {
   return (
     <Card tint={color} testID="comparison">
       <CardHeader icon={Scale} tint={color} label={t('activities.comparison')}>
-        <Pill
-          tone={Math.abs(share - 1) <= ON_TARGET ? 'success' : 'warning'}
-          label={format.percent(share)}
-        />
+        <Pill label={format.percent(share)} />
       </CardHeader>
       <Stack gap={16}>
         {measures

@@ -97,6 +97,10 @@ export default {
         title: 'Beständigkeit nach Woche und Sport',
         detail: 'Sieh, welche Einheiten oft ausfallen.',
       },
+      recovery: {
+        title: 'Verlauf der Erholung',
+        detail: 'HRV, Ruhepuls und Schlaf über zwölf Wochen.',
+      },
       unlock: 'Mit Premium freischalten',
     },
     share: {
@@ -108,6 +112,18 @@ export default {
       looks: { cobalt: 'Kobalt', night: 'Nacht', paper: 'Papier' },
     },
     glossary: {
+      hrv: {
+        title: 'HRV',
+        text: 'Wie stark der Abstand zwischen zwei Herzschlägen nachts schwankt. Einzelne Nächte springen, darum zeigt die Linie das Mittel aus sieben. Fällt sie unter deinen üblichen Bereich, kann das an hartem Training, Stress oder einer Erkältung liegen.',
+      },
+      restingHr: {
+        title: 'Ruhepuls',
+        text: 'Fünf Schläge mehr als üblich gelten als Zeichen. Als üblich gilt der Monat vor den letzten sieben Tagen.',
+      },
+      sleep: {
+        title: 'Schlaf',
+        text: 'Zwei Stunden weniger als üblich gelten als Zeichen. Eines allein sagt wenig; bei zweien bietet Tercet einen leichteren Tag an.',
+      },
       load: {
         title: 'Belastung',
         text: 'Eine Zahl dafür, wie lang und wie hart du trainiert hast. Eine Stunde an deiner Schwelle ergibt 100, eine lockere Stunde etwa 50. Sie stammt aus Leistung, Puls oder Pace, oder aus dem Plan, wenn du eine Einheit nur als erledigt markierst.',

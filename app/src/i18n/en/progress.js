@@ -95,6 +95,10 @@ export default {
         title: 'Consistency by week and sport',
         detail: 'Find out which sessions tend to slip.',
       },
+      recovery: {
+        title: 'Recovery trend',
+        detail: 'HRV, resting heart rate and sleep over twelve weeks.',
+      },
       unlock: 'Unlock with Premium',
     },
     share: {
@@ -106,6 +110,18 @@ export default {
       looks: { cobalt: 'Cobalt', night: 'Night', paper: 'Paper' },
     },
     glossary: {
+      hrv: {
+        title: 'Heart rate variability (HRV)',
+        text: 'How much the time between heartbeats varies at night. Single nights jump about, so the line is the average of seven. A dip below your own usual range can mean hard training, stress or a coming cold.',
+      },
+      restingHr: {
+        title: 'Resting heart rate',
+        text: 'Five beats above your usual counts as a sign. Your usual is the month before the last seven days.',
+      },
+      sleep: {
+        title: 'Sleep',
+        text: 'Two hours under your usual counts as a sign. One sign alone says little; with two, Tercet offers an easier day.',
+      },
       load: {
         title: 'Load',
         text: 'One number for how long and how hard you trained. An hour at your threshold scores 100, an easy hour about 50. It comes from power, heart rate or pace, or from the plan when you only mark a session Done.',

@@ -99,6 +99,10 @@ export default {
         title: 'Régularité par semaine et par sport',
         detail: 'Voyez quelles séances sautent souvent.',
       },
+      recovery: {
+        title: 'Suivi de la récupération',
+        detail: 'VFC, pouls au repos et sommeil sur douze semaines.',
+      },
       unlock: 'Débloquer avec Premium',
     },
     share: {
@@ -110,6 +114,18 @@ export default {
       looks: { cobalt: 'Cobalt', night: 'Nuit', paper: 'Papier' },
     },
     glossary: {
+      hrv: {
+        title: 'Variabilité cardiaque (VFC)',
+        text: 'La variation du temps entre deux battements, la nuit. Elle saute d’une nuit à l’autre, d’où la moyenne sur sept. Une baisse sous votre plage habituelle peut venir d’un entraînement dur, du stress ou d’un rhume qui couve.',
+      },
+      restingHr: {
+        title: 'Pouls au repos',
+        text: 'Cinq battements de plus que d’habitude comptent comme un signe. La référence est le mois qui précède les sept derniers jours.',
+      },
+      sleep: {
+        title: 'Sommeil',
+        text: 'Deux heures de moins que d’habitude comptent comme un signe. Un seul signe dit peu de chose. À deux, Tercet propose une journée plus facile.',
+      },
       load: {
         title: 'Charge',
         text: 'Un seul nombre pour la durée et l’intensité. Une heure au seuil vaut 100, une heure facile environ 50. Elle vient de la puissance, du cardio ou de l’allure, ou du plan quand vous marquez seulement une séance comme faite.',

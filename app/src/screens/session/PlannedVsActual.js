@@ -5,6 +5,9 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { ActivityRow } from '../../components/activities/ActivityRow.js';
 import { ComparisonCard } from '../../components/activities/ComparisonCard.js';
 import { UnlinkOffer } from '../../components/activities/UnlinkOffer.js';
+import { DebriefCard } from '../../components/debrief/DebriefCard.js';
+import { useDebrief } from '../../components/debrief/useDebrief.js';
+import { Verdict } from '../../components/debrief/Verdict.js';
 import { Button, Group, Sheet } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -52,10 +55,13 @@ function LinkOffer({ session }) {
 /** What was done beside what was planned, with the ways to correct the match. */
 export function PlannedVsActual({ session }) {
   const t = useTranslate();
+  const debrief = useDebrief(session);
   return (
     <>
       {session.activities.length > 0 && (
         <>
+          <Verdict session={session} debrief={debrief} />
+          <DebriefCard session={session} debrief={debrief} />
           <ComparisonCard session={session}>
             <UnlinkOffer session={session} />
           </ComparisonCard>

@@ -4,6 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { memo } from 'react';
+import { DebriefCard } from '../../components/debrief/DebriefCard.js';
+import { useDebrief } from '../../components/debrief/useDebrief.js';
+import { Verdict } from '../../components/debrief/Verdict.js';
 import { SessionActions } from '../../components/training/SessionActions.js';
 import {
   CardHeader,
@@ -57,13 +60,16 @@ const Workout = memo(function Workout(session) {
 
 export const SessionHero = memo(function SessionHero({ session }) {
   const t = useTranslate();
+  const debrief = useDebrief(session);
   const tint = colors.sport[session.sport];
   return (
     <>
       <HeroCard testID="today-session" tint={tint}>
         <Workout {...pick(session, WORKOUT_FIELDS)} />
+        <Verdict session={session} debrief={debrief} />
         <SessionActions session={session} />
       </HeroCard>
+      <DebriefCard session={session} debrief={debrief} />
       {session.status === 'planned' && (
         <Disclosure icon={ListOrdered} tint={tint} title={t('today.steps')}>
           <WorkoutBlocks session={session} />

@@ -1,0 +1,95 @@
+export default {
+  debrief: {
+    title: 'So lief es',
+    sentence: '{{figures}}: {{verdict}}.',
+    inLeg: '{{sport}}, {{figures}}',
+    against: '{{value}} bei einem Ziel von {{target}}',
+    hits: '{{hits}} von {{total}} Intervallen im Ziel',
+    verdicts: {
+      muchTooHard: 'viel zu hart',
+      tooHard: 'härter als geplant',
+      hardInParts: 'im Schnitt locker, aber mit {{hard}} an oder über der Schwelle',
+      hardBetween: 'nur waren die lockeren Teile zu hart',
+      legMissing: 'für diesen Teil fehlt die Aufzeichnung',
+      incomplete: 'die Aufzeichnung zeigt {{found}}',
+      short: 'kürzer als geplant',
+      noRepeats: 'die schnellen Teile fehlen in der Aufzeichnung',
+      tooEasy: 'lockerer als geplant',
+      aboveEstimate: 'härter als dein geschätztes Ziel',
+      long: 'viel länger als geplant',
+      belowEstimate: 'lockerer als dein geschätztes Ziel',
+      unsure: 'im Ganzen stimmig',
+      unmeasured: 'die Dauer stimmt, die Belastung wurde nicht gemessen',
+      byFeel: 'erledigt wie geplant',
+      onTarget: 'genau richtig',
+      gentle: 'eher locker, und das schadet nicht',
+    },
+    notes: {
+      whole:
+        'Tercet konnte den Hauptteil nicht sicher erkennen und nimmt den Schnitt der ganzen Einheit. Eine Runde je Intervall hilft.',
+      laps: 'Aus deinen Runden.',
+      recording: 'In deiner Aufzeichnung gefunden, ohne Stopps.',
+      hills: 'In deiner Aufzeichnung gefunden. Das Tempo ist auf die Ebene umgerechnet.',
+    },
+    estimated:
+      'Deine Zonen sind geschätzt, also liegt vielleicht das Ziel daneben. Ein Test klärt das.',
+    addTest: 'Test eintragen',
+    repeat: 'Intervall {{number}}',
+    outcomes: { hit: 'Im Ziel', over: 'Zu hart', under: 'Zu locker', missing: 'Fehlt' },
+    estimatedOutcomes: { hit: 'Im Bereich', over: 'Darüber', under: 'Darunter', missing: 'Fehlt' },
+  },
+  feel: {
+    question: 'Wie hat es sich angefühlt?',
+    answers: { easy: 'Leicht', right: 'Passend', tooHard: 'Zu hart', pain: 'Schmerz' },
+    holdsStep: 'Die nächste Einheit dieser Art wird nicht gesteigert.',
+    goSlower:
+      'Mach nächstes Mal langsamer, egal was das Ziel sagt. Locker soll sich locker anfühlen.',
+    maybeFitter: 'Fühlen sich harte Einheiten öfter leicht an, hebt ein neuer Test deine Ziele.',
+    painAdvice:
+      'Trainiere nicht in den Schmerz hinein. Ist er stechend, verändert er deine Bewegung oder bleibt er länger als ein paar Tage, hol dir ärztlichen Rat. Bei Schmerzen in der Brust oder Schwindel brauchst du sofort Hilfe.',
+    timeOff: {
+      swim: 'Mit dem Schwimmen pausieren',
+      bike: 'Mit dem Radfahren pausieren',
+      run: 'Mit dem Laufen pausieren',
+      brick: 'Pause eintragen',
+      strength: 'Pause eintragen',
+    },
+    note: 'Notiz',
+    addNote: 'Notiz schreiben',
+    editNote: 'Notiz bearbeiten',
+    notePlaceholder: 'Beine, Wetter, was du dir merken willst',
+    noteSaved: 'Notiz gespeichert',
+  },
+  ease: {
+    tired: 'Heute müde',
+    tiredDetail: 'Leichter trainieren oder ausruhen',
+    label: 'Vor dem Training',
+    offers: {
+      pain: { title: 'Tut es noch weh?', message: 'Am {{date}} hattest du Schmerzen.' },
+      strained: {
+        title: 'Du bist vielleicht nicht erholt',
+        message:
+          'Deine Werte weichen vom Üblichen ab. Wenn du das auch spürst, mach „{{session}}“ leichter.',
+      },
+      hard: {
+        title: 'Gestern war ein harter Tag',
+        message:
+          'Du warst {{hard}} an oder über der Schwelle. „{{session}}“ obendrauf ist viel verlangt.',
+      },
+      tooHard: {
+        title: 'Gestern war es dir zu hart',
+        message: '„{{session}}“ obendrauf ist viel verlangt.',
+      },
+    },
+    accept: 'Leichter machen',
+    keep: 'So lassen',
+    painGone: 'Ist vorbei',
+    change: '{{title}}, {{duration}}',
+    message: 'Ein lockerer Tag kostet keine Fitness, und du musst nichts nachholen.',
+    confirm: 'Stattdessen das',
+    rest: 'Heute ausruhen',
+    restore: 'Zurück zur geplanten Einheit',
+    eased: 'Heute wird es leichter',
+    restored: 'Wieder wie geplant',
+  },
+};
