@@ -1,6 +1,7 @@
 export { consistencyBreakdown, consistencyTally } from './consistency.js';
 export { effortsOf } from './efforts.js';
 export { fitnessForecast, fitnessHistory, FORM_RANGES, formState, roundedForm } from './fitness.js';
+export { HABIT_DAYS, habitsOf } from './habits.js';
 export { loadTrend } from './loadTrend.js';
 export { roundedParts } from './roundedParts.js';
 export { addTotals, periodStart, sportTotals, TOTAL_PERIODS } from './totals.js';

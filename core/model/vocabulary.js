@@ -5,6 +5,7 @@ export const PLAN_TYPES = [...TRIATHLON_TYPES, 'run', 'bike', 'swim'];
 export const SESSION_SPORTS = [...ENDURANCE_SPORTS, 'brick', 'strength'];
 export const ACTIVITY_SPORTS = [...ENDURANCE_SPORTS, 'strength', 'other'];
 export const LEVELS = ['beginner', 'intermediate', 'advanced'];
+export const COURSES = ['flat', 'rolling', 'hilly'];
 export const PHASES = ['base', 'build', 'peak', 'taper'];
 export const INTENSITIES = ['easy', 'moderate', 'hard'];
 export const ZONES = ['Z1', 'Z2', 'Z3', 'Z4', 'Z5', 'Z6'];
@@ -24,6 +25,7 @@ export const RECORD_METRICS = [
 export const YARD_M = 0.9144;
 export const FOOT_M = 0.3048;
 export const MILE_M = 1609.344;
+export const POUND_KG = 0.45359237;
 
 export const POOL_LENGTHS_M = { '25m': 25, '50m': 50, '25yd': 25 * YARD_M };
 

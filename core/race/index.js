@@ -1,3 +1,4 @@
+export { parseBodyWeight, WEIGHT_UNITS } from './bodyWeight.js';
 export { raceChecklist } from './checklist.js';
 export { longestRecentS, recentTrainingStart } from './endurance.js';
 export { raceFuelling } from './fuelling.js';

@@ -36,6 +36,8 @@ const POWER_FALL_EXPONENT = 0.19;
 const HALF_MARATHON_M = 21097;
 const MARATHON_SLOWING_EXPONENT = 0.07;
 
+const RUN_TIME_BY_COURSE = { flat: 1, rolling: 1.025, hilly: 1.06 };
+
 const leg = (sport, distanceM, speedMps) => ({
   sport,
   distanceM,
@@ -47,7 +49,7 @@ const swimLeg = (distanceM, cssMps) =>
   leg('swim', distanceM, cssMps * (CSS_DISTANCE_M / distanceM) ** SWIM_SLOWING_EXPONENT);
 
 const bikeLeg = (race, powerW) => ({
-  ...leg('bike', raceLegsM(race).bike, bikeSpeedMps(powerW, levelInSport(race, 'bike'))),
+  ...leg('bike', raceLegsM(race).bike, bikeSpeedMps(powerW, levelInSport(race, 'bike'), race)),
   powerW,
 });
 
@@ -84,13 +86,20 @@ function triathlonLasting(hours, race, { cssMps, ftpW, runSpeedMps }) {
   };
 }
 
+/** Hills add to a run's time. Its `speedMps` stays that of the same effort on level ground. */
+const overHills = (each, { course }) =>
+  each.sport === 'run'
+    ? { ...each, durationS: each.durationS * RUN_TIME_BY_COURSE[course ?? 'flat'] }
+    : each;
+
 /** `race` is a plan, or a tune-up with the plan's levels. */
 export function supportedRace(race, thresholds) {
   const lasting = isTriathlon(race.type) ? triathlonLasting : singleSportLasting;
   let result = { finishS: HOUR_S };
   // Effort depends on how long the race takes, and that on the effort; a few rounds settle both.
   for (let round = 0; round < 6; round++) {
-    const { legs, transitionsS } = lasting(result.finishS / HOUR_S, race, thresholds);
+    const { transitionsS, ...level } = lasting(result.finishS / HOUR_S, race, thresholds);
+    const legs = level.legs.map(each => overHills(each, race));
     const finishS = sumBy(legs, ({ durationS }) => durationS) + sum(transitionsS);
     result = { legs, transitionsS, finishS };
   }

@@ -1,5 +1,6 @@
 import { range, sum, sumBy } from 'es-toolkit';
 import { ZONE_KIND_OF_SPORT } from '../zones/zoneSets.js';
+import { cutOffAtRisk } from './cutOffs.js';
 import { enduranceFor } from './endurance.js';
 import { supportedRace } from './legs.js';
 
@@ -31,6 +32,7 @@ export function predictRace(race, thresholds, longestS) {
   return {
     ...supported,
     legs,
+    cutOff: cutOffAtRisk(race, { ...supported, legs }),
     fastS: sumBy(legs, leg => leg.fastS) + standingS,
     slowS: sumBy(legs, leg => leg.slowS) + standingS,
   };

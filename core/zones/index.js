@@ -9,7 +9,7 @@ export {
   zoneKindOfTest,
 } from './protocols.js';
 export { blockTargets, ZONE_EFFORTS } from './targets.js';
-export { missingResults } from './testResults.js';
+export { missingResults, recordedResults } from './testResults.js';
 export { levelInSport, newestTestsFirst, thresholdsOn } from './thresholds.js';
 export {
   checkZoneBounds,

@@ -83,6 +83,9 @@ export function knownThresholdTest(name, threshold, date) {
   return { ...test, date, known: true, values: valuesFor(threshold) };
 }
 
+export const isPossibleThreshold = (name, threshold) =>
+  !attempt(() => knownThresholdTest(name, threshold))[0];
+
 /** Watts, beats a minute or metres a second, by the type of test. */
 export const thresholdOfTest = ({ type, values }) => PROTOCOLS[type].threshold(values);
 

@@ -70,7 +70,8 @@ export function blockTargets(block, { sport: sessionSport, zones, pacing, equipm
   if (!ownSet || block.byFeel) return [effortIn(block.zone)];
 
   const own = sportTarget(block, sport, { zones, pacing });
-  const { zone } = own;
+  // Late in a long race, even a pace in Z1 is no recovery.
+  const zone = block.racePace && own.zone === 'Z1' ? 'Z2' : own.zone;
   const bySet = { [ownSet]: own, [heartSet]: { ...zoneTarget(zones[heartSet], zone), zone } };
   const measured = measurableZoneSets(sport, equipment)
     .filter(name => name === ownSet || zone <= 'Z2' || block.durationS >= PULSE_SETTLES_S)

@@ -1,4 +1,11 @@
-import { checkTest, knownThresholdTest, missingResults, thresholdsOn, zoneSets } from './index.js';
+import {
+  checkTest,
+  knownThresholdTest,
+  missingResults,
+  recordedResults,
+  thresholdsOn,
+  zoneSets,
+} from './index.js';
 
 const TODAY = '2027-01-07';
 const known = (name, threshold, date = TODAY) => knownThresholdTest(name, threshold, date);
@@ -37,4 +44,42 @@ test('a test asks for each result that the equipment gives, until it is entered'
   expect(missingResults(run, [known('hr', 172)], both)).toEqual(['pace']);
   expect(missingResults(ride, [known('hr', 172), known('power', 250)], both)).toEqual(['bikeHr']);
   expect(missingResults(run, [known('pace', 4)], { heartRate: false })).toEqual([]);
+});
+
+describe('a test’s recording', () => {
+  const minutesAt = (...stretches) =>
+    stretches.flatMap(([count, figure]) => Array(count).fill(figure));
+  const run = {
+    test: 'threshold_pace',
+    sport: 'run',
+    blocks: [{ durationS: 600 }, { allOut: true, durationS: 1800 }],
+  };
+
+  test('gives the pace of its best 30 minutes and the pulse of their last 20', () => {
+    const recording = {
+      stepS: 60,
+      speedMps: minutesAt([17, 2.5], [2, null], [30, 4], [10, 2.5]),
+      hr: minutesAt([19, 130], [10, 160], [20, 172], [10, 140]),
+    };
+    expect(recordedResults(run, recording)).toEqual({
+      pace: { paceSPerKm: 250 },
+      hr: { avgHr: 172 },
+    });
+  });
+
+  test('gives nothing where the test was broken off', () => {
+    expect(recordedResults(run, { stepS: 60, speedMps: minutesAt([25, 4]) })).toEqual({});
+  });
+
+  test('gives a swim’s fastest 400 and 200, not the warm-up’s', () => {
+    const laps = [
+      [400, 480],
+      [400, 360],
+      [200, 165],
+      [200, 250],
+    ].map(([distanceM, durationS]) => ({ distanceM, durationS }));
+    expect(recordedResults({ test: 'css' }, { laps }, 1)).toEqual({
+      swim: { t400: 360, t200: 165 },
+    });
+  });
 });

@@ -13,6 +13,8 @@ export async function signUp(app, { type, raceDate, level }) {
   await app.phone.getByLabel('Race date').fill(raceDate);
   await app.button('Next').click();
   await choose(app, new RegExp(`^${level}`));
+  if (level === 'Beginner') for (const length of ['400 m', '20 min']) await choose(app, length);
+  await app.chooseBothSensors();
   await app.finishOnboarding(2);
 
   await app.tab('Profile');

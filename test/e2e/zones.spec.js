@@ -1,3 +1,4 @@
+import { addDays } from '@tercet/core';
 import { gpxText, steadyPoints } from '../support/activityFiles.js';
 import { importFiles } from './activitySteps.js';
 import { expect, test } from './fixtures.js';
@@ -152,4 +153,27 @@ test('a known FTP is taken as typed, and Today stops calling a target estimated'
   await expect(shown(app, 'threshold')).toContainText('279 W');
   await app.tab('Today');
   await expect(shown(app, 'key-targets')).not.toContainText('Estimated');
+});
+
+test('a run test is filled in from its recording, and a blank result is asked for again', async ({
+  app,
+}) => {
+  const { date } = await openSession(app, session => session.test === 'threshold_pace');
+  await app.setClock(`${date}T20:00`);
+  const points = steadyPoints({ startAt: `${date}T07:00:00Z`, durationS: 2700, speedMps: 4 });
+  await importFiles(app, { 'test.gpx': gpxText({ points }) });
+  await app.tab('Today');
+  await press(app, /result/);
+  await expect(field(app, 'Average pace')).toHaveValue('4:10');
+  await expect(field(app, 'Average heart rate')).toHaveValue(/^1\d\d$/);
+  await field(app, 'Average heart rate').fill('');
+  await app.button('Save test').click();
+  await expect(shown(app, 'threshold')).toContainText('4:10 /km');
+
+  await app.button('Back').click();
+  await app.setClock(`${addDays(date, 1)}T08:00`);
+  await press(app, /lacks a result.*Threshold heart rate, running/);
+  await app.button('Save test').click();
+  await expect(shown(app, 'threshold')).toContainText('Tested');
+  expect(await app.records('test')).toMatchObject([{ date }, { date }]);
 });

@@ -42,10 +42,17 @@ export function appDriver(page, url) {
       await phone.getByRole('dialog').waitFor({ state: 'detached' });
     },
 
-    /** A new athlete on Today: Olympic distance in 16 weeks, six sessions, Mondays off. */
+    async chooseBothSensors() {
+      const sensors = phone.getByTestId('sensors').getByRole('checkbox');
+      for (const place of [0, 1]) await sensors.nth(place).click();
+    },
+
+    /** A new athlete on Today: Olympic distance in 16 weeks, six sessions, Mondays off, both sensors. */
     async startWithPlan(login) {
       await app.signIn(login);
-      await app.finishOnboarding(4);
+      for (let step = 0; step < 2; step += 1) await phone.getByTestId('next-step').click();
+      await app.chooseBothSensors();
+      await app.finishOnboarding(2);
     },
 
     /** Takes one of the rows of a session's Adjust sheet. */

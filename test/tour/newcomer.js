@@ -1,4 +1,4 @@
-export async function onboarding({ app, press, type, stop, overlay }) {
+export async function onboarding({ app, press, choose, type, stop, overlay }) {
   await stop('Welcome');
   await app.signIn();
   await stop('Onboarding, sport');
@@ -8,6 +8,11 @@ export async function onboarding({ app, press, type, stop, overlay }) {
   await stop('Onboarding, race');
   await type('goal.targetTime', '2:30');
   await press('common.next');
+  await choose('levels.beginner');
+  await stop('Onboarding, beginner');
+  await choose('levels.intermediate');
+  await app.chooseBothSensors();
+  await press('zones.known.title');
   await press('goal.fineTune');
   await stop('Onboarding, level');
   await press('common.next');

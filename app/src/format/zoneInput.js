@@ -21,7 +21,7 @@ const amountOf = (format, kind) => {
 const timeNear = (format, typicalS) => ({
   isTime: true,
   read: text => parseDuration(text, { typicalS }),
-  show: seconds => ({ text: format.clock(seconds) }),
+  show: seconds => ({ value: format.clock(seconds), text: format.clock(seconds) }),
 });
 
 function speedNear(format, kind, typicalMps) {

@@ -3,7 +3,7 @@ import { useTranslate } from '../../hooks/useTranslate.js';
 import { MeasureField } from './MeasureField.js';
 
 /** A field for the threshold of each zone set in `names`. `texts` and `refusals` go by those names. */
-export function KnownNumberFields({ names, format, texts, refusals, onChange }) {
+export function KnownNumberFields({ names, format, texts, refusals, onChange, onBlur }) {
   const t = useTranslate();
   return names.map(name => {
     const measure = thresholdField(format, name);
@@ -15,7 +15,8 @@ export function KnownNumberFields({ names, format, texts, refusals, onChange }) 
         measure={measure}
         refusal={refusals[name]}
         value={texts[name] ?? ''}
-        onChangeText={text => onChange({ ...texts, [name]: text })}
+        onChangeText={text => onChange(name, text)}
+        onBlur={onBlur}
       />
     );
   });

@@ -38,6 +38,7 @@ export default {
       caution:
         'Sprich bei Vorerkrankungen erst mit deiner Ärztin oder deinem Arzt, und brich bei Brustschmerz oder Schwindel ab.',
       generate: 'Erstellen',
+      sampleWeek: 'Beispielwoche',
     },
   },
   goal: {
@@ -53,7 +54,7 @@ export default {
     weeklyHoursHint:
       'Dein Schnitt im letzten Monat. Dort beginnt der Plan und steigert sich behutsam.',
     fineTune: 'Feinabstimmung',
-    fineTuneLevel: 'Niveau je Sportart, längste Einheiten, Ausrüstung',
+    fineTuneLevel: 'Niveau je Sportart, längste Einheiten und mehr',
     fineTuneWeek: 'Zeit pro Tag, lange Tage, Kraft',
     longestRecent: {
       swim: 'Längstes Schwimmen im letzten Monat',
@@ -61,7 +62,7 @@ export default {
       run: 'Längster Lauf im letzten Monat',
     },
     notSure: 'Weiß nicht',
-    equipment: 'Ausrüstung',
+    equipment: 'Womit trainierst du?',
     powerMeter: 'Powermeter oder Smarttrainer',
     heartRate: 'Pulssensor',
     pool: 'Beckenlänge',
@@ -89,6 +90,29 @@ export default {
     noPlanTitle: 'Ein Rennen, ein Plan',
     noPlanMessage: 'Beantworte vier Fragen, und Tercet plant jede Einheit bis zum Renntag.',
     createPlan: 'Plan erstellen',
+    equipmentHint: 'Du bekommst nur Vorgaben und Tests, die du messen kannst.',
+    noSensor: 'Nur ein Handy',
+    withoutStopping: {
+      swim: 'Wie weit schwimmst du ohne Pause?',
+      run: 'Wie lange läufst du ohne Pause?',
+    },
+    under: 'Unter {{length}}',
+    levelFromAbility: 'Daher wird diese Sportart so geplant: {{level}}.',
+    numbersHint:
+      'Deine Vorgaben gehen von diesen Werten aus, und ihre ersten Tests warten sechs Wochen.',
+    course: 'Strecke',
+    courses: {
+      flat: 'Flach',
+      rolling: 'Wellig',
+      hilly: 'Bergig',
+    },
+    courseHints: {
+      flat: 'Kaum Anstiege. Das wirkt nur auf deine Prognose.',
+      rolling: 'Viele kurze Anstiege. Das wirkt nur auf deine Prognose.',
+      hilly: 'Lange oder steile Anstiege. Das wirkt nur auf deine Prognose.',
+    },
+    bodyWeight: 'Gewicht (optional)',
+    bodyWeightHint: 'Dient nur der Prognose deiner Radzeit.',
   },
   schedule: {
     title: 'Zeitplan ändern',
@@ -111,5 +135,24 @@ export default {
   },
   refusals: {
     impossibleTargetTime: 'Diese Zeit ist auf der Distanz nicht möglich. Schreibe sie als h:mm:ss.',
+    abilityUnknown_swim: 'Gib an, wie weit du ohne Pause schwimmst.',
+    abilityUnknown_run: 'Gib an, wie lange du ohne Pause läufst.',
+    numbersUnreadable: 'Prüfe den markierten Wert unter „Ich kenne meine Werte“.',
+  },
+  history: {
+    title: 'Mit deinem Verlauf starten',
+    offer:
+      'Verbinde eine Quelle, und Tercet liest Stunden, lange Einheiten und vermutliche Schwellen aus den letzten acht Wochen.',
+    connect: '{{name}} verbinden',
+    reading: 'Deine letzten Wochen werden gelesen',
+    readingDetail: 'Du kannst solange weitermachen.',
+    tooLittle: 'Die letzten acht Wochen enthalten dafür zu wenige Einheiten.',
+    found_one: 'Aus {{count}} Einheit der letzten acht Wochen:',
+    found_other: 'Aus deinen {{count}} Einheiten der letzten acht Wochen:',
+    use: 'Antworten ausfüllen',
+    useAgain: 'Antworten auffrischen',
+    used: 'Ausgefüllt, samt deinen üblichen Tagen und Sensoren. Ändere, was nicht stimmt.',
+    likelyNumbers:
+      'Dein Training legt diese Werte nahe. Korrigiere sie oder lösche einen, um ihn in den ersten Wochen zu testen.',
   },
 };

@@ -11,7 +11,6 @@ export default {
     },
     predicted: 'Erwartete Endzeit',
     transition: 'Wechsel {{number}}',
-    basis: 'Wenn du heute starten würdest, auf leichter Strecke bei mildem Wetter.',
     bikeBasis: 'Die Radzeit gilt für eine mittlere Statur.',
     estimated: {
       title: 'Beruht auf geschätzten Zonen',
@@ -109,6 +108,25 @@ export default {
       transitionSetUp: 'Helm, Schuhe und Startnummer bereitlegen',
       warmUp: 'Locker aufwärmen und nichts Neues ausprobieren',
     },
+    basis: {
+      flat: 'Wenn du heute starten würdest, auf flacher Strecke bei mildem Wetter.',
+      rolling: 'Wenn du heute starten würdest, auf welliger Strecke bei mildem Wetter.',
+      hilly: 'Wenn du heute starten würdest, auf bergiger Strecke bei mildem Wetter.',
+      water: 'Wenn du heute starten würdest, in ruhigem Wasser.',
+    },
+    rideFromLevel: 'Ohne Leistungsmesser folgt die Radzeit deinem Niveau.',
+    courseAndWeight: 'Strecke und Gewicht',
+    cutOff: {
+      near: 'Nah am Zeitlimit',
+      beyond: 'Heute würdest du das Zeitlimit wohl verpassen',
+      swim: 'Das Schwimmen endet meist nach {{limit}}, an einem schwachen Tag brauchst du {{slow}}.',
+      bike: 'Die Radstrecke schließt meist {{limit}} nach dem Start, an einem schwachen Tag brauchst du {{slow}}.',
+      run: 'Das Ziel schließt meist nach {{limit}}, an einem schwachen Tag brauchst du {{slow}}.',
+      check: 'Prüfe die Limits deines Rennens. Lange Einheiten bringen dir die meiste Zeit.',
+    },
+    asSlowAsEasy:
+      'Das kann langsamer sein als dein lockeres Training, und das stimmt so: Eine lockere Einheit endet, solange du frisch bist. Hier musst du Stunden durchhalten, mit leeren Speichern und müden Beinen.',
+    onLevelGround: 'Die Pace gilt im Flachen. Halte am Anstieg die Anstrengung, nicht das Tempo.',
   },
   tuneUps: {
     title: 'Testwettkämpfe',

@@ -168,6 +168,8 @@ export default {
       given: 'Ohne Test eingetragen',
       saved: 'Werte gespeichert',
     },
+    fromRecording: 'Aus deiner Aufzeichnung',
+    resultMissing: 'Deinem Test vom {{date}} fehlt ein Ergebnis',
   },
   refusals: {
     testPower: 'Ein 20-Minuten-Mittel liegt zwischen {{min}} und {{max}}. Prüfe den Wert.',

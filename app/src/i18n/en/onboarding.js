@@ -38,6 +38,7 @@ export default {
       caution:
         'See a doctor first if you have a health condition, and stop if you feel chest pain or dizziness.',
       generate: 'Generate',
+      sampleWeek: 'Sample week',
     },
   },
   goal: {
@@ -53,7 +54,7 @@ export default {
     weeklyHoursHint:
       'Your average over the last month. The plan starts there and builds gradually.',
     fineTune: 'Fine-tune',
-    fineTuneLevel: 'Each sport’s level, longest sessions, equipment',
+    fineTuneLevel: 'Each sport’s level, longest sessions and more',
     fineTuneWeek: 'Time each day, long days, strength',
     longestRecent: {
       swim: 'Longest swim last month',
@@ -61,7 +62,7 @@ export default {
       run: 'Longest run last month',
     },
     notSure: 'Not sure',
-    equipment: 'Equipment',
+    equipment: 'What do you train with?',
     powerMeter: 'Power meter or smart trainer',
     heartRate: 'Heart-rate sensor',
     pool: 'Pool length',
@@ -89,6 +90,28 @@ export default {
     noPlanTitle: 'Pick a race, get a plan',
     noPlanMessage: 'Answer four questions and Tercet plans every session from today to race day.',
     createPlan: 'Create a plan',
+    equipmentHint: 'You only get targets and tests that you can measure.',
+    noSensor: 'Just a phone',
+    withoutStopping: {
+      swim: 'How far can you swim without stopping?',
+      run: 'How long can you run without stopping?',
+    },
+    under: 'Under {{length}}',
+    levelFromAbility: 'Going by that, this sport is planned at {{level}} level.',
+    numbersHint: 'Your targets start from these, and their first tests wait six weeks.',
+    course: 'Course',
+    courses: {
+      flat: 'Flat',
+      rolling: 'Rolling',
+      hilly: 'Hilly',
+    },
+    courseHints: {
+      flat: 'No climbs to speak of. This only shapes your forecast.',
+      rolling: 'Many short climbs. This only shapes your forecast.',
+      hilly: 'Long or steep climbs. This only shapes your forecast.',
+    },
+    bodyWeight: 'Body weight (optional)',
+    bodyWeightHint: 'Only used to forecast your ride.',
   },
   schedule: {
     title: 'Edit schedule',
@@ -111,5 +134,24 @@ export default {
   },
   refusals: {
     impossibleTargetTime: 'That isn’t a possible finish for this distance. Write it as h:mm:ss.',
+    abilityUnknown_swim: 'Say how far you can swim without stopping.',
+    abilityUnknown_run: 'Say how long you can run without stopping.',
+    numbersUnreadable: 'Check the marked number under “I know my numbers”.',
+  },
+  history: {
+    title: 'Start from your history',
+    offer:
+      'Connect, and Tercet reads your hours, long sessions and likely thresholds from the last eight weeks.',
+    connect: 'Connect {{name}}',
+    reading: 'Reading your last weeks',
+    readingDetail: 'You can go on meanwhile.',
+    tooLittle: 'The last eight weeks hold too few workouts to go by.',
+    found_one: 'From your {{count}} workout of the last eight weeks:',
+    found_other: 'From your {{count}} workouts of the last eight weeks:',
+    use: 'Fill in my answers',
+    useAgain: 'Update my answers',
+    used: 'Filled in, with your usual days and sensors. Change whatever isn’t right.',
+    likelyNumbers:
+      'Your training suggests these. Correct them, or clear one to have it tested in the first weeks.',
   },
 };

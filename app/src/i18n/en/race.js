@@ -11,7 +11,6 @@ export default {
     },
     predicted: 'Predicted finish',
     transition: 'Transition {{number}}',
-    basis: 'If you raced today, on a gentle course in mild weather.',
     bikeBasis: 'The ride assumes an average build.',
     estimated: {
       title: 'This rests on estimated zones',
@@ -108,6 +107,25 @@ export default {
       transitionSetUp: 'Set out helmet, shoes and number belt',
       warmUp: 'Warm up gently, and try nothing new',
     },
+    basis: {
+      flat: 'If you raced today, on a flat course in mild weather.',
+      rolling: 'If you raced today, on a rolling course in mild weather.',
+      hilly: 'If you raced today, on a hilly course in mild weather.',
+      water: 'If you raced today, in calm water.',
+    },
+    rideFromLevel: 'Without a power meter, the ride goes by your level.',
+    courseAndWeight: 'Course and weight',
+    cutOff: {
+      near: 'Close to the cut-off',
+      beyond: 'Today you would likely miss the cut-off',
+      swim: 'The swim usually closes after {{limit}}, and a slow day takes you {{slow}}.',
+      bike: 'The bike course usually closes {{limit}} after the start, and a slow day takes you {{slow}}.',
+      run: 'The finish usually closes after {{limit}}, and a slow day takes you {{slow}}.',
+      check: 'Check your race’s own limits. Long sessions gain you the most time.',
+    },
+    asSlowAsEasy:
+      'This can be slower than your easy training, and that is right: an easy session ends while you are fresh. This must last for hours, as fuel runs low and legs tire.',
+    onLevelGround: 'The pace is for level ground. On climbs, keep the effort and let the pace go.',
   },
   tuneUps: {
     title: 'Tune-up races',

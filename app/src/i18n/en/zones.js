@@ -166,6 +166,8 @@ export default {
       given: 'Entered without a test',
       saved: 'Numbers saved',
     },
+    fromRecording: 'From your recording',
+    resultMissing: 'Your test of {{date}} lacks a result',
   },
   refusals: {
     testPower: 'A 20-minute average lies between {{min}} and {{max}}. Check the figure.',

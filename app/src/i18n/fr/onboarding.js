@@ -38,6 +38,7 @@ export default {
       caution:
         'Consultez d’abord un médecin en cas de problème de santé, et arrêtez en cas de douleur thoracique ou de vertige.',
       generate: 'Générer',
+      sampleWeek: 'Semaine type',
     },
   },
   goal: {
@@ -52,7 +53,7 @@ export default {
     weeklyHours: 'Heures par semaine',
     weeklyHoursHint: 'Votre moyenne du dernier mois. Le plan part de là et progresse peu à peu.',
     fineTune: 'Affiner',
-    fineTuneLevel: 'Niveau par sport, plus longues séances, matériel',
+    fineTuneLevel: 'Niveau par sport, plus longues séances, etc.',
     fineTuneWeek: 'Temps par jour, sorties longues, renforcement',
     longestRecent: {
       swim: 'Plus longue nage du mois',
@@ -60,7 +61,7 @@ export default {
       run: 'Plus longue course du mois',
     },
     notSure: 'Je ne sais pas',
-    equipment: 'Matériel',
+    equipment: 'Avec quoi vous entraînez-vous ?',
     powerMeter: 'Capteur de puissance ou home-trainer connecté',
     heartRate: 'Capteur cardiaque',
     pool: 'Longueur du bassin',
@@ -89,6 +90,29 @@ export default {
     noPlanMessage:
       'Répondez à quatre questions et Tercet planifie chaque séance jusqu’au jour\u00a0J.',
     createPlan: 'Créer un plan',
+    equipmentHint: 'Vous n’aurez que des cibles et des tests que vous pouvez mesurer.',
+    noSensor: 'Juste un téléphone',
+    withoutStopping: {
+      swim: 'Quelle distance nagez-vous sans pause ?',
+      run: 'Combien de temps courez-vous sans pause ?',
+    },
+    under: 'Moins de {{length}}',
+    levelFromAbility: 'Ce sport sera donc planifié au niveau {{level}}.',
+    numbersHint:
+      'Vos cibles partent de ces valeurs, et leurs premiers tests attendent six semaines.',
+    course: 'Parcours',
+    courses: {
+      flat: 'Plat',
+      rolling: 'Vallonné',
+      hilly: 'Montagneux',
+    },
+    courseHints: {
+      flat: 'Pas de vraie montée. Cela ne joue que sur la prévision.',
+      rolling: 'De nombreuses côtes courtes. Cela ne joue que sur la prévision.',
+      hilly: 'Des montées longues ou raides. Cela ne joue que sur la prévision.',
+    },
+    bodyWeight: 'Poids (facultatif)',
+    bodyWeightHint: 'Ne sert qu’à prévoir votre temps à vélo.',
   },
   schedule: {
     title: 'Modifier le planning',
@@ -113,5 +137,24 @@ export default {
   refusals: {
     impossibleTargetTime:
       'Ce temps n’est pas possible sur cette distance. Écrivez-le sous la forme h:mm:ss.',
+    abilityUnknown_swim: 'Indiquez la distance que vous nagez sans pause.',
+    abilityUnknown_run: 'Indiquez combien de temps vous courez sans pause.',
+    numbersUnreadable: 'Vérifiez la valeur signalée sous « Je connais mes valeurs ».',
+  },
+  history: {
+    title: 'Partir de votre historique',
+    offer:
+      'Connectez une source : Tercet lit vos heures, vos sorties longues et vos seuils probables sur huit semaines.',
+    connect: 'Connecter {{name}}',
+    reading: 'Lecture de vos dernières semaines',
+    readingDetail: 'Vous pouvez continuer en attendant.',
+    tooLittle: 'Les huit dernières semaines comptent trop peu de séances pour en juger.',
+    found_one: 'D’après votre {{count}} séance des huit dernières semaines :',
+    found_other: 'D’après vos {{count}} séances des huit dernières semaines :',
+    use: 'Remplir mes réponses',
+    useAgain: 'Actualiser mes réponses',
+    used: 'C’est rempli, avec vos jours et capteurs habituels. Corrigez ce qui ne va pas.',
+    likelyNumbers:
+      'Votre entraînement suggère ces valeurs. Corrigez-les, ou effacez-en une pour la tester dès les premières semaines.',
   },
 };

@@ -11,7 +11,6 @@ export default {
     },
     predicted: 'Temps prévu',
     transition: 'Transition {{number}}',
-    basis: 'Si la course avait lieu aujourd’hui, sur un parcours facile et par temps doux.',
     bikeBasis: 'Le vélo suppose un gabarit moyen.',
     estimated: {
       title: 'Basé sur des zones estimées',
@@ -109,6 +108,27 @@ export default {
       transitionSetUp: 'Disposer casque, chaussures et porte-dossard',
       warmUp: 'S’échauffer doucement, sans rien tenter de nouveau',
     },
+    basis: {
+      flat: 'Si vous couriez aujourd’hui, sur un parcours plat et par temps doux.',
+      rolling: 'Si vous couriez aujourd’hui, sur un parcours vallonné et par temps doux.',
+      hilly: 'Si vous couriez aujourd’hui, sur un parcours montagneux et par temps doux.',
+      water: 'Si vous nagiez aujourd’hui, en eau calme.',
+    },
+    rideFromLevel: 'Sans capteur de puissance, le vélo est estimé d’après votre niveau.',
+    courseAndWeight: 'Parcours et poids',
+    cutOff: {
+      near: 'Proche de la barrière horaire',
+      beyond: 'Aujourd’hui, vous seriez sans doute hors délai',
+      swim: 'La natation ferme souvent après {{limit}} ; un mauvais jour, il vous faut {{slow}}.',
+      bike: 'Le vélo ferme souvent {{limit}} après le départ ; un mauvais jour, il vous faut {{slow}}.',
+      run: 'L’arrivée ferme souvent après {{limit}} ; un mauvais jour, il vous faut {{slow}}.',
+      check:
+        'Vérifiez les délais de votre course. Les séances longues font gagner le plus de temps.',
+    },
+    asSlowAsEasy:
+      'Cela peut être plus lent qu’à l’entraînement facile, et c’est normal : une séance facile s’arrête avant la fatigue. Ici, il faut tenir des heures, réserves en baisse et jambes lourdes.',
+    onLevelGround:
+      'L’allure vaut pour le plat. En montée, gardez l’effort et laissez filer l’allure.',
   },
   tuneUps: {
     title: 'Courses de préparation',

@@ -168,6 +168,8 @@ export default {
       given: 'Saisie sans test',
       saved: 'Valeurs enregistrées',
     },
+    fromRecording: 'D’après votre enregistrement',
+    resultMissing: 'Il manque un résultat à votre test du {{date}}',
   },
   refusals: {
     testPower: 'Une moyenne sur 20 minutes se situe entre {{min}} et {{max}}. Vérifiez la valeur.',

@@ -1,10 +1,10 @@
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { disconnect } from '../../store/imports/index.js';
-import { ProblemNotice } from './ProblemNotice.js';
+import { ProblemNotice } from '../../components/connections/ProblemNotice.js';
 import { ProviderGroup } from './ProviderGroup.js';
-import { useProvider } from './useProvider.js';
-import { Working } from './Working.js';
+import { useProvider } from '../../components/connections/useProvider.js';
+import { Working } from '../../components/connections/Working.js';
 
 export function HealthGroup() {
   const t = useTranslate();

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { IconTile, Logo, Stack } from '../../components/ui/index.js';
 import { useColors } from '../../theme/index.js';
-import { useProvider } from './useProvider.js';
+import { useProvider } from '../../components/connections/useProvider.js';
 
 function Link({ provider: { icon, tint, status, isAbsent }, mirrored }) {
   const colors = useColors();

@@ -17,7 +17,7 @@ import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { removeImported, selectImportedCount } from '../../store/imports/index.js';
 import { GUTTER } from '../../theme/index.js';
-import { ProblemNotice } from './ProblemNotice.js';
+import { ProblemNotice } from '../../components/connections/ProblemNotice.js';
 
 const TONES = { connected: 'success', syncing: 'accent', expired: 'warning', error: 'danger' };
 

@@ -2,10 +2,10 @@ import { useConfirm } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { disconnect } from '../../store/imports/index.js';
-import { ProblemNotice } from './ProblemNotice.js';
+import { ProblemNotice } from '../../components/connections/ProblemNotice.js';
 import { ProviderGroup } from './ProviderGroup.js';
 import { StravaProgress } from './StravaProgress.js';
-import { useProvider } from './useProvider.js';
+import { useProvider } from '../../components/connections/useProvider.js';
 
 export function StravaGroup() {
   const t = useTranslate();

@@ -3,7 +3,7 @@ import { Ring } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectDetailProgress } from '../../store/imports/index.js';
-import { Working } from './Working.js';
+import { Working } from '../../components/connections/Working.js';
 
 function DetailProgress({ resumeAt, tint }) {
   const t = useTranslate();

@@ -1,35 +1,30 @@
-import { LEVELS, MINUTE_S, sportsOfPlan, YARD_M } from '@tercet/core';
+import { LEVELS, levelInSport, sportsOfPlan } from '@tercet/core';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useSelector } from 'react-redux';
-import { EquipmentFields } from '../../components/goal/EquipmentFields.js';
+import { useState } from 'react';
+import { WeightField } from '../../components/goal/ConditionFields.js';
+import { PoolField } from '../../components/goal/EquipmentFields.js';
 import { LadderStepper } from '../../components/goal/LadderStepper.js';
-import { Card, CardHeader, Chips, Disclosure, SPORT_ICONS } from '../../components/ui/index.js';
+import { LONGEST_FIELDS, longestFigure } from '../../components/goal/longestFigure.js';
+import {
+  Card,
+  CardHeader,
+  Chips,
+  Disclosure,
+  SPORT_ICONS,
+  Text,
+} from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { selectUnits } from '../../store/device/selectors.js';
 import { useColors } from '../../theme/index.js';
-
-const minutes = (...counts) => counts.map(count => count * MINUTE_S);
-const yards = (...counts) => counts.map(count => count * YARD_M);
-
-const LONGEST = {
-  swim: {
-    field: 'swimM',
-    steps: [0, 25, 50, 100, 200, 400, 750, 1000, 1500, 2000, 2500, 3000, 4000, 5000],
-    imperial: yards(0, 25, 50, 125, 250, 500, 750, 1000, 1500, 2000, 2500, 3000, 4000, 5000),
-  },
-  bike: { field: 'bikeS', steps: minutes(0, 30, 45, 60, 90, 120, 150, 180, 240, 300, 360) },
-  run: { field: 'runS', steps: minutes(0, 10, 20, 30, 40, 50, 60, 75, 90, 105, 120, 150, 180) },
-};
+import { longestSteps } from './longestSteps.js';
 
 function SportLevel({ sport, goal, onChange }) {
   const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
-  const units = useSelector(selectUnits);
-  const { field, steps, imperial = steps } = LONGEST[sport];
+  const stated = goal.sportLevels?.[sport] ?? goal.level;
+  const field = LONGEST_FIELDS[sport];
   const longest = goal.longestRecent?.[field];
-  const figureOf = sport === 'swim' ? format.distance : format.duration;
   return (
     <Card>
       <CardHeader
@@ -42,33 +37,60 @@ function SportLevel({ sport, goal, onChange }) {
           fill
           label={t(`sports.${sport}`)}
           options={LEVELS.map(value => ({ value, label: t(`levels.${value}`) }))}
-          value={goal.sportLevels?.[sport] ?? goal.level}
+          value={stated}
           onChange={level => onChange({ sportLevels: { ...goal.sportLevels, [sport]: level } })}
         />
       )}
       <LadderStepper
         label={t(`goal.longestRecent.${sport}`)}
-        ladder={[undefined, ...(units === 'imperial' ? imperial : steps)]}
+        ladder={[undefined, ...longestSteps(goal, sport).all]}
         value={longest}
-        figure={longest === undefined ? { value: t('goal.notSure') } : figureOf(longest, sport)}
+        figure={
+          longest === undefined
+            ? { value: t('goal.notSure') }
+            : longestFigure(format, goal, sport, longest)
+        }
         onChange={value => onChange({ longestRecent: { ...goal.longestRecent, [field]: value } })}
       />
+      {levelInSport(goal, sport) !== stated && (
+        <Text variant="caption" tone="second">
+          {t('goal.levelFromAbility', { level: t(`levels.${levelInSport(goal, sport)}`) })}
+        </Text>
+      )}
     </Card>
   );
 }
 
-export function LevelFineTuning({ goal, onChange }) {
+export function LevelFineTuning({ answers, goal, problems, onChange }) {
   const t = useTranslate();
+  const [isTyping, setIsTyping] = useState(false);
+  const weightProblem = !isTyping && problems.find(({ field }) => field === 'bodyWeightKg');
+
+  function typeWeight(bodyWeightText) {
+    setIsTyping(true);
+    onChange({ bodyWeightText });
+  }
+
   return (
     <Disclosure
       icon={SlidersHorizontal}
       title={t('goal.fineTune')}
       detail={t('goal.fineTuneLevel')}
+      demandsAttention={Boolean(weightProblem)}
     >
       {sportsOfPlan(goal).map(sport => (
         <SportLevel key={sport} sport={sport} goal={goal} onChange={onChange} />
       ))}
-      <EquipmentFields goal={goal} onChange={onChange} />
+      <PoolField goal={goal} onChange={onChange} />
+      {sportsOfPlan(goal).includes('bike') && (
+        <WeightField
+          units={answers.units}
+          value={answers.bodyWeightText}
+          error={weightProblem && t(`refusals.${weightProblem.code}`, weightProblem.values)}
+          onChangeText={typeWeight}
+          onBlur={() => setIsTyping(false)}
+        />
+      )}
     </Disclosure>
   );
 }

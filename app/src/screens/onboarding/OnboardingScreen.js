@@ -2,9 +2,9 @@ import { usePreventRemove } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import { AvailabilityFields } from '../../components/goal/AvailabilityFields.js';
 import {
   Button,
@@ -18,19 +18,25 @@ import {
 import { useDiscardQuestion } from '../../hooks/useDiscardGuard.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { screenRequested } from '../../store/device/deviceSlice.js';
+import { selectOnboardingDraft } from '../../store/onboarding/index.js';
 import { DarkTheme, GUTTER } from '../../theme/index.js';
 import { LevelStep } from './LevelStep.js';
 import { PlanPreviewSheet } from './PlanPreviewSheet.js';
 import { RaceStep } from './RaceStep.js';
 import { StepBar } from './StepBar.js';
 import { TypeStep } from './TypeStep.js';
+import { useDraft } from './useDraft.js';
 import { useGoalForm } from './useGoalForm.js';
 
 // A step with no `fields` answers for every problem that is left.
 const STEPS = [
   { name: 'type', Fields: TypeStep, fields: [] },
   { name: 'race', Fields: RaceStep, fields: ['raceDate', 'raceDistanceM', 'targetTime'] },
-  { name: 'level', Fields: LevelStep, fields: ['weeklyHours'] },
+  {
+    name: 'level',
+    Fields: LevelStep,
+    fields: ['weeklyHours', 'longestRecent', 'numbers', 'bodyWeightKg'],
+  },
   { name: 'week', Fields: AvailabilityFields },
 ];
 
@@ -39,8 +45,11 @@ export function OnboardingScreen({ navigation }) {
   const dispatch = useDispatch();
   const toast = useToast();
   const { bottom } = useSafeAreaInsets();
-  const form = useGoalForm();
-  const [step, setStep] = useState(0);
+  const store = useStore();
+  const [draft] = useState(() => selectOnboardingDraft(store.getState()));
+  const form = useGoalForm(draft?.answers);
+  const [step, setStep] = useState(draft?.step ?? 0);
+  const dropDraft = useDraft(step, form.given);
   const [previewing, setPreviewing] = useState(false);
   const { name, Fields, fields } = STEPS[step];
   const isLast = step === STEPS.length - 1;
@@ -60,10 +69,14 @@ export function OnboardingScreen({ navigation }) {
 
   const askToDiscard = useDiscardQuestion();
   async function close() {
-    if (step === 0 || (await askToDiscard())) navigation.popToTop();
+    if (step > 0 && !(await askToDiscard())) return;
+    dropDraft();
+    navigation.popToTop();
   }
 
   function next() {
+    // A field shows its fault once it is left.
+    Keyboard.dismiss();
     const problem = blockingIn(fields);
     toast(problem && { message: t(`refusals.${problem.code}`, problem.values), isError: true });
     if (problem) return;
@@ -71,8 +84,10 @@ export function OnboardingScreen({ navigation }) {
     else setStep(step + 1);
   }
 
-  const showPlan = ({ follow }) =>
+  function showPlan({ follow }) {
+    dropDraft();
     dispatch(screenRequested(follow ? { tab: 'Today' } : { tab: 'Profile', name: 'Plans' }));
+  }
 
   const topBar = (
     <Stack row gap={16} style={styles.topBar}>
@@ -108,6 +123,7 @@ export function OnboardingScreen({ navigation }) {
       {previewing && (
         <PlanPreviewSheet
           goal={form.goal}
+          tests={form.tests}
           onClose={() => setPreviewing(false)}
           onCreated={showPlan}
         />

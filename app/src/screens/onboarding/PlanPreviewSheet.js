@@ -1,6 +1,7 @@
 import { generatePlan, sportsOfPlan, summarisePlan } from '@tercet/core';
 import { useMemo, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
+import { LONGEST_FIELDS, longestFigure } from '../../components/goal/longestFigure.js';
 import { PlanNotice } from '../../components/goal/PlanNotice.js';
 import {
   Button,
@@ -20,9 +21,11 @@ import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { createPlan } from '../../store/plans/index.js';
 import { selectFollowedPlan } from '../../store/training/index.js';
+import { addTest } from '../../store/zones/index.js';
+import { SampleWeek } from './SampleWeek.js';
 import { VolumeSketch } from './VolumeSketch.js';
 
-export function PlanPreviewSheet({ goal, onClose, onCreated }) {
+export function PlanPreviewSheet({ goal, tests, onClose, onCreated }) {
   const t = useTranslate();
   const format = useFormat();
   const run = useRun();
@@ -32,15 +35,12 @@ export function PlanPreviewSheet({ goal, onClose, onCreated }) {
   const [follow, setFollow] = useState(true);
   const draft = useMemo(() => generatePlan(goal, today), [goal, today]);
   const { weekCount, startS, peakS, longest, weeks } = summarisePlan(draft);
-  const longestFigures = {
-    swim: format.distance(longest.swimM, 'swim', goal.pool === '25yd' ? 'yd' : 'm'),
-    bike: format.duration(longest.bikeS),
-    run: format.duration(longest.runS),
-  };
 
   async function generate() {
     const { ok } = await run(createPlan(goal, { follow }));
-    if (ok) onCreated({ follow });
+    if (!ok) return;
+    if (tests.length > 0) await run(addTest(tests));
+    onCreated({ follow });
   }
 
   return (
@@ -56,12 +56,18 @@ export function PlanPreviewSheet({ goal, onClose, onCreated }) {
         <Figure label={t('onboarding.preview.start')} {...format.hours(startS)} />
         <Figure label={t('onboarding.preview.peak')} {...format.hours(peakS)} />
       </FigureGrid>
+      <SampleWeek weeks={weeks} sessions={draft.sessions} />
       <Stack gap={8}>
         {sportsOfPlan(goal).map(sport => (
           <PairedLines
             key={sport}
             leading={<SportTile sport={sport} size={28} />}
-            lines={[[t(`onboarding.preview.longest.${sport}`), longestFigures[sport].text]]}
+            lines={[
+              [
+                t(`onboarding.preview.longest.${sport}`),
+                longestFigure(format, goal, sport, longest[LONGEST_FIELDS[sport]]).text,
+              ],
+            ]}
           />
         ))}
       </Stack>

@@ -1,5 +1,6 @@
 import { RACE_DISTANCES_M } from '@tercet/core';
 import { useState } from 'react';
+import { CourseField } from '../../components/goal/ConditionFields.js';
 import { RaceDateField } from '../../components/goal/RaceDateField.js';
 import { BelowFold, Chips, Field, TextField } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -53,6 +54,9 @@ export function RaceStep({ answers, goal, problems, onChange }) {
         value={answers.raceName}
         onChangeText={raceName => onChange({ raceName })}
       />
+      {type !== 'swim' && (
+        <CourseField value={goal.course} onChange={course => onChange({ course })} />
+      )}
       <BelowFold>{!isDateRefused && <PhaseOutline goal={goal} />}</BelowFold>
     </>
   );

@@ -42,6 +42,16 @@ export function LegPacing({ plan, leg: { sport, distanceM, durationS } }) {
         )}
       </Stack>
       <Text>{t(`race.advice.${isTriathlon(plan.type) ? 'triathlon' : 'single'}.${sport}`)}</Text>
+      {sport !== 'swim' && first.zone <= 'Z2' && (
+        <Text variant="caption" tone="second">
+          {t('race.asSlowAsEasy')}
+        </Text>
+      )}
+      {first.kind === 'pace' && (plan.course ?? 'flat') !== 'flat' && (
+        <Text variant="caption" tone="second">
+          {t('race.onLevelGround')}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
+import { compact } from 'es-toolkit';
 import Flag from 'lucide-react-native/icons/flag';
-import { CardHeader, Figure, HeroCard, Text } from '../../components/ui/index.js';
+import { CardHeader, Figure, HeroCard, Notice, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors, useIsTextLarge } from '../../theme/index.js';
@@ -9,12 +10,18 @@ import { Checkpoints, TriathlonSplits } from './Splits.js';
 // A longer range doesn't fit a small phone in the largest figures.
 const LARGE_FIGURE_CHARACTERS = 9;
 
-export function PredictionCard({ prediction }) {
+export function PredictionCard({ plan, prediction }) {
   const t = useTranslate();
   const format = useFormat();
   const { accent } = useColors();
   const finish = timeRange(format, prediction, prediction);
   const isTight = useIsTextLarge() || finish.value.length > LARGE_FIGURE_CHARACTERS;
+  const ride = prediction.legs.find(leg => leg.sport === 'bike');
+  const basis = [
+    t(`race.basis.${plan.type === 'swim' ? 'water' : (plan.course ?? 'flat')}`),
+    ride && !plan.bodyWeightKg && t('race.bikeBasis'),
+    ride?.estimated && plan.equipment?.powerMeter === false && t('race.rideFromLevel'),
+  ];
   return (
     <HeroCard tint={accent}>
       <CardHeader icon={Flag} label={t('race.predicted')} />
@@ -25,8 +32,21 @@ export function PredictionCard({ prediction }) {
         <Checkpoints leg={prediction.legs[0]} />
       )}
       <Text variant="caption" tone="second">
-        {t('race.basis')} {prediction.legs.some(leg => leg.powerW) && t('race.bikeBasis')}
+        {compact(basis).join(' ')}
       </Text>
     </HeroCard>
+  );
+}
+
+export function CutOffNotice({ sport, limitS, slowS, isBeyond }) {
+  const t = useTranslate();
+  const format = useFormat();
+  const times = { limit: format.hours(limitS).text, slow: format.hours(slowS).text };
+  return (
+    <Notice
+      tone="warning"
+      title={isBeyond ? t('race.cutOff.beyond') : t('race.cutOff.near')}
+      message={`${t(`race.cutOff.${sport}`, times)} ${t('race.cutOff.check')}`}
+    />
   );
 }

@@ -18,12 +18,13 @@ import { selectToday } from '../../store/device/selectors.js';
 import { selectForecast } from '../../store/race/index.js';
 import { selectFollowedPlan } from '../../store/training/index.js';
 import { Checklist } from './Checklist.js';
+import { ConditionsRow } from './ConditionsRow.js';
 import { EnduranceCard } from './EnduranceCard.js';
 import { EstimateNotice } from './EstimateNotice.js';
 import { Fuelling } from './Fuelling.js';
 import { LegPacing } from './LegPacing.js';
 import { NoRace } from './NoRace.js';
-import { PredictionCard } from './PredictionCard.js';
+import { CutOffNotice, PredictionCard } from './PredictionCard.js';
 import { TargetCard } from './TargetCard.js';
 
 function Forecast({ plan, navigation }) {
@@ -31,12 +32,14 @@ function Forecast({ plan, navigation }) {
   const { prediction, target } = useSelector(state => selectForecast(state, plan.id));
   return (
     <>
-      <PredictionCard prediction={prediction} />
+      <PredictionCard plan={plan} prediction={prediction} />
+      {prediction.cutOff && <CutOffNotice {...prediction.cutOff} />}
       <EstimateNotice legs={prediction.legs} />
       <BelowFold>
         <TargetCard plan={plan} prediction={prediction} target={target} />
         <EnduranceCard legs={prediction.legs} />
         <Group>
+          {plan.type !== 'swim' && <ConditionsRow plan={plan} />}
           <Row
             icon={Medal}
             title={t('tuneUps.title')}

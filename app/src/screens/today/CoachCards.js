@@ -10,6 +10,7 @@ import { selectSilence, selectTimeOff, selectUnreadChange } from '../../store/tr
 import { selectThresholdOffer } from '../../store/zones/index.js';
 import { LessonCard } from './LessonCard.js';
 import { ReminderOffer } from './ReminderOffer.js';
+import { ResultReminder, selectTestWithoutResult } from './ResultReminder.js';
 import { SilenceCard } from './SilenceCard.js';
 import { ThresholdOffer } from './ThresholdOffer.js';
 import { TimeOffCard } from './TimeOffCard.js';
@@ -26,6 +27,7 @@ const onceRead = select => state => selectHasAllRecords(state) && select(state);
 const REMARKS = [
   { select: selectSilence, card: silence => <SilenceCard silence={silence} /> },
   { select: selectUnreadChange, card: change => <NewChange change={change} /> },
+  { select: onceRead(selectTestWithoutResult), card: test => <ResultReminder session={test} /> },
   { select: onceRead(selectThresholdOffer), card: () => <ThresholdOffer /> },
   { select: onceRead(selectShouldOfferReminders), card: () => <ReminderOffer /> },
   { select: onceRead(selectLesson), card: lesson => <LessonCard lesson={lesson} /> },

@@ -22,6 +22,7 @@ function ResultFields({ entry, isOptional }) {
       key={name}
       label={t(`zones.fields.${name}`)}
       placeholder={measure.isTime ? t('zones.timeShape') : plain}
+      hint={entry.isRecorded(name) && t('zones.fromRecording')}
       measure={measure}
       refusal={isOptional && !entry.texts[name] ? undefined : entry.refusals[name]}
       value={entry.texts[name]}

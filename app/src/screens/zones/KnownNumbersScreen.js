@@ -39,7 +39,7 @@ export function KnownNumbersScreen({ navigation }) {
         format={format}
         texts={texts}
         refusals={hasTried ? refusals : {}}
-        onChange={setTexts}
+        onChange={(name, text) => setTexts({ ...texts, [name]: text })}
       />
     </Screen>
   );

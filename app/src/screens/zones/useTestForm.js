@@ -1,10 +1,12 @@
-import { TEST_OF_ZONE_SET, kindOfZoneSet } from '@tercet/core';
-import { mapValues } from 'es-toolkit';
+import { TEST_OF_ZONE_SET, kindOfZoneSet, recordedResults } from '@tercet/core';
+import { mapValues, pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { poolUnitOf } from '../../format/zoneFigures.js';
 import { readTest, testFields } from '../../format/zoneInput.js';
+import { useFormat } from '../../hooks/useFormat.js';
 import { useHeldFormat } from '../../hooks/useHeldFormat.js';
+import { useRecordings } from '../../hooks/useRecordings.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectSession } from '../../store/training/index.js';
 import { selectLevelPlan, selectMissingResults } from '../../store/zones/index.js';
@@ -15,15 +17,26 @@ const HEART_SET_OF_WAY = { ride20: 'bikeHr', run30: 'hr' };
 
 const isFilled = (texts = {}) => Object.values(texts).some(text => text?.trim());
 
+const NONE = [];
+
+/** A test session's date, the first result that it lacks, and what its recording says of those. */
+function useTestSession(sessionId) {
+  const poolUnitM = useFormat().distanceUnit('swim').metres;
+  const session = useSelector(state => sessionId && selectSession(state, sessionId));
+  const missing = useSelector(state => (session ? selectMissingResults(state, session) : NONE));
+  const [recording] = useRecordings(session?.activities ?? NONE) ?? NONE;
+  const recorded = recording ? pick(recordedResults(session, recording, poolUnitM), missing) : {};
+  return { testDate: session?.date, asked: missing[0], recorded };
+}
+
 /** One entry for each zone set. Whatever is typed is saved, also under a tab that was left. */
 export function useTestForm(params) {
   const today = useSelector(selectToday);
   const plan = useSelector(selectLevelPlan);
-  const session = useSelector(state => params.sessionId && selectSession(state, params.sessionId));
-  const asked = useSelector(state => session && selectMissingResults(state, session)[0]);
+  const { testDate, asked, recorded } = useTestSession(params.sessionId);
   const [zoneSet, setZoneSet] = useState(asked ?? params.zoneSet ?? 'power');
   const [ways, setWays] = useState(plan && poolUnitOf(plan) === 'yd' ? { swim: 'yards' } : {});
-  const [date, setDate] = useState(session?.date < today ? session.date : today);
+  const [date, setDate] = useState(testDate < today ? testDate : today);
   const [typed, setTyped] = useState({});
   const [tried, setTried] = useState([]);
   const hasInput = Object.values(typed).some(isFilled);
@@ -34,7 +47,10 @@ export function useTestForm(params) {
     const way = ways[name] ?? Object.keys(WAYS[type])[0];
     const given = WAYS[type][way];
     const fields = testFields(format, type, given);
-    const texts = mapValues(fields, (_measure, field) => typed[name]?.[field] ?? '');
+    const texts = mapValues(fields, (measure, field) => {
+      const value = recorded[name]?.[field];
+      return typed[name]?.[field] ?? (value ? measure.show(value).value : '');
+    });
     const { result, refusals } = readTest({ type, date, given, fields, texts }, today);
     const key = `${name}/${way}`;
     return {
@@ -45,6 +61,7 @@ export function useTestForm(params) {
       given,
       fields,
       texts,
+      isRecorded: field => Boolean(texts[field]) && typed[name]?.[field] === undefined,
       result: result && { ...test, ...result },
       refusals: tried.includes(key) ? refusals : {},
       setText: (field, text) => setTyped({ ...typed, [name]: { ...typed[name], [field]: text } }),

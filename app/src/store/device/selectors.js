@@ -28,11 +28,18 @@ export const selectLanguageTag = state =>
     ? state.device.locale.languageTag
     : selectLanguage(state);
 
-export const selectFormat = (state, i18n) =>
+const selectSwimUnit = state => selectPoolPlan(state) && poolUnitOf(selectPoolPlan(state));
+
+export const selectFormat = (
+  state,
+  i18n,
+  units = selectUnits(state),
+  swimUnit = selectSwimUnit(state),
+) =>
   createFormat(
     i18n,
-    selectUnits(state),
+    units,
     selectLanguageTag(state),
     state.device.locale.uses24HourClock,
-    selectPoolPlan(state) && poolUnitOf(selectPoolPlan(state)),
+    swimUnit,
   );

@@ -142,7 +142,7 @@ export const bike = {
   bikePowerTest: {
     title: 'FTP-Test',
     purpose: 'Ermittelt deine Schwellenleistung und damit deine Radzonen.',
-    cues: 'Fahr 20 Minuten so hart, wie du es gleichmäßig kannst, auf der Rolle oder freier Straße. Notiere die mittlere Leistung.',
+    cues: 'Fahr 20 Minuten so hart, wie du es gleichmäßig kannst, auf der Rolle oder freier Straße. Notiere die mittlere Leistung und, mit Sensor, den Puls.',
   },
   bikePulseTest: {
     title: 'Pulstest',

@@ -142,7 +142,7 @@ export const bike = {
   bikePowerTest: {
     title: 'FTP test',
     purpose: 'Finds your threshold power, which sets your cycling zones.',
-    cues: 'Ride 20 minutes as hard as you can hold evenly, on a trainer or a clear road. Note your average power.',
+    cues: 'Ride 20 minutes as hard as you can hold evenly, on a trainer or a clear road. Note your average power, and your heart rate if you have a sensor.',
   },
   bikePulseTest: {
     title: 'Heart-rate test',

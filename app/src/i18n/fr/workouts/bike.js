@@ -142,7 +142,7 @@ export const bike = {
   bikePowerTest: {
     title: 'Test FTP',
     purpose: 'Mesure votre puissance au seuil, qui fixe vos zones à vélo.',
-    cues: 'Roulez 20 minutes au plus fort effort régulier, sur home-trainer ou route dégagée. Notez la puissance moyenne.',
+    cues: 'Roulez 20 minutes au plus fort effort régulier, sur home-trainer ou route dégagée. Notez la puissance moyenne, et la fréquence cardiaque si vous avez un capteur.',
   },
   bikePulseTest: {
     title: 'Test cardio',

@@ -1,4 +1,4 @@
-import { Button, Notice } from '../../components/ui/index.js';
+import { Button, Notice } from '../ui/index.js';
 import { useConnect } from '../../hooks/useConnect.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';

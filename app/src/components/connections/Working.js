@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { Stack, Text } from '../../components/ui/index.js';
+import { Stack, Text } from '../ui/index.js';
 import { useColors } from '../../theme/index.js';
 
 /** Work under way, behind a spinner unless `gauge` can show how far it is. */
