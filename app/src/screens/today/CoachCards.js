@@ -1,6 +1,7 @@
 import { timeOffCovers } from '@tercet/core';
 import { useSelector } from 'react-redux';
 import { ChangeCard } from '../../components/training/ChangeCard.js';
+import { ThresholdOffer } from '../../components/zones/ThresholdOffer.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectLesson } from '../../store/lessons.js';
@@ -12,7 +13,6 @@ import { LessonCard } from './LessonCard.js';
 import { ReminderOffer } from './ReminderOffer.js';
 import { ResultReminder, selectTestWithoutResult } from './ResultReminder.js';
 import { SilenceCard } from './SilenceCard.js';
-import { ThresholdOffer } from './ThresholdOffer.js';
 import { TimeOffCard } from './TimeOffCard.js';
 
 function NewChange({ change }) {

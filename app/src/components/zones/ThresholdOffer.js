@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useSelector } from 'react-redux';
-import { Button, Card, CardHeader, Figure, Stack, Text } from '../../components/ui/index.js';
-import { testResultText } from '../../components/zones/testResultText.js';
-import { useSaveTest } from '../../components/zones/useSaveTest.js';
+import { Button, Card, CardHeader, Figure, Stack, Text } from '../ui/index.js';
+import { testResultText } from './testResultText.js';
+import { useSaveTest } from './useSaveTest.js';
 import { zoneFigure } from '../../format/zoneFigures.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
@@ -49,12 +49,14 @@ export function ThresholdOffer() {
           onPress={() => run(declineOffer(offer), t('zones.offer.declined'))}
         />
       </Stack>
-      <Button
-        small
-        variant="plain"
-        label={t('zones.offer.view')}
-        onPress={() => navigation.navigate('Activity', { activityId: test.activityId })}
-      />
+      {test.activityId && (
+        <Button
+          small
+          variant="plain"
+          label={t('zones.offer.view')}
+          onPress={() => navigation.navigate('Activity', { activityId: test.activityId })}
+        />
+      )}
     </Card>
   );
 }
