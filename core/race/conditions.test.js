@@ -1,5 +1,5 @@
 import { thresholdsOn } from '../zones/index.js';
-import { parseBodyWeight, predictRace, racePacing } from './index.js';
+import { parseBodyWeight, predictRace, raceFoodToPractise, racePacing } from './index.js';
 
 const PREPARED = { swim: 7200, bike: 21600, run: 10800 };
 const estimatesFor = race => thresholdsOn([], '2027-01-07', race);
@@ -53,4 +53,15 @@ test('a weight is read in the athlete’s units', () => {
   expect(parseBodyWeight('165 lbs', 'imperial')).toBeCloseTo(74.8, 1);
   expect(parseBodyWeight(' ', 'metric')).toBeNull();
   expect(() => parseBodyWeight('7', 'metric')).toThrow('numberOutOfRange');
+});
+
+test('sessions over 90 minutes practise the race’s own food', () => {
+  const gramsIn = (sport, minutes) =>
+    raceFoodToPractise({ sport, plannedDurationS: minutes * 60 }, half, estimatesFor(half));
+  expect([
+    gramsIn('brick', 180),
+    gramsIn('run', 95),
+    gramsIn('run', 90),
+    gramsIn('swim', 95),
+  ]).toEqual([80, 60, 0, 0]);
 });

@@ -1,5 +1,7 @@
 import { chunkBy, range, sumBy } from 'es-toolkit';
 import { HOUR_S } from '../calendar/index.js';
+import { sportsOfSession } from '../model/vocabulary.js';
+import { supportedRace } from './legs.js';
 
 // Grams of carbohydrate an hour. The gut takes less on the run, and less in a very long, slow day.
 const CARBOHYDRATE = [
@@ -12,6 +14,10 @@ const CARBOHYDRATE = [
 const FLUID_ML_PER_HOUR = [400, 800];
 const SODIUM_MG_PER_HOUR = [300, 600];
 const SHORTEST_FEEDING_HOURS = 0.25;
+const PRACTISED_ABOVE_HOURS = 1.5;
+
+const gramsAnHourIn = ({ finishS }) =>
+  CARBOHYDRATE.find(({ upToHours }) => finishS / HOUR_S <= upToHours);
 
 const roundTo = (step, value) => Math.round(value / step) * step;
 
@@ -48,7 +54,7 @@ function intakeInHour(hour, spans, gramsPerHour) {
  */
 export function raceFuelling(prediction) {
   const hours = prediction.finishS / HOUR_S;
-  const gramsPerHour = CARBOHYDRATE.find(({ upToHours }) => hours <= upToHours);
+  const gramsPerHour = gramsAnHourIn(prediction);
   const spans = timeline(prediction);
   const hourCount = gramsPerHour.bike ? Math.ceil(hours - SHORTEST_FEEDING_HOURS) : 0;
   const intakes = range(1, hourCount + 1).map(hour => intakeInHour(hour, spans, gramsPerHour));
@@ -57,4 +63,12 @@ export function raceFuelling(prediction) {
     return { fromHour: hour, toHour: hour + alike.length - 1, ...intake };
   });
   return { rows, sodiumMgPerHour: SODIUM_MG_PER_HOUR };
+}
+
+/** The race's grams of carbohydrate an hour, where a session is long enough to practise them; else 0. */
+export function raceFoodToPractise(session, race, thresholds) {
+  const [sport] = sportsOfSession(session);
+  const isLong = session.plannedDurationS > PRACTISED_ABOVE_HOURS * HOUR_S;
+  const canFeed = sport !== 'swim' || race.type === 'swim';
+  return (isLong && canFeed && gramsAnHourIn(supportedRace(race, thresholds))[sport]) || 0;
 }

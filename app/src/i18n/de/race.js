@@ -85,6 +85,9 @@ export default {
       noneTitle: 'Kein Essen nötig',
       noneDetail:
         'Für so ein kurzes Rennen reicht das Frühstück. Bei Durst genügt ein Schluck Wasser oder Sportgetränk.',
+      practise: 'Übe deine Rennverpflegung',
+      practiseDetail:
+        'Iss alle 20 bis 30 Minuten, und zwar das, was du im Rennen nimmst. Steigere dich über die Wochen auf {{grams}}\u00a0g Kohlenhydrate pro Stunde.',
     },
     stages: {
       week: 'In der Wettkampfwoche',

@@ -84,6 +84,9 @@ export default {
       noneTitle: 'No food needed',
       noneDetail:
         'Breakfast covers a race this short. Sip water or a sports drink if you are thirsty.',
+      practise: 'Practise your race food',
+      practiseDetail:
+        'Eat every 20 to 30 minutes, and use what you will race with. Over the weeks, build up to {{grams}}\u00a0g of carbohydrate an hour.',
     },
     stages: {
       week: 'In race week',

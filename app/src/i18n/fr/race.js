@@ -85,6 +85,9 @@ export default {
       noneTitle: 'Pas besoin de manger',
       noneDetail:
         'Le petit-déjeuner suffit pour une course aussi courte. Buvez quelques gorgées si vous avez soif.',
+      practise: 'Testez votre ravitaillement',
+      practiseDetail:
+        'Mangez toutes les 20 à 30 minutes, avec les produits de la course. Au fil des semaines, montez à {{grams}}\u00a0g de glucides par heure.',
     },
     stages: {
       week: 'La semaine de la course',
