@@ -6,7 +6,6 @@
     <title>Tercet</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./page.css" />
-    <link rel="stylesheet" href="./outOfSight.css" />
   </head>
   <body>
     <main id="phone"></main>

@@ -1,16 +1,37 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import * as screens from '../screens/index.js';
 import { screenRequested } from '../store/device/deviceSlice.js';
 import { selectRequestedScreen } from '../store/device/selectors.js';
-import { FIRST_SCREENS } from './routes.js';
 import { TabBar } from './TabBar.js';
-import { SCREEN_OPTIONS, TabStack } from './TabStack.js';
+import { withHistory } from './withHistory.js';
 
 const Tabs = createBottomTabNavigator();
+const Screens = createNativeStackNavigator();
 
-const TABS = Object.entries(FIRST_SCREENS).map(([name, first]) => (
-  <Tabs.Screen key={name} name={name}>
+const SCREEN_OPTIONS = { headerShown: false };
+
+const SCREENS = Object.keys(screens).map(name => (
+  <Screens.Screen key={name} name={name} getComponent={() => screens[name]} />
+));
+
+/** Every tab's stack knows every screen, so Back always returns to where the athlete came from. */
+function TabStack({ first }) {
+  return (
+    <Screens.Navigator
+      initialRouteName={first}
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={withHistory}
+    >
+      {SCREENS}
+    </Screens.Navigator>
+  );
+}
+
+const TABS = ['Today', 'Plan', 'Activities', 'Progress', 'Profile'].map(first => (
+  <Tabs.Screen key={first} name={`${first}Tab`}>
     {() => <TabStack first={first} />}
   </Tabs.Screen>
 ));

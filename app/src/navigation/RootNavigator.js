@@ -5,20 +5,25 @@ import { useSelector, useStore } from 'react-redux';
 import { Overlays } from '../components/overlays/Overlays.js';
 import { RestoreScreen } from '../screens/account/RestoreScreen.js';
 import { LiveScreen } from '../screens/live/LiveScreen.js';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen.js';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen.js';
 import { selectIsNewUser, selectUser } from '../store/account/selectors.js';
 import { selectLiveSession } from '../store/live/index.js';
 import { selectIsRestoring } from '../store/sync/index.js';
 import { selectPlans } from '../store/training/index.js';
 import { useColors } from '../theme/index.js';
-import { LaterScreen, LaterScreens } from './LaterScreens.js';
 import { MainTabs } from './MainTabs.js';
+import { withHistory } from './withHistory.js';
 
 const Root = createNativeStackNavigator();
 
-const SIGNED_OUT = { Welcome: WelcomeScreen };
-const RESTORING = { Restore: RestoreScreen };
-const SIGNED_IN = { Main: MainTabs, Onboarding: LaterScreen, Live: LiveScreen };
+const SIGNED_OUT = { Welcome: () => WelcomeScreen };
+const RESTORING = { Restore: () => RestoreScreen };
+const SIGNED_IN = {
+  Main: () => MainTabs,
+  Onboarding: () => OnboardingScreen,
+  Live: () => LiveScreen,
+};
 
 const navigationTheme = memoize(colors => ({
   ...DefaultTheme,
@@ -52,15 +57,14 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
     >
       <Overlays>
-        <LaterScreens>
-          <Root.Navigator
-            screenOptions={{ headerShown: false, statusBarStyle: colors.isDark ? 'light' : 'dark' }}
-          >
-            {Object.entries(screens).map(([name, component]) => (
-              <Root.Screen key={name} name={name} component={component} />
-            ))}
-          </Root.Navigator>
-        </LaterScreens>
+        <Root.Navigator
+          screenLayout={withHistory}
+          screenOptions={{ headerShown: false, statusBarStyle: colors.isDark ? 'light' : 'dark' }}
+        >
+          {Object.entries(screens).map(([name, getComponent]) => (
+            <Root.Screen key={name} name={name} getComponent={getComponent} />
+          ))}
+        </Root.Navigator>
       </Overlays>
     </NavigationContainer>
   );

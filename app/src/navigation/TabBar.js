@@ -8,7 +8,6 @@ import { Avatar } from '../components/account/Avatar.js';
 import { Icon, Text, Touchable } from '../components/ui/index.js';
 import { useTranslate } from '../hooks/useTranslate.js';
 import { PALETTES } from '../theme/index.js';
-import { usePreloadedTab } from './usePreloadedTab.js';
 
 const colors = PALETTES.dark;
 
@@ -22,7 +21,6 @@ const ICONS = {
 const Tab = memo(function Tab({ name, routeKey, isOpen, navigation }) {
   const t = useTranslate();
   const color = isOpen ? colors.text : colors.secondText;
-  usePreloadedTab(name, navigation);
 
   function open() {
     // The open tab's stack hears this and returns to its first screen.

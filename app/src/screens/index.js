@@ -1,14 +1,12 @@
-// Every screen that a launch doesn't open on, by the name of its route.
+// Every screen that a tab can show, by the name of its route.
 export { AccountScreen as Account } from './account/AccountScreen.js';
 export { ActivityScreen as Activity } from './activities/detail/ActivityScreen.js';
 export { FileImportScreen as FileImport } from './activities/files/FileImportScreen.js';
 export { ActivityFormScreen as ActivityForm } from './activities/form/ActivityFormScreen.js';
 export { ActivitiesScreen as Activities } from './activities/list/ActivitiesScreen.js';
 export { ConnectionsScreen as Connections } from './connections/ConnectionsScreen.js';
-export { OnboardingScreen as Onboarding } from './onboarding/OnboardingScreen.js';
 export { PlanChangesScreen as PlanChanges } from './plan/PlanChangesScreen.js';
 export { PlanScreen as Plan } from './plan/PlanScreen.js';
-export { TimeOffScreen as TimeOff } from './timeOff/TimeOffScreen.js';
 export { PaywallScreen as Paywall } from './premium/PaywallScreen.js';
 export { PlansScreen as Plans } from './premium/PlansScreen.js';
 export { ProfileScreen as Profile } from './profile/ProfileScreen.js';
@@ -22,6 +20,8 @@ export { RaceResultScreen as RaceResult } from './raceResult/RaceResultScreen.js
 export { EditScheduleScreen as EditSchedule } from './schedule/EditScheduleScreen.js';
 export { SessionScreen as Session } from './session/SessionScreen.js';
 export { SettingsScreen as Settings } from './settings/SettingsScreen.js';
+export { TimeOffScreen as TimeOff } from './timeOff/TimeOffScreen.js';
+export { TodayScreen as Today } from './today/TodayScreen.js';
 export { AddTestScreen as AddTest } from './zones/AddTestScreen.js';
 export { EditZonesScreen as EditZones } from './zones/EditZonesScreen.js';
 export { KnownNumbersScreen as KnownNumbers } from './zones/KnownNumbersScreen.js';

@@ -2,7 +2,6 @@ import { addListener } from '@reduxjs/toolkit';
 import { Refusal } from '@tercet/core';
 import { readDevice } from './device/watchDevice.js';
 import { FEATURES } from './features.js';
-import { afterTap } from './pacing.js';
 import { changesPulled } from './sync/index.js';
 
 /**
@@ -15,7 +14,6 @@ export const catchUp =
     dispatch(readDevice());
     if (!getState().account.user) return;
     for (const feature of FEATURES) {
-      await afterTap();
       try {
         if (feature.catchUp && !signal.aborted) await dispatch(feature.catchUp());
       } catch (error) {

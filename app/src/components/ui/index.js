@@ -20,7 +20,6 @@ export { Logo } from './Logo.js';
 export { Meter } from './Meter.js';
 export { Notice } from './Notice.js';
 export { OptionCard } from './OptionCard.js';
-export { Page } from './Page.js';
 export { PageGlow } from './PageGlow.js';
 export { Pill } from './Pill.js';
 export { Ring } from './Ring.js';

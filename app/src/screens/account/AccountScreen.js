@@ -1,7 +1,7 @@
 import { localDateOf } from '@tercet/core';
 import { useSelector } from 'react-redux';
 import { LeaveAccount } from '../../components/account/LeaveAccount.js';
-import { BelowFold, Card, Screen, Text } from '../../components/ui/index.js';
+import { Card, Screen, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectUser } from '../../store/account/selectors.js';
@@ -23,13 +23,11 @@ export function AccountScreen() {
         <NameForm />
       </Card>
       <BackupCard />
-      <BelowFold>
-        <DataGroup />
-        <LeaveAccount />
-        <Text variant="caption" tone="second" center>
-          {t(`account.since.${provider}`, { month })}
-        </Text>
-      </BelowFold>
+      <DataGroup />
+      <LeaveAccount />
+      <Text variant="caption" tone="second" center>
+        {t(`account.since.${provider}`, { month })}
+      </Text>
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { RACE_DISTANCES_M } from '@tercet/core';
 import { useState } from 'react';
 import { CourseField } from '../../components/goal/ConditionFields.js';
 import { RaceDateField } from '../../components/goal/RaceDateField.js';
-import { BelowFold, Chips, Field, TextField } from '../../components/ui/index.js';
+import { Chips, Field, TextField } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { PhaseOutline } from './PhaseOutline.js';
@@ -57,7 +57,7 @@ export function RaceStep({ answers, goal, problems, onChange }) {
       {type !== 'swim' && (
         <CourseField value={goal.course} onChange={course => onChange({ course })} />
       )}
-      <BelowFold>{!isDateRefused && <PhaseOutline goal={goal} />}</BelowFold>
+      {!isDateRefused && <PhaseOutline goal={goal} />}
     </>
   );
 }

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { SeasonSummary } from '../../components/training/RaceSummaryCard.js';
 import { WeekPager } from '../../components/training/WeekPager.js';
 import {
-  BelowFold,
   Button,
   IconButton,
   Notice,
@@ -25,7 +24,7 @@ import { GUTTER } from '../../theme/index.js';
 import { PlanLinks } from './PlanLinks.js';
 import { SeasonCard } from './SeasonCard.js';
 import { useWeekDrag } from './week/useWeekDrag.js';
-import { WeekPages } from './week/WeekPages.js';
+import { WeekDays } from './week/WeekDays.js';
 
 function Actions({ isElsewhere, onChoose }) {
   const t = useTranslate();
@@ -56,7 +55,6 @@ export function PlanCalendar({ plan }) {
   const isFollowed = useSelector(selectFollowedPlan) === plan;
   const weeks = useSelector(state => selectSeasonWeeks(state, plan.id));
   const [chosenMonday, setChosenMonday] = useState(null);
-  const settledPlan = useDeferredValue(plan);
   const { scroller, ...dragging } = useWeekDrag();
 
   const current = weeks.findLast(({ monday }) => monday <= today) ?? weeks[0];
@@ -80,37 +78,28 @@ export function PlanCalendar({ plan }) {
     <Screen scroll={false} actions={actions}>
       <Animated.ScrollView ref={scroller} testID="plan" contentContainerStyle={styles.content}>
         <ScreenHeader title={t('training.plan.title')} actions={actions} />
-        <BelowFold after={2}>
-          {plan.status === 'completed' ? (
-            <SeasonSummary plan={plan} />
-          ) : (
-            !isFollowed && <Notice message={t('training.plan.readOnly')} />
+        {plan.status === 'completed' ? (
+          <SeasonSummary plan={plan} />
+        ) : (
+          !isFollowed && <Notice message={t('training.plan.readOnly')} />
+        )}
+        <SeasonCard plan={plan} weeks={weeks} week={week} onChange={setChosenMonday} />
+        <Stack gap={8}>
+          <WeekPager
+            monday={week.monday}
+            first={weeks[0].monday}
+            last={weeks.at(-1).monday}
+            detail={volume}
+            onChange={setChosenMonday}
+          />
+          <WeekDays plan={plan} isFollowed={isFollowed} week={week} {...dragging} />
+          {isFollowed && (
+            <Text variant="caption" tone="second" center>
+              {t('training.plan.dragHint')}
+            </Text>
           )}
-          <SeasonCard plan={plan} weeks={weeks} week={week} onChange={setChosenMonday} />
-          <Stack gap={8}>
-            <WeekPager
-              monday={week.monday}
-              first={weeks[0].monday}
-              last={weeks.at(-1).monday}
-              detail={volume}
-              onChange={setChosenMonday}
-            />
-            <WeekPages
-              weeks={weeks}
-              plan={plan}
-              settledPlan={settledPlan}
-              isFollowed={isFollowed}
-              week={week}
-              {...dragging}
-            />
-            {isFollowed && (
-              <Text variant="caption" tone="second" center>
-                {t('training.plan.dragHint')}
-              </Text>
-            )}
-          </Stack>
-          {isFollowed && <PlanLinks plan={settledPlan} />}
-        </BelowFold>
+        </Stack>
+        {isFollowed && <PlanLinks plan={plan} />}
       </Animated.ScrollView>
     </Screen>
   );

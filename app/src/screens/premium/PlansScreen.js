@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useSelector } from 'react-redux';
 import { NoPlan } from '../../components/goal/NoPlan.js';
-import { BelowFold, Button, Notice, Screen, Stack, Text } from '../../components/ui/index.js';
+import { Button, Notice, Screen, Stack, Text } from '../../components/ui/index.js';
 import { useNewPlan } from '../../hooks/useNewPlan.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectIsPremium } from '../../store/premium/index.js';
@@ -31,11 +31,9 @@ export function PlansScreen() {
           <Text role="heading" variant="label" tone="second">
             {t(`plans.sections.${standing}`)}
           </Text>
-          <BelowFold after={2}>
-            {sections[standing].map(plan => (
-              <PlanCard key={plan.id} plan={plan} standing={standing} />
-            ))}
-          </BelowFold>
+          {sections[standing].map(plan => (
+            <PlanCard key={plan.id} plan={plan} standing={standing} />
+          ))}
         </Stack>
       ))}
       {plans.length > 0 && (

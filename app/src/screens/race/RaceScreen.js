@@ -2,16 +2,7 @@ import { daysBetween } from '@tercet/core';
 import Medal from 'lucide-react-native/icons/medal';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import {
-  BelowFold,
-  Group,
-  PageGlow,
-  Pill,
-  Row,
-  Screen,
-  Segments,
-  Stack,
-} from '../../components/ui/index.js';
+import { Group, PageGlow, Pill, Row, Screen, Segments, Stack } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
@@ -35,20 +26,18 @@ function Forecast({ plan, navigation }) {
       <PredictionCard plan={plan} prediction={prediction} />
       {prediction.cutOff && <CutOffNotice {...prediction.cutOff} />}
       <EstimateNotice legs={prediction.legs} />
-      <BelowFold>
-        <TargetCard plan={plan} prediction={prediction} target={target} />
-        <EnduranceCard legs={prediction.legs} />
-        <Group>
-          {plan.type !== 'swim' && <ConditionsRow plan={plan} />}
-          <Row
-            icon={Medal}
-            title={t('tuneUps.title')}
-            detail={t('tuneUps.detail')}
-            value={plan.tuneUps?.length || null}
-            onPress={() => navigation.navigate('TuneUps')}
-          />
-        </Group>
-      </BelowFold>
+      <TargetCard plan={plan} prediction={prediction} target={target} />
+      <EnduranceCard legs={prediction.legs} />
+      <Group>
+        {plan.type !== 'swim' && <ConditionsRow plan={plan} />}
+        <Row
+          icon={Medal}
+          title={t('tuneUps.title')}
+          detail={t('tuneUps.detail')}
+          value={plan.tuneUps?.length || null}
+          onPress={() => navigation.navigate('TuneUps')}
+        />
+      </Group>
     </>
   );
 }

@@ -5,7 +5,7 @@ import { EquipmentFields } from '../../components/goal/EquipmentFields.js';
 import { NoPlan } from '../../components/goal/NoPlan.js';
 import { Problems } from '../../components/goal/Problems.js';
 import { RaceDateField } from '../../components/goal/RaceDateField.js';
-import { BelowFold, Button, Screen, Text } from '../../components/ui/index.js';
+import { Button, Screen, Text } from '../../components/ui/index.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -61,11 +61,9 @@ export function EditScheduleScreen({ navigation }) {
     >
       <Text tone="second">{t('schedule.intro')}</Text>
       <AvailabilityFields {...form} />
-      <BelowFold>
-        <RaceDateField {...form} />
-        <Problems problems={form.problems} field="tuneUps" />
-        <EquipmentFields {...form} />
-      </BelowFold>
+      <RaceDateField {...form} />
+      <Problems problems={form.problems} field="tuneUps" />
+      <EquipmentFields {...form} />
       {preview && (
         <SchedulePreviewSheet
           preview={preview}

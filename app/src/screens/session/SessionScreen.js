@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 import { ResultRow } from '../../components/race/ResultRow.js';
 import { SessionActions } from '../../components/training/SessionActions.js';
 import {
-  BelowFold,
   Button,
   Card,
   CardHeader,
@@ -71,15 +70,13 @@ export function SessionScreen({ navigation, route }) {
       {session.tuneUpId && <ResultRow raceId={session.tuneUpId} />}
       <PlannedVsActual session={session} />
       <WorkoutBlocks session={session} />
-      <BelowFold>
-        <TestPrompt session={session} navigation={navigation} />
-        <Card tint={colors.accent}>
-          <CardHeader icon={Lightbulb} label={t('session.cues')} />
-          <Text>{t(`workouts.${title}.cues`)}</Text>
-        </Card>
-        <Terms session={session} />
-        <SessionExports session={session} />
-      </BelowFold>
+      <TestPrompt session={session} navigation={navigation} />
+      <Card tint={colors.accent}>
+        <CardHeader icon={Lightbulb} label={t('session.cues')} />
+        <Text>{t(`workouts.${title}.cues`)}</Text>
+      </Card>
+      <Terms session={session} />
+      <SessionExports session={session} />
     </Screen>
   );
 }

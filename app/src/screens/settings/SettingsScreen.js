@@ -5,7 +5,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useSelector } from 'react-redux';
 import app from '../../../app.json';
 import { LeaveAccount } from '../../components/account/LeaveAccount.js';
-import { BelowFold, Group, Row, Screen, Stack, Text } from '../../components/ui/index.js';
+import { Group, Row, Screen, Stack, Text } from '../../components/ui/index.js';
 import { Logo } from '../../components/ui/Logo.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -25,32 +25,30 @@ export function SettingsScreen({ navigation }) {
     <Screen title={t('settings.title')}>
       <NotificationSettings />
       <DisplaySettings />
-      <BelowFold>
-        <Group label={app.displayName}>
+      <Group label={app.displayName}>
+        <Row
+          icon={Sparkles}
+          title={t('settings.subscription')}
+          value={t(`settings.tiers.${premium ? paidTier : 'free'}`)}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+        {Object.entries(PAGES).map(([page, icon]) => (
           <Row
-            icon={Sparkles}
-            title={t('settings.subscription')}
-            value={t(`settings.tiers.${premium ? paidTier : 'free'}`)}
-            onPress={() => navigation.navigate('Paywall')}
+            key={page}
+            role="link"
+            icon={icon}
+            title={t(`settings.pages.${page}`)}
+            onPress={() => links.open(addresses[page])}
           />
-          {Object.entries(PAGES).map(([page, icon]) => (
-            <Row
-              key={page}
-              role="link"
-              icon={icon}
-              title={t(`settings.pages.${page}`)}
-              onPress={() => links.open(addresses[page])}
-            />
-          ))}
-        </Group>
-        <LeaveAccount />
-        <Stack row gap={8} justify="center">
-          <Logo size={20} />
-          <Text variant="caption" tone="second">
-            {t('settings.version', { version: app.version })}
-          </Text>
-        </Stack>
-      </BelowFold>
+        ))}
+      </Group>
+      <LeaveAccount />
+      <Stack row gap={8} justify="center">
+        <Logo size={20} />
+        <Text variant="caption" tone="second">
+          {t('settings.version', { version: app.version })}
+        </Text>
+      </Stack>
     </Screen>
   );
 }

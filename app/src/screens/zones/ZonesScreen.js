@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useSelector } from 'react-redux';
-import { BelowFold, Button, Group, Pill, Row, Screen } from '../../components/ui/index.js';
+import { Button, Group, Pill, Row, Screen } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectIsPremium } from '../../store/premium/index.js';
@@ -83,10 +83,8 @@ export function ZonesScreen({ navigation, route }) {
       />
       <ThresholdCard name={name} zoneSet={zoneSet} lastTest={tests[0]} isEstimated={isEstimated} />
       <ZoneTable {...zoneSet} />
-      <BelowFold>
-        <CustomZoneRows {...zoneSet} navigation={navigation} />
-        {tests.length > 0 && <TestHistory key={name} kind={kind} tests={tests} />}
-      </BelowFold>
+      <CustomZoneRows {...zoneSet} navigation={navigation} />
+      {tests.length > 0 && <TestHistory key={name} kind={kind} tests={tests} />}
     </Screen>
   );
 }

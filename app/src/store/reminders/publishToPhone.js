@@ -2,7 +2,6 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { limitAsync } from 'es-toolkit';
 import { selectFormat, selectLanguage } from '../device/selectors.js';
 import { publishWatch } from '../exports/publishWatch.js';
-import { afterTap } from '../pacing.js';
 import { selectIsRestoring } from '../sync/index.js';
 import { announceRecords } from './announceRecords.js';
 import { publishNotifications } from './publishNotifications.js';
@@ -17,7 +16,6 @@ export const publishToPhone =
   (dispatch, getState, { i18n, signal, crashReports }) =>
     inTurn(async () => {
       for (const publish of [publishWidget, publishNotifications, announceRecords, publishWatch]) {
-        await afterTap();
         const state = getState();
         if (signal.aborted || selectIsRestoring(state)) return;
         // A month of days asks for the same few texts again and again.

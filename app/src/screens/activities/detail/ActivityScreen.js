@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { activityTitle } from '../../../components/activities/activityTitle.js';
-import { BelowFold, Button, EmptyState, IconButton, Screen } from '../../../components/ui/index.js';
+import { Button, EmptyState, IconButton, Screen } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useRun } from '../../../hooks/useRun.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
@@ -54,13 +54,11 @@ function Details({ activity, navigation }) {
     >
       <SummaryCard activity={activity} />
       {doubt && <MergeQuestion doubt={doubt} />}
-      <BelowFold>
-        <CurveCard activity={activity} />
-        <LinkedSession activity={activity} />
-        <BestEfforts activity={activity} />
-        <Sources activity={activity} />
-        <MergeOffer activity={activity} />
-      </BelowFold>
+      <CurveCard activity={activity} />
+      <LinkedSession activity={activity} />
+      <BestEfforts activity={activity} />
+      <Sources activity={activity} />
+      <MergeOffer activity={activity} />
       {isCorrecting && (
         <CorrectionSheet activity={activity} onClose={() => setIsCorrecting(false)} />
       )}

@@ -8,7 +8,7 @@ import { Chips, IconButton, Screen, ScreenHeader } from '../../../components/ui/
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectLogWeeks } from '../../../store/progress/index.js';
 import { GUTTER } from '../../../theme/index.js';
-import { FilteredLists } from './FilteredLists.js';
+import { ActivityList } from './ActivityList.js';
 
 export function ActivitiesScreen({ navigation: { navigate } }) {
   const t = useTranslate();
@@ -57,7 +57,7 @@ export function ActivitiesScreen({ navigation: { navigate } }) {
           </ScrollView>
         </View>
       )}
-      <FilteredLists sport={listed} />
+      <ActivityList key={listed} sport={listed} />
     </Screen>
   );
 }

@@ -60,7 +60,7 @@ export const ActivityList = memo(function ActivityList({ sport }) {
   const { height } = useWindowDimensions();
   const loaded = weeks.flatMap(linesOf);
   const screenful = countToFill(height, loaded);
-  // Most lists are never scrolled, or even shown, and need only a screenful.
+  // Most lists are never scrolled, and need only a screenful.
   const lines = isScrolled ? loaded : loaded.slice(0, screenful);
   return (
     <FlatList

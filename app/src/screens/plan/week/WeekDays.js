@@ -2,7 +2,7 @@ import { addDays, datesBetween, weekdayOf } from '@tercet/core';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { BelowFold, Stack } from '../../../components/ui/index.js';
+import { Stack } from '../../../components/ui/index.js';
 import { selectToday } from '../../../store/device/selectors.js';
 import { selectEfforts } from '../../../store/progress/index.js';
 import { DayRow } from './DayRow.js';
@@ -57,26 +57,22 @@ export const WeekDays = memo(function WeekDays({ plan, isFollowed, week, drag, d
     <Stack gap={8}>
       <WeekStrip days={days} onPress={drag.showDay} />
       <View>
-        <BelowFold after={4}>
-          {rows
-            .filter(day => day.isInPlan)
-            .map(day => (
-              <DayRow
-                key={day.weekday}
-                plan={plan}
-                isFollowed={isFollowed}
-                day={day}
-                drag={drag}
-                verdict={verdictOn(day.date)}
-                isHovered={day.date === hovered}
-                lifted={
-                  day.date === dragged?.date
-                    ? { id: dragged.id, verdict: verdictOn(hovered) }
-                    : null
-                }
-              />
-            ))}
-        </BelowFold>
+        {rows
+          .filter(day => day.isInPlan)
+          .map(day => (
+            <DayRow
+              key={day.weekday}
+              plan={plan}
+              isFollowed={isFollowed}
+              day={day}
+              drag={drag}
+              verdict={verdictOn(day.date)}
+              isHovered={day.date === hovered}
+              lifted={
+                day.date === dragged?.date ? { id: dragged.id, verdict: verdictOn(hovered) } : null
+              }
+            />
+          ))}
       </View>
     </Stack>
   );

@@ -1,4 +1,3 @@
-import { mondayOf } from '@tercet/core';
 import { delay, sortBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import {
@@ -60,10 +59,8 @@ export function useWeekDrag() {
   const drag = useMemo(() => {
     let lifted = null;
     let measuring;
-    async function measure(monday) {
-      const days = [...dayViews]
-        .filter(([date]) => mondayOf(date) === monday)
-        .map(async ([date, view]) => ({ date, ...(await frameOf(view)) }));
+    async function measure() {
+      const days = [...dayViews].map(async ([date, view]) => ({ date, ...(await frameOf(view)) }));
       const view = await frameOf(scroller.current.getNativeScrollRef());
       frames.set({ view, days: sortBy(await Promise.all(days), ['date']) });
     }
@@ -90,7 +87,7 @@ export function useWeekDrag() {
         lifted = { ...session, judge: selectMoveJudge(store.getState(), session) };
         setDragged(lifted);
         setHovered(null);
-        measuring = measure(mondayOf(session.date));
+        measuring = measure();
         return lifted;
       },
       async drop(held, y) {

@@ -1,4 +1,3 @@
-import { BelowFold } from '../../../components/ui/index.js';
 import { RecordsCard } from '../records/RecordsCard.js';
 import { ConsistencyCard } from './ConsistencyCard.js';
 import { TotalsCard } from './TotalsCard.js';
@@ -8,9 +7,7 @@ export const Overview = () => (
   <>
     <WeeklyLoadCard />
     <ConsistencyCard />
-    <BelowFold>
-      <TotalsCard />
-      <RecordsCard />
-    </BelowFold>
+    <TotalsCard />
+    <RecordsCard />
   </>
 );
