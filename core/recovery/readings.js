@@ -1,10 +1,9 @@
 // A log holds one kind of reading as `{source: {date: value}}`. A source is one app measuring in
 // one way, and no two are ever mixed: SDNN and RMSSD differ, and so do a ring and a watch.
-import dayjs from 'dayjs';
-import { groupBy, mapValues, meanBy, pickBy, round, sortBy, union } from 'es-toolkit';
+import { groupBy, mapValues, meanBy, memoize, pickBy, round, sortBy, union } from 'es-toolkit';
 import { HOUR_S, localDateOf } from '../calendar/index.js';
 
-const dateIn = (hours, instant) => localDateOf(dayjs(instant).add(hours, 'hour'));
+const later = (hours, instant) => new Date(Date.parse(instant) + hours * HOUR_S * 1000);
 
 /** Stages may overlap a sample that spans the whole night. */
 function secondsAsleep(stretches) {
@@ -17,24 +16,25 @@ function secondsAsleep(stretches) {
   return totalMs / 1000;
 }
 
+// A kind's day begins `hoursEarly` before midnight.
 const KINDS = {
   hrv: {
     // From 22:00 to 10:00. By day it follows coffee, stairs and training more than recovery.
-    counts: ({ at, value }) => value > 0 && dayjs(at).add(2, 'hour').hour() < 12,
-    dateOf: ({ at }) => dateIn(2, at),
+    counts: ({ at, value }) => value > 0 && later(2, at).getHours() < 12,
+    hoursEarly: 2,
     ofDay: samples => Math.exp(meanBy(samples, ({ value }) => Math.log(value))),
     believable: [3, 400],
   },
   restingHr: {
     counts: ({ value }) => value > 0,
-    dateOf: ({ at }) => localDateOf(at),
+    hoursEarly: 0,
     ofDay: samples => Math.min(...samples.map(({ value }) => value)),
     believable: [25, 130],
   },
   sleep: {
     counts: () => true,
     // Sleep that begins after 18:00 belongs to the next morning.
-    dateOf: ({ at }) => dateIn(6, at),
+    hoursEarly: 6,
     ofDay: secondsAsleep,
     // Less is a nap, or a watch whose battery ran out.
     believable: [2 * HOUR_S, 16 * HOUR_S],
@@ -45,7 +45,10 @@ export const RECOVERY_KINDS = Object.keys(KINDS);
 
 /** The log of a health store's samples: `{source, at, value}`, or for sleep `{source, at, endAt}`. */
 export function recoveryLog(kind, samples) {
-  const { counts, dateOf, ofDay, believable } = KINDS[kind];
+  const { counts, hoursEarly, ofDay, believable } = KINDS[kind];
+  // A ring takes a hundred samples a night, and formatting a date is slow.
+  const dateAt = memoize(localDateOf);
+  const dateOf = ({ at }) => dateAt(later(hoursEarly, at).setHours(12, 0, 0, 0));
   return mapValues(
     groupBy(samples.filter(counts), sample => sample.source),
     ofSource =>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Button, Chips, Field, Stack } from '../../app/src/components/ui/index.js';
 import { useRun } from '../../app/src/hooks/useRun.js';
 import { useServices } from '../../app/src/hooks/useServices.js';
+import { readRecovery } from '../../app/src/store/recovery/index.js';
 import { addStravaYear, addWorkout } from './addWorkouts.js';
 import { useRemembered } from './useRemembered.js';
 
@@ -9,6 +10,12 @@ const optionsOf = labels => Object.entries(labels).map(([value, label]) => ({ va
 
 const SPORTS = optionsOf({ swim: 'Swim', bike: 'Bike', run: 'Run' });
 const ACCESS = optionsOf({ granted: 'Allowed', denied: 'Denied', hidden: 'Denied silently' });
+const NIGHTS = optionsOf({
+  steady: 'Steady',
+  strained: 'A bad week',
+  unrecorded: 'No watch',
+  denied: 'Not allowed',
+});
 const CONSENT = optionsOf({
   all: 'Allows all',
   public: 'Only public',
@@ -16,10 +23,10 @@ const CONSENT = optionsOf({
   none: 'Cancels',
 });
 
-function Choice({ label, options, state }) {
+function Choice({ label, options, state, onChange = state.set }) {
   return (
     <Field label={label}>
-      <Chips label={label} options={options} value={useRemembered(state)} onChange={state.set} />
+      <Chips label={label} options={options} value={useRemembered(state)} onChange={onChange} />
     </Field>
   );
 }
@@ -44,6 +51,8 @@ function Actions({ thunks }) {
 export function ImportSection() {
   const { health, stravaAuth } = useServices();
   const [sport, setSport] = useState('run');
+  const run = useRun();
+  const { nights } = health.recovery;
   const atStrava = control => () => stravaAuth.control(control);
   return (
     <>
@@ -58,6 +67,12 @@ export function ImportSection() {
         />
       </Field>
       <Choice label="Health access" options={ACCESS} state={health.access} />
+      <Choice
+        label="Recovery signs, once on in Connections"
+        options={NIGHTS}
+        state={nights}
+        onChange={value => nights.set(value).then(() => run(readRecovery()))}
+      />
       <Choice label="On Strava’s consent page" options={CONSENT} state={stravaAuth.consent} />
       <Field label="On Strava’s side, seen at the next sync">
         <Actions

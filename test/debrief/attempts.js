@@ -84,8 +84,8 @@ function withStop(parts, random) {
 }
 
 /** `truth` holds each repeat's outcome. An attempt that is not `isFlawed` hits them all. */
-export function anAttempt(random, { lapping, isFlawed, hasPower, sport: onlySport }) {
-  const workout = anyWorkout(random, onlySport);
+export function anAttempt(random, { lapping, isFlawed, hasPower, ...asked }) {
+  const workout = asked.workout ?? anyWorkout(random, asked.sport);
   const { sport, blocks, title } = workout;
   const type = WORKOUTS[title].racePace === 'fast' ? 'sprint' : 'half';
   const context = targetContext(sport, { type });
@@ -110,6 +110,6 @@ export function anAttempt(random, { lapping, isFlawed, hasPower, sport: onlySpor
   while (sport !== 'swim' && random.chance(0.55)) parts = withStop(parts, random);
   if (random.chance(0.2)) random.oneOf(parts).sameLap = true;
 
-  const { activity, recording } = recordOuting(sport, parts, random, { lapping, hasPower });
-  return { session: { ...workout, activities: [activity] }, recording, context, truth };
+  const { activity, ...recorded } = recordOuting(sport, parts, random, { lapping, hasPower });
+  return { session: { ...workout, activities: [activity] }, ...recorded, context, truth };
 }

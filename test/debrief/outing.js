@@ -38,7 +38,7 @@ function lapsOf(seconds, lapping) {
 }
 
 /**
- * `{activity, recording}` for `parts`, each `{durationS, effort, hr?, slope?, isPaused?, sameLap?}`.
+ * `{activity, recording, curve}` for `parts`, each `{durationS, effort, hr?, slope?, isPaused?, sameLap?}`.
  * `effort` is watts on a bike, else metres a second on the flat, and 0 at a stop.
  */
 export function recordOuting(sport, parts, random, { lapping = 'none', hasPower = true } = {}) {
@@ -70,10 +70,10 @@ export function recordOuting(sport, parts, random, { lapping = 'none', hasPower 
   const samples = { sport, laps: lapsOf(seconds, lapping), ...Object.fromEntries(channels) };
   const { startS, ...totals } = lapOf(seconds);
   const elevationM = sumBy(seconds, second => Math.max(0, second.speedMps * second.slope));
-  const summary = summariseRecording(samples);
+  const { curve } = summariseRecording(samples);
   return {
     activity: { sport, elevationM, ...totals },
-    recording: unpackRecording(summary.curve),
-    summary,
+    recording: unpackRecording(curve),
+    curve,
   };
 }

@@ -1,5 +1,5 @@
 // react-native-health-connect, after its Kotlin module. `device` plays the Android phone.
-import { meanBy, orderBy, sumBy } from 'es-toolkit';
+import { meanBy, orderBy, sumBy, union } from 'es-toolkit';
 
 export * from '../../node_modules/react-native-health-connect/src/constants.ts';
 
@@ -49,7 +49,7 @@ function find(recordType, { timeRangeFilter: { startTime, endTime = '9' }, dataO
   if (isOld && !device.granted.includes(HISTORY)) reject('PERMISSION_ERROR');
   return device.records
     .filter(record => record.recordType === recordType)
-    .filter(record => record.startTime >= startTime && record.startTime < endTime)
+    .filter(({ time, startTime: start = time }) => start >= startTime && start < endTime)
     .filter(({ metadata }) => dataOriginFilter?.includes(metadata.dataOrigin) ?? true);
 }
 
@@ -117,7 +117,8 @@ export async function getGrantedPermissions() {
 }
 
 export function requestPermission(permissions) {
-  device.granted = permissions.map(p => p.recordType).filter(t => !device.refused.includes(t));
+  const asked = permissions.map(p => p.recordType);
+  device.granted = union(device.granted, asked).filter(type => !device.refused.includes(type));
   return getGrantedPermissions();
 }
 

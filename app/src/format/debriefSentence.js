@@ -17,6 +17,11 @@ function figuresOf(session, debrief, { t, format }) {
   });
 }
 
+function isOnlyNear({ verdict, value, target, repeats, hits }) {
+  if (verdict !== 'onTarget') return false;
+  return repeats?.length > 1 ? hits < repeats.length : value < target.low || value > target.high;
+}
+
 /** "4:13 /km against 4:55–5:33: much too hard." */
 export function debriefSentence(session, debrief, { t, format }) {
   const { verdict, sport, hardS, repeats } = debrief;
@@ -25,7 +30,7 @@ export function debriefSentence(session, debrief, { t, format }) {
   const inLeg = verdict === 'legMissing' ? leg : t('debrief.inLeg', { sport: leg, figures });
   return t('debrief.sentence', {
     figures: leg ? inLeg : figures,
-    verdict: t(`debrief.verdicts.${verdict}`, {
+    verdict: t(`debrief.verdicts.${isOnlyNear(debrief) ? 'nearTarget' : verdict}`, {
       hard: hardS && format.duration(hardS).text,
       found: repeats?.filter(repeat => repeat.value).length,
     }),

@@ -16,15 +16,22 @@ const REMEDIES = {
   healthOutdated: 'install',
 };
 
-/** What went wrong and, where the athlete can put it right, the button that does. */
-export function ProblemNotice({ provider: { id, name, status, resumeAt }, problem, title }) {
+/** What went wrong and, where the athlete can put it right, the button that does. `texts` may reword it. */
+export function ProblemNotice({
+  provider: { id, name, status, resumeAt },
+  problem,
+  title,
+  texts = 'refusals',
+  onReconnect,
+}) {
   const t = useTranslate();
   const { health, platform } = useServices();
   const format = useFormat();
   const run = useRun();
   const connect = useConnect();
+  const reconnect = onReconnect ?? (() => connect(id));
   const remedy = REMEDIES[problem];
-  const message = t(`refusals.${problem}`, {
+  const message = t([`${texts}.${problem}`, `refusals.${problem}`], {
     name,
     moment: resumeAt && format.moment(resumeAt),
     directions: t(`connections.health.directions.${platform}`),
@@ -41,7 +48,7 @@ export function ProblemNotice({ provider: { id, name, status, resumeAt }, proble
           small
           variant={remedy === 'reconnect' ? 'primary' : 'secondary'}
           label={t(`connections.remedies.${remedy}`)}
-          onPress={() => (remedy === 'reconnect' ? connect(id) : run(() => health.openSettings()))}
+          onPress={() => (remedy === 'reconnect' ? reconnect() : run(() => health.openSettings()))}
         />
       )}
     </>

@@ -22,6 +22,7 @@ export default {
       unmeasured: 'die Dauer stimmt, die Belastung wurde nicht gemessen',
       byFeel: 'erledigt wie geplant',
       onTarget: 'genau richtig',
+      nearTarget: 'nah genug dran',
       gentle: 'eher locker, und das schadet nicht',
     },
     notes: {

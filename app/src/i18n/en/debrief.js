@@ -22,6 +22,7 @@ export default {
       unmeasured: 'the time is right, and nothing measured the effort',
       byFeel: 'done as planned',
       onTarget: 'just right',
+      nearTarget: 'close enough',
       gentle: 'on the easy side, which does no harm',
     },
     notes: {

@@ -22,6 +22,7 @@ export default {
       unmeasured: 'la durée est bonne, et rien n’a mesuré l’effort',
       byFeel: 'fait comme prévu',
       onTarget: 'juste ce qu’il fallait',
+      nearTarget: 'assez près',
       gentle: 'plutôt tranquille, ce qui ne fait aucun mal',
     },
     notes: {

@@ -32,8 +32,12 @@ export const selectRecoveryTrend = createSelector(
 
 async function renew(kind, log = {}, today, health) {
   const keptFrom = addDays(today, -RECOVERY_HISTORY_DAYS);
-  const [readUpTo] = [lastDateIn(log) ?? keptFrom, today].sort();
-  const [, freshFrom] = [addDays(readUpTo, -REREAD_DAYS), keptFrom].sort();
+  // With no readings yet, or readings from a clock that was ahead, all is read.
+  const lastDate = lastDateIn(log);
+  const freshFrom =
+    lastDate > keptFrom && lastDate <= addDays(today, 1)
+      ? addDays(lastDate, -REREAD_DAYS)
+      : keptFrom;
   // A date's night begins on the day before.
   const samples = await health.recovery.read(kind, dayjs(addDays(freshFrom, -1)).toISOString());
   return renewedLog(log, recoveryLog(kind, samples), { keptFrom, freshFrom });
