@@ -6,7 +6,7 @@ export const brick = {
   },
   brickQuickFeet: {
     title: 'Koppeln mit Frequenz',
-    purpose: 'Trägt eine flotte Frequenz von den Pedalen in den Laufschritt.',
+    purpose: 'Schnelles Treten am Ende der Fahrt hilft dir, mit flinken Schritten loszulaufen.',
     cues: 'Kurble am Ende im leichten Gang und lauf mit kurzen, schnellen Schritten los.',
   },
   brickTempo: {
@@ -16,7 +16,7 @@ export const brick = {
   },
   brickRehearsal: {
     title: 'Generalprobe',
-    purpose: 'Zeigt, ob du nach deinem Radtempo und deiner Verpflegung noch laufen kannst.',
+    purpose: 'Zeigt, ob Tempo und Essen auf dem Rad dir genug Kraft zum Laufen lassen.',
     cues: 'Kleidung, Frühstück und Verpflegung wie im Rennen. Bricht der Lauf ein, plane ein ruhigeres Radtempo.',
   },
   brickRacePace: {

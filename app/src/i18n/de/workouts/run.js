@@ -36,7 +36,7 @@ export const run = {
   },
   runTempoBlocks: {
     title: 'Tempoblöcke',
-    purpose: 'Gleichmäßige Abschnitte unter der Schwelle heben dein Wohlfühltempo.',
+    purpose: 'Zügige Abschnitte mit Pausen heben das Tempo, das sich locker anfühlt.',
     cues: 'Ein paar Worte gehen noch. Lauf den letzten Block wie den ersten.',
   },
   runProgression: {
@@ -66,17 +66,17 @@ export const run = {
   },
   runHills: {
     title: 'Bergläufe',
-    purpose: 'Bringt Kraft und Ausdauer mit weniger Stößen als Tempo in der Ebene.',
+    purpose: 'Stärkt Beine und Herz, mit weniger Stößen als Tempo im Flachen.',
     cues: 'Bleib aufrecht und nimm die Arme mit. Trabe sanft zurück.',
   },
   runCruise: {
     title: 'Intervalle an der Schwelle',
-    purpose: 'Kurze Pausen erlauben dir mehr Zeit an der Schwelle.',
+    purpose: 'Mit kurzen Pausen kannst du länger hart laufen als am Stück.',
     cues: 'Angenehm hart, kein Rennen. Wirken die Pausen zu kurz, lauf langsamer.',
   },
   runLadder: {
     title: 'Treppe abwärts',
-    purpose: 'Schwellentraining, bei dem jeder Abschnitt kürzer ist als der vorige.',
+    purpose: 'Hartes Laufen, bei dem jeder Abschnitt kürzer ist als der vorige.',
     cues: 'Bleib beim ersten geduldig. Heb dir den saubersten Schritt für den letzten auf.',
   },
   runThreshold: {
@@ -86,12 +86,12 @@ export const run = {
   },
   runVo2: {
     title: 'VO₂max-Intervalle',
-    purpose: 'Hebt deine aerobe Obergrenze, sodass jedes andere Tempo leichter fällt.',
+    purpose: 'Wenige sehr harte Minuten stärken dein Herz und erleichtern jedes langsamere Tempo.',
     cues: 'Lauf alle gleich schnell. Hör früher auf, wenn der Laufstil zerfällt.',
   },
   runSpeed: {
     title: 'Kurz und schnell',
-    purpose: 'Kurze, schnelle Läufe mit voller Pause machen deinen Schritt ökonomischer.',
+    purpose: 'Kurze, schnelle Läufe mit langen Pausen lehren dich, weniger Kraft zu vergeuden.',
     cues: 'Schnell und locker, auf der Bahn oder einem glatten Weg. Nutze die ganze Pause.',
   },
   runRaceRepeats: {
@@ -116,12 +116,12 @@ export const run = {
   },
   runLongSurges: {
     title: 'Langer Lauf mit Wechseln',
-    purpose: 'Kurze Tempowechsel halten den Schritt wach.',
+    purpose: 'Kurzes Anziehen des Tempos hält die Beine im langen Lauf munter.',
     cues: 'Schalte weich hoch und kehre ganz ins lockere Tempo zurück.',
   },
   runLongFinish: {
     title: 'Langer Lauf, starkes Ende',
-    purpose: 'Übt, Stil und Tempo mit müden Beinen zu halten.',
+    purpose: 'Übt, auch mit müden Beinen gut zu laufen.',
     cues: 'Lauf den ersten Teil wirklich locker. Verpflege dich, bevor du anziehst.',
   },
   runLongRacePace: {
@@ -141,7 +141,7 @@ export const run = {
   },
   runTest: {
     title: 'Lauftest',
-    purpose: 'Ermittelt dein Schwellentempo und damit deine Laufzonen.',
+    purpose: 'Misst, wie schnell du laufen kannst, damit deine Vorgaben zu dir passen.',
     cues: 'Lauf 30 Minuten flach, so schnell du es gleichmäßig kannst. Notiere das mittlere Tempo und den mittleren Puls der letzten 20.',
   },
 };

@@ -16,7 +16,7 @@ export const strength = {
   },
   strengthCore: {
     title: 'Rumpf und Hüfte',
-    purpose: 'Ein stabiler Rumpf überträgt die Arbeit von Armen und Beinen.',
+    purpose: 'Kraft in Bauch, Rücken und Hüfte hält dich stabil, wenn du müde wirst.',
     cues: 'Atme weiter und beende den Satz, wenn der Rücken durchhängt.',
   },
 };

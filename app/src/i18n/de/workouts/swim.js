@@ -41,12 +41,12 @@ export const swim = {
   },
   swimOpenWaterSkills: {
     title: 'Technik fürs Freiwasser',
-    purpose: 'Übt Orientierung und Bojenwenden im sicheren Becken.',
+    purpose: 'Übt im sicheren Becken, den Weg zu finden und ohne Wand zu wenden.',
     cues: 'Heb zum Peilen nur die Augen und atme dann zur Seite. Wende, ohne die Wand zu berühren.',
   },
   swimTempo: {
     title: 'Zügiges Schwimmen',
-    purpose: 'Gleichmäßige Serien etwas unter CSS heben dein Reisetempo.',
+    purpose: 'Zügige Bahnen mit kurzen Pausen heben dein Wohlfühltempo.',
     cues: 'Finde einen Rhythmus und schwimm jede Wiederholung gleich schnell.',
   },
   swimPullStrength: {
@@ -66,12 +66,13 @@ export const swim = {
   },
   swimFifties: {
     title: 'Flotte Fünfziger',
-    purpose: 'Auf kurzen Strecken schwimmst du CSS mit deiner besten Technik.',
+    purpose: 'Auf kurzen Strecken kannst du schnell schwimmen, ohne dass der Zug zerfällt.',
     cues: 'Halte die Pausen ein und die Zeiten gleich.',
   },
   swimHundreds: {
     title: 'CSS-Hunderter',
-    purpose: 'Die klassische Serie, um dein Dauertempo zu heben.',
+    purpose:
+      'Harte, gleichmäßige Strecken mit kurzen Pausen heben das Tempo, das du halten kannst.',
     cues: 'Die ersten sollen leicht fallen. Halte dieselbe Zeit bis zum Schluss.',
   },
   swimPyramid: {
@@ -86,7 +87,7 @@ export const swim = {
   },
   swimSpeed: {
     title: 'Sprintserie',
-    purpose: 'Wer schneller als CSS schwimmt, dem fällt das Renntempo leichter.',
+    purpose: 'Nach kurzen, sehr schnellen Strecken fühlt sich dein Renntempo sanfter an.',
     cues: 'Nutze die ganze Pause. Tempo kommt vom festen Griff, nicht vom Wühlen.',
   },
   swimRaceStarts: {
@@ -141,7 +142,7 @@ export const swim = {
   },
   swimTest: {
     title: 'CSS-Test',
-    purpose: 'Ermittelt deine Schwimmschwelle und damit deine Zonen.',
+    purpose: 'Misst, wie schnell du schwimmen kannst, damit deine Vorgaben zu dir passen.',
     cues: 'Schwimm die 400 und die 200 so schnell, wie du es gleichmäßig kannst, ohne Startsprung. Notiere beide Zeiten.',
   },
 };

@@ -6,7 +6,7 @@ export const brick = {
   },
   brickQuickFeet: {
     title: 'Quick-feet brick',
-    purpose: 'Carries a lively cadence from the pedals into your stride.',
+    purpose: 'Quick pedalling at the end of the ride helps you set off with quick steps.',
     cues: 'Spin a light gear at the end of the ride, then set off with short, quick steps.',
   },
   brickTempo: {
@@ -16,7 +16,7 @@ export const brick = {
   },
   brickRehearsal: {
     title: 'Race rehearsal',
-    purpose: 'Shows whether your bike pacing and fuel leave you able to run.',
+    purpose: 'Shows whether your speed and eating on the bike leave you able to run.',
     cues: 'Use your race kit, breakfast and food. If the run falls apart, plan to ride easier.',
   },
   brickRacePace: {

@@ -16,7 +16,7 @@ export const run = {
   },
   runEasy: {
     title: 'Easy run',
-    purpose: 'Builds the aerobic base that all faster running stands on.',
+    purpose: 'Gentle running builds the stamina that all faster running needs.',
     cues: 'Stay at a pace where you can speak in whole sentences. Slow down on hills.',
   },
   runStrides: {
@@ -36,7 +36,7 @@ export const run = {
   },
   runTempoBlocks: {
     title: 'Tempo blocks',
-    purpose: 'Steady efforts just below threshold raise the pace that feels easy.',
+    purpose: 'Brisk stretches with breaks raise the pace that feels easy.',
     cues: 'You can still say a few words. Run the last block like the first.',
   },
   runProgression: {
@@ -66,17 +66,17 @@ export const run = {
   },
   runHills: {
     title: 'Hill repeats',
-    purpose: 'Builds power and aerobic capacity with less pounding than speed on the flat.',
+    purpose: 'Strengthens your legs and heart, with less pounding than speed on the flat.',
     cues: 'Stand tall and drive your arms. Jog back down gently.',
   },
   runCruise: {
     title: 'Cruise intervals',
-    purpose: 'Short breaks let you gather more time at threshold.',
+    purpose: 'Short breaks let you run hard for longer than you could in one go.',
     cues: 'Comfortably hard, never racing. If the breaks feel too short, slow down.',
   },
   runLadder: {
     title: 'Descending ladder',
-    purpose: 'Threshold work in which each effort is shorter than the last.',
+    purpose: 'Hard running in which each effort is shorter than the last.',
     cues: 'Be patient on the first. Save your best form for the last.',
   },
   runThreshold: {
@@ -86,12 +86,12 @@ export const run = {
   },
   runVo2: {
     title: 'VO₂ max intervals',
-    purpose: 'Lifts your aerobic ceiling, so that every slower pace costs less.',
+    purpose: 'A few very hard minutes strengthen your heart, so every slower pace feels easier.',
     cues: 'Run them all at the same speed. Stop early if your form falls apart.',
   },
   runSpeed: {
     title: 'Speed repeats',
-    purpose: 'Short, fast running with full recovery makes your stride more economical.',
+    purpose: 'Short, fast runs with long rests teach you to waste less energy.',
     cues: 'Fast and relaxed, on a track or a smooth path. Take the whole recovery.',
   },
   runRaceRepeats: {
@@ -116,12 +116,12 @@ export const run = {
   },
   runLongSurges: {
     title: 'Long run with surges',
-    purpose: 'Brief lifts in pace keep your stride from going flat.',
+    purpose: 'Brief lifts in pace keep your legs lively through a long run.',
     cues: 'Change gear smoothly, and come all the way back to easy.',
   },
   runLongFinish: {
     title: 'Long run, strong finish',
-    purpose: 'Practises holding your form and pace on tired legs.',
+    purpose: 'Practises running well when your legs are tired.',
     cues: 'Keep the first part truly easy. Drink or fuel before you speed up.',
   },
   runLongRacePace: {
@@ -141,7 +141,7 @@ export const run = {
   },
   runTest: {
     title: 'Run test',
-    purpose: 'Finds your threshold pace, which sets your running zones.',
+    purpose: 'Measures how fast you can run, so that your targets fit you.',
     cues: 'Run 30 minutes on the flat, as fast as you can hold evenly. Note your average pace, and your average heart rate over the last 20.',
   },
 };

@@ -16,7 +16,7 @@ export const strength = {
   },
   strengthCore: {
     title: 'Core and hips',
-    purpose: 'A steady trunk passes on the work of your arms and legs.',
+    purpose: 'A strong belly, back and hips keep you steady when you tire.',
     cues: 'Keep breathing, and stop a set when your back starts to sag.',
   },
 };

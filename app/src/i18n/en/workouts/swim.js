@@ -41,12 +41,12 @@ export const swim = {
   },
   swimOpenWaterSkills: {
     title: 'Open-water skills',
-    purpose: 'Practises sighting and buoy turns in the safety of the pool.',
+    purpose: 'Practises finding your way and turning without walls, in the safety of the pool.',
     cues: 'Lift only your eyes to sight, then turn to breathe. Turn without touching the wall.',
   },
   swimTempo: {
     title: 'Tempo swim',
-    purpose: 'Steady repeats a little slower than CSS build your cruising speed.',
+    purpose: 'Brisk lengths with short rests raise the speed that feels comfortable.',
     cues: 'Find a rhythm and swim every repeat in the same time.',
   },
   swimPullStrength: {
@@ -66,12 +66,12 @@ export const swim = {
   },
   swimFifties: {
     title: 'Brisk fifties',
-    purpose: 'Short repeats let you swim at CSS with your best technique.',
+    purpose: 'Short swims let you go fast without your stroke falling apart.',
     cues: 'Keep the rests honest and the times even.',
   },
   swimHundreds: {
     title: 'CSS hundreds',
-    purpose: 'The classic set for raising the pace that you can sustain.',
+    purpose: 'Hard, even swims with short rests raise the speed that you can keep up.',
     cues: 'The first few should feel easy. Hold the same time to the end.',
   },
   swimPyramid: {
@@ -86,7 +86,7 @@ export const swim = {
   },
   swimSpeed: {
     title: 'Speed set',
-    purpose: 'Swimming faster than CSS makes race pace feel gentler.',
+    purpose: 'Short, very fast swims make your race speed feel gentler.',
     cues: 'Take all the rest. Fast means a firm hold on the water, not thrashing.',
   },
   swimRaceStarts: {
@@ -141,7 +141,7 @@ export const swim = {
   },
   swimTest: {
     title: 'CSS test',
-    purpose: 'Finds your critical swim speed, which sets your swimming zones.',
+    purpose: 'Measures how fast you can swim, so that your targets fit you.',
     cues: 'Swim the 400 and the 200 as fast as you can hold evenly, each from a push. Note both times.',
   },
 };

@@ -6,7 +6,7 @@ export const brick = {
   },
   brickQuickFeet: {
     title: 'Enchaînement en cadence',
-    purpose: 'Transmet une cadence vive des pédales à la foulée.',
+    purpose: 'Pédaler vite en fin de vélo aide à partir à petits pas rapides.',
     cues: 'Moulinez en fin de vélo, puis partez à petits pas rapides.',
   },
   brickTempo: {
@@ -16,7 +16,7 @@ export const brick = {
   },
   brickRehearsal: {
     title: 'Répétition générale',
-    purpose: 'Montre si votre allure et votre ravitaillement à vélo permettent de bien courir.',
+    purpose: 'Montre si votre vitesse et votre alimentation à vélo vous laissent de quoi courir.',
     cues: 'Tenue, petit-déjeuner et alimentation du jour J. Si la course à pied coince, prévoyez de rouler moins fort.',
   },
   brickRacePace: {

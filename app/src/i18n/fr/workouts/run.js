@@ -16,7 +16,7 @@ export const run = {
   },
   runEasy: {
     title: 'Footing',
-    purpose: 'Construit la base aérobie sur laquelle repose toute la vitesse.',
+    purpose: 'Courir doucement construit l’endurance dont dépend toute la vitesse.',
     cues: 'Restez à une allure où vous parlez sans effort. Ralentissez dans les côtes.',
   },
   runStrides: {
@@ -36,7 +36,7 @@ export const run = {
   },
   runTempoBlocks: {
     title: 'Blocs tempo',
-    purpose: 'Des efforts réguliers sous le seuil relèvent votre allure de confort.',
+    purpose: 'Des passages soutenus, avec des pauses, élèvent votre allure facile.',
     cues: 'Vous pouvez encore dire quelques mots. Courez le dernier bloc comme le premier.',
   },
   runProgression: {
@@ -66,17 +66,17 @@ export const run = {
   },
   runHills: {
     title: 'Répétitions en côte',
-    purpose: 'Développe puissance et capacité aérobie avec moins de chocs que sur le plat.',
+    purpose: 'Renforce les jambes et le cœur, avec moins de chocs que la vitesse sur le plat.',
     cues: 'Grandissez-vous et aidez-vous des bras. Redescendez en trottinant.',
   },
   runCruise: {
     title: 'Intervalles au seuil',
-    purpose: 'De courtes pauses permettent de cumuler plus de temps au seuil.',
+    purpose: 'De courtes pauses permettent de courir fort plus longtemps que d’une traite.',
     cues: 'Soutenu, mais jamais à fond. Si les pauses semblent trop courtes, ralentissez.',
   },
   runLadder: {
     title: 'Pyramide descendante',
-    purpose: 'Un travail au seuil où chaque effort est plus court que le précédent.',
+    purpose: 'De la course dure, où chaque effort est plus court que le précédent.',
     cues: 'Patience sur le premier. Gardez votre plus belle foulée pour le dernier.',
   },
   runThreshold: {
@@ -86,12 +86,14 @@ export const run = {
   },
   runVo2: {
     title: 'Intervalles VMA',
-    purpose: 'Relève votre plafond aérobie : toutes les autres allures coûtent moins.',
+    purpose:
+      'Quelques minutes très dures renforcent le cœur et facilitent toute allure plus lente.',
     cues: 'Courez-les tous à la même vitesse. Arrêtez si la foulée se dégrade.',
   },
   runSpeed: {
     title: 'Répétitions de vitesse',
-    purpose: 'Des efforts courts et rapides, bien récupérés, rendent la foulée plus économe.',
+    purpose:
+      'Des efforts courts et rapides, avec un long repos, apprennent à gaspiller moins d’énergie.',
     cues: 'Vite et relâché, sur piste ou bon chemin. Prenez toute la récupération.',
   },
   runRaceRepeats: {
@@ -116,12 +118,12 @@ export const run = {
   },
   runLongSurges: {
     title: 'Sortie longue avec relances',
-    purpose: 'De brèves relances empêchent la foulée de s’endormir.',
+    purpose: 'De brèves accélérations gardent les jambes vives pendant la sortie longue.',
     cues: 'Changez de rythme en douceur, puis revenez vraiment à l’allure facile.',
   },
   runLongFinish: {
     title: 'Sortie longue, fin soutenue',
-    purpose: 'Entraîne à garder la foulée et l’allure malgré la fatigue.',
+    purpose: 'Apprend à bien courir quand les jambes sont fatiguées.',
     cues: 'Restez vraiment facile au début. Ravitaillez-vous avant d’accélérer.',
   },
   runLongRacePace: {
@@ -141,7 +143,7 @@ export const run = {
   },
   runTest: {
     title: 'Test de course',
-    purpose: 'Mesure votre allure au seuil, qui fixe vos zones de course.',
+    purpose: 'Mesure l’allure que vous tenez, pour des cibles à votre mesure.',
     cues: 'Courez 30 minutes sur le plat, à la meilleure allure régulière. Notez l’allure moyenne et la fréquence cardiaque moyenne des 20 dernières.',
   },
 };

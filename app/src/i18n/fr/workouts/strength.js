@@ -16,7 +16,7 @@ export const strength = {
   },
   strengthCore: {
     title: 'Gainage et hanches',
-    purpose: 'Un tronc stable transmet le travail des bras et des jambes.',
+    purpose: 'Un ventre, un dos et des hanches solides vous tiennent quand vient la fatigue.',
     cues: 'Continuez à respirer et arrêtez la série si le dos se creuse.',
   },
 };

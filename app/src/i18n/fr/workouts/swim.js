@@ -41,12 +41,12 @@ export const swim = {
   },
   swimOpenWaterSkills: {
     title: 'Technique d’eau libre',
-    purpose: 'Travaille l’orientation et les virages de bouée en bassin.',
+    purpose: 'Apprend à s’orienter et à virer sans mur, dans la sécurité du bassin.',
     cues: 'Ne sortez que les yeux, puis tournez la tête pour respirer. Virez sans toucher le mur.',
   },
   swimTempo: {
     title: 'Nage tempo',
-    purpose: 'Des séries régulières un peu sous la CSS développent votre vitesse de croisière.',
+    purpose: 'Des longueurs soutenues, avec de courts repos, élèvent votre vitesse de confort.',
     cues: 'Trouvez un rythme et nagez chaque répétition dans le même temps.',
   },
   swimPullStrength: {
@@ -66,12 +66,12 @@ export const swim = {
   },
   swimFifties: {
     title: 'Séries de 50',
-    purpose: 'Des répétitions courtes pour nager à la CSS avec votre meilleure technique.',
+    purpose: 'De courtes distances permettent d’aller vite sans dégrader votre nage.',
     cues: 'Respectez les repos et gardez des temps réguliers.',
   },
   swimHundreds: {
     title: '100 à la CSS',
-    purpose: 'La série classique pour relever l’allure que vous pouvez tenir.',
+    purpose: 'Des efforts durs et réguliers, avec peu de repos, élèvent la vitesse que vous tenez.',
     cues: 'Les premiers doivent sembler faciles. Tenez le même temps jusqu’au bout.',
   },
   swimPyramid: {
@@ -86,7 +86,7 @@ export const swim = {
   },
   swimSpeed: {
     title: 'Série de vitesse',
-    purpose: 'Nager plus vite que la CSS rend l’allure de course plus douce.',
+    purpose: 'Des efforts courts et très rapides rendent la vitesse de course plus douce.',
     cues: 'Prenez tout le repos. La vitesse vient de l’appui, pas de l’agitation.',
   },
   swimRaceStarts: {
@@ -141,7 +141,7 @@ export const swim = {
   },
   swimTest: {
     title: 'Test CSS',
-    purpose: 'Mesure votre vitesse critique, qui fixe vos zones de natation.',
+    purpose: 'Mesure votre vitesse de nage, pour des cibles à votre mesure.',
     cues: 'Nagez le 400 puis le 200 à la meilleure allure régulière, départ dans l’eau. Notez les deux temps.',
   },
 };
