@@ -14,14 +14,13 @@ const distanceGoal = (distanceM, inYards) => ({
   inYards,
 });
 
-function effortOf({ name, effort, label, target, distanceM, durationS }, inYards) {
+function effortOf({ watchName: name, target, distanceM, durationS }, inYards) {
   const { kind, low, high } = target;
   const goal = distanceM ? distanceGoal(distanceM, inYards) : { seconds: durationS };
-  // The watch holds a swimmer until this time is up, so it is the fast end of the range.
+  // The watch holds a swimmer until this time is up, so it is the fast end of a tested range.
   if (kind === 'swim' && !target.estimated) goal.seconds = Math.round(distanceM / high);
-  // An alert nags whenever it is missed, which a guess hasn't earned.
-  const digits = target.estimated ? undefined : ALERT_DIGITS[kind];
-  if (digits === undefined) return { name: label ? name : effort, goal };
+  const digits = ALERT_DIGITS[kind];
+  if (digits === undefined) return { name, goal };
   return { name, goal, alert: { kind, low: round(low, digits), high: round(high, digits) } };
 }
 

@@ -3,6 +3,7 @@ import { useTranslate } from '../../hooks/useTranslate.js';
 import { HealthGroup } from './HealthGroup.js';
 import { StravaGroup } from './StravaGroup.js';
 import { SyncCard } from './SyncCard.js';
+import { WatchGroup } from './WatchGroup.js';
 
 export function ConnectionsScreen() {
   const t = useTranslate();
@@ -11,6 +12,7 @@ export function ConnectionsScreen() {
       <SyncCard />
       <HealthGroup />
       <StravaGroup />
+      <WatchGroup />
     </Screen>
   );
 }

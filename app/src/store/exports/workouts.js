@@ -6,6 +6,12 @@ import { selectToday } from '../device/selectors.js';
 import { selectSessionsBetween } from '../training/index.js';
 import { selectBlockDescriber, selectTargetContext } from '../zones/index.js';
 
+/** An Apple Watch has one line for a step: its drill, or else how it should feel. */
+function watchNameOf(block, sport, { name, targets: [target] }, t) {
+  const words = block.label ? name : effortWords(block, sport, t);
+  return target.estimated && sport !== 'swim' ? t('watch.estimated', { step: words }) : words;
+}
+
 // A device takes one sport in a workout, so a brick leaves as one file for each leg.
 export function workoutOf(state, session, sport, i18n) {
   const describe = selectBlockDescriber(state, session, i18n);
@@ -28,7 +34,7 @@ export function workoutOf(state, session, sport, i18n) {
           name,
           recoveryName,
           notes,
-          effort: effortWords(block, sport, i18n.t),
+          watchName: watchNameOf(block, sport, describe(block), i18n.t),
           target: targets[0],
         };
       }),
