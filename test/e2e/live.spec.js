@@ -68,7 +68,7 @@ test('a run/walk is talked through from Start to Finish, across a restart', asyn
   await expect(shown(app, 'step')).toContainText(/Warm-up.*Walk.*Very easy/);
   await expect(shown(app, 'up-next')).toContainText('Next: Gentle jog');
 
-  await session.passAll(seconds.slice(1, 4));
+  await session.passAll([...seconds.slice(1, 4), seconds[3] + 6]);
   await app.reload();
   await expect(shown(app, 'step')).toContainText(/2 of \d+.*Gentle jog.*You can chat/);
   await session.passAll(seconds.slice(4));
@@ -90,7 +90,7 @@ test('a brick waits in transition, across a restart, and then times the run', as
   await app.reload();
   await expect(shown(app, 'step')).toContainText(/Transition.*2:\d\d.*Change your shoes/);
 
-  await app.button('Next step').click();
+  await app.button('Next').click();
   await expect(shown(app, 'step')).toContainText('Run');
   const run = cueSeconds(
     session.blocks.filter(({ sport }) => sport === 'run'),
@@ -108,7 +108,7 @@ test('an interval ride is cued across a restart, and its recording then takes it
   const session = await start(app);
   const seconds = cueSeconds(session.blocks);
   await expect(shown(app, 'step')).toContainText(/\d+–\d+ W/);
-  await session.passAll(seconds.slice(1, -3));
+  await session.passAll([...seconds.slice(1, -3), seconds.at(-4) + 6]);
   await app.reload();
   await session.passAll(seconds.slice(-3));
   await session.expectCuesAt(seconds);

@@ -9,6 +9,9 @@ export function effortWords({ zone, allOut, label }, sport, t) {
   return t(`efforts.${sport === 'swim' ? 'water' : 'land'}.${zone}`);
 }
 
+/** Its name, "Easy", already says how it should feel. */
+export const isPlainEasy = ({ zone, label }) => zone === 'Z1' && !label;
+
 /** A step of a session under way, as `{part, name, round, effort, targets}`. */
 export function describeStep({ kind, block, round }, { session, describe, t }) {
   const sport = block.sport ?? session.sport;
@@ -55,13 +58,15 @@ function spokenTarget({ kind, value }, { t, units }) {
  */
 export function spokenCue(steps, { index, leftMs }, wording) {
   const { t, describe } = wording;
-  const step = steps[index];
+  const [step, next] = steps.slice(index);
   if (!step) return t('live.spoken.over');
   const { part, name, round, effort, targets } = describeStep(step, wording);
   const isEffort = step.kind === 'effort';
   const isExplained = step.kind === 'transition' || (isEffort && step.round === 1);
   const isNewPart =
     isEffort && part !== (steps[index - 1] && describeStep(steps[index - 1], wording).part);
+  // An exercise takes a moment to get into, so the rest before it names it.
+  const isBeforeExercise = wording.session.sport === 'strength' && !isEffort && next?.round === 1;
   const tested = targets.find(target => !target.estimated);
   const length = step.waits
     ? isEffort && describe({ ...step.block, repeat: 1 }).length
@@ -69,8 +74,9 @@ export function spokenCue(steps, { index, leftMs }, wording) {
   return compact([
     isNewPart && part,
     compact([name.normalize('NFKC'), length, isEffort && round]).join(', '),
-    isExplained && effort,
+    isExplained && !(isEffort && isPlainEasy(step.block)) && effort,
     isExplained && tested && spokenTarget(tested, wording),
+    isBeforeExercise && t('live.upNext', { step: describeStep(next, wording).name }),
   ])
     .map(sentence => `${sentence}.`)
     .join(' ');

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { useColors } from '../../theme/index.js';
 
-export const PageGlow = memo(function PageGlow() {
+export const PageGlow = memo(function PageGlow({ color }) {
   const colors = useColors();
   const id = useId();
   return (
@@ -13,10 +13,10 @@ export const PageGlow = memo(function PageGlow() {
           <RadialGradient id={id} cx="75%" cy="0%" r="90%" fx="75%" fy="0%">
             <Stop
               offset="0"
-              stopColor={colors.sport.swim}
+              stopColor={color ?? colors.sport.swim}
               stopOpacity={colors.isDark ? 0.4 : 0.17}
             />
-            <Stop offset="1" stopColor={colors.accent} stopOpacity={0} />
+            <Stop offset="1" stopColor={color ?? colors.accent} stopOpacity={0} />
           </RadialGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${id})`} />

@@ -1,6 +1,6 @@
 import { compact, zip } from 'es-toolkit';
 import { useState } from 'react';
-import { effortWords } from '../../format/stepTexts.js';
+import { effortWords, isPlainEasy } from '../../format/stepTexts.js';
 import { sectionsOf } from '../../format/workoutOutline.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { BelowFold, Group, Touchable } from '../ui/index.js';
@@ -10,8 +10,10 @@ import { useBlockTexts } from './useBlockTexts.js';
 import { ZoneBadge } from './ZoneBadge.js';
 
 function BlockRow({ zone, name, length, recovery, effort, targets }) {
+  const details = compact([effort, recovery]);
+  const words = targets.length > 2 ? details : [details.join(' · ')];
   const lines = zip(
-    compact([length, name, effort, recovery]),
+    compact([length, name, ...words]),
     targets.map(({ text }) => text),
   );
   return <PairedLines padded testID="block" leading={<ZoneBadge zone={zone} />} lines={lines} />;
@@ -38,7 +40,10 @@ export function WorkoutBlocks({ session }) {
       >
         {blocks.map((block, index) => (
           <Touchable key={index} onPress={() => setExplained(block)}>
-            <Line {...describe(block)} effort={effortWords(block, sport ?? session.sport, t)} />
+            <Line
+              {...describe(block)}
+              effort={!isPlainEasy(block) && effortWords(block, sport ?? session.sport, t)}
+            />
           </Touchable>
         ))}
       </Group>

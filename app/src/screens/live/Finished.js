@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
@@ -27,6 +28,8 @@ export function Finished({ sessionId, onLeave }) {
         params: { sessionId },
       }),
     );
+  // A discarded session leaves nothing to show while its screen slides away.
+  if (!useIsFocused() && !isDone) return <Screen topBar={false} />;
 
   const footer = (
     <Stack gap={8} style={{ paddingBottom: bottom }}>

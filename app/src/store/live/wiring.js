@@ -12,6 +12,11 @@ const readingOf = (state, clock) =>
   selectLive(state) &&
   readTimer(selectLive(state).timer, clock.now().getTime(), selectLiveSteps(state));
 
+const JUST_BEGUN_MS = 5000;
+
+/** A step that is begun again by hand is a new cue. */
+const cueOf = (state, reading) => reading && `${reading.index}/${selectLive(state).timer.stepAtMs}`;
+
 function announce(state, reading, { cues, i18n }) {
   const { voice, vibration } = selectCueSettings(state);
   const { session } = selectLive(state);
@@ -27,7 +32,8 @@ function announce(state, reading, { cues, i18n }) {
 /** Announces each step of the session under way, whichever screen is open. */
 export const watch = () => (dispatch, getState, services) => {
   const { clock, cues, i18n, crashReports } = services;
-  let announced = readingOf(getState(), clock)?.index;
+  const atLaunch = readingOf(getState(), clock);
+  let announced = atLaunch?.inStepMs > JUST_BEGUN_MS && cueOf(getState(), atLaunch);
   let alarm;
 
   function follow() {
@@ -36,8 +42,8 @@ export const watch = () => (dispatch, getState, services) => {
     const reading = session?.sport === 'swim' ? null : readingOf(state, clock);
     const isRunning = reading && !reading.isPaused;
     const isCueAhead = isRunning && reading.leftMs !== null;
-    const isNewStep = isRunning && reading.index !== announced;
-    if (isNewStep || !reading) announced = reading?.index;
+    const isNewStep = isRunning && cueOf(state, reading) !== announced;
+    if (isNewStep || !reading) announced = cueOf(state, reading);
     clearTimeout(alarm);
     if (isCueAhead) alarm = setTimeout(follow, reading.leftMs);
     Promise.all([

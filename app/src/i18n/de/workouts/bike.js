@@ -6,12 +6,12 @@ export const bike = {
   },
   bikeEndurance: {
     title: 'Grundlagenfahrt',
-    purpose: 'Vergrößert deinen aeroben Motor bei geringer Belastung.',
+    purpose: 'Ruhiges, gleichmäßiges Fahren lehrt deinen Körper, länger durchzuhalten.',
     cues: 'Halte gleichmäßigen Druck auf dem Pedal und lass es selten rollen.',
   },
   bikeCadence: {
     title: 'Trittfrequenz',
-    purpose: 'Schnelles Treten macht deinen Tritt runder.',
+    purpose: 'Schnelles Treten im leichten Gang macht deinen Tritt flüssiger.',
     cues: 'Kurble im leichten Gang mit 100 bis 110 U/min. Nimm heraus, wenn du im Sattel hüpfst.',
   },
   bikeSkills: {
@@ -21,7 +21,7 @@ export const bike = {
   },
   bikeSprints: {
     title: 'Ausfahrt mit Sprints',
-    purpose: 'Kurze Sprints wecken Muskelfasern, die bei ruhiger Fahrt schlafen.',
+    purpose: 'Ein paar Sekunden Sprint halten die Beine flink, ohne sie zu ermüden.',
     cues: 'Sprinte auf freier Straße und rolle dann, bis der Atem wieder ruhig ist.',
   },
   bikePosition: {
@@ -31,7 +31,7 @@ export const bike = {
   },
   bikeTempo: {
     title: 'Tempofahrt',
-    purpose: 'Gibt den Muskeln die Ausdauer, lange Druck zu machen.',
+    purpose: 'Zügige Abschnitte gewöhnen deine Beine daran, lange zu drücken.',
     cues: 'Zügig und gleichmäßig mit 85 bis 95 U/min. Der Oberkörper bleibt ruhig.',
   },
   bikeBigGear: {
@@ -56,7 +56,7 @@ export const bike = {
   },
   bikeSurges: {
     title: 'Kurz an die Schwelle',
-    purpose: 'Kurze Abschnitte an der Schwelle bereiten auf längere vor.',
+    purpose: 'Kurze, harte Abschnitte bereiten dich auf längere vor.',
     cues: 'Rolle ohne Antritt in jede Belastung. Kurble dazwischen locker.',
   },
   bikeHills: {
@@ -66,12 +66,12 @@ export const bike = {
   },
   bikeThreshold: {
     title: 'Schwelle auf dem Rad',
-    purpose: 'Hebt die Leistung, die du eine Stunde halten kannst.',
+    purpose: 'Harte, gleichmäßige Abschnitte heben das Tempo, das du eine Stunde hältst.',
     cues: 'Fahr jedes Intervall gleichmäßig. Das letzte ist hart, aber nie in Gefahr.',
   },
   bikeOverUnders: {
     title: 'Schwelle mit Spitzen',
-    purpose: 'Du lernst, dich von einer Spitze zu erholen und dabei hart weiterzufahren.',
+    purpose: 'Lehrt dich, einen Antritt zu verkraften und trotzdem hart weiterzufahren.',
     cues: 'Kehre nach jeder Spitze an die Schwelle zurück, nicht darunter.',
   },
   bikeSustained: {
@@ -81,12 +81,12 @@ export const bike = {
   },
   bikeVo2: {
     title: 'VO₂max auf dem Rad',
-    purpose: 'Hebt deine aerobe Obergrenze und schafft der Schwelle Platz nach oben.',
+    purpose: 'Wenige sehr harte Minuten stärken dein Herz und machen alles andere leichter.',
     cues: 'Halte die Trittfrequenz hoch. Das erste Intervall soll nicht dein bestes sein.',
   },
   bikePyramid: {
     title: 'Rad-Pyramide',
-    purpose: 'Mischt kurze und lange Belastungen wie ein welliger Kurs.',
+    purpose: 'Mischt kurze und lange Belastungen, wie eine hügelige Strecke.',
     cues: 'Heb dir etwas für das lange Stück in der Mitte auf.',
   },
   bikeThirties: {
@@ -116,7 +116,7 @@ export const bike = {
   },
   bikeLongTempo: {
     title: 'Lange Fahrt mit Tempo',
-    purpose: 'Zügige Blöcke in einer langen Fahrt lassen dich später ermüden.',
+    purpose: 'Zügige Abschnitte in einer langen Fahrt lassen dich später müde werden.',
     cues: 'Iss vor jedem Block und fahr dazwischen locker.',
   },
   bikeLongFinish: {
@@ -126,7 +126,7 @@ export const bike = {
   },
   bikeRehearsal: {
     title: 'Generalprobe auf dem Rad',
-    purpose: 'Ein Probelauf für Einteilung, Verpflegung und Material.',
+    purpose: 'Erprobt Tempo, Essen und Ausrüstung für den Renntag.',
     cues: 'Nimm Kleidung und Verpflegung fürs Rennen und eine ähnliche Strecke.',
   },
   bikeSharpener: {
@@ -141,12 +141,12 @@ export const bike = {
   },
   bikePowerTest: {
     title: 'FTP-Test',
-    purpose: 'Ermittelt deine Schwellenleistung und damit deine Radzonen.',
+    purpose: 'Misst, wie hart du fahren kannst, damit deine Vorgaben zu dir passen.',
     cues: 'Fahr 20 Minuten so hart, wie du es gleichmäßig kannst, auf der Rolle oder freier Straße. Notiere die mittlere Leistung und, mit Sensor, den Puls.',
   },
   bikePulseTest: {
     title: 'Pulstest',
-    purpose: 'Ermittelt deinen Schwellenpuls und damit deine Pulszonen.',
+    purpose: 'Misst deinen Puls bei harter Fahrt, damit deine Vorgaben zu dir passen.',
     cues: 'Fahr 30 Minuten allein, so hart du es gleichmäßig kannst. Notiere den mittleren Puls der letzten 20.',
   },
 };

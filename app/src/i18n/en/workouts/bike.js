@@ -6,12 +6,12 @@ export const bike = {
   },
   bikeEndurance: {
     title: 'Endurance ride',
-    purpose: 'Grows your aerobic engine with little strain.',
+    purpose: 'Gentle, steady riding teaches your body to keep going for longer.',
     cues: 'Keep an even pressure on the pedals, and coast as little as you can.',
   },
   bikeCadence: {
     title: 'Cadence ride',
-    purpose: 'Fast pedalling makes your stroke smoother.',
+    purpose: 'Turning a light gear quickly makes your pedalling smoother.',
     cues: 'Spin at 100 to 110 rpm in a light gear. Ease off if you bounce in the saddle.',
   },
   bikeSkills: {
@@ -21,7 +21,7 @@ export const bike = {
   },
   bikeSprints: {
     title: 'Ride with sprints',
-    purpose: 'Short sprints wake the muscle fibres that steady riding leaves idle.',
+    purpose: 'A few seconds of sprinting keep your legs quick without tiring them.',
     cues: 'Sprint on a clear road, then ride very easily until your breath is back.',
   },
   bikePosition: {
@@ -31,7 +31,7 @@ export const bike = {
   },
   bikeTempo: {
     title: 'Tempo ride',
-    purpose: 'Builds the muscular endurance to push for a long time.',
+    purpose: 'Brisk stretches train your legs to push for a long time.',
     cues: 'Firm and steady, at 85 to 95 rpm. Keep your upper body still.',
   },
   bikeBigGear: {
@@ -56,7 +56,7 @@ export const bike = {
   },
   bikeSurges: {
     title: 'Threshold tasters',
-    purpose: 'Short visits to threshold prepare you for longer ones.',
+    purpose: 'Short, hard efforts prepare you for longer ones.',
     cues: 'Roll into each effort without sprinting. Spin lightly in between.',
   },
   bikeHills: {
@@ -66,12 +66,12 @@ export const bike = {
   },
   bikeThreshold: {
     title: 'Threshold intervals',
-    purpose: 'Raises the power that you can hold for an hour.',
+    purpose: 'Hard, even efforts raise the speed that you can hold for an hour.',
     cues: 'Keep every effort even. The last should be hard but never in doubt.',
   },
   bikeOverUnders: {
     title: 'Over-unders',
-    purpose: 'Teaches you to recover from a surge while still riding hard.',
+    purpose: 'Teaches you to get over a short burst while still riding hard.',
     cues: 'After each surge, go back to threshold, not below it.',
   },
   bikeSustained: {
@@ -81,12 +81,12 @@ export const bike = {
   },
   bikeVo2: {
     title: 'VO₂ max ride',
-    purpose: 'Lifts your aerobic ceiling, which gives your threshold room to rise.',
+    purpose: 'A few very hard minutes strengthen your heart, so other riding feels easier.',
     cues: 'Keep the cadence high. Don’t make the first effort your best.',
   },
   bikePyramid: {
     title: 'Power pyramid',
-    purpose: 'Mixes short and long efforts, as a rolling course does.',
+    purpose: 'Mixes short and long efforts, as a hilly course does.',
     cues: 'Save something for the long one in the middle.',
   },
   bikeThirties: {
@@ -116,7 +116,7 @@ export const bike = {
   },
   bikeLongTempo: {
     title: 'Long ride with tempo',
-    purpose: 'Steady blocks inside a long ride make you harder to tire.',
+    purpose: 'Brisk stretches inside a long ride make you harder to tire.',
     cues: 'Eat before each block, and ride easily between them.',
   },
   bikeLongFinish: {
@@ -126,7 +126,7 @@ export const bike = {
   },
   bikeRehearsal: {
     title: 'Race rehearsal ride',
-    purpose: 'A trial of your pacing, fuel and equipment.',
+    purpose: 'Tries out the speed, food and kit that you plan for race day.',
     cues: 'Use your race kit and race food, on roads like the course.',
   },
   bikeSharpener: {
@@ -141,12 +141,12 @@ export const bike = {
   },
   bikePowerTest: {
     title: 'FTP test',
-    purpose: 'Finds your threshold power, which sets your cycling zones.',
+    purpose: 'Measures how hard you can ride, so that your targets fit you.',
     cues: 'Ride 20 minutes as hard as you can hold evenly, on a trainer or a clear road. Note your average power, and your heart rate if you have a sensor.',
   },
   bikePulseTest: {
     title: 'Heart-rate test',
-    purpose: 'Finds your threshold heart rate, which sets your heart-rate zones.',
+    purpose: 'Measures your pulse in a hard ride, so that your targets fit you.',
     cues: 'Ride 30 minutes alone, as hard as you can hold evenly. Note your average heart rate over the last 20.',
   },
 };

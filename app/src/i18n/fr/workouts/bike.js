@@ -6,12 +6,12 @@ export const bike = {
   },
   bikeEndurance: {
     title: 'Vélo en endurance',
-    purpose: 'Développe le moteur aérobie avec peu de contraintes.',
+    purpose: 'Rouler doucement et régulièrement apprend au corps à durer.',
     cues: 'Gardez une pression régulière sur les pédales et limitez la roue libre.',
   },
   bikeCadence: {
     title: 'Vélocité',
-    purpose: 'Tourner vite les jambes rend le coup de pédale plus rond.',
+    purpose: 'Tourner vite un petit braquet rend votre pédalage plus fluide.',
     cues: 'Moulinez à 100–110 tr/min. Ralentissez si vous rebondissez sur la selle.',
   },
   bikeSkills: {
@@ -21,7 +21,7 @@ export const bike = {
   },
   bikeSprints: {
     title: 'Endurance et sprints',
-    purpose: 'De courts sprints réveillent les fibres que l’endurance laisse au repos.',
+    purpose: 'Quelques secondes de sprint gardent les jambes vives sans les fatiguer.',
     cues: 'Sprintez sur route dégagée, puis roulez très facilement pour reprendre votre souffle.',
   },
   bikePosition: {
@@ -31,7 +31,7 @@ export const bike = {
   },
   bikeTempo: {
     title: 'Vélo tempo',
-    purpose: 'Développe l’endurance musculaire pour appuyer longtemps.',
+    purpose: 'Des passages soutenus habituent les jambes à appuyer longtemps.',
     cues: 'Ferme et régulier, à 85–95 tr/min. Gardez le haut du corps immobile.',
   },
   bikeBigGear: {
@@ -56,7 +56,7 @@ export const bike = {
   },
   bikeSurges: {
     title: 'Premiers pas au seuil',
-    purpose: 'De courts passages au seuil préparent aux plus longs.',
+    purpose: 'Des efforts courts et durs vous préparent aux plus longs.',
     cues: 'Entrez dans chaque effort sans sprinter. Moulinez entre deux.',
   },
   bikeHills: {
@@ -66,12 +66,12 @@ export const bike = {
   },
   bikeThreshold: {
     title: 'Seuil à vélo',
-    purpose: 'Relève la puissance que vous tenez pendant une heure.',
+    purpose: 'Des efforts durs et réguliers élèvent la vitesse que vous tenez une heure.',
     cues: 'Gardez chaque effort régulier. Le dernier doit être dur, mais jamais incertain.',
   },
   bikeOverUnders: {
     title: 'Seuil avec relances',
-    purpose: 'Apprend à récupérer d’une relance tout en roulant fort.',
+    purpose: 'Apprend à digérer une accélération tout en roulant fort.',
     cues: 'Après chaque relance, revenez au seuil, pas en dessous.',
   },
   bikeSustained: {
@@ -81,7 +81,7 @@ export const bike = {
   },
   bikeVo2: {
     title: 'Intervalles PMA',
-    purpose: 'Relève votre plafond aérobie et laisse au seuil de quoi progresser.',
+    purpose: 'Quelques minutes très dures renforcent le cœur et facilitent tout le reste.',
     cues: 'Gardez une cadence élevée. Le premier effort ne doit pas être le meilleur.',
   },
   bikePyramid: {
@@ -116,7 +116,7 @@ export const bike = {
   },
   bikeLongTempo: {
     title: 'Vélo long avec tempo',
-    purpose: 'Des blocs soutenus dans une sortie longue retardent la fatigue.',
+    purpose: 'Des passages soutenus dans une sortie longue vous rendent plus résistant.',
     cues: 'Mangez avant chaque bloc et roulez facilement entre eux.',
   },
   bikeLongFinish: {
@@ -126,7 +126,7 @@ export const bike = {
   },
   bikeRehearsal: {
     title: 'Répétition générale à vélo',
-    purpose: 'Un essai de votre allure, de votre ravitaillement et de votre matériel.',
+    purpose: 'Met à l’essai la vitesse, les aliments et le matériel prévus pour la course.',
     cues: 'Prenez la tenue et l’alimentation du jour J, sur des routes proches du parcours.',
   },
   bikeSharpener: {
@@ -141,12 +141,12 @@ export const bike = {
   },
   bikePowerTest: {
     title: 'Test FTP',
-    purpose: 'Mesure votre puissance au seuil, qui fixe vos zones à vélo.',
+    purpose: 'Mesure ce que vous tenez à vélo, pour des cibles à votre mesure.',
     cues: 'Roulez 20 minutes au plus fort effort régulier, sur home-trainer ou route dégagée. Notez la puissance moyenne, et la fréquence cardiaque si vous avez un capteur.',
   },
   bikePulseTest: {
     title: 'Test cardio',
-    purpose: 'Mesure votre fréquence cardiaque au seuil, qui fixe vos zones cardiaques.',
+    purpose: 'Mesure votre pouls dans un effort dur, pour des cibles à votre mesure.',
     cues: 'Roulez 30 minutes en solo, au plus fort effort régulier. Notez la fréquence moyenne des 20 dernières.',
   },
 };
