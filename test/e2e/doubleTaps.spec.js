@@ -1,4 +1,5 @@
 import { centreOf, fingerOn } from '../support/pointers.js';
+import { addByHand, shown } from './activitySteps.js';
 import { expect, test } from './fixtures.js';
 
 /** Two taps on one spot, dated `apartMs` apart. The second arrives once the screen has answered. */
@@ -27,6 +28,26 @@ test('a double tap on Skip does not press the button that takes its place', asyn
   await tapTwice(app.button('Skip'), { answer: app.button('Put back in the plan') });
   await app.reload();
   await expect(app.button('Put back in the plan')).toBeVisible();
+});
+
+test('a double tap on Delete does not open Add activity, which takes its place', async ({
+  app,
+}) => {
+  await app.startWithPlan();
+  await addByHand(app, 'Strength', { Duration: '30' });
+  await shown(app, 'activity').click();
+  await tapTwice(app.button('Delete'), { answer: app.button('Add activity') });
+  await expect(app.button('Import files').first()).toBeVisible();
+  await expect(app.button('Save')).toBeHidden();
+});
+
+test('a second tap on Travel keeps the sports that were chosen', async ({ app }) => {
+  await app.startWithPlan();
+  await app.show('Plan', 'TimeOff');
+  const travel = app.phone.getByRole('radio', { name: 'Travel' });
+  const run = app.phone.getByRole('checkbox', { name: 'Run' });
+  for (const choice of [travel, run, travel]) await choice.click();
+  await expect(run).toBeChecked();
 });
 
 test('quick taps page through the weeks', async ({ app }) => {

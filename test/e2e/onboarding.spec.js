@@ -114,3 +114,17 @@ test('Today offers a plan to an athlete with none, and rest on the rest day', as
   await app.setClock('2027-01-18T08:00');
   await expect(app.phone.getByRole('heading', { name: 'Rest day' })).toBeVisible();
 });
+
+test('midnight over the preview of a race 28 days away leads back to its date', async ({ app }) => {
+  await app.signIn();
+  // Sheets must outlive a look at the dev panel.
+  await app.inPanel(panel => panel.getByText('Dev panel').waitFor());
+  await app.button('Next').click();
+  await app.phone.getByLabel('Race date').fill('2027-02-09');
+  for (let step = 0; step < 3; step += 1) await app.phone.getByTestId('next-step').click();
+  await app.phone.getByTestId('generate').click({ trial: true });
+
+  await app.setClock('2027-01-13T00:01');
+  await expect(app.text('Step 2 of 4')).toBeVisible();
+  await expect(app.phone.getByRole('alert')).toContainText('4 to 52 weeks');
+});
