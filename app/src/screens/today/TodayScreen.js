@@ -1,9 +1,11 @@
 import { useSelector } from 'react-redux';
 import { NoPlan } from '../../components/goal/NoPlan.js';
+import { ResultRow } from '../../components/race/ResultRow.js';
 import { RaceSummaryCard } from '../../components/training/RaceSummaryCard.js';
 import { BelowFold, PageGlow, Screen } from '../../components/ui/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
+import { selectRaceJustRun } from '../../store/race/index.js';
 import {
   selectFollowedPlan,
   selectLastPlan,
@@ -38,6 +40,8 @@ function DaySessions({ plan, today }) {
   return !(timeOff && today < plan.raceDate) && <OpenDayHero plan={plan} today={today} />;
 }
 
+const LatestResult = () => <ResultRow raceId={useSelector(selectRaceJustRun)?.id} />;
+
 function PlannedDay({ plan }) {
   const t = useTranslate();
   const today = useSelector(selectToday);
@@ -48,6 +52,7 @@ function PlannedDay({ plan }) {
     <>
       {isTall && countdown}
       <DaySessions plan={plan} today={today} />
+      <LatestResult />
       {isBeforeRace && <CoachCards />}
       <StalledImportRow />
       {!isTall && countdown}
@@ -70,6 +75,7 @@ export function TodayScreen() {
       <Greeting />
       <UnfinishedSession />
       {!plan && <StalledImportRow />}
+      {!plan && <LatestResult />}
       <RaceSummaryCard />
       {lastPlan && !plan && (
         <UnplannedActivities date={lastPlan.raceDate} title={t('today.raceDay')} />
