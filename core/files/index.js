@@ -1,3 +1,3 @@
+export { forEachFile } from './archives/pickedFile.js';
 export { fileRecords } from './fileRecords.js';
-export { checkFileSize } from './fileSize.js';
 export { readActivityFile } from './readActivityFile.js';

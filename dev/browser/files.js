@@ -16,7 +16,7 @@ export const pickers = {
     return files.map(file => ({
       name: file.name,
       size: file.size,
-      read: () => bytesOf(file),
+      read: (start, end) => bytesOf(file.slice(start, end)),
       discard() {},
     }));
   },

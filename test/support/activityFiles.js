@@ -1,4 +1,6 @@
 // Invented recordings, written as devices write them.
+import { mapValues } from 'es-toolkit';
+import { zipSync } from 'fflate';
 import { FitBaseType, FitEncoder } from 'fit-file-parser/encoder';
 import { getFitSportId, getFitSubSportId } from 'fit-file-parser/profile';
 
@@ -32,7 +34,7 @@ const gpxPoint = point => `
 <trkpt lat="${point.latitude.toFixed(7)}" lon="${point.longitude}">
   <ele>${point.altitudeM.toFixed(1)}</ele><time>${point.at.toISOString()}</time>
   <extensions><power>${point.powerW}</power><tp:TrackPointExtension><tp:hr>${point.hr}</tp:hr></tp:TrackPointExtension></extensions>
-</trkpt>`;
+</trkpt>${point.endsSegment ? '</trkseg><trkseg>' : ''}`;
 
 export const gpxText = ({ type = 'running', name = 'Riverside', points = steadyPoints() } = {}) =>
   `<?xml version="1.0" encoding="UTF-8"?>
@@ -73,17 +75,19 @@ function writeFit(encoder, message, fields) {
   encoder.writeMessage(message, encoded, message % 16);
 }
 
+const summaryFields = (
+  points,
+  { elapsedS = spanS(points), timerS = spanS(points), totalM } = {},
+) => [
+  [2, 4, fitTime(points[0].at)],
+  [7, 4, elapsedS * 1000],
+  [8, 4, timerS * 1000],
+  [9, 4, (totalM ?? points.at(-1).distanceM - points[0].distanceM) * 100],
+];
+
+/** `lapStarts` are the indexes of the points at which a lap begins. */
 function writeLeg(encoder, { sport = 'running', subSport, points = steadyPoints(), ...leg }) {
-  writeFit(encoder, 18, [
-    [2, 4, fitTime(points[0].at)],
-    [5, 0, getFitSportId(sport)],
-    [6, 0, getFitSubSportId(subSport)],
-    [7, 4, spanS(points) * 1000],
-    [8, 4, (leg.timerS ?? spanS(points)) * 1000],
-    [9, 4, points.at(-1).distanceM * 100],
-    [11, 2, 400],
-    [44, 2, leg.poolM * 100],
-  ]);
+  writeFit(encoder, 12, [[0, 0, getFitSportId(sport)]]);
   points.forEach(({ at, distanceM, hr, powerW }, index) => {
     const next = points[index + 1];
     const sample = [[253, 4, fitTime(at)], [3, 1, hr], [7, 2, powerW]]; // prettier-ignore
@@ -95,6 +99,18 @@ function writeLeg(encoder, { sport = 'running', subSport, points = steadyPoints(
       [12, 0, Number(next.distanceM > distanceM)],
     ]);
   });
+  leg.lapStarts?.forEach((first, lap) => {
+    const last = leg.lapStarts[lap + 1] ?? points.length;
+    writeFit(encoder, 19, summaryFields(points.slice(first, last + 1)));
+  });
+  if (leg.hasSummary === false) return;
+  writeFit(encoder, 18, [
+    ...summaryFields(points, leg),
+    [5, 0, getFitSportId(sport)],
+    [6, 0, getFitSubSportId(subSport)],
+    [11, 2, 400],
+    [44, 2, leg.poolM * 100],
+  ]);
 }
 
 /** In a pool (`poolM`), each point is a turn at the wall. `fileType` 4 is an activity. */
@@ -106,3 +122,7 @@ export function fitBytes({ legs = [{}], fileType = 4, clockAheadS } = {}) {
   writeFit(encoder, 34, [[253, 4, end], [5, 4, end + clockAheadS]]); // prettier-ignore
   return encoder.close();
 }
+
+/** `files` holds each file's text or bytes under its name. */
+export const zipOf = files =>
+  zipSync(mapValues(files, content => new Uint8Array(Buffer.from(content))));

@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import { noop } from 'es-toolkit';
 import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
@@ -20,6 +21,12 @@ async function keepCopy(uri) {
   return { uri: `file://${encodeURI(path)}`, discard: () => remove(path) };
 }
 
+const readWhole = async uri => new Uint8Array(await (await fetch(uri)).arrayBuffer());
+
+/** An account's export can be larger than the phone's memory. */
+const readRange = async (uri, start, end) =>
+  toByteArray(await FileSystem.readFileChunk(uri, start, end - start, 'base64'));
+
 /** A picked file, which can be read until it is discarded. Android lends us the original. */
 export async function holdFile({ uri, name, size }) {
   const asGiven = { uri, discard: noop };
@@ -27,7 +34,7 @@ export async function holdFile({ uri, name, size }) {
   return {
     name: name ?? decodeURIComponent(uri).split('/').pop(),
     size,
-    read: async () => new Uint8Array(await (await fetch(held.uri)).arrayBuffer()),
+    read: (start, end) => (end ? readRange(held.uri, start, end) : readWhole(held.uri)),
     discard: held.discard,
   };
 }

@@ -28,6 +28,7 @@ test('a chosen file can still be read ten minutes later', async () => {
     { name: 'run.gpx', size: 1 },
   ]);
   expect([...(await files[0].read())]).toEqual([14, 32]);
+  expect([...(await files[0].read(1, 2))]).toEqual([32]);
 });
 
 test('a file without a name is named after its address', async () => {

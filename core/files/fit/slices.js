@@ -25,32 +25,38 @@ function definitionAt(bytes, start) {
       definition.timed ||= bytes[at] === TIMESTAMP_FIELD;
     }
   }
-  return { ...definition, bytes: bytes.subarray(start, at) };
+  return { ...definition, size: at - start, bytes: bytes.subarray(start, at) };
 }
 
-/** Runs of whole messages, each with the definitions in force where it starts. */
-function* messageRuns(bytes, first, last) {
+const dataSize = (definition, compressed) =>
+  1 + definition?.dataBytes - (compressed && definition?.timeFirst ? definition.bytes[7] : 0);
+
+/**
+ * Runs of whole messages, each with the definitions in force where it starts. A file that was cut
+ * ends at its last whole message.
+ */
+function* messageRuns({ bytes, last, isCut }) {
   const definitions = [];
-  let run = { start: first, definitions: [] };
-  for (let at = first; at < last;) {
+  let run = { start: bytes[0], definitions: [] };
+  let at = run.start;
+  while (at < last) {
     const header = bytes[at];
     const compressed = header & COMPRESSED;
+    const defines = !compressed && header & DEFINITION;
     const slot = compressed ? (header >> 5) & 3 : header & 15;
-    if (!compressed && header & DEFINITION) {
-      definitions[slot] = definitionAt(bytes, at);
-      at += definitions[slot].bytes.length;
-      continue;
-    }
-    const definition = definitions[slot];
-    if (!definition) throw new Refusal('fileDamaged');
+    const definition = defines ? definitionAt(bytes, at) : definitions[slot];
+    const end = at + (defines ? definition.size : dataSize(definition, compressed));
+    if (!(end <= last)) break;
+    if (defines) definitions[slot] = definition;
     // A compressed time counts from the last full one, so a run must open with a full one.
-    if (at - run.start >= SLICE_BYTES && definition.timed && !compressed) {
+    else if (at - run.start >= SLICE_BYTES && definition.timed && !compressed) {
       yield { ...run, end: at };
       run = { start: at, definitions: definitions.filter(Boolean) };
     }
-    at += 1 + definition.dataBytes - (compressed && definition.timeFirst ? definition.bytes[7] : 0);
+    at = end;
   }
-  yield { ...run, end: last };
+  if (at < last && !isCut) throw new Refusal('fileDamaged');
+  yield { ...run, end: at };
 }
 
 function fileOf(bytes, { definitions, start, end }) {
@@ -72,16 +78,31 @@ function continueChecksum(checksum, bytes) {
   return FitEncoder.calculateCRC(folded);
 }
 
-/** Yields `{file, share}`: each slice as a file of its own, and how far along it ends. */
-export function* fitSlices(bytes) {
-  const last = bytes[0] + new DataView(bytes.buffer, bytes.byteOffset).getUint32(4, true);
-  if (last + CHECKSUM_BYTES > bytes.length) throw new Refusal('fileDamaged');
+export const isFit = bytes =>
+  bytes[0] >= BARE_HEADER_BYTES && String.fromCharCode(...bytes.subarray(8, 12)) === '.FIT';
+
+/** The FIT files that lie end to end in `whole`. */
+export function* fitParts(whole) {
+  for (let start = 0; isFit(whole.subarray(start));) {
+    const bytes = whole.subarray(start);
+    // A device writes the size last, so one that died leaves 0.
+    const size = new DataView(bytes.buffer, bytes.byteOffset).getUint32(4, true);
+    const isCut = !size || bytes[0] + size + CHECKSUM_BYTES > bytes.length;
+    const last = size ? Math.min(bytes[0] + size, bytes.length) : bytes.length;
+    yield { bytes, start, last, isCut };
+    start += last + CHECKSUM_BYTES;
+  }
+}
+
+/** Yields `{file, reached}`: each slice of a part as a file of its own, and where it ends. */
+export function* fitSlices(part) {
+  const { bytes, last, isCut } = part;
   let checksum = FitEncoder.calculateCRC(bytes.subarray(0, bytes[0]));
-  for (const run of messageRuns(bytes, bytes[0], last)) {
-    const checkedEnd = run.end === last ? last + CHECKSUM_BYTES : run.end;
-    checksum = continueChecksum(checksum, bytes.subarray(run.start, checkedEnd));
-    yield { file: fileOf(bytes, run), share: run.end / last };
+  for (const run of messageRuns(part)) {
+    const reached = run.end === last && !isCut ? last + CHECKSUM_BYTES : run.end;
+    checksum = continueChecksum(checksum, bytes.subarray(run.start, reached));
+    yield { file: fileOf(bytes, run), reached };
   }
   // Bytes followed by their own CRC have a CRC of zero.
-  if (checksum !== 0) throw new Refusal('fileDamaged');
+  if (checksum !== 0 && !isCut) throw new Refusal('fileDamaged');
 }

@@ -25,6 +25,7 @@ export function gpxCollector({ creator }) {
         track?.points.push(point);
         point = undefined;
       } else if (point) readPoint(point, element, text);
+      else if (element === 'trkseg' && track?.points.length) track.points.at(-1).endsSegment = true;
       else if (element === 'trk') tracks.push(track);
       else if (parent === 'trk' && element === 'name') track.name = text;
       else if (parent === 'trk' && element === 'type') {

@@ -36,6 +36,10 @@ function totalsOf(laps) {
   };
 }
 
+/** A lap states only its timer, and lasts until the next begins. */
+const withElapsed = laps =>
+  laps.map((lap, index) => ({ ...lap, elapsedS: (laps[index + 1]?.atMs - lap.atMs) / 1000 }));
+
 /** Collects a TCX file's activities from its elements. Courses and transitions are left out. */
 export function tcxCollector() {
   const tracks = [];
@@ -59,7 +63,13 @@ export function tcxCollector() {
       } else if (point) readPoint(point, element, text);
       else if (element === 'activity') {
         const { atMs, utcOffsetS } = laps[0] ?? {};
-        tracks.push({ ...track, startMs: atMs, utcOffsetS, totals: totalsOf(laps) });
+        tracks.push({
+          ...track,
+          startMs: atMs,
+          utcOffsetS,
+          laps: withElapsed(laps),
+          totals: totalsOf(laps),
+        });
         track = undefined;
       } else if (parent === 'creator' && element === 'name') track.device = text;
       else if (laps.length && LAP_FIELDS.has(`${parent}/${element}`)) {

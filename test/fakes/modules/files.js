@@ -28,6 +28,10 @@ install('FileAccess', {
     if (!hasFolder || !disk.has(pathOf(source))) throw nativeError('ERR');
     disk.set(target, disk.get(pathOf(source))).delete(pathOf(source));
   },
+  async readFileChunk(uri, offset, length, encoding) {
+    if (!disk.has(pathOf(uri))) throw nativeError('ERR');
+    return Buffer.from(disk.get(pathOf(uri))).toString(encoding, offset, offset + length);
+  },
   async unlink(path) {
     const files = [...disk.keys()].filter(file => `${file}/`.startsWith(`${path}/`));
     if (!folders.delete(path) && !files.length) throw nativeError('ERR');

@@ -114,7 +114,7 @@ export default {
       title: 'Dateien importieren',
       introTitle: 'Von jeder Uhr und jedem Radcomputer',
       intro:
-        'Exportiere deine Trainings in der zugehörigen App als FIT, TCX oder GPX und wähle beliebig viele aus. Nichts zählt doppelt, und deine Strecken werden nie gespeichert.',
+        'Exportiere deine Trainings in der zugehörigen App als FIT, TCX oder GPX und wähle beliebig viele aus, oder gleich das ganze Zip von Strava oder Garmin. Nichts zählt doppelt, und deine Strecken werden nie gespeichert.',
       choose: 'Dateien auswählen',
       progress_one: '{{done}} von {{count}} Datei gelesen',
       progress_other: '{{done}} von {{count}} Dateien gelesen',
@@ -126,6 +126,20 @@ export default {
       restore: 'Zurückholen',
       needsSport: 'Welche Sportart war das?',
       partlyDeleted: 'Du hast einen Teil dieser Aufzeichnung gelöscht',
+      updated: 'Schon in deinem Verlauf, jetzt mit mehr Details',
+      unpacked: 'Archiv gelesen',
+      allOneSport:
+        '{{number}} Dateien nennen keine Sportart. Ist es bei allen dieselbe, wähle sie hier.',
+      counts: {
+        read_one: '{{count, number}} Datei gelesen …',
+        read_other: '{{count, number}} Dateien gelesen …',
+        added_one: '{{count, number}} Datei importiert',
+        added_other: '{{count, number}} Dateien importiert',
+        updated_one: '{{count, number}} ergänzt',
+        updated_other: '{{count, number}} ergänzt',
+        known_one: '{{count, number}} schon früher importiert',
+        known_other: '{{count, number}} schon früher importiert',
+      },
     },
   },
   refusals: {
@@ -137,7 +151,10 @@ export default {
     fileDamaged: 'Diese Datei ist beschädigt oder unvollständig. Exportiere sie noch einmal.',
     fileUnknown: 'Das ist keine FIT-, TCX- oder GPX-Datei.',
     filePacked:
-      'Dieses Archiv enthält mehrere Dateien. Entpacke es und wähle dann die Aktivitäten darin.',
+      'Dieses Archiv hat ein Passwort oder lässt sich nicht öffnen. Entpacke es und wähle dann die Dateien darin.',
+    archiveTooLarge:
+      'Dieses Archiv ist größer als {{largestGb}} GB. Entpacke es und wähle dann die Dateien darin.',
+    archiveWithoutActivity: 'Dieses Archiv enthält keine FIT-, TCX- oder GPX-Datei.',
     fileEncoding:
       'Die Zeichenkodierung dieser Datei ist nicht lesbar. Speichere sie als UTF-8 oder exportiere sie erneut.',
     fileUnreadable:

@@ -107,7 +107,7 @@ export default {
       title: 'Import files',
       introTitle: 'From any watch or bike computer',
       intro:
-        'Export your workouts from its app as FIT, TCX or GPX, and choose as many as you like. Nothing counts twice, and your routes are never stored.',
+        'Export your workouts from its app as FIT, TCX or GPX, and choose as many as you like, or the whole zip from Strava or Garmin. Nothing counts twice, and your routes are never stored.',
       choose: 'Choose files',
       progress_one: '{{done}} of {{count}} file read',
       progress_other: '{{done}} of {{count}} files read',
@@ -119,6 +119,19 @@ export default {
       restore: 'Restore',
       needsSport: 'Which sport was this?',
       partlyDeleted: 'You deleted part of this recording',
+      updated: 'Already in your history, now in more detail',
+      unpacked: 'Archive read',
+      allOneSport: '{{number}} files name no sport. If they are all the same, choose it here.',
+      counts: {
+        read_one: '{{count, number}} file read…',
+        read_other: '{{count, number}} files read…',
+        added_one: '{{count, number}} file imported',
+        added_other: '{{count, number}} files imported',
+        updated_one: '{{count, number}} now in more detail',
+        updated_other: '{{count, number}} now in more detail',
+        known_one: '{{count, number}} imported before',
+        known_other: '{{count, number}} imported before',
+      },
     },
   },
   refusals: {
@@ -128,7 +141,11 @@ export default {
     fileEmpty: 'This file is empty. Export it again.',
     fileDamaged: 'This file is damaged or incomplete. Export it again.',
     fileUnknown: 'This isn’t a FIT, TCX or GPX file.',
-    filePacked: 'This archive holds several files. Unpack it, then choose the activities inside.',
+    filePacked:
+      'This archive has a password, or is packed in a way that can’t be opened. Unpack it, then choose the files inside.',
+    archiveTooLarge:
+      'This archive is over {{largestGb}} GB. Unpack it, then choose the files inside.',
+    archiveWithoutActivity: 'This archive holds no FIT, TCX or GPX file.',
     fileEncoding:
       'This file’s text is in an encoding that can’t be read. Save it as UTF-8, or export it again.',
     fileUnreadable: 'This file couldn’t be opened. If it is in cloud storage, download it first.',

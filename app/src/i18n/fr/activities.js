@@ -116,7 +116,7 @@ export default {
       title: 'Importer des fichiers',
       introTitle: 'Depuis toute montre ou tout compteur',
       intro:
-        'Exportez vos entraînements depuis son app en FIT, TCX ou GPX, et choisissez-en autant que vous voulez. Rien ne compte deux fois, et vos parcours ne sont jamais conservés.',
+        'Exportez vos entraînements depuis son app en FIT, TCX ou GPX, et choisissez-en autant que vous voulez, ou tout le zip de Strava ou de Garmin. Rien ne compte deux fois, et vos parcours ne sont jamais conservés.',
       choose: 'Choisir des fichiers',
       progress_one: 'Fichier lu : {{done}} sur {{count}}',
       progress_other: 'Fichiers lus : {{done}} sur {{count}}',
@@ -128,6 +128,20 @@ export default {
       restore: 'Restaurer',
       needsSport: 'De quel sport s’agit-il ?',
       partlyDeleted: 'Vous avez supprimé une partie de cet enregistrement',
+      updated: 'Déjà dans votre historique, désormais plus détaillé',
+      unpacked: 'Archive lue',
+      allOneSport:
+        '{{number}} fichiers n’indiquent aucun sport. Si c’est le même pour tous, choisissez-le ici.',
+      counts: {
+        read_one: '{{count, number}} fichier lu…',
+        read_other: '{{count, number}} fichiers lus…',
+        added_one: '{{count, number}} fichier importé',
+        added_other: '{{count, number}} fichiers importés',
+        updated_one: '{{count, number}} complété',
+        updated_other: '{{count, number}} complétés',
+        known_one: '{{count, number}} déjà importé',
+        known_other: '{{count, number}} déjà importés',
+      },
     },
   },
   refusals: {
@@ -139,7 +153,10 @@ export default {
     fileDamaged: 'Ce fichier est endommagé ou incomplet. Exportez-le à nouveau.',
     fileUnknown: 'Ce n’est pas un fichier FIT, TCX ou GPX.',
     filePacked:
-      'Cette archive contient plusieurs fichiers. Décompressez-la, puis choisissez les activités.',
+      'Cette archive a un mot de passe ou un format impossible à ouvrir. Décompressez-la, puis choisissez ses fichiers.',
+    archiveTooLarge:
+      'Cette archive dépasse {{largestGb}} Go. Décompressez-la, puis choisissez ses fichiers.',
+    archiveWithoutActivity: 'Cette archive ne contient aucun fichier FIT, TCX ou GPX.',
     fileEncoding:
       'L’encodage du texte de ce fichier est illisible. Enregistrez-le en UTF-8 ou exportez-le à nouveau.',
     fileUnreadable:

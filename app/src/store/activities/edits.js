@@ -3,12 +3,13 @@ import {
   decideCorrected,
   decideDeleted,
   decideMerged,
+  decideRestored,
   decideUnmerged,
   idsOf,
   linksDropped,
 } from '@tercet/core';
 import { listOf } from '../records/table.js';
-import { writeUndoable } from '../records/write.js';
+import { write, writeUndoable } from '../records/write.js';
 
 /** Stores what `decision` gives for `sources`, and takes `unlinked` off the sessions linked to them. */
 const decide =
@@ -53,3 +54,10 @@ export const correctActivity = (activity, { sport, name }) =>
     activity.sources,
     sport === activity.sport ? [] : activity.sources,
   );
+
+/** Takes back the deletes that hide these sources. */
+export const restoreSources = ids => (dispatch, getState) => {
+  const { source, sourceDecision } = getState().records;
+  const restored = decideRestored(ids, Object.values(source), sourceDecision);
+  return dispatch(write({ put: { sourceDecision: restored } }));
+};

@@ -1,8 +1,9 @@
 import { jest } from '@jest/globals';
-import { fitBytes, gpxText, steadyPoints } from '../../../../test/support/activityFiles.js';
+import { range } from 'es-toolkit';
+import { fitBytes, gpxText, steadyPoints, zipOf } from '../../../../test/support/activityFiles.js';
 import { activityStore } from '../../../../test/support/activityStore.js';
 import { aSource } from '../../../../test/support/sources.js';
-import { deleteActivity, importFile, restoreSources, saveSources } from './index.js';
+import { deleteActivity, importFile, readRecording, restoreSources, saveSources } from './index.js';
 
 const { dispatch, activities } = activityStore();
 
@@ -48,4 +49,66 @@ test('a file that won’t open, or is dated in the future, is refused', async ()
   await expect(imported(gone)).rejects.toThrow('fileUnreadable');
   const planned = gpxText({ points: steadyPoints({ startAt: '2027-06-01T07:00:00Z' }) });
   await expect(imported(picked('race.gpx', planned))).rejects.toThrow('fileInFuture');
+});
+
+test('an activity stored with speed alone gains the rest from its file, under the sport once chosen', async () => {
+  const file = picked('track.gpx', gpxText({ type: '' }));
+  const {
+    sourceIds: [id],
+  } = await imported(file, { sport: 'bike' });
+  const curve = { id, speedSeries: [450, 1350].map(t => ({ t, v: 3 })) };
+  await dispatch(saveSources([{ detail: { id, bests: {}, hasCurve: true }, curve }]));
+  expect(await imported(file)).toMatchObject({ status: 'updated', sourceIds: [id] });
+  expect((await dispatch(readRecording(activities()[0]))).powerW[0]).toBe(200);
+});
+
+test('a whole file takes the place of one that was cut short, and never the reverse', async () => {
+  const [cut, whole] = [fitBytes().slice(0, 2000), fitBytes()].map(bytes => picked('a.fit', bytes));
+  const statuses = [];
+  for (const file of [cut, cut, whole, cut]) statuses.push((await imported(file)).status);
+  expect(statuses).toEqual(['added', 'known', 'updated', 'known']);
+  expect(activities()).toMatchObject([{ durationS: 1800 }]);
+  expect(activities()[0].sources.map(source => source.incomplete)).toEqual([undefined]);
+});
+
+describe('a zip', () => {
+  const pointsOn = day =>
+    steadyPoints({ startAt: new Date(Date.UTC(2026, 0, day, 7)).toISOString(), durationS: 300 });
+  const runs = count =>
+    Object.fromEntries(
+      range(count).map(day => [`${day}.fit`, fitBytes({ legs: [{ points: pointsOn(day) }] })]),
+    );
+
+  test('tells how each of its files fared', async () => {
+    const zip = zipOf({
+      ...runs(45),
+      'sleep.fit': fitBytes({ fileType: 32 }),
+      'broken.tcx': '<TrainingCenterDatabase>',
+      'track.gpx': gpxText({ type: '' }),
+    });
+    const { files } = await imported(picked('export.zip', zip));
+    expect(activities()).toHaveLength(45);
+    const [broken, unnamed, ...rest] = files.filter(({ status }) => status !== 'added');
+    expect([broken.error.code, unnamed.status, rest]).toEqual(['fileDamaged', 'needsSport', []]);
+
+    await imported(unnamed.packedFile, { sport: 'run' });
+    const again = await imported(picked('export.zip', zip));
+    expect(again.files.filter(({ status }) => status === 'known')).toHaveLength(46);
+    expect(activities()).toHaveLength(46);
+  });
+
+  test('whose download broke off gives what it holds, and says so', async () => {
+    const zip = zipOf(runs(10));
+    const { files, error } = await imported(picked('export.zip', zip.slice(0, zip.length / 2)));
+    expect(error.code).toBe('fileDamaged');
+    expect(files.filter(({ status }) => status === 'added')).toHaveLength(5);
+    expect(activities()).toHaveLength(5);
+  });
+
+  test('of one activity is that activity, and one of none is refused', async () => {
+    expect(await imported(picked('a.zip', zipOf(runs(1))))).toMatchObject({ status: 'added' });
+    await expect(imported(picked('b.zip', zipOf({ 'a.jpg': 'x' })))).rejects.toThrow(
+      'archiveWithoutActivity',
+    );
+  });
 });

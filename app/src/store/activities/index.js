@@ -3,9 +3,10 @@ export {
   deleteActivity,
   keepApart,
   mergeActivities,
+  restoreSources,
   unmergeActivity,
 } from './edits.js';
-export { importFile, restoreSources } from './importFile.js';
+export { importFile } from './importFile.js';
 export { saveManualEntry, selectTwinOfEntry } from './manualEntries.js';
 export { findPersonalRecords, prepareHistory } from './prepareHistory.js';
 export {

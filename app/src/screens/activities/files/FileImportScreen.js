@@ -1,8 +1,9 @@
 import Watch from 'lucide-react-native/icons/watch';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import {
   Button,
   EmptyState,
+  Group,
   Screen,
   ScreenHeader,
   Stack,
@@ -14,14 +15,17 @@ import { useServices } from '../../../hooks/useServices.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import { GUTTER } from '../../../theme/index.js';
 import { FileCard } from './FileCard.js';
+import { SportQuestion } from './SportQuestion.js';
 import { useFileQueue } from './useFileQueue.js';
 
 export function FileImportScreen() {
   const t = useTranslate();
   const { pickers } = useServices();
   const run = useRun();
-  const { items, pendingCount, add, read } = useFileQueue();
-  useDiscardGuard(items.some(({ status }) => status === 'needsSport'));
+  const { items, pendingCount, add, answer } = useFileQueue();
+  const unnamed = items.filter(({ status }) => status === 'needsSport');
+  const askAll = t('activities.files.allOneSport', { number: unnamed.length });
+  useDiscardGuard(unnamed.length > 0);
 
   async function choose() {
     const { ok, result } = await run(() => pickers.files());
@@ -38,6 +42,17 @@ export function FileImportScreen() {
           })}
         </Text>
       )}
+      {unnamed.length > 1 && (
+        <View style={styles.askAll}>
+          <Group>
+            <SportQuestion
+              about={askAll}
+              label={askAll}
+              onAnswer={sport => answer(unnamed, sport)}
+            />
+          </Group>
+        </View>
+      )}
     </Stack>
   );
   return (
@@ -47,7 +62,7 @@ export function FileImportScreen() {
     >
       <FlatList
         data={items}
-        renderItem={({ item }) => <FileCard item={item} onSport={read} />}
+        renderItem={({ item }) => <FileCard item={item} onSport={answer} />}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyState
@@ -64,5 +79,6 @@ export function FileImportScreen() {
 }
 
 const styles = StyleSheet.create({
+  askAll: { marginTop: 8 },
   content: { flexGrow: 1, gap: 12, padding: GUTTER },
 });

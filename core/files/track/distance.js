@@ -5,7 +5,8 @@ const RADIANS = Math.PI / 180;
 // How far the fix of a device on a trainer or a treadmill strays.
 const WANDER_M = 30;
 const LONG_GAP_S = 120;
-const LIFT_SPEED_RATIO = 1.5;
+const SEGMENT_GAP_S = 15;
+const OWN_SPEED_RATIO = 1.5;
 
 // A receiver without a fix writes 0, 0.
 export const hasPosition = ({ latitude, longitude }) =>
@@ -24,24 +25,33 @@ function countedDistances(points) {
   return points.map(({ distanceM }, index) => (index < firstMoved ? distanceM : distanceM || null));
 }
 
-/** A long gap was a tunnel when crossed at the athlete's own speed, and otherwise a lift. */
-function withoutLifts(steps) {
-  const recorded = steps.filter(step => step.seconds <= LONG_GAP_S);
+const stepsOf = fixes =>
+  fixes.map((fix, index) => {
+    const previous = fixes[index - 1] ?? fix;
+    const seconds = (fix.atMs - previous.atMs) / 1000;
+    const isGap = seconds > (previous.endsSegment ? SEGMENT_GAP_S : LONG_GAP_S);
+    return { metres: metresBetween(previous, fix), seconds, isGap };
+  });
+
+export const pathLengthM = points =>
+  sumBy(stepsOf(points.filter(hasPosition)), step => step.metres);
+
+/** A gap was a tunnel when crossed at the athlete's own speed, and otherwise a stroll or a lift. */
+function withoutPauses(steps) {
+  const recorded = steps.filter(step => !step.isGap);
   const averageMps = sumBy(recorded, step => step.metres) / sumBy(recorded, step => step.seconds);
-  return steps.map(({ metres, seconds }) =>
-    seconds > LONG_GAP_S && metres / seconds > LIFT_SPEED_RATIO * averageMps ? 0 : metres,
-  );
+  // A tracker that reports every few minutes has nothing but gaps.
+  const isSparse = recorded.length <= steps.length / 2;
+  return steps.map(({ metres, seconds, isGap }) => {
+    const ratio = metres / seconds / averageMps;
+    return isGap && !isSparse && Math.max(ratio, 1 / ratio) > OWN_SPEED_RATIO ? 0 : metres;
+  });
 }
 
 function distancesFromPositions(points) {
   const fixes = points.filter(hasPosition);
   if (fixes.every(fix => metresBetween(fixes[0], fix) <= WANDER_M)) return points.map(() => null);
-  const stepsM = withoutLifts(
-    fixes.map((fix, index) => {
-      const previous = fixes[index - 1] ?? fix;
-      return { metres: metresBetween(previous, fix), seconds: (fix.atMs - previous.atMs) / 1000 };
-    }),
-  );
+  const stepsM = withoutPauses(stepsOf(fixes));
   let reachedM = 0;
   let taken = 0;
   return points.map(point => (hasPosition(point) ? (reachedM += stepsM[taken++]) : null));

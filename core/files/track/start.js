@@ -1,6 +1,6 @@
-import { HOUR_S } from '../calendar/index.js';
-import { Refusal } from '../model/Refusal.js';
-import { hasPosition } from './trackDistance.js';
+import { HOUR_S } from '../../calendar/index.js';
+import { Refusal } from '../../model/Refusal.js';
+import { hasPosition } from './distance.js';
 
 const EARLIEST_MS = Date.parse('1998-01-01');
 const LATEST_MS = Date.parse('2200-01-01');

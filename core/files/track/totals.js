@@ -1,0 +1,78 @@
+import { once } from 'es-toolkit';
+import { measured } from '../../activities/outsideValues.js';
+import { accumulate, pauseGapS, seriesOf } from '../../recordings/series.js';
+
+const SLOWEST_MOVING_MPS = { swim: 0.15, run: 0.5, bike: 1, other: 0.2 };
+// Within this, two figures for one thing differ only by rounding.
+const AGREEMENT = 0.01;
+const SAME_STRETCH = 0.1;
+
+function movingS(sport, { times, values }) {
+  let totalS = 0;
+  for (let i = 1; i < times.length; i++) {
+    const stepS = times[i] - times[i - 1];
+    if (values[i] - values[i - 1] >= SLOWEST_MOVING_MPS[sport] * stepS) totalS += stepS;
+  }
+  return totalS;
+}
+
+function recordedS(times) {
+  const pauseS = pauseGapS(times);
+  let totalS = 0;
+  for (let i = 1; i < times.length; i++) {
+    if (times[i] - times[i - 1] <= pauseS) totalS += times[i] - times[i - 1];
+  }
+  return totalS;
+}
+
+function averageOf(samples, channel) {
+  const totals = accumulate(seriesOf(samples, channel));
+  return totals.values.at(-1) / totals.recordedS.at(-1);
+}
+
+function timesOf(sport, stated, { timeS }, covered) {
+  const sampledS = once(() => measured('durationS', movingS(sport, covered) || recordedS(timeS)));
+  const spanS = measured('elapsedS', timeS.at(-1));
+  const timerS = measured('durationS', stated.durationS) ?? sampledS();
+  const clockS = measured('elapsedS', stated.elapsedS) ?? Math.max(spanS, timerS);
+  if (!(timerS > clockS * (1 + AGREEMENT))) {
+    return { durationS: Math.min(timerS ?? clockS, clockS), elapsedS: clockS };
+  }
+  // No timer outruns the clock: the two are swapped, or one is wrong. The samples tell which.
+  const borneOut = seconds =>
+    [timerS, clockS].find(each => Math.abs(each / seconds - 1) <= 2 * SAME_STRETCH) ??
+    seconds ??
+    timerS;
+  const durationS = borneOut(sampledS());
+  return { durationS, elapsedS: Math.max(borneOut(spanS), durationS) };
+}
+
+/** The totals that the file states, with those that it leaves out worked out from its samples. */
+export function completeTotals(sport, stated, { samples, covered, profile }) {
+  const total = (field, workOut) => measured(field, stated[field]) ?? measured(field, workOut());
+  return {
+    ...timesOf(sport, stated, samples, covered),
+    distanceM: total('distanceM', () => covered.values.at(-1)) ?? 0,
+    elevationM: measured('elevationM', stated.elevationM ?? profile.ascentM) ?? 0,
+    calories: measured('calories', stated.calories),
+    avgHr: total('avgHr', () => averageOf(samples, 'hr')),
+    avgPowerW: sport === 'bike' ? total('avgPowerW', () => averageOf(samples, 'powerW')) : null,
+  };
+}
+
+/**
+ * The factor that brings the samples to a total that the athlete corrected, as after a treadmill run.
+ * A total for more or less time than the samples hold is no correction.
+ */
+export function correctionOf(sport, stated, { counted, covered }) {
+  const countedM = counted.values.reduce(
+    (sumM, value, index) => sumM + Math.max(0, value - (counted.values[index - 1] ?? value)),
+    0,
+  );
+  const factor = measured('distanceM', stated.distanceM) / countedM;
+  if (!factor || !countedM || Math.abs(factor - 1) <= AGREEMENT) return 1;
+  const sampledShare = movingS(sport, covered) / (stated.durationS || stated.elapsedS);
+  const isSameStretch =
+    factor > 1 ? sampledShare >= 1 - AGREEMENT : sampledShare <= 1 + SAME_STRETCH;
+  return isSameStretch ? factor : 1;
+}
