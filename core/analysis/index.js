@@ -6,3 +6,11 @@ export { loadTrend } from './loadTrend.js';
 export { roundedParts } from './roundedParts.js';
 export { addTotals, periodStart, sportTotals, TOTAL_PERIODS } from './totals.js';
 export { CHART_WEEKS, weeklyLoad } from './weeklyLoad.js';
+export {
+  CHANNEL_OF_KIND,
+  intensityMondays,
+  timeByIntensity,
+  timeInZones,
+  weeklyIntensity,
+} from './intensity.js';
+export { activityPeaks, bestsByDuration, PEAK_DAYS } from './peaks.js';

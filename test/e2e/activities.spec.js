@@ -54,7 +54,7 @@ test('among several files, a bad one is refused by name and a missing sport is a
 }) => {
   const ride = rideFile('2027-01-09', 3600);
   await importFiles(app, {
-    'cut.fit': ride.slice(0, 500),
+    'cut.fit': ride.slice(0, 20),
     'ride.fit': ride,
     'ride copy.fit': ride,
     'track.gpx': gpxText({ type: '' }),
@@ -79,8 +79,7 @@ test('a merged run shows its curve and devices, and stays split once unmerged', 
   await shown(app, 'activity').click();
   await expect(app.text('Garmin Forerunner 945')).toBeVisible();
   await expect(app.text('Trail Watch')).toBeVisible();
-  await shown(app, 'curve').click();
-  await expect(shown(app, 'curve-readout')).toHaveText(/At 1\d:\d\d5:33\s\/km/);
+  await expect(shown(app, 'curve-pace')).toHaveText(/5:33\s\/km/);
 
   await app.button('Unmerge').click();
   await expect(shown(app, 'activity')).toHaveCount(2);

@@ -12,7 +12,7 @@ export function rideFile(date, durationS) {
 }
 
 /** `files` holds each file's content under its name. */
-export async function importFiles(app, files) {
+export async function importFiles(app, files, cardCount = Object.keys(files).length) {
   await app.tab('Activities');
   await app.button('Import files').click();
   const chooser = app.phone.page().waitForEvent('filechooser');
@@ -23,7 +23,7 @@ export async function importFiles(app, files) {
     buffer: Buffer.from(content),
   }));
   await (await chooser).setFiles(picked);
-  await app.text(`${picked.length} of ${picked.length} file`).waitFor();
+  await app.text(`${cardCount} of ${cardCount} file`).waitFor();
 }
 
 /** `typed` holds each field's text under its label. */

@@ -1,6 +1,5 @@
 // Invented recordings, written as devices write them.
-import { mapValues } from 'es-toolkit';
-import { zipSync } from 'fflate';
+import { crc32 } from 'node:zlib';
 import { FitBaseType, FitEncoder } from 'fit-file-parser/encoder';
 import { getFitSportId, getFitSubSportId } from 'fit-file-parser/profile';
 
@@ -123,6 +122,26 @@ export function fitBytes({ legs = [{}], fileType = 4, clockAheadS } = {}) {
   return encoder.close();
 }
 
-/** `files` holds each file's text or bytes under its name. */
-export const zipOf = files =>
-  zipSync(mapValues(files, content => new Uint8Array(Buffer.from(content))));
+const packed = (Words, ...values) => Buffer.from(Words.from(values).buffer);
+
+/** A zip without compression. `files` holds each file's text or bytes under its name. */
+export function zipOf(files) {
+  const [entries, listing] = [[], []];
+  let reached = 0;
+  for (const [name, bytes] of Object.entries(files).map(file =>
+    file.map(each => Buffer.from(each)),
+  )) {
+    const facts = [
+      packed(Uint16Array, 20, 0, 0, 0, 33),
+      packed(Uint32Array, crc32(bytes), bytes.length, bytes.length, name.length),
+    ];
+    const place = [packed(Uint16Array, 0, 0, 0), packed(Uint32Array, 0, reached)];
+    listing.push(Buffer.from('PK\x01\x02\x14\0'), ...facts, ...place, name);
+    entries.push(Buffer.concat([Buffer.from('PK\x03\x04'), ...facts, name, bytes]));
+    reached += entries.at(-1).length;
+  }
+  const directory = Buffer.concat(listing);
+  const counts = packed(Uint16Array, 0, 0, entries.length, entries.length);
+  const end = [Buffer.from('PK\x05\x06'), counts, packed(Uint32Array, directory.length, reached)];
+  return Buffer.concat([...entries, directory, ...end, Buffer.alloc(2)]);
+}

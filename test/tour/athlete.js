@@ -1,4 +1,5 @@
 import { rideFile } from '../e2e/activitySteps.js';
+import { gpxText, steadyPoints, zipOf } from '../support/activityFiles.js';
 
 export async function planning({ app, signInSample, press, choose, visit, stop, overlay }) {
   await signInSample();
@@ -49,7 +50,16 @@ export async function history({ app, page, signInSample, press, choose, visit, s
   await app.show('Activities', 'FileImport');
   const chooser = page.waitForEvent('filechooser');
   await press('activities.files.choose');
-  const files = { 'ride.fit': rideFile('2027-01-11', 3600), 'notes.txt': 'Not a workout' };
+  const unnamed = startAt => gpxText({ type: '', points: steadyPoints({ startAt }) });
+  const files = {
+    'ride.fit': rideFile('2027-01-11', 3600),
+    'export.zip': zipOf({
+      '1.fit': rideFile('2025-05-01', 3600),
+      '2.gpx': unnamed('2025-05-02T07:00Z'),
+      '3.gpx': unnamed('2025-05-03T07:00Z'),
+    }),
+    'notes.txt': 'Not a workout',
+  };
   await (
     await chooser
   ).setFiles(
@@ -60,7 +70,9 @@ export async function history({ app, page, signInSample, press, choose, visit, s
     })),
   );
   await app.phone.getByTestId('picked-file').getByTestId('activity').waitFor();
+  await app.phone.getByRole('radiogroup').nth(2).waitFor();
   await stop('Import files');
+  await app.phone.getByRole('radio').first().click();
 
   await visit('Progress', 'Progress');
   await press('progress.explain', 'button', { title: '' });

@@ -18,3 +18,10 @@ export function targetFigure(format, { kind, low, high }, poolUnit) {
   const ends = isPaceKind(kind) ? [high, low] : [low, high];
   return format.range(...ends.map(value => zoneFigure(format, kind, value, poolUnit)));
 }
+
+/** A zone between two bounds, of which the outer zones lack one. */
+export function zoneRangeText(format, kind, low, high) {
+  if (low && high) return targetFigure(format, { kind, low, high }).text;
+  const figuresAreLower = isPaceKind(kind) ? !high : !low;
+  return `${figuresAreLower ? '<' : '>'}\u00a0${zoneFigure(format, kind, low ?? high).text}`;
+}

@@ -28,20 +28,19 @@ function Cursor({ plot, at, lines, point }) {
   );
 }
 
-const Band = ({ plot, from, to, color }) => (
-  <Rect
-    x={plot.left}
-    width={plot.right - plot.left}
-    y={plot.y(to)}
-    height={plot.y(from) - plot.y(to)}
-    fill={color}
-    opacity={0.18}
-  />
-);
+function Band({ plot, scale, from, to, start, end, color }) {
+  const [left, right] = end ? [scale(start), scale(end)] : [plot.left, plot.right];
+  const edges = [plot.y(from), plot.y(to)];
+  const [top, bottom] = [Math.min(...edges), Math.max(...edges)];
+  return (
+    <Rect x={left} width={right - left} y={top} height={bottom - top} fill={color} opacity={0.2} />
+  );
+}
 
 /**
  * `lines` (`{key, y, color, area?, dashed?, thin?, stepped?}`) over `points` sorted by `x`, with
- * `bands` (`{from, to, color}`) behind them. `label` and `describe(point)` say it all in words.
+ * `bands` (`{from, to, color, start?, end?}`) behind them. `label` and `describe(point)` say it all
+ * in words.
  */
 export function LineChart({
   label,
@@ -62,7 +61,7 @@ export function LineChart({
     ...bands.flatMap(band => [band.from, band.to]),
   ];
   const plot = usePlot({ ...axis, values: fromZero || !values.length ? [0, ...values] : values });
-  const scale = scaleLinear([x(points[0]), x(points.at(-1))], [plot.left, plot.right]);
+  const scale = scaleLinear([x(points[0]), x(points.at(-1))], [plot.left, plot.right]).clamp(true);
   const xOf = point => scale(x(point));
   const point = points[selected];
 
@@ -77,8 +76,8 @@ export function LineChart({
       onSelect={onSelect}
       indexAt={at => minBy(range(points.length), index => Math.abs(xOf(points[index]) - at))}
     >
-      {bands.map(band => (
-        <Band key={band.from} plot={plot} {...band} />
+      {bands.map((band, index) => (
+        <Band key={index} plot={plot} scale={scale} {...band} />
       ))}
       {lines.map(({ key, ...line }) => (
         <ChartLine key={key} plot={plot} points={points} xOf={xOf} {...line} />

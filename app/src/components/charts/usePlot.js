@@ -7,7 +7,7 @@ const CHARACTER_WIDTH = 8;
 const MARGIN = { top: 10, right: 6, bottom: 24, label: 6 };
 
 /** The room inside a chart's axes, and the vertical scale that fits `values` into it. */
-export function usePlot({ values, height = 180, formatY, invertY }) {
+export function usePlot({ values, height = 180, formatY, invertY, labelLength = 3 }) {
   const [width, onLayout] = useWidth();
   const [top, bottom] = [MARGIN.top, height - MARGIN.bottom];
   const [low, high] = [Math.min(...values), Math.max(...values)];
@@ -23,7 +23,8 @@ export function usePlot({ values, height = 180, formatY, invertY }) {
     at: y(value),
     text: formatY(value),
   }));
-  const labelWidth = CHARACTER_WIDTH * Math.max(3, ...yTicks.map(tick => tick.text.length));
+  const labelWidth =
+    CHARACTER_WIDTH * Math.max(labelLength, ...yTicks.map(tick => tick.text.length));
   const [left, right] = [labelWidth + MARGIN.label, width - MARGIN.right];
   return { width, height, onLayout, top, bottom, left, right, labelWidth, y, yTicks };
 }

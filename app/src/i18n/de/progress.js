@@ -82,6 +82,24 @@ export default {
       },
       firstDay: 'Die Linie beginnt morgen, der Trend zeigt sich nach einer Woche.',
     },
+    intensity: {
+      title: 'Locker, mittel und hart',
+      chart: 'Stunden nach Woche und Intensität',
+      unit: 'locker',
+      overall:
+        'In {{weeks}} Wochen waren {{share}} deiner Zeit locker. Im Ausdauersport passen für die meisten etwa 80 %.',
+      none: 'Die Balken füllen sich, wenn du schwimmst, radelst und läufst.',
+    },
+    peaks: {
+      title: 'Beste Leistung und Pace',
+      sport: 'Sportart',
+      power: 'Beste Leistung über {{duration}}',
+      pace: 'Beste Pace über {{duration}}',
+      recent: 'Letzte 6 Wochen',
+      year: 'Letzte 12 Monate',
+      open: 'Bestwert öffnen: {{date}}',
+      none: 'Importiere eine Aufzeichnung vom Laufen, Schwimmen oder Radfahren mit Leistungsmesser, und du siehst, was du wie lange halten kannst.',
+    },
     preview: {
       title: 'Bist du am Renntag bereit?',
       fitness: {
@@ -101,6 +119,14 @@ export default {
         title: 'Verlauf der Erholung',
         detail: 'HRV, Ruhepuls und Schlaf über zwölf Wochen.',
       },
+      intensity: {
+        title: 'Locker, mittel und hart',
+        detail: 'Prüfe, ob deine lockeren Tage locker sind.',
+      },
+      peaks: {
+        title: 'Beste Leistung und Pace',
+        detail: 'Was du halten kannst, vom Sprint bis zu Stunden.',
+      },
       unlock: 'Mit Premium freischalten',
     },
     share: {
@@ -112,6 +138,18 @@ export default {
       looks: { cobalt: 'Kobalt', night: 'Nacht', paper: 'Papier' },
     },
     glossary: {
+      intensity: {
+        title: 'Intensität',
+        text: 'Locker sind die Zonen 1 und 2, mittel ist Zone 3, hart alles ab Zone 4. Bleibt der Großteil locker, können die harten Einheiten wirklich hart sein. Eine dicke Mitte heißt oft, dass die lockeren Tage zu schnell sind.',
+      },
+      intensitySource: {
+        title: 'Was zählt',
+        text: 'Jede Aufzeichnung zählt Minute für Minute, nach Leistung, Pace oder Puls und den Zonen ihres Tages. Ohne Aufzeichnung zählt ein Training mit seinem Durchschnitt, eine nur abgehakte Einheit wie geplant.',
+      },
+      peaks: {
+        title: 'Bestwert nach Dauer',
+        text: 'Der höchste Durchschnitt, den du über die jeweilige Dauer gehalten hast, in irgendeinem Training. Die Uhr läuft in Pausen weiter. Wo sich beide Linien treffen, ist dein Jahresbestwert frisch. Tippe oder ziehe für eine andere Dauer.',
+      },
       hrv: {
         title: 'HRV',
         text: 'Wie stark der Abstand zwischen zwei Herzschlägen nachts schwankt. Einzelne Nächte springen, darum zeigt die Linie das Mittel aus sieben. Fällt sie unter deinen üblichen Bereich, kann das an hartem Training, Stress oder einer Erkältung liegen.',

@@ -80,6 +80,24 @@ export default {
       },
       firstDay: 'The line begins tomorrow, and the trend shows after a week.',
     },
+    intensity: {
+      title: 'Easy, moderate and hard',
+      chart: 'Hours by week and intensity',
+      unit: 'easy',
+      overall:
+        'Over {{weeks}} weeks, {{share}} of your time was easy. Most endurance athletes do well near 80%.',
+      none: 'The bars fill as you swim, ride and run.',
+    },
+    peaks: {
+      title: 'Best power and pace',
+      sport: 'Sport',
+      power: 'Best power for {{duration}}',
+      pace: 'Best pace for {{duration}}',
+      recent: 'Last 6 weeks',
+      year: 'Last 12 months',
+      open: 'Open the best: {{date}}',
+      none: 'Import a recorded run or swim, or a ride with power, to see what you can hold for how long.',
+    },
     preview: {
       title: 'Will you be ready on race day?',
       fitness: {
@@ -99,6 +117,11 @@ export default {
         title: 'Recovery trend',
         detail: 'HRV, resting heart rate and sleep over twelve weeks.',
       },
+      intensity: {
+        title: 'Easy, moderate and hard',
+        detail: 'Check that your easy days are easy.',
+      },
+      peaks: { title: 'Best power and pace', detail: 'What you can hold, from a sprint to hours.' },
       unlock: 'Unlock with Premium',
     },
     share: {
@@ -110,6 +133,18 @@ export default {
       looks: { cobalt: 'Cobalt', night: 'Night', paper: 'Paper' },
     },
     glossary: {
+      intensity: {
+        title: 'Intensity',
+        text: 'Easy is zones 1 and 2, moderate is zone 3, and hard is zone 4 and above. Keeping most of your time easy lets the hard sessions be really hard. A thick middle often means that easy days are too fast.',
+      },
+      intensitySource: {
+        title: 'What counts',
+        text: 'Each recording counts minute by minute, by power, pace or heart rate and the zones of its day. A workout without one counts at its average, and a session marked Done as it was planned.',
+      },
+      peaks: {
+        title: 'Best by duration',
+        text: 'The highest average that you held for each length of time, within any workout. The clock runs on through pauses. Where the two lines meet, your best of the year is a recent one. Tap or drag to read another duration.',
+      },
       hrv: {
         title: 'Heart rate variability (HRV)',
         text: 'How much the time between heartbeats varies at night. Single nights jump about, so the line is the average of seven. A dip below your own usual range can mean hard training, stress or a coming cold.',

@@ -13,6 +13,7 @@ export { default as premium } from './premium.js';
 export { default as profile } from './profile.js';
 export { default as progress } from './progress.js';
 export { default as race } from './race.js';
+export { default as recording } from './recording.js';
 export { default as recovery } from './recovery.js';
 export { default as result } from './result.js';
 export { default as session } from './session.js';

@@ -81,6 +81,24 @@ export default {
       },
       firstDay: 'La courbe commence demain, et la tendance apparaît après une semaine.',
     },
+    intensity: {
+      title: 'Facile, modéré et intense',
+      chart: 'Heures par semaine et par intensité',
+      unit: 'facile',
+      overall:
+        'Sur {{weeks}} semaines, {{share}} de votre temps était facile. En endurance, environ 80 % convient à la plupart.',
+      none: 'Les barres se remplissent quand vous nagez, roulez et courez.',
+    },
+    peaks: {
+      title: 'Meilleures puissances et allures',
+      sport: 'Sport',
+      power: 'Meilleure puissance sur {{duration}}',
+      pace: 'Meilleure allure sur {{duration}}',
+      recent: '6 dernières semaines',
+      year: '12 derniers mois',
+      open: 'Voir la meilleure : {{date}}',
+      none: 'Importez une course ou une séance de natation enregistrée, ou une sortie avec puissance, pour voir ce que vous tenez et combien de temps.',
+    },
     preview: {
       title: 'Serez-vous en forme le jour J\u00a0?',
       fitness: {
@@ -103,6 +121,14 @@ export default {
         title: 'Suivi de la récupération',
         detail: 'VFC, pouls au repos et sommeil sur douze semaines.',
       },
+      intensity: {
+        title: 'Facile, modéré et intense',
+        detail: 'Vérifiez que vos jours faciles le sont.',
+      },
+      peaks: {
+        title: 'Meilleures puissances et allures',
+        detail: 'Ce que vous tenez, du sprint à plusieurs heures.',
+      },
       unlock: 'Débloquer avec Premium',
     },
     share: {
@@ -114,6 +140,18 @@ export default {
       looks: { cobalt: 'Cobalt', night: 'Nuit', paper: 'Papier' },
     },
     glossary: {
+      intensity: {
+        title: 'Intensité',
+        text: 'Facile correspond aux zones 1 et 2, modéré à la zone 3, intense à la zone 4 et au-delà. Garder l’essentiel facile permet de vraiment forcer dans les séances intenses. Un milieu épais signale souvent des jours faciles trop rapides.',
+      },
+      intensitySource: {
+        title: 'Ce qui compte',
+        text: 'Chaque enregistrement compte minute par minute, selon la puissance, l’allure ou la fréquence cardiaque et les zones de ce jour-là. Sans enregistrement, un entraînement compte à sa moyenne, et une séance seulement cochée comme elle était prévue.',
+      },
+      peaks: {
+        title: 'Meilleur effort par durée',
+        text: 'La meilleure moyenne tenue pour chaque durée, dans n’importe quel entraînement. Le chrono tourne pendant les pauses. Là où les deux lignes se rejoignent, votre meilleur effort de l’année est récent. Touchez ou faites glisser pour lire une autre durée.',
+      },
       hrv: {
         title: 'Variabilité cardiaque (VFC)',
         text: 'La variation du temps entre deux battements, la nuit. Elle saute d’une nuit à l’autre, d’où la moyenne sur sept. Une baisse sous votre plage habituelle peut venir d’un entraînement dur, du stress ou d’un rhume qui couve.',

@@ -1,15 +1,9 @@
 import { ZONE_EFFORTS, ZONES } from '@tercet/core';
 import { Group } from '../../components/ui/index.js';
 import { PairedLines, ZoneBadge } from '../../components/workout/index.js';
-import { isPaceKind, targetFigure, zoneFigure } from '../../format/zoneFigures.js';
+import { targetFigure, zoneRangeText } from '../../format/zoneFigures.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-
-function rangeText(format, kind, low, high) {
-  if (low && high) return targetFigure(format, { kind, low, high }).text;
-  const figuresAreLower = isPaceKind(kind) ? !high : !low;
-  return `${figuresAreLower ? '<' : '>'}\u00a0${zoneFigure(format, kind, low ?? high).text}`;
-}
 
 export function ZoneTable({ kind, bounds, custom }) {
   const t = useTranslate();
@@ -18,7 +12,7 @@ export function ZoneTable({ kind, bounds, custom }) {
   function linesOf(zone, index) {
     const effort = targetFigure(format, { kind: 'effort', ...ZONE_EFFORTS[zone] }).value;
     return [
-      [t(`zones.names.${zone}`), rangeText(format, kind, bounds[index - 1], bounds[index])],
+      [t(`zones.names.${zone}`), zoneRangeText(format, kind, bounds[index - 1], bounds[index])],
       [t(`zones.feels.${zone}`), t('session.effort', { effort })],
     ];
   }

@@ -19,4 +19,4 @@ export {
   selectMergeDoubt,
   selectPersonalRecords,
 } from './selectors.js';
-export { readCurve, readRecording, removeSources, saveSources } from './sources.js';
+export { readCurve, readCurves, readRecording, removeSources, saveSources } from './sources.js';

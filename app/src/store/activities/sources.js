@@ -15,14 +15,18 @@ export const readCurve =
   (_dispatch, _getState, { db }) =>
     db.readRecord('sourceCurve', id);
 
-/** An activity's curves and laps, or null. They stay in the database until they are wanted. */
-export const readRecording = activity => async (dispatch, getState) => {
+/** The stored curve of each of an activity's sources. They stay in the database until wanted. */
+export const readCurves = activity => (dispatch, getState) => {
   const { sourceDetail } = getState().records;
   // A curve outlives an edit at the provider, until the new one is fetched.
   const isCurrent = id => sourceDetail[id]?.hasCurve || sourceDetail[id]?.hasRecording;
-  const curves = activity.sources.map(({ id }) => isCurrent(id) && dispatch(readCurve(id)));
-  return activityRecording(activity, await Promise.all(curves));
+  return Promise.all(
+    activity.sources.map(({ id }) => (isCurrent(id) ? dispatch(readCurve(id)) : undefined)),
+  );
 };
+
+export const readRecording = activity => async dispatch =>
+  activityRecording(activity, await dispatch(readCurves(activity)));
 
 /** Stores `[{source?, detail?, curve?}]` in one transaction. */
 export const saveSources = items => async (dispatch, getState) => {

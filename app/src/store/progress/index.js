@@ -2,6 +2,7 @@ export { selectConsistencyBreakdown, selectRecentTally } from './consistency.js'
 export { selectFitnessForecast, selectFitnessHistory, selectLoadTrend } from './fitness.js';
 export { prepareProgress } from './prepareProgress.js';
 export { selectLogWeeks } from './log.js';
+export { selectIntensityReader, selectPeaksReader } from './recordings.js';
 export { shareProgressImage } from './share.js';
 export { selectTotals, selectWeekTotal } from './totals.js';
 export { selectEfforts, selectHasProgress, selectWeeklyLoad } from './volume.js';

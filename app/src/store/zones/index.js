@@ -1,2 +1,3 @@
+export * from './pastZones.js';
 export * from './selectors.js';
 export * from './thunks.js';

@@ -7,6 +7,7 @@ import { useSelector } from 'react-redux';
 import { activityTitle } from '../../../components/activities/activityTitle.js';
 import { Button, EmptyState, IconButton, Screen } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
+import { useRecordings } from '../../../hooks/useRecordings.js';
 import { useRun } from '../../../hooks/useRun.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import {
@@ -17,9 +18,9 @@ import {
 import { MergeQuestion } from '../MergeQuestion.js';
 import { BestEfforts } from './BestEfforts.js';
 import { CorrectionSheet } from './CorrectionSheet.js';
-import { CurveCard } from './CurveCard.js';
 import { LinkedSession } from './LinkedSession.js';
 import { MergeOffer } from './MergeOffer.js';
+import { RecordingCards } from './recording/RecordingCards.js';
 import { Sources } from './Sources.js';
 import { SummaryCard } from './SummaryCard.js';
 
@@ -27,6 +28,7 @@ function Details({ activity, navigation }) {
   const t = useTranslate();
   const format = useFormat();
   const run = useRun();
+  const [recording] = useRecordings([activity]) ?? [];
   const clock = startClockOf(activity);
   const doubt = useSelector(state => selectMergeDoubt(state, activity));
   const [isCorrecting, setIsCorrecting] = useState(false);
@@ -52,10 +54,11 @@ function Details({ activity, navigation }) {
         </>
       }
     >
-      <SummaryCard activity={activity} />
+      <SummaryCard activity={activity} recording={recording} />
       {doubt && <MergeQuestion doubt={doubt} />}
-      <CurveCard activity={activity} />
-      <LinkedSession activity={activity} />
+      <RecordingCards activity={activity} recording={recording}>
+        <LinkedSession activity={activity} />
+      </RecordingCards>
       <BestEfforts activity={activity} />
       <Sources activity={activity} />
       <MergeOffer activity={activity} />

@@ -1,6 +1,7 @@
 import { MINUTE_S } from '@tercet/core';
 import { uniq } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
+import { isPaced } from '../../../components/charts/index.js';
 import {
   CardHeader,
   Figure,
@@ -14,12 +15,11 @@ import { useFormat } from '../../../hooks/useFormat.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import { PALETTES } from '../../../theme/index.js';
 import { providerLook } from './providerLook.js';
-import { isPaced } from './velocityAxis.js';
 
 const colors = PALETTES.dark;
 
 /** A figure for all that was measured, the most telling first. */
-function figuresOf(activity, t, format) {
+function figuresOf(activity, weightedPowerW, t, format) {
   const { sport, distanceM, durationS, elapsedS, elevationM, avgPowerW, avgHr, calories } =
     activity;
   return Object.entries({
@@ -28,6 +28,7 @@ function figuresOf(activity, t, format) {
     [isPaced(sport) ? 'pace' : 'speed']: distanceM && format.velocity(distanceM / durationS, sport),
     load: { value: format.number(activity.tss) },
     power: avgPowerW && format.power(avgPowerW),
+    weightedPower: weightedPowerW && format.power(weightedPowerW),
     heartRate: avgHr && format.heartRate(avgHr),
     elevation: distanceM && sport !== 'swim' && format.elevation(elevationM),
     calories: format.calories(calories),
@@ -45,9 +46,9 @@ const Cells = ({ figures, size }) => (
   </FigureGrid>
 );
 
-export function SummaryCard({ activity }) {
+export function SummaryCard({ activity, recording }) {
   const t = useTranslate();
-  const [lead, ...others] = figuresOf(activity, t, useFormat());
+  const [lead, ...others] = figuresOf(activity, recording?.weightedPowerW, t, useFormat());
   const { sport, sources } = activity;
   const badges = uniq(sources.map(source => source.provider)).map(provider => (
     <View key={provider} testID="source-badge">

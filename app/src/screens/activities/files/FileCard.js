@@ -55,11 +55,12 @@ export const FileCard = memo(function FileCard({ item, onSport }) {
   const activities = uniq(compact(legs));
   const status = legs.includes(undefined) ? 'deleted' : item.status;
   const isPartlyDeleted = status === 'deleted' && activities.length > 0;
+  const isCutShort = activities.some(({ sources }) => sources[0].incomplete);
   const look = looksOf(useColors())[item.error ? 'refused' : status];
   const news = compact([countsOf(item, t), item.error && errorText(item.error)]).join('\n');
   return (
     <View testID="picked-file">
-      <Group>
+      <Group hint={isCutShort && t('recording.incomplete')}>
         <Row
           {...look}
           leading={!look && <Ring size={34} thickness={4} progress={item.share} />}

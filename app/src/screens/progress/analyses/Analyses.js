@@ -4,7 +4,9 @@ import { selectIsPremium } from '../../../store/premium/index.js';
 import { AnalysesPreview } from './AnalysesPreview.js';
 import { ConsistencyBreakdownCard } from './ConsistencyBreakdownCard.js';
 import { FitnessCard } from './FitnessCard.js';
+import { IntensityCard } from './IntensityCard.js';
 import { LoadTrendCard } from './LoadTrendCard.js';
+import { PeaksCard } from './PeaksCard.js';
 import { RaceDayCard } from './RaceDayCard.js';
 
 export function Analyses() {
@@ -15,6 +17,8 @@ export function Analyses() {
       <BelowFold>
         <RaceDayCard />
         <LoadTrendCard />
+        <IntensityCard />
+        <PeaksCard />
         <ConsistencyBreakdownCard />
       </BelowFold>
     </>

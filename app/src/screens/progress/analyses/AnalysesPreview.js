@@ -1,16 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Flag from 'lucide-react-native/icons/flag';
+import Flame from 'lucide-react-native/icons/flame';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import Zap from 'lucide-react-native/icons/zap';
 import { SeasonArtwork } from '../../../components/charts/index.js';
 import { FeatureList } from '../../../components/premium/FeatureList.js';
 import { Button, CardHeader, HeroCard, Text } from '../../../components/ui/index.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import { useColors } from '../../../theme/index.js';
 
-const ICONS = { fitness: HeartPulse, raceDay: Flag, trend: TrendingUp, consistency: CalendarCheck };
+const ICONS = {
+  fitness: HeartPulse,
+  raceDay: Flag,
+  trend: TrendingUp,
+  intensity: Flame,
+  peaks: Zap,
+  consistency: CalendarCheck,
+};
 
 export function AnalysesPreview() {
   const t = useTranslate();

@@ -1,0 +1,36 @@
+export default {
+  recording: {
+    title: 'Recording',
+    channels: {
+      power: 'Power',
+      pace: 'Pace',
+      speed: 'Speed',
+      hr: 'Heart rate',
+      altitude: 'Altitude',
+    },
+    highest: {
+      power: 'Strongest minute',
+      pace: 'Fastest minute',
+      speed: 'Fastest minute',
+      hr: 'Highest heart rate',
+      altitude: 'Highest point',
+    },
+    at: 'At {{time}}',
+    stopped: 'Stopped',
+    target: 'Target',
+    targets: 'The session’s target',
+    estimatedTargets: 'The session’s target, from estimated zones',
+    loading: 'Loading the chart',
+    waiting: 'The curves and calories will follow as soon as Strava can be reached.',
+    unrecorded: 'This activity came with its totals only.',
+    incomplete:
+      'This recording ends early, as when a battery runs out. What came after is missing.',
+    zones: 'Time in zones',
+    estimatedZones: 'These zones are estimated. A test makes them yours.',
+    laps_one: '{{count}} lap',
+    laps_other: '{{count}} laps',
+    lap: 'Lap {{number}}',
+    rest: 'Rest {{time}}',
+    moreLaps: 'Show more laps',
+  },
+};

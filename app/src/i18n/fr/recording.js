@@ -1,0 +1,36 @@
+export default {
+  recording: {
+    title: 'Enregistrement',
+    channels: {
+      power: 'Puissance',
+      pace: 'Allure',
+      speed: 'Vitesse',
+      hr: 'Fréq. cardiaque',
+      altitude: 'Altitude',
+    },
+    highest: {
+      power: 'Meilleure minute',
+      pace: 'Minute la plus rapide',
+      speed: 'Minute la plus rapide',
+      hr: 'Fréq. cardiaque max.',
+      altitude: 'Point culminant',
+    },
+    at: 'Après {{time}}',
+    stopped: 'À l’arrêt',
+    target: 'Cible',
+    targets: 'Cible de la séance',
+    estimatedTargets: 'Cible de la séance, d’après des zones estimées',
+    loading: 'Chargement du graphique',
+    waiting: 'Les courbes et les calories suivront dès que Strava sera joignable.',
+    unrecorded: 'Cette activité ne contient que ses totaux.',
+    incomplete:
+      'Cet enregistrement s’arrête trop tôt, comme quand la batterie est vide. La suite manque.',
+    zones: 'Temps par zone',
+    estimatedZones: 'Ces zones sont estimées. Un test les ajuste à votre niveau.',
+    laps_one: '{{count}} tour',
+    laps_other: '{{count}} tours',
+    lap: 'Tour {{number}}',
+    rest: 'Repos {{time}}',
+    moreLaps: 'Afficher plus de tours',
+  },
+};
