@@ -9,6 +9,7 @@ import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen.js';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen.js';
 import { selectIsNewUser, selectUser } from '../store/account/selectors.js';
 import { selectLiveSession } from '../store/live/index.js';
+import { selectOnboardingDraft } from '../store/onboarding/index.js';
 import { selectIsRestoring } from '../store/sync/index.js';
 import { selectPlans } from '../store/training/index.js';
 import { useColors } from '../theme/index.js';
@@ -42,8 +43,9 @@ const overTabs = route => ({ index: 1, routes: [{ name: 'Main' }, route] });
 function firstScreens(state) {
   const session = selectLiveSession(state);
   if (session) return overTabs({ name: 'Live', params: { sessionId: session.id } });
-  if (selectIsNewUser(state) && selectPlans(state).length === 0)
-    return overTabs({ name: 'Onboarding' });
+  const draft = selectOnboardingDraft(state);
+  const isFirstVisit = selectIsNewUser(state) && selectPlans(state).length === 0;
+  if (draft || isFirstVisit) return overTabs({ name: 'Onboarding', params: draft?.params });
 }
 
 export function RootNavigator() {

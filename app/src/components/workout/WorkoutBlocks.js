@@ -6,6 +6,7 @@ import { useTranslate } from '../../hooks/useTranslate.js';
 import { BelowFold, Group, Touchable } from '../ui/index.js';
 import { BlockSheet } from './BlockSheet.js';
 import { PairedLines } from './PairedLines.js';
+import { RaceFood } from './RaceFood.js';
 import { useBlockTexts } from './useBlockTexts.js';
 import { ZoneBadge } from './ZoneBadge.js';
 
@@ -52,6 +53,7 @@ export function WorkoutBlocks({ session }) {
   return (
     <>
       <BelowFold after={1}>{sections}</BelowFold>
+      <RaceFood session={session} />
       {explained && (
         <BlockSheet session={session} block={explained} onClose={() => setExplained(null)} />
       )}
