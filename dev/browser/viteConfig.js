@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import { transformWithOxc } from 'vite';
+import babelConfig from '../../app/babel.config.cjs';
 
 const HOST = '127.0.0.1';
 // Hermes runs a bundle that was compiled ahead of time. These ask the same of Chromium.
@@ -20,9 +21,11 @@ const extensions = [
   '.tsx',
   '.json',
 ];
+const [reactCompiler] = babelConfig.plugins;
+const HOOK_OR_JSX = /\buse[A-Z]|<[A-Z]/;
 const WORKLET_LIBRARY = /react-native-(reanimated|worklets|gesture-handler)|@gorhom\/bottom-sheet/;
 
-/** What Metro does on a phone: JSX in `.js` files, and worklets. Babel is slow, so it gets only those. */
+/** What Metro does on a phone: JSX in `.js` files, React Compiler and worklets. */
 const reactNativeSyntax = {
   name: 'react-native-syntax',
   enforce: 'pre',
@@ -31,13 +34,16 @@ const reactNativeSyntax = {
     if (!filename.endsWith('.js') || filename.startsWith('\0') || filename.includes('/.vite/'))
       return null;
     const isLibrary = filename.includes('/node_modules/');
-    if (WORKLET_LIBRARY.test(isLibrary ? filename : code)) {
+    const isCompiled = !isLibrary && HOOK_OR_JSX.test(code);
+    // Babel is slow, so it gets only the files that need it.
+    if (isCompiled || WORKLET_LIBRARY.test(isLibrary ? filename : code)) {
       return transformAsync(code, {
         filename,
         babelrc: false,
         configFile: false,
         sourceMaps: !isLibrary,
         plugins: [
+          ...(isCompiled ? [reactCompiler] : []),
           ['@babel/plugin-transform-react-jsx', { runtime: 'automatic' }],
           ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
         ],

@@ -1,5 +1,4 @@
 import { Refusal } from '@tercet/core';
-import { useCallback } from 'react';
 import { failureOf } from '../api/backend.js';
 import { useServices } from './useServices.js';
 import { useTranslate } from './useTranslate.js';
@@ -8,13 +7,10 @@ import { useTranslate } from './useTranslate.js';
 export function useErrorText() {
   const t = useTranslate();
   const { crashReports } = useServices();
-  return useCallback(
-    error => {
-      if (error instanceof Refusal) return t(`refusals.${error.code}`, error.values);
-      if (error.isAxiosError) return t(`refusals.${failureOf(error)}`);
-      crashReports.record(error);
-      return t('refusals.unexpected');
-    },
-    [t, crashReports],
-  );
+  return error => {
+    if (error instanceof Refusal) return t(`refusals.${error.code}`, error.values);
+    if (error.isAxiosError) return t(`refusals.${failureOf(error)}`);
+    crashReports.record(error);
+    return t('refusals.unexpected');
+  };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { Dimensions } from 'react-native';
 import { GUTTER } from '../theme/index.js';
 
@@ -11,9 +11,6 @@ const widthInsideCard = () => Dimensions.get('window').width - 2 * (2 * GUTTER +
 export function useWidth() {
   const [width, setWidth] = useState(widthInsideCard);
   // A screen under another one measures 0; keeping the last width saves drawing it again.
-  const onLayout = useCallback(
-    ({ nativeEvent }) => setWidth(last => nativeEvent.layout.width || last),
-    [],
-  );
+  const onLayout = ({ nativeEvent }) => setWidth(last => nativeEvent.layout.width || last);
   return [width, onLayout];
 }

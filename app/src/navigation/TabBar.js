@@ -2,7 +2,6 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Route from 'lucide-react-native/icons/route';
 import Sun from 'lucide-react-native/icons/sun';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../components/account/Avatar.js';
 import { Icon, Text, Touchable } from '../components/ui/index.js';
@@ -18,7 +17,7 @@ const ICONS = {
   ProgressTab: ChartColumn,
 };
 
-const Tab = memo(function Tab({ name, routeKey, isOpen, navigation }) {
+function Tab({ name, routeKey, isOpen, navigation }) {
   const t = useTranslate();
   const color = isOpen ? colors.text : colors.secondText;
 
@@ -44,7 +43,7 @@ const Tab = memo(function Tab({ name, routeKey, isOpen, navigation }) {
       </Text>
     </Touchable>
   );
-});
+}
 
 export function TabBar({ state, navigation, insets }) {
   return (

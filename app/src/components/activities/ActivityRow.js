@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact, uniq } from 'es-toolkit';
-import { memo } from 'react';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { useIsTextLarge } from '../../theme/index.js';
@@ -8,7 +7,7 @@ import { Row, SportTile, Stack, Text } from '../ui/index.js';
 import { activityRoute, activityTitle } from './activityTitle.js';
 
 /** An activity, or a session that was only marked Done. Opens it, unless `onPress` says otherwise. */
-export const ActivityRow = memo(function ActivityRow({ activity, dateStyle, onPress }) {
+export function ActivityRow({ activity, dateStyle, onPress }) {
   const t = useTranslate();
   const { navigate } = useNavigation();
   const format = useFormat();
@@ -43,4 +42,4 @@ export const ActivityRow = memo(function ActivityRow({ activity, dateStyle, onPr
       )}
     </Row>
   );
-});
+}

@@ -1,12 +1,11 @@
 import { PHASES } from '@tercet/core';
-import { memo } from 'react';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors } from '../../theme/index.js';
 import { Legend } from './Legend.js';
 
-export const PhaseLegend = memo(function Phases() {
+export function PhaseLegend() {
   const t = useTranslate();
   const colors = useColors();
   const items = PHASES.map(phase => ({ label: t(`phases.${phase}`), color: colors.phase[phase] }));
   return <Legend items={items} />;
-});
+}

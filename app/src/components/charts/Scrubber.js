@@ -1,5 +1,4 @@
 import { clamp } from 'es-toolkit';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
@@ -10,7 +9,7 @@ const ACTIONS = Object.keys(STEPS).map(name => ({ name }));
 const MOST_STEPS = 60;
 
 /** Lies over the chart rather than around it, so that redrawing doesn't rebind the gestures. */
-const TouchPane = memo(function TouchPane({ onPoint }) {
+function TouchPane({ onPoint }) {
   const gesture = Gesture.Race(
     // A drag up or down is left to the page, which scrolls.
     Gesture.Pan().runOnJS(true).activeOffsetX([-6, 6]).failOffsetY([-12, 12]).onUpdate(onPoint),
@@ -21,7 +20,7 @@ const TouchPane = memo(function TouchPane({ onPoint }) {
       <View style={StyleSheet.absoluteFill} />
     </GestureDetector>
   );
-});
+}
 
 /** Picks one of a chart's `count` items by a tap or a drag. To a screen reader it is a slider. */
 export function Scrubber({

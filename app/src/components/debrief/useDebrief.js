@@ -1,5 +1,4 @@
 import { debriefSession } from '@tercet/core';
-import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useRecordings } from '../../hooks/useRecordings.js';
 import { selectTargetContext } from '../../store/zones/index.js';
@@ -8,11 +7,7 @@ import { selectTargetContext } from '../../store/zones/index.js';
 export function useDebrief(session) {
   const recordings = useRecordings(session.activities);
   const context = useSelector(state => selectTargetContext(state, session));
-  return useMemo(
-    () =>
-      recordings?.length
-        ? { ...debriefSession(session, recordings, context), pool: context.pool }
-        : undefined,
-    [session, recordings, context],
-  );
+  return recordings?.length
+    ? { ...debriefSession(session, recordings, context), pool: context.pool }
+    : undefined;
 }

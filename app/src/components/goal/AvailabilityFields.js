@@ -1,13 +1,12 @@
 import { SESSIONS_PER_WEEK, WEEKDAYS, sportsOfPlan } from '@tercet/core';
 import { without } from 'es-toolkit';
-import { memo } from 'react';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { Card, Stepper } from '../ui/index.js';
 import { Problems } from './Problems.js';
 import { WeekdayField } from './WeekdayField.js';
 import { WeekFineTuning } from './WeekFineTuning.js';
 
-export const AvailabilityFields = memo(function AvailabilityFields({ goal, problems, onChange }) {
+export function AvailabilityFields({ goal, problems, onChange }) {
   const t = useTranslate();
   return (
     <>
@@ -38,4 +37,4 @@ export const AvailabilityFields = memo(function AvailabilityFields({ goal, probl
       <WeekFineTuning goal={goal} problems={problems} onChange={onChange} />
     </>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { GUTTER, RADIUS, themedStyles, useIsTextLarge } from '../../theme/index.js';
@@ -44,11 +44,11 @@ function Dialog({ title, message, body, confirmLabel, cancelLabel, danger, choic
 
 export function Dialogs({ children }) {
   const [question, setQuestion] = useState(null);
-  const confirm = useCallback(async options => {
+  const confirm = async options => {
     const answer = await new Promise(onAnswer => setQuestion({ ...options, onAnswer }));
     setQuestion(null);
     return answer;
-  }, []);
+  };
   return (
     <ConfirmContext value={confirm}>
       {children}

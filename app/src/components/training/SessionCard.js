@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -18,7 +17,7 @@ function Outcome({ status, label }) {
 }
 
 /** Opens the session, unless `isDragging()`: a mouse that lets go of a card also clicks it. */
-export const SessionCard = memo(function Card({ session, isDragging, children }) {
+export function SessionCard({ session, isDragging, children }) {
   const t = useTranslate();
   const navigation = useNavigation();
   const format = useFormat();
@@ -67,7 +66,7 @@ export const SessionCard = memo(function Card({ session, isDragging, children })
       {children}
     </Touchable>
   );
-});
+}
 
 const useStyles = themedStyles(colors => ({
   card: {

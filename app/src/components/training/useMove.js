@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useStore } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
@@ -14,19 +13,16 @@ export function useMove() {
   const confirm = useConfirm();
   const run = useRun();
 
-  return useCallback(
-    async (session, date) => {
-      const { warnings } = selectMoveJudge(store.getState(), session)(date);
-      const day = { date: format.date(date, 'long') };
-      const question = {
-        title: t('training.move.confirmTitle', day),
-        message: warnings.map(code => t(`training.move.warnings.${code}`)).join('\n\n'),
-        confirmLabel: t('training.move.confirm'),
-      };
-      if (warnings.length && !(await confirm(question))) return false;
-      const outcome = date === session.date ? 'reopened' : 'moved';
-      return (await run(moveSession(session.id, date), t(`training.toasts.${outcome}`, day))).ok;
-    },
-    [t, store, format, confirm, run],
-  );
+  return async (session, date) => {
+    const { warnings } = selectMoveJudge(store.getState(), session)(date);
+    const day = { date: format.date(date, 'long') };
+    const question = {
+      title: t('training.move.confirmTitle', day),
+      message: warnings.map(code => t(`training.move.warnings.${code}`)).join('\n\n'),
+      confirmLabel: t('training.move.confirm'),
+    };
+    if (warnings.length && !(await confirm(question))) return false;
+    const outcome = date === session.date ? 'reopened' : 'moved';
+    return (await run(moveSession(session.id, date), t(`training.toasts.${outcome}`, day))).ok;
+  };
 }

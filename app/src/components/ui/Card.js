@@ -1,10 +1,10 @@
-import { memo, useId } from 'react';
+import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { DarkTheme, GUTTER, RADIUS, themedStyles } from '../../theme/index.js';
 import { Touchable } from './Touchable.js';
 
-const Glow = memo(function Glow({ color, strength }) {
+function Glow({ color, strength }) {
   const id = useId();
   return (
     <View aria-hidden style={useStyles().glow}>
@@ -19,7 +19,7 @@ const Glow = memo(function Glow({ color, strength }) {
       </Svg>
     </View>
   );
-});
+}
 
 export function Card({ tint, glow = 0.09, onPress, style, children, ...props }) {
   const styles = useStyles();

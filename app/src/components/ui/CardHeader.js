@@ -1,11 +1,10 @@
-import { memo } from 'react';
 import { useIsTextLarge } from '../../theme/index.js';
 import { IconTile } from './IconTile.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';
 
 /** An icon tile and a small-capitals label; children stand at the end. */
-export const CardHeader = memo(function CardHeader({ icon, tint, label, children }) {
+export function CardHeader({ icon, tint, label, children }) {
   const isTextLarge = useIsTextLarge();
   return (
     <Stack row wrap={isTextLarge} gap={10} justify="space-between">
@@ -16,4 +15,4 @@ export const CardHeader = memo(function CardHeader({ icon, tint, label, children
       {children}
     </Stack>
   );
-});
+}

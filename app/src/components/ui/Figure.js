@@ -1,11 +1,11 @@
-import { Children, memo } from 'react';
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text.js';
 
 const VARIANTS = { small: 'figureSmall', medium: 'figure', large: 'figureLarge' };
 
 /** A big number under its label: `<Figure label={…} {...format.distance(metres, sport)} />`. */
-export const Figure = memo(function Figure({ label, value, unit, size = 'medium', tone, testID }) {
+export function Figure({ label, value, unit, size = 'medium', tone, testID }) {
   return (
     <View accessible testID={testID} style={styles.figure}>
       {label && (
@@ -19,7 +19,7 @@ export const Figure = memo(function Figure({ label, value, unit, size = 'medium'
       </Text>
     </View>
   );
-});
+}
 
 /** Figures side by side, which wrap where they don't fit. */
 export function FigureRow({ children }) {

@@ -1,8 +1,7 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { faded, useColors } from '../../theme/index.js';
 
-export const IconTile = memo(function IconTile({ icon: Icon, tint, size = 34 }) {
+export function IconTile({ icon: Icon, tint, size = 34 }) {
   const colors = useColors();
   // The deep blues are too dim for a thin line on a dark ground.
   const isBlue = !tint || tint === colors.accent || (colors.isDark && tint === colors.sport.swim);
@@ -23,7 +22,7 @@ export const IconTile = memo(function IconTile({ icon: Icon, tint, size = 34 }) 
       <Icon size={size * 0.55} strokeWidth={2.25} color={color} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

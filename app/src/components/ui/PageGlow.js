@@ -1,9 +1,9 @@
-import { memo, useId } from 'react';
+import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { useColors } from '../../theme/index.js';
 
-export const PageGlow = memo(function PageGlow({ color }) {
+export function PageGlow({ color }) {
   const colors = useColors();
   const id = useId();
   return (
@@ -23,7 +23,7 @@ export const PageGlow = memo(function PageGlow({ color }) {
       </Svg>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   glow: { position: 'absolute', top: 0, left: 0, right: 0, height: 320, pointerEvents: 'none' },

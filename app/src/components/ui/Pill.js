@@ -1,10 +1,9 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, faded, useColors } from '../../theme/index.js';
 import { Text } from './Text.js';
 
 /** A status with a dot. `tone` is second, accent, success, warning or danger. */
-export const Pill = memo(function Pill({ label, tone = 'second', dot }) {
+export function Pill({ label, tone = 'second', dot }) {
   const color = useColors()[`${tone}Text`];
   return (
     <View style={[styles.pill, { backgroundColor: faded(color, 0.1) }]}>
@@ -14,7 +13,7 @@ export const Pill = memo(function Pill({ label, tone = 'second', dot }) {
       </Text>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   pill: {

@@ -1,6 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { memo } from 'react';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { GUTTER, themedStyles } from '../../theme/index.js';
 import { IconButton } from './IconButton.js';
@@ -27,7 +26,7 @@ export function BackBar({ title, actions, isScrolled }) {
 }
 
 /** The large title. On a tab's first screen, which has no BackBar, `actions` stand beside it. */
-export const ScreenHeader = memo(function ScreenHeader({ title, label, actions }) {
+export function ScreenHeader({ title, label, actions }) {
   const styles = useStyles();
   const isFirst = useIsFirstScreen();
   return (
@@ -47,7 +46,7 @@ export const ScreenHeader = memo(function ScreenHeader({ title, label, actions }
       )}
     </Stack>
   );
-});
+}
 
 const useStyles = themedStyles(colors => ({
   bar: {

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { TYPE, themedStyles, useIsTextLarge } from '../../theme/index.js';
 
@@ -15,14 +14,7 @@ function useLargestScale(variant, words) {
 }
 
 /** `tone` is main, second, accent, danger, success, warning or onAccent. */
-export const Text = memo(function Text({
-  variant = 'body',
-  tone = 'main',
-  center,
-  grow,
-  style,
-  ...props
-}) {
+export function Text({ variant = 'body', tone = 'main', center, grow, style, ...props }) {
   const styles = useStyles();
   return (
     <NativeText
@@ -39,7 +31,7 @@ export const Text = memo(function Text({
       {...props}
     />
   );
-});
+}
 
 const useStyles = themedStyles(colors => ({
   ...TYPE,

@@ -2,19 +2,12 @@ import { Pressable, StyleSheet } from 'react-native';
 import { acceptPress } from './doubleTap.js';
 
 /** A double tap counts once, unless the control `repeats`. */
-export function Touchable({
-  role = 'button',
-  repeats = role !== 'button',
-  onPress,
-  disabled,
-  style,
-  ...props
-}) {
+export function Touchable({ role = 'button', repeats, onPress, disabled, style, ...props }) {
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={event => acceptPress({ repeats }) && onPress(event)}
+      onPress={event => acceptPress({ repeats: repeats ?? role !== 'button' }) && onPress(event)}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />

@@ -1,5 +1,5 @@
 import { generatePlan, sportsOfPlan, summarisePlan } from '@tercet/core';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { LONGEST_FIELDS, longestFigure } from '../../components/goal/longestFigure.js';
 import { PlanNotice } from '../../components/goal/PlanNotice.js';
@@ -33,7 +33,7 @@ export function PlanPreviewSheet({ goal, tests, onClose, onCreated }) {
   const store = useStore();
   const [followedPlan] = useState(() => selectFollowedPlan(store.getState()));
   const [follow, setFollow] = useState(true);
-  const draft = useMemo(() => generatePlan(goal, today), [goal, today]);
+  const draft = generatePlan(goal, today);
   const { weekCount, startS, peakS, longest, weeks } = summarisePlan(draft);
 
   async function generate() {

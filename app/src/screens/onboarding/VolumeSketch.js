@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhaseLegend } from '../../components/charts/PhaseLegend.js';
 import { Stack } from '../../components/ui/index.js';
@@ -6,7 +5,7 @@ import { useColors } from '../../theme/index.js';
 
 const HEIGHT = 64;
 
-export const VolumeSketch = memo(function VolumeSketch({ weeks, peakS }) {
+export function VolumeSketch({ weeks, peakS }) {
   const colors = useColors();
   return (
     <Stack gap={8} aria-hidden>
@@ -24,7 +23,7 @@ export const VolumeSketch = memo(function VolumeSketch({ weeks, peakS }) {
       <PhaseLegend />
     </Stack>
   );
-});
+}
 
 const styles = StyleSheet.create({
   bar: { flex: 1, minHeight: 2, borderRadius: 3 },

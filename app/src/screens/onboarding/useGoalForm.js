@@ -1,6 +1,6 @@
 import { kindOfZoneSet } from '@tercet/core';
 import { mapValues, pick, pickBy } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 import { weightText } from '../../components/goal/ConditionFields.js';
@@ -50,20 +50,18 @@ export function useGoalForm(saved) {
   const [given, setGiven] = useState(() => ({ ...firstAnswers(store.getState(), i18n), ...saved }));
   const format = useSelector(state => selectFormat(state, i18n, given.units, poolUnitOf(given)));
 
-  return useMemo(() => {
-    const answers = withLikelyNumbers(given, format);
-    const onChange = changes => setGiven(last => ({ ...last, ...changes }));
+  const answers = withLikelyNumbers(given, format);
+  const onChange = changes => setGiven(last => ({ ...last, ...changes }));
 
-    function takeHabits({ goal, thresholds }) {
-      const { estimated } = selectThresholds(store.getState());
-      const untested = pickBy(thresholds, (_threshold, name) => estimated[kindOfZoneSet(name)]);
-      onChange({
-        ...goal,
-        longestRecent: { ...given.longestRecent, ...goal.longestRecent },
-        usedHabits: { goal, thresholds: untested },
-      });
-    }
+  function takeHabits({ goal, thresholds }) {
+    const { estimated } = selectThresholds(store.getState());
+    const untested = pickBy(thresholds, (_threshold, name) => estimated[kindOfZoneSet(name)]);
+    onChange({
+      ...goal,
+      longestRecent: { ...given.longestRecent, ...goal.longestRecent },
+      usedHabits: { goal, thresholds: untested },
+    });
+  }
 
-    return { ...readAnswers(answers, format, today), given, answers, format, onChange, takeHabits };
-  }, [given, format, store, today]);
+  return { ...readAnswers(answers, format, today), given, answers, format, onChange, takeHabits };
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
@@ -69,10 +69,7 @@ export function PlanCalendar({ plan }) {
     planned: format.hours(plannedS).text,
   });
   const isElsewhere = week !== current;
-  const actions = useMemo(
-    () => isFollowed && <Actions isElsewhere={isElsewhere} onChoose={setChosenMonday} />,
-    [isFollowed, isElsewhere],
-  );
+  const actions = isFollowed && <Actions isElsewhere={isElsewhere} onChoose={setChosenMonday} />;
 
   return (
     <Screen scroll={false} actions={actions}>

@@ -3,7 +3,6 @@ import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Flag from 'lucide-react-native/icons/flag';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { memo } from 'react';
 import { Group, Row } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -16,7 +15,7 @@ const LINKS = {
   Race: Flag,
 };
 
-export const PlanLinks = memo(function Links({ plan }) {
+export function PlanLinks({ plan }) {
   const t = useTranslate();
   const navigation = useNavigation();
   const schedule = { sessions: plan.sessionsPerWeek, day: useFormat().weekday(plan.restDay) };
@@ -34,4 +33,4 @@ export const PlanLinks = memo(function Links({ plan }) {
       <ExportCalendarRow planId={plan.id} />
     </Group>
   );
-});
+}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { HeroCard, Pill, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -6,7 +5,7 @@ import { useColors } from '../../theme/index.js';
 import { SeasonBars } from './SeasonBars.js';
 
 /** The phase of the week in view, over the whole season's volume. */
-export const SeasonCard = memo(function SeasonCard({ plan, weeks, week, onChange }) {
+export function SeasonCard({ plan, weeks, week, onChange }) {
   const t = useTranslate();
   const format = useFormat();
   const tint = useColors().phase[week.phase];
@@ -35,4 +34,4 @@ export const SeasonCard = memo(function SeasonCard({ plan, weeks, week, onChange
       <SeasonBars weeks={weeks} week={week} position={position} onChange={onChange} />
     </HeroCard>
   );
-});
+}

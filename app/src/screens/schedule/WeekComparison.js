@@ -1,5 +1,4 @@
 import { addDays, datesBetween } from '@tercet/core';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Figure, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -39,13 +38,7 @@ function DaySessions({ sessions }) {
   );
 }
 
-export const WeekComparison = memo(function WeekComparison({
-  monday,
-  before,
-  after,
-  beforeS,
-  afterS,
-}) {
+export function WeekComparison({ monday, before, after, beforeS, afterS }) {
   const t = useTranslate();
   const format = useFormat();
   return (
@@ -80,7 +73,7 @@ export const WeekComparison = memo(function WeekComparison({
       ))}
     </Stack>
   );
-});
+}
 
 const styles = StyleSheet.create({
   weekday: { width: 36, alignSelf: 'center' },

@@ -1,6 +1,6 @@
 import { changeProblems } from '@tercet/core';
 import { isEqual, pickBy } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectToday } from '../../store/device/selectors.js';
 
@@ -9,13 +9,11 @@ export function useScheduleForm(plan) {
   const today = useSelector(selectToday);
   const [edits, setEdits] = useState({});
 
-  return useMemo(() => {
-    const changes = pickBy(edits, (value, field) => !isEqual(value, plan?.[field]));
-    return {
-      changes,
-      goal: { ...plan, ...changes },
-      problems: plan && changeProblems(plan, changes, today),
-      onChange: more => setEdits({ ...edits, ...more }),
-    };
-  }, [edits, plan, today]);
+  const changes = pickBy(edits, (value, field) => !isEqual(value, plan?.[field]));
+  return {
+    changes,
+    goal: { ...plan, ...changes },
+    problems: plan && changeProblems(plan, changes, today),
+    onChange: more => setEdits({ ...edits, ...more }),
+  };
 }

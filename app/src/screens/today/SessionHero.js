@@ -58,7 +58,7 @@ const Workout = memo(function Workout(session) {
   );
 }, isEqual);
 
-export const SessionHero = memo(function SessionHero({ session }) {
+export function SessionHero({ session }) {
   const t = useTranslate();
   const debrief = useDebrief(session);
   const tint = colors.sport[session.sport];
@@ -77,4 +77,4 @@ export const SessionHero = memo(function SessionHero({ session }) {
       )}
     </>
   );
-});
+}

@@ -1,6 +1,6 @@
 import { mondayOf } from '@tercet/core';
 import Moon from 'lucide-react-native/icons/moon';
-import { memo, useDeferredValue } from 'react';
+import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { Card, Figure, FigureRow, Ring, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -9,7 +9,7 @@ import { selectWeekTotal } from '../../store/progress/index.js';
 import { selectConsistency } from '../../store/training/index.js';
 import { useColors, useIsTextLarge } from '../../theme/index.js';
 
-const WeekFigures = memo(function WeekFigures({ week, consistency }) {
+function WeekFigures({ week, consistency }) {
   const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
@@ -57,7 +57,7 @@ const WeekFigures = memo(function WeekFigures({ week, consistency }) {
       </Stack>
     </Card>
   );
-});
+}
 
 /** It lies below the day's sessions, so a tap on one of them doesn't wait for it. */
 export function WeekCard({ today }) {

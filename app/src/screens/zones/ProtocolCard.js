@@ -1,12 +1,11 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { memo } from 'react';
 import { Card, CardHeader, Stack, Text } from '../../components/ui/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors } from '../../theme/index.js';
 
 const STEPS = ['prepare', 'effort', 'result'];
 
-export const ProtocolCard = memo(function ProtocolCard({ protocol }) {
+export function ProtocolCard({ protocol }) {
   const t = useTranslate();
   const { accent } = useColors();
   return (
@@ -26,4 +25,4 @@ export const ProtocolCard = memo(function ProtocolCard({ protocol }) {
       </Text>
     </Card>
   );
-});
+}

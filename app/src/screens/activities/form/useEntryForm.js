@@ -12,6 +12,8 @@ import { blankFields, distanceFor, fieldsOf } from './typedFields.js';
 
 /** A new entry, or the manual source `sourceId`. A fault shows once its field has been left. */
 export function useEntryForm({ sourceId, sport }) {
+  // It reads the clock each time that it is drawn.
+  'use no memo';
   const format = useFormat();
   const errorText = useErrorText();
   const { clock } = useServices();

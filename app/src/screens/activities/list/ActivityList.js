@@ -50,7 +50,7 @@ function LatestDoubt() {
 const renderLine = ({ item }) => <Line {...item} />;
 const keyOf = line => line.activity.id;
 
-export const ActivityList = memo(function ActivityList({ sport }) {
+export function ActivityList({ sport }) {
   const styles = useStyles();
   const [count, setCount] = useState(PAGE_SIZE);
   const [isScrolled, setIsScrolled] = useState(false);
@@ -79,7 +79,7 @@ export const ActivityList = memo(function ActivityList({ sport }) {
       contentContainerStyle={styles.content}
     />
   );
-});
+}
 
 const useStyles = themedStyles(colors => ({
   content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: 2 * GUTTER },

@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -11,13 +11,13 @@ import { RADIUS, themedStyles } from '../../../theme/index.js';
 import { dragGesture } from './dragGesture.js';
 
 /** Lies over the card rather than around it, so that a change of week doesn't rebind the gestures. */
-const Grip = memo(function Grip({ drag, ...handlers }) {
+function Grip({ drag, ...handlers }) {
   return (
     <GestureDetector gesture={dragGesture(drag, handlers)} touchAction="pan-y">
       <View style={StyleSheet.absoluteFill} />
     </GestureDetector>
   );
-});
+}
 
 /** `verdict` is that of the day under the card, while it is dragged. */
 export function DraggableSession({ session, drag, isDragged, verdict }) {

@@ -1,5 +1,4 @@
 import { addDays, datesBetween, weekdayOf } from '@tercet/core';
-import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Stack } from '../../../components/ui/index.js';
@@ -33,7 +32,7 @@ const daysOf = (plan, monday, sessions, efforts, today) =>
     };
   });
 
-export const WeekDays = memo(function WeekDays({ plan, isFollowed, week, drag, dragged, hovered }) {
+export function WeekDays({ plan, isFollowed, week, drag, dragged, hovered }) {
   const today = useSelector(selectToday);
   const { monday, sessions } = week;
   const efforts = useSelector(state =>
@@ -41,10 +40,7 @@ export const WeekDays = memo(function WeekDays({ plan, isFollowed, week, drag, d
       ? selectEfforts(state, monday, addDays(monday, 6))
       : NONE,
   );
-  const days = useMemo(
-    () => daysOf(plan, monday, sessions, efforts, today),
-    [plan, monday, sessions, efforts, today],
-  );
+  const days = daysOf(plan, monday, sessions, efforts, today);
   // A dropped card lies on its new day while the move is confirmed and saved.
   const landed = session =>
     session.id === dragged.id ? { ...session, date: dragged.droppedOn } : session;
@@ -76,4 +72,4 @@ export const WeekDays = memo(function WeekDays({ plan, isFollowed, week, drag, d
       </View>
     </Stack>
   );
-});
+}

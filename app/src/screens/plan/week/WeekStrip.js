@@ -1,12 +1,11 @@
 import Flag from 'lucide-react-native/icons/flag';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { Stack, Text, Touchable } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { RADIUS, themedStyles, TOUCH_SIZE, useColors } from '../../../theme/index.js';
 
 /** The week at a glance: a dot for each session, filled once it is done. */
-export const WeekStrip = memo(function WeekStrip({ days, onPress }) {
+export function WeekStrip({ days, onPress }) {
   const styles = useStyles();
   const colors = useColors();
   const format = useFormat();
@@ -55,7 +54,7 @@ export const WeekStrip = memo(function WeekStrip({ days, onPress }) {
       ))}
     </Stack>
   );
-});
+}
 
 const useStyles = themedStyles(colors => ({
   week: { alignSelf: 'center', width: '100%', minWidth: 7 * TOUCH_SIZE },
