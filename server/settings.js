@@ -1,4 +1,5 @@
-import { pickBy } from 'es-toolkit';
+import { attempt, pickBy } from 'es-toolkit';
+import pg from 'pg';
 import * as z from 'zod';
 import { appleSignInSettings } from './providers/appleSignIn.js';
 import { googleSignInSettings } from './providers/googleSignIn.js';
@@ -6,8 +7,18 @@ import { storeSettings } from './providers/stores.js';
 import { stravaSettings } from './providers/strava.js';
 import { count, text } from './settingFields.js';
 
+// pg takes any other text for a database's name on a host called "base".
+const isDatabaseAddress = connectionString =>
+  /^(\w+:)?\//.test(connectionString) &&
+  !/^Invalid URL|^URI malformed/.test(
+    attempt(() => new pg.Client({ connectionString }))[0]?.message,
+  );
+
 export const settingsSchema = z.object({
-  DATABASE_URL: text,
+  DATABASE_URL: text.refine(
+    isDatabaseAddress,
+    'not like postgres://user:password@host:5432/tercet (percent-encode / ? # in a password)',
+  ),
   DATABASE_POOL_SIZE: count.min(1).default(10),
   ENCRYPTION_KEY: text.regex(/^[\w+/-]{43}=?$/, 'not 32 bytes in base64'),
   HOST: text.optional(),

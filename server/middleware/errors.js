@@ -1,9 +1,10 @@
 import * as z from 'zod';
+import { isDatabaseUnavailable } from '../db/pool.js';
 import { HttpError } from '../HttpError.js';
 
 const MAX_PROBLEMS = 5;
 
-export const describeProblems = zodError =>
+const describeProblems = zodError =>
   zodError.issues
     .slice(0, MAX_PROBLEMS)
     .map(({ path, message }) => `${path.join('.') || 'body'}: ${message}`);
@@ -16,6 +17,7 @@ function answerTo(error) {
   if (error.type === 'entity.too.large') return [413, { error: 'too_large' }];
   // Express marks a body or an address that it can't read. A provider's status is never passed on.
   if (error.expose || error instanceof URIError) return [400, { error: 'invalid_request' }];
+  if (isDatabaseUnavailable(error)) return [503, { error: 'database_unavailable' }];
   return [500, { error: 'server_error' }];
 }
 

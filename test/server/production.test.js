@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
+import { createServer } from 'node:net';
 import { range, retry } from 'es-toolkit';
 import supertest from 'supertest';
 import { migrate } from '../../server/db/migrate.js';
@@ -20,8 +22,8 @@ afterEach(async () => {
 });
 afterAll(() => dev.close());
 
-async function start(settings) {
-  const server = await startProductionServer({ ...dev.environment, ...settings });
+async function start(settings, options) {
+  const server = await startProductionServer({ ...dev.environment, ...settings }, options);
   cleanUps.push(server.stop);
   const as = ({ token }) => ({ api: supertest.agent(server.url).auth(token, { type: 'bearer' }) });
   return { ...server, api: supertest(server.url), as };
@@ -51,6 +53,23 @@ test('names each setting that is missing or wrong, and shows no value', async ()
   expect(message).toMatch(/DATABASE_URL is missing\s+ENCRYPTION_KEY is wrong.*\s+APPLE_TEAM_ID is/);
   expect(message).not.toContain('hunter2');
 });
+
+test.each(['postgres://me:hunter#2@127.0.0.1:1/tercet', '127.0.0.1:1', 'hunter2'])(
+  'says what is wrong with the database address %s',
+  async DATABASE_URL => {
+    const { message } = await start({ DATABASE_URL }).catch(error => error);
+    expect(message).toContain('DATABASE_URL is wrong: not like postgres://');
+    expect(message).not.toContain('hunter');
+  },
+);
+
+test('gives up on a database that accepts and never answers, and says so', async () => {
+  const silent = createServer(socket => socket.resume()).listen(0, '127.0.0.1');
+  cleanUps.push(() => silent.close());
+  await once(silent, 'listening');
+  const DATABASE_URL = `postgres://me@127.0.0.1:${silent.address().port}/tercet`;
+  await expect(start({ DATABASE_URL })).rejects.toThrow(/PostgreSQL at 127.* \(no answer in 10 s/);
+}, 60_000);
 
 test('.env.example lists every setting', () => {
   const example = readFileSync(new URL('../../.env.example', import.meta.url), 'utf8');
@@ -91,8 +110,8 @@ test('takes no test login, and limits sign-ins and requests', async () => {
   });
 });
 
-test('finishes an open request before it stops', async () => {
-  const server = await start();
+test('on SIGTERM to `npm start`, finishes an open request and stops', async () => {
+  const server = await start({}, { throughNpm: true });
   const { reply, letGo } = await stalledSync(server, await dev.signIn(), [entryPutting('test')]);
   const exitCode = server.stop();
   await eventually(() => expect(server.api.get('/health')).rejects.toThrow());
@@ -113,7 +132,8 @@ test('outlives a PostgreSQL restart in the middle of a sync', async () => {
 
   relay.goDown();
   await letGo();
-  expect((await reply).status).toBe(500);
+  expect((await reply).body).toEqual({ error: 'database_unavailable' });
+  await server.as(athlete).api.post('/sync').send({ cursor: 0, entries }).expect(503);
   expect((await server.api.get('/health')).status).toBe(503);
 
   relay.comeBack();

@@ -16,10 +16,16 @@ beforeEach(async () => {
 });
 afterAll(() => server.close());
 
+const putting = put => ({ cursor: 0, entries: [{ id: randomUUID(), put }] });
 const post = body => athlete.api.post('/sync').type('json').send(body);
 
 test.each([
   ['a wrong field', { source: [sampleRecord('source', { sport: 'golf' })] }, /put.source.0.sport/],
+  [
+    '200,000 faults',
+    { sourceCurve: [{ id: 'a', speedSeries: Array(100_000).fill({}) }] },
+    /speedSeries/,
+  ],
   ['an unknown kind', { shoe: [{ id: 'left' }] }, /shoe/],
   ['a session of no plan', { session: [sampleRecord('session')] }, /foreign key/],
   ['the year 0', { test: [sampleRecord('test', { date: '0000-01-01' })] }, /out of range/],
@@ -58,6 +64,8 @@ test.each([
   ['cut short', '{"cursor": 0, "entr', 400],
   ['with no cursor', { entries: [] }, 400],
   ['of too many entries', { cursor: 0, entries: range(51).map(() => entryPutting('test')) }, 400],
+  ['of 100,000 records', putting({ test: Array(100_000).fill({}) }), 413],
+  ['of a million values', { cursor: 0, entries: [], padding: Array(1_000_000).fill({}) }, 413],
   ['over 5 MB', { cursor: 0, entries: [], padding: 'x'.repeat(5_300_000) }, 413],
 ])('a body %s is turned down', async (_, body, status) => {
   expect((await post(body)).status).toBe(status);

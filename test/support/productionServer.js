@@ -6,13 +6,17 @@ import { fileURLToPath } from 'node:url';
 
 const ENTRY = fileURLToPath(new URL('../../server/index.js', import.meta.url));
 const GUARD = new URL('noOutsideCalls.js', import.meta.url).href;
+const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
 /** Runs what `npm start` runs, on loopback and with no .env. Rejects with what it says on failing. */
-export async function startProductionServer(environment) {
-  const child = spawn(process.execPath, ['--import', GUARD, ENTRY], {
-    cwd: tmpdir(),
-    env: { ...environment, HOST: '127.0.0.1', PORT: 0 },
-  });
+export async function startProductionServer(environment, { throughNpm } = {}) {
+  const env = { ...environment, HOST: '127.0.0.1', PORT: 0, NODE_OPTIONS: `--import ${GUARD}` };
+  const child = throughNpm
+    ? spawn('npm', ['start', '--silent', '--no-update-notifier'], {
+        cwd: ROOT,
+        env: { ...env, PATH: process.env.PATH },
+      })
+    : spawn(process.execPath, [ENTRY], { cwd: tmpdir(), env });
   const complaint = text(child.stderr);
   const exitCode = once(child, 'exit').then(([code]) => code);
   const [firstLog] = await Promise.race([once(child.stdout, 'data'), exitCode.then(() => [])]);
