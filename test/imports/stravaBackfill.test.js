@@ -40,6 +40,19 @@ test('a backfill resumes after a 429 and a restart, and fetches nothing twice', 
   expect(backfillUrls).toEqual([...new Set(backfillUrls)]);
 });
 
+test('a 429 met while the clock was months ahead stops nothing once the clock is right', async () => {
+  const rightTime = phone.clock.now();
+  phone.clock.set('2027-06-20T12:00:00Z');
+  othersRead(100);
+  await phone.connect('strava');
+  expect(phone.connection('strava').problem).toBe('stravaBusy');
+
+  phone.clock.set(rightTime);
+  phone.strava.activities = dailyRuns(3);
+  await phone.restart();
+  expect(phone.activities()).toHaveLength(3);
+});
+
 test('details come newest first, stop at half the quota, and at once when opened', async () => {
   phone.strava.activities = dailyRuns(40);
   await phone.connect('strava');

@@ -2,6 +2,7 @@ import { addListener } from '@reduxjs/toolkit';
 import { importFrom } from './importActivities.js';
 import { CONNECTIONS, isOn, selectConnection } from './selectors.js';
 import { selectMayAskStrava } from './strava/selectors.js';
+import { waitLeftMs } from './waits.js';
 
 // So that a timer that fires early doesn't find the quota still used up.
 const SLACK_MS = 5000;
@@ -35,7 +36,7 @@ export const watchImports =
       whileSet(
         state => selectConnection(state, provider).resumeAt,
         resumeAt => {
-          const waitMs = Math.max(new Date(resumeAt) - clock.now(), 0) + SLACK_MS;
+          const waitMs = waitLeftMs(resumeAt, clock.now()) + SLACK_MS;
           const timer = setTimeout(() => dispatch(importFrom(provider)), waitMs);
           return () => clearTimeout(timer);
         },

@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import { maxBy } from 'es-toolkit';
 import { resetConnection, syncedAt, updateConnection } from '../connection.js';
 import { isOn, selectConnection, selectSourcesFrom } from '../selectors.js';
+import { unlessAhead } from '../waits.js';
 import { saveWorkouts } from './saveWorkouts.js';
 
 const RECENT_DAYS = 28;
@@ -63,7 +64,7 @@ export const importRecent =
     // An athlete who was sent to the settings, and allowed access there, needn't switch on again.
     if (!isOn(connection) && connection.problem !== 'healthDenied') return;
     const now = clock.now();
-    const since = connection.foundAt
+    const since = unlessAhead(connection.foundAt, now)
       ? dayjs(connection.foundAt).subtract(REREAD_DAYS, 'day')
       : dayjs(now).subtract(RECENT_DAYS, 'day');
     const workouts = await health.listSince(since.toISOString());

@@ -1,6 +1,6 @@
-import dayjs from 'dayjs';
 import { updateConnection } from '../connection.js';
 import { selectConnection } from '../selectors.js';
+import { waitLeftMs } from '../waits.js';
 import { checkUnlisted, importSourceDetails } from './details.js';
 import { importPage } from './listing.js';
 import { selectFollowedSources } from './selectors.js';
@@ -23,7 +23,7 @@ const checkNextUnlisted =
   };
 
 function newestWithoutDetails(state, now) {
-  const isDue = detail => !detail || (detail.retryAt && !dayjs(now).isBefore(detail.retryAt));
+  const isDue = detail => !detail || (detail.retryAt && !waitLeftMs(detail.retryAt, now));
   const due = selectFollowedSources(state).filter(({ id }) =>
     isDue(state.records.sourceDetail[id]),
   );

@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import { authorizeStrava, fetchStravaAccess } from '../../../api/strava/connection.js';
 import { resetConnection, syncedAt, updateConnection } from '../connection.js';
 import { isOn, selectConnection } from '../selectors.js';
+import { unlessAhead } from '../waits.js';
 import { epochS, importPage } from './listing.js';
 import { forgetQueuedRevocation, sendQueuedRevocation } from './revocation.js';
 import { selectMayAskStrava } from './selectors.js';
@@ -57,12 +58,13 @@ const listRecent =
   async (dispatch, getState, { clock }) => {
     const now = clock.now();
     const { lastSyncAt, historyBefore, historyReadAt } = selectConnection(getState(), 'strava');
-    const since = epochS(dayjs(lastSyncAt ?? now).subtract(RECENT_DAYS, 'day'));
+    const since = epochS(dayjs(unlessAhead(lastSyncAt, now) ?? now).subtract(RECENT_DAYS, 'day'));
     let before;
     do before = await dispatch(importPage(strava, { before, count: RECENT_PAGE }));
     while (before > since);
 
-    const isFresh = historyReadAt && dayjs(now).diff(historyReadAt, 'day') < HISTORY_KEEPS_DAYS;
+    const isFresh =
+      unlessAhead(historyReadAt, now) && dayjs(now).diff(historyReadAt, 'day') < HISTORY_KEEPS_DAYS;
     const history = !isFresh && !historyBefore && { historyBefore: before || since };
     const isPublicOnly = !strava.readsPrivate;
     await dispatch(updateConnection('strava', { ...syncedAt(now), ...history, isPublicOnly }));
