@@ -1,19 +1,22 @@
+import { noop, once } from 'es-toolkit';
 import { createBackend } from './api/backend.js';
 import { openQueryCache } from './api/queryCache.js';
 import { openAccountDatabase } from './db/accountDatabase.js';
+import { rescueFile } from './db/rescue.js';
 import { createI18n } from './i18n/createI18n.js';
 import { recallUser } from './store/account/rememberedUser.js';
+import { inAccountTurn } from './store/account/turn.js';
 import { catchUp } from './store/catchUp.js';
 import { createStore } from './store/createStore.js';
 
-async function openAccount(account, shared, onEarly) {
+async function openAccount(account, shared, { onEarly, onDamage }) {
   const { user } = account;
   const lifetime = new AbortController();
   const { signal } = lifetime;
   const backend = createBackend({ ...shared, signal });
   const files = user
     ? await Promise.all([
-        openAccountDatabase(shared, user.id),
+        openAccountDatabase(shared, user.id, onDamage),
         openQueryCache(shared.storage, user.id),
       ])
     : [];
@@ -21,20 +24,37 @@ async function openAccount(account, shared, onEarly) {
   const billing = user && shared.createBilling({ backend, user });
   const context = { ...shared, signal, backend, db, billing, queryClient: cache?.queryClient };
 
-  async function close({ wipe }) {
+  const close = once(async () => {
     lifetime.abort();
-    await Promise.all(files.map(file => (wipe ? file.destroy() : file.close())));
-  }
+    await Promise.all(files.map(file => file.close()));
+  });
 
   try {
     return {
       store: await createStore(account, context, onEarly),
+      signal,
       stop: () => lifetime.abort(),
       close,
     };
   } catch (error) {
-    await close({ wipe: false });
+    await close();
     throw error;
+  }
+}
+
+/** Replaces a file whose damage shows while it opens. Damage that shows later goes to `onDamage`. */
+async function openSoundAccount(account, shared, { onEarly, onDamage }) {
+  let isDamaged = false;
+  let report = () => (isDamaged = true);
+  try {
+    const opened = await openAccount(account, shared, { onEarly, onDamage: () => report() });
+    report = onDamage;
+    return opened;
+  } catch (error) {
+    if (!isDamaged) throw error;
+    shared.crashReports.record(error);
+    await rescueFile(shared, account.user.id);
+    return openAccount(account, shared, { onEarly, onDamage: noop });
   }
 }
 
@@ -55,13 +75,22 @@ export function createRuntime(services) {
     listeners.forEach(listener => listener());
   }
 
-  async function switchAccount(account, { wipe = false, onEarly } = {}) {
+  // Once in a launch, or a rescue that finds no room would run without end.
+  const replaceOpenFile = once(() =>
+    inAccountTurn(current, async () => {
+      const { user } = current.store.getState().account;
+      await current.close();
+      await rescueFile(shared, user.id).finally(() => switchAccount({ user }));
+    }).catch(services.crashReports.record),
+  );
+
+  async function switchAccount(account, { onEarly } = {}) {
     const previous = current;
     // The signed-out store stays usable until an account has really opened.
     if (!account.user) previous?.stop();
-    current = await openAccount(account, shared, onEarly);
+    current = await openSoundAccount(account, shared, { onEarly, onDamage: replaceOpenFile });
     show(current.store);
-    await previous?.close({ wipe });
+    await previous?.close();
   }
 
   /** Opens the remembered account once, or again after a failure. Resolves to the store. */
@@ -83,7 +112,7 @@ export function createRuntime(services) {
     start,
     getStore: () => shown,
     catchUp: async () => (await start()).dispatch(catchUp()),
-    close: () => current.close({ wipe: false }),
+    close: () => current.close(),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -27,6 +27,7 @@ const laterUnless = makesSense => (merged, _earlier, later) =>
  * - `prepare(record)` and `settle(merged, earlier, later)` run before and after the merge.
  */
 const RULES = {
+  profile: { sets: ['lessonsRead'] },
   reminders: { defaults: DEFAULT_REMINDERS },
   mark: {
     sets: ['doneIds', 'linkedSourceIds', 'unlinkedSourceIds'],
@@ -37,7 +38,7 @@ const RULES = {
   timeOff: { settle: laterUnless(({ startDate, endDate }) => !endDate || startDate <= endDate) },
   source: { settle: laterUnless(isOnItsDate) },
   sourceCurve: { isWhole: true },
-  sourceDecision: { sets: ['separateFrom'], gathers: true },
+  sourceDecision: { sets: ['separateFrom', 'sameAs'], gathers: true },
 };
 
 export const mergeRuleOf = kind => RULES[kind] ?? {};

@@ -42,3 +42,12 @@ export async function lockAthlete(db, userId) {
 
 /** Every table of an athlete's data cascades from `users`. */
 export const deleteUser = (db, userId) => db.query('DELETE FROM users WHERE id = $1', [userId]);
+
+export async function readDeletedAmong(db, userIds) {
+  const { rows } = await db.query(
+    `SELECT id FROM deleted_accounts
+     WHERE id = ANY ($1) AND NOT EXISTS (SELECT FROM users WHERE id = deleted_accounts.id)`,
+    [userIds],
+  );
+  return rows.map(row => row.id);
+}

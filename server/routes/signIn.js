@@ -1,8 +1,9 @@
+import { MAX_KNOWN_USERS } from '@tercet/core';
 import { json, Router } from 'express';
 import * as z from 'zod';
 import { saveAppleGrant } from '../db/appleGrants.js';
 import { createAuthSession } from '../db/authSessions.js';
-import { findOrCreateUser, readUser } from '../db/users.js';
+import { findOrCreateUser, readDeletedAmong, readUser } from '../db/users.js';
 import { limitByAddress } from '../middleware/rateLimits.js';
 
 const credentialsSchema = z.object({
@@ -11,6 +12,10 @@ const credentialsSchema = z.object({
   nonce: z.string().nullish(),
   code: z.string().nullish(),
   name: z.string().max(200).nullish(),
+  knownUserIds: z
+    .custom(ids => ids?.length <= MAX_KNOWN_USERS, `expected at most ${MAX_KNOWN_USERS} ids`)
+    .pipe(z.array(z.uuid()))
+    .default([]),
 });
 
 const tidyName = name => name?.replace(/[\s\p{Cc}]+/gu, ' ').trim() || null;
@@ -22,7 +27,7 @@ export function signInRoutes({ pool, identity, cipher, clock, settings }) {
   }
 
   async function signIn(request, response) {
-    const { provider, code, ...credentials } = credentialsSchema.parse(request.body);
+    const { provider, code, knownUserIds, ...credentials } = credentialsSchema.parse(request.body);
     const person = await identity[provider].verify(credentials);
     const now = clock.now();
     const { id, isNew } = await findOrCreateUser(
@@ -37,7 +42,8 @@ export function signInRoutes({ pool, identity, cipher, clock, settings }) {
       );
     }
     const token = await createAuthSession(pool, id, now);
-    response.json({ token, user: await readUser(pool, id, now), isNew });
+    const deletedUserIds = await readDeletedAmong(pool, knownUserIds);
+    response.json({ token, user: await readUser(pool, id, now), isNew, deletedUserIds });
   }
 
   const limit = limitByAddress(settings.SIGN_INS_PER_MINUTE);

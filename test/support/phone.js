@@ -27,15 +27,19 @@ export function memoryDatabase() {
     async open(name) {
       const file = new (await initSqlJs()).Database(files.get(name));
       const connection = sqlJsConnection(file);
+      let isWritten = false;
       const closing = keep => () => {
         keep();
         return connection.close();
       };
       return {
         ...connection,
-        batch: statements =>
-          connection.batch(driver.isFull ? [...statements, NO_ROOM] : statements),
-        close: closing(() => files.set(name, file.export())),
+        async batch(statements) {
+          await connection.batch(driver.isFull ? [...statements, NO_ROOM] : statements);
+          isWritten = true;
+        },
+        // sql.js can't export a file whose header is damaged.
+        close: closing(() => isWritten && files.set(name, file.export())),
         destroy: closing(() => files.delete(name)),
       };
     },

@@ -74,8 +74,23 @@ test('an image over the quota is kept until there is room', async () => {
 
 test.each([
   ['imageTooLarge', image('avatar', 5 * 1024 * 1024 + 1)],
+  ['imageDamaged', image('avatar', 40)],
+  ['imageDamaged', { ...image('avatar'), base64: btoa('Not an image at all') }],
   ['notAnImage', { ...image('avatar'), type: 'image/svg+xml' }],
-])('the phone refuses by itself: %s', async (code, picked) => {
+])('the phone refuses by itself, and keeps the photo: %s', async (code, picked) => {
   const phone = await world.newPhone();
+  await phone.dispatch(queueImage(image('avatar')));
   await expect(phone.dispatch(queueImage(picked))).rejects.toMatchObject({ code });
+  expect(selectAvatarUri(phone.state())).toBe(PHOTO_URI);
+});
+
+test('a photo that the server turns down leaves the one before it, on every phone', async () => {
+  const phone = await world.newPhone();
+  for (const bytes of [undefined, 1_100_000]) {
+    await phone.dispatch(queueImage(image('avatar', bytes)));
+    await phone.sync();
+  }
+  for (const each of [phone, await world.newPhone()]) {
+    expect(selectAvatarUri(each.state())).toBe(PHOTO_URI);
+  }
 });

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { openAccountDatabase } from '../../app/src/db/accountDatabase.js';
 import { migrate, MIGRATIONS } from '../../app/src/db/migrations.js';
-import { memoryDatabase } from '../support/phone.js';
+import { memoryDatabase, memoryStorage } from '../support/phone.js';
 
 // As the first release writes them. Like a released migration, never to be edited.
 const FIRST_RELEASE_ROWS = [
@@ -27,7 +27,7 @@ test.each(range(1, MIGRATIONS.length + 1))(
     await migrate(connection, MIGRATIONS.slice(0, version));
     await connection.close();
 
-    const db = await openAccountDatabase({ database: driver }, 'athlete');
+    const db = await openAccountDatabase({ database: driver, storage: memoryStorage() }, 'athlete');
     expect(await db.readRecords('profile')).toEqual([{ id: 'profile', units: 'imperial' }]);
     expect(await db.readRecent('source', '2027-01-05')).toEqual([
       { id: 'run', localDate: '2027-01-05' },

@@ -9,6 +9,19 @@ export const networkError = request => new AxiosError('Network Error', 'ERR_NETW
 export const statusError = (request, status, data) =>
   new AxiosError(`Status ${status}`, 'ERR_BAD_RESPONSE', request, null, { status, data });
 
+/** Resolves once no request of the phone's is under way. */
+export function cutOff(phone) {
+  phone.wire = request => Promise.reject(networkError(request));
+  return phone.sync();
+}
+
+export async function syncInTurn(...phones) {
+  for (const phone of phones) {
+    phone.mend();
+    await phone.sync();
+  }
+}
+
 /** A server for the test file, and for each test a new athlete whose phones report no crash. */
 export function setUpPhones(serverOptions) {
   const phones = [];

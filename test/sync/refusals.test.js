@@ -1,4 +1,5 @@
 import { omit, range } from 'es-toolkit';
+import { exportData } from '../../app/src/store/account/exportData.js';
 import { write } from '../../app/src/store/records/write.js';
 import { changeProfile } from '../../app/src/store/settings/index.js';
 import {
@@ -96,4 +97,21 @@ test('what a full account refuses stays on the phone, and is taken once there is
   await phone.dispatch(syncEverything());
   expect(selectIsAccountFull(phone.state())).toBe(false);
   expect((await world.newPhone()).state().records).toEqual(phone.state().records);
+});
+
+test('the export holds what the server refused, and says so', async () => {
+  const phone = await world.newPhone();
+  const shared = [];
+  phone.services.sharing = { shareFile: file => shared.push(file) };
+  await phone.close();
+  await phone.launch();
+  phone.wire = notKnowing('source');
+  await phone.put('source', { name: 'Läufchen 🏃' });
+  await phone.put('test');
+
+  expect(await phone.dispatch(exportData())).toBe(1);
+  expect(JSON.parse(Buffer.from(shared[0].base64, 'base64'))).toMatchObject({
+    test: [{ id: 'test' }],
+    notBackedUp: { source: [{ name: 'Läufchen 🏃' }] },
+  });
 });

@@ -35,10 +35,5 @@ export async function openQueryCache(storage, userId) {
     queryClient.clear();
   }
 
-  function destroy() {
-    close();
-    return persister.removeClient();
-  }
-
-  return { queryClient, close, destroy };
+  return { queryClient, close };
 }

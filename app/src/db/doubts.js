@@ -10,6 +10,7 @@ const END_DOUBT = 'UPDATE stamps SET is_doubted = 0 WHERE kind = ? AND id = ?';
 
 export const DOUBT_EVERYTHING = [
   "UPDATE outbox SET state = 'unsent' WHERE state = 'sent'",
+  "UPDATE images SET state = 'unsent' WHERE state = 'sent'",
   'DELETE FROM held_changes',
   // Older than anything, so the server takes such a record only where it has nothing.
   `INSERT OR IGNORE INTO stamps (kind, id, stamps) SELECT kind, id, '{"*":1}' FROM records`,

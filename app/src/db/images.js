@@ -13,5 +13,6 @@ export const imagesIn = ({ query, batch }) => ({
     ]),
 
   requeueRefused: () => batch([["UPDATE images SET state = 'unsent' WHERE state = 'refused'", []]]),
-  removeAll: purpose => batch([['DELETE FROM images WHERE purpose = ?', [purpose]]]),
+  removeAll: (purpose, keptId = null) =>
+    batch([['DELETE FROM images WHERE purpose = ? AND id IS NOT ?', [purpose, keptId]]]),
 });

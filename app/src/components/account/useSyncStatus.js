@@ -4,7 +4,12 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useSelector } from 'react-redux';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { selectRefusedCount, selectSyncStatus, selectUnsentCount } from '../../store/sync/index.js';
+import {
+  selectIsBackedUp,
+  selectRefusedCount,
+  selectSyncStatus,
+  selectUnsentCount,
+} from '../../store/sync/index.js';
 
 const ICONS = {
   synced: CloudCheck,
@@ -12,6 +17,7 @@ const ICONS = {
   offline: CloudOff,
   failing: CloudOff,
   refused: CloudAlert,
+  outdated: CloudAlert,
 };
 
 export function useSyncStatus() {
@@ -19,11 +25,12 @@ export function useSyncStatus() {
   const status = useSelector(selectSyncStatus);
   const unsentCount = useSelector(selectUnsentCount);
   const refusedCount = useSelector(selectRefusedCount);
+  const isBackedUp = useSelector(selectIsBackedUp);
 
   function summarise() {
     if (refusedCount) return t('account.sync.refused', { count: refusedCount });
     if (unsentCount) return t('account.sync.unsent', { count: unsentCount });
-    return t('account.sync.synced');
+    return t(isBackedUp ? 'account.sync.synced' : 'account.sync.unchecked');
   }
 
   return { status, icon: ICONS[status], summary: summarise() };

@@ -19,6 +19,8 @@ export default {
     sync: {
       label: 'Sicherung',
       synced: 'Alles ist gesichert',
+      unchecked: 'Deine Sicherung wird geprüft',
+      outdated: '$t(refusals.appOutdated)',
       unsent_one: '{{count}} Änderung zu sichern',
       unsent_other: '{{count}} Änderungen zu sichern',
       refused_one: '{{count}} Änderung ist nicht gesichert',
@@ -46,6 +48,10 @@ export default {
     export: {
       action: 'Meine Daten exportieren',
       detail: 'Pläne, Aktivitäten, Tests und Bilder in einer JSON-Datei',
+      notBackedUp_one:
+        'Die Datei enthält unter „notBackedUp“ auch {{count}} Änderung, die nicht gesichert ist.',
+      notBackedUp_other:
+        'Die Datei enthält unter „notBackedUp“ auch {{count}} Änderungen, die nicht gesichert sind.',
     },
     images: {
       action: 'Fortschrittsbilder löschen',
@@ -78,6 +84,18 @@ export default {
       deleted:
         'Dein Konto und seine Daten wurden gelöscht. Falls du Premium abonniert hast, kündige es im App Store oder bei Google Play.',
     },
+    rescue: {
+      title: 'Deine Daten werden repariert',
+      message:
+        'Die Datei von Tercet auf diesem Handy war beschädigt. Was lesbar war, ist gerettet, der Rest kommt aus deiner Sicherung.',
+      label: 'Beschädigte Datei ersetzt',
+      replaced:
+        'Die Datei von Tercet auf diesem Handy war beschädigt. Tercet hat aus ihr und deiner Sicherung eine neue angelegt.',
+      whole: 'Alles, was noch nicht gesichert war, konnte gerettet werden.',
+      mayHaveLost:
+        'Änderungen, die noch nicht gesichert waren, können fehlen. Prüfe deine letzten Einheiten und deine Verbindungen.',
+      dismiss: 'Verstanden',
+    },
     restore: {
       title: 'Willkommen zurück',
       message: 'Deine Pläne und Aktivitäten kommen auf dieses Handy.',
@@ -87,6 +105,11 @@ export default {
   },
   refusals: {
     notAnImage: 'Wähle ein Bild im Format JPEG, PNG, HEIC, WebP oder GIF.',
+    imageDamaged: 'Dieses Bild ist beschädigt. Wähle ein anderes.',
+    databaseDamaged:
+      'Die Datei von Tercet auf diesem Handy ist beschädigt, daher wurde das nicht gespeichert. Versuche es erneut, sobald Tercet sie ersetzt hat.',
+    appOutdated:
+      'Aktualisiere Tercet, um weiter zu synchronisieren. Deine Änderungen bleiben auf diesem Handy.',
     imageTooLarge: 'Dieses Bild ist größer als 5\u00a0MB. Wähle ein kleineres.',
   },
 };

@@ -19,6 +19,8 @@ export default {
     sync: {
       label: 'Backup',
       synced: 'Everything is backed up',
+      unchecked: 'Checking your backup',
+      outdated: '$t(refusals.appOutdated)',
       unsent_one: '{{count}} change to back up',
       unsent_other: '{{count}} changes to back up',
       refused_one: '{{count}} change isn’t backed up',
@@ -45,6 +47,10 @@ export default {
     export: {
       action: 'Export my data',
       detail: 'Plans, activities, tests and images in one JSON file',
+      notBackedUp_one:
+        'The file also holds {{count}} change that isn’t backed up, under “notBackedUp”.',
+      notBackedUp_other:
+        'The file also holds {{count}} changes that aren’t backed up, under “notBackedUp”.',
     },
     images: {
       action: 'Delete progress images',
@@ -76,6 +82,18 @@ export default {
       deleted:
         'Your account and its data were deleted. If you subscribe to Premium, cancel it in the App Store or Google Play.',
     },
+    rescue: {
+      title: 'Repairing your training',
+      message:
+        'Tercet’s file on this phone was damaged. What could be read is saved, and the rest is coming from your backup.',
+      label: 'Damaged file replaced',
+      replaced:
+        'Tercet’s file on this phone was damaged, so Tercet made a new one from it and from your backup.',
+      whole: 'Everything that wasn’t backed up yet could be saved.',
+      mayHaveLost:
+        'Changes that weren’t backed up yet may be missing. Check your latest sessions and your connections.',
+      dismiss: 'Got it',
+    },
     restore: {
       title: 'Welcome back',
       message: 'Bringing your plans and activities to this phone.',
@@ -85,6 +103,10 @@ export default {
   },
   refusals: {
     notAnImage: 'Choose a JPEG, PNG, HEIC, WebP or GIF image.',
+    imageDamaged: 'That image is damaged. Choose another one.',
+    databaseDamaged:
+      'Tercet’s file on this phone is damaged, so that wasn’t saved. Try again once Tercet has replaced the file.',
+    appOutdated: 'Update Tercet to go on syncing. Your changes are safe on this phone.',
     imageTooLarge: 'That image is over 5 MB. Choose a smaller one.',
   },
 };

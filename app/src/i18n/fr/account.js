@@ -19,6 +19,8 @@ export default {
     sync: {
       label: 'Sauvegarde',
       synced: 'Tout est sauvegardé',
+      unchecked: 'Vérification de votre sauvegarde',
+      outdated: '$t(refusals.appOutdated)',
       unsent_one: '{{count}} modification à sauvegarder',
       unsent_other: '{{count}} modifications à sauvegarder',
       refused_one: '{{count}} modification non sauvegardée',
@@ -46,6 +48,10 @@ export default {
     export: {
       action: 'Exporter mes données',
       detail: 'Plans, activités, tests et images dans un fichier JSON',
+      notBackedUp_one:
+        'Le fichier contient aussi {{count}} modification non sauvegardée, sous « notBackedUp ».',
+      notBackedUp_other:
+        'Le fichier contient aussi {{count}} modifications non sauvegardées, sous « notBackedUp ».',
     },
     images: {
       action: 'Supprimer les images de progression',
@@ -77,6 +83,18 @@ export default {
       deleted:
         'Votre compte et ses données ont été supprimés. Si vous avez un abonnement Premium, résiliez-le dans l’App Store ou sur Google Play.',
     },
+    rescue: {
+      title: 'Réparation de vos données',
+      message:
+        'Le fichier de Tercet sur ce téléphone était endommagé. Ce qui était lisible est conservé, et le reste arrive de votre sauvegarde.',
+      label: 'Fichier endommagé remplacé',
+      replaced:
+        'Le fichier de Tercet sur ce téléphone était endommagé. Tercet en a créé un nouveau à partir de celui-ci et de votre sauvegarde.',
+      whole: 'Tout ce qui n’était pas encore sauvegardé a pu être récupéré.',
+      mayHaveLost:
+        'Des modifications pas encore sauvegardées peuvent manquer. Vérifiez vos dernières séances et vos connexions.',
+      dismiss: 'Compris',
+    },
     restore: {
       title: 'Bon retour',
       message: 'Vos plans et activités arrivent sur ce téléphone.',
@@ -86,6 +104,11 @@ export default {
   },
   refusals: {
     notAnImage: 'Choisissez une image JPEG, PNG, HEIC, WebP ou GIF.',
+    imageDamaged: 'Cette image est endommagée. Choisissez-en une autre.',
+    databaseDamaged:
+      'Le fichier de Tercet sur ce téléphone est endommagé, et rien n’a été enregistré. Réessayez quand Tercet l’aura remplacé.',
+    appOutdated:
+      'Mettez Tercet à jour pour continuer à synchroniser. Vos modifications restent sur ce téléphone.',
     imageTooLarge: 'Cette image dépasse 5\u00a0Mo. Choisissez-en une plus petite.',
   },
 };

@@ -13,7 +13,7 @@ import {
 } from '../../store/sync/index.js';
 import { useColors } from '../../theme/index.js';
 
-const TINTS = { synced: 'success', refused: 'warning' };
+const TINTS = { synced: 'success', refused: 'warning', outdated: 'warning' };
 
 function topicOf(kind) {
   if (kind.startsWith('source')) return 'activities';
@@ -45,7 +45,7 @@ export function BackupCard() {
   const syncedAt = useSelector(selectSyncedAt);
   const { status, icon, summary } = useSyncStatus();
   const tint = useColors()[TINTS[status] ?? 'accent'];
-  const isStalled = ['offline', 'failing'].includes(status);
+  const isStalled = ['offline', 'failing', 'outdated'].includes(status);
 
   return (
     <Card tint={tint}>

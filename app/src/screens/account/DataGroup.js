@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Group, Row, useConfirm } from '../../components/ui/index.js';
+import { Group, Row, useConfirm, useToast } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { exportData } from '../../store/account/exportData.js';
@@ -18,6 +18,7 @@ export function DataGroup() {
   const t = useTranslate();
   const colors = useColors();
   const confirm = useConfirm();
+  const toast = useToast();
   const run = useRun();
   const count = useSelector(selectProgressImageCount);
   const [isExporting, setExporting] = useState(false);
@@ -28,7 +29,8 @@ export function DataGroup() {
 
   async function shareData() {
     setExporting(true);
-    await run(exportData());
+    const { result: refusedCount } = await run(exportData());
+    if (refusedCount) toast({ message: t('account.export.notBackedUp', { count: refusedCount }) });
     setExporting(false);
   }
 

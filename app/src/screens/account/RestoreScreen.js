@@ -7,7 +7,12 @@ import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { signOut } from '../../store/account/signOut.js';
 import { selectHasAllRecords } from '../../store/records/selectors.js';
-import { selectRestoreProgress, selectSyncStatus, syncEverything } from '../../store/sync/index.js';
+import {
+  selectRescue,
+  selectRestoreProgress,
+  selectSyncStatus,
+  syncEverything,
+} from '../../store/sync/index.js';
 import { DarkTheme } from '../../theme/index.js';
 
 export function RestoreScreen() {
@@ -17,7 +22,9 @@ export function RestoreScreen() {
   const run = useRun();
   const progress = useSelector(selectRestoreProgress);
   const hasAllRecords = useSelector(selectHasAllRecords);
-  const isStalled = ['offline', 'failing'].includes(useSelector(selectSyncStatus));
+  const cause = useSelector(selectRescue) ? 'rescue' : 'restore';
+  const status = useSelector(selectSyncStatus);
+  const isStalled = ['offline', 'failing'].includes(status);
 
   return (
     <DarkTheme>
@@ -26,7 +33,7 @@ export function RestoreScreen() {
           <Stack
             accessible
             role="progressbar"
-            aria-label={t('account.restore.message')}
+            aria-label={t(`account.${cause}.message`)}
             aria-valuemin={0}
             aria-valuemax={100}
             aria-valuenow={Math.round(progress * 100)}
@@ -37,14 +44,15 @@ export function RestoreScreen() {
           </Stack>
           <Stack gap={8}>
             <Text variant="title" center>
-              {t('account.restore.title')}
+              {t(`account.${cause}.title`)}
             </Text>
             <Text tone="second" center>
-              {t('account.restore.message')}
+              {t(`account.${cause}.message`)}
             </Text>
           </Stack>
         </Stack>
         <Stack style={{ paddingBottom: bottom }}>
+          {status === 'outdated' && <Notice tone="warning" message={t('account.sync.outdated')} />}
           {isStalled && <Notice tone="warning" message={t('account.restore.stalled')} />}
           {isStalled && <Button label={t('common.retry')} onPress={() => run(syncEverything())} />}
           <Button

@@ -17,6 +17,7 @@ import { Greeting } from './Greeting.js';
 import { MissedYesterday } from './MissedYesterday.js';
 import { OpenDayHero } from './OpenDayHero.js';
 import { RaceCountdown } from './RaceCountdown.js';
+import { RescueNotice } from './RescueNotice.js';
 import { SessionHero } from './SessionHero.js';
 import { StalledImportRow } from './StalledImportRow.js';
 import { Tomorrow } from './Tomorrow.js';
@@ -73,6 +74,7 @@ export function TodayScreen() {
   return (
     <Screen backdrop={<PageGlow />}>
       <Greeting />
+      <RescueNotice />
       <UnfinishedSession />
       {!plan && <StalledImportRow />}
       {!plan && <LatestResult />}

@@ -1,10 +1,10 @@
 import { errorCodeOf } from '../../api/backend.js';
 import { dropSession, readSessions } from '../../api/sessionTokens.js';
 import { failedWrite } from '../../db/failedWrite.js';
-import { forgetUser } from './rememberedUser.js';
+import { wipeAccount } from './phoneAccounts.js';
+import { forgetUser, recallUser } from './rememberedUser.js';
 import { selectUser } from './selectors.js';
 import { inAccountTurn } from './turn.js';
-import { wipeAccount } from './wipe.js';
 
 function sessionEndOf(error) {
   if (errorCodeOf(error) === 'account_deleted') return 'deleted';
@@ -14,12 +14,11 @@ function sessionEndOf(error) {
 /** Only a deletion wipes. Otherwise what is unsent stays for the account's return. */
 const leave = (context, reason) =>
   inAccountTurn(context, async () => {
+    const user = await recallUser(context);
     await forgetUser(context).catch(failedWrite(context.crashReports));
-    await context.switchAccount(
-      { user: null, signedOutBecause: reason },
-      { wipe: reason === 'deleted' },
-    );
-    if (reason === 'deleted') await context.health.disconnect();
+    await context.switchAccount({ user: null, signedOutBecause: reason });
+    if (reason !== 'deleted') return;
+    await Promise.all([context.health.disconnect(), user && wipeAccount(context, user.id)]);
   });
 
 export const signOut = () => (_dispatch, _getState, context) => leave(context);

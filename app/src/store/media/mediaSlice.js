@@ -2,10 +2,13 @@ import { createSlice } from '@reduxjs/toolkit';
 
 const mediaSlice = createSlice({
   name: 'media',
-  initialState: { avatar: null, storedImages: [] },
+  initialState: { avatar: null, chosenId: null, storedImages: [] },
   reducers: {
     avatarLoaded(state, { payload: { id, type, base64 } }) {
       state.avatar = { id, uri: `data:${type};base64,${base64}` };
+    },
+    photoChosen(state, { payload }) {
+      state.chosenId = payload;
     },
     imagesListed(state, { payload }) {
       state.storedImages = payload;
@@ -14,9 +17,9 @@ const mediaSlice = createSlice({
 });
 
 export const mediaReducer = mediaSlice.reducer;
-export const { avatarLoaded, imagesListed } = mediaSlice.actions;
+export const { avatarLoaded, imagesListed, photoChosen } = mediaSlice.actions;
 
-export const selectAvatarId = state => state.records.avatar.avatar?.mediaId;
+export const selectAvatarId = state => state.media.chosenId ?? state.records.avatar.avatar?.mediaId;
 
 export const selectAvatarUri = state =>
   state.media.avatar?.id === selectAvatarId(state) ? state.media.avatar?.uri : undefined;

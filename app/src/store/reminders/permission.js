@@ -1,3 +1,4 @@
+import { write } from '../records/write.js';
 import { changeReminderSettings, selectReminderSettings } from '../settings/index.js';
 import { selectFollowedPlan } from '../training/index.js';
 import { selectPermission } from './phoneSlice.js';
@@ -6,6 +7,7 @@ import { publishToPhone } from './publishToPhone.js';
 /** The system asks only once, so Tercet waits until there is a plan to be reminded of. */
 export const selectShouldOfferReminders = state =>
   selectPermission(state) === 'unasked' &&
+  !state.local.hasDeclinedReminders &&
   selectReminderSettings(state).sessionReminders &&
   Boolean(selectFollowedPlan(state));
 
@@ -17,8 +19,8 @@ export const askPermission =
     return permission;
   };
 
-export const declineReminders = () =>
-  changeReminderSettings({ sessionReminders: false, progressNotifications: false });
+/** The answer is about this phone, which stays quiet for want of the permission. */
+export const declineReminders = () => write({ local: { hasDeclinedReminders: true } });
 
 export const switchNotifications = (setting, isOn) => async (dispatch, getState) => {
   await dispatch(changeReminderSettings({ [setting]: isOn }));

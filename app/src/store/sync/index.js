@@ -1,3 +1,3 @@
 export * from './selectors.js';
-export { syncEverything, syncNow } from './syncNow.js';
+export { dismissRescue, syncEverything, syncNow } from './syncNow.js';
 export { changesPulled } from './syncSlice.js';

@@ -5,6 +5,7 @@ import { failureOf } from '../../api/backend.js';
 import { revokeEndedSessions } from '../account/signOut.js';
 import { downloadAvatar } from '../media/avatar.js';
 import { uploadImages } from '../media/images.js';
+import { write } from '../records/write.js';
 import { countOutbox } from './countOutbox.js';
 import { requeueRefused } from './refusedEntries.js';
 import { selectSyncProblem } from './selectors.js';
@@ -51,3 +52,5 @@ export const syncEverything =
     await dispatch(countOutbox());
     if (!(await dispatch(syncNow()))) throw new Refusal(selectSyncProblem(getState()));
   };
+
+export const dismissRescue = () => write({ local: { rescue: null } });
