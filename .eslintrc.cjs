@@ -84,7 +84,8 @@ module.exports = {
           },
           {
             selector: 'Property[key.name="freezeOnBlur"]',
-            message: 'After quick switches it can leave a phone stuck on the wrong tab.',
+            // Its DelayedFreeze resets on a timer, which a second switch cancels.
+            message: 'After quick switches, react-native-screens 4.31 can stay on the wrong tab.',
           },
         ],
         'i18next/no-literal-string': [

@@ -1,6 +1,6 @@
-import { range, sum, sumBy } from 'es-toolkit';
+import { maxBy, range, sum, sumBy } from 'es-toolkit';
+import { MINUTE_S } from '../calendar/index.js';
 import { ZONE_KIND_OF_SPORT } from '../zones/zoneSets.js';
-import { cutOffAtRisk } from './cutOffs.js';
 import { enduranceFor } from './endurance.js';
 import { supportedRace } from './legs.js';
 
@@ -12,6 +12,28 @@ const ROUND_STEPS = [1, 2, 5, 10, 20, 40, 250, 500, 1000];
 const MOST_CHECKPOINTS = 5;
 // Six miles into a 10K is as good as the finish.
 const LAST_CHECKPOINT = 0.95;
+
+// The usual minutes from the start to the end of the swim, the ride and the run.
+const CUT_OFFS_MIN = { half: [70, 330, 510], ironman: [140, 630, 1020] };
+// A puncture or a headwind takes the rest.
+const NEAR_SHARE = 0.95;
+
+/** The cut-off that a prediction comes closest to, if it is near: `{sport, limitS, slowS, isBeyond}`. */
+function cutOffAtRisk({ type }, { legs, transitionsS }) {
+  const cutOffs = (CUT_OFFS_MIN[type] ?? []).map((minutes, index) => {
+    const reachedS = end =>
+      sumBy(legs.slice(0, index + 1), leg => leg[end]) + sum(transitionsS.slice(0, index));
+    const [limitS, slowS] = [minutes * MINUTE_S, reachedS('slowS')];
+    return {
+      sport: legs[index].sport,
+      limitS,
+      slowS,
+      isBeyond: (reachedS('fastS') + slowS) / 2 > limitS,
+    };
+  });
+  const near = cutOffs.filter(({ slowS, limitS }) => slowS > NEAR_SHARE * limitS);
+  return maxBy(near, ({ slowS, limitS }) => slowS / limitS) ?? null;
+}
 
 /** The range of finishes to expect today. `longestS` holds each sport's longest recent session. */
 export function predictRace(race, thresholds, longestS) {

@@ -1,10 +1,7 @@
 import { delay } from 'es-toolkit';
 import { DeviceEventEmitter, Linking } from 'react-native';
 import { hapticEngine, localize } from '../../../test/fakes/modules/device.js';
-import { haptics } from './haptics.js';
-import { links } from './links.js';
-import { locale } from './locale.js';
-import { network } from './network.js';
+import { haptics, links, locale, network } from './device.js';
 
 test('the network reports its state and each change, and asks no server', async () => {
   const fetch = jest.spyOn(global, 'fetch').mockRejectedValue(new Error('No request is expected'));

@@ -4,26 +4,22 @@ import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-k
 import axios from 'axios';
 import { Platform } from 'react-native';
 import config from '../../config.json';
+import { AppleButton } from './AppleButton';
 import { appleWatch } from './appleWatch.js';
 import { createBilling } from './billing/index.js';
 import { clock } from './clock.js';
 import { startCrashReports } from './crashReports.js';
+import { createCues } from './cues';
 import { database } from './database.js';
-import { haptics } from './haptics.js';
+import { DatePicker } from './DatePicker';
+import { haptics, links, locale, network } from './device.js';
+import { health } from './health';
 import { keychain } from './keychain.js';
-import { links } from './links.js';
-import { locale } from './locale.js';
-import { network } from './network.js';
 import { createNotifier } from './notifier.js';
 import { createPickers } from './pickers.js';
 import { captureView, sharing } from './sharing.js';
 import { signIn } from './signIn.js';
 import { stravaAuth } from './stravaAuth.js';
-// With no extension, Metro takes the .ios.js or the .android.js file.
-import { createCues } from './cues';
-import { AppleButton } from './AppleButton';
-import { DatePicker } from './DatePicker';
-import { health } from './health';
 import { createWidget } from './widget';
 
 function keepScreenOn() {

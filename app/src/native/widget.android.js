@@ -12,7 +12,7 @@ import { createI18n } from '../i18n/createI18n.js';
 import { PALETTES } from '../theme/tokens.js';
 import { widgetLayout } from '../widget/layout.js';
 import { faceOn, signedOutTimeline } from '../widget/timeline.js';
-import { locale } from './locale.js';
+import { locale } from './device.js';
 import { WIDGET_URL, subscribeToWidgetTaps } from './widgetTaps.js';
 
 const TIMELINE_KEY = 'widget.timeline';

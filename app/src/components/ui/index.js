@@ -1,7 +1,6 @@
 export { useConfirm } from '../overlays/Dialogs.js';
 export { Sheet } from '../overlays/Sheet.js';
 export { useToast } from '../overlays/Toasts.js';
-export { BelowFold } from './BelowFold.js';
 export { Button } from './Button.js';
 export { Card, HeroCard } from './Card.js';
 export { CardHeader } from './CardHeader.js';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { effortWords, isPlainEasy } from '../../format/stepTexts.js';
 import { sectionsOf } from '../../format/workoutOutline.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { BelowFold, Group, Touchable } from '../ui/index.js';
+import { Group, Touchable } from '../ui/index.js';
 import { BlockSheet } from './BlockSheet.js';
 import { PairedLines } from './PairedLines.js';
 import { RaceFood } from './RaceFood.js';
@@ -52,7 +52,7 @@ export function WorkoutBlocks({ session }) {
   });
   return (
     <>
-      <BelowFold after={1}>{sections}</BelowFold>
+      {sections}
       <RaceFood session={session} />
       {explained && (
         <BlockSheet session={session} block={explained} onClose={() => setExplained(null)} />

@@ -7,6 +7,7 @@ import { useSelector } from 'react-redux';
 import {
   Card,
   HeroCard,
+  Meter,
   Pill,
   SportTile,
   Stack,
@@ -16,9 +17,26 @@ import {
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
-import { useColors } from '../../theme/index.js';
-import { PhaseStrip } from './PhaseStrip.js';
+import { selectPhases } from '../../store/training/index.js';
+import { faded, useColors } from '../../theme/index.js';
 import { PlanActions } from './PlanActions.js';
+
+/** The followed plan's phases to scale, filled up to today. */
+function PhaseStrip() {
+  const colors = useColors();
+  const today = useSelector(selectToday);
+  const phases = useSelector(selectPhases);
+  return (
+    <Stack row gap={3}>
+      {phases.map(({ id, name, startDate, endDate }) => {
+        const days = daysBetween(startDate, endDate) + 1;
+        const share = (daysBetween(startDate, today) + 1) / days;
+        const track = { flex: days, backgroundColor: faded(colors.phase[name], 0.3) };
+        return <Meter key={id} share={share} color={colors.phase[name]} style={track} />;
+      })}
+    </Stack>
+  );
+}
 
 function PlanLink({ plan }) {
   const t = useTranslate();

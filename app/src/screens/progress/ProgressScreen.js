@@ -7,7 +7,19 @@ import { useNewPlan } from '../../hooks/useNewPlan.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { prepareProgress, selectHasProgress } from '../../store/progress/index.js';
 import { Analyses } from './analyses/Analyses.js';
-import { Overview } from './overview/Overview.js';
+import { ConsistencyCard } from './overview/ConsistencyCard.js';
+import { TotalsCard } from './overview/TotalsCard.js';
+import { WeeklyLoadCard } from './overview/WeeklyLoadCard.js';
+import { RecordsCard } from './records/RecordsCard.js';
+
+const Overview = () => (
+  <>
+    <WeeklyLoadCard />
+    <ConsistencyCard />
+    <TotalsCard />
+    <RecordsCard />
+  </>
+);
 
 const VIEWS = { overview: Overview, analyses: Analyses };
 

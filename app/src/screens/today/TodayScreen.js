@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import { NoPlan } from '../../components/goal/NoPlan.js';
 import { ResultRow } from '../../components/race/ResultRow.js';
 import { RaceSummaryCard } from '../../components/training/RaceSummaryCard.js';
-import { BelowFold, PageGlow, Screen } from '../../components/ui/index.js';
+import { PageGlow, Screen } from '../../components/ui/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectRaceJustRun } from '../../store/race/index.js';
@@ -31,11 +31,11 @@ function DaySessions({ plan, today }) {
   const timeOff = useSelector(state => selectTimeOffOn(state, today));
   if (sessions.length > 0) {
     return (
-      <BelowFold after={1}>
+      <>
         {sessions.map(each => (
           <SessionHero key={each.id} session={each} />
         ))}
-      </BelowFold>
+      </>
     );
   }
   return !(timeOff && today < plan.raceDate) && <OpenDayHero plan={plan} today={today} />;
@@ -57,12 +57,10 @@ function PlannedDay({ plan }) {
       {isBeforeRace && <CoachCards />}
       <StalledImportRow />
       {!isTall && countdown}
-      <BelowFold>
-        <UnplannedActivities date={today} title={t('today.recorded')} />
-        {isBeforeRace && <MissedYesterday today={today} />}
-        <WeekCard today={today} />
-        {isBeforeRace && <Tomorrow plan={plan} today={today} />}
-      </BelowFold>
+      <UnplannedActivities date={today} title={t('today.recorded')} />
+      {isBeforeRace && <MissedYesterday today={today} />}
+      <WeekCard today={today} />
+      {isBeforeRace && <Tomorrow plan={plan} today={today} />}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { mondayOf } from '@tercet/core';
 import Moon from 'lucide-react-native/icons/moon';
-import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { Card, Figure, FigureRow, Ring, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -9,11 +8,13 @@ import { selectWeekTotal } from '../../store/progress/index.js';
 import { selectConsistency } from '../../store/training/index.js';
 import { useColors, useIsTextLarge } from '../../theme/index.js';
 
-function WeekFigures({ week, consistency }) {
+export function WeekCard({ today }) {
   const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
   const isTextLarge = useIsTextLarge();
+  const week = useSelector(state => selectWeekTotal(state, mondayOf(today)));
+  const consistency = useSelector(selectConsistency);
   const { doneCount, plannedCount, doneS, plannedS } = week;
   return (
     <Card tint={colors.success}>
@@ -57,11 +58,4 @@ function WeekFigures({ week, consistency }) {
       </Stack>
     </Card>
   );
-}
-
-/** It lies below the day's sessions, so a tap on one of them doesn't wait for it. */
-export function WeekCard({ today }) {
-  const week = useSelector(state => selectWeekTotal(state, mondayOf(today)));
-  const consistency = useSelector(selectConsistency);
-  return <WeekFigures week={useDeferredValue(week)} consistency={useDeferredValue(consistency)} />;
 }

@@ -1,16 +1,24 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 import { LegalLinks } from '../../components/LegalLinks.js';
 import { ClearOfToasts } from '../../components/overlays/ClearOfToasts.js';
-import { Logo, PageGlow, Screen, Stack, Text } from '../../components/ui/index.js';
+import { Logo, Notice, PageGlow, Screen, Stack, Text } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
+import { selectSignedOutBecause } from '../../store/account/selectors.js';
 import { signIn } from '../../store/account/signIn.js';
 import { DarkTheme, GUTTER } from '../../theme/index.js';
 import { Courses } from './Courses.js';
 import { GoogleButton } from './ProviderButtons.js';
-import { SignedOutNotice } from './SignedOutNotice.js';
+
+/** Says why the app is back at Welcome, unless the athlete simply signed out. */
+function SignedOutNotice() {
+  const t = useTranslate();
+  const reason = useSelector(selectSignedOutBecause);
+  return reason ? <Notice message={t(`account.signedOut.${reason}`)} /> : null;
+}
 
 export function WelcomeScreen() {
   const t = useTranslate();

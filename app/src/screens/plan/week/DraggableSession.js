@@ -1,14 +1,38 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 import { SessionCard } from '../../../components/training/SessionCard.js';
 import { verdictLook } from '../../../components/training/verdictLook.js';
 import { Pill } from '../../../components/ui/index.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import { RADIUS, themedStyles } from '../../../theme/index.js';
-import { dragGesture } from './dragGesture.js';
+
+const HOLD_MS = 220;
+const MOUSE_SLOP = 6;
+
+/** A finger holds the card first, so that a swipe still scrolls the week. A mouse just drags. */
+function dragGesture({ pressedAt, pointerY, scrollY }, { onLift, onDrop }) {
+  const pan = () =>
+    Gesture.Pan()
+      .onBegin(({ absoluteY }) => {
+        pressedAt.set({ y: absoluteY, scrollY: scrollY.get() });
+        pointerY.set(absoluteY);
+      })
+      .onStart(() => scheduleOnRN(onLift))
+      .onUpdate(({ absoluteY }) => pointerY.set(absoluteY))
+      .onEnd(({ absoluteY }, wasReleased) => scheduleOnRN(onDrop, wasReleased ? absoluteY : null));
+
+  const byMouse = pan()
+    .minDistance(MOUSE_SLOP)
+    .onTouchesDown(({ pointerType }, state) => {
+      'worklet';
+      if (pointerType !== PointerType.MOUSE) state.fail();
+    });
+  return Gesture.Race(pan().activateAfterLongPress(HOLD_MS), byMouse);
+}
 
 /** Lies over the card rather than around it, so that a change of week doesn't rebind the gestures. */
 function Grip({ drag, ...handlers }) {

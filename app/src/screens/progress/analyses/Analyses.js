@@ -1,5 +1,4 @@
 import { useSelector } from 'react-redux';
-import { BelowFold } from '../../../components/ui/index.js';
 import { selectIsPremium } from '../../../store/premium/index.js';
 import { AnalysesPreview } from './AnalysesPreview.js';
 import { ConsistencyBreakdownCard } from './ConsistencyBreakdownCard.js';
@@ -14,13 +13,11 @@ export function Analyses() {
   return (
     <>
       <FitnessCard />
-      <BelowFold>
-        <RaceDayCard />
-        <LoadTrendCard />
-        <IntensityCard />
-        <PeaksCard />
-        <ConsistencyBreakdownCard />
-      </BelowFold>
+      <RaceDayCard />
+      <LoadTrendCard />
+      <IntensityCard />
+      <PeaksCard />
+      <ConsistencyBreakdownCard />
     </>
   );
 }

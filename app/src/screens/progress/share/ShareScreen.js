@@ -6,10 +6,17 @@ import { Button, Screen, Segments } from '../../../components/ui/index.js';
 import { useRun } from '../../../hooks/useRun.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectTotals, shareProgressImage } from '../../../store/progress/index.js';
-import { RADIUS, useColors } from '../../../theme/index.js';
+import { PALETTES, RADIUS, useColors } from '../../../theme/index.js';
 import { PeriodSegments } from '../PeriodSegments.js';
 import { Poster } from './Poster.js';
-import { POSTER_LOOKS } from './posterLooks.js';
+
+const { light, dark } = PALETTES;
+
+const POSTER_LOOKS = {
+  cobalt: { ground: light.accent, ink: light.onAccent, strokes: light.onAccent },
+  night: { ground: dark.page, ink: dark.text, strokes: dark.sport.swim },
+  paper: { ground: light.card, ink: light.text, strokes: light.accent },
+};
 
 export function ShareScreen() {
   const t = useTranslate();

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { renderInApp } from '../../../test/support/renderInApp.js';
-import { ErrorBoundary } from './ErrorBoundary.js';
+import { ErrorBoundary, StartFailure } from './Failures.js';
 
 test('a screen that fails is reported, and the athlete gets back in', () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
@@ -23,4 +23,14 @@ test('a screen that fails is reported, and the athlete gets back in', () => {
   failure = null;
   fireEvent.press(screen.getByText('Back to Tercet'));
   expect(screen.getByText('Today')).toBeTruthy();
+});
+
+test.each([
+  ['de-CH', 'Erneut versuchen'],
+  ['ja-JP', 'Try again'],
+])('a phone in %s that cannot start offers “%s”', (languageTag, label) => {
+  const onRetry = jest.fn();
+  renderInApp(<StartFailure onRetry={onRetry} />, { locale: () => ({ languageTag }) });
+  fireEvent.press(screen.getByText(label));
+  expect(onRetry).toHaveBeenCalledTimes(1);
 });
