@@ -16,11 +16,11 @@ jest
   .spyOn(AppRegistry, 'registerComponent')
   .mockImplementation((name, provide) => components.set(name, provide));
 
-export async function switchOn() {
+export async function switchOn(now = '2027-01-12T08:00') {
   // A sheet warns that the test renderer gives its scroll view no native handle.
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   await loadSqlite();
-  jest.useFakeTimers({ now: new Date('2027-01-12T08:00') });
+  jest.useFakeTimers({ now: new Date(now) });
 }
 
 /** Does something on the phone, then lets a second pass. Resolves to its result. */
@@ -41,4 +41,11 @@ export async function openApp() {
 }
 
 export const press = (name, role = 'button') =>
-  settled(() => fireEvent.press(screen.getByRole(role, { name })));
+  settled(() => {
+ fireEvent.press(screen.getByRole(role, { name }));
+});
+
+export const flip = name =>
+  settled(() => {
+    fireEvent(screen.getByLabelText(name), 'valueChange', true);
+  });

@@ -1,9 +1,7 @@
-import { NativeModules } from 'react-native';
+import { consentPage } from '../../../test/fakes/modules/appAuth.js';
+import { stravaAuth } from './stravaAuth.js';
 
-// The library's own JavaScript runs, over a fake of its native module.
-const authorize = jest.fn();
-NativeModules.RNAppAuth = { authorize };
-const { stravaAuth } = require('./stravaAuth.js');
+const { authorize } = consentPage;
 
 const REQUEST = {
   authorizeUrl: 'https://strava.example/oauth/mobile/authorize',

@@ -2,6 +2,9 @@ import { jest } from '@jest/globals';
 import { Platform } from 'react-native';
 import { install, nativeError } from './install.js';
 
+/** Apple's reply is given outright, or as a function of the request. */
+const answer = reply => (typeof reply === 'function' ? reply(appleSheet.request()) : reply);
+
 const onIos = () => {
   const { performRequest } = install('RNAppleAuthModule', {
     isSupported: true,
@@ -9,11 +12,14 @@ const onIos = () => {
   });
   return {
     request: () => performRequest.mock.lastCall[0],
-    accept: ({ token, code, first = null, last = null }) =>
-      performRequest.mockResolvedValue({
-        identityToken: token,
-        authorizationCode: code,
-        fullName: { givenName: first, familyName: last },
+    accept: reply =>
+      performRequest.mockImplementation(async () => {
+        const { token, code, first = null, last = null } = await answer(reply);
+        return {
+          identityToken: token,
+          authorizationCode: code,
+          fullName: { givenName: first, familyName: last },
+        };
       }),
     cancel: () => performRequest.mockRejectedValue(nativeError('1001', 'Cancelled')),
     fail: () => performRequest.mockRejectedValue(nativeError('1004', 'Refused')),
@@ -31,11 +37,14 @@ const onAndroid = () => {
   });
   return {
     request: () => configure.mock.lastCall[0],
-    accept: ({ token, code, first, last }) =>
-      signIn.mockResolvedValue({
-        id_token: token,
-        code,
-        ...(first && { user: { name: { firstName: first, lastName: last } } }),
+    accept: reply =>
+      signIn.mockImplementation(async () => {
+        const { token, code, first, last } = await answer(reply);
+        return {
+          id_token: token,
+          code,
+          ...(first && { user: { name: { firstName: first, lastName: last } } }),
+        };
       }),
     cancel: () => signIn.mockRejectedValue(nativeError('EUNSPECIFIED', 'E_SIGNIN_CANCELLED_ERROR')),
     fail: () => signIn.mockRejectedValue(nativeError('E_SIGNIN_FAILED_ERROR', 'Refused')),

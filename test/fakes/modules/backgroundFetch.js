@@ -1,5 +1,5 @@
 import { jest } from '@jest/globals';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { install, runHeadlessTask } from './install.js';
 
 const STATUS_AVAILABLE = 2;
@@ -12,8 +12,9 @@ export const backgroundFetch = install('RNBackgroundFetch', {
 install('HeadlessTasks', { start: runHeadlessTask });
 
 /** Resolves to the id of the task that the app finishes. */
-export const wakeInBackground = event =>
+export const wakeInBackground = (event, { wasClosed } = {}) =>
   new Promise(resolve => {
     backgroundFetch.finish.mockImplementationOnce(resolve);
-    DeviceEventEmitter.emit('fetch', event);
+    if (wasClosed && Platform.OS === 'android') runHeadlessTask('BackgroundFetch', event);
+    else DeviceEventEmitter.emit('fetch', event);
   });

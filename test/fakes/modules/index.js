@@ -1,5 +1,6 @@
 // Each file here plays a library's native half, so that the library's own JavaScript runs in tests.
 // Import it before the adapter.
+import './appAuth.js';
 import './appleAuth.js';
 import './asyncStorage.js';
 import './backgroundFetch.js';

@@ -17,6 +17,11 @@ export const notificationCentre = {
       await runHeadlessTask('app.notifee.notification-event', event);
     else DeviceEventEmitter.emit('app.notifee.notification-event-background', event);
   },
+
+  /** The tap that starts the app. The library holds it until JavaScript has begun to listen. */
+  tapToLaunch(id) {
+    this.heldId = id;
+  },
 };
 
 const centre = notificationCentre;
@@ -34,6 +39,11 @@ async function cancel(id) {
 
 install('NotifeeApiModule', {
   getConstants: () => ({ ANDROID_API_LEVEL: 36 }),
+  addListener() {
+    const { heldId } = centre;
+    centre.heldId = null;
+    if (heldId) setTimeout(() => centre.tap(heldId, { inForeground: false }));
+  },
   createChannel: async channel => centre.channels.set(channel.id, channel),
   displayNotification: async notification => centre.showing.set(notification.id, notification),
   createTriggerNotification: async (notification, trigger) =>

@@ -4,6 +4,12 @@ import { install } from './install.js';
 
 export const databaseFiles = new Map();
 
+const openFiles = new Map();
+
+/** What is on disk if the process dies now. */
+export const flushDatabases = () =>
+  openFiles.forEach((path, file) => databaseFiles.set(path, file.export()));
+
 let SQL;
 export const loadSqlite = async () => {
   SQL = await initSqlJs();
@@ -12,6 +18,7 @@ export const loadSqlite = async () => {
 function open({ name, location }) {
   const path = `${location}/${name}`;
   const file = new SQL.Database(databaseFiles.get(path));
+  openFiles.set(file, path);
   const connection = sqlJsConnection(file);
   return {
     execute: async (sql, params) => ({ rows: await connection.query(sql, params) }),
@@ -22,15 +29,18 @@ function open({ name, location }) {
     async flushPendingReactiveQueries() {},
     close() {
       databaseFiles.set(path, file.export());
+      openFiles.delete(file);
       file.close();
     },
     delete() {
       databaseFiles.delete(path);
+      openFiles.delete(file);
       file.close();
     },
   };
 }
 
+delete global.__OPSQLiteProxy;
 install('OPSQLite', {
   install() {
     global.__OPSQLiteProxy = { open };
