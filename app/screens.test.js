@@ -51,7 +51,7 @@ test('every screen of an athlete with a year behind them can be drawn by a phone
     EditZones: { kind: 'pace' },
     RaceResult: { raceId: records.plan[0].id },
     Record: { metric: 'fastest5k' },
-    Session: { sessionId: records.session.at(-1).id },
+    Session: { sessionId: records.day.flatMap(day => day.sessions).at(-1).id },
   };
 
   for (const [name, Screen] of Object.entries(screens)) {

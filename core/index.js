@@ -17,3 +17,4 @@ export * from './training/index.js';
 export * from './typed/index.js';
 export * from './workouts/index.js';
 export * from './zones/index.js';
+export * from './upgrade/index.js';

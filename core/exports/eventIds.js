@@ -3,7 +3,7 @@ import { mondayOf } from '../calendar/index.js';
 
 /**
  * The calendar event's id for each of a plan's sessions. It names the session's place in its week
- * as prescribed, because a rebuilt week has new sessions, which must replace the old ones' events.
+ * as planned, because a rebuilt week has new sessions, which must replace the old ones' events.
  */
 export function calendarEventIds(sessions) {
   const weeks = groupBy(sortBy(sessions, ['date', 'order']), ({ date }) => mondayOf(date));

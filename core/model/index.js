@@ -1,7 +1,8 @@
 import * as accountRecords from './accountRecords.js';
 import * as activityRecords from './activityRecords.js';
-import { phase, plan, session } from './planRecords.js';
 import * as seasonRecords from './seasonRecords.js';
+import { plan } from './planRecords.js';
+import * as releasedRecords from './releasedRecords.js';
 import * as trainingRecords from './trainingRecords.js';
 import * as zoneRecords from './zoneRecords.js';
 
@@ -12,8 +13,7 @@ export { Refusal } from './Refusal.js';
 export const recordSchemas = {
   ...accountRecords,
   plan,
-  phase,
-  session,
+  ...releasedRecords,
   ...trainingRecords,
   ...seasonRecords,
   ...zoneRecords,
@@ -21,5 +21,6 @@ export const recordSchemas = {
 };
 
 export const RECORD_KINDS = Object.keys(recordSchemas);
+export const RELEASED_KINDS = Object.keys(releasedRecords);
 
 export const idsOf = (records = []) => records.map(record => record.id);

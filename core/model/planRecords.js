@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { date, id, instant, name, record, seconds, weekday } from './fields.js';
-import { ENDURANCE_SPORTS, LEVELS, PHASES, PLAN_TYPES, POOL_LENGTHS_M } from './vocabulary.js';
+import { ENDURANCE_SPORTS, LEVELS, PLAN_TYPES, POOL_LENGTHS_M } from './vocabulary.js';
 import { workoutFields } from './workoutFields.js';
 
 const bySport = value => z.partialRecord(z.enum(ENDURANCE_SPORTS), value);
@@ -20,6 +20,7 @@ const goalFields = {
   targetTime: seconds.nullish(),
   level: z.enum(LEVELS),
   weeklyHours: z.number().min(0).max(30),
+  maxWeeklyHours: z.number().min(1).max(30).nullish(),
   sessionsPerWeek: z.int().min(3).max(12),
   restDay: weekday,
   sportDays: bySport(z.array(weekday)),
@@ -34,23 +35,21 @@ const goalFields = {
   // Indexed by weekday; null where the day has no limit.
   dayMinutes: z.array(z.int().positive().nullable()).length(7).optional(),
   longDays: bySport(weekday).optional(),
+  bodyWeightKg: z.number().min(30).max(250).nullish(),
+  course: z.enum(['flat', 'rolling', 'hilly']).nullish(),
   strength: z.boolean().optional(),
   tuneUps: z.array(tuneUp).max(52).optional(),
 };
 
 export const goal = z.looseObject(goalFields);
 
+/** Stored as it was made. Its goal changes by `planChange` records. */
 export const plan = record({
   ...goalFields,
   startDate: date,
-  // Set where training began anew too near the race for new phases.
-  restartDate: date.optional(),
-  revision: z.int().nonnegative().optional(),
   status: z.enum(['active', 'archived', 'completed']),
   createdAt: instant,
 });
 
-export const phase = record({ planId: id, name: z.enum(PHASES), startDate: date, endDate: date });
-
-/** A session as prescribed. Its status and activity are derived. */
+/** A session as the coach asked for it, on the date that it was planned for. Its status and activity are derived. */
 export const session = record({ planId: id, date, order: z.int().nonnegative(), ...workoutFields });

@@ -1,33 +1,45 @@
 import * as z from 'zod';
 import { date, id, instant, name, record, seconds } from './fields.js';
-import { session } from './planRecords.js';
+import { goal, session } from './planRecords.js';
 import { ENDURANCE_SPORTS } from './vocabulary.js';
 
-/** What the athlete said of the session with the same id. The copy outlives any re-plan. */
+/** The thresholds, zones and equipment that gave a session its targets. */
+const targets = z.looseObject({});
+
+/** What the athlete said of the session with the same id. The copy outlives any planning. */
 export const mark = record({
   session,
   status: z.enum(['done', 'skipped']).nullish(),
   actualDurationS: seconds.nullish(),
+  trainedOn: date.nullish(),
+  targets: targets.nullish(),
   movedTo: date.nullish(),
+  // The warnings that the athlete accepted with the move.
+  accepted: z.array(name).max(50).nullish(),
+  eased: z.boolean().nullish(),
+  feel: z.enum(['easy', 'right', 'tooHard', 'pain']).nullish(),
+  note: z.string().max(2000).nullish(),
   shortenedToS: seconds.nullish(),
   linkedSourceIds: z.array(id).optional(),
   unlinkedSourceIds: z.array(id).optional(),
 });
 
 /** From `startDate` until the next such record, the athlete follows this plan, or none. */
-export const following = record({ planId: id.nullable(), startDate: date });
+export const following = record({
+  planId: id.nullable(),
+  startDate: date,
+  withdrawn: z.boolean().nullish(),
+});
 
-/** One week's factor, and the figures of the `days` before `date` that called for it. */
-export const adaptation = record({
+/** A day that is over, with its sessions as they were last planned, on `plannedOn`. */
+export const day = record({
+  id: date,
   planId: id,
-  weekStart: date,
-  factor: z.literal([0.9, 1, 1.05]),
-  doneS: seconds,
-  plannedS: seconds,
-  days: z.int().nonnegative(),
-  date,
-  // Set where the week had begun before the app could judge it.
-  caughtUpOn: date.nullish(),
+  sessions: z.array(session).max(50),
+  targets: targets.nullish(),
+  trained: z.boolean(),
+  plannedOn: date,
+  storedOn: date,
 });
 
 export const timeOff = record({
@@ -37,19 +49,24 @@ export const timeOff = record({
   blockedSports: z.array(z.enum(ENDURANCE_SPORTS)),
 });
 
-/** A change that the athlete made to a plan, with the figures that explain it. */
+/** A change that the athlete made to a plan, as `figures.from` and `figures.to`. */
 export const planChange = record({
   planId: id,
   at: instant,
   date,
+  // Orders the changes of one day.
+  number: z.int().nonnegative().optional(),
   reason: name,
-  figures: z.looseObject({}),
+  figures: z.looseObject({ to: goal.partial().optional() }),
+  lighter: z.boolean().optional(),
+  // The rest of the week in which a released plan was upgraded.
+  sessions: z.array(session).max(50).optional(),
 });
 
 /** The athlete's answer to the change, or the question, with the same id. */
 export const changeReply = record({
   seen: z.boolean(),
   keepOriginal: z.boolean(),
-  factor: adaptation.shape.factor.optional(),
+  factor: z.number().positive().optional(),
   date: date.optional(),
 });

@@ -4,7 +4,10 @@ import { phasesOf } from './season/phases.js';
 import { planSeason } from './season/planSeason.js';
 import { refuseUnreadyTuneUps, tuneUpProblems } from './tuneUps.js';
 
-/** A plan from today to the goal's race. The same input always gives the same plan. */
+/**
+ * A plan from today to the goal's race. The same input always gives the same plan. `options.facts`
+ * are what is known of the athlete already, as `planSeason` takes them.
+ */
 export function generatePlan(goal, today, options = {}) {
   const { planId = 'plan', createdAt = `${today}T00:00:00.000Z` } = options;
   const plan = { ...goal, id: planId, startDate: today, status: 'active', createdAt };
@@ -13,7 +16,7 @@ export function generatePlan(goal, today, options = {}) {
   refuseIfBlocked(goalProblems(goal, today));
   refuseIfBlocked(tuneUpProblems(tuneUps, plan, today));
 
-  const season = planSeason(plan, today);
+  const season = planSeason(plan, options.facts);
   refuseUnreadyTuneUps(tuneUps, season);
   return {
     plan,

@@ -10,7 +10,7 @@ import { thresholdsOn } from '../zones/thresholds.js';
 import { isGentle } from './goal/athlete.js';
 import { demandsOf } from './goal/demands.js';
 import { problem } from './goal/problems.js';
-import { sessionMaker } from './records.js';
+import { newSession } from './records.js';
 import { phaseStartDays } from './season/phases.js';
 
 const FEWEST_DAYS_APART = 7;
@@ -50,16 +50,19 @@ export const tuneUpProblems = (tuneUps, plan, today) =>
     .filter(Boolean)
     .map(code => problem('tuneUps', code, { days: FEWEST_DAYS_APART }));
 
-function refuseIfUnready(athlete, session, { week, volume, outlooks }) {
+function refuseIfUnready(session, { athlete, week, volume, abilities }, { logbook }) {
+  if (session.excused) throw new Refusal('tuneUpInTimeOff');
   const swims = sportSeconds(session, 'swim') > 0;
-  if (isGentle(athlete, week) || (swims && outlooks.swim.isLearning)) {
+  if (isGentle(athlete, week) || (swims && abilities.swim.isLearning)) {
     throw new Refusal('tuneUpTooSoon');
   }
   const runS = sportSeconds(session, 'run');
-  if (runS > outlooks.run?.growthS) {
+  const limitS =
+    runS && Math.min(abilities.run.growthS, logbook.limitS('run', dayNumber(session.date), week));
+  if (runS > limitS) {
     const figures = {
       minutes: Math.round(runS / MINUTE_S),
-      limit: outlooks.run.growthS / MINUTE_S,
+      limit: limitS / MINUTE_S,
     };
     throw new Refusal('tuneUpRunTooLong', figures);
   }
@@ -69,13 +72,11 @@ function refuseIfUnready(athlete, session, { week, volume, outlooks }) {
 }
 
 /** Refuses any of these tune-ups that the planned season doesn't make the athlete ready for. */
-export function refuseUnreadyTuneUps(tuneUps, { athlete, reports }) {
-  for (const report of reports) {
-    for (const session of report.standing) {
-      if (tuneUps.some(({ id }) => id === session.tuneUpId)) {
-        refuseIfUnready(athlete, session, report);
-      }
-    }
+export function refuseUnreadyTuneUps(tuneUps, season) {
+  for (const { id, date } of tuneUps) {
+    const planned = season.weeks.findLast(({ week }) => week.monday <= dayNumber(date));
+    const session = planned.sessions.find(({ tuneUpId }) => tuneUpId === id);
+    if (session) refuseIfUnready(session, planned, season);
   }
 }
 
@@ -105,13 +106,15 @@ function raceBlocks(race) {
   return [...blocks, easy(endS - racedS, 'coolDown', legs.at(-1).sport)];
 }
 
-function tuneUpSession({ plan, raceZones }, tuneUp, order) {
+export function tuneUpSession({ plan, raceZones }, tuneUp) {
   const blocks = raceBlocks({ ...tuneUp, level: plan.level, sportLevels: plan.sportLevels });
   const sport = isTriathlon(tuneUp.type) ? 'brick' : tuneUp.type;
   const recipe = { step: 0, level: plan.level, raceZones };
   if (sport === 'brick') recipe.runS = floorToStepS(sportSeconds({ sport, blocks }, 'run'));
   const plannedDurationS = sumBy(blocks, block => block.durationS);
-  const session = sessionMaker(plan)(tuneUp.date, order, {
+  const { id, date, name } = tuneUp;
+  const place = { id: `${plan.id}.${date}.race`, planId: plan.id, date, order: 0 };
+  const session = newSession(place, {
     sport,
     title: TITLES[sport] ?? 'tuneUpTriathlon',
     intensity: 'hard',
@@ -120,14 +123,5 @@ function tuneUpSession({ plan, raceZones }, tuneUp, order) {
     blocks,
     recipe,
   });
-  return { ...session, tuneUpId: tuneUp.id };
+  return { ...session, tuneUpId: id, raceName: name };
 }
-
-/** Sessions for the tune-ups from a date on that no kept session stands for. */
-export const tuneUpSessions = (athlete, fromDate, kept) =>
-  (athlete.plan.tuneUps ?? [])
-    .filter(({ id, date }) => date >= fromDate && !kept.some(session => session.tuneUpId === id))
-    .map(tuneUp => {
-      const orders = kept.filter(({ date }) => date === tuneUp.date).map(({ order }) => order);
-      return tuneUpSession(athlete, tuneUp, Math.max(-1, ...orders) + 1);
-    });

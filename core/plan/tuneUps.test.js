@@ -20,16 +20,16 @@ const weeklyMinutes = result => trainingWeeks(result).map(minutesOf);
 const withTuneUps = (result, ...tuneUps) => reschedulePlan(result, { tuneUps }, A_MONDAY);
 
 /**
- * The 10% is against the last week that was neither for recovery nor eased for a tune-up: one with
- * the race, or with any of the three days before it. The 70% is against the week before.
+ * The 10% and the 70% are against the last week that was neither for recovery nor eased for a tune-up: one with
+ * the race, or with any of the three days before it.
  */
 function steepWeeks(result) {
   const [{ date }] = result.plan.tuneUps;
   const firstMonday = mondayOf(addDays(result.plan.startDate, 6));
   const eased = [addDays(date, -3), date].map(day => Math.floor(daysBetween(firstMonday, day) / 7));
   let lastLoading = Infinity;
-  return weeklyMinutes(result).filter((minutes, index, all) => {
-    if (index % 4 === 3) return minutes > 0.7 * all[index - 1] + 5;
+  return weeklyMinutes(result).filter((minutes, index) => {
+    if (index % 4 === 3) return minutes > 0.7 * lastLoading + 5;
     const isSteep = minutes * 10 > lastLoading * 11;
     if (!eased.includes(index)) lastLoading = minutes;
     return isSteep;

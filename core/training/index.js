@@ -1,19 +1,13 @@
 export { parseActualTime } from './actualTime.js';
-export { dueAdaptations, reopenedCuts } from './adaptation.js';
-export { automaticChanges, replyTo } from './changes.js';
-export { comebackRamp } from './comeback.js';
+export { calendarOf, inSessionOrder, pastOf, plannerFacts } from './calendar.js';
 export { CURRENT_HOURS_DAYS, currentWeeklyHours } from './currentHours.js';
-export { derivePlan, inSessionOrder } from './derivePlan.js';
-export { followedPeriods, nextFollowing, withPlanStatus } from './following.js';
+export * from './following.js';
+export { daysNowTrained, daysToStore, outranksDay } from './livedDays.js';
 export { canMove, moveJudge } from './moves.js';
-export { fixedSessions, isFinished, withRebuild } from './rebuild.js';
+export { makeUpOffer, weekdayOffer } from './offers.js';
+export { isFinished } from './outcome.js';
+export { automaticChanges } from './reasons.js';
 export { seasonSummary, talliedWeeks } from './seasonSummary.js';
 export { unexplainedSilence } from './silence.js';
-export {
-  CONSISTENCY_DAYS,
-  consistencyOf,
-  countsAsTraining,
-  sessionsBetween,
-  tallySessions,
-} from './tally.js';
+export * from './tally.js';
 export { TIME_OFF_REASONS, checkedTimeOff, timeOffCovers } from './timeOff.js';

@@ -1,18 +1,13 @@
 import { memoize, sumBy, windowed } from 'es-toolkit';
 import { daysBetween, mondayOf, weekdayOf } from '../calendar/index.js';
-import { sportsOfSession } from '../model/index.js';
-import {
-  HARD_GAP_DAYS,
-  MAX_SESSIONS_PER_DAY,
-  MAX_WEEKLY_GROWTH,
-  dayLimitS,
-} from '../plan/index.js';
+import { HARD_GAP_DAYS, MAX_SESSIONS_PER_DAY, MAX_WEEKLY_GROWTH } from '../plan/limits.js';
+import { OBJECTIONS } from '../plan/week/marks.js';
 import { talliedWeeks } from './seasonSummary.js';
 import { hindranceOn } from './timeOff.js';
 
 const LONG_RUN_GAP_DAYS = 4;
 
-export const isLongRun = session => session.sport === 'run' && Boolean(session.long);
+const isLongRun = session => session.sport === 'run' && Boolean(session.long);
 
 /** A tune-up race has its own date, and what is done stays where it was done. */
 export const canMove = session =>
@@ -27,7 +22,7 @@ const REFUSALS = {
 };
 
 function steepensGrowth({ session, weeks, addsTo, takesFrom }) {
-  const { plannedDurationS } = session.coached;
+  const { plannedDurationS } = session;
   const shiftS = week => plannedDurationS * (Number(week === addsTo) - Number(week === takesFrom));
   const afterS = week => week.plannedS + shiftS(week);
   const loading = weeks.filter(week => week.kind === 'loading');
@@ -38,16 +33,10 @@ function steepensGrowth({ session, weeks, addsTo, takesFrom }) {
 }
 
 const WARNINGS = {
-  hardBeforeRace: ({ isHard, daysTo, plan }) => isHard && daysTo(plan.raceDate) < HARD_GAP_DAYS,
+  ...OBJECTIONS,
   hardTooClose: ({ isHard, daysTo, others }) =>
     isHard && others.some(each => each.intensity === 'hard' && daysTo(each.date) < HARD_GAP_DAYS),
-  sportNotPossible: ({ session, date, plan }) =>
-    sportsOfSession(session).some(
-      sport => plan.sportDays[sport]?.includes(weekdayOf(date)) === false,
-    ),
   crowdedDay: ({ sameDay }) => sameDay.length >= MAX_SESSIONS_PER_DAY,
-  dayTooLong: ({ session, sameDay, date, plan }) =>
-    sumBy([session.coached, ...sameDay], each => each.plannedDurationS) > dayLimitS(plan, date),
   longRunsTooClose: ({ session, daysTo, others }) =>
     isLongRun(session) &&
     others.some(each => isLongRun(each) && daysTo(each.date) <= LONG_RUN_GAP_DAYS),
@@ -68,21 +57,22 @@ export function moveJudge(session, { plan, sessions, timeOff, today }) {
   const isStanding = ({ status, excused, date }) =>
     ['planned', 'done'].includes(status) || (excused && date >= today);
   const others = sessions.filter(each => each.id !== session.id && isStanding(each));
-  // A session that was eased for a comeback is hard again once it moves out of it.
-  const isHard = session.prescribed.intensity === 'hard';
+  const isHard = session.coached.intensity === 'hard';
   const weeks = talliedWeeks(plan, sessions);
 
   return memoize(date => {
-    const move = { session, date, plan, timeOff, today, others, isHard, weeks };
+    const move = { session: session.coached, date, plan, timeOff, today, others, isHard, weeks };
     const [refusal = null] = broken(REFUSALS, move);
     if (refusal) return { refusal, warnings: [] };
     const [origin, target] = [session.date, date].map(each =>
       weeks.find(week => week.monday === mondayOf(each)),
     );
+    const sameDay = others.filter(each => each.date === date);
     const warnings = broken(WARNINGS, {
       ...move,
       daysTo: other => Math.abs(daysBetween(date, other)),
-      sameDay: others.filter(each => each.date === date),
+      sameDay,
+      besideS: sumBy(sameDay, each => each.plannedDurationS),
       ...(origin !== target && { takesFrom: origin, addsTo: target }),
     });
     return { refusal, warnings };

@@ -15,7 +15,7 @@ const timeOff = [{ startDate: '2027-03-02', endDate: '2027-03-04', blockedSports
 function session(date, { intensity = 'easy', ...fields } = {}) {
   const base = { sport: 'run', status: 'planned', plannedDurationS: 1800, doneS: 0 };
   const coached = { ...base, intensity, ...fields };
-  return { ...coached, id: Symbol(), date, coached, prescribed: coached };
+  return { ...coached, id: Symbol(), date, coached };
 }
 const judge = (date, moved, ...others) =>
   moveJudge(moved, { plan, timeOff, sessions: [moved, ...others], today: '2027-01-13' })(date);

@@ -1,45 +1,54 @@
 import { sumBy } from 'es-toolkit';
 import { matchDay } from '../activities/index.js';
-import { shortenWorkout, sportSeconds } from '../workouts/index.js';
+import { easeWorkout, shortenWorkout, sportSeconds } from '../workouts/index.js';
 
 const NONE = [];
 
-/** A session as the athlete sees it, before anything is known of its outcome. */
-export function plannedSession(
-  { prescribed, mark, date, raceName },
-  { coached, adjustment, excused },
-) {
-  const isShortened = Boolean(mark.shortenedToS) && mark.shortenedToS < coached.plannedDurationS;
-  return {
-    ...(isShortened ? shortenWorkout(coached, mark.shortenedToS) : coached),
-    date,
-    raceName,
-    prescribed,
-    coached,
-    adjustment: isShortened ? 'shortened' : (adjustment ?? null),
-    excused: excused ?? null,
-    followed: true,
-    status: mark.status ?? 'planned',
-    actualDurationS: mark.actualDurationS ?? null,
-    linkedSourceIds: mark.linkedSourceIds ?? NONE,
-    unlinkedSourceIds: mark.unlinkedSourceIds ?? NONE,
-    activities: NONE,
-    activityId: null,
-    doneS: 0,
-  };
+/** Such a mark's copy of its session outlives any planning. */
+export const isFinished = mark =>
+  Boolean(mark?.trainedOn) || mark?.status === 'done' || mark?.linkedSourceIds?.length > 0;
+
+function asMarked(coached, { eased, shortenedToS }) {
+  const workout = eased ? { ...easeWorkout(coached, 'easy'), adjustment: 'eased' } : coached;
+  if (!(shortenedToS && shortenedToS < coached.plannedDurationS)) return workout;
+  return { ...shortenWorkout(workout, shortenedToS), adjustment: 'shortened' };
 }
 
-export function withOutcome(session, activities, today) {
+/** What the coach asked for as the athlete sees it, before anything is known of its outcome. */
+export const shownSession = (coached, mark = {}, { date, excused, targets }) => ({
+  adjustment: null,
+  ...asMarked(coached, mark),
+  date,
+  coached,
+  targets,
+  excused: excused ?? null,
+  followed: true,
+  status: mark.status ?? 'planned',
+  actualDurationS: mark.actualDurationS ?? null,
+  linkedSourceIds: mark.linkedSourceIds ?? NONE,
+  unlinkedSourceIds: mark.unlinkedSourceIds ?? NONE,
+  feel: mark.feel ?? null,
+  note: mark.note ?? null,
+  activities: NONE,
+  activityId: null,
+  doneS: 0,
+});
+
+function withOutcome(session, activities, today) {
   if (activities) {
     const doneS = sumBy(activities, activity => activity.durationS);
     const activityId = activities[0].id;
     return { ...session, status: 'done', excused: null, activities, activityId, doneS };
   }
   if (session.status === 'done') {
-    return { ...session, doneS: session.actualDurationS ?? session.plannedDurationS };
+    return {
+      ...session,
+      excused: null,
+      doneS: session.actualDurationS ?? session.plannedDurationS,
+    };
   }
   if (session.excused) return { ...session, status: 'skipped' };
-  const isMissed = session.followed && session.status === 'planned' && session.date < today;
+  const isMissed = session.status === 'planned' && session.date < today;
   return isMissed ? { ...session, status: 'missed' } : session;
 }
 

@@ -21,7 +21,7 @@ export function seasonSummary(plan, sessions) {
   return {
     ...tallySessions(training),
     consistency: consistencyOf(training),
-    weekCount: weeks.filter(week => week.number > 0).length,
+    weekCount: weeks.filter(week => week.number > 0 && week.sessions.length > 0).length,
     biggestWeekS: Math.max(...weeks.map(week => week.doneS)),
     sports: sportsOfPlan(plan).map(sport => ({
       sport,

@@ -1,5 +1,5 @@
 import { addDays, daysBetween } from '../calendar/index.js';
-import { LONG_ABSENCE_DAYS } from './comeback.js';
+import { LONG_ABSENCE_DAYS } from '../plan/index.js';
 
 /**
  * A week or more without training that no time off explains, as its dates and `days`; else null.

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { range } from 'es-toolkit';
 import { abilityAt, testRecord } from './ability.js';
 import { perform } from './effort.js';
-import { outingsOf, planUnderWay } from './planned.js';
+import { livedDays, outingsOf, planUnderWay } from './planned.js';
 import { createRandom } from './random.js';
 import { routine } from './routine.js';
 import { uploadsOf } from './uploads.js';
@@ -41,7 +41,7 @@ function recordAll(outings, today, random) {
  */
 export function sampleAthlete({ today, years = 1, activityCount = 330 * years, seed = 1 }) {
   const random = createRandom(seed);
-  const { plan, phases, sessions } = planUnderWay(today);
+  const { plan, sessions } = planUnderWay(today);
   const planned = outingsOf(sessions, today, random);
   const from = addDays(today, -Math.round(365 * years));
   const days = daysBetween(from, plan.startDate);
@@ -53,8 +53,7 @@ export function sampleAthlete({ today, years = 1, activityCount = 330 * years, s
   );
   return {
     plan: [plan],
-    phase: phases,
-    session: sessions,
+    day: livedDays({ plan, sessions }, today),
     following: [{ id: plan.startDate, planId: plan.id, startDate: plan.startDate }],
     test: [...earlierTests, ...planned.filter(({ test }) => test)].map(({ test, date }) =>
       testRecord(test, date, abilityAt(daysBetween(date, today))),

@@ -1,5 +1,5 @@
 // The sample athlete's plan, and what they made of it.
-import { addDays, generatePlan, mondayOf, sportsOfSession } from '@tercet/core';
+import { addDays, datesBetween, generatePlan, mondayOf, sportsOfSession } from '@tercet/core';
 import { nameOf } from './routine.js';
 
 const WEEKS_DONE = 9;
@@ -24,6 +24,17 @@ export function planUnderWay(today) {
   const createdAt = `${startDate}T06:00:00.000Z`;
   return generatePlan(goal, startDate, { planId: 'sample-plan', createdAt });
 }
+
+/** The records of a plan's days before today, for an athlete who opened the app on each. */
+export const livedDays = ({ plan, sessions }, today) =>
+  datesBetween(plan.startDate, [addDays(today, -1), plan.raceDate].sort()[0]).map(date => ({
+    id: date,
+    planId: plan.id,
+    sessions: sessions.filter(session => session.date === date),
+    trained: true,
+    plannedOn: date,
+    storedOn: addDays(date, 1),
+  }));
 
 /** Nobody stops the watch on the minute: unbroken easy blocks run a little long or short. */
 const loosely = (block, random) =>

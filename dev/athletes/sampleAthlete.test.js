@@ -19,7 +19,7 @@ test('a seed always gives the same athlete, in valid records', () => {
 test('most past sessions are matched, and every record is set', () => {
   const athlete = sampleAthlete({ today });
   const activities = activitiesOf(athlete);
-  const past = athlete.session.filter(({ date }) => date < today);
+  const past = athlete.day.flatMap(({ sessions }) => sessions);
   const byDate = groupBy(activities, ({ localDate }) => localDate);
   const matched = Object.entries(groupBy(past, ({ date }) => date)).map(
     ([date, sessions]) => matchDay(sessions, byDate[date] ?? []).size,

@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { InteractionManager } from 'react-native';
 import { App } from '../../app/App.js';
 import { createRuntime } from '../../app/src/runtime.js';
+import * as training from '../../app/src/store/training/index.js';
 import { signInAs } from '../panel/signInAs.js';
 import { createStandIns } from '../standIns/index.js';
 import { browserServices, speaker } from './services.js';
@@ -35,4 +36,4 @@ window.addEventListener(
 );
 
 // For the console, browser tests and benchmarks.
-window.tercet = { runtime, services, signInAs: login => signInAs(runtime, login) };
+window.tercet = { runtime, services, training, signInAs: login => signInAs(runtime, login) };

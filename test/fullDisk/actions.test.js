@@ -9,6 +9,7 @@ import { changeReminderSettings } from '../../app/src/store/settings/index.js';
 import * as training from '../../app/src/store/training/index.js';
 import { addTest } from '../../app/src/store/zones/index.js';
 import { gpxText } from '../support/activityFiles.js';
+import { SAMPLE_PNG } from '../support/sampleRecords.js';
 import { startTraining } from '../support/training.js';
 
 const TODAY = '2027-01-12';
@@ -30,7 +31,8 @@ const ACTIONS = {
   'a file': () => activities.importFile(FILE),
   'a delete': () => activities.deleteActivity(phone.select(activities.selectActivities)[0]),
   connecting: () => connect('health'),
-  'a photo': () => queueImage({ purpose: 'avatar', type: 'image/png', base64: 'AQID' }),
+  'a photo': () =>
+    queueImage({ purpose: 'avatar', type: 'image/png', base64: SAMPLE_PNG.toString('base64') }),
   'a name': () => rename('Sam'),
   'a setting': () => changeReminderSettings({ dailyTime: '06:00' }),
 };
@@ -50,7 +52,7 @@ const shownAndStored = () =>
 beforeEach(async () => {
   phone = await startTraining({ raceDate: '2027-02-14' }, TODAY);
   await phone.record('other', 600);
-  await phone.dispatch(training.adaptPlan());
+  await phone.dispatch(training.keepDiary());
 });
 afterEach(() => phone.close());
 

@@ -1,5 +1,6 @@
 import { catchUp } from '../../app/src/store/catchUp.js';
 import { createPlan } from '../../app/src/store/plans/index.js';
+import { selectPlanChanges } from '../../app/src/store/training/index.js';
 import { selectSessions } from '../support/sessions.js';
 import { OLYMPIC_GOAL } from '../support/training.js';
 import { beforeEachPhone } from './eachPhone.js';
@@ -10,8 +11,7 @@ const SPORT_TYPES = { swim: 'Swim', bike: 'Ride', brick: 'Ride', run: 'Run' };
 let phone;
 beforeEachPhone(given => (phone = given));
 
-const factors = () =>
-  phone.select(state => Object.values(state.records.adaptation).map(({ factor }) => factor));
+const reasons = () => phone.select(selectPlanChanges).map(({ reason }) => reason);
 
 function openAt(instant) {
   phone.clock.set(instant);
@@ -32,7 +32,7 @@ test('ten weeks that the app never saw are judged with all their training', asyn
   await phone.connect('strava');
   await trainUnseenUntil('2027-03-17');
   await openAt('2027-03-18T12:00:00Z');
-  expect(factors()).toEqual(Array(11).fill(1));
+  expect(reasons()).toEqual([]);
 });
 
 test('no week is judged while a first import waits for Strava', async () => {
@@ -41,18 +41,18 @@ test('no week is judged while a first import waits for Strava', async () => {
   await phone.stravaAuth.control('useUpQuota');
   await phone.connect('strava');
   await openAt('2027-01-28T12:01:00Z');
-  expect(factors()).not.toContain(0.9);
+  expect(reasons()).toEqual([]);
 
   await openAt('2027-01-28T12:16:00Z');
-  expect(factors()).toEqual([1, 1, 1, 1]);
+  expect(reasons()).toEqual([]);
 });
 
-test('connecting late takes back the cuts, once the history is in', async () => {
+test('connecting late takes back the easy weeks, once the history is in', async () => {
   await trainUnseenUntil('2027-04-14');
   await openAt('2027-04-15T12:00:00Z');
-  expect(factors()).toContain(0.9);
+  expect(reasons()).toContain('comeback');
 
   await phone.connect('strava');
   await openAt('2027-04-15T12:01:00Z');
-  expect(factors()).toEqual(Array(15).fill(1));
+  expect(reasons()).toEqual([]);
 });

@@ -16,8 +16,12 @@ const TUESDAY = '2027-01-05T18:00:00.000Z';
 function plan(sport, dates) {
   const put = {
     plan: [sampleRecord('plan', { id: 'plan' })],
-    following: [sampleRecord('following')],
-    session: dates.map(date => sampleRecord('session', { id: date, date, sport })),
+    day: dates.map(date =>
+      sampleRecord('day', {
+        id: date,
+        sessions: [sampleRecord('session', { id: date, date, sport })],
+      }),
+    ),
   };
   return phone.dispatch(write({ put }));
 }

@@ -1,15 +1,16 @@
 import assert from 'node:assert/strict';
-import { addDays, derivePlan, mondayOf } from '@tercet/core';
+import { addDays, calendarOf } from '@tercet/core';
 import { countBy, isEqual, sumBy } from 'es-toolkit';
 import { selectActivities } from '../../app/src/store/activities/index.js';
 import {
-  adaptPlan,
+  keepDiary,
   selectPlan,
   selectPlanChanges,
   selectSeasonSummary,
-  selectWeek,
+  selectSeasonWeeks,
+  selectSessionsBetween,
 } from '../../app/src/store/training/index.js';
-import { selectFacts } from '../../app/src/store/training/derivedPlan.js';
+import { selectFacts } from '../../app/src/store/training/facts.js';
 import { createRandom } from '../../dev/athletes/random.js';
 import { startTraining } from '../support/training.js';
 import { ATHLETES, randomGoal } from './athletes.js';
@@ -28,11 +29,11 @@ const SHOWN_FIELDS = [
 
 async function check(day, step) {
   const { phone } = day;
-  await phone.dispatch(adaptPlan());
-  const [adaptations, sessions] = [phone.records('adaptation'), phone.sessions()];
-  await phone.dispatch(adaptPlan());
+  await phone.dispatch(keepDiary());
+  const [days, sessions] = [phone.records('day'), phone.sessions()];
+  await phone.dispatch(keepDiary());
   const where = `after ${step} on ${phone.today()}`;
-  assert(phone.records('adaptation') === adaptations, `adapting again changed something ${where}`);
+  assert(phone.records('day') === days, `keeping the diary again changed something ${where}`);
 
   const facts = {
     ...day,
@@ -48,26 +49,28 @@ async function check(day, step) {
     const breach = findBreach(facts);
     assert(!breach, `"${rule}" broke ${where}: ${JSON.stringify(breach, SHOWN_FIELDS)}`);
   }
+  day.past = sessions.filter(s => s.date < phone.today());
   day.finished = countBy(
     sessions.filter(s => s.status === 'done'),
     s => s.date,
   );
 }
 
-/** A copy of the prescription is one that nothing was remembered for. */
+/** A copy of the plan is one that nothing was remembered for. */
 function checkMemory({ phone }) {
   const facts = phone.select(selectFacts, phone.planId);
-  const afresh = derivePlan({ ...facts, sessions: [...facts.sessions] });
+  const afresh = calendarOf({ ...facts, plan: { ...facts.plan } });
   assert(isEqual(phone.sessions(), afresh.sessions), `stale sessions on ${phone.today()}`);
 }
 
 function checkUnannouncedReturn({ phone }) {
-  const { sessions, plannedS } = phone.select(selectWeek, mondayOf(phone.today()));
-  const fullS = sumBy(sessions, session => session.prescribed.plannedDurationS);
-  assert(
-    plannedS <= Math.max(0.8 * fullS, 900 * sessions.length),
-    `back to a full week on ${phone.today()}`,
-  );
+  const sessions = phone.select(selectSessionsBetween, phone.today(), addDays(phone.today(), 6));
+  const weeks = phone
+    .select(selectSeasonWeeks, phone.planId)
+    .filter(week => week.monday < phone.today());
+  const usualS = Math.max(...weeks.map(week => week.doneS));
+  const backS = sumBy(sessions, session => session.plannedDurationS);
+  assert(backS <= 0.55 * usualS + 600, `back to a full week on ${phone.today()}`);
 }
 
 /** Takes one athlete from a new plan to the day after the race, and says how it went. */
@@ -77,7 +80,15 @@ export async function liveSeason(kind, seed) {
   // Every season crosses the clock changes of March and April.
   const start = addDays('2027-01-18', Math.floor(random.between(0, 28)));
   const phone = await startTraining(randomGoal(random, start), start);
-  const day = { phone, random, confirmed: new Set(), confirmedWeeks: new Set(), finished: {} };
+  const day = {
+    phone,
+    random,
+    confirmed: new Set(),
+    confirmedWeeks: new Set(),
+    finished: {},
+    past: [],
+  };
+  const reasons = new Map();
 
   try {
     for (let index = 0; ; index++) {
@@ -87,13 +98,14 @@ export async function liveSeason(kind, seed) {
       await check(day, 'waking');
       if (isAway(index - 1)) checkUnannouncedReturn(day);
       if (random.chance(0.25)) await check(day, await tryEdit(day));
+      for (const change of phone.select(selectPlanChanges)) reasons.set(change.id, change.reason);
       await live(day);
       await check(day, 'training');
       if (index % 5 === 0) checkMemory(day);
     }
     assert.deepEqual(phone.services.crashReports.errors, []);
     const { doneS, plannedS, consistency } = phone.select(selectSeasonSummary, phone.planId);
-    const changes = countBy(phone.select(selectPlanChanges), change => change.reason);
+    const changes = countBy([...reasons.values()], reason => reason);
     return { kind, seed, doneS, plannedS, consistency, changes };
   } catch (error) {
     return {

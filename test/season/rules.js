@@ -7,10 +7,9 @@ import {
   mondayOf,
   planWeeks,
   sportSeconds,
-  sportsOfSession,
   weekdayOf,
 } from '@tercet/core';
-import { difference, groupBy, sumBy, windowed } from 'es-toolkit';
+import { difference, groupBy, isEqual, sumBy, windowed } from 'es-toolkit';
 
 const CAPS_S = { swim: 7200, bike: 21_600, run: 10_800 };
 const STEP_S = 300;
@@ -61,7 +60,7 @@ export const RULES = {
     confirmedWeeks,
   }) {
     const byWeek = groupBy(sessions, s => mondayOf(s.date));
-    const byPrescribedWeek = groupBy(sessions, s => mondayOf(s.prescribed.date));
+    const byPlannedWeek = groupBy(sessions, s => mondayOf(s.coached.date));
     const isNearTimeOff = monday =>
       timeOff.some(
         off => off.startDate <= addDays(monday, 6) && addDays(off.endDate ?? monday, 14) >= monday,
@@ -77,7 +76,7 @@ export const RULES = {
       if (kind === 'tuneUp') return isTooBig;
       // A session done a day early, in the week before, doesn't make its own week a light one. It
       // is rounded anew where it lands.
-      const movedOut = difference(byPrescribedWeek[monday] ?? [], own);
+      const movedOut = difference(byPlannedWeek[monday] ?? [], own);
       const wholeS = askedS([...own, ...movedOut]) + STEP_S * movedOut.length;
       // A week with time off may have been a whole one for the sports that went on.
       levelS = isNearTimeOff(monday) || own.some(isTouchedByTimeOff) ? grown(levelS) : wholeS;
@@ -102,32 +101,34 @@ export const RULES = {
   'a week or more away is followed by easy weeks at 50% and 75%': ({ sessions, timeOff }) =>
     timeOff
       .filter(off => off.endDate && daysBetween(off.startDate, off.endDate) >= 6)
-      .flatMap(off =>
-        [0.5, 0.75].map((share, index) => ({
-          share,
-          stoppedS: s =>
-            s.sport === 'brick'
-              ? sumBy(off.blockedSports, sport => sportSeconds(s, sport))
-              : s.plannedDurationS,
-          week: sessions.filter(
-            s =>
-              Math.floor((daysBetween(off.endDate, s.date) - 1) / 7) === index &&
-              sportsOfSession(s).some(sport => off.blockedSports.includes(sport)),
-          ),
-        })),
-      )
-      .find(({ share, stoppedS, week }) => {
-        const coming = week.filter(s => s.status === 'planned');
-        const mostS = share * sumBy(week, s => stoppedS(s.prescribed)) + 900;
-        return (
-          sumBy(coming, stoppedS) > mostS || coming.some(s => s.intensity !== 'easy' || s.test)
+      .flatMap(off => [0.5, 0.75].map((share, index) => ({ off, share, index })))
+      .map(({ off, share, index }) => {
+        const stoppedS = s => sumBy(off.blockedSports, sport => sportSeconds(s, sport));
+        const before = sessions.filter(s => s.date < addDays(off.startDate, 7));
+        const weeksS = Object.values(groupBy(before, s => mondayOf(s.date))).map(week =>
+          sumBy(week, stoppedS),
         );
-      })?.week,
+        const back = sessions.filter(
+          s =>
+            s.status === 'planned' &&
+            stoppedS(s) &&
+            Math.floor((daysBetween(off.endDate, s.date) - 1) / 7) === index,
+        );
+        const isTooBig = sumBy(back, stoppedS) > share * Math.max(...weeksS) + 900;
+        return (isTooBig || back.some(s => s.intensity !== 'easy' || s.test)) && back;
+      })
+      .find(Boolean),
 
   'no finished session is lost': ({ sessions, finished }) =>
     Object.keys(finished).find(
       date => sessions.filter(s => s.date === date && s.status === 'done').length < finished[date],
     ),
+
+  'the past stays as it was shown': ({ sessions, past, today }) =>
+    past.find(was => {
+      const is = sessions.find(({ id }) => id === was.id);
+      return !is || (is.date < today && !isEqual([is.date, is.blocks], [was.date, was.blocks]));
+    }),
 
   'only past sessions are missed, and none of them is planned': ({ sessions, today }) =>
     sessions.find(s => s.status === (s.date < today ? 'planned' : 'missed')),

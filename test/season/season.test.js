@@ -41,7 +41,7 @@ test('a diligent athlete misses nothing, and is neither cut nor raised', () => {
 
 test.each([
   ['patchy', 'cut'],
-  ['overEager', 'raise'],
+  ['overEager', 'tooMuch'],
   ['ill', 'comeback'],
   ['longAbsent', 'comeback'],
 ])('the %s athlete meets a %s', (kind, reason) => {

@@ -75,11 +75,24 @@ export function appDriver(page, url) {
     setOnline: online =>
       page.evaluate(value => window.tercet.services.network.online.set(value), online),
 
+    /** What one of the training selectors gives. */
+    select: (...call) =>
+      page.evaluate(([name, ...args]) => {
+        const { runtime, training } = window.tercet;
+        return training[name](runtime.getStore().getState(), ...args);
+      }, call),
+    plan: () => app.select('selectLastPlan'),
+    sessions: async () => app.select('selectPlanSessions', (await app.plan()).id),
+
     records: kind =>
-      page.evaluate(
-        name => Object.values(window.tercet.runtime.getStore().getState().records[name]),
-        kind,
-      ),
+      kind === 'session'
+        ? app.sessions()
+        : kind === 'phase'
+          ? app.select('selectPhases')
+          : page.evaluate(
+              name => Object.values(window.tercet.runtime.getStore().getState().records[name]),
+              kind,
+            ),
 
     async inPanel(act) {
       await page.keyboard.press('F2');

@@ -89,9 +89,7 @@ export function scheduleBreaches({ plan, sessions }, from = plan.startDate) {
 export function runJumps({ plan, sessions }, from = plan.startDate) {
   const runs = sessions.filter(runMinutes);
   return runs
-    .filter(
-      ({ date }) => date >= from && daysBetween(plan.restartDate ?? plan.startDate, date) >= 14,
-    )
+    .filter(({ date }) => date >= from && daysBetween(plan.startDate, date) >= 14)
     .flatMap(run => {
       const since = addDays(run.date, -30);
       const longest = Math.max(

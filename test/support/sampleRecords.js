@@ -33,6 +33,14 @@ const SAMPLES = {
   phase: { planId: 'plan', name: 'base', startDate: date, endDate: '2027-02-14' },
   session,
   mark: { session: { id: 'session', ...session }, status: 'done' },
+  day: {
+    id: date,
+    planId: 'plan',
+    sessions: [{ id: 'session', ...session }],
+    trained: false,
+    plannedOn: date,
+    storedOn: '2027-01-05',
+  },
   following: { planId: 'plan', startDate: date },
   adaptation: {
     planId: 'plan',

@@ -4,8 +4,10 @@ import { saveSources } from '../../app/src/store/activities/index.js';
 import { createPlan } from '../../app/src/store/plans/index.js';
 import {
   markDone,
+  saveTimeOff,
   selectFollowedPlan,
   selectPlanSessions,
+  selectReadiness,
   selectSessionsOn,
 } from '../../app/src/store/training/index.js';
 import { startOfflinePhone } from './phone.js';
@@ -41,6 +43,10 @@ export async function startTraining(goal, firstDate = '2027-01-11') {
     today: () => store.getState().device.today,
     records: kind => store.getState().records[kind],
     sessions: () => select(selectPlanSessions, planId),
+
+    takeTimeOff: entry => store.dispatch(saveTimeOff(entry)),
+    raceReadiness: () =>
+      Object.fromEntries(select(selectReadiness, planId).map(each => [each.sport, each.verdict])),
 
     /** Opens the app at a local time on a date. */
     openOn(date, time = '08:00') {

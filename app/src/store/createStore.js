@@ -6,6 +6,7 @@ import { FEATURES } from './features.js';
 import { recallPremium } from './premium/status.js';
 import { readOlderRecords, readRecentState } from './records/read.js';
 import { hasAllRecordsReducer, localReducer, recordsReducer } from './records/recordsSlice.js';
+import { selectHasReleasedPlans } from './training/upgrade.js';
 
 const reducer = Object.assign(
   {
@@ -48,7 +49,7 @@ export async function createStore(account, context, onEarly) {
   store.dispatch(readDevice());
   store.dispatch(watchLanguage());
   store.dispatch(recallPremium());
-  onEarly?.(store);
+  if (!selectHasReleasedPlans(store.getState())) onEarly?.(store);
   if (context.db) await store.dispatch(readOlderRecords(since));
 
   const stops = [listeners.clearListeners];

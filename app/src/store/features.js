@@ -9,7 +9,7 @@ import * as training from './training/wiring.js';
 /**
  * A feature's wiring may export `reducers`; `watch`, a thunk that starts listening and returns the
  * function that stops it; and `catchUp`, a thunk for its share of the work that falls due over time.
- * They catch up in this order, since each builds on what the one before brought in. Recovery
- * builds on nothing, and must not wait for the network.
+ * They catch up in this order, since each builds on what the one before brought in. A day that
+ * has ended is stored before any news can change it, and recovery must not wait for the network.
  */
-export const FEATURES = [recovery, sync, premium, imports, training, live, reminders];
+export const FEATURES = [training, recovery, sync, premium, imports, live, reminders];

@@ -1,48 +1,65 @@
-// What a reschedule had to give up, for the athlete to see before confirming.
-import { maxBy } from 'es-toolkit';
+// What a change has to give up, for the athlete to see before confirming. Each compares the season
+// `before` with the one `after`.
+import { keyBy, maxBy } from 'es-toolkit';
 import { dayNumber, MINUTE_S, mondayOfDay } from '../../calendar/index.js';
 import { hasQuietDays } from '../goal/athlete.js';
 import { VOLUME_TOLERANCE } from '../limits.js';
 import { notice } from '../planNotices.js';
-import { byWeek, reportedS } from '../season/totals.js';
+import { byWeek } from '../season/totals.js';
 import { longestS } from '../summary.js';
 
 const NOTABLY_FEWER = 0.85;
-const RUNS_JUMP = { code: 'runsJump', sport: 'run', limit: 'growthS' };
-const RIDES_JUMP = { code: 'ridesJump', sport: 'bike', limit: 'longS' };
+const JUMPS = [
+  { code: 'runsJump', sport: 'run', limit: 'growthS' },
+  { code: 'swimsJump', sport: 'swim', limit: 'growthS' },
+  { code: 'ridesJump', sport: 'bike', limit: 'longS' },
+];
 
-export const isWholeWeek = ({ week }, { raceDate }, fromDate) =>
-  week.monday >= dayNumber(fromDate) && week.monday + 6 <= dayNumber(raceDate);
+const ahead = ({ sessions, logbook }) =>
+  sessions.filter(each => logbook.dayOf(each) >= logbook.today);
 
-const wholeWeeks = ({ reports, athlete }, fromDate) =>
-  reports.filter(report => isWholeWeek(report, athlete.plan, fromDate));
+/** The weeks from this one on, each with what it `was`. */
+function weeksAhead(before, { weeks, logbook, athlete }) {
+  const was = keyBy(before.weeks, ({ week }) => week.monday);
+  return weeks
+    .filter(({ week }) => week.monday + 6 >= logbook.today)
+    .map(planned => {
+      const { monday } = planned.week;
+      const isWhole = monday >= logbook.today && monday + 6 <= athlete.raceDay;
+      return { ...planned, was: was[monday], isWhole };
+    });
+}
 
-export const fallsShort = report => reportedS(report) < report.volume.hadS * (1 - VOLUME_TOLERANCE);
+const keptShare = ({ lineS, volume } = {}) => lineS / volume?.hadS || 1;
+
+/** Whether any week holds less of its time than it did. */
+export const hasShrunk = (before, after) =>
+  weeksAhead(before, after).some(
+    each => each.isWhole && keptShare(each) < keptShare(each.was) * (1 - VOLUME_TOLERANCE),
+  );
 
 /** The session furthest past its sport's limit, unless that week asked as much before. */
-function jumpNotice({ code, sport, limit }, reports, replaced = []) {
-  const over = reports.filter(
-    ({ sessions, outlooks }) => longestS(sessions, sport) > outlooks[sport]?.[limit],
-  );
-  if (!over.length) return null;
-  const replacedIn = byWeek(replaced);
-  const weeks = over.map(({ week, sessions, outlooks }) => ({
-    longS: longestS(sessions, sport),
-    limitS: Math.max(outlooks[sport][limit], longestS(replacedIn(week.monday), sport)),
-  }));
-  const worst = maxBy(weeks, ({ longS, limitS }) => longS - limitS);
-  return (
-    worst?.longS > worst?.limitS &&
-    notice(code, { minutes: worst.longS / MINUTE_S, limit: worst.limitS / MINUTE_S, mondayOfDay })
-  );
+function jumpNotice({ code, sport, limit }, weeks, logbook) {
+  const jumps = weeks.map(({ sessions, abilities, was }) => {
+    const longS = longestS(
+      ahead({ sessions, logbook }).filter(each => !each.tuneUpId),
+      sport,
+    );
+    const hadS = was ? longestS(was.sessions, sport) : 0;
+    const wasOver = limit === 'longS' || hadS > was?.abilities[sport]?.[limit];
+    return { longS, limitS: Math.max(abilities[sport]?.[limit] ?? 0, wasOver ? hadS : 0) };
+  });
+  const worst = maxBy(jumps, ({ longS, limitS }) => longS - limitS);
+  if (!(worst?.longS > worst?.limitS)) return undefined;
+  return notice(code, { minutes: worst.longS / MINUTE_S, limit: worst.limitS / MINUTE_S });
 }
 
 /** Around a race, a week has fewer sessions on purpose. */
-function fewerSessionsNotice(season, fromDate) {
-  const wanted = season.athlete.plan.sessionsPerWeek;
-  const counts = wholeWeeks(season, fromDate)
-    .filter(({ week }) => week.kind !== 'taper' && !hasQuietDays(season.athlete, week))
-    .map(({ sessions, standing }) => sessions.length + standing.length);
+function fewerSessionsNotice({ athlete }, weeks) {
+  const wanted = athlete.plan.sessionsPerWeek;
+  const counts = weeks
+    .filter(({ week, isWhole }) => isWhole && week.kind !== 'taper' && !hasQuietDays(athlete, week))
+    .map(({ sessions }) => sessions.length);
   const fewest = Math.min(...counts);
   return fewest < wanted && notice('fewerSessions', { fewest, wanted });
 }
@@ -66,12 +83,19 @@ function hardWorkNotice(before, after) {
   return to < from * NOTABLY_FEWER - 1 && notice('fewerHardSessions', { from, to });
 }
 
-export const changeNotices = (season, fromDate, replaced) => [
-  jumpNotice(RUNS_JUMP, season.reports) ||
-    jumpNotice(RIDES_JUMP, wholeWeeks(season, fromDate), replaced),
-  fewerSessionsNotice(season, fromDate),
-  hardWorkNotice(
-    replaced.filter(({ date }) => date < season.athlete.plan.raceDate),
-    season.sessions,
-  ),
-];
+function movesNotice({ logbook }, before, after) {
+  const moved = before.filter(({ id }) => logbook.markOf[id]?.movedTo);
+  const count = moved.filter(({ id }) => !after.some(session => session.id === id)).length;
+  return count > 0 && notice('movesGivenUp', { count });
+}
+
+export function changeNotices(before, after) {
+  const weeks = weeksAhead(before, after);
+  const had = ahead(before).filter(({ date }) => date < after.athlete.plan.raceDate);
+  return [
+    JUMPS.map(jump => jumpNotice(jump, weeks, after.logbook)).find(Boolean),
+    fewerSessionsNotice(after, weeks),
+    hardWorkNotice(had, ahead(after)),
+    movesNotice(after, had, ahead(after)),
+  ];
+}

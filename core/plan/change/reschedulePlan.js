@@ -1,95 +1,75 @@
-import { isUndefined, omitBy, range } from 'es-toolkit';
-import { addDays, mondayOf } from '../../calendar/index.js';
+import { isEqual, pick, pickBy, range } from 'es-toolkit';
+import { withChanges } from '../goal/changes.js';
 import { refuseIfBlocked, refuseIfMalformed } from '../goal/problems.js';
-import { QUIET_DAYS_BEFORE_TUNE_UP, SESSIONS_PER_WEEK } from '../limits.js';
+import { SESSIONS_PER_WEEK } from '../limits.js';
 import { notice, readinessNotice } from '../planNotices.js';
-import { inCalendarOrder } from '../records.js';
 import { phasesOf } from '../season/phases.js';
 import { planSeason } from '../season/planSeason.js';
-import { reportedS } from '../season/totals.js';
 import { refuseUnreadyTuneUps } from '../tuneUps.js';
-import { changeNotices, fallsShort, isWholeWeek } from './changeNotices.js';
+import { changeNotices, hasShrunk } from './changeNotices.js';
 import { changeProblems, tuneUpsOnlyIn } from './changeProblems.js';
-import { nextRevision, sortOutSessions } from './keptSessions.js';
-import { sameVolume, weeksBefore } from './sameVolume.js';
 
-/**
- * A recovery week that opens the rebuilt weeks would be as full as the shrunken loading week after
- * it. Gives that week's time, unless the promise to keep volume holds for the recovery week.
- */
-function loadingAfterOpeningS({ athlete, reports }, today, lighter) {
-  const [first, ...later] = reports.filter(report => isWholeWeek(report, athlete.plan, today));
-  const loading = later.find(({ week }) => week.kind === 'loading');
-  const isFree = first.week.kind === 'recovery' && (lighter || fallsShort(first));
-  return isFree && loading && fallsShort(loading) ? reportedS(loading) : 0;
-}
+/** Lighter weeks, once chosen, last until the count of sessions changes again. */
+const staysLighter = (plan, to) =>
+  !('sessionsPerWeek' in to) && Boolean(plan.changes?.at(-1)?.lighter);
 
-function rearrange(before, plan, today, sorted, lighter) {
-  const weekBefore = weeksBefore(before, sorted);
-  const hasShrunk = report => isWholeWeek(report, plan, today) && fallsShort(report);
-  const seasonWith = (sessionsPerWeek, { stopsAt, nextLoadingS } = {}) =>
-    planSeason({ ...plan, sessionsPerWeek }, today, {
-      kept: sorted.kept,
-      volumeOf: sameVolume(weekBefore, today, lighter, nextLoadingS),
-      stopsAt,
-    });
-  const fullest = seasonWith(plan.sessionsPerWeek);
-  if (!fullest.reports.some(hasShrunk)) return { season: fullest };
-  const nextLoadingS = loadingAfterOpeningS(fullest, today, lighter);
-  const season = nextLoadingS ? seasonWith(plan.sessionsPerWeek, { nextLoadingS }) : fullest;
-  if (lighter) return { season, notice: notice('weeksLightened') };
-  const count = range(plan.sessionsPerWeek + 1, SESSIONS_PER_WEEK.max + 1).find(
-    sessionsPerWeek =>
-      !changeProblems(plan, { sessionsPerWeek }, today).some(({ blocking }) => blocking) &&
-      !seasonWith(sessionsPerWeek, { stopsAt: hasShrunk }).reports.some(hasShrunk),
-  );
-  return {
-    season,
-    notice: count ? notice('weeksShrink', { count }) : notice('weeksShrinkForTime'),
+function withEdits(plan, edits, today, { id, at = `${today}T00:00:00.000Z`, lighter }) {
+  const { changes = [] } = plan;
+  const to = pickBy(edits, (value, field) => value !== undefined && !isEqual(value, plan[field]));
+  const number = changes.length + 1;
+  const change = {
+    id: id ?? `${plan.id}.${number}`,
+    planId: plan.id,
+    date: today,
+    at,
+    number,
+    reason: 'schedule',
+    figures: { from: pick(plan, Object.keys(to)), to },
+    lighter: lighter ?? staysLighter(plan, to),
   };
-}
-
-function regrow(before, plan, fromDate, { kept }) {
-  const season = planSeason(plan, fromDate, { kept });
-  refuseUnreadyTuneUps(tuneUpsOnlyIn(plan, before), season);
-  const isSooner = plan.raceDate < before.raceDate;
-  return {
-    season,
-    notice: isSooner && readinessNotice(season.athlete, [...kept, ...season.sessions]),
-  };
-}
-
-/** A change to tune-ups alone leaves the weeks before the first of them as they are. */
-function firstDateAffected(changes, changedTuneUps, today) {
-  if (!changedTuneUps.length || Object.keys(changes).length > 1) return today;
-  const [first] = changedTuneUps.map(({ date }) => date).sort();
-  const monday = mondayOf(addDays(first, -QUIET_DAYS_BEFORE_TUNE_UP));
-  return monday > today ? monday : today;
+  return { change, plan: withChanges(plan, [...changes, change], today) };
 }
 
 /**
- * Rebuilds a plan from today, around the past and the `fixed` sessions. Weeks keep their volume
- * unless the races change; with `lighter`, they shrink sooner than let a run or ride jump.
+ * A change to a plan's goal from today: its record, the changed `plan`, its `season` and what the
+ * athlete should know first. With `lighter`, weeks shrink sooner than let a session jump.
  */
-export function reschedulePlan(current, edits, today, { fixed = [], lighter = false } = {}) {
-  const before = current.plan;
-  const changes = omitBy(edits, isUndefined);
-  const plan = { ...before, ...changes, revision: nextRevision(before, fixed) };
+export function planChange(current, edits, facts, options = {}) {
+  const { today } = facts;
+  const { change, plan } = withEdits(current, edits, today, options);
   refuseIfMalformed(plan, today);
-  refuseIfBlocked(changeProblems(before, changes, today));
+  refuseIfBlocked(changeProblems(current, change.figures.to, today));
 
-  const changedTuneUps = [...tuneUpsOnlyIn(plan, before), ...tuneUpsOnlyIn(before, plan)];
-  const fromDate = firstDateAffected(changes, changedTuneUps, today);
-  const sorted = sortOutSessions(current, plan, fromDate, fixed);
-  const racesChange = changedTuneUps.length > 0 || plan.raceDate !== before.raceDate;
-  const outcome = (racesChange ? regrow : rearrange)(before, plan, fromDate, sorted, lighter);
-  return {
-    plan,
-    phases: phasesOf(plan),
-    sessions: inCalendarOrder([...sorted.stored, ...outcome.season.sessions]),
-    notices: [outcome.notice, ...changeNotices(outcome.season, fromDate, sorted.replaced)].filter(
-      Boolean,
-    ),
-    released: sorted.released,
+  const [before, season] = [current, plan].map(each => planSeason(each, facts));
+  refuseUnreadyTuneUps(tuneUpsOnlyIn(plan, current), season);
+
+  const holdsWeeks = sessionsPerWeek => {
+    const more = { ...edits, sessionsPerWeek };
+    if (changeProblems(current, more, today).some(({ blocking }) => blocking)) return false;
+    return !hasShrunk(before, planSeason(withEdits(current, more, today, options).plan, facts));
   };
+  function shrinkNotice() {
+    if (change.lighter) return notice('weeksLightened');
+    const count = range(plan.sessionsPerWeek + 1, SESSIONS_PER_WEEK.max + 1).find(holdsWeeks);
+    return count ? notice('weeksShrink', { count }) : notice('weeksShrinkForTime');
+  }
+  const notices = [
+    hasShrunk(before, season) && shrinkNotice(),
+    plan.raceDate < current.raceDate && readinessNotice(season),
+    ...changeNotices(before, season),
+  ];
+  return { change, plan, season, notices: notices.filter(Boolean) };
+}
+
+/** A generated plan after a change on a later day, with everything before that day done. */
+export function reschedulePlan(current, edits, today, options) {
+  const { plan, season, notices } = planChange(
+    current.plan,
+    edits,
+    { today, didAll: true },
+    options,
+  );
+  const past = current.sessions.filter(({ date }) => date < today);
+  const ahead = season.sessions.filter(({ date }) => date >= today);
+  return { plan, phases: phasesOf(plan), sessions: [...past, ...ahead], notices };
 }

@@ -66,6 +66,7 @@ function disciplineOf(plan, sport, { targetS, recentS, shareOfPeak }) {
     settlingWeeks: settlingWeeks(sport, level, learningWeeks),
     capS: MAX_SESSION_S[sport],
     recentS,
+    toldS: plan.longestRecent?.[sport === 'swim' ? 'swimM' : `${sport}S`] ? recentS : 0,
     long: longSessionOf(plan, sport, { targetS, recentS, shareOfPeak }),
   };
 }
@@ -83,22 +84,21 @@ function tuneUpOf(race) {
 
 /** All that the coach reads from a plan's goal, worked out once. */
 export function athleteOf(plan) {
-  const { usualWeeks, peakS, longS, toFinishS, raceZones } = demandsOf(plan);
+  const { usualWeeks, peakS, longS, raceZones } = demandsOf(plan);
+  const mostWeekS = floorToStepS((plan.maxWeeklyHours ?? Infinity) * HOUR_S);
   const recentS = recentLongestS(plan);
-  const startS = Math.max(
-    floorToStepS(plan.weeklyHours * HOUR_S),
-    plan.sessionsPerWeek * WORTHWHILE_SESSION_S,
-  );
+  const leastWeekS = plan.sessionsPerWeek * WORTHWHILE_SESSION_S;
+  const startS = Math.min(Math.max(floorToStepS(plan.weeklyHours * HOUR_S), leastWeekS), mostWeekS);
   return {
     plan,
     usualWeeks,
     peakS,
     longS,
-    toFinishS,
+    mostWeekS,
     raceZones,
     level: plan.level,
     sports: sportsOfPlan(plan),
-    firstDay: dayNumber(plan.restartDate ?? plan.startDate),
+    firstDay: dayNumber(plan.startDate),
     raceDay: dayNumber(plan.raceDate),
     tuneUps: (plan.tuneUps ?? []).map(tuneUpOf),
     startS,
@@ -110,10 +110,10 @@ export function athleteOf(plan) {
 }
 
 /** Whether a week is among the athlete's first so many. The lead-in counts with week 1. */
-export const isWithinFirst = (weeks, week) => weeks > 0 && week.age <= weeks;
+export const isWithinFirst = (weeks, number) => weeks > 0 && number <= weeks;
 
 /** In a gentle week nothing reaches threshold. */
-export const isGentle = (athlete, week) => isWithinFirst(athlete.gentleWeeks, week);
+export const isGentle = (athlete, week) => isWithinFirst(athlete.gentleWeeks, week.number);
 
 /** Whether a week has any of the quiet days around a tune-up race. */
 export const hasQuietDays = ({ tuneUps }, { monday }) =>

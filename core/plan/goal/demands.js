@@ -74,8 +74,12 @@ const atLevel = (figure, level) => (Array.isArray(figure) ? figure[LEVELS.indexO
 
 export const hasLongTaper = goal => raceOf(goal).longTaper === true;
 
-export const swimSessionS = (distanceM, level) =>
-  poolFor({ level }).seconds(distanceM, 'Z2') * SWIM_OVERHEAD;
+export const swimSessionS = (distanceM, level, cssMps) =>
+  poolFor({ level, cssMps }).seconds(distanceM, 'Z2') * SWIM_OVERHEAD;
+
+/** A first-timer's longest session: metres for a swim, minutes for a ride or run. */
+export const firstTimersLongest = goal =>
+  mapValues(raceOf(goal).long, figure => atLevel(figure, 'beginner'));
 
 export function demandsOf(goal) {
   const race = raceOf(goal);
@@ -89,9 +93,6 @@ export function demandsOf(goal) {
     usualWeeks: atLevel(race.weeks, goal.level),
     peakS: atLevel(race.hours, goal.level) * HOUR_S,
     longS: mapValues(race.long, (figure, sport) => sessionS(own(figure, sport), sport)),
-    toFinishS: mapValues(race.long, (figure, sport) =>
-      sessionS(atLevel(figure, 'beginner'), sport),
-    ),
     raceZones: mapValues(race.zones, own),
   };
 }

@@ -41,7 +41,7 @@ export const longSessionOf = (plan, sport, figures) => ({
  * It climbs from what the athlete does now to what the race asks. Where the safe length, `growthS`,
  * lags behind that climb, a light week steps back from there.
  */
-export function longWishS(long, week, isKeyLong, growthS) {
+export function longIdealS(long, week, isKeyLong, growthS) {
   const climbedS = Math.max(lerp(long.firstS, long.targetS, week.progress), long.shortestS);
   const isLight = week.kind === 'recovery' || week.kind === 'taper';
   if (isLight) return Math.min(climbedS, growthS) * LIGHT_WEEK_SHARE;

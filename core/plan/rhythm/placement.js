@@ -1,10 +1,10 @@
 // The search for each slot's day. A slot's `seat` holds its `day`, its `pairs` with every slot, and
-// its `frowns` on each day of the week, which are kept up to date as the others move.
+// its `penalties` on each day of the week, which are kept up to date as the others move.
 import { minBy, partition } from 'es-toolkit';
 import { MINUTE_S } from '../../calendar/index.js';
 import { roundToStepS } from '../../workouts/limits.js';
 import { allows, canHold, countSports, newDay } from './availability.js';
-import { addFrowns, frownOfPair, frownsAlone, pairOf, turnedRound } from './frowns.js';
+import { addPenalties, penaltyOfPair, penaltiesAlone, pairOf, turnedRound } from './spacing.js';
 import { usualLengthS } from './jobs.js';
 import { newSlot } from './slot.js';
 import { sportMix } from './sportMix.js';
@@ -13,13 +13,15 @@ import { sportMix } from './sportMix.js';
 const ENOUGH_FOR_A_SESSION_S = 40 * MINUTE_S;
 
 const openDaysFor = ({ sport }, days) => days.filter(day => day.room > 0 && allows(day, sport));
-const bestDay = (slot, frowns, days) => minBy(openDaysFor(slot, days), day => frowns[day.index]);
+const bestDay = (slot, penalties, days) =>
+  minBy(openDaysFor(slot, days), day => penalties[day.index]);
 
 /** The best day with room for a slot, among `others` that have their days. */
 export function bestDayFor(athlete, slot, days, others) {
-  const frowns = frownsAlone(athlete, slot, days);
-  for (const other of others) addFrowns(frowns, pairOf(athlete, slot, other), days[other.index]);
-  return bestDay(slot, frowns, days);
+  const penalties = penaltiesAlone(athlete, slot, days);
+  for (const other of others)
+    addPenalties(penalties, pairOf(athlete, slot, other), days[other.index]);
+  return bestDay(slot, penalties, days);
 }
 
 function seatsOf(athlete, slots, days) {
@@ -28,7 +30,7 @@ function seatsOf(athlete, slots, days) {
     const number = seats.length;
     const pairs = seats.map(other => pairOf(athlete, slot, other.slot));
     for (const other of seats) other.pairs[number] = turnedRound(pairs[other.number]);
-    seats.push({ slot, number, day: null, pairs, frowns: frownsAlone(athlete, slot, days) });
+    seats.push({ slot, number, day: null, pairs, penalties: penaltiesAlone(athlete, slot, days) });
   }
   return seats;
 }
@@ -37,8 +39,8 @@ function move(seat, to, seats) {
   const { day: from, number } = seat;
   for (const other of seats) {
     if (other === seat) continue;
-    if (from) addFrowns(other.frowns, other.pairs[number], from, -1);
-    addFrowns(other.frowns, other.pairs[number], to);
+    if (from) addPenalties(other.penalties, other.pairs[number], from, -1);
+    addPenalties(other.penalties, other.pairs[number], to);
   }
   if (from) from.room += 1;
   to.room -= 1;
@@ -48,11 +50,11 @@ function move(seat, to, seats) {
 
 const isKey = ({ slot }) => slot.isBig || (slot.tires && slot.isQuality);
 
-/** The least frown that the `next` seat can have once a seat takes a day. */
-function frownLeftFor(next, seat, day, days) {
-  const frowns = [...next.frowns];
-  addFrowns(frowns, next.pairs[seat.number], day);
-  return frowns[bestDay(next.slot, frowns, days).index];
+/** The least penalty that the `next` seat can have once a seat takes a day. */
+function penaltyLeftFor(next, seat, day, days) {
+  const penalties = [...next.penalties];
+  addPenalties(penalties, next.pairs[seat.number], day);
+  return penalties[bestDay(next.slot, penalties, days).index];
 }
 
 function leavesRoomFor(waiting, day, days) {
@@ -70,20 +72,20 @@ function placeInTurn(seats, days) {
     const next = seats[turn + 1];
     // No single move mends a bad pair of key sessions.
     const looksAhead = seat.slot.isQuality && next && isKey(next);
-    const frowns = looksAhead
-      ? days.map(day => seat.frowns[day.index] + frownLeftFor(next, seat, day, days))
-      : seat.frowns;
+    const penalties = looksAhead
+      ? days.map(day => seat.penalties[day.index] + penaltyLeftFor(next, seat, day, days))
+      : seat.penalties;
     const best = openDaysFor(seat.slot, days)
-      .sort((a, b) => frowns[a.index] - frowns[b.index])
+      .sort((a, b) => penalties[a.index] - penalties[b.index])
       .find(day => leavesRoomFor(waiting, day, days));
     move(seat, best, seats);
   });
 }
 
 function moveIfBetter(seat, seats, days) {
-  const { slot, frowns, day } = seat;
-  const best = bestDay(slot, frowns, days);
-  if (!best || frowns[best.index] >= frowns[day.index]) return false;
+  const { slot, penalties, day } = seat;
+  const best = bestDay(slot, penalties, days);
+  if (!best || penalties[best.index] >= penalties[day.index]) return false;
   move(seat, best, seats);
   return true;
 }
@@ -93,11 +95,12 @@ function swapIfBetter(a, b, seats) {
   const dayB = b.day;
   if (dayA === dayB || a.slot.job === b.slot.job) return false;
   const pair = a.pairs[b.number];
-  // Each seat's frowns count the other where it is now, so the pair is taken out and put back once.
-  const before = a.frowns[dayA.index] + b.frowns[dayB.index] - frownOfPair(pair, dayA, dayB);
-  const together = frownOfPair(pair, dayA, dayA) + frownOfPair(pair, dayB, dayB);
+  // Each seat's penalties count the other where it is now, so the pair is taken out and put back once.
+  const before =
+    a.penalties[dayA.index] + b.penalties[dayB.index] - penaltyOfPair(pair, dayA, dayB);
+  const together = penaltyOfPair(pair, dayA, dayA) + penaltyOfPair(pair, dayB, dayB);
   const after =
-    a.frowns[dayB.index] + b.frowns[dayA.index] - together + frownOfPair(pair, dayB, dayA);
+    a.penalties[dayB.index] + b.penalties[dayA.index] - together + penaltyOfPair(pair, dayB, dayA);
   if (after >= before || !allows(dayB, a.slot.sport) || !allows(dayA, b.slot.sport)) return false;
   move(a, dayB, seats);
   move(b, dayA, seats);
@@ -121,7 +124,7 @@ export function weeklyRhythm(athlete, usualDays, count) {
   const slots = sportMix(athlete, days, count).map(job => newSlot(athlete, job));
   for (const slot of slots) {
     const usualS = roundToStepS(usualLengthS(slot.job, athlete.longS[slot.sport]));
-    slot.wishS = slot.role === 'long' ? usualS : Math.min(usualS, ENOUGH_FOR_A_SESSION_S);
+    slot.idealS = slot.role === 'long' ? usualS : Math.min(usualS, ENOUGH_FOR_A_SESSION_S);
   }
   const seats = seatsOf(athlete, slots, days);
   const [key, others] = partition(seats, isKey);

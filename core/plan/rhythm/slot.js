@@ -7,7 +7,8 @@ const SHORTEST_RUN_OFF_THE_BIKE_S = 10 * MINUTE_S;
 /**
  * A session in the making. Its `role` is long, quality, medium (the second longest), easy or
  * recovery; near a race sharpener or opener; and `runOff` for the run that turns a ride into a
- * brick. Planning a week fills in its day, its length and its effort, in that order.
+ * brick. Planning a week fills in its day, its length and its effort, in that order. `fullS` is
+ * its length on the season's line, and `adjustment` says why it has another.
  */
 export function newSlot(
   athlete,
@@ -32,25 +33,46 @@ export function newSlot(
     needsSpace: tires || athlete.plan.level === 'advanced',
     index,
     day: null,
-    outlook: null,
+    ability: null,
     runOff: null,
-    wishS: 0,
+    idealS: 0,
     leastS: 0,
     mostS: 0,
     durationS: 0,
     effort: null,
+    effortS: 0,
+    id: null,
+    dueDay: 0,
+    booked: null,
+    isFixed: false,
+    limitS: Infinity,
+    fullS: 0,
+    factorS: 0,
+    isEasy: false,
+    adjustment: null,
+    excused: null,
   };
 }
 
+export const shortestS = ({ role }) =>
+  role === 'runOff' ? SHORTEST_RUN_OFF_THE_BIKE_S : MIN_SESSION_S;
+
 /** Readies a slot for a week, whatever an earlier one made of it. */
-export function openSlot(slot, outlook) {
-  slot.outlook = outlook;
+export function openSlot(slot, ability) {
+  slot.ability = ability;
   slot.runOff = null;
-  slot.leastS = slot.role === 'runOff' ? SHORTEST_RUN_OFF_THE_BIKE_S : MIN_SESSION_S;
+  slot.leastS = shortestS(slot);
   slot.effort = null;
+  slot.effortS = 0;
+  slot.booked = null;
+  slot.isFixed = false;
+  slot.factorS = 0;
+  slot.isEasy = false;
+  slot.adjustment = null;
+  slot.excused = null;
 }
 
-export const plusWish = (sumS, slot) => sumS + slot.wishS;
+export const plusIdeal = (sumS, slot) => sumS + slot.idealS;
 export const plusLeast = (sumS, slot) => sumS + slot.leastS;
 export const plusMost = (sumS, slot) => sumS + slot.mostS;
 export const plusDuration = (sumS, slot) => sumS + slot.durationS;

@@ -1,55 +1,79 @@
-import { memoize } from 'es-toolkit';
-import { dayNumber } from '../../calendar/index.js';
-import { athleteOf } from '../goal/athlete.js';
-import { inCalendarOrder, sessionMaker } from '../records.js';
-import { usualDays } from '../rhythm/availability.js';
-import { weeklyRhythm } from '../rhythm/placement.js';
-import { tuneUpSessions } from '../tuneUps.js';
+// The one planner. It walks a season from its first day, and plans each week from the facts before
+// it. What was shown on past days is no input, so news gives the same plan whenever it arrives.
+import { keyBy, memoize, once } from 'es-toolkit';
+import { dayNumber, mondayOfDay } from '../../calendar/index.js';
+import { comebacksOf } from '../adapting/absences.js';
+import { Logbook } from '../adapting/logbook.js';
+import { spaceHardSessions } from '../adapting/hardDays.js';
+import { onFirstSchedule } from '../goal/changes.js';
 import { planWeek } from '../week/planWeek.js';
-import { comfortablePeakS } from '../week/wishes.js';
-import { addWeek, newHistory } from './history.js';
-import { Logbook } from './logbook.js';
+import { keptVolume } from './keptVolume.js';
+import { Line } from './line.js';
 import { Repertoire } from './repertoire.js';
-import { byWeek, totalS } from './totals.js';
+import { routinesOf } from './routines.js';
 import { growingVolume } from './volume.js';
-import { seasonWeeks } from './weeks.js';
 
-const isTrained = session => session.status !== 'skipped';
+const NO_FACTS = { efforts: [], marks: [], timeOff: [], earlierRaces: [], tests: [], replies: {} };
+
+/** What depends on the goal alone, and so lasts from tap to tap. */
+const groundworkOf = memoize(
+  plan => ({
+    ...routinesOf(plan),
+    builds: {},
+    firstScheduleWeeks: once(() =>
+      keyBy(planSeason(onFirstSchedule(plan)).weeks, ({ week }) => week.monday),
+    ),
+  }),
+  { cache: new WeakMap() },
+);
 
 /**
- * Plans every week from `fromDate` to the race, around the `kept` sessions. `volumeOf` sets each
- * week's time. Returns the new sessions in order, and each week's report. A trial that `stopsAt` a
- * report plans no further.
+ * Plans every week of a plan. Whatever is due from `today` on is taken to get done.
+ *
+ * @param plan a goal with its `id`, `startDate` and any `changes`
+ * @param known any of: `today`; the `periods` in which the plan was followed; the `efforts` done, as
+ *   `{day, sport, durationS, sessionId?}`; the athlete's `marks`, `timeOff`, `tests` and `replies`;
+ *   `earlierRaces`; `unreadSince`, from when a provider's training may be missing; `didAll`, to take
+ *   the past as done
  */
-export function planSeason(plan, fromDate, { kept = [], volumeOf = growingVolume, stopsAt } = {}) {
-  const athlete = athleteOf(plan);
-  const days = usualDays(plan);
-  const tuneUps = tuneUpSessions(athlete, fromDate, kept);
-  const standing = [...kept, ...tuneUps];
-  const sinceStart = standing.filter(({ date }) => dayNumber(date) >= athlete.firstDay);
-  const season = {
-    athlete,
-    days,
-    fromDay: dayNumber(fromDate),
-    logbook: new Logbook(athlete, standing.filter(isTrained)),
-    repertoire: new Repertoire(athlete, sinceStart.filter(isTrained)),
-    rhythmOf: memoize(count => weeklyRhythm(athlete, days, count)),
-    ordinaryLayouts: {},
-    newSession: sessionMaker(plan),
+export function planSeason(plan, known) {
+  const facts = { ...NO_FACTS, today: plan.startDate, ...known };
+  const { routineOn, partsOf, builds, firstScheduleWeeks } = groundworkOf(plan);
+  const { athlete } = routineOn(dayNumber(plan.raceDate));
+  const logbook = new Logbook(athlete, facts);
+  const line = new Line(athlete);
+  const comebacks = comebacksOf(athlete, facts, logbook);
+  const shared = {
+    logbook,
+    line,
+    comebacks,
+    builds,
+    routineOn,
+    repertoire: new Repertoire(athlete),
   };
-  const standingIn = byWeek(sinceStart);
+  const seasonOf = memoize(routine => ({ ...shared, ...routine, fromDay: 0, untilDay: 0 }));
 
-  const fullS = comfortablePeakS(athlete, season.rhythmOf(plan.sessionsPerWeek), days);
-  const history = newHistory(Math.max(athlete.startS, fullS));
-  const reports = [];
-  for (const week of seasonWeeks(plan)) {
-    const inWeek = standingIn(week.monday);
-    const isPast = week.monday + 7 <= season.fromDay;
-    const report = isPast ? null : planWeek(season, week, volumeOf(athlete, week, history), inWeek);
-    if (report) reports.push(report);
-    if (report && stopsAt?.(report)) break;
-    addWeek(history, week, totalS(inWeek) + totalS(report?.sessions ?? []), report?.volume);
+  const weeks = [];
+  for (let monday = mondayOfDay(athlete.firstDay); monday <= athlete.raceDay; monday += 7) {
+    let planned;
+    for (const { routine, week, fromDay, untilDay } of partsOf(monday)) {
+      const season = Object.assign(seasonOf(routine), { fromDay, untilDay });
+      // A race that was postponed only after its day left no plan for the weeks between.
+      if (!week) break;
+      const volume =
+        routine.revision === 'first'
+          ? growingVolume(routine, week, line)
+          : keptVolume(season, week, firstScheduleWeeks()[monday].lineS, weeks);
+      planned = planWeek(season, week, volume, planned?.sessions ?? []);
+    }
+    if (!planned) continue;
+    const { lineSlots, ...report } = planned;
+    logbook.enterWeek(report);
+    weeks.push({ ...report, lineS: line.add(report.week, lineSlots, report.volume) });
   }
-  const sessions = tuneUps.concat(...reports.map(week => week.sessions));
-  return { athlete, reports, sessions: tuneUps.length ? inCalendarOrder(sessions) : sessions };
+  const sessions = spaceHardSessions(
+    weeks.flatMap(week => week.sessions),
+    logbook,
+  );
+  return { athlete, weeks, sessions, logbook, line, comebacks };
 }

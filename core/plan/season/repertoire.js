@@ -1,4 +1,3 @@
-import { dayNumber } from '../../calendar/index.js';
 import { WORKOUTS_BY_KIND } from '../../workouts/library/index.js';
 
 /** The test for workouts that suit an athlete, their race, a period and a highest zone. */
@@ -21,26 +20,19 @@ const noMenus = () => ({ swim: {}, bike: {}, run: {}, brick: {}, strength: {} })
 
 /**
  * The library as one athlete's season uses it. Its entry for a `workout` has the `lastDay` on which
- * that was planned, and the `builds` made of it so far.
+ * that was planned.
  */
 export class Repertoire {
   #athlete;
-  #standingDays;
   #entries = {};
   #menus = { base: noMenus(), build: noMenus(), peak: noMenus(), rehearsal: noMenus() };
 
-  constructor(athlete, standing) {
+  constructor(athlete) {
     this.#athlete = athlete;
-    this.#standingDays = new Map(standing.map(({ title, date }) => [title, dayNumber(date)]));
   }
 
   entryOf(workout) {
-    const { title } = workout;
-    return (this.#entries[title] ??= {
-      workout,
-      lastDay: this.#standingDays.get(title) ?? 0,
-      builds: new Map(),
-    });
+    return (this.#entries[workout.title] ??= { workout, lastDay: 0 });
   }
 
   /** For a period: the function that gives the entries of a sport and kind, up to a zone. */

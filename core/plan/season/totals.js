@@ -3,9 +3,6 @@ import { dayNumber, mondayOfDay } from '../../calendar/index.js';
 const plusSession = (sumS, session) => sumS + session.plannedDurationS;
 export const totalS = sessions => sessions.reduce(plusSession, 0);
 
-/** The time in a planned week. */
-export const reportedS = ({ sessions, standing }) => totalS(sessions) + totalS(standing);
-
 /** The function that gives those of these sessions in the week of a Monday, by its day number. */
 export function byWeek(sessions) {
   const weeks = new Map();

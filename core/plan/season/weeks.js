@@ -16,8 +16,8 @@ const easesForTuneUp = ({ tuneUps }, { monday }) =>
   tuneUps?.some(({ date }) => inRange(dayNumber(date) - monday, 7 + QUIET_DAYS_BEFORE_TUNE_UP));
 
 /**
- * Every week from the plan's start to its race. `age` is the week's number since the athlete last
- * (re)started; `rises` counts the loading weeks from this one to the biggest; `progress` runs from
+ * Every week from the plan's start to its race. `rises` counts the loading weeks from this one to
+ * the biggest; `progress` runs from
  * 0 to 1 over that climb, and `phaseProgress` over the week's phase. Between the biggest week and a
  * short taper, a week `easesOff`. The biggest week `leads`, as does every other loading week
  * counted from it. A `tuneUp` week keeps a loading week's place in all this, but is none. The
@@ -25,7 +25,6 @@ const easesForTuneUp = ({ tuneUps }, { monday }) =>
  */
 export function seasonWeeks(plan) {
   const starts = [...phaseStartDays(plan), dayNumber(plan.raceDate) + 1];
-  const firstDay = dayNumber(plan.restartDate ?? plan.startDate);
   const weeks = range(mondayOfDay(starts[0]), starts[4], 7).map(monday => {
     // A short plan changes phase in midweek; its week goes by the weekend.
     const index = Math.max(
@@ -37,7 +36,6 @@ export function seasonWeeks(plan) {
     return {
       monday,
       number,
-      age: weekNumber(monday, firstDay),
       phase: PHASES[index],
       kind: kindOf(number, PHASES[index]),
       phaseProgress: clamp((monday - starts[index]) / phaseDays, 0, 1),
@@ -61,7 +59,7 @@ export function seasonWeeks(plan) {
     week.easesOff = climbed > summit && !hasLongTaper(plan);
     week.leads = week.kind === 'taper' || (summit - climbed) % 2 === 0;
     if (week.kind === 'loading' && easesForTuneUp(plan, week)) week.kind = 'tuneUp';
-    week.opens = week.age <= 1 || isOpeningDue;
+    week.opens = week.number <= 1 || isOpeningDue;
     isOpeningDue = week.opens && week.kind === 'tuneUp';
   }
   return weeks;

@@ -2,14 +2,14 @@ import { MINUTE_S } from '../../calendar/index.js';
 import { MIN_SESSION_S } from '../../workouts/limits.js';
 import { allows } from '../rhythm/availability.js';
 import { newSlot, openSlot } from '../rhythm/slot.js';
-import { overflows } from './ceilings.js';
-import { isKeyLongTurn } from './turns.js';
+import { overflows } from './sessionCaps.js';
+import { isKeyLongTurn } from './alternation.js';
 
 const SHORTEST_BRICK_DAY_S = 45 * MINUTE_S;
 
 /** Weekly from Build, fortnightly for a beginner; before that, monthly for the experienced. */
-function isBrickWeek({ level }, { kind, phase, number, age }) {
-  if (age <= 1 || kind === 'recovery') return false;
+function isBrickWeek({ level }, { kind, phase, number }) {
+  if (number <= 1 || kind === 'recovery') return false;
   if (level === 'beginner') return phase === 'peak' || (phase !== 'base' && number % 2 === 1);
   return phase !== 'base' || number % 4 === 3;
 }
@@ -38,10 +38,10 @@ const suitsBrick = day =>
 /** A run to follow one of the week's rides, if the week is to have a brick. */
 export function runOffTheBike(season, week, draft) {
   const { athlete } = season;
-  const { slots, outlooks, openS, standing } = draft;
+  const { slots, abilities, openS, booked } = draft;
   if (athlete.sports.length === 1 || !(isBrickWeek(athlete, week) || needsBrick(draft)))
     return null;
-  if (outlooks.run.isLearning || standing.some(isRaceOrBrick)) return null;
+  if (abilities.run.isLearning || booked.some(isRaceOrBrick)) return null;
   const rides = slots.filter(
     slot =>
       slot.sport === 'bike' &&
@@ -53,7 +53,7 @@ export function runOffTheBike(season, week, draft) {
   if (!ride) return null;
   const run = newSlot(athlete, { sport: 'run', role: 'runOff', index: ride.index });
   run.day = ride.day;
-  openSlot(run, outlooks.run);
+  openSlot(run, abilities.run);
   if (slots.length * MIN_SESSION_S + 2 * run.leastS > openS) return null;
   ride.runOff = run;
   return run;

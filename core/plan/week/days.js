@@ -1,6 +1,6 @@
-// The days of one calendar week: the usual ones, less what races and standing sessions take.
+// The days of one calendar week: the usual ones, less what races and booked sessions take.
 import { mapValues } from 'es-toolkit';
-import { dayNumber, MINUTE_S, weekdayOfDay } from '../../calendar/index.js';
+import { MINUTE_S, weekdayOfDay } from '../../calendar/index.js';
 import { floorToStepS } from '../../workouts/limits.js';
 import { hasQuietDays } from '../goal/athlete.js';
 import { newDay, sessionsWithin } from '../rhythm/availability.js';
@@ -49,7 +49,7 @@ function easeForRace(day, daysToGo, { athlete, days }) {
 export const isNearRace = (athlete, week) =>
   athlete.raceDay - (week.monday + 6) <= EASED_DAYS || hasQuietDays(athlete, week);
 
-export function daysOfWeek(season, { monday }, standing) {
+export function daysOfWeek(season, { monday }, booked) {
   const { athlete, fromDay } = season;
   const days = season.days.map(newDay);
   for (const day of days) {
@@ -59,8 +59,9 @@ export function daysOfWeek(season, { monday }, standing) {
   for (const tuneUp of athlete.tuneUps) {
     for (const day of days) easeForTuneUp(day, monday + day.index, tuneUp);
   }
-  for (const session of standing) {
-    const day = days[dayNumber(session.date) - monday];
+  for (const session of booked) {
+    const day = days[season.logbook.dayOf(session) - monday];
+    if (!day) continue;
     day.firstOrder = Math.max(day.firstOrder, session.order + 1);
     day.limitS = floorToStepS(day.limitS - session.plannedDurationS);
     day.room = Math.max(0, Math.min(day.room - 1, sessionsWithin(day.limitS)));

@@ -1,5 +1,6 @@
 // Which of a week's sessions are tests, which are hard, and which steady.
 import { isGentle } from '../goal/athlete.js';
+import { HARD_GAP_DAYS } from '../limits.js';
 import {
   candidatesOf,
   demandingShare,
@@ -10,7 +11,7 @@ import {
 } from './hardWork.js';
 import { borrowTime } from './lengths.js';
 import { isTestDue, testWorkoutFor } from './tests.js';
-import { isTechniqueTurn } from './turns.js';
+import { isTechniqueTurn } from './alternation.js';
 
 // Hard and steady sessions together.
 const QUALITY_SESSIONS = {
@@ -20,14 +21,17 @@ const QUALITY_SESSIONS = {
 };
 const MOST_TESTS = { beginner: 1, intermediate: 2, advanced: 2 };
 
-const isRested = ({ logbook }, week, slot) => logbook.isRestedOn(week.monday + slot.index);
+const isRested = ({ hardDays }, week, slot) =>
+  hardDays.every(day => Math.abs(week.monday + slot.index - day) >= HARD_GAP_DAYS);
 
 /** Gives a slot a hard effort if it is rested and can get the time. Says whether it did. */
-function harden(season, week, { slots }, slot, effort, neededS) {
-  if (!isRested(season, week, slot) || !borrowTime(slot, neededS, slots)) return false;
+function harden(week, draft, slot, effort, neededS) {
+  if (neededS > slot.limitS || !isRested(draft, week, slot)) return false;
+  if (!borrowTime(slot, neededS, draft.slots)) return false;
   slot.effort = effort;
   slot.leastS = neededS;
-  season.logbook.hardDays.add(week.monday + slot.index);
+  slot.effortS = neededS;
+  draft.hardDays.push(week.monday + slot.index);
   return true;
 }
 
@@ -37,8 +41,9 @@ function setTests(season, week, draft, candidates, most) {
   for (const slot of candidates) {
     if (tested.length >= most) break;
     if (slot.runOff || !isTestDue(season, week, slot) || tested.includes(slot.sport)) continue;
+    if (draft.booked.some(({ test, sport }) => test && sport === slot.sport)) continue;
     const { minS } = testWorkoutFor(season.athlete.plan, slot.sport);
-    if (harden(season, week, draft, slot, 'test', minS)) tested.push(slot.sport);
+    if (harden(week, draft, slot, 'test', minS)) tested.push(slot.sport);
   }
   return tested.length;
 }
@@ -51,18 +56,18 @@ function setHardWork(season, week, draft, candidates, most) {
   let count = 0;
   for (const slot of candidates) {
     if (slot.effort || !suitsHardWork(season, week, slot, tiredDays)) continue;
-    if (harden(season, week, draft, slot, 'hard', HARD_SESSION_S.min)) count += 1;
+    if (harden(week, draft, slot, 'hard', HARD_SESSION_S.min)) count += 1;
     else passedOver.push(slot);
     if (count === most) return count;
   }
   const crowdedOut = passedOver
-    .filter(slot => slot.isQuality && !isRested(season, week, slot))
+    .filter(slot => slot.isQuality && !isRested(draft, week, slot))
     .slice(0, most - count);
   for (const slot of crowdedOut) slot.effort = 'downgraded';
   return count + crowdedOut.length;
 }
 
-const isKeyLong = slot => slot.isBig && slot.outlook.isKeyLong;
+const isKeyLong = slot => slot.isBig && slot.ability.isKeyLong;
 const isHard = session => session.intensity === 'hard';
 
 /** Hard and steady sessions share the places that a key long one has left. */
@@ -77,7 +82,7 @@ function setSteadyWork(week, { slots }, most) {
   if (most <= 0) return;
   const free = slots.filter(
     slot =>
-      slot.isQuality && !slot.effort && !isTechniqueTurn(slot, week) && !slot.outlook.isSettling,
+      slot.isQuality && !slot.effort && !isTechniqueTurn(slot, week) && !slot.ability.isSettling,
   );
   for (let turn = 0; turn < Math.min(most, free.length); turn += 1) {
     free[(week.number + turn) % free.length].effort = 'steady';
@@ -86,11 +91,11 @@ function setSteadyWork(week, { slots }, most) {
 
 export function setEfforts(season, week, draft) {
   const { athlete } = season;
-  if (week.age === 0 || isGentle(athlete, week)) return;
+  if (week.number === 0 || isGentle(athlete, week)) return;
   const candidates = candidatesOf(season, week, draft);
-  const standing = draft.standing.filter(isHard).length;
-  const tests = setTests(season, week, draft, candidates, MOST_TESTS[athlete.level] - standing);
-  const quota = hardQuota(athlete, week, draft.rhythm) - standing;
+  const booked = draft.booked.filter(isHard).length;
+  const tests = setTests(season, week, draft, candidates, MOST_TESTS[athlete.level] - booked);
+  const quota = hardQuota(athlete, week, draft.rhythm) - booked;
   const hard = setHardWork(season, week, draft, candidates, quota - tests);
   if (week.kind === 'recovery') return;
   setSteadyWork(week, draft, qualityQuota(athlete, week, draft) - tests - hard);

@@ -1,5 +1,6 @@
 // How much hard work a week takes, and which of its sessions could carry it.
 import { MINUTE_S } from '../../calendar/index.js';
+import { isOffHardWork } from '../adapting/absences.js';
 import { racesOffTheBike } from './bricks.js';
 
 const HARD_SESSIONS = {
@@ -41,7 +42,7 @@ export function hardQuota(athlete, { kind, phase }, rhythm) {
  * The slots that could take hard work, the sport that has waited longest first. Before a short
  * triathlon, the brick comes first of all and is the week's hard ride, and a beginner's hard run.
  */
-export function candidatesOf({ athlete, logbook }, week, { slots }) {
+export function candidatesOf({ athlete, logbook, comebacks }, week, { slots }) {
   const isBrickHard =
     racesOffTheBike(athlete, week) &&
     slots.some(slot => slot.runOff && slot.durationS <= HARD_SESSION_S.max);
@@ -53,10 +54,11 @@ export function candidatesOf({ athlete, logbook }, week, { slots }) {
     .filter(
       slot =>
         (slot.runOff ? isBrickHard : slot.isQuality || slot.isAlone) &&
-        !(isBrickHard && slot.sport === 'run' && slot.outlook.level === 'beginner') &&
+        !(isBrickHard && slot.sport === 'run' && slot.ability.level === 'beginner') &&
         !slot.day.isQuiet &&
-        !slot.outlook.isSettling &&
-        !slot.runOff?.outlook.isSettling,
+        !isOffHardWork(comebacks, week, slot) &&
+        !slot.ability.isSettling &&
+        !slot.runOff?.ability.isSettling,
     )
     .sort((a, b) => lastHardWeek(a) - lastHardWeek(b) || b.tires - a.tires);
 }
@@ -66,11 +68,11 @@ export const tiredDaysOf = slots =>
   slots.filter(slot => slot.durationS >= BIG_DAY_S).map(slot => slot.index + 1);
 
 /** In Peak, a beginner needs their one swim a week for open water and for the distance. */
-const isKeptForRehearsal = ({ sport, isAlone, outlook }, { phase }) =>
-  isAlone && sport === 'swim' && phase === 'peak' && outlook.level === 'beginner';
+const isKeptForRehearsal = ({ sport, isAlone, ability }, { phase }) =>
+  isAlone && sport === 'swim' && phase === 'peak' && ability.level === 'beginner';
 
 export function suitsHardWork({ logbook }, week, slot, tiredDays) {
-  if (!HARD_SESSIONS[slot.outlook.level][week.phase]) return false;
+  if (!HARD_SESSIONS[slot.ability.level][week.phase]) return false;
   if (isKeptForRehearsal(slot, week)) return false;
   if (slot.runOff) return true;
   if (slot.tires && tiredDays.includes(slot.index)) return false;

@@ -2,9 +2,9 @@
 import { daysOfWeek, isNearRace } from './days.js';
 import { hasWholeRhythm, slotsOfWeek } from './slots.js';
 
-function layOut(season, week, { rhythm, standing, volume, openS }) {
-  const days = daysOfWeek(season, week, standing);
-  const slots = slotsOfWeek(season, week, { days, rhythm, standing, volume, openS });
+function layOut(season, week, { rhythm, booked, volume, openS }) {
+  const days = daysOfWeek(season, week, booked);
+  const slots = slotsOfWeek(season, week, { days, rhythm, booked, volume, openS });
   for (const slot of slots) {
     slot.day = days[slot.index];
     slot.day.slots.push(slot);

@@ -1,26 +1,27 @@
 import { MINUTE_S } from '../../calendar/index.js';
 import { DURATION_STEP_S, roundToStepS } from '../../workouts/limits.js';
-import { plusDuration, plusLeast, plusWish } from '../rhythm/slot.js';
-import { applyCeiling, CEILINGS } from './ceilings.js';
+import { plusDuration, plusLeast, plusIdeal } from '../rhythm/slot.js';
+import { applyCap, CAPS } from './sessionCaps.js';
 
-const { longerSwims, longerRides, fresh, safe, runsJump } = CEILINGS;
+const { longerSwims, longerRides, fresh, safe } = CAPS;
+const JUMPS = [CAPS.freshRidesJump, CAPS.ridesJump, CAPS.swimsJump, CAPS.runsJump];
 const STRETCHES = {
   none: [],
   safe: [longerSwims, longerRides, fresh, safe],
-  all: [longerSwims, longerRides, fresh, safe, runsJump],
+  all: [longerSwims, longerRides, fresh, ...JUMPS],
 };
 const MOST_BORROWED_SHARE = 0.12;
 
-const timeOf = slots => slots.reduce(plusDuration, 0);
+export const timeOf = slots => slots.reduce(plusDuration, 0);
 
-/** The lower this is, the nearer to its wish a step of time, given or taken, leaves a slot. */
-function costOfStep({ durationS, wishS, leastS, mostS }, stepS) {
+/** The lower this is, the nearer to its ideal a step of time, given or taken, leaves a slot. */
+function costOfStep({ durationS, idealS, leastS, mostS }, stepS) {
   const nextS = durationS + stepS;
-  return nextS < leastS || nextS > mostS ? Infinity : (stepS * (durationS + stepS / 2)) / wishS;
+  return nextS < leastS || nextS > mostS ? Infinity : (stepS * (durationS + stepS / 2)) / idealS;
 }
 
 /** Gives the slots so much more time, or less, a step at a time. */
-function settle(slots, changeS) {
+export function settle(slots, changeS) {
   if (!changeS) return;
   const stepS = changeS > 0 ? DURATION_STEP_S : -DURATION_STEP_S;
   const costs = slots.map(slot => costOfStep(slot, stepS));
@@ -32,26 +33,26 @@ function settle(slots, changeS) {
   }
 }
 
-/** Shares a total between slots in round steps, by their wishes and within their bounds. */
-function shareTime(slots, totalS) {
-  const wishedS = slots.reduce(plusWish, 0);
+/** Shares a total between slots in round steps, by their ideal lengths and within their bounds. */
+export function shareTime(slots, totalS) {
+  const idealTotalS = slots.reduce(plusIdeal, 0);
   let leftS = totalS;
   for (const slot of slots) {
-    const shareS = roundToStepS((totalS * slot.wishS) / wishedS);
+    const shareS = roundToStepS((totalS * slot.idealS) / idealTotalS);
     slot.durationS = Math.max(slot.leastS, Math.min(shareS, slot.mostS));
     leftS -= slot.durationS;
   }
   settle(slots, leftS);
 }
 
-/** Sets each slot's `durationS`, filling every ceiling before it turns to the next. */
+/** Sets each slot's `durationS`, filling every cap before it turns to the next. */
 export function setLengths(draft, leastS) {
   const { slots, openS, volume } = draft;
-  let heldS = applyCeiling(CEILINGS.comfortable, draft);
+  let heldS = applyCap(CAPS.comfortable, draft);
   shareTime(slots, Math.min(openS, heldS));
-  for (const ceiling of STRETCHES[volume.stretch ?? 'safe']) {
+  for (const cap of STRETCHES[volume.stretch ?? 'safe']) {
     if (heldS >= leastS) return;
-    heldS = applyCeiling(ceiling, draft);
+    heldS = applyCap(cap, draft);
     for (const slot of slots) slot.durationS = Math.min(slot.durationS, slot.mostS);
     settle(slots, Math.min(leastS, heldS) - timeOf(slots));
   }
@@ -60,7 +61,7 @@ export function setLengths(draft, leastS) {
 /** Lengthens a slot with time from the others, if that is safe and they can spare it. */
 export function borrowTime(slot, neededS, slots) {
   if (slot.durationS >= neededS) return true;
-  if (neededS > slot.outlook.growthS) return false;
+  if (neededS > slot.ability.growthS) return false;
   const mates = slots.filter(other => other.day === slot.day && other !== slot);
   if (neededS + timeOf(mates) > slot.day.limitS) return false;
   const totalS = timeOf(slots);

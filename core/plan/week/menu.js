@@ -6,17 +6,17 @@ import { PLAIN_WORKOUTS } from '../../workouts/library/index.js';
 const DAYS_BETWEEN_REHEARSALS = { long: 10, easy: 13, hard: 8, other: 6 };
 
 /** The phase whose workouts a week takes, or `rehearsal` where it also practises the race. */
-export function periodOf(athlete, { phase, kind, age }) {
+export function periodOf(athlete, { phase, kind, number }) {
   if (phase === 'base' || phase === 'build') return phase;
-  return kind !== 'recovery' && age > Math.max(athlete.gentleWeeks, 1) ? 'rehearsal' : 'peak';
+  return kind !== 'recovery' && number > Math.max(athlete.gentleWeeks, 1) ? 'rehearsal' : 'peak';
 }
 
-const hasKeyLong = outlook => outlook.isKeyLong && !outlook.staysEasy;
+const hasKeyLong = ability => ability.isKeyLong && !ability.staysEasy;
 
-export function topZoneOf(logbook, week, { outlook, index }, kind) {
-  if (outlook.staysEasy || (kind === 'long' && !outlook.isKeyLong)) return 'Z2';
+export function topZoneOf(hardDays, week, { ability, index, isEasy }, kind) {
+  if (isEasy || ability.staysEasy || (kind === 'long' && !ability.isKeyLong)) return 'Z2';
   if (week.kind !== 'loading') return kind === 'hard' ? 'Z4' : 'Z5';
-  return logbook.hardDays.has(week.monday + index + 1) ? 'Z5' : 'Z6';
+  return hardDays.includes(week.monday + index + 1) ? 'Z5' : 'Z6';
 }
 
 const earlier = (a, b) => (b.lastDay < a.lastDay ? b : a);
@@ -42,7 +42,7 @@ export function nextOn(menu, week, slot, kind, period) {
     return menu.find(isPlain);
   }
   const isRehearsing = period === 'rehearsal';
-  const isKeyLong = kind === 'long' && sport !== 'swim' && hasKeyLong(slot.outlook);
+  const isKeyLong = kind === 'long' && sport !== 'swim' && hasKeyLong(slot.ability);
   return isRehearsing || isKeyLong
     ? byPriority(menu, week, slot, kind, isRehearsing, isKeyLong)
     : menu.reduce(earlier);

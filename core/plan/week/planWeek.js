@@ -1,60 +1,114 @@
 import { clamp } from 'es-toolkit';
-import { dateOfDay } from '../../calendar/index.js';
+import { dateOfDay, dayNumber, mondayOfDay } from '../../calendar/index.js';
 import { MIN_SESSION_S } from '../../workouts/limits.js';
+import { easeForAbsences } from '../adapting/comeback.js';
+import { adaptationOf } from '../adapting/compliance.js';
+import { limitTo, setLimit } from '../adapting/growth.js';
+import { fitWeeklyVolume } from '../adapting/weeklyVolume.js';
 import { SESSIONS_PER_WEEK } from '../limits.js';
-import { inOrder, openSlot } from '../rhythm/slot.js';
-import { totalS } from '../season/totals.js';
+import { openSlot } from '../rhythm/slot.js';
+import { abilitiesOf } from './ability.js';
+import { legsOf } from './bookedSessions.js';
 import { runOffTheBike } from './bricks.js';
 import { setEfforts } from './efforts.js';
+import { setIdealLengths } from './idealLengths.js';
 import { layoutOf } from './layout.js';
 import { setLengths } from './lengths.js';
-import { outlooksOf } from './outlook.js';
-import { setWishes } from './wishes.js';
-import { workoutPicker } from './workouts.js';
+import { isRuledOut, markedSessions } from './marks.js';
+import { sessionsOf } from './sessions.js';
 
-const urgency = slot => (slot.effort ? 2 : 0) + (slot.role === 'long' ? 1 : 0);
+const plusFull = (sumS, session) => sumS + (session.fullS ?? session.plannedDurationS);
 
-/** Of two sessions in a day, the one that needs fresh legs comes first. */
-const byUrgency = (a, b) => urgency(b) - urgency(a);
-
-function sessionsOf(season, week, days) {
-  const { logbook, newSession } = season;
-  const workoutFor = workoutPicker(season, week);
-  const sessions = [];
-  const addSession = (slot, turn) => {
-    const day = week.monday + slot.index;
-    const workout = workoutFor(slot, day);
-    const session = newSession(dateOfDay(day), slot.day.firstOrder + turn, workout);
-    if (slot.role === 'long') session.long = true;
-    if (slot.effort === 'downgraded' && workout.intensity === 'moderate') session.downgraded = true;
-    logbook.add(workout, day);
-    sessions.push(session);
-  };
-  for (const { slots } of days) inOrder(slots, byUrgency).forEach(addSession);
-  return sessions;
-}
-
-/**
- * Plans what is left of a week beside its `standing` sessions: first the days, then the lengths,
- * then the hard work, and last the workouts.
- */
-export function planWeek(season, week, volume, standing) {
+/** The days and lengths of a week on the season's line, beside its `booked` sessions. */
+export function draftWeek(season, week, volume, booked) {
   const { athlete } = season;
-  const standingS = totalS(standing);
+  const bookedS = booked.reduce(plusFull, 0);
   const filled = Math.floor(volume.wantedS / (volume.leastMeanS ?? MIN_SESSION_S));
   const rhythm = season.rhythmOf(
     clamp(filled, SESSIONS_PER_WEEK.min, athlete.plan.sessionsPerWeek),
   );
-  const openS = volume.wantedS - standingS;
-  const outlooks = outlooksOf(season, week);
-  const { slots, days } = layoutOf(season, week, { rhythm, standing, volume, openS });
-  for (const slot of slots) openSlot(slot, outlooks[slot.sport]);
+  const openS = volume.wantedS - bookedS;
+  const abilities = abilitiesOf(season, week);
+  const { slots, days } = layoutOf(season, week, { rhythm, booked, volume, openS });
+  for (const slot of slots) openSlot(slot, abilities[slot.sport]);
 
-  const draft = { rhythm, standing, volume, openS, slots, days, outlooks, runOff: null };
+  const hardDays = [season.logbook.latestHardDay];
+  for (const each of booked)
+    if (each.intensity === 'hard') hardDays.push(season.logbook.dayOf(each));
+  const draft = { rhythm, booked, volume, openS, slots, days, abilities, hardDays, runOff: null };
   draft.runOff = runOffTheBike(season, week, draft);
   if (draft.runOff) draft.slots = [...slots, draft.runOff];
-  setWishes(athlete, draft);
-  setLengths(draft, volume.leastS - standingS);
+  setIdealLengths(athlete, draft);
+  setLengths(draft, volume.leastS - bookedS);
+  return draft;
+}
+
+/** An id names a day and a sport, so a mark never passes to another session. */
+function identify(season, week, { days, booked }) {
+  const { athlete, logbook } = season;
+  for (const { slots, index } of days) {
+    const date = dateOfDay(week.monday + index);
+    const taken = booked.map(({ id }) => id);
+    for (const slot of slots) {
+      slot.id = `${athlete.plan.id}.${date}.${slot.sport}`;
+      while (taken.includes(slot.id)) slot.id += '+';
+      taken.push(slot.id);
+      slot.dueDay = logbook.dayOf({ id: slot.id, date });
+      if (slot.runOff) slot.runOff.dueDay = slot.dueDay;
+    }
+  }
+}
+
+/** An update of the app leaves the rest of its week as the earlier release had it. */
+function carriedOver({ athlete: { plan }, revision }, { monday }) {
+  const last = plan.changes?.findLast(change => change.sessions || change.id === revision);
+  return last?.sessions && mondayOfDay(dayNumber(last.date)) === monday ? last : undefined;
+}
+
+/**
+ * Plans a week, or what a change of schedule leaves of it after its `earlier` sessions: first the
+ * days and the lengths, then the hard work, then what the athlete's training allows, and last the
+ * workouts.
+ */
+export function planWeek(season, week, volume, earlier) {
+  const { athlete, logbook, fromDay } = season;
+  const races = season.tuneUpsIn(week.monday).filter(({ date }) => dayNumber(date) >= fromDay);
+  const fixed = [...earlier.filter(session => !isRuledOut(season, session)), ...races];
+  const { booked, placed } = markedSessions(season, week, fixed);
+  const draft = draftWeek(season, week, volume, [...fixed, ...booked]);
+  const { abilities } = draft;
+  identify(season, week, draft);
+  for (const slot of draft.slots) setLimit(season, week, slot);
   setEfforts(season, week, draft);
-  return { week, volume, standing, outlooks, sessions: sessionsOf(season, week, days) };
+  for (const slot of draft.slots) slot.fullS = slot.durationS;
+
+  const legs = session => {
+    const mark = logbook.markOf[session.id];
+    const isFixed = fixed.includes(session) || Boolean(session.tuneUpId || mark?.trainedOn);
+    const slots = legsOf(season, week, abilities, session, isFixed);
+    if (!mark?.placed) for (const slot of slots) if (slot.ability) setLimit(season, week, slot);
+    return slots;
+  };
+  const lineSlots = draft.slots.concat(draft.booked.flatMap(legs));
+  let slots = lineSlots;
+  const carried = carriedOver(season, week);
+  if (carried) {
+    const isOwn = slot => slot.booked && !slot.booked.tuneUpId;
+    const kept = slots.filter(slot => slot.dueDay < dayNumber(carried.date) || isOwn(slot));
+    const others = carried.sessions.filter(({ id }) => !kept.some(slot => slot.id === id));
+    slots = [...kept, ...others.flatMap(legs)];
+  }
+  for (const session of placed) {
+    const own = slots.find(({ id }) => id === session.id);
+    if (own && !logbook.markOf[session.id].placed) continue;
+    slots = [...slots.filter(slot => slot !== own && slot !== own?.runOff), ...legs(session)];
+  }
+
+  easeForAbsences(season, week, slots);
+  for (const slot of slots) limitTo(slot, slot.limitS, 'growth');
+  const adaptation = adaptationOf(season, week);
+  fitWeeklyVolume(season, week, slots, adaptation);
+  const sessions = sessionsOf(season, week, slots, draft.hardDays);
+  const isCarriedOver = Boolean(carried);
+  return { athlete, week, volume, abilities, adaptation, sessions, lineSlots, isCarriedOver };
 }

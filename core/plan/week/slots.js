@@ -5,7 +5,7 @@ import { openDayCount } from '../rhythm/availability.js';
 import { bestDayFor } from '../rhythm/placement.js';
 import { newSlot } from '../rhythm/slot.js';
 import { GENTLEST_FIRST, inTurnBySport, openerOn, quieten, reserveEve } from './quietDays.js';
-import { jobsLeft, slotOfSession } from './standing.js';
+import { jobsLeft, slotOfSession } from './bookedSessions.js';
 
 const hasItsDay = (slot, days) => days[slot.index]?.room > 0;
 const isRaceWeek = ({ raceDay }, { monday }) => monday + 6 >= raceDay - 2;
@@ -21,22 +21,23 @@ function raceWeekCount({ athlete, days: usual }, { days, rhythm }) {
 }
 
 function wantedCount(season, week, draft, jobs) {
-  const { days, rhythm, standing, volume } = draft;
+  const { days, rhythm, booked, volume, openS } = draft;
   if (isRaceWeek(season.athlete, week)) return raceWeekCount(season, draft);
-  if (week.monday >= season.fromDay) return rhythm.length - standing.length;
+  if (week.monday >= season.fromDay) return rhythm.length - booked.length;
   const toCome = jobs.filter(slot => hasItsDay(slot, days)).length;
-  return Math.max(toCome, Math.round(rhythm.length * (volume.shareOfSessions ?? 0)));
+  const shareLeft = week.number ? openS / volume.wantedS : 0;
+  return Math.max(toCome, Math.round(rhythm.length * shareLeft));
 }
 
 /**
  * The order in which a short week takes its sessions: in a whole week one of each missing sport,
  * then the jobs whose day is open, then the others, and last some easy extras.
  */
-function inOrderOfNeed({ athlete, fromDay }, week, { days, rhythm }, jobs, standing) {
+function inOrderOfNeed({ athlete, fromDay }, week, { days, rhythm }, jobs, booked) {
   const [settled, displaced] = partition(jobs, slot => hasItsDay(slot, days));
   const byDay = [...settled, ...displaced];
   const queue = isRaceWeek(athlete, week) ? inTurnBySport(byDay) : byDay;
-  const missing = queue.filter(slot => standing.every(other => other.sport !== slot.sport));
+  const missing = queue.filter(slot => booked.every(other => other.sport !== slot.sport));
   const first = week.monday >= fromDay ? uniqBy(missing, slot => slot.sport) : [];
   const extras = rhythm.map(({ sport }) => newSlot(athlete, { sport, role: 'easy' }));
   return [...union(first, queue), ...extras].filter(
@@ -55,7 +56,7 @@ function startToday(athlete, slots, today) {
 }
 
 /** Slots keep their usual day if it is open. The others take the best one left, in any sport. */
-function place(athlete, slots, days, standing) {
+function place(athlete, slots, days, booked) {
   const placed = [];
   const settle = (slot, day) => {
     slot.index = day.index;
@@ -64,12 +65,13 @@ function place(athlete, slots, days, standing) {
   };
   for (const slot of slots) if (hasItsDay(slot, days)) settle(slot, days[slot.index]);
 
+  const inWeek = booked.filter(({ index }) => days[index]);
   const isRacing = days.some(day => day.isQuiet);
   for (const displaced of slots.filter(slot => !placed.includes(slot))) {
     for (const sport of [displaced.sport, ...GENTLEST_FIRST]) {
       const role = sport === displaced.sport && !isRacing ? displaced.role : 'easy';
       const slot = newSlot(athlete, { sport, role });
-      const day = bestDayFor(athlete, slot, days, [...standing, ...placed]);
+      const day = bestDayFor(athlete, slot, days, [...inWeek, ...placed]);
       if (!day) continue;
       settle(slot, day);
       break;
@@ -79,25 +81,25 @@ function place(athlete, slots, days, standing) {
 }
 
 /** Whether a week has all its days to come, and the time for every session. */
-export const hasWholeRhythm = ({ fromDay }, week, { rhythm, standing, openS }) =>
-  week.monday > fromDay && !standing.length && openS >= rhythm.length * MIN_SESSION_S;
+export const hasWholeRhythm = ({ fromDay }, week, { rhythm, booked, openS }) =>
+  week.monday > fromDay && !booked.length && openS >= rhythm.length * MIN_SESSION_S;
 
 export function slotsOfWeek(season, week, draft) {
   const { athlete, fromDay } = season;
   const { days, openS } = draft;
   const usual = draft.rhythm.map(slot => newSlot(athlete, slot));
-  const standing = draft.standing.map(session => slotOfSession(athlete, session, week));
+  const booked = draft.booked.map(session => slotOfSession(season, session, week));
   const affordable = Math.floor(openS / MIN_SESSION_S);
   if (hasWholeRhythm(season, week, draft) && !days.some(day => day.isQuiet)) return usual;
   if (affordable <= 0) return [];
 
-  const jobs = jobsLeft(usual, standing);
+  const jobs = jobsLeft(usual, booked);
   const count = clamp(wantedCount(season, week, draft, jobs), 1, affordable);
   const eve = reserveEve(athlete, days, count);
-  let chosen = inOrderOfNeed(season, week, draft, jobs, standing).slice(0, eve ? count - 1 : count);
-  if (fromDay === athlete.firstDay && chosen.length && !standing.length) {
+  let chosen = inOrderOfNeed(season, week, draft, jobs, booked).slice(0, eve ? count - 1 : count);
+  if (fromDay === athlete.firstDay && chosen.length && !booked.length) {
     chosen = startToday(athlete, chosen, days[fromDay - week.monday]);
   }
-  const slots = quieten(athlete, place(athlete, chosen, days, standing), days);
-  return eve ? [...slots, openerOn(eve, athlete, [...standing, ...slots])] : slots;
+  const slots = quieten(athlete, place(athlete, chosen, days, booked), days);
+  return eve ? [...slots, openerOn(eve, athlete, [...booked, ...slots])] : slots;
 }

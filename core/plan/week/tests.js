@@ -20,12 +20,13 @@ export function testWorkoutFor({ equipment }, sport) {
 
 export function isTestDue({ athlete, logbook }, week, { sport, index, durationS }) {
   const day = week.monday + index;
-  const lastDay = logbook.lastTestDay[sport];
+  const workout = testWorkoutFor(athlete.plan, sport);
+  if (!workout || day < logbook.noTestUntil[sport]) return false;
+  const lastDay = logbook.lastTestBefore(day, workout);
   return (
     (durationS <= LONGEST_TEST_SESSION_S || (!lastDay && week.kind === 'recovery')) &&
     day - lastDay >= DAYS_BETWEEN_TESTS[week.kind] &&
     athlete.raceDay - day >= FEWEST_DAYS_TO_RACE[lastDay ? 'repeat' : 'first'] &&
-    athlete.tuneUps.every(race => Math.abs(race.day - day) >= FEWEST_DAYS_FROM_TUNE_UP) &&
-    testWorkoutFor(athlete.plan, sport) !== undefined
+    athlete.tuneUps.every(race => Math.abs(race.day - day) >= FEWEST_DAYS_FROM_TUNE_UP)
   );
 }

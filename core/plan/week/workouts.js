@@ -1,21 +1,26 @@
 // Picks a slot's workout from the library, and the step of it that the athlete has reached.
 import { without } from 'es-toolkit';
+import { dayNumber } from '../../calendar/index.js';
 import { buildWorkout } from '../../workouts/buildWorkout.js';
-import { PLAIN_WORKOUTS } from '../../workouts/library/index.js';
+import { PLAIN_WORKOUTS, WORKOUTS } from '../../workouts/library/index.js';
+import { isNoHarder } from '../../workouts/measures.js';
+import { learnersSwim } from '../../workouts/swimmer.js';
+import { thresholdOfTest } from '../../zones/protocols.js';
 import { nextOn, periodOf, topZoneOf } from './menu.js';
-import { stageOf } from './stages.js';
+import { stageOf } from './progression.js';
 import { testWorkoutFor } from './tests.js';
-import { isTechniqueTurn } from './turns.js';
+import { isTechniqueTurn } from './alternation.js';
 
 const FALLBACK_KINDS = { hard: 'steady', steady: 'easy', long: 'easy', sharpener: 'opener' };
+const POOL_SWIM_DAYS = 21;
 
 /** A new runner's long run keeps its walk breaks until any short runs have done without. */
 const keepsWalking = (athlete, { sport, role, isAlone }) =>
   sport === 'run' && role === 'long' && !isAlone && athlete.disciplines.run.learningWeeks;
 
 function kindOf(athlete, week, slot) {
-  const { outlook, effort, role } = slot;
-  if (outlook.isSettling && (outlook.isLearning || keepsWalking(athlete, slot))) return 'learn';
+  const { ability, effort, role } = slot;
+  if (ability.isSettling && (ability.isLearning || keepsWalking(athlete, slot))) return 'learn';
   if (effort === 'hard') return 'hard';
   if (slot.runOff) return 'long';
   if (effort) return 'steady';
@@ -23,50 +28,74 @@ function kindOf(athlete, week, slot) {
   return role === 'quality' || role === 'medium' ? 'easy' : role;
 }
 
-function buildAnew({ plan, raceZones }, { sport, outlook, durationS, runOff }, workout, step) {
-  const recipe = { step, level: outlook.level, raceZones };
+function buildAnew(
+  { plan, raceZones },
+  { sport, ability, durationS, runOff },
+  workout,
+  step,
+  cssMps,
+) {
+  const recipe = { step, level: ability.level, raceZones };
   if (sport === 'swim' && plan.pool) recipe.pool = plan.pool;
+  if (sport === 'swim' && cssMps) recipe.cssMps = cssMps;
   if (runOff) recipe.runS = runOff.durationS;
   const sessionS = runOff ? durationS + runOff.durationS : durationS;
-  if (workout.test) {
+  if (workout.test || workout === PLAIN_WORKOUTS[workout.sport]) {
     return buildWorkout(workout, sessionS, recipe) ?? buildWorkout(workout, sessionS, recipe, true);
   }
   return sessionS < workout.minS ? null : buildWorkout(workout, sessionS, recipe);
 }
 
-/** A season asks for the same workout, step and length many times, and builds it once. */
-function build(athlete, slot, entry, step) {
-  // Lengths are multiples of 300 and a run off the bike is under 10,000, so the sum is unique.
-  const key = slot.durationS * 10_000 + (slot.runOff?.durationS ?? 0) + step;
-  const known = entry.builds.get(key);
-  if (known !== undefined) return known;
-  const fields = buildAnew(athlete, slot, entry.workout, step);
-  entry.builds.set(key, fields);
-  return fields;
+/** Swims keep their time, and cover the distance that the tested pace does in it. */
+function testedCssMps({ logbook }, { monday }) {
+  const test = logbook.swimTests.find(({ date }) => dayNumber(date) < monday + 7);
+  return test ? thresholdOfTest(test) : 0;
 }
 
 /** The function that gives a slot of this week its workout, on a day. */
-export function workoutPicker({ athlete, logbook, repertoire }, week) {
+export function workoutPicker(season, week, hardDays) {
+  const { athlete, logbook, repertoire } = season;
   const period = periodOf(athlete, week);
   const menuOf = repertoire.menusOf(period);
+  const cssMps = testedCssMps(season, week);
+  const builds = (season.builds[`${athlete.plan.pool}/${cssMps}`] ??= {});
 
-  function take(workout, slot, day) {
-    const entry = repertoire.entryOf(workout);
-    entry.lastDay = day;
-    return build(athlete, slot, entry, 0);
+  /** A season asks for the same workout, step and length many times, and builds it once. */
+  function build(slot, workout, step) {
+    const known = (builds[workout.title] ??= new Map());
+    // Lengths are multiples of 300 and a run off the bike is under 10,000, so the sum is unique.
+    const key = slot.durationS * 10_000 + (slot.runOff?.durationS ?? 0) + step;
+    if (!known.has(key)) {
+      // A slow swimmer's test is swum whole, however long it takes.
+      const fields = buildAnew(athlete, slot, workout, step, cssMps);
+      known.set(key, fields ?? (workout.test ? buildAnew(athlete, slot, workout, step) : null));
+    }
+    return known.get(key);
   }
 
-  return (slot, day) => {
+  function take(workout, slot, day) {
+    repertoire.entryOf(workout).lastDay = day;
+    return build(slot, workout, 0);
+  }
+
+  const isSafe = (workout, { isEasy, dueDay }) =>
+    workout !== WORKOUTS.swimOpenWater ||
+    (!isEasy && logbook.longest.most('swim', dueDay - POOL_SWIM_DAYS, week.monday) > 0);
+
+  function pick(slot, day) {
     if (slot.effort === 'test') return take(testWorkoutFor(athlete.plan, slot.sport), slot, day);
     const sport = slot.runOff ? 'brick' : slot.sport;
+    const hardest = slot.isEasy ? 'easy' : 'moderate';
     for (let kind = kindOf(athlete, week, slot); kind; kind = FALLBACK_KINDS[kind]) {
-      let menu = menuOf(sport, kind, topZoneOf(logbook, week, slot, kind));
+      let menu = menuOf(sport, kind, topZoneOf(hardDays, week, slot, kind));
       while (menu.length) {
         const entry = nextOn(menu, week, slot, kind, period);
-        const { lastStep } = entry.workout;
-        const step = lastStep && Math.round(lastStep * stageOf(athlete, week, slot, kind));
-        const fields = build(athlete, slot, entry, step);
-        if (fields && (kind === 'hard' || fields.intensity !== 'hard')) {
+        const { lastStep, title } = entry.workout;
+        const step = lastStep && Math.round(lastStep * stageOf(season, slot, kind));
+        const fields =
+          isSafe(entry.workout, slot) &&
+          build(slot, entry.workout, Math.min(step, logbook.mostStep[title] ?? step));
+        if (fields && (kind === 'hard' || isNoHarder(fields.intensity, hardest))) {
           entry.lastDay = day;
           return fields;
         }
@@ -74,5 +103,10 @@ export function workoutPicker({ athlete, logbook, repertoire }, week) {
       }
     }
     return take(PLAIN_WORKOUTS[sport], slot, day);
-  };
+  }
+
+  return (slot, day) =>
+    slot.sport === 'swim' && !logbook.canSwim
+      ? learnersSwim(pick(slot, day), logbook.unbrokenSwimM)
+      : pick(slot, day);
 }

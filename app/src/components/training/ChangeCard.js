@@ -1,9 +1,11 @@
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import Footprints from 'lucide-react-native/icons/footprints';
+import Medal from 'lucide-react-native/icons/medal';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Sprout from 'lucide-react-native/icons/sprout';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
@@ -17,7 +19,9 @@ const ICONS = {
   cut: TrendingDown,
   raise: TrendingUp,
   withdrawn: RotateCcw,
-  runLimit: Footprints,
+  tooMuch: TriangleAlert,
+  growth: Footprints,
+  tuneUpOff: Medal,
   comeback: Sprout,
   schedule: CalendarCog,
   restart: RotateCcw,

@@ -6,7 +6,7 @@ import { Notice } from '../ui/index.js';
 export function SessionNote({ session }) {
   const t = useTranslate();
   const format = useFormat();
-  const { status, excused, adjustment, coached, prescribed } = session;
+  const { status, excused, adjustment, coached } = session;
 
   // A recorded session has a verdict instead.
   if (session.activityId) return null;
@@ -14,12 +14,11 @@ export function SessionNote({ session }) {
     const duration = format.duration(session.doneS).text;
     return <Notice tone="success" message={t('training.actions.doneIn', { duration })} />;
   }
-  if (excused === 'tuneUp') return <Notice message={t('training.excused.tuneUpNote')} />;
   if (excused) return <Notice message={t('training.excused.note')} />;
   if (status === 'skipped') return <Notice message={t('training.actions.skippedNote')} />;
   if (!adjustment || status !== 'planned') return null;
 
-  const fullS = (adjustment === 'shortened' ? coached : prescribed).plannedDurationS;
+  const fullS = (adjustment !== 'shortened' && coached.fullS) || coached.plannedDurationS;
   const isOnlyEased = adjustment === 'comeback' && fullS === session.plannedDurationS;
   const key = `training.adjustment.${isOnlyEased ? 'keptEasy' : adjustment}`;
   const tone = adjustment === 'unready' ? 'warning' : 'accent';

@@ -26,6 +26,12 @@ export default {
       'Ohne Leistungsmesser und Pulssensor gibt es keinen Radtest, und du fährst nach Gefühl.',
     runsJump:
       'Um den Umfang zu halten, spränge ein Lauf auf {{minutes}} Minuten, sicher sind {{limit}}. Leichtere Wochen vermeiden dieses Verletzungsrisiko.',
+    swimsJump:
+      'Um den Umfang zu halten, spränge ein Schwimmen auf {{minutes}} Minuten, sicher sind {{limit}}. Leichtere Wochen schonen deine Schultern.',
+    movesGivenUp_one:
+      'Eine Einheit, die du verschoben hast, kann nicht an ihrem Tag bleiben. Ihre Woche wird ohne sie geplant.',
+    movesGivenUp_other:
+      '{{count}} Einheiten, die du verschoben hast, können nicht an ihren Tagen bleiben. Ihre Wochen werden ohne sie geplant.',
     ridesJump:
       'Um deinen Umfang zu halten, würde eine Radfahrt auf {{minutes}} Minuten springen, obwohl {{limit}} die sinnvolle Grenze sind. Leichtere Wochen halten sie ein.',
     weeksLightened:
@@ -43,10 +49,49 @@ export default {
     fewerHardSessions:
       'Der Rest deines Plans hat {{to}} statt {{from}} harte Einheiten, damit der größte Teil locker bleibt.',
   },
+  readiness: {
+    title: 'Bereit für den Wettkampf?',
+    verdicts: { onTrack: 'Im Plan', behind: 'Im Rückstand', atRisk: 'In Gefahr' },
+    alerts: {
+      behind: '{{sport}}: Du liegst zurück',
+      atRisk: '{{sport}}: Dein Wettkampf ist in Gefahr',
+    },
+    figures_swim: 'Längstes Schwimmen {{longest}}; dieser Wettkampf verlangt etwa {{needed}}.',
+    figures_bike: 'Längste Ausfahrt {{longest}}; dieser Wettkampf verlangt etwa {{needed}}.',
+    figures_run: 'Längster Lauf {{longest}}; dieser Wettkampf verlangt etwa {{needed}}.',
+    nothingYet_swim:
+      'Kein Schwimmen in den letzten sechs Wochen; dieser Wettkampf verlangt etwa {{needed}}.',
+    nothingYet_bike:
+      'Keine Ausfahrt in den letzten sechs Wochen; dieser Wettkampf verlangt etwa {{needed}}.',
+    nothingYet_run:
+      'Kein Lauf in den letzten sechs Wochen; dieser Wettkampf verlangt etwa {{needed}}.',
+    steps: {
+      none: 'Bleib bei deinen langen Einheiten: Sie bringen dich auf {{reach}}.',
+      reached: 'Deine längste Einheit liegt hinter dir.',
+      longest:
+        'Der Plan wäre jetzt bei {{line}}. Mach jede Woche wenigstens die lange Einheit, dann kommst du noch auf {{reach}}.',
+      volume:
+        'Du hast in vier Wochen {{done}} von {{due}} trainiert. Mach jede Woche wenigstens die lange Einheit.',
+      reach:
+        'Selbst mit allen Einheiten kommst du sicher nur auf {{reach}}. Wähle ein späteres Datum oder eine kürzere Distanz.',
+      learning:
+        'Du schwimmst 400 m nicht früh genug am Stück, um für den Wettkampf zu üben. Wähle ein späteres Datum.',
+    },
+    chart: 'Längste Einheit jeder Woche',
+    week: 'Woche ab {{date}}',
+    needed: 'Wettkampf verlangt',
+    postpone: 'Späteres Datum wählen',
+    shorter: 'Kürzeres Rennen planen',
+    open: 'Stand ansehen',
+  },
   refusals: {
     goalIncomplete: 'Bei deinem Ziel fehlt etwas. Geh zurück und prüfe jeden Schritt.',
     raceDistanceMissing: 'Wähle die Distanz deines Rennens.',
     raceDateOutOfRange: 'Wähle ein Renndatum in {{min}} bis {{max}} Wochen.',
+    newRaceDateOutOfRange:
+      'Wähle einen Tag nach heute, {{min}} bis {{max}} Wochen nach dem Beginn deines Plans.',
+    tuneUpInTimeOff:
+      'Dieses Rennen liegt in deiner Auszeit oder in den lockeren Tagen danach. Wähle ein späteres.',
     raceIsOver: 'Das Rennen dieses Plans ist vorbei. Erstelle einen Plan für dein nächstes.',
     weeklyHoursOutOfRange: 'Die Wochenstunden müssen zwischen {{min}} und {{max}} liegen.',
     sessionsOutOfRange: 'Wähle {{min}} bis {{max}} Einheiten pro Woche.',

@@ -80,7 +80,7 @@ export default {
     reactivate: 'Reaktivieren',
     followTitle: '„{{name}}“ folgen?',
     followMessage:
-      'Die restlichen Wochen werden ab heute und aus deinen aktuellen Trainingsstunden neu aufgebaut. Der Plan löst deinen bisherigen ab; was du geschafft hast, bleibt.',
+      'Er geht ab heute von deinem bisherigen Training aus weiter und löst den Plan ab, dem du gerade folgst.',
     followConfirm: 'Diesem Plan folgen',
     switched: 'Ab heute folgst du diesem Plan',
     archive: 'Archivieren',

@@ -25,10 +25,10 @@ export default {
       shortened: 'Du hast diese Einheit gekürzt. Geplant waren {{full}}.',
       lighter: 'Passend zu deinem letzten Training gekürzt. Geplant waren {{full}}.',
       longer: 'Passend zu deinem letzten Training verlängert. Geplant waren {{full}}.',
-      runLimit: 'Gekürzt, damit sie auf deinen bisherigen Läufen aufbaut. Geplant waren {{full}}.',
       comeback: 'Locker, solange du wieder einsteigst. Geplant waren {{full}}.',
-      stillLearning:
-        'Baut auf deinen bisherigen Schwimmeinheiten auf. Tests und Freiwasser warten, bis du 400 m am Stück geschwommen bist.',
+      growth: 'Gekürzt, damit sie auf deinem bisherigen Training aufbaut. Geplant waren {{full}}.',
+      spacing: 'Mittel statt hart, damit 48 Stunden zwischen harten Einheiten liegen.',
+      eased: 'Du hast diese Einheit locker gemacht.',
       keptEasy: 'Locker, solange du wieder einsteigst.',
       oneLeg: 'Der Teil deines Koppeltrainings, der in deiner Auszeit möglich ist.',
       unready:
@@ -40,9 +40,6 @@ export default {
       travel: 'Reise',
       break: 'Pause',
       comeback: 'Ruhe',
-      tuneUp: 'Ruhe',
-      tuneUpNote:
-        'Diese Einheit macht Platz für deinen Testwettkampf. Sie zählt weder als geplant noch als verpasst.',
       note: 'Diese Einheit entfällt. Sie zählt weder als geplant noch als verpasst.',
     },
     actualTime: {
@@ -75,6 +72,7 @@ export default {
         hardBeforeRace: 'Zu nah am Wettkampf',
         hardTooClose: 'Keine 48\u00a0h Erholung',
         sportNotPossible: 'Kein Tag für diesen Sport',
+        onTuneUpDay: 'Testwettkampf',
         crowdedDay: 'Schon zwei Einheiten',
         dayTooLong: 'Nicht genug Zeit',
         longRunsTooClose: 'Nah an einem langen Lauf',
@@ -89,6 +87,7 @@ export default {
         hardTooClose:
           'Dann liegen weniger als 48 Stunden zwischen zwei harten Einheiten: zu wenig Erholung.',
         sportNotPossible: 'Laut deinem Zeitplan ist dieser Sport an dem Tag nicht möglich.',
+        onTuneUpDay: 'An dem Tag ist dein Testwettkampf.',
         crowdedDay: 'Der Tag hat schon zwei Einheiten.',
         dayTooLong: 'Der Tag bräuchte mehr Zeit, als du dafür vorgesehen hast.',
         longRunsTooClose: 'Zwei lange Läufe in vier Tagen erhöhen das Verletzungsrisiko.',
@@ -176,7 +175,7 @@ export default {
       day: 'Dein erster Tag ist locker und halb so lang.',
       days: 'Du beginnst mit zwei lockeren Tagen zu einem Drittel der Zeit, dann folgen zwei zu zwei Dritteln.',
       weeks:
-        'Du beginnst mit einer lockeren Woche zu 50\u00a0%, dann folgt eine zu 75\u00a0%, ohne Tests.',
+        'Du beginnst mit einer lockeren Woche zu 50\u00a0% deines üblichen Umfangs und einer zu 75\u00a0%, ohne Tests, dann folgt eine zu höchstens 90\u00a0%.',
     },
     silence: {
       label: 'Kurz gefragt',
@@ -200,32 +199,46 @@ export default {
       adaptToast: 'Die Woche ist wieder angepasst.',
       cut: {
         title: 'Eine leichtere Woche',
-        next: 'Du hast in den letzten {{days}} Tagen {{done}} von {{planned}}\u00a0h trainiert, deshalb ist die nächste Woche {{percent}} leichter.',
+        next: 'Du hast in den letzten {{days}} Tagen {{done}} von {{planned}} trainiert, deshalb ist die nächste Woche {{percent}} leichter.',
         current:
-          'Du hast in den {{days}} Tagen vor dem {{date}} {{done}} von {{planned}}\u00a0h trainiert, deshalb ist diese Woche {{percent}} leichter.',
-        past: 'Du hattest in {{days}} Tagen {{done}} von {{planned}}\u00a0h trainiert, deshalb war die Woche ab {{week}} um {{percent}} leichter.',
+          'Du hast in den {{days}} Tagen vor dem {{date}} {{done}} von {{planned}} trainiert, deshalb ist diese Woche {{percent}} leichter.',
+        past: 'Du hattest in {{days}} Tagen {{done}} von {{planned}} trainiert, deshalb war die Woche ab {{week}} um {{percent}} leichter.',
       },
       raise: {
         title: 'Eine größere Woche',
-        next: 'Du hast in den letzten {{days}} Tagen {{done}} statt {{planned}}\u00a0h trainiert und keine harte Einheit verpasst, deshalb wächst die nächste Woche um {{percent}}.',
+        next: 'Du hast in den letzten {{days}} Tagen {{done}} statt {{planned}} trainiert und keine harte Einheit verpasst, deshalb wächst die nächste Woche um {{percent}}.',
         current:
-          'Du hast in den {{days}} Tagen vor dem {{date}} {{done}} statt {{planned}}\u00a0h trainiert und keine harte Einheit verpasst, deshalb wächst diese Woche um {{percent}}.',
-        past: 'Du hattest in {{days}} Tagen {{done}} statt {{planned}}\u00a0h trainiert und keine harte Einheit verpasst, deshalb wuchs die Woche ab {{week}} um {{percent}}.',
+          'Du hast in den {{days}} Tagen vor dem {{date}} {{done}} statt {{planned}} trainiert und keine harte Einheit verpasst, deshalb wächst diese Woche um {{percent}}.',
+        past: 'Du hattest in {{days}} Tagen {{done}} statt {{planned}} trainiert und keine harte Einheit verpasst, deshalb wuchs die Woche ab {{week}} um {{percent}}.',
       },
       withdrawn: {
         title: 'Doch wie geplant',
         message:
-          'Du hast jetzt in {{days}} Tagen {{done}} von {{planned}}\u00a0h trainiert, deshalb bleibt die Woche ab {{week}} unverändert.',
+          'Du hast jetzt in {{days}} Tagen {{done}} von {{planned}} trainiert, deshalb bleibt die Woche ab {{week}} unverändert.',
         nothingDue:
           'Deine Auszeit erklärt die verpassten Einheiten, deshalb wird die Woche ab {{week}} nicht gekürzt.',
       },
-      runLimit: {
-        title: 'Ein kürzerer langer Lauf',
+      tooMuch: {
+        title: 'Mehr, als dein Körper verkraftet',
         message:
-          'Ohne den vollen langen Lauf vom {{missed}} wären {{before}} ein zu großer Sprung. Der am {{next}} dauert jetzt {{after}}.',
+          'Du hast in {{days}} Tagen {{trained}} trainiert, geplant waren {{planned}}. So beginnen Verletzungen: Die Form wächst schneller, als Sehnen und Knochen folgen können.',
+      },
+      growth: {
+        title_swim: 'Ein kürzeres langes Schwimmen',
+        title_bike: 'Eine kürzere lange Ausfahrt',
+        title_run: 'Ein kürzerer langer Lauf',
+        message:
+          'Ohne die volle Einheit vom {{missed}} wären {{before}} ein zu großer Sprung. Die am {{next}} dauert jetzt {{after}}.',
+      },
+      tuneUpOff: {
+        title: 'Dein Testwettkampf entfällt',
+        timeOff: 'Dein Testwettkampf am {{date}} liegt in deiner Auszeit und entfällt deshalb.',
+        comeback:
+          'Dein Testwettkampf am {{date}} kommt zu früh nach deiner Auszeit, um sicher zu starten, und entfällt deshalb.',
       },
       comeback: {
         title: 'Behutsam zurück',
+        silent: '{{count}} Tage lang gab es kein Training.',
         raced: 'Nach deinem Wettkampf am {{date}} geht Erholung vor.',
         daysOff_one: 'Du hast einen Tag pausiert.',
         daysOff_other: 'Du hast {{count}} Tage pausiert.',
@@ -245,10 +258,33 @@ export default {
         sportDays: 'Die Tage für die Sportarten haben sich geändert.',
         dayMinutes: 'Die Zeit pro Tag hat sich geändert.',
         longDays: 'Deine langen Tage haben sich geändert.',
+        maxWeeklyHours: 'Deine höchste Stundenzahl pro Woche hat sich geändert.',
         strength: 'Das Krafttraining hat sich geändert.',
         tuneUps: 'Deine Testwettkämpfe haben sich geändert.',
         other: 'Die Angaben zu deinem Ziel haben sich geändert.',
-        rebuilt: 'Die restlichen Wochen wurden neu aufgebaut.',
+      },
+    },
+    preview: {
+      weekUnderWay: 'Auch diese Woche ändert sich',
+      biggestWeek: 'Deine größte kommende Woche geht von {{before}} auf {{after}}.',
+    },
+    offers: {
+      label: 'Ein Vorschlag',
+      decline: 'Nein, danke',
+      makeUp: {
+        title_swim: 'Das lange Schwimmen nachholen?',
+        title_bike: 'Die lange Ausfahrt nachholen?',
+        title_run: 'Den langen Lauf nachholen?',
+        message:
+          'Du hast am {{missed}} {{duration}} verpasst, und lange Einheiten zählen im Wettkampf am meisten. Am {{date}} ist Platz dafür.',
+        replaces: 'Dafür entfällt „{{title}}“.',
+        accept: 'Auf {{day}} legen',
+      },
+      weekday: {
+        title: 'Eine Woche ohne {{day}}?',
+        message:
+          'Das Training am {{day}} ist drei Wochen in Folge ausgefallen. Deine anderen Tage können die Zeit übernehmen.',
+        accept: 'Woche ansehen',
       },
     },
     summary: {

@@ -26,6 +26,12 @@ export default {
       'With no power meter or heart-rate sensor there is no bike test, and you ride by feel.',
     runsJump:
       'To keep your volume, a run would jump to {{minutes}} minutes where {{limit}} is the safe limit. Lighter weeks avoid that risk of injury.',
+    swimsJump:
+      'To keep your volume, a swim would jump to {{minutes}} minutes where {{limit}} is the safe limit. Lighter weeks spare your shoulders that.',
+    movesGivenUp_one:
+      'A session that you moved can’t stay on its day. Its week is planned without it.',
+    movesGivenUp_other:
+      '{{count}} sessions that you moved can’t stay on their days. Their weeks are planned without them.',
     ridesJump:
       'To keep your volume, a ride would jump to {{minutes}} minutes where {{limit}} is a sensible limit. Lighter weeks keep your rides within it.',
     weeksLightened: 'Some weeks are lighter than before, so that no run or ride grows too fast.',
@@ -41,10 +47,46 @@ export default {
     fewerHardSessions:
       'The rest of your plan has {{to}} hard sessions instead of {{from}}, so that most of your training stays easy.',
   },
+  readiness: {
+    title: 'Ready for the race?',
+    verdicts: { onTrack: 'On track', behind: 'Behind', atRisk: 'At risk' },
+    alerts: {
+      behind: '{{sport}}: you have fallen behind',
+      atRisk: '{{sport}}: your race is at risk',
+    },
+    figures_swim: 'Longest swim {{longest}}; this race asks for about {{needed}}.',
+    figures_bike: 'Longest ride {{longest}}; this race asks for about {{needed}}.',
+    figures_run: 'Longest run {{longest}}; this race asks for about {{needed}}.',
+    nothingYet_swim: 'No swim in the last six weeks; this race asks for about {{needed}}.',
+    nothingYet_bike: 'No ride in the last six weeks; this race asks for about {{needed}}.',
+    nothingYet_run: 'No run in the last six weeks; this race asks for about {{needed}}.',
+    steps: {
+      none: 'Keep to your long sessions: they take you to {{reach}}.',
+      reached: 'Your longest session is behind you.',
+      longest:
+        'By now the plan would have reached {{line}}. Do the long session every week, even if nothing else, and you still get to {{reach}}.',
+      volume:
+        'You did {{done}} of {{due}} in four weeks. Do the long session every week, even if nothing else.',
+      reach:
+        'Even with every session done, you safely reach only {{reach}}. Choose a later date or a shorter distance.',
+      learning:
+        'You won’t have swum 400 m without stopping in time to practise for the race. Choose a later date.',
+    },
+    chart: 'Longest session of each week',
+    week: 'Week of {{date}}',
+    needed: 'Race asks for',
+    postpone: 'Choose a later date',
+    shorter: 'Plan a shorter race',
+    open: 'See where you stand',
+  },
   refusals: {
     goalIncomplete: 'Something is missing from your goal. Go back and check each step.',
     raceDistanceMissing: 'Choose the distance of your race.',
     raceDateOutOfRange: 'Choose a race date {{min}} to {{max}} weeks from today.',
+    newRaceDateOutOfRange:
+      'Choose a day after today, and {{min}} to {{max}} weeks from the start of your plan.',
+    tuneUpInTimeOff:
+      'That race falls in your time off, or in the easy days after it. Choose a later one.',
     raceIsOver: 'This plan’s race is over. Create a plan for your next one.',
     weeklyHoursOutOfRange: 'Weekly hours must be between {{min}} and {{max}}.',
     sessionsOutOfRange: 'Choose {{min}} to {{max}} sessions a week.',

@@ -77,7 +77,7 @@ export default {
     reactivate: 'Reactivate',
     followTitle: 'Follow “{{name}}”?',
     followMessage:
-      'Its remaining weeks are rebuilt from today and from the hours you train now. It takes over from any plan you follow; what you have done stays.',
+      'It goes on from today and from the training you have done, and takes over from any plan you follow.',
     followConfirm: 'Follow this plan',
     switched: 'You follow this plan from today',
     archive: 'Archive',

@@ -25,10 +25,10 @@ export default {
       shortened: 'You shortened this session from {{full}}.',
       lighter: 'Eased from {{full}} to follow your recent training.',
       longer: 'Up from {{full}} to follow your recent training.',
-      runLimit: 'Down from {{full}}, so that it builds on the runs you have done.',
       comeback: 'Kept easy while you build back up. It was {{full}}.',
-      stillLearning:
-        'Builds on the swims you have done. Tests and open water wait until you have swum 400 m without stopping.',
+      growth: 'Down from {{full}}, so that it builds on what you have done.',
+      spacing: 'Made moderate, to keep 48 hours between hard sessions.',
+      eased: 'You made this session easy.',
       keptEasy: 'Kept easy while you build back up.',
       oneLeg: 'The part of your brick that is possible during your time off.',
       unready:
@@ -40,9 +40,6 @@ export default {
       travel: 'Away',
       break: 'Break',
       comeback: 'Rest',
-      tuneUp: 'Rest',
-      tuneUpNote:
-        'This session gives way to your tune-up race. It counts as neither planned nor missed.',
       note: 'This session is set aside. It counts as neither planned nor missed.',
     },
     actualTime: {
@@ -75,6 +72,7 @@ export default {
         hardBeforeRace: 'Too close to the race',
         hardTooClose: 'Within 48 h of a hard session',
         sportNotPossible: 'Not a day for this sport',
+        onTuneUpDay: 'Tune-up race',
         crowdedDay: 'Already two sessions',
         dayTooLong: 'More time than you have',
         longRunsTooClose: 'Close to another long run',
@@ -89,6 +87,7 @@ export default {
         hardTooClose:
           'That leaves less than 48 hours between two hard sessions, too little to recover.',
         sportNotPossible: 'Your schedule says that this sport isn’t possible on that day.',
+        onTuneUpDay: 'That is the day of your tune-up race.',
         crowdedDay: 'That day already has two sessions.',
         dayTooLong: 'That day would take more time than your schedule gives it.',
         longRunsTooClose: 'Two long runs within four days raise the risk of injury.',
@@ -174,7 +173,8 @@ export default {
       none: 'You carry on where the plan is, with nothing to make up.',
       day: 'Your first day back is easy and half as long.',
       days: 'You return with two easy days at a third of the time, then two at two thirds.',
-      weeks: 'You return with an easy week at 50%, then one at 75%, without tests.',
+      weeks:
+        'You return with an easy week at 50% of your usual time and one at 75%, without tests, then one at 90% at most.',
     },
     silence: {
       label: 'Checking in',
@@ -217,13 +217,27 @@ export default {
         nothingDue:
           'Your time off explains the sessions you missed, so the week of {{week}} needs no cut.',
       },
-      runLimit: {
-        title: 'A shorter long run',
+      tooMuch: {
+        title: 'More than your body is ready for',
         message:
-          'Without the full long run of {{missed}}, {{before}} would be too big a step. The one on {{next}} is now {{after}}.',
+          'You trained {{trained}} in {{days}} days, where {{planned}} was planned. That is how injuries start: fitness comes faster than tendons and bones can follow.',
+      },
+      growth: {
+        title_swim: 'A shorter long swim',
+        title_bike: 'A shorter long ride',
+        title_run: 'A shorter long run',
+        message:
+          'Without the full session of {{missed}}, {{before}} would be too big a step. The one on {{next}} is now {{after}}.',
+      },
+      tuneUpOff: {
+        title: 'Your tune-up race is off',
+        timeOff: 'Your tune-up race on {{date}} falls in your time off, so it is set aside.',
+        comeback:
+          'Your tune-up race on {{date}} comes too soon after your time off to race safely, so it is set aside.',
       },
       comeback: {
         title: 'Easing back in',
+        silent: 'There has been no training for {{count}} days.',
         raced: 'You raced on {{date}}, and recovery comes first.',
         daysOff_one: 'You had one day off.',
         daysOff_other: 'You had {{count}} days off.',
@@ -242,10 +256,33 @@ export default {
         sportDays: 'The days for each sport changed.',
         dayMinutes: 'The time for each day changed.',
         longDays: 'Your long days changed.',
+        maxWeeklyHours: 'Your most hours a week changed.',
         strength: 'Strength work changed.',
         tuneUps: 'Your tune-up races changed.',
         other: 'Your goal’s details changed.',
-        rebuilt: 'The remaining weeks were rebuilt.',
+      },
+    },
+    preview: {
+      weekUnderWay: 'This week changes too',
+      biggestWeek: 'Your biggest week ahead goes from {{before}} to {{after}}.',
+    },
+    offers: {
+      label: 'A suggestion',
+      decline: 'No, thanks',
+      makeUp: {
+        title_swim: 'Make up your long swim?',
+        title_bike: 'Make up your long ride?',
+        title_run: 'Make up your long run?',
+        message:
+          'You missed {{duration}} on {{missed}}, and long sessions count most on race day. It fits on {{date}}.',
+        replaces: 'It takes the place of “{{title}}”.',
+        accept: 'Move to {{day}}',
+      },
+      weekday: {
+        title: 'A week without {{day}}?',
+        message:
+          'You haven’t done {{day}}’s training three weeks running. Your other days can take its time.',
+        accept: 'See that week',
       },
     },
     summary: {

@@ -26,6 +26,12 @@ export default {
       'Sans capteur de puissance ni cardio, il n’y a pas de test à vélo : vous roulez à la sensation.',
     runsJump:
       'Pour garder votre volume, une sortie à pied passerait à {{minutes}} minutes, pour une limite sûre de {{limit}}. Des semaines allégées évitent ce risque de blessure.',
+    swimsJump:
+      'Pour garder votre volume, une séance de natation passerait à {{minutes}} minutes, pour une limite sûre de {{limit}}. Des semaines allégées ménagent vos épaules.',
+    movesGivenUp_one:
+      'Une séance que vous avez déplacée ne peut pas rester à sa date. Sa semaine est planifiée sans elle.',
+    movesGivenUp_other:
+      '{{count}} séances que vous avez déplacées ne peuvent pas rester à leur date. Leurs semaines sont planifiées sans elles.',
     ridesJump:
       'Pour garder votre volume, une sortie à vélo passerait à {{minutes}} minutes, alors que la limite raisonnable est de {{limit}}. Des semaines allégées la respectent.',
     weeksLightened:
@@ -43,10 +49,52 @@ export default {
     fewerHardSessions:
       'La suite du plan compte {{to}} séances dures au lieu de {{from}}, pour que l’essentiel reste facile.',
   },
+  readiness: {
+    title: 'Prêt pour la course\u00a0?',
+    verdicts: { onTrack: 'En bonne voie', behind: 'En retard', atRisk: 'En danger' },
+    alerts: {
+      behind: '{{sport}}\u00a0: vous avez pris du retard',
+      atRisk: '{{sport}}\u00a0: votre course est en danger',
+    },
+    figures_swim:
+      'Plus longue nage\u00a0: {{longest}}\u00a0; cette course demande environ {{needed}}.',
+    figures_bike:
+      'Plus longue sortie à vélo\u00a0: {{longest}}\u00a0; cette course demande environ {{needed}}.',
+    figures_run:
+      'Plus longue sortie à pied\u00a0: {{longest}}\u00a0; cette course demande environ {{needed}}.',
+    nothingYet_swim:
+      'Pas de natation depuis six semaines\u00a0; cette course demande environ {{needed}}.',
+    nothingYet_bike:
+      'Pas de vélo depuis six semaines\u00a0; cette course demande environ {{needed}}.',
+    nothingYet_run:
+      'Pas de course à pied depuis six semaines\u00a0; cette course demande environ {{needed}}.',
+    steps: {
+      none: 'Tenez vos séances longues\u00a0: elles vous mènent à {{reach}}.',
+      reached: 'Votre plus longue séance est derrière vous.',
+      longest:
+        'Le plan en serait déjà à {{line}}. Faites la séance longue chaque semaine, même seule, et vous atteindrez encore {{reach}}.',
+      volume:
+        'Vous avez fait {{done}} sur {{due}} en quatre semaines. Faites la séance longue chaque semaine, même seule.',
+      reach:
+        'Même avec toutes les séances, vous n’atteignez sans risque que {{reach}}. Choisissez une date plus tardive ou une distance plus courte.',
+      learning:
+        'Vous n’aurez pas nagé 400 m sans arrêt à temps pour préparer la course. Choisissez une date plus tardive.',
+    },
+    chart: 'Plus longue séance de chaque semaine',
+    week: 'Semaine du {{date}}',
+    needed: 'La course demande',
+    postpone: 'Reporter la course',
+    shorter: 'Viser plus court',
+    open: 'Faire le point',
+  },
   refusals: {
     goalIncomplete: 'Il manque quelque chose à votre objectif. Revenez vérifier chaque étape.',
     raceDistanceMissing: 'Choisissez la distance de votre course.',
     raceDateOutOfRange: 'Choisissez une date de course dans {{min}} à {{max}} semaines.',
+    newRaceDateOutOfRange:
+      'Choisissez un jour après aujourd’hui, de {{min}} à {{max}} semaines après le début de votre plan.',
+    tuneUpInTimeOff:
+      'Cette course tombe pendant votre pause, ou dans les jours faciles qui suivent. Choisissez-en une plus tardive.',
     raceIsOver: 'La course de ce plan est passée. Créez un plan pour la prochaine.',
     weeklyHoursOutOfRange:
       'Le volume doit être compris entre {{min}} et {{max}} heures par semaine.',

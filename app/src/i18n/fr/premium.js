@@ -83,7 +83,7 @@ export default {
     reactivate: 'Réactiver',
     followTitle: 'Suivre «\u00a0{{name}}\u00a0»\u00a0?',
     followMessage:
-      'Ses semaines restantes sont reconstruites dès aujourd’hui, selon votre volume actuel. Il remplace le plan suivi\u00a0; ce que vous avez fait est conservé.',
+      'Il repart d’aujourd’hui et de l’entraînement que vous avez fait, et prend le relais du plan que vous suivez.',
     followConfirm: 'Suivre ce plan',
     switched: 'Vous suivez ce plan dès aujourd’hui',
     archive: 'Archiver',

@@ -25,10 +25,10 @@ export default {
       shortened: 'Vous avez raccourci cette séance, qui durait {{full}}.',
       lighter: 'Allégée selon votre entraînement récent. Elle durait {{full}}.',
       longer: 'Allongée selon votre entraînement récent. Elle durait {{full}}.',
-      runLimit: 'Raccourcie pour partir des sorties que vous avez faites. Elle durait {{full}}.',
       comeback: 'Facile, le temps de votre reprise. Elle durait {{full}}.',
-      stillLearning:
-        'Part des séances que vous avez nagées. Tests et eau libre attendront que vous ayez nagé 400 m sans arrêt.',
+      growth: 'Raccourcie pour partir de ce que vous avez fait. Elle durait {{full}}.',
+      spacing: 'Devenue modérée, pour garder 48 heures entre deux séances dures.',
+      eased: 'Vous avez rendu cette séance facile.',
       keptEasy: 'Facile, le temps de votre reprise.',
       oneLeg: 'La partie de votre enchaînement qui reste possible pendant votre pause.',
       unready:
@@ -40,9 +40,6 @@ export default {
       travel: 'Voyage',
       break: 'Coupure',
       comeback: 'Repos',
-      tuneUp: 'Repos',
-      tuneUpNote:
-        'Cette séance laisse la place à votre course de préparation. Elle ne compte ni comme prévue ni comme manquée.',
       note: 'Cette séance est mise de côté. Elle ne compte ni comme prévue ni comme manquée.',
     },
     actualTime: {
@@ -77,6 +74,7 @@ export default {
         hardBeforeRace: 'Trop près de la course',
         hardTooClose: 'Séance dure à moins de 48\u00a0h',
         sportNotPossible: 'Sport impossible ce jour-là',
+        onTuneUpDay: 'Course de préparation',
         crowdedDay: 'Déjà deux séances',
         dayTooLong: 'Pas assez de temps',
         longRunsTooClose: 'Près d’une sortie longue',
@@ -91,6 +89,7 @@ export default {
         hardTooClose:
           'Il resterait moins de 48 heures entre deux séances dures, trop peu pour récupérer.',
         sportNotPossible: 'D’après vos disponibilités, ce sport n’est pas possible ce jour-là.',
+        onTuneUpDay: 'C’est le jour de votre course de préparation.',
         crowdedDay: 'Ce jour compte déjà deux séances.',
         dayTooLong: 'Ce jour demanderait plus de temps que vous n’en avez prévu.',
         longRunsTooClose: 'Deux sorties longues en quatre jours augmentent le risque de blessure.',
@@ -176,7 +175,8 @@ export default {
       none: 'Vous reprenez là où en est le plan, sans rien rattraper.',
       day: 'Votre premier jour de reprise est facile et deux fois plus court.',
       days: 'Vous reprenez par deux jours faciles au tiers de la durée, puis deux aux deux tiers.',
-      weeks: 'Vous reprenez par une semaine facile à 50\u00a0%, puis une à 75\u00a0%, sans tests.',
+      weeks:
+        'Vous reprenez par une semaine facile à 50\u00a0% de votre volume habituel et une à 75\u00a0%, sans tests, puis une à 90\u00a0% au plus.',
     },
     silence: {
       label: 'Des nouvelles',
@@ -200,32 +200,47 @@ export default {
       adaptToast: 'Cette semaine est de nouveau adaptée.',
       cut: {
         title: 'Une semaine plus légère',
-        next: 'Vous avez fait {{done}} sur {{planned}}\u00a0h ces {{days}} derniers jours\u00a0: la semaine prochaine est allégée de {{percent}}.',
+        next: 'Vous avez fait {{done}} sur {{planned}} ces {{days}} derniers jours\u00a0: la semaine prochaine est allégée de {{percent}}.',
         current:
-          'Vous avez fait {{done}} sur {{planned}}\u00a0h dans les {{days}} jours avant le {{date}}\u00a0: cette semaine est allégée de {{percent}}.',
-        past: 'Vous aviez fait {{done}} sur {{planned}}\u00a0h en {{days}} jours\u00a0: la semaine du {{week}} a été allégée de {{percent}}.',
+          'Vous avez fait {{done}} sur {{planned}} dans les {{days}} jours avant le {{date}}\u00a0: cette semaine est allégée de {{percent}}.',
+        past: 'Vous aviez fait {{done}} sur {{planned}} en {{days}} jours\u00a0: la semaine du {{week}} a été allégée de {{percent}}.',
       },
       raise: {
         title: 'Une semaine plus chargée',
-        next: 'Vous avez fait {{done}} pour {{planned}}\u00a0h prévues ces {{days}} derniers jours, sans manquer de séance dure\u00a0: la semaine prochaine augmente de {{percent}}.',
+        next: 'Vous avez fait {{done}} pour {{planned}} prévues ces {{days}} derniers jours, sans manquer de séance dure\u00a0: la semaine prochaine augmente de {{percent}}.',
         current:
-          'Vous avez fait {{done}} pour {{planned}}\u00a0h prévues dans les {{days}} jours avant le {{date}}, sans manquer de séance dure\u00a0: cette semaine augmente de {{percent}}.',
-        past: 'Vous aviez fait {{done}} pour {{planned}}\u00a0h prévues en {{days}} jours, sans manquer de séance dure\u00a0: la semaine du {{week}} a augmenté de {{percent}}.',
+          'Vous avez fait {{done}} pour {{planned}} prévues dans les {{days}} jours avant le {{date}}, sans manquer de séance dure\u00a0: cette semaine augmente de {{percent}}.',
+        past: 'Vous aviez fait {{done}} pour {{planned}} prévues en {{days}} jours, sans manquer de séance dure\u00a0: la semaine du {{week}} a augmenté de {{percent}}.',
       },
       withdrawn: {
         title: 'Comme prévu, finalement',
         message:
-          'Vous en êtes à {{done}} pour {{planned}}\u00a0h prévues en {{days}} jours\u00a0: la semaine du {{week}} n’a pas besoin de changer.',
+          'Vous en êtes à {{done}} pour {{planned}} prévues en {{days}} jours\u00a0: la semaine du {{week}} n’a pas besoin de changer.',
         nothingDue:
           'Votre pause explique les séances manquées\u00a0: la semaine du {{week}} n’a pas besoin d’être réduite.',
       },
-      runLimit: {
-        title: 'Une sortie longue raccourcie',
+      tooMuch: {
+        title: 'Plus que votre corps ne peut encaisser',
         message:
-          'Sans la sortie longue complète du {{missed}}, {{before}} serait une marche trop haute. Celle du {{next}} passe à {{after}}.',
+          'Vous avez fait {{trained}} en {{days}} jours, pour {{planned}} prévues. C’est ainsi que viennent les blessures\u00a0: la forme progresse plus vite que les tendons et les os.',
+      },
+      growth: {
+        title_swim: 'Une nage longue raccourcie',
+        title_bike: 'Une sortie longue à vélo raccourcie',
+        title_run: 'Une sortie longue à pied raccourcie',
+        message:
+          'Sans la séance complète du {{missed}}, {{before}} serait une marche trop haute. Celle du {{next}} passe à {{after}}.',
+      },
+      tuneUpOff: {
+        title: 'Course de préparation mise de côté',
+        timeOff:
+          'Votre course de préparation du {{date}} tombe pendant votre pause\u00a0: elle est mise de côté.',
+        comeback:
+          'Votre course de préparation du {{date}} suit votre pause de trop près pour courir sans risque\u00a0: elle est mise de côté.',
       },
       comeback: {
         title: 'Reprise en douceur',
+        silent: 'Aucun entraînement pendant {{count}} jours.',
         raced: 'Après votre course du {{date}}, place à la récupération.',
         daysOff_one: 'Vous avez fait une pause d’un jour.',
         daysOff_other: 'Vous avez fait une pause de {{count}} jours.',
@@ -245,10 +260,33 @@ export default {
         sportDays: 'Les jours de chaque sport ont changé.',
         dayMinutes: 'Le temps disponible par jour a changé.',
         longDays: 'Vos jours de sortie longue ont changé.',
+        maxWeeklyHours: 'Votre maximum d’heures par semaine a changé.',
         strength: 'Le renforcement a changé.',
         tuneUps: 'Vos courses de préparation ont changé.',
         other: 'Les détails de votre objectif ont changé.',
-        rebuilt: 'Les semaines restantes ont été reconstruites.',
+      },
+    },
+    preview: {
+      weekUnderWay: 'Cette semaine change aussi',
+      biggestWeek: 'Votre plus grosse semaine à venir passe de {{before}} à {{after}}.',
+    },
+    offers: {
+      label: 'Une suggestion',
+      decline: 'Non merci',
+      makeUp: {
+        title_swim: 'Rattraper votre nage longue\u00a0?',
+        title_bike: 'Rattraper votre sortie longue à vélo\u00a0?',
+        title_run: 'Rattraper votre sortie longue à pied\u00a0?',
+        message:
+          'Vous avez manqué {{duration}} le {{missed}}, et les séances longues comptent le plus le jour de la course. Elle a sa place le {{date}}.',
+        replaces: 'Elle remplace «\u00a0{{title}}\u00a0».',
+        accept: 'Déplacer à {{day}}',
+      },
+      weekday: {
+        title: 'Une semaine sans le {{day}}\u00a0?',
+        message:
+          'Vous n’avez pas fait l’entraînement du {{day}} trois semaines de suite. Vos autres jours peuvent en reprendre la durée.',
+        accept: 'Voir cette semaine',
       },
     },
     summary: {

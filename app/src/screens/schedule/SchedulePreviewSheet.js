@@ -7,6 +7,7 @@ import {
   Row,
   Sheet,
   SportTile,
+  Text,
 } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -18,6 +19,7 @@ function Remedy({ notice: { code, values }, onRevise }) {
   const lighten = () => onRevise({}, { lighter: true });
   const revise = {
     runsJump: lighten,
+    swimsJump: lighten,
     ridesJump: lighten,
     weeksShrink: () => onRevise({ sessionsPerWeek: values.count }),
   }[code];
@@ -26,7 +28,9 @@ function Remedy({ notice: { code, values }, onRevise }) {
       <Button
         small
         variant="secondary"
-        label={t(`schedule.remedies.${code}`, { sessions: values?.count })}
+        label={t([`schedule.remedies.${code}`, 'schedule.remedies.runsJump'], {
+          sessions: values?.count,
+        })}
         onPress={revise}
       />
     )
@@ -36,7 +40,10 @@ function Remedy({ notice: { code, values }, onRevise }) {
 export function SchedulePreviewSheet({ preview, onRevise, onApply, onClose }) {
   const t = useTranslate();
   const format = useFormat();
-  const { monday, merged, downgraded, notices } = preview;
+  const { monday, weeks, weekUnderWay, merged, downgraded, notices } = preview;
+  const [before, after] = ['beforeS', 'afterS'].map(
+    field => format.hours(Math.max(...weeks.map(week => week[field]))).text,
+  );
   return (
     <Sheet
       label={t('schedule.weekOf', { date: format.date(monday, 'short') })}
@@ -44,6 +51,15 @@ export function SchedulePreviewSheet({ preview, onRevise, onApply, onClose }) {
       onClose={onClose}
     >
       <WeekComparison {...preview} />
+      {weekUnderWay && (
+        <>
+          <Text variant="section">{t('training.preview.weekUnderWay')}</Text>
+          <WeekComparison {...weekUnderWay} />
+        </>
+      )}
+      {before !== after && (
+        <Notice message={t('training.preview.biggestWeek', { before, after })} />
+      )}
       {merged.length > 0 && (
         <Notice
           title={t('schedule.merged')}

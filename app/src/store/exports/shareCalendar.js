@@ -18,7 +18,7 @@ function comingEvents(state, planId, i18n) {
   const format = selectFormat(state, i18n);
   const plan = selectPlan(state, planId);
   const sessions = selectPlanSessions(state, planId);
-  const ids = calendarEventIds(sessions.map(({ prescribed }) => prescribed));
+  const ids = calendarEventIds(sessions.map(({ coached }) => coached));
   const eventOf = session => ({
     id: ids.get(session.id),
     date: session.date,

@@ -1,35 +1,59 @@
-import { generatePlan, Refusal } from '@tercet/core';
+import { generatePlan, plannerFacts, Refusal } from '@tercet/core';
 import { v4 as uuid } from 'uuid';
 import { selectToday } from '../device/selectors.js';
 import { selectIsPremium } from '../premium/index.js';
 import { write, writeUndoable } from '../records/write.js';
-import { followPlan, selectFollowedPlan, selectNextFollowing } from '../training/index.js';
+import {
+  selectFactsForNew,
+  selectFollowedPlan,
+  selectFollowingFromToday,
+  selectPlan,
+} from '../training/index.js';
 import { selectActivePlans, selectCanAddPlan, selectCanFollowPlan } from './selectors.js';
+
+/** The plan that a goal would give this athlete, with their tests, time off and recent training. */
+export function previewPlan(state, goal, options) {
+  const startDate = selectToday(state);
+  const facts = plannerFacts(selectFactsForNew(state, { ...goal, startDate }));
+  return generatePlan(goal, startDate, { ...options, facts });
+}
 
 export const createPlan =
   (goal, { follow = true } = {}) =>
   async (dispatch, getState, { clock }) => {
     if (!selectCanAddPlan(getState())) throw new Refusal('planLimit');
-    const { plan, phases, sessions } = generatePlan(goal, selectToday(getState()), {
+    const { plan } = previewPlan(getState(), goal, {
       planId: uuid(),
       createdAt: clock.now().toISOString(),
     });
-    const put = { plan: [plan], phase: phases, session: sessions };
-    if (follow) put.following = [selectNextFollowing(getState(), plan.id)];
-    await dispatch(write({ put, replan: plan.id }));
+    const following = follow ? selectFollowingFromToday(getState(), plan.id) : [];
+    await dispatch(write({ put: { plan: [plan], following } }));
     return plan;
   };
 
-/** Follows another active plan, or brings one back from the archive. */
+/** Follows another active plan, or brings one back from the archive. It goes on from what was done. */
 export const switchToPlan = planId => async (dispatch, getState) => {
-  if (!selectCanFollowPlan(getState(), planId)) throw new Refusal('planLimit');
-  await dispatch(followPlan(planId));
+  const state = getState();
+  const today = selectToday(state);
+  if (planId === selectFollowedPlan(state)?.id) return;
+  if (!selectCanFollowPlan(state, planId)) throw new Refusal('planLimit');
+  const { startDate, raceDate } = selectPlan(state, planId);
+  if (raceDate < today) throw new Refusal('raceIsOver');
+  // Only a wrong clock makes a plan that starts later than today.
+  const plan = {
+    ...state.records.plan[planId],
+    status: 'active',
+    startDate: [startDate, today].sort()[0],
+  };
+  await dispatch(
+    write({ put: { plan: [plan], following: selectFollowingFromToday(state, planId) } }),
+  );
 };
 
 export const archivePlans = planIds => async (dispatch, getState) => {
   const put = { plan: planIds.map(id => ({ ...getState().records.plan[id], status: 'archived' })) };
   if (planIds.includes(selectFollowedPlan(getState())?.id)) {
-    put.following = [selectNextFollowing(getState(), null)];
+    put.following = selectFollowingFromToday(getState(), null);
   }
   const { undo } = await dispatch(writeUndoable({ put }));
   const activeCount = selectActivePlans(getState()).length;

@@ -3,7 +3,7 @@ import { judgeTargetTime, longestRecentS, predictRace, recentTrainingStart } fro
 import { selectActivitiesBetween } from '../activities/index.js';
 import { selectToday } from '../device/selectors.js';
 import { write, writeFrom } from '../records/write.js';
-import { selectSessionsBetween } from '../training/index.js';
+import { selectPlan, selectSessionsBetween } from '../training/index.js';
 import { selectThresholds } from '../zones/index.js';
 
 export * from './results.js';
@@ -14,7 +14,7 @@ const recent = selectBetween => state =>
 /** `{prediction, target}`, where `target` is absent if the plan has no target time. */
 export const selectForecast = createSelector(
   [
-    (state, planId) => state.records.plan[planId],
+    selectPlan,
     selectThresholds,
     recent(selectActivitiesBetween),
     recent(selectSessionsBetween),

@@ -11,6 +11,7 @@ export const idsInPlans = (byId, planIds) =>
 const SCHEMAS = {
   ...recordSchemas,
   session: z.unknown(),
+  day: recordSchemas.day.omit({ sessions: true }),
   mark: recordSchemas.mark.omit({ session: true }),
 };
 

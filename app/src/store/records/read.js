@@ -1,28 +1,27 @@
 // A launch reads what Today shows first, and the years before it once Today is on screen.
-import { addDays, localDateOf } from '@tercet/core';
-import { difference, sortBy } from 'es-toolkit';
+import { LOOKBACK_DAYS, addDays, choicesOfPlan, localDateOf, withChanges } from '@tercet/core';
+import { difference, groupBy } from 'es-toolkit';
 import { DATED_KINDS } from '../../db/records.js';
 import { LOADED_KINDS, allRecordsRead, olderRecordsRead } from './recordsSlice.js';
 import { listOf, tableOf } from './table.js';
 
 // Today's figures look back four weeks.
 const RECENT_DAYS = 35;
-// Twins can lie either side of midnight, and `createdAt` is in UTC.
+// Twins can lie either side of midnight.
 const MARGIN_DAYS = 2;
 
 /** Early enough to take in the whole of the last plan followed, and of any that ran lately. */
-function recentStart({ plan, following }, today) {
+function recentStart({ plan, planChange, following }, today) {
   const lately = addDays(today, -RECENT_DAYS);
-  const lastPlanId = sortBy(listOf(following), ['startDate']).at(-1)?.planId;
-  const isRecent = id => plan[id] && (id === lastPlanId || plan[id].raceDate >= lately);
-  const [earliest] = [
-    lately,
-    ...listOf(following).flatMap(({ planId, startDate }) => (isRecent(planId) ? startDate : [])),
-    ...listOf(plan).flatMap(({ id, startDate, createdAt }) =>
-      isRecent(id) ? [startDate, createdAt.slice(0, 10)] : [],
-    ),
-  ].sort();
-  return addDays(earliest, -MARGIN_DAYS);
+  const choices = choicesOfPlan(listOf(following), today);
+  const changesOf = groupBy(listOf(planChange), change => change.planId);
+  const raceDateOf = id => withChanges(plan[id], changesOf[id] ?? [], today).raceDate;
+  const isRecent = id => plan[id] && (id === choices.at(-1)?.planId || raceDateOf(id) >= lately);
+  const starts = [
+    ...choices.filter(({ planId }) => isRecent(planId)),
+    ...listOf(plan).filter(({ id }) => isRecent(id)),
+  ].map(({ startDate }) => addDays(startDate, -LOOKBACK_DAYS));
+  return addDays([lately, ...starts].sort()[0], -MARGIN_DAYS);
 }
 
 const readTables = async (kinds, read) =>

@@ -14,7 +14,7 @@ const RECORDS = { ...veteran(1200), sourceCurve: [] };
 
 let services;
 
-beforeAll(async () => {
+beforeEach(async () => {
   const phone = await startOfflinePhone();
   await phone.store.dispatch(write({ put: RECORDS }));
   await phone.runtime.close();
@@ -54,6 +54,7 @@ test.each([
   ['during a plan', TODAY],
   ['a year after the last race', '2028-06-01'],
 ])('%s, Today shows the same before and after the older records are read', async (_, date) => {
+  await launch(date);
   const { early, whole } = await launch(date);
   expect([early, whole].map(selectHasAllRecords)).toEqual([false, true]);
   expect(selectAll('source')(early).length).toBeLessThan(RECORDS.source.length / 4);
@@ -70,7 +71,8 @@ test('a launch ends with every record, once', async () => {
 });
 
 test('taps made while the older records are read stand afterwards', async () => {
-  const [first, second] = RECORDS.session.filter(session => session.date > TODAY);
+  const { season } = onToday((await launch(TODAY)).whole);
+  const [first, second] = season.filter(session => session.date > TODAY);
   const { whole } = await launch(TODAY, async ({ dispatch, getState }) => {
     const { undo } = await dispatch(training.skipSession(first.id));
     expect(selectHasAllRecords(getState())).toBe(false);

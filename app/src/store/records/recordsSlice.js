@@ -5,10 +5,10 @@ import { changedTable } from './table.js';
 /** Speed curves stay in the database until they are shown. */
 export const LOADED_KINDS = RECORD_KINDS.filter(kind => kind !== 'sourceCurve');
 
-// Screens hear of a re-plan with the next frame, by when its form is gone and needn't be drawn again.
+// Screens hear of a new or changed plan with the next frame, by when its form is gone and needn't be drawn again.
 const asAction = change => ({
   payload: change,
-  meta: { [SHOULD_AUTOBATCH]: Boolean(change?.replan) },
+  meta: { [SHOULD_AUTOBATCH]: Boolean(change?.put?.plan ?? change?.put?.planChange) },
 });
 
 /** A change made here or on another phone. */

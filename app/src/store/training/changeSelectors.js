@@ -1,22 +1,41 @@
+// What the coach has to say about the plan that is followed.
 import { createSelector } from '@reduxjs/toolkit';
-import { automaticChanges, unexplainedSilence } from '@tercet/core';
+import {
+  automaticChanges,
+  makeUpOffer,
+  raceReadiness,
+  unexplainedSilence,
+  weekdayOffer,
+} from '@tercet/core';
 import { isEqual, orderBy } from 'es-toolkit';
 import { selectToday } from '../device/selectors.js';
-import { selectDerivedPlan, selectFacts } from './derivedPlan.js';
-import { ofPlan, selectFollowedPlan, selectLastPlan, stableSelector } from './planSelectors.js';
+import { selectCalendar, selectFacts } from './facts.js';
+import {
+  selectFollowedPlan,
+  selectLastPlan,
+  selectOwnChanges,
+  selectorByKey,
+  stableSelector,
+} from './planSelectors.js';
 
-const selectOwnChanges = ofPlan('planChange');
-const selectReplies = state => state.records.changeReply;
-const ofLastPlan = selector => state => selector(state, selectLastPlan(state)?.id);
+const ofFollowedPlan = selector => state => selector(state, selectFollowedPlan(state)?.id);
+const FOLLOWED = [selectFacts, selectCalendar].map(ofFollowedPlan);
+
+const fromCalendar = derive =>
+  stableSelector(
+    FOLLOWED,
+    (facts, calendar) => facts && derive({ ...facts, sessions: calendar.sessions }),
+    isEqual,
+  );
 
 /** The coach's changes and the athlete's own, newest first. */
 export const selectPlanChanges = stableSelector(
-  [...[selectFacts, selectDerivedPlan, selectOwnChanges].map(ofLastPlan), selectReplies],
-  (facts, derived, own, replies) => {
-    const automatic = facts ? automaticChanges(facts, derived, replies) : [];
+  [...FOLLOWED, state => selectOwnChanges(state, selectLastPlan(state)?.id)],
+  (facts, calendar, own) => {
+    const automatic = facts ? automaticChanges(facts, calendar) : [];
     const changes = [
       ...automatic.map(each => ({ ...each, at: '' })),
-      ...own.map(each => ({ ...each, seen: true })),
+      ...own.filter(({ reason }) => reason !== 'upgrade').map(each => ({ ...each, seen: true })),
     ];
     return orderBy(changes, ['date', 'at'], ['desc']);
   },
@@ -30,8 +49,33 @@ export const selectUnreadChange = state =>
 export const SILENCE_REPLY_ID = 'silence';
 
 /** A week or more without training or an explanation; else null. */
-export const selectSilence = createSelector(
-  [selectFollowedPlan, ofLastPlan(selectFacts), ofLastPlan(selectDerivedPlan), selectReplies],
-  (plan, facts, { sessions }, replies) =>
-    plan ? unexplainedSilence(facts, sessions, replies[SILENCE_REPLY_ID]?.date) : null,
+export const selectSilence = createSelector(FOLLOWED, (facts, calendar) =>
+  facts
+    ? unexplainedSilence(facts, calendar.sessions, facts.replies[SILENCE_REPLY_ID]?.date)
+    : null,
+);
+
+export const selectMakeUpOffer = fromCalendar(makeUpOffer);
+export const selectWeekdayOffer = fromCalendar(weekdayOffer);
+
+/** Each sport's verdict on a plan's race, with its figures. */
+export const selectReadiness = selectorByKey(planId =>
+  stableSelector(
+    [state => selectCalendar(state, planId)],
+    calendar => (calendar ? raceReadiness(calendar.season) : []),
+    isEqual,
+  ),
+);
+
+/** A sport that is behind or at risk, until the athlete has read that. */
+export const selectReadinessAlert = stableSelector(
+  [selectFollowedPlan, ofFollowedPlan(selectReadiness), state => state.records.changeReply],
+  (plan, sports, replies) =>
+    sports
+      .filter(({ hasWorsened }) => hasWorsened)
+      .map(each => ({
+        ...each,
+        id: `ready:${plan.id}:${plan.raceDate}:${each.sport}:${each.verdict}`,
+      }))
+      .find(({ id }) => !replies[id]),
 );

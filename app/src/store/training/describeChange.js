@@ -1,4 +1,5 @@
-import { DURATION_STEP_S, ENDURANCE_SPORTS, HOUR_S, mondayOf } from '@tercet/core';
+import { DURATION_STEP_S, HOUR_S, mondayOf } from '@tercet/core';
+import { uniq } from 'es-toolkit';
 
 function adaptedWeek({ reason, date, weekStart, factor, figures }, { t, format, today }) {
   const { doneS, plannedS, days, beforeS, afterS } = figures;
@@ -37,15 +38,17 @@ function schedule({ figures: { from, to } }, { t, format }) {
       to: FIELD_VALUES[field]?.(to[field], format),
     }),
   );
-  return [...sentences, t('training.change.schedule.rebuilt')].join(' ');
+  return uniq(sentences).join(' ');
 }
 
-function comeback({ figures: { days, ramp, sports, raceDate } }, { t, format }) {
-  const cause = sports.length < ENDURANCE_SPORTS.length ? 'sportsPaused' : 'daysOff';
-  const names = sports.map(sport => t(`sports.${sport}`)).join(', ');
-  const away = raceDate
-    ? t('training.change.comeback.raced', { date: format.date(raceDate, 'short') })
-    : t(`training.change.comeback.${cause}`, { count: days, sports: names });
+function comeback({ figures: { days, ramp, sports, cause, endDate, isFullStop } }, { t, format }) {
+  const key =
+    { race: 'raced', silence: 'silent' }[cause] ?? (isFullStop ? 'daysOff' : 'sportsPaused');
+  const away = t(`training.change.comeback.${key}`, {
+    count: days,
+    sports: sports.map(sport => t(`sports.${sport}`)).join(', '),
+    date: format.date(endDate, 'short'),
+  });
   return `${away} ${t(`training.ramp.${ramp}`)}`;
 }
 
@@ -55,10 +58,18 @@ const MESSAGES = {
   withdrawn,
   schedule,
   comeback,
-  runLimit: ({ figures }, { t, format }) =>
-    t('training.change.runLimit.message', {
+  tooMuch: ({ figures: { trainedS, plannedS, days } }, { t, format }) =>
+    t('training.change.tooMuch.message', {
+      trained: format.hours(trainedS).text,
+      planned: format.hours(plannedS).text,
+      days,
+    }),
+  tuneUpOff: ({ figures: { cause, raceDate } }, { t, format }) =>
+    t(`training.change.tuneUpOff.${cause}`, { date: format.date(raceDate) }),
+  growth: ({ figures }, { t, format }) =>
+    t('training.change.growth.message', {
       missed: format.date(figures.missedDate),
-      next: format.date(figures.runDate),
+      next: format.date(figures.nextDate),
       before: format.duration(figures.beforeS).text,
       after: format.duration(figures.afterS).text,
     }),
@@ -70,6 +81,6 @@ const MESSAGES = {
 
 /** A plan change in the athlete's own figures, for screens and notifications alike. */
 export const describeChange = (change, wording) => ({
-  title: wording.t(`training.change.${change.reason}.title`),
+  title: wording.t(`training.change.${change.reason}.title`, { context: change.figures.sport }),
   message: MESSAGES[change.reason](change, wording),
 });

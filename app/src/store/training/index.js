@@ -1,7 +1,7 @@
 export {
   selectFollowedPlan,
   selectLastPlan,
-  selectNextFollowing,
+  selectFollowingFromToday,
   selectPhases,
   selectPlan,
   selectPlans,
@@ -9,10 +9,11 @@ export {
   selectTimeOffOn,
 } from './planSelectors.js';
 export * from './sessionSelectors.js';
-export { selectPlanChanges, selectSilence, selectUnreadChange } from './changeSelectors.js';
+export * from './changeSelectors.js';
 export * from './marks.js';
-export * from './replan.js';
+export * from './schedule.js';
 export * from './replies.js';
 export * from './timeOff.js';
-export { adaptPlan } from './adapt.js';
+export { keepDiary, selectMarksToStore } from './diary.js';
+export { selectFactsForNew } from './facts.js';
 export { describeChange } from './describeChange.js';

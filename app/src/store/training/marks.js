@@ -3,20 +3,20 @@ import { difference, union } from 'es-toolkit';
 import { selectToday } from '../device/selectors.js';
 import { writeUndoable } from '../records/write.js';
 import { selectMoveJudge, selectSession } from './sessionSelectors.js';
+import { trainedMark } from './targets.js';
 
-/** Changes a session's mark by what `fieldsFor(session, state)` gives, and resolves to `{undo}`. */
-const markSession = (id, fieldsFor) => async (dispatch, getState) => {
-  const state = getState();
+const UNTRAINED = { trainedOn: null, targets: null };
+
+/** A session's mark, changed by what `fieldsFor(session, state)` gives. */
+function markOf(state, id, fieldsFor) {
   const session = selectSession(state, id);
   if (!session) throw new Refusal('sessionGone');
-  const mark = {
-    ...state.records.mark[id],
-    id,
-    session: session.coached,
-    ...fieldsFor(session, state),
-  };
-  return dispatch(writeUndoable({ put: { mark: [mark] } }));
-};
+  return { ...state.records.mark[id], id, session: session.coached, ...fieldsFor(session, state) };
+}
+
+/** Resolves to `{undo}`. */
+const markSession = (id, fieldsFor) => async (dispatch, getState) =>
+  dispatch(writeUndoable({ put: { mark: [markOf(getState(), id, fieldsFor)] } }));
 
 export const markDone =
   (id, actualDurationS = null) =>
@@ -24,34 +24,48 @@ export const markDone =
     const result = await dispatch(
       markSession(id, (session, state) => {
         if (session.date > selectToday(state)) throw new Refusal('doneAhead');
-        return { status: 'done', actualDurationS };
+        return { ...trainedMark(state, session), status: 'done', actualDurationS };
       }),
     );
     haptics.success();
     return result;
   };
 
-export const skipSession = id => markSession(id, () => ({ status: 'skipped' }));
+export const skipSession = id => markSession(id, () => ({ ...UNTRAINED, status: 'skipped' }));
 
-export const reopenSession = id => markSession(id, () => ({ status: null, actualDurationS: null }));
+export const reopenSession = id =>
+  markSession(id, () => ({ ...UNTRAINED, status: null, actualDurationS: null }));
 
 /** `durationS` null gives the session its full length back. */
 export const shortenSession = (id, durationS) =>
   markSession(id, () => ({ shortenedToS: durationS }));
 
 /** Refuses what the rules forbid. What they only warn of, the caller has asked about. */
-export const moveSession = (id, date) =>
-  markSession(id, (session, state) => {
-    const refusal = canMove(session) ? selectMoveJudge(state, session)(date).refusal : 'moveFixed';
-    if (refusal) throw new Refusal(refusal);
-    // It was one day that was short of time.
-    return { movedTo: date, status: null, ...(date !== session.date && { shortenedToS: null }) };
-  });
+const movingTo = date => (session, state) => {
+  if (!canMove(session)) throw new Refusal('moveFixed');
+  const { refusal, warnings } = selectMoveJudge(state, session)(date);
+  if (refusal) throw new Refusal(refusal);
+  // It was one day that was short of time, or tired.
+  const anew = date !== session.date && { shortenedToS: null, eased: null };
+  return { ...UNTRAINED, ...anew, movedTo: date, accepted: warnings, status: null };
+};
+
+export const moveSession = (id, date) => markSession(id, movingTo(date));
+
+/** Takes the offer of another day for a missed long session. */
+export const makeUpSession =
+  ({ session, date, replaced }) =>
+  async (dispatch, getState) => {
+    const skipped = replaced.map(({ id }) => markOf(getState(), id, () => ({ status: 'skipped' })));
+    const moved = markOf(getState(), session.id, movingTo(date));
+    return dispatch(writeUndoable({ put: { mark: [...skipped, moved] } }));
+  };
 
 const sourceIdsOf = activities => activities.flatMap(({ sources }) => sources.map(({ id }) => id));
 
 export const linkActivity = (id, activity) =>
   markSession(id, (session, state) => ({
+    ...trainedMark(state, session),
     status: state.records.mark[id]?.status === 'done' ? 'done' : null,
     // A session with links takes only those, so what it had matched by itself joins them.
     linkedSourceIds: union(session.linkedSourceIds, sourceIdsOf([...session.activities, activity])),

@@ -1,6 +1,14 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { followedPeriods, nextFollowing, timeOffCovers, withPlanStatus } from '@tercet/core';
-import { groupBy, isEqual, memoize, orderBy, sortBy } from 'es-toolkit';
+import {
+  choicesOfPlan,
+  followedPeriods,
+  followingFromToday,
+  phasesOf,
+  timeOffCovers,
+  withChanges,
+  withPlanStatus,
+} from '@tercet/core';
+import { groupBy, isEqual, memoize, orderBy } from 'es-toolkit';
 import { shallowEqual } from 'react-redux';
 import { selectToday } from '../device/selectors.js';
 import { selectAll } from '../records/selectors.js';
@@ -21,27 +29,42 @@ export function ofPlan(kind, planIdOf = record => record.planId) {
   return selectorByKey(planId => stableSelector([selectGroups], groups => groups[planId] ?? []));
 }
 
+export const selectOwnChanges = ofPlan('planChange');
+
+export const selectChoices = stableSelector([selectAll('following'), selectToday], choicesOfPlan);
+
+/** A plan as it stands today: its record, with every change to its goal. */
 export const selectPlan = selectorByKey(planId =>
   stableSelector(
-    [state => state.records.plan[planId], selectToday],
-    (plan, today) => plan && withPlanStatus(plan, today),
+    [
+      state => state.records.plan[planId],
+      state => selectOwnChanges(state, planId),
+      selectChoices,
+      selectToday,
+    ],
+    (plan, changes, choices, today) =>
+      plan && withPlanStatus(withChanges(plan, changes, today), choices, today),
+    isEqual,
   ),
 );
 
-export const selectPlans = createSelector([selectAll('plan'), selectToday], (plans, today) =>
-  orderBy(plans, ['createdAt'], ['desc']).map(plan => withPlanStatus(plan, today)),
+export const selectPlans = stableSelector(
+  [...['plan', 'planChange', 'following'].map(kind => state => state.records[kind]), selectToday],
+  (plan, planChange, following, today) => {
+    const state = { records: { plan, planChange, following }, device: { today } };
+    return orderBy(Object.values(plan), ['createdAt'], ['desc']).map(({ id }) =>
+      selectPlan(state, id),
+    );
+  },
 );
 
-export const selectFollowing = createSelector([selectAll('following')], all =>
-  sortBy(all, ['startDate']),
-);
-
-export const selectNextFollowing = (state, planId) =>
-  nextFollowing(selectFollowing(state), planId, selectToday(state));
+/** The records to write for following a plan, or none, from today. */
+export const selectFollowingFromToday = (state, planId) =>
+  followingFromToday(selectAll('following')(state), planId, selectToday(state));
 
 /** The plan that the athlete chose last, also once it is completed. */
 export function selectLastPlan(state) {
-  const plan = selectPlan(state, selectFollowing(state).at(-1)?.planId);
+  const plan = selectPlan(state, selectChoices(state).at(-1)?.planId);
   return plan?.status === 'archived' ? undefined : plan;
 }
 
@@ -52,17 +75,15 @@ export function selectFollowedPlan(state) {
 
 export const selectPeriods = selectorByKey(planId =>
   stableSelector(
-    [state => state.records.plan[planId], selectFollowing],
-    (plan, following) => (plan ? followedPeriods(plan, following) : []),
+    [state => selectPlan(state, planId), selectChoices],
+    (plan, choices) => (plan ? followedPeriods(plan, choices) : []),
     isEqual,
   ),
 );
 
-const selectPlanPhases = ofPlan('phase');
-const selectSortedPhases = createSelector([selectPlanPhases], all => sortBy(all, ['startDate']));
-
-export const selectPhases = (state, planId = selectFollowedPlan(state)?.id) =>
-  selectSortedPhases(state, planId);
+export const selectPhases = createSelector([selectFollowedPlan], plan =>
+  plan ? phasesOf(plan) : [],
+);
 
 export const selectTimeOff = createSelector([selectAll('timeOff')], all =>
   orderBy(all, ['startDate', 'id'], ['desc']),

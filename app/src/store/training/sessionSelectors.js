@@ -17,16 +17,24 @@ import { memoize } from 'es-toolkit';
 import { shallowEqual } from 'react-redux';
 import { selectActivitiesBetween } from '../activities/selectors.js';
 import { selectToday } from '../device/selectors.js';
-import { selectAll } from '../records/selectors.js';
-import { selectDerivedPlan, selectFacts } from './derivedPlan.js';
-import { selectPeriods, selectPlan } from './planSelectors.js';
+import { selectCalendar, selectFacts, selectPast } from './facts.js';
+import { selectFollowedPlan, selectPeriods, selectPlan, selectPlans } from './planSelectors.js';
 
-/** All of one plan's sessions, also the excused and those on days when it was not followed. */
-export const selectPlanSessions = (state, planId) => selectDerivedPlan(state, planId).sessions;
+const NONE = [];
 
+/** All of one plan's sessions, also the excused and, for reading, those of a plan not followed. */
+export function selectPlanSessions(state, planId) {
+  const plan = selectPlan(state, planId);
+  if (!plan) return NONE;
+  return plan.raceDate < selectToday(state)
+    ? selectPast(state, planId)
+    : selectCalendar(state, planId).sessions;
+}
+
+/** A session's id begins with its plan's. */
 export function selectSession(state, id) {
-  const prescribed = state.records.session[id] ?? state.records.mark[id]?.session;
-  return selectPlanSessions(state, prescribed?.planId).find(session => session.id === id);
+  const plan = selectPlans(state).find(each => id?.startsWith(`${each.id}.`));
+  return selectPlanSessions(state, plan?.id).find(session => session.id === id);
 }
 
 const trainingIn = memoize(range => {
@@ -41,10 +49,10 @@ const trainingIn = memoize(range => {
 /** The athlete's training between two dates, from whichever plans were followed then. */
 export function selectSessionsBetween(state, from, to) {
   const beganOn = plan => selectPeriods(state, plan.id)[0]?.from ?? plan.startDate;
-  const plans = selectAll('plan')(state).filter(
-    plan => from <= plan.raceDate && beganOn(plan) <= to,
-  );
-  return trainingIn(`${from}/${to}`)(...plans.map(plan => selectPlanSessions(state, plan.id)));
+  const plans = selectPlans(state).filter(plan => from <= plan.raceDate && beganOn(plan) <= to);
+  const followed = selectFollowedPlan(state);
+  const sessionsOf = plan => (plan === followed ? selectPlanSessions : selectPast)(state, plan.id);
+  return trainingIn(`${from}/${to}`)(...plans.map(sessionsOf));
 }
 
 export const selectSessionsOn = (state, date) => selectSessionsBetween(state, date, date);
@@ -82,7 +90,3 @@ export const selectMoveJudge = createSelector(
   ],
   (session, facts, sessions) => moveJudge(session, { ...facts, sessions }),
 );
-
-/** Whether a session is a test whose result has yet to be entered. */
-export const selectLacksResult = (state, { test, date }) =>
-  Boolean(test) && !selectAll('test')(state).some(each => each.type === test && each.date >= date);

@@ -1,7 +1,9 @@
-import { sessionDistanceM } from '@tercet/core';
-import { sumBy } from 'es-toolkit';
+import { mondayOf, sessionDistanceM } from '@tercet/core';
+import { groupBy, sumBy, takeWhile } from 'es-toolkit';
 import { startTraining } from '../../../../test/support/training.js';
 import { addTest, removeTest, selectTests } from '../zones/index.js';
+
+const LESSONS = ['swimFirstLengths', 'swimWaterConfidence'];
 
 let phone;
 const swims = () => phone.sessions().filter(({ sport }) => sport === 'swim');
@@ -16,7 +18,7 @@ afterEach(() => phone.close());
 describe('after a CSS test', () => {
   beforeEach(async () => {
     phone = await startTraining();
-    await phone.openOn('2027-01-19');
+    await phone.trainUntil('2027-01-25');
   });
 
   test.each([
@@ -59,11 +61,14 @@ describe('someone who cannot swim yet', () => {
       '2027-03-29',
       ({ sport, date }) => sport !== 'swim' || date < '2027-01-25',
     );
-    const lessons = coming().filter(swim => swim.adjustment === 'stillLearning');
-    expect(lessons).toEqual(coming().slice(0, lessons.length));
-    expect(lessons.map(unbrokenM)).toEqual([50, 100, 200, 450]);
+    const lessons = () => takeWhile(coming(), ({ title }) => LESSONS.includes(title));
+    const weeks = Object.values(groupBy(lessons(), swim => mondayOf(swim.date)));
+    expect(weeks.map(week => Math.max(...week.map(unbrokenM))).slice(0, 4)).toEqual([
+      25, 50, 100, 100,
+    ]);
+    expect(lessons()).toEqual(coming());
 
     await addSwimTest(640, 300);
-    expect(coming().filter(swim => swim.adjustment === 'stillLearning')).toEqual([]);
+    expect(lessons()).toEqual([]);
   });
 });

@@ -1,1 +1,1 @@
-export { adaptPlan as catchUp, watchTraining as watch } from './adapt.js';
+export { keepDiary as catchUp, watchDiary as watch } from './diary.js';

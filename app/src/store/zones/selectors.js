@@ -13,17 +13,16 @@ import { memoize } from 'es-toolkit';
 import { describeBlock } from '../../format/blockTexts.js';
 import { selectActivitiesBetween } from '../activities/index.js';
 import { selectFormat, selectToday } from '../device/selectors.js';
-import { selectIsPremium } from '../premium/index.js';
 import { selectFinishedRaces } from '../race/results.js';
 import { selectAll } from '../records/selectors.js';
-import { selectFollowedPlan, selectPlans } from '../training/index.js';
-import { selectThresholdsAt } from './thresholds.js';
+import { selectFollowedPlan, selectPlan, selectPlans } from '../training/index.js';
+import { selectCustomZones, selectThresholdsAt } from './thresholds.js';
 
 export const selectTests = createSelector([selectAll('test')], newestTestsFirst);
 
 /** The plan that gives the pool and equipment: the one named, or else the athlete's present one. */
 export const selectLevelPlan = (state, planId) =>
-  state.records.plan[planId] ?? selectFollowedPlan(state) ?? selectPlans(state)[0];
+  selectPlan(state, planId) ?? selectFollowedPlan(state) ?? selectPlans(state)[0];
 
 /** Today's thresholds. A plan that isn't followed goes by its own levels where tests are missing. */
 export const selectThresholds = createSelector(
@@ -37,26 +36,24 @@ export const selectThresholds = createSelector(
     otherPlan ? thresholdsOn(tests, today, otherPlan) : thresholdsAt(today),
 );
 
-// A lapse hides the athlete's own zones and keeps them, so that they return with Premium.
-const selectCustomZones = state => (selectIsPremium(state) ? state.records.customZones : undefined);
-
 export const selectZoneSets = createSelector([selectThresholds, selectCustomZones], zoneSets);
 
-/** All that turns a session's blocks into targets. */
+/** All that turns a session's blocks into targets. One that was lived keeps those it had. */
 export const selectTargetContext = createSelector(
   [
     (state, session) => selectLevelPlan(state, session.planId),
-    (state, session) => selectThresholds(state, session.planId),
-    (state, session) => selectZoneSets(state, session.planId),
+    (state, session) => session.targets?.thresholds ?? selectThresholds(state, session.planId),
+    (state, session) => (session.targets ? session.targets.customZones : selectCustomZones(state)),
+    (_state, session) => session.targets,
     (_state, session) => session.sport,
     (_state, session) => session.tuneUpId,
   ],
-  (plan, thresholds, zones, sport, tuneUpId) => ({
+  (plan, thresholds, customZones, lived, sport, tuneUpId) => ({
     sport,
-    zones,
+    zones: zoneSets(thresholds, customZones),
     pacing: racePacing(raceOfSession({ tuneUpId }, plan), thresholds),
-    equipment: plan.equipment,
-    pool: plan.pool,
+    equipment: (lived ?? plan).equipment,
+    pool: (lived ?? plan).pool,
   }),
 );
 

@@ -1,17 +1,27 @@
 // Load, zones and formats all read these, so they depend on nothing but the records.
 import { createSelector } from '@reduxjs/toolkit';
-import { ENDURANCE_SPORTS, levelInSport, sportsOfPlan, thresholdsOn } from '@tercet/core';
-import { isEqual, memoize, sortBy } from 'es-toolkit';
+import {
+  ENDURANCE_SPORTS,
+  levelInSport,
+  sportsOfPlan,
+  thresholdsOn,
+  withChanges,
+} from '@tercet/core';
+import { isEqual, mapValues, memoize, sortBy } from 'es-toolkit';
+import { selectIsPremium } from '../premium/premiumSlice.js';
 import { selectAll } from '../records/selectors.js';
 
 const FIRST_DATE = '0001-01-01';
+const LAST_DATE = '9999-12-31';
 
 /** Each plan as it was taken up, oldest first. The newest plan stands in until one is followed. */
 const selectPlansTakenUp = createSelector(
-  [selectAll('following'), state => state.records.plan],
-  (following, plans) => {
+  [selectAll('following'), state => state.records.plan, selectAll('planChange')],
+  (following, records, changes) => {
+    const changesOf = ({ id }) => changes.filter(({ planId }) => planId === id);
+    const plans = mapValues(records, plan => withChanges(plan, changesOf(plan), LAST_DATE));
     const followed = sortBy(following, ['startDate'])
-      .filter(({ planId }) => plans[planId])
+      .filter(({ planId, withdrawn }) => plans[planId] && !withdrawn)
       .map(({ planId, startDate }) => ({ since: startDate, plan: plans[planId] }));
     const newest = sortBy(Object.values(plans), ['createdAt']).slice(-1);
     return followed.length ? followed : newest.map(plan => ({ since: FIRST_DATE, plan }));
@@ -43,6 +53,10 @@ const selectStatedLevels = createSelector(
 
 // Equal thresholds are one object, so a new test scores again only the weeks that it bears on.
 const shared = memoize(thresholds => thresholds, { getCacheKey: JSON.stringify });
+
+// A lapse hides the athlete's own zones and keeps them, so that they return with Premium.
+export const selectCustomZones = state =>
+  selectIsPremium(state) ? state.records.customZones : undefined;
 
 /** From a date to its thresholds. Without a test they go by the plan followed then. */
 export const selectThresholdsAt = createSelector(

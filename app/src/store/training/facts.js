@@ -1,0 +1,144 @@
+// Each plan is derived alone, when first asked for and from its own facts only, so a tap
+// plans one season however many there have been.
+
+import {
+  LOOKBACK_DAYS,
+  addDays,
+  calendarOf,
+  daysToStore,
+  isFollowedToRace,
+  localDateOf,
+  pastOf,
+} from '@tercet/core';
+import { unionBy } from 'es-toolkit';
+import { selectActivitiesBetween } from '../activities/selectors.js';
+import { selectToday } from '../device/selectors.js';
+import { CONNECTIONS, isOn, selectConnection } from '../imports/selectors.js';
+import { selectAll } from '../records/selectors.js';
+import {
+  ofPlan,
+  selectChoices,
+  selectPeriods,
+  selectPlan,
+  selectPlans,
+  selectTimeOff,
+  selectorByKey,
+  stableSelector,
+} from './planSelectors.js';
+
+const FIRST_IMPORT_DAYS = 14;
+const NONE = [];
+const NO_REPLIES = {};
+
+const selectStoredDays = ofPlan('day');
+const selectOwnMarks = ofPlan('mark', mark => mark.session.planId);
+
+const datesOf = (state, { id, startDate, raceDate }) => [
+  addDays([startDate, selectPeriods(state, id)[0]?.from].sort()[0], -LOOKBACK_DAYS),
+  raceDate,
+];
+
+const byPlan = collect =>
+  selectorByKey(planId =>
+    stableSelector(
+      [state => state.records, state => state.local, selectToday],
+      (records, local, today) => {
+        const state = { records, local, device: { today } };
+        const plan = selectPlan(state, planId);
+        return plan && collect(state, plan);
+      },
+    ),
+  );
+
+/** Training marked Done counts whichever plan asked for it. */
+function marksAround(state, plan) {
+  const [from, to] = datesOf(state, plan);
+  const ranBeside = ({ id }) =>
+    id === plan.id ||
+    selectOwnMarks(state, id).some(({ session }) => from <= session.date && session.date <= to);
+  const near = selectPlans(state).filter(
+    each => each.raceDate >= from && datesOf(state, each)[0] <= to,
+  );
+  return near.filter(ranBeside).flatMap(({ id }) => selectOwnMarks(state, id));
+}
+
+const racesBefore = (state, { raceDate }) =>
+  selectPlans(state).filter(
+    each => each.raceDate < raceDate && isFollowedToRace(each, selectChoices(state)),
+  );
+
+const selectMarks = byPlan(marksAround);
+const selectEarlierRaces = byPlan(racesBefore);
+const selectPlanTimeOff = byPlan((state, { raceDate }) =>
+  selectTimeOff(state).filter(record => record.startDate <= raceDate),
+);
+
+/** The date from which a connected provider may hold training that hasn't arrived. */
+function selectUnreadSince(state) {
+  const today = selectToday(state);
+  const dates = CONNECTIONS.map(provider => selectConnection(state, provider))
+    .filter(isOn)
+    .map(({ status, lastSyncAt }) => {
+      if (lastSyncAt) return localDateOf(lastSyncAt);
+      return status === 'connected' ? addDays(today, -FIRST_IMPORT_DAYS) : today;
+    });
+  return [today, ...dates].sort()[0];
+}
+
+export const selectStoredFacts = byPlan((state, plan) => {
+  const isOver = selectToday(state) > plan.raceDate;
+  return {
+    plan,
+    periods: selectPeriods(state, plan.id),
+    days: selectStoredDays(state, plan.id),
+    marks: selectMarks(state, plan.id),
+    activities: selectActivitiesBetween(state, ...datesOf(state, plan)),
+    timeOff: selectPlanTimeOff(state, plan.id),
+    earlierRaces: selectEarlierRaces(state, plan.id),
+    tests: selectAll('test')(state),
+    // Time stops for a finished plan.
+    replies: isOver ? NO_REPLIES : state.records.changeReply,
+    unreadSince: isOver ? undefined : selectUnreadSince(state),
+    today: isOver ? addDays(plan.raceDate, 1) : selectToday(state),
+  };
+});
+
+/** What a plan that doesn't exist yet would know of the athlete. */
+export const selectFactsForNew = (state, plan) => ({
+  plan,
+  days: NONE,
+  marks: marksAround(state, plan),
+  activities: selectActivitiesBetween(state, ...datesOf(state, plan)),
+  timeOff: selectTimeOff(state),
+  earlierRaces: racesBefore(state, { raceDate: addDays(plan.startDate, 1) }),
+  tests: selectAll('test')(state),
+  today: selectToday(state),
+});
+
+export const selectDaysToStore = selectorByKey(planId =>
+  stableSelector(
+    [
+      state => selectStoredFacts(state, planId),
+      state => state.records.day,
+      state => state.local.openedOn,
+    ],
+    (facts, dayOf, openedOn) => (facts ? daysToStore({ ...facts, dayOf, openedOn }) : NONE),
+  ),
+);
+
+/** A day that has just ended counts as lived, also in the moment before it is stored. */
+export const selectFacts = selectorByKey(planId =>
+  stableSelector(
+    [state => selectStoredFacts(state, planId), state => selectDaysToStore(state, planId)],
+    (facts, due) =>
+      due.length ? { ...facts, days: unionBy(due, facts.days, day => day.id) } : facts,
+  ),
+);
+
+const fromFacts = derive =>
+  selectorByKey(planId =>
+    stableSelector([state => selectFacts(state, planId)], facts => facts && derive(facts)),
+  );
+
+export const selectPast = fromFacts(pastOf);
+export const selectCalendar = fromFacts(calendarOf);

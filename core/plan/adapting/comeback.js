@@ -1,0 +1,173 @@
+// The way back after an absence, for the slots of one calendar week.
+import { difference, groupBy, partition, range, sortBy, sumBy } from 'es-toolkit';
+import { MINUTE_S } from '../../calendar/index.js';
+import { DURATION_STEP_S, floorToStepS, roundToStepS } from '../../workouts/limits.js';
+import { SESSION_GROWTH, SESSIONS_PER_WEEK } from '../limits.js';
+import { shortestS } from '../rhythm/slot.js';
+import { shareTime, timeOf } from '../week/lengths.js';
+import { SILENT_BREAK_DAYS } from './absences.js';
+import { besideLongestS, limitTo } from './growth.js';
+
+// The longest session in the first seven days back, and its gain in each seven after, as shares of
+// the longest before.
+const CLIMBS = {
+  usual: { start: 0.6, gain: 0.2, weeks: 3, easyWeeks: 2, toStepS: roundToStepS },
+  careful: { start: 1 / 3, gain: 0.15, weeks: 5, easyWeeks: 3, toStepS: floorToStepS },
+};
+const RELAPSE_DAYS = 28;
+const LEAST_USUAL_SESSION_S = 20 * MINUTE_S;
+const FIRST_TO_REST = ['runOff', 'recovery', 'easy', 'medium', 'quality'];
+
+const climbOf = ({ reason, days }) =>
+  reason === 'injury' || days >= SILENT_BREAK_DAYS ? CLIMBS.careful : CLIMBS.usual;
+
+/** The day before which training counts as usual. A relapse keeps that of the first absence. */
+function usualUntil(comebacks, { from, sports }) {
+  const earlier = comebacks.find(
+    ({ to, ramp, sports: [sport] }) =>
+      ramp.name === 'weeks' && to < from && from - to <= RELAPSE_DAYS && sports.includes(sport),
+  );
+  return earlier ? usualUntil(comebacks, earlier) : from;
+}
+
+function keepEasy(slot) {
+  if (slot.booked?.tuneUpId) slot.excused = 'comeback';
+  else if (!slot.isFixed) Object.assign(slot, { isEasy: true, adjustment: 'comeback' });
+}
+
+/** The longest that a sport's sessions may be, so many steps of seven days back. */
+function longestBackS({ logbook }, comeback, before, { sport, fullS }, step) {
+  const { start, gain, weeks, toStepS } = climbOf(comeback);
+  if (step >= weeks || sport === 'strength') return Infinity;
+  const formerS = logbook.longest.most(sport, before - SESSION_GROWTH[sport].days, before);
+  return toStepS(
+    (formerS || Math.min(fullS, SESSION_GROWTH[sport].alwaysS)) * (start + gain * step),
+  );
+}
+
+const hasMissedStep = ({ due, longest, openDay }, { to }, { sport, dueDay }) =>
+  due.most(sport, to + 1, Math.min(dueDay, openDay)) > longest.most(sport, to + 1, dueDay);
+
+const isLong = slot => slot.role === 'long';
+
+/** Fits slots into a time, the long ones last. Any that it can't hold at their shortest become rest. */
+function fitInto(slots, mostS, fewest) {
+  const [long, others] = partition(
+    sortBy(slots, [({ role }) => FIRST_TO_REST.indexOf(role)]),
+    isLong,
+  );
+  function fit(group, roomS) {
+    const isCrowded = () => sumBy(group, shortestS) > roomS + DURATION_STEP_S;
+    while (group.length && long.length + others.length > fewest && isCrowded()) {
+      group.shift().excused = 'comeback';
+    }
+    for (const slot of group) {
+      Object.assign(slot, {
+        idealS: slot.durationS,
+        leastS: shortestS(slot),
+        mostS: slot.durationS,
+      });
+    }
+    if (timeOf(group) > roomS) shareTime(group, roomS);
+    for (const slot of group) if (slot.durationS < slot.mostS) slot.adjustment = 'comeback';
+  }
+  fit(others, Math.max(mostS - timeOf(long), 0));
+  fit(long, mostS - timeOf(others));
+}
+
+/** The part of `allowedS` to leave for next week's days, going by this week's same weekdays. */
+function laterDaysS(own, slots, allowedS, longestS) {
+  const [long, others] = partition(
+    own.filter(({ role }) => role !== 'runOff'),
+    isLong,
+  );
+  const lengthS = slot => Math.min(slot.fullS, longestS(slot));
+  const laterShare = group => sumBy(difference(group, slots), lengthS) / sumBy(group, lengthS) || 0;
+  const longS = Math.min(sumBy(long, lengthS), allowedS);
+  return longS * laterShare(long) + (allowedS - longS) * laterShare(others);
+}
+
+/** Each seven days back have their share of the usual week, which two calendar weeks may divide. */
+function returnByWeeks(season, week, comeback, { own, back, weekS }) {
+  const { logbook, comebacks, athlete } = season;
+  const { sports, to, ramp } = comeback;
+  const climb = climbOf(comeback);
+  const before = usualUntil(comebacks, comeback);
+  const share = sumBy(own, slot => slot.fullS) / weekS;
+  const leastS = Math.min(own.length, SESSIONS_PER_WEEK.min) * LEAST_USUAL_SESSION_S;
+  const usualS = Math.max(logbook.usualWeekS(sports, before, share), leastS);
+  const steps = groupBy(back, slot => Math.floor((slot.dueDay - to - 1) / 7));
+
+  for (const [key, slots] of Object.entries(steps)) {
+    const step = Number(key);
+    const longestS = slot => longestBackS(season, comeback, before, slot, step);
+    for (const slot of slots) {
+      if (step < climb.easyWeeks) keepEasy(slot);
+      if (slot.isEasy && slot.role === 'runOff') slot.excused = 'comeback';
+      const regains =
+        climb === CLIMBS.usual && step < climb.weeks && !hasMissedStep(logbook, comeback, slot);
+      if (regains) slot.limitS = Math.max(slot.limitS, longestS(slot));
+      limitTo(slot, besideLongestS(slot, longestS(slot)), 'comeback');
+      limitTo(slot, slot.limitS, 'growth');
+    }
+    if (!ramp.shares[step]) continue;
+
+    const firstDay = to + 1 + 7 * step;
+    const allowedS = usualS * ramp.shares[step];
+    const spentS = logbook.due.total(sports, firstDay, firstDay + 7);
+    const laterS = firstDay > week.monday ? laterDaysS(own, slots, allowedS, longestS) : 0;
+    const [fixed, free] = partition(
+      slots.filter(slot => !slot.excused),
+      slot => slot.isFixed,
+    );
+    fitInto(free, floorToStepS(allowedS - spentS - laterS - timeOf(fixed)), spentS ? 0 : 1);
+    if (athlete.sports.every(sport => sports.includes(sport))) {
+      logbook.levelS = Math.min(logbook.levelS, floorToStepS(usualS));
+    }
+  }
+}
+
+function returnByDays({ logbook }, comeback, { back }) {
+  const { sports, from, to, days, ramp, mustRecover, reason } = comeback;
+  if (!mustRecover && !comeback.tookSessions) return;
+  const trainingDays = range(to + 1, to + ramp.easyDays + 1).filter(
+    day => logbook.due.total(sports, day, day + 1) || back.some(slot => slot.dueDay === day),
+  );
+  for (const slot of back.filter(({ dueDay }) => dueDay <= to + ramp.easyDays)) {
+    // A few days away leave an athlete fresh enough for their race.
+    if (slot.booked?.tuneUpId && !mustRecover) continue;
+    const share = ramp.shares[trainingDays.indexOf(slot.dueDay)];
+    // One easy day for each day unwell, even once the sessions are back at their full length.
+    if (share || (mustRecover && slot.dueDay - to <= days)) keepEasy(slot);
+    if (share) limitTo(slot, roundToStepS(Math.min(slot.fullS, slot.limitS) * share), 'comeback');
+    if (reason === 'illness' && ramp.name === 'days' && slot.sport !== 'strength') {
+      const longestS = logbook.longest.most(
+        slot.sport,
+        from - SESSION_GROWTH[slot.sport].days,
+        from,
+      );
+      limitTo(slot, floorToStepS(longestS || slot.fullS * ramp.shares.at(-1)), 'comeback');
+    }
+  }
+}
+
+/** Sets aside the slots that fall in an absence, and eases those that follow one. */
+export function easeForAbsences(season, week, slots) {
+  const near = season.comebacks.filter(({ to }) => to + 7 * CLIMBS.careful.weeks >= week.monday);
+  const slotsOf = ({ sports }) => slots.filter(slot => sports.includes(slot.sport));
+  for (const comeback of near) {
+    for (const slot of slotsOf(comeback)) {
+      if (slot.dueDay < comeback.from || slot.dueDay > comeback.to) continue;
+      slot.excused = ['race', 'silence'].includes(comeback.reason) ? 'comeback' : 'timeOff';
+      comeback.tookSessions = true;
+    }
+  }
+  for (const comeback of near) {
+    const own = slotsOf(comeback);
+    const back = own.filter(slot => slot.dueDay > comeback.to && !slot.excused);
+    if (!back.length) continue;
+    const weekS = sumBy(slots, slot => slot.fullS);
+    if (comeback.ramp.name === 'weeks') returnByWeeks(season, week, comeback, { own, back, weekS });
+    else returnByDays(season, comeback, { back });
+  }
+}

@@ -1,0 +1,42 @@
+// An effort is training that was done: `{day, sport, durationS, elapsedS?, sessionId?, isHard?}`.
+import { groupBy, minBy } from 'es-toolkit';
+import { sportsOfSession } from '../../model/vocabulary.js';
+
+// Nobody stops the watch on the minute.
+const WHOLE_SHARE = 0.95;
+const NONE = [];
+
+/**
+ * For a week's sessions, the function that gives one's efforts: those that completed it, or else
+ * its day's of the same sport. Late news can leave a past day planned otherwise than it was shown.
+ */
+export function effortFinder(efforts) {
+  const byDay = groupBy(efforts, effort => effort.day);
+  const taken = new Set();
+  return sessions => (session, day) => {
+    if (!byDay[day]) return NONE;
+    const own = byDay[day].filter(effort => effort.sessionId === session.id);
+    if (own.length) return own;
+    const free = byDay[day].filter(
+      effort => !taken.has(effort) && !sessions.some(({ id }) => id === effort.sessionId),
+    );
+    return sportsOfSession(session).flatMap(sport => {
+      const nearest = minBy(
+        free.filter(effort => effort.sport === sport && !effort.isUnlinked),
+        effort => Math.abs(effort.durationS - session.plannedDurationS),
+      );
+      taken.add(nearest);
+      return nearest ?? NONE;
+    });
+  };
+}
+
+/** The time that an effort counts for against `dueS`, and the length that later sessions build on. */
+export function doneLengthS({ sport, durationS, elapsedS = durationS }, dueS) {
+  // A planned swim includes its rests at the wall, which a watch leaves out.
+  const countedS = sport === 'swim' ? Math.max(durationS, Math.min(elapsedS, dueS)) : durationS;
+  return {
+    countedS,
+    builtOnS: countedS >= WHOLE_SHARE * dueS ? Math.max(countedS, dueS) : countedS,
+  };
+}

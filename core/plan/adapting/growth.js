@@ -1,0 +1,27 @@
+// Sessions grow from what was done.
+import { MINUTE_S } from '../../calendar/index.js';
+import { floorToStepS, roundToStepS } from '../../workouts/limits.js';
+import { shortestS } from '../rhythm/slot.js';
+
+const OTHERS_OF_LONGEST = 0.8;
+const ROOM_FOR_A_TEST_S = 45 * MINUTE_S;
+
+/** Where the longest is held back, the sport's other sessions stay short of it. */
+export const besideLongestS = ({ role }, longestS) =>
+  role === 'long'
+    ? longestS
+    : Math.min(longestS, Math.max(roundToStepS(longestS * OTHERS_OF_LONGEST), ROOM_FOR_A_TEST_S));
+
+/** Sets a slot's `limitS`. A jump that the athlete accepted keeps its size against the limit. */
+export function setLimit({ logbook }, week, slot) {
+  const { sport, dueDay, durationS, ability } = slot;
+  const doneS = logbook.limitS(sport, dueDay, week, ability.isLearning);
+  const limitS = floorToStepS(doneS * Math.max(durationS / ability.growthS, 1));
+  slot.limitS = doneS < ability.growthS ? besideLongestS(slot, limitS) : limitS;
+}
+
+export function limitTo(slot, mostS, adjustment) {
+  if (slot.durationS <= mostS || slot.isFixed || slot.excused) return;
+  slot.durationS = Math.min(slot.durationS, Math.max(mostS, shortestS(slot)));
+  slot.adjustment ??= adjustment;
+}

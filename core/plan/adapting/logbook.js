@@ -1,0 +1,197 @@
+import { groupBy, keyBy, range } from 'es-toolkit';
+import { dayNumber, MINUTE_S, mondayOfDay } from '../../calendar/index.js';
+import { sportsOfSession } from '../../model/vocabulary.js';
+import { WORKOUTS } from '../../workouts/library/index.js';
+import { floorToStepS, SAFE_SWIM_M } from '../../workouts/limits.js';
+import { sportSeconds } from '../../workouts/measures.js';
+import { unbrokenM } from '../../workouts/swimmer.js';
+import { newestTestsFirst } from '../../zones/thresholds.js';
+import { SESSION_GROWTH, sessionLimitS, WORTHWHILE_SESSION_S } from '../limits.js';
+import { dueDateOf } from '../records.js';
+import { ByDay } from '../season/byDay.js';
+import { doneLengthS, effortFinder } from './efforts.js';
+
+export const ALL_SPORTS = ['swim', 'bike', 'run', 'strength'];
+
+const MOST_UNREAD_DAYS = 14;
+// For so long, the plan's first week stands for the training before it.
+const OPENING_DAYS = 30;
+const YOUNG_PLAN_DAYS = 14;
+const LEARNERS_LIMIT_S = 20 * MINUTE_S;
+const STAGE_GAIN = 0.25;
+// A result entered within so many days of a planned test is that test's.
+const RESULT_DAYS = 7;
+const DAYS_AFTER_TWO_MISSED_TESTS = 20;
+
+const each = value => ({ swim: value, bike: value, run: value, brick: value });
+
+/**
+ * What the athlete did, and is taken to do from `openDay` on, as the coach needs it to plan the
+ * next week. Days are numbers.
+ */
+export class Logbook {
+  /** The last loading week that was asked of the athlete. */
+  levelS = Infinity;
+  latestHardDay = 0;
+  lastHardDay = each(0);
+  noTestUntil = each(0);
+  weeksWithout = each(0);
+  mostStage = each(Infinity);
+  mostStep = {};
+  missedHardDays = [];
+  #athlete;
+  #findEfforts;
+  #openingS = each(0);
+  #missedTests = each(0);
+  #testDays = {};
+
+  constructor(athlete, facts) {
+    this.#athlete = athlete;
+    this.#findEfforts = effortFinder(facts.efforts);
+    this.facts = facts;
+    this.today = dayNumber(facts.today);
+    const unreadDay = facts.didAll ? athlete.firstDay : dayNumber(facts.unreadSince ?? facts.today);
+    this.readUntil = Math.min(this.today, unreadDay);
+    const waits = facts.didAll || this.today - this.readUntil <= MOST_UNREAD_DAYS;
+    this.openDay = waits ? this.readUntil : this.today;
+    this.periods = facts.periods?.map(({ from, to }) => [dayNumber(from), dayNumber(to)]);
+    this.markOf = keyBy(facts.marks, mark => mark.id);
+    this.marksIn = groupBy(facts.marks, mark => mondayOfDay(dayNumber(mark.session.date)));
+    this.swimTests = newestTestsFirst(facts.tests.filter(({ type }) => type === 'css'));
+    const { swimM = SAFE_SWIM_M } = athlete.plan.longestRecent ?? {};
+    this.unbrokenSwimM = this.swimTests.length ? SAFE_SWIM_M : swimM;
+
+    // Of all training; and of the plan's sessions, what was due and what was done.
+    [this.longest, this.trained, this.due, this.done] = range(4).map(() => new ByDay(athlete));
+    for (const { sport, day, durationS } of facts.efforts) this.#train(sport, day, durationS);
+    for (const { sport, toldS } of Object.values(athlete.disciplines)) {
+      if (toldS) this.longest.raise(sport, athlete.firstDay - 1, toldS);
+    }
+  }
+
+  get canSwim() {
+    return this.unbrokenSwimM >= SAFE_SWIM_M;
+  }
+
+  dayOf(session) {
+    return dayNumber(dueDateOf(session, this.markOf[session.id]));
+  }
+
+  isFollowedOn(day) {
+    return (
+      day >= this.today || !this.periods || this.periods.some(([a, b]) => a <= day && day <= b)
+    );
+  }
+
+  /** The longest session that is safe on a day of a week. A sport steps up once a week. */
+  limitS(sport, day, { monday, opens }, isLearning) {
+    if (opens || sport === 'strength') return Infinity;
+    const { days, alwaysS } = SESSION_GROWTH[sport];
+    return Math.max(
+      sessionLimitS(sport, this.longest.most(sport, day - days, Math.min(day, monday))),
+      isLearning ? LEARNERS_LIMIT_S : alwaysS,
+      day - this.#athlete.firstDay <= OPENING_DAYS ? this.#openingS[sport] : 0,
+    );
+  }
+
+  /** The biggest week of some sports in the four before a day. They are `share` of all training. */
+  usualWeekS(sports, day, share = 1) {
+    const { firstDay, startS } = this.#athlete;
+    const weeksS = range(mondayOfDay(day - 28), day, 7).map(monday =>
+      this.trained.total(sports, Math.max(monday, day - 28), Math.min(monday + 7, day)),
+    );
+    return Math.max(...weeksS, day - firstDay < YOUNG_PLAN_DAYS ? startS * share : 0);
+  }
+
+  /** The day of the last such test before a day, whether planned or only entered; else 0. */
+  lastTestBefore(day, { test: type, sport }) {
+    let lastDay = this.#testDays[type] ?? 0;
+    for (const result of this.facts.tests) {
+      const resultDay = dayNumber(result.date);
+      const isKnown = resultDay < day || result.createdAt <= this.#athlete.plan.createdAt;
+      const isAlike = result.type === type && (result.sport ?? sport) === sport;
+      if (isAlike && isKnown && resultDay > lastDay + RESULT_DAYS) lastDay = resultDay;
+    }
+    return lastDay;
+  }
+
+  enterWeek({ week, sessions, abilities, isCarriedOver }) {
+    const { monday, kind, number } = week;
+    const effortsOf = this.#findEfforts(sessions);
+    let askedS = 0;
+    let isInterrupted = false;
+    for (const session of sessions) {
+      const day = this.dayOf(session);
+      isInterrupted ||= Boolean(session.excused) || session.adjustment === 'comeback';
+      if (session.excused) continue;
+      askedS += session.plannedDurationS;
+      if (this.isFollowedOn(day)) this.#enter(session, day, effortsOf(session, day), week);
+    }
+    for (const sport of this.#athlete.sports) {
+      const isLost =
+        abilities[sport].isSettling && !this.trained.total([sport], monday, monday + 7);
+      if (number && isLost) this.weeksWithout[sport] += 1;
+    }
+    if (isCarriedOver || !(this.isFollowedOn(monday) || this.isFollowedOn(monday + 6))) {
+      const leastS = sessions.length * WORTHWHILE_SESSION_S;
+      this.levelS = Math.max(floorToStepS(this.usualWeekS(ALL_SPORTS, monday + 7)), leastS);
+    } else if (kind === 'loading') {
+      const beforeS = this.levelS === Infinity ? this.#athlete.startS : this.levelS;
+      this.levelS = isInterrupted ? Math.max(askedS, beforeS) : askedS;
+    }
+  }
+
+  #train(sport, day, seconds) {
+    this.longest.raise(sport, day, seconds);
+    this.trained.add(sport, day, seconds);
+  }
+
+  #enter(session, day, efforts, week) {
+    const mark = this.markOf[efforts[0]?.sessionId ?? session.id];
+    const dueShare = Math.min((mark?.shortenedToS ?? Infinity) / session.plannedDurationS, 1);
+    const isToCome = !efforts.length && day >= this.openDay && mark?.status !== 'skipped';
+    for (const sport of sportsOfSession(session)) {
+      const askedS = sportSeconds(session, sport);
+      const dueS = askedS * dueShare;
+      if (week.opens && askedS > this.#openingS[sport]) this.#openingS[sport] = askedS;
+      this.due.add(sport, day, dueS);
+      if (isToCome) this.#train(sport, day, dueS);
+      for (const effort of efforts) {
+        if (session.sport === 'brick' && effort.sport !== sport) continue;
+        const { countedS, builtOnS } = doneLengthS(effort, dueS);
+        this.done.add(sport, day, countedS);
+        this.longest.raise(effort.sport, effort.day, builtOnS);
+        this.trained.add(effort.sport, effort.day, countedS - effort.durationS);
+      }
+    }
+    const isDone = isToCome || efforts.length > 0;
+    if (isDone && !this.canSwim && session.sport === 'swim' && dueShare === 1) {
+      this.unbrokenSwimM = Math.max(this.unbrokenSwimM, unbrokenM(session));
+    }
+    if (session.intensity !== 'hard') return;
+    this.latestHardDay = Math.max(this.latestHardDay, dayNumber(session.date));
+    if (!isDone && mark?.status !== 'skipped') this.missedHardDays.push(day);
+    const isWhole = isDone && dueShare === 1 && !mark?.eased;
+    if (session.test) this.#enterTest(session, isWhole);
+    else this.#enterHardWorkout(session, isWhole && mark?.feel !== 'tooHard');
+  }
+
+  #enterTest({ sport, test, date }, isDone) {
+    this.#missedTests[sport] = isDone ? 0 : this.#missedTests[sport] + 1;
+    if (isDone) this.#testDays[test] = this.lastHardDay[sport] = dayNumber(date);
+    // A test that is never done must not take the place of all other hard work.
+    if (this.#missedTests[sport] > 1) {
+      this.noTestUntil[sport] = dayNumber(date) + DAYS_AFTER_TWO_MISSED_TESTS;
+    }
+  }
+
+  #enterHardWorkout(session, wentWell) {
+    const { title, recipe, date, tuneUpId } = session;
+    this.lastHardDay[session.sport] = dayNumber(date);
+    if (tuneUpId) return;
+    const [sport] = sportsOfSession(session);
+    const stage = recipe.step / (WORKOUTS[title].lastStep || 1);
+    this.mostStage[sport] = wentWell ? this.mostStage[sport] + STAGE_GAIN : stage;
+    this.mostStep[title] = wentWell ? (this.mostStep[title] ?? Infinity) + 1 : recipe.step;
+  }
+}

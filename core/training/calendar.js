@@ -1,0 +1,180 @@
+// A plan as the athlete sees it: the days already lived as they were shown, and the rest as the
+// planner has them now.
+import { groupBy, keyBy, memoize, union } from 'es-toolkit';
+import { dayNumber } from '../calendar/index.js';
+import { sportsOfSession } from '../model/index.js';
+import { dueDateOf } from '../plan/records.js';
+import { planSeason } from '../plan/season/planSeason.js';
+import { doneSportS, isFinished, settleDay, shownSession } from './outcome.js';
+import { excuseFor } from './timeOff.js';
+
+const NONE = [];
+
+export const inSessionOrder = (a, b) => dayNumber(a.date) - dayNumber(b.date) || a.order - b.order;
+
+function isAlike(a, b) {
+  if (a === b || !a || !b || typeof a !== 'object') return a === b;
+  for (const key in a) if (a[key] !== b[key]) return false;
+  for (const key in b) if (!(key in a)) return false;
+  return true;
+}
+
+// A day that comes out the same keeps its sessions, so that their cards aren't drawn again.
+const settledDaysOf = memoize(_plan => new Map(), { cache: new WeakMap() });
+
+/** The function that settles a date's sessions, together with any plan's that were finished then. */
+function settlerOf({ plan, marks, activities, timeOff, today }) {
+  const markOf = keyBy(marks, mark => mark.id);
+  const finishedOn = groupBy(marks.filter(isFinished), mark => dueDateOf(mark.session, mark));
+  const activitiesOn = groupBy(activities, activity => activity.localDate);
+  const known = settledDaysOf(plan);
+
+  function settle(date, { sessions, targets }, finished, recorded) {
+    const shown = (coached, ownTargets = targets) =>
+      shownSession(coached, markOf[coached.id], {
+        date,
+        targets: ownTargets,
+        excused: excuseFor(coached, date, timeOff),
+      });
+    const all = [
+      ...sessions.filter(({ id }) => !isFinished(markOf[id])).map(coached => shown(coached)),
+      ...finished.map(mark => shown(mark.session, mark.targets ?? undefined)),
+    ];
+    const isDue = ({ id, coached }) =>
+      sessions.some(each => each.id === id) && dueDateOf(coached, markOf[id]) === date;
+    return settleDay(all.sort(inSessionOrder), recorded, today).filter(
+      session => session.status === 'done' || isDue(session),
+    );
+  }
+
+  function settled(date, day) {
+    const finished = finishedOn[date] ?? NONE;
+    const { sessions = NONE, targets } = day ?? {};
+    if (!sessions.length && !finished.length) return NONE;
+    const recorded = activitiesOn[date] ?? NONE;
+    const inputs = [date < today, timeOff, targets].concat(sessions, finished, recorded);
+    for (const { id } of sessions) inputs.push(markOf[id]);
+    const key = day ? date : `${date} finished`;
+    const last = known.get(key);
+    if (
+      last?.inputs.length !== inputs.length ||
+      !inputs.every((x, at) => isAlike(x, last.inputs[at]))
+    ) {
+      known.set(key, { inputs, sessions: settle(date, { sessions, targets }, finished, recorded) });
+    }
+    return known.get(key).sessions;
+  }
+  return { settled, markOf, finishedDates: Object.keys(finishedOn) };
+}
+
+/** All training up to today: every activity, and the sessions that were only marked Done. */
+function effortsOf({ activities, today }, lived) {
+  const efforts = [];
+  const sessionOf = new Map();
+  const unlinked = new Set();
+  for (const session of lived) {
+    const { id: sessionId, date, status, activityId, intensity } = session;
+    for (const { id } of session.activities) sessionOf.set(id, session);
+    for (const id of session.unlinkedSourceIds) unlinked.add(id);
+    if (status !== 'done' || activityId || date > today) continue;
+    for (const sport of sportsOfSession(session)) {
+      const durationS = doneSportS(session, sport);
+      efforts.push({
+        day: dayNumber(date),
+        sport,
+        durationS,
+        sessionId,
+        isHard: intensity === 'hard',
+      });
+    }
+  }
+  for (const { id, localDate, sport, durationS, elapsedS, sources } of activities) {
+    if (sport === 'other' || localDate > today) continue;
+    const session = sessionOf.get(id);
+    efforts.push({
+      day: dayNumber(localDate),
+      sport,
+      durationS,
+      elapsedS,
+      sessionId: session?.id,
+      isHard: session?.intensity === 'hard',
+      isUnlinked: unlinked.size > 0 && sources.some(source => unlinked.has(source.id)),
+    });
+  }
+  return efforts;
+}
+
+function livedSessions({ days, today }, { settled, finishedDates }) {
+  const dayOf = keyBy(
+    days.filter(({ id }) => id < today),
+    day => day.id,
+  );
+  return union(Object.keys(dayOf), finishedDates)
+    .sort()
+    .flatMap(date => settled(date, dayOf[date]));
+}
+
+/** The marks of release 1.0's past name sessions that this planner never made. */
+function marksToPlanBy({ plan, marks }) {
+  const since = plan.changes?.find(({ reason }) => reason === 'upgrade')?.date;
+  return marks.filter(
+    mark =>
+      mark.session.planId === plan.id &&
+      (mark.session.revision || !(dueDateOf(mark.session, mark) < since)),
+  );
+}
+
+/** What `planSeason` takes, from what `calendarOf` does. */
+export function plannerFacts(facts, lived = livedSessions(facts, settlerOf(facts))) {
+  return { ...facts, marks: marksToPlanBy(facts), efforts: effortsOf(facts, lived) };
+}
+
+/** Only what happened, which takes no planning. */
+export const pastOf = facts =>
+  withoutTwins(
+    livedSessions(facts, settlerOf(facts)).filter(({ planId }) => planId === facts.plan.id),
+  );
+
+/**
+ * A plan's `sessions` with their outcomes, and the `season` that the planner made of the facts.
+ *
+ * @param facts `{plan, periods, days, marks, activities, timeOff, earlierRaces, tests, replies,
+ *   unreadSince, today}`. The marks include those of any plan that ran beside or just before it.
+ */
+export function calendarOf(facts) {
+  const { plan, periods, today } = facts;
+  const settler = settlerOf(facts);
+  const lived = livedSessions(facts, settler);
+  const season = planSeason(plan, plannerFacts(facts, lived));
+  const dueOn = groupBy(season.sessions, session => dueDateOf(session, settler.markOf[session.id]));
+  const isOwn = ({ planId }) => planId === plan.id;
+  // A day already trained by another plan gets no second helping.
+  for (const session of lived)
+    if (session.date >= today && !isOwn(session)) dueOn[session.date] = NONE;
+
+  const ahead = union(Object.keys(dueOn), settler.finishedDates)
+    .filter(date => date >= today)
+    .sort()
+    .flatMap(date => {
+      const sessions = dueOn[date] ?? NONE;
+      const isFollowed = periods.some(({ from, to }) => from <= date && date <= to);
+      if (isFollowed) return settler.settled(date, { sessions });
+      const open = sessions.filter(({ id }) => !isFinished(settler.markOf[id]));
+      const toRead = open.map(coached => ({
+        ...shownSession(coached, {}, { date }),
+        followed: false,
+      }));
+      return [...settler.settled(date), ...toRead];
+    });
+  const sessions = [...lived.filter(({ date }) => date < today), ...ahead].filter(isOwn);
+  return { season, sessions: withoutTwins(sessions) };
+}
+
+/** A late import can complete a session on the day that it was moved away from. */
+function withoutTwins(sessions) {
+  const done = keyBy(
+    sessions.filter(({ status }) => status === 'done'),
+    session => session.id,
+  );
+  return sessions.filter(session => (done[session.id] ?? session) === session);
+}

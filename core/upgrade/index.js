@@ -1,0 +1,78 @@
+// Release 1.0 stored a plan's whole season, and a factor for each week. Its days that have passed
+// become lived days, exactly as it showed them.
+import { isEqual, pickBy } from 'es-toolkit';
+import { addDays, mondayOf } from '../calendar/index.js';
+import { withChanges } from '../plan/index.js';
+import { OBJECTIONS } from '../plan/week/marks.js';
+import { dayRecord, pastDates, replacesDay } from '../training/livedDays.js';
+import { sessionsBetween } from '../training/tally.js';
+import { newestTestsFirst } from '../zones/index.js';
+import { releasedSessions } from './releasedSessions.js';
+
+const RESTS = ['comeback', 'tuneUp'];
+
+function inTodaysWords({ plan }, shown) {
+  const { coached, excused, tuneUpId } = shown;
+  const fields = {
+    adjustment: { runLimit: 'growth', stillLearning: null }[coached.adjustment],
+    excused: RESTS.includes(excused) ? 'comeback' : undefined,
+    raceName: plan.tuneUps?.find(({ id }) => id === tuneUpId)?.name,
+  };
+  return { ...shown, coached: { ...coached, ...pickBy(fields, value => value !== undefined) } };
+}
+
+/** Whatever stands against a move now, the athlete accepted when they made it. */
+function acceptedMove({ plan }, mark) {
+  const move = { session: mark.session, date: mark.movedTo, plan };
+  const objections = Object.keys(OBJECTIONS).filter(code => OBJECTIONS[code](move));
+  return { ...mark, accepted: ['hardTooClose', ...objections] };
+}
+
+/** It carries the rest of this week over, and settles the goal where two phones' changes crossed. */
+function upgradeChange({ plan, changes, today }, sessions) {
+  const folded = withChanges(plan, changes, today);
+  const to = pickBy(plan, (value, field) => !isEqual(value, folded[field]));
+  const isLeftOfWeek = ({ date }) => date >= today && date <= addDays(mondayOf(today), 6);
+  return {
+    id: `${plan.id}.upgrade`,
+    planId: plan.id,
+    date: today,
+    at: `${today}T23:59:59.000Z`,
+    reason: 'upgrade',
+    figures: { from: pickBy(folded, (_value, field) => field in to), to },
+    sessions: sessions.map(session => session.coached).filter(isLeftOfWeek),
+  };
+}
+
+/**
+ * The records that take the place of one plan's released ones.
+ *
+ * @param facts as `calendarOf` takes them, but with the `plan` as stored; and its `changes`, its
+ *   `prescription` and its `adaptations`
+ */
+export function upgradePlan(facts) {
+  const { plan, periods, marks, changes, adaptations, dayOf, today } = facts;
+  const swimTests = newestTestsFirst(facts.tests.filter(({ type }) => type === 'css'));
+  const sessions = releasedSessions({ ...facts, swimTests }).map(each =>
+    inTodaysWords(facts, each),
+  );
+  const lastOpened = [facts.openedOn ?? plan.startDate, ...adaptations.map(({ date }) => date)]
+    .sort()
+    .at(-1);
+  const day = pastDates(facts)
+    .map(date => {
+      const plannedOn = date < lastOpened ? date : lastOpened;
+      return dayRecord(facts, date, plannedOn, sessionsBetween(sessions, date, date));
+    })
+    .filter(record => replacesDay(record, dayOf[record.id]));
+  const isUnderWay = periods.length > 0 && plan.raceDate >= today;
+  const isFirst = !changes.some(({ reason }) => reason === 'upgrade');
+  const moves = marks.filter(
+    ({ session, movedTo }) => session.planId === plan.id && movedTo >= today,
+  );
+  return {
+    day,
+    mark: moves.filter(mark => !mark.accepted).map(mark => acceptedMove(facts, mark)),
+    planChange: isUnderWay && isFirst ? [upgradeChange(facts, sessions)] : [],
+  };
+}
