@@ -1,3 +1,3 @@
 export { betterBests } from './bestEfforts.js';
 export { activityRecording, chartPoints, unpackRecording } from './recording.js';
-export { recordingRecords, summariseRecording, summariseSensors } from './summary.js';
+export { recordingRecords, sensorsOf, summariseRecording, summariseSensors } from './summary.js';

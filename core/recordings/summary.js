@@ -58,41 +58,64 @@ function distancesOf(sport, distance, speed) {
   return { truest: isFine ? counted : finest, finest };
 }
 
-/**
- * What is kept of a recording whose sensors each have their own time axis, as in a health store.
- * @returns `{bests, curve}`, with no `curve` where nothing was measured
- */
-export function summariseSensors(sport, { distance, speed, hr, power, altitude, laps = [] }) {
+/** Yields between its stages, each of which passes over every sample. */
+function* summarising(sport, { distance, speed, hr, power, altitude, laps = [] }) {
   const { truest, finest } = distancesOf(sport, distance, speed);
-  const totals = {
-    speedMps: truest,
-    hr: summed(hr, 'hr'),
-    powerW: summed(sport === 'bike' ? power : null, 'powerW'),
-    altitudeM: summed(sport === 'swim' ? null : altitude, 'altitudeM'),
+  const totals = { speedMps: truest };
+  const sensors = {
+    hr,
+    powerW: sport === 'bike' ? power : null,
+    altitudeM: sport === 'swim' ? null : altitude,
   };
+  for (const [channel, samples] of Object.entries(sensors)) {
+    yield;
+    totals[channel] = summed(samples, channel);
+  }
+  yield;
+  const peaks = peaksOf(sport, totals);
+  yield;
   const figures = {
     laps: packLaps(sport, laps, totals),
-    peaks: peaksOf(sport, totals),
+    peaks,
     weightedPowerW: weightedPower(totals.powerW),
   };
+  const bests = bestEfforts(sport, totals);
+  yield;
   const curve = withCurves(figures, { ...totals, speedMps: finest });
-  const isEmpty = isEmptyObject(curve.channels) && laps.length < 2;
-  return { bests: bestEfforts(sport, totals), curve: isEmpty ? undefined : curve };
+  return { bests, curve: isEmptyObject(curve.channels) && laps.length < 2 ? undefined : curve };
 }
 
 /**
- * The same for samples on one axis. `timeS` is clock time since the start, and `distanceM` (a running
+ * What is kept of a recording. Each sensor is `{timeS, [channel]: readings}`, on its own time axis as
+ * in a health store. `pause` is awaited between the stages of the work.
+ * @returns `{bests, curve}`, with no `curve` where nothing was measured
+ */
+export async function summariseSensors(sport, sensors, pause) {
+  const stages = summarising(sport, sensors);
+  for (let stage = stages.next(); ; stage = stages.next()) {
+    if (stage.done) return stage.value;
+    await pause?.();
+  }
+}
+
+/**
+ * The sensors of samples on one axis. `timeS` is clock time since the start, and `distanceM` (a running
  * total), `speedMps`, `hr`, `powerW` and `altitudeM` run beside it. Each may be absent or hold nulls.
  */
-export const summariseRecording = ({ sport, laps, ...samples }) =>
-  summariseSensors(sport, {
-    distance: samples,
-    speed: samples,
-    hr: samples,
-    power: samples,
-    altitude: samples,
-    laps,
-  });
+export const sensorsOf = ({ laps, ...samples }) => ({
+  distance: samples,
+  speed: samples,
+  hr: samples,
+  power: samples,
+  altitude: samples,
+  laps,
+});
+
+/** `summariseSensors` in one go, for samples on one axis. */
+export function summariseRecording({ sport, ...samples }) {
+  const stages = summarising(sport, sensorsOf(samples));
+  for (let stage = stages.next(); ; stage = stages.next()) if (stage.done) return stage.value;
+}
 
 /** A source's detail and curve, from its summary and any other fields of its detail. */
 export function recordingRecords(id, { curve, bests = {}, ...fields }) {

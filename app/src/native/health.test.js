@@ -122,7 +122,7 @@ describe.each(PHONES)('%s', (_name, open, write) => {
     }));
     write({ id: 'a', parts: [{ ...RUN, hr: 150 }], events, laps });
     const [run] = await health.findWorkout('a', RUN.startAt);
-    const { curve } = summariseSensors('run', await health.readRecordings(run));
+    const { curve } = await summariseSensors('run', await health.readRecordings(run));
     expect(unpackRecording(curve).laps).toMatchObject([
       { startS: 0, durationS: 600, distanceM: 2400, avgHr: 150 },
       { startS: 600, durationS: 1400, distanceM: 5600, avgHr: 150 },

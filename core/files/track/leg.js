@@ -39,7 +39,7 @@ function outlineOf({ curve = {} }) {
 /** Null for a track that records nothing. `pause` is awaited between the stages of the work. */
 export async function legOf(track, sport, pause) {
   const inTurn = work => Promise.resolve(pause()).then(work);
-  const points = timedPoints(track.points);
+  const points = await inTurn(() => timedPoints(track.points));
   const startMs = track.startMs || points[0]?.atMs;
   if (!startMs) return null;
 
@@ -52,17 +52,16 @@ export async function legOf(track, sport, pause) {
   );
   if (!totals.durationS) return null;
 
-  const correction = correctionOf(sport, track.totals, { counted, covered });
-  const summary = await inTurn(() =>
-    summariseSensors(sport, {
-      distance: { timeS: covered.times, distanceM: covered.values.map(m => m * correction) },
-      speed: covered.values.at(-1) ? undefined : samples,
-      hr: samples,
-      power: samples,
-      altitude: profile,
-      laps: track.laps?.map(lap => ({ ...lap, startS: (lap.atMs - startMs) / 1000 })),
-    }),
-  );
+  const correction = await inTurn(() => correctionOf(sport, track.totals, { counted, covered }));
+  const sensors = {
+    distance: { timeS: covered.times, distanceM: covered.values.map(m => m * correction) },
+    speed: covered.values.at(-1) ? undefined : samples,
+    hr: samples,
+    power: samples,
+    altitude: profile,
+    laps: track.laps?.map(lap => ({ ...lap, startS: (lap.atMs - startMs) / 1000 })),
+  };
+  const summary = await inTurn(() => summariseSensors(sport, sensors, pause));
   const leg = {
     sport,
     name: asLabel(track.name),

@@ -17,7 +17,7 @@ const from = (fromS, durationS, part) => ({ startAt: at(fromS).toISOString(), du
 async function imported() {
   const [workout] = await health.listSince(START);
   const recordings = await health.readRecordings(workout);
-  const { bests, curve = {} } = summariseSensors(workout.sport, recordings);
+  const { bests, curve = {} } = await summariseSensors(workout.sport, recordings);
   return { ...toSource(workout), bests, ...unpackRecording(curve) };
 }
 

@@ -1,6 +1,7 @@
 import { Refusal, isRealWorkout, measured, recordingRecords, summariseSensors } from '@tercet/core';
 import { chunk } from 'es-toolkit';
 import { removeSources, saveSources } from '../../activities/index.js';
+import { paced } from '../../pacing.js';
 import { isSameRecording, renewed } from '../detailRecords.js';
 import { selectSourcesFrom } from '../selectors.js';
 import { healthSourceId, toSource, workoutIdOf } from './toSource.js';
@@ -45,7 +46,8 @@ async function readChanged(workout, records, services) {
     return [{ source, detail: { ...kept, calories } }];
   }
 
-  const summary = summariseSensors(workout.sport, await readRecordings(workout, services));
+  const sensors = await readRecordings(workout, services);
+  const summary = await summariseSensors(workout.sport, sensors, paced());
   return [{ source, ...renewed(kept, recordingRecords(id, { ...summary, calories })) }];
 }
 

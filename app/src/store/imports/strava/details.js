@@ -1,6 +1,7 @@
-import { recordingRecords, summariseRecording } from '@tercet/core';
+import { recordingRecords, sensorsOf, summariseSensors } from '@tercet/core';
 import dayjs from 'dayjs';
 import { removeSources, saveSources } from '../../activities/index.js';
+import { paced } from '../../pacing.js';
 import { renewed } from '../detailRecords.js';
 import { saveListed } from './listing.js';
 
@@ -21,7 +22,8 @@ async function readDetails(strava, source, activity, now) {
   if (!isRecorded) return { calories };
   const recording = await orFailed(strava.recording(source));
   if (recording === FAILED) return { calories, ...later };
-  return { calories, ...summariseRecording({ sport: source.sport, laps, ...recording }) };
+  const sensors = sensorsOf({ laps, ...recording });
+  return { calories, ...(await summariseSensors(source.sport, sensors, paced())) };
 }
 
 /** Fetches a source's calories, best efforts, curves and laps. */
