@@ -1,6 +1,6 @@
 import { addDays, daysBetween, TEST_TYPES } from '@tercet/core';
 import dayjs from 'dayjs';
-import { range } from 'es-toolkit';
+import { pick, range } from 'es-toolkit';
 import { abilityAt, testRecord } from './ability.js';
 import { perform } from './effort.js';
 import { livedDays, outingsOf, planUnderWay } from './planned.js';
@@ -13,7 +13,7 @@ const TRANSITION_S = 150;
 const DAYS_BETWEEN_TESTS = 120;
 
 // Earlier years are recorded coarsely, which keeps ten of them to a few megabytes.
-const SAMPLE_S = { recent: 15, earlier: 120 };
+const SAMPLE_S = { lately: 5, recent: 15, earlier: 120 };
 const withoutCurve = ({ source, detail }) => ({
   source,
   detail: { ...detail, hasCurve: false, hasRecording: false },
@@ -24,14 +24,17 @@ function recordAll(outings, today, random) {
   return outings.flatMap((outing, number) => {
     const daysAgo = daysBetween(outing.date, today);
     const era = daysAgo <= 365 ? 'recent' : 'earlier';
-    const effort = perform(outing, abilityAt(daysAgo), random, SAMPLE_S[era]);
+    const sampleS = daysAgo <= 42 ? SAMPLE_S.lately : SAMPLE_S[era];
+    const effort = perform(outing, abilityAt(daysAgo), random, sampleS);
     const hour = START_HOURS[outing.order % START_HOURS.length] + random.between(0, 1.2);
     const start = outing.followsOn
       ? previousEnd.add(TRANSITION_S, 'second')
       : dayjs(outing.date).add(Math.round(hour * 3600), 'second');
     previousEnd = start.add(effort.durationS, 'second');
-    const uploads = uploadsOf(effort, { number, name: outing.name, start }, random);
-    return era === 'recent' ? uploads : uploads.map(withoutCurve);
+    const upload = each => uploadsOf(each, { number, name: outing.name, start }, random);
+    if (era === 'recent') return upload(effort);
+    const recording = pick(effort.recording, ['timeS', 'distanceM', 'powerW']);
+    return upload({ ...effort, recording }).map(withoutCurve);
   });
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { settingsSchema } from '../../server/settings.js';
+import { FULL_CURVE } from '../support/sampleCurve.js';
 import { sampleRecord } from '../support/sampleRecords.js';
 import { startTestServer } from '../support/server.js';
 import { entryPutting, pullAll, sync } from './syncCalls.js';
@@ -69,12 +70,11 @@ test('entries that store nothing count', async () => {
 
 test('10,000 activities with full curves take under a tenth of the default quota', async () => {
   const tenthMb = settingsSchema.shape.RECORD_QUOTA_MB.parse(undefined) / 10;
-  const speedSeries = range(240).map(index => ({ t: 15 + index * 30, v: 3.05 }));
   const ids = range((10_000 * QUOTA_MB) / tenthMb).map(() => `health:${randomUUID()}`);
   const put = {
     source: ids.map(id => sampleRecord('source', { id })),
     sourceDetail: ids.map(id => sampleRecord('sourceDetail', { id })),
-    sourceCurve: ids.map(id => ({ id, speedSeries })),
+    sourceCurve: ids.map(id => ({ id, ...FULL_CURVE })),
   };
   expect(await problemsWith(entry({ put }))).toEqual([]);
   expect(await problemsWith(entryPutting('test'))).toEqual([]);

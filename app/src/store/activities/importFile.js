@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { Refusal, addDays, fileRecords, forEachFile, readActivityFile } from '@tercet/core';
-import { attemptAsync, noop } from 'es-toolkit';
+import { attemptAsync, noop, throttle } from 'es-toolkit';
 import { selectToday } from '../device/selectors.js';
 import { paced } from '../pacing.js';
 import { selectAll } from '../records/selectors.js';
@@ -8,6 +8,7 @@ import { saveSources } from './sources.js';
 
 // Every write has the screens look at the history again, and a long one would hold them up.
 const BATCH_SIZE = 20;
+const TELLING_MS = 150;
 
 const startKey = ({ startAt, device }) => `${startAt} ${device ?? ''}`;
 
@@ -73,7 +74,8 @@ export const importFile =
     const settled = [];
     const unsaved = [];
     let share = 0;
-    const pause = paced(() => onProgress({ share, fileCount: settled.length + unsaved.length }));
+    const tell = throttle(onProgress, TELLING_MS, { edges: ['leading'] });
+    const pause = paced(() => tell({ share, fileCount: settled.length + unsaved.length }));
     const reach = reached => pause((share = reached));
 
     async function save() {

@@ -1,3 +1,3 @@
-export * from './pastZones.js';
 export * from './selectors.js';
+export { selectZonesAt } from './thresholds.js';
 export * from './thunks.js';

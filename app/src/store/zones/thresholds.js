@@ -6,6 +6,7 @@ import {
   sportsOfPlan,
   thresholdsOn,
   withChanges,
+  zoneSets,
 } from '@tercet/core';
 import { isEqual, mapValues, memoize, sortBy } from 'es-toolkit';
 import { selectIsPremium } from '../premium/premiumSlice.js';
@@ -69,5 +70,14 @@ export const selectThresholdsAt = createSelector(
     ].sort();
     const from = memoize(date => shared(thresholdsOn(tests, date, levelOn(date))));
     return memoize(date => from(changeDates.findLast(each => each <= date) ?? FIRST_DATE));
+  },
+);
+
+/** From a date to its zone sets. The athlete's own zones hold for every date. */
+export const selectZonesAt = createSelector(
+  [selectThresholdsAt, selectCustomZones],
+  (thresholdsAt, customZones) => {
+    const zonesOf = memoize(thresholds => zoneSets(thresholds, customZones));
+    return date => zonesOf(thresholdsAt(date));
   },
 );
