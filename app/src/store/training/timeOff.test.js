@@ -1,6 +1,7 @@
 import { addDays, sportsOfSession, tallySessions } from '@tercet/core';
 import { OLYMPIC_GOAL, startTraining } from '../../../../test/support/training.js';
 import { createPlan } from '../plans/index.js';
+import { write } from '../records/write.js';
 import {
   dismissSilence,
   endTimeOff,
@@ -142,5 +143,30 @@ test.each([
   expect(early.filter(each => each.intensity !== 'easy' || each.test)).toEqual([]);
   expect(phone.select(selectUnreadChange)).toMatchObject({
     figures: { cause: 'race', endDate: raceDate, ramp },
+  });
+});
+
+describe('the same open-ended illness', () => {
+  const ill = { reason: 'illness', startDate: '2027-01-11', endDate: null };
+
+  test('saved twice is one', async () => {
+    const patient = await startTraining();
+    await patient.takeTimeOff(ill);
+    await patient.takeTimeOff({ ...ill, startDate: '2027-01-12' });
+    expect(Object.values(patient.records('timeOff'))).toMatchObject([ill]);
+    await patient.close();
+  });
+
+  test('from two phones ends with one "I’m back"', async () => {
+    const patient = await startTraining();
+    const twins = ['a', 'b'].map(id => ({ ...ill, id, blockedSports: ['swim', 'bike', 'run'] }));
+    await patient.dispatch(write({ put: { timeOff: twins } }));
+    await patient.openOn('2027-01-15');
+    await patient.dispatch(endTimeOff(twins[0]));
+    expect(Object.values(patient.records('timeOff'))).toMatchObject([
+      { endDate: '2027-01-14' },
+      { endDate: '2027-01-14' },
+    ]);
+    await patient.close();
   });
 });
