@@ -5,6 +5,7 @@ import { dayNumber } from '../calendar/index.js';
 import { sportsOfSession } from '../model/index.js';
 import { dueDateOf } from '../plan/records.js';
 import { planSeason } from '../plan/season/planSeason.js';
+import { buildingOn, expectedEfforts } from './handover.js';
 import { doneSportS, isFinished, settleDay, shownSession } from './outcome.js';
 import { excuseFor } from './timeOff.js';
 
@@ -126,7 +127,8 @@ function marksToPlanBy({ plan, marks }) {
 
 /** What `planSeason` takes, from what `calendarOf` does. */
 export function plannerFacts(facts, lived = livedSessions(facts, settlerOf(facts))) {
-  return { ...facts, marks: marksToPlanBy(facts), efforts: effortsOf(facts, lived) };
+  const efforts = [...effortsOf(facts, lived), ...expectedEfforts(facts.leadUp ?? NONE)];
+  return { ...facts, marks: marksToPlanBy(facts), efforts };
 }
 
 /** Only what happened, which takes no planning. */
@@ -140,12 +142,14 @@ export const pastOf = facts =>
  *
  * @param facts `{plan, periods, days, marks, activities, timeOff, earlierRaces, tests, replies,
  *   unreadSince, today}`. The marks include those of any plan that ran beside or just before it.
+ *   A waiting plan's `leadUp` holds the sessions that are due before it starts.
  */
 export function calendarOf(facts) {
   const { plan, periods, today } = facts;
   const settler = settlerOf(facts);
   const lived = livedSessions(facts, settler);
-  const season = planSeason(plan, plannerFacts(facts, lived));
+  const known = plannerFacts(facts, lived);
+  const season = planSeason(buildingOn(plan, known.efforts), known);
   const dueOn = groupBy(season.sessions, session => dueDateOf(session, settler.markOf[session.id]));
   const isOwn = ({ planId }) => planId === plan.id;
   // A day already trained by another plan gets no second helping.

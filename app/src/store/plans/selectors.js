@@ -1,13 +1,34 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { canAddPlan } from '@tercet/core';
+import { addDays, canAddPlan } from '@tercet/core';
 import { selectIsPremium } from '../premium/index.js';
-import { selectFollowedPlan, selectPlan, selectPlans } from '../training/index.js';
+import { selectFollowedPlan, selectHandovers, selectPlan, selectPlans } from '../training/index.js';
 
 export const selectActivePlans = createSelector([selectPlans], plans =>
   plans.filter(plan => plan.status === 'active'),
 );
 
-export const selectCanAddPlan = state => canAddPlan(selectPlans(state), selectIsPremium(state));
+export const selectCanAddPlan = (state, replacing = []) =>
+  canAddPlan(
+    selectPlans(state).filter(({ id }) => !replacing.includes(id)),
+    selectIsPremium(state),
+  );
+
+/** The plan that is followed, and those that wait their turn. */
+export const selectSeasonPlans = createSelector(
+  [selectFollowedPlan, selectHandovers, selectPlans],
+  (followed, handovers, plans) =>
+    followed
+      ? [followed, ...handovers.map(({ planId }) => plans.find(({ id }) => id === planId))]
+      : [],
+);
+
+/** The season's plan for a date from today on. */
+export const selectPlanOn = (state, date) =>
+  selectSeasonPlans(state).find(({ raceDate }) => date <= raceDate);
+
+/** The plan that one for a race on this date would wait for, if any. */
+export const selectPlanBefore = (state, raceDate) =>
+  selectSeasonPlans(state).findLast(plan => addDays(plan.raceDate, 1) < raceDate);
 
 /** Plans left active by a lapse stay readable, but a free athlete can't switch between them. */
 export const selectCanFollowPlan = (state, planId) =>

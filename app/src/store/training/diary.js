@@ -6,7 +6,7 @@ import { selectActivitiesBetween } from '../activities/selectors.js';
 import { selectToday } from '../device/selectors.js';
 import { writeFrom } from '../records/write.js';
 import { selectDaysToStore, selectPast } from './facts.js';
-import { selectFollowedPlan, selectPlans } from './planSelectors.js';
+import { selectChoices, selectFollowedPlan, selectPlans } from './planSelectors.js';
 import { selectSessionsOn } from './sessionSelectors.js';
 import { selectTargetsOn, trainedMark } from './targets.js';
 import { selectHasReleasedPlans, upgradePlans } from './upgrade.js';
@@ -29,8 +29,12 @@ function diaryEntry(state) {
     );
   const past = selectPast(state, selectFollowedPlan(state)?.id) ?? [];
   const trained = daysNowTrained({ dayOf: state.records.day, today }, past);
+  const following = selectChoices(state).filter(
+    ({ id, planId, after }) =>
+      after && id <= today && state.records.following[id]?.planId !== planId,
+  );
   return {
-    put: { day: [...trained, ...ended], mark: selectMarksToStore(state) },
+    put: { following, day: [...trained, ...ended], mark: selectMarksToStore(state) },
     local: { openedOn: today },
   };
 }

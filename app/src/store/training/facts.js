@@ -5,12 +5,13 @@ import {
   LOOKBACK_DAYS,
   addDays,
   calendarOf,
+  countsAsTraining,
   daysToStore,
   isFollowedToRace,
   localDateOf,
   pastOf,
 } from '@tercet/core';
-import { unionBy } from 'es-toolkit';
+import { unionBy, uniq } from 'es-toolkit';
 import { selectActivitiesBetween } from '../activities/selectors.js';
 import { selectToday } from '../device/selectors.js';
 import { CONNECTIONS, isOn, selectConnection } from '../imports/selectors.js';
@@ -67,6 +68,18 @@ const racesBefore = (state, { raceDate }) =>
     each => each.raceDate < raceDate && isFollowedToRace(each, selectChoices(state)),
   );
 
+/** What the plans before a waiting one still have to give, in the weeks that it builds on. */
+function leadUpTo(state, { takesOverOn, startDate }) {
+  if (!(takesOverOn > selectToday(state))) return NONE;
+  const before = selectChoices(state).filter(choice => choice.startDate < takesOverOn);
+  return uniq(before.map(({ planId }) => selectPlan(state, planId)))
+    .filter(plan => plan?.status === 'active' && plan.raceDate < takesOverOn)
+    .flatMap(({ id }) => selectCalendar(state, id).sessions)
+    .filter(session => session.status === 'planned' && countsAsTraining(session))
+    .filter(({ date }) => date < startDate && date >= addDays(startDate, -LOOKBACK_DAYS));
+}
+
+const selectLeadUp = byPlan(leadUpTo);
 const selectMarks = byPlan(marksAround);
 const selectEarlierRaces = byPlan(racesBefore);
 const selectPlanTimeOff = byPlan((state, { raceDate }) =>
@@ -95,6 +108,7 @@ export const selectStoredFacts = byPlan((state, plan) => {
     activities: selectActivitiesBetween(state, ...datesOf(state, plan)),
     timeOff: selectPlanTimeOff(state, plan.id),
     earlierRaces: selectEarlierRaces(state, plan.id),
+    leadUp: selectLeadUp(state, plan.id),
     tests: selectAll('test')(state),
     // Time stops for a finished plan.
     replies: isOver ? NO_REPLIES : state.records.changeReply,
@@ -110,7 +124,8 @@ export const selectFactsForNew = (state, plan) => ({
   marks: marksAround(state, plan),
   activities: selectActivitiesBetween(state, ...datesOf(state, plan)),
   timeOff: selectTimeOff(state),
-  earlierRaces: racesBefore(state, { raceDate: addDays(plan.startDate, 1) }),
+  earlierRaces: racesBefore(state, { raceDate: addDays(plan.takesOverOn ?? plan.startDate, 1) }),
+  leadUp: leadUpTo(state, plan),
   tests: selectAll('test')(state),
   today: selectToday(state),
 });

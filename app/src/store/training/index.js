@@ -1,5 +1,6 @@
 export {
   selectFollowedPlan,
+  selectHandovers,
   selectLastPlan,
   selectFollowingFromToday,
   selectPhases,

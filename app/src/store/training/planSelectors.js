@@ -4,8 +4,10 @@ import {
   followedPeriods,
   followingFromToday,
   phasesOf,
+  takingOverOn,
   timeOffCovers,
   withChanges,
+  withHandovers,
   withPlanStatus,
 } from '@tercet/core';
 import { groupBy, isEqual, memoize, orderBy } from 'es-toolkit';
@@ -31,7 +33,22 @@ export function ofPlan(kind, planIdOf = record => record.planId) {
 
 export const selectOwnChanges = ofPlan('planChange');
 
-export const selectChoices = stableSelector([selectAll('following'), selectToday], choicesOfPlan);
+/** Which plan is followed from when, with the handovers to come. */
+export const selectChoices = stableSelector(
+  [...['following', 'plan', 'planChange'].map(kind => selectAll(kind)), selectToday],
+  (following, plans, changes, today) => {
+    const changesOf = groupBy(changes, change => change.planId);
+    const goals = plans.map(plan => withChanges(plan, changesOf[plan.id] ?? [], today));
+    return withHandovers(choicesOfPlan(following, today), goals);
+  },
+  isEqual,
+);
+
+function asItStands(record, changes, choices, today) {
+  const first = choices.find(({ planId }) => planId === record.id);
+  const plan = first?.after ? takingOverOn(record, first.startDate) : record;
+  return withPlanStatus(withChanges(plan, changes, today), choices, today);
+}
 
 /** A plan as it stands today: its record, with every change to its goal. */
 export const selectPlan = selectorByKey(planId =>
@@ -42,8 +59,7 @@ export const selectPlan = selectorByKey(planId =>
       selectChoices,
       selectToday,
     ],
-    (plan, changes, choices, today) =>
-      plan && withPlanStatus(withChanges(plan, changes, today), choices, today),
+    (record, ...facts) => record && asItStands(record, ...facts),
     isEqual,
   ),
 );
@@ -62,9 +78,19 @@ export const selectPlans = stableSelector(
 export const selectFollowingFromToday = (state, planId) =>
   followingFromToday(selectAll('following')(state), planId, selectToday(state));
 
+const isToCome = ({ after, startDate }, today) => Boolean(after) && startDate > today;
+
+/** The handovers to the plans that wait their turn, in order. */
+export const selectHandovers = stableSelector([selectChoices, selectToday], (choices, today) =>
+  choices.filter(each => isToCome(each, today)),
+);
+
 /** The plan that the athlete chose last, also once it is completed. */
 export function selectLastPlan(state) {
-  const plan = selectPlan(state, selectChoices(state).at(-1)?.planId);
+  const plan = selectPlan(
+    state,
+    selectChoices(state).findLast(each => !isToCome(each, selectToday(state)))?.planId,
+  );
   return plan?.status === 'archived' ? undefined : plan;
 }
 

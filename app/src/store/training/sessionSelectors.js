@@ -18,7 +18,13 @@ import { shallowEqual } from 'react-redux';
 import { selectActivitiesBetween } from '../activities/selectors.js';
 import { selectToday } from '../device/selectors.js';
 import { selectCalendar, selectFacts, selectPast } from './facts.js';
-import { selectFollowedPlan, selectPeriods, selectPlan, selectPlans } from './planSelectors.js';
+import {
+  selectFollowedPlan,
+  selectHandovers,
+  selectPeriods,
+  selectPlan,
+  selectPlans,
+} from './planSelectors.js';
 
 const NONE = [];
 
@@ -51,7 +57,10 @@ export function selectSessionsBetween(state, from, to) {
   const beganOn = plan => selectPeriods(state, plan.id)[0]?.from ?? plan.startDate;
   const plans = selectPlans(state).filter(plan => from <= plan.raceDate && beganOn(plan) <= to);
   const followed = selectFollowedPlan(state);
-  const sessionsOf = plan => (plan === followed ? selectPlanSessions : selectPast)(state, plan.id);
+  const isAhead = plan =>
+    plan === followed ||
+    selectHandovers(state).some(({ planId, startDate }) => planId === plan.id && startDate <= to);
+  const sessionsOf = plan => (isAhead(plan) ? selectPlanSessions : selectPast)(state, plan.id);
   return trainingIn(`${from}/${to}`)(...plans.map(sessionsOf));
 }
 
