@@ -18,7 +18,7 @@ function runFinder(stretches, field) {
   const seconds = runningTotal(stretches, stretch => stretch.durationS);
   const work = runningTotal(stretches, stretch => stretch.durationS * stretch.value);
 
-  return ({ size, slack, longestS, recoveryS, rate }) => {
+  return ({ size, slack, mostStoppedS = Infinity, recoveryS, rate }) => {
     const runs = [];
     const restS = RECOVERY_SHARE * recoveryS;
     let [from, rested] = [0, 0];
@@ -26,11 +26,13 @@ function runFinder(stretches, field) {
       while (from + 1 < to && sizes[to] - (sizes[from] + sizes[from + 1]) / 2 > size) from += 1;
       const { startS } = stretches[from];
       const { endS } = stretches[to - 1];
-      if (Math.abs(sizes[to] - sizes[from] - size) > slack || endS - startS > longestS) continue;
+      if (Math.abs(sizes[to] - sizes[from] - size) > slack) continue;
+      const movingS = seconds[to] - seconds[from];
+      if (endS - startS - movingS > mostStoppedS) continue;
 
       rested = Math.max(rested, to);
       while (stretches[rested]?.startS < endS + restS) rested += 1;
-      const value = (work[to] - work[from]) / (seconds[to] - seconds[from]);
+      const value = (work[to] - work[from]) / movingS;
       const after = (work[rested] - work[to]) / Math.max(restS, seconds[rested] - seconds[to]);
       const rating = rate(value, after);
       if (rating) runs.push({ from, to, startS, endS, value, rating });

@@ -1,11 +1,11 @@
 // A reading is one way to look for repeats: in which stretches, and what size a repeat has there.
 import { MINUTE_S } from '../calendar/index.js';
-import { movingSteps, onTheFlat, pressedLaps, swimEfforts } from './stretches.js';
+import { movingSteps, onTheFlat, pressedLaps, readEveryS, swimEfforts } from './stretches.js';
 
 // The share of a repeat that is judged. It takes a moment to get going, and the pulse far longer.
 const HEART_OF = { pace: 0.85, power: 0.85, hr: 0.45 };
 const SHORTEST_BY_PULSE_S = 3 * MINUTE_S;
-const FEWEST_STEPS = 4;
+const FEWEST_READINGS = 4;
 const HILLY_SLOPE = 0.005;
 
 const byDistance = (basis, stretches) => ({
@@ -16,7 +16,7 @@ const byDistance = (basis, stretches) => ({
   fit: ({ distanceM, durationS }) => ({
     size: distanceM,
     slack: 0.15 * distanceM,
-    longestS: 1.6 * durationS,
+    mostStoppedS: 8 + 0.05 * durationS,
   }),
 });
 
@@ -51,9 +51,10 @@ export function readingsOf({ sport, elevationM, distanceM }, recording, guide, r
     return [byDistance('laps', laps), byDistance('recording', efforts)];
   }
   const steps = bySteps('recording', sport, recording, guide);
+  const isSharp = shortestS >= FEWEST_READINGS * readEveryS(recording, guide);
   // A lap's average pulse includes its climb from the recovery before.
-  if (guide.kind === 'hr') return shortestS >= SHORTEST_BY_PULSE_S ? [steps] : [];
-  if (shortestS < FEWEST_STEPS * recording.stepS) return [byLaps(laps)];
+  if (guide.kind === 'hr') return isSharp && shortestS >= SHORTEST_BY_PULSE_S ? [steps] : [];
+  if (!isSharp) return [byLaps(laps)];
   const isHilly = sport === 'run' && recording.altitudeM && elevationM > HILLY_SLOPE * distanceM;
   return isHilly && recording.speedMps
     ? [byLaps(laps), steps, bySteps('hills', sport, onTheFlat(recording), guide)]

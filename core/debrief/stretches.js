@@ -3,6 +3,8 @@
 import { clamp, meanBy, median, sum, sumBy } from 'es-toolkit';
 
 const STANDING_MPS = { run: 0.7, bike: 1, swim: 0.15 };
+// A longer plateau is a treadmill or a trainer that holds its setting.
+const RAREST_READING_S = 150;
 const SLOPE_OVER_S = 30;
 const STEEPEST = 0.15;
 
@@ -23,6 +25,20 @@ export function movingSteps(sport, recording, { channel }) {
     steps.push({ startS: step * stepS, endS: (step + 1) * stepS, durationS: stepS, value });
   });
   return steps;
+}
+
+/** A health store may hold one reading a minute, which shows as plateaus of one length. */
+export function readEveryS(recording, { channel }) {
+  const { stepS, [channel]: values = [] } = recording;
+  const plateaus = [];
+  values.forEach((value, step) => {
+    if (value === null) return;
+    plateaus.push(value === values[step - 1] ? plateaus.pop() + 1 : 1);
+  });
+  const usual = median(plateaus.filter(steps => steps > 1));
+  const areAlike =
+    sum(plateaus.filter(steps => steps > 1 && Math.abs(steps - usual) <= 1)) > 0.7 * sum(plateaus);
+  return areAlike && usual * stepS < RAREST_READING_S ? usual * stepS : stepS;
 }
 
 /** A run at the speeds that the same effort would have given on the flat. */

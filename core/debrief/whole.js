@@ -1,5 +1,6 @@
-import { chunk, maxBy, sumBy } from 'es-toolkit';
+import { chunk, maxBy, pick, sumBy } from 'es-toolkit';
 import { MINUTE_S } from '../calendar/index.js';
+import { ENDURANCE_SPORTS } from '../model/index.js';
 import { guidesOf, outcomeOf } from './guides.js';
 import { meanOf, movingSteps, swimEfforts } from './stretches.js';
 
@@ -29,6 +30,11 @@ function hardSeconds(activity, recording, guide) {
  * An estimate may be far too low, so without a test it takes two guides that agree.
  */
 export function hardEffort(activity, recording, context) {
+  // A game of football tells only by the pulse.
+  if (!ENDURANCE_SPORTS.includes(activity.sport)) {
+    const pulse = recording && pick(recording, ['stepS', 'hr']);
+    return hardEffort({ ...activity, sport: 'run', distanceM: 0 }, pulse, context);
+  }
   const guides = guidesOf(activity, context);
   const judges = guides[0]?.isEstimated === false ? [guides[0]] : guides.length > 1 && guides;
   const hardS = judges && Math.min(...judges.map(guide => hardSeconds(activity, recording, guide)));

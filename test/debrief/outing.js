@@ -41,7 +41,12 @@ function lapsOf(seconds, lapping) {
  * `{activity, recording, curve}` for `parts`, each `{durationS, effort, hr?, slope?, isPaused?, sameLap?}`.
  * `effort` is watts on a bike, else metres a second on the flat, and 0 at a stop.
  */
-export function recordOuting(sport, parts, random, { lapping = 'none', hasPower = true } = {}) {
+export function recordOuting(
+  sport,
+  parts,
+  random,
+  { lapping = 'none', hasPower = true, everyS = 1 } = {},
+) {
   const { wander, noise, lagS } = HABITS[sport];
   const seconds = [];
   let [held, hr, drift, distanceM, altitudeM, lap] = [0, 100, 0, 0, 100, 0];
@@ -62,7 +67,7 @@ export function recordOuting(sport, parts, random, { lapping = 'none', hasPower 
     }
   }
 
-  const recorded = seconds.filter(second => !second.isPaused);
+  const recorded = seconds.filter((second, index) => !second.isPaused && index % everyS === 0);
   const channels = ['timeS', 'distanceM', 'hr', 'powerW', 'altitudeM'].map(name => [
     name,
     recorded.map(second => second[name]),

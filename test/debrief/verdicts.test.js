@@ -1,5 +1,10 @@
-import { debriefSession, hardEffort, MINUTE_S } from '@tercet/core';
+import { ACTIVITY_SPORTS, debriefSession, hardEffort, MINUTE_S } from '@tercet/core';
+import fc from 'fast-check';
+import { createFormat } from '../../app/src/format/createFormat.js';
+import { debriefSentence } from '../../app/src/format/debriefSentence.js';
+import { createI18n } from '../../app/src/i18n/createI18n.js';
 import { createRandom } from '../../dev/athletes/random.js';
+import { sampleWorkouts } from '../support/sampleWorkouts.js';
 import { aWorkout, targetContext } from './attempts.js';
 import { recordOuting } from './outing.js';
 
@@ -146,6 +151,20 @@ describe('four times four minutes at threshold', () => {
   });
 });
 
+test('minutes at threshold are not faulted on one reading a minute', () => {
+  const surges = Array(8).fill([part(1, THRESHOLD), part(1, JOG)]);
+  const fartlek = everyS =>
+    debrief(aWorkout('runFartlek', 40, 0), [
+      run([part(15.5, EASY), ...surges, part(9, JOG)], { everyS }),
+    ]);
+  expect([1, 8, 30, 60].map(everyS => fartlek(everyS).verdict)).toEqual([
+    'onTarget',
+    'onTarget',
+    'unsure',
+    'unsure',
+  ]);
+});
+
 test('a brick is as good as its worse leg, and needs both', () => {
   const brick = aWorkout('brickEasy', 110);
   const ride = typed('bike', 90, { avgPowerW: 165 });
@@ -173,9 +192,61 @@ describe('what was really hard', () => {
     expect(isHard(typed('bike', 240, { avgPowerW: 170 }))).toBe(false);
   });
 
+  test('may be another sport', () => {
+    expect(isHard(typed('other', 60, { avgHr: 165 }))).toBe(true);
+    expect(isHard(typed('other', 60, { speedMps: 9, avgHr: 120 }))).toBe(false);
+  });
+
   test('takes pace and pulse together while zones are estimated', () => {
     expect(isHard(typed('run', 30, { speedMps: THRESHOLD }), ESTIMATED)).toBe(false);
     expect(isHard(typed('run', 30, { speedMps: THRESHOLD, avgHr: 140 }), ESTIMATED)).toBe(false);
     expect(isHard(typed('run', 30, { speedMps: THRESHOLD, avgHr: 172 }), ESTIMATED)).toBe(true);
   });
+});
+
+test('every workout has a sentence for any recording, however odd', () => {
+  const i18n = createI18n();
+  const wording = { t: i18n.t, format: createFormat(i18n, 'metric', 'en-GB', true) };
+  const figure = max => fc.option(fc.integer({ min: 0, max }));
+  const channel = max => fc.option(fc.array(figure(max), { size: 'large' }), { nil: undefined });
+  const totals = {
+    durationS: fc.nat(9000),
+    elapsedS: fc.nat(9000),
+    distanceM: fc.nat(9000),
+    avgHr: figure(200),
+    avgPowerW: figure(400),
+  };
+  const outing = fc.record({
+    activity: fc.record({
+      ...totals,
+      sport: fc.constantFrom(...ACTIVITY_SPORTS),
+      elevationM: fc.nat(500),
+    }),
+    recording: fc.option(
+      fc.record({
+        stepS: fc.constantFrom(5, 10, 37.5),
+        speedMps: channel(6),
+        hr: channel(200),
+        powerW: channel(500),
+        altitudeM: channel(90),
+        laps: fc.array(fc.record({ ...totals, startS: fc.nat(3000) })),
+      }),
+    ),
+  });
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...sampleWorkouts()),
+      fc.array(outing, { minLength: 1, maxLength: 4 }),
+      (workout, outings) => {
+        const sentence = debriefSentence(
+          { ...workout, doneS: 600 },
+          debrief(workout, outings),
+          wording,
+        );
+        expect(sentence).toMatch(/^[A-Z\d].*: [a-z].*\.$/);
+        expect(sentence).not.toMatch(/NaN|undefined|debrief\.|{{| –/);
+      },
+    ),
+    { seed: 1, numRuns: 400 },
+  );
 });
