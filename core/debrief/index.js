@@ -1,2 +1,3 @@
 export { debriefSession } from './debrief.js';
+export { canEase, easeOffer, lingeringPain, PAIN_LINGERS_DAYS, tiredWorkout } from './offers.js';
 export { hardEffort } from './whole.js';

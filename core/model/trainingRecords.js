@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { date, id, instant, name, record, seconds } from './fields.js';
 import { goal, session } from './planRecords.js';
-import { ENDURANCE_SPORTS } from './vocabulary.js';
+import { ENDURANCE_SPORTS, FEELS, LONGEST_NOTE } from './vocabulary.js';
 
 /** The thresholds, zones and equipment that gave a session its targets. */
 const targets = z.looseObject({});
@@ -17,8 +17,8 @@ export const mark = record({
   // The warnings that the athlete accepted with the move.
   accepted: z.array(name).max(50).nullish(),
   eased: z.boolean().nullish(),
-  feel: z.enum(['easy', 'right', 'tooHard', 'pain']).nullish(),
-  note: z.string().max(2000).nullish(),
+  feel: z.enum(FEELS).nullish(),
+  note: z.string().max(LONGEST_NOTE).nullish(),
   shortenedToS: seconds.nullish(),
   linkedSourceIds: z.array(id).optional(),
   unlinkedSourceIds: z.array(id).optional(),

@@ -8,6 +8,7 @@ export const LEVELS = ['beginner', 'intermediate', 'advanced'];
 export const COURSES = ['flat', 'rolling', 'hilly'];
 export const PHASES = ['base', 'build', 'peak', 'taper'];
 export const INTENSITIES = ['easy', 'moderate', 'hard'];
+export const FEELS = ['easy', 'right', 'tooHard', 'pain'];
 export const ZONES = ['Z1', 'Z2', 'Z3', 'Z4', 'Z5', 'Z6'];
 export const ZONE_KINDS = ['hr', 'pace', 'power', 'swim'];
 export const TEST_TYPES = ['ftp20', 'lthr', 'threshold_pace', 'css'];
@@ -21,6 +22,8 @@ export const RECORD_METRICS = [
   'best20minPower',
   'fastest400swim',
 ];
+
+export const LONGEST_NOTE = 2000;
 
 export const YARD_M = 0.9144;
 export const FOOT_M = 0.3048;

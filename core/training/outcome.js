@@ -11,7 +11,7 @@ export const isFinished = mark =>
 function asMarked(coached, { eased, shortenedToS }) {
   const workout = eased ? { ...easeWorkout(coached, 'easy'), adjustment: 'eased' } : coached;
   if (!(shortenedToS && shortenedToS < coached.plannedDurationS)) return workout;
-  return { ...shortenWorkout(workout, shortenedToS), adjustment: 'shortened' };
+  return { ...shortenWorkout(workout, shortenedToS), adjustment: eased ? 'eased' : 'shortened' };
 }
 
 /** What the coach asked for as the athlete sees it, before anything is known of its outcome. */

@@ -1,13 +1,15 @@
-import { MIN_SESSION_S } from '@tercet/core';
+import { MIN_SESSION_S, canEase } from '@tercet/core';
+import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Timer from 'lucide-react-native/icons/timer';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { reopenSession } from '../../store/training/index.js';
+import { reopenSession, restoreSession } from '../../store/training/index.js';
 import { Group, Row, Sheet } from '../ui/index.js';
 import { ActualTimeSheet } from './ActualTimeSheet.js';
 import { ShortenSheet } from './ShortenSheet.js';
+import { TiredSheet } from './TiredSheet.js';
 
 const isOnlyMarkedDone = ({ status, activityId }) => status === 'done' && !activityId;
 
@@ -26,6 +28,21 @@ const ADJUSTMENTS = [
       date === today &&
       !tuneUpId &&
       coached.plannedDurationS > MIN_SESSION_S,
+  },
+  {
+    title: 'ease.tired',
+    detail: 'ease.tiredDetail',
+    icon: BatteryLow,
+    Sheet: TiredSheet,
+    suits: canEase,
+  },
+  {
+    title: 'ease.restore',
+    detail: 'ease.restoreDetail',
+    icon: Undo2,
+    thunk: restoreSession,
+    toast: 'ease.restore',
+    suits: ({ status, adjustment }) => status === 'planned' && adjustment === 'eased',
   },
   {
     title: 'training.actions.editTime',

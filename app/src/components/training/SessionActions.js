@@ -39,6 +39,7 @@ export function SessionActions({ session }) {
   const { id, date, status } = session;
   if (isUnderWay) return <BackToLive sessionId={id} />;
   if (!session.followed) return null;
+  if (session.activityId) return <MainActions session={session} />;
 
   const adjustments = adjustmentsFor(session, today);
   const lesserActions = compact([

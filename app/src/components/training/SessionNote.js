@@ -8,8 +8,6 @@ export function SessionNote({ session }) {
   const format = useFormat();
   const { status, excused, adjustment, coached } = session;
 
-  // A recorded session has a verdict instead.
-  if (session.activityId) return null;
   if (status === 'done') {
     const duration = format.duration(session.doneS).text;
     return <Notice tone="success" message={t('training.actions.doneIn', { duration })} />;

@@ -1,6 +1,7 @@
 import {
   DURATION_STEP_S,
   MIN_SESSION_S,
+  easeWorkout,
   mainSetS,
   roundToStepS,
   shortenWorkout,
@@ -33,9 +34,10 @@ export function ShortenSheet({ session, onClose }) {
   const t = useTranslate();
   const format = useFormat();
   const run = useRun();
-  const { coached } = session;
+  const coached =
+    session.adjustment === 'eased' ? easeWorkout(session.coached, 'easy') : session.coached;
   const fullS = coached.plannedDurationS;
-  const isShortened = session.adjustment === 'shortened';
+  const isShortened = session.plannedDurationS < fullS;
   const [durationS, setDurationS] = useState(
     isShortened ? session.plannedDurationS : roundToStepS(SUGGESTED_SHARE * fullS),
   );

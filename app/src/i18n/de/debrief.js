@@ -82,7 +82,8 @@ export default {
         message: '„{{session}}“ obendrauf ist viel verlangt.',
       },
     },
-    accept: 'Leichter machen',
+    accept: 'Nur {{duration}} locker',
+    move: 'Anderer Tag',
     keep: 'So lassen',
     painGone: 'Ist vorbei',
     change: '{{title}}, {{duration}}',
@@ -91,6 +92,6 @@ export default {
     rest: 'Heute ausruhen',
     restore: 'Zurück zur geplanten Einheit',
     eased: 'Heute wird es leichter',
-    restored: 'Wieder wie geplant',
+    restoreDetail: 'Falls es dir doch besser geht',
   },
 };

@@ -78,7 +78,8 @@ export default {
         message: '“{{session}}” on top of that asks a lot.',
       },
     },
-    accept: 'Make it easier',
+    accept: 'Make it {{duration}}, easy',
+    move: 'Another day',
     keep: 'Keep it',
     painGone: 'It’s gone',
     change: '{{title}}, {{duration}}',
@@ -87,6 +88,6 @@ export default {
     rest: 'Rest today',
     restore: 'Back to the planned session',
     eased: 'Today is easier now',
-    restored: 'Back to the planned session',
+    restoreDetail: 'If you feel better after all',
   },
 };

@@ -93,7 +93,8 @@ export default {
         message: 'Enchaîner avec «\u00a0{{session}}\u00a0», c’est beaucoup.',
       },
     },
-    accept: 'Alléger',
+    accept: 'Faire {{duration}} en douceur',
+    move: 'Un autre jour',
     keep: 'Garder',
     painGone: 'C’est passé',
     change: '{{title}}, {{duration}}',
@@ -102,6 +103,6 @@ export default {
     rest: 'Repos aujourd’hui',
     restore: 'Revenir à la séance prévue',
     eased: 'La journée est allégée',
-    restored: 'Retour à la séance prévue',
+    restoreDetail: 'Si vous vous sentez mieux',
   },
 };

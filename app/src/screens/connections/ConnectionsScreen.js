@@ -1,6 +1,7 @@
 import { Screen } from '../../components/ui/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { HealthGroup } from './HealthGroup.js';
+import { RecoveryGroup } from './RecoveryGroup.js';
 import { StravaGroup } from './StravaGroup.js';
 import { SyncCard } from './SyncCard.js';
 import { WatchGroup } from './WatchGroup.js';
@@ -12,6 +13,7 @@ export function ConnectionsScreen() {
       <SyncCard />
       <HealthGroup />
       <StravaGroup />
+      <RecoveryGroup />
       <WatchGroup />
     </Screen>
   );

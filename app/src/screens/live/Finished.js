@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
+import { FeelPicker } from '../../components/debrief/FeelPicker.js';
 import { Button, EmptyState, Screen, Stack } from '../../components/ui/index.js';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -52,6 +53,7 @@ export function Finished({ sessionId, onLeave }) {
       ) : (
         <EmptyState icon={Check} title={t('live.kept.title')} message={t('live.kept.message')} />
       )}
+      {isDone && <FeelPicker session={session} />}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { ActivityRow } from '../../components/activities/ActivityRow.js';
 import { ComparisonCard } from '../../components/activities/ComparisonCard.js';
 import { UnlinkOffer } from '../../components/activities/UnlinkOffer.js';
 import { DebriefCard } from '../../components/debrief/DebriefCard.js';
+import { FeelPicker } from '../../components/debrief/FeelPicker.js';
 import { useDebrief } from '../../components/debrief/useDebrief.js';
 import { Verdict } from '../../components/debrief/Verdict.js';
 import { Button, Group, Sheet } from '../../components/ui/index.js';
@@ -58,10 +59,11 @@ export function PlannedVsActual({ session }) {
   const debrief = useDebrief(session);
   return (
     <>
+      <Verdict session={session} debrief={debrief} />
+      <FeelPicker session={session} />
+      <DebriefCard session={session} debrief={debrief} />
       {session.activities.length > 0 && (
         <>
-          <Verdict session={session} debrief={debrief} />
-          <DebriefCard session={session} debrief={debrief} />
           <ComparisonCard session={session}>
             <UnlinkOffer session={session} />
           </ComparisonCard>

@@ -5,6 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { memo } from 'react';
 import { DebriefCard } from '../../components/debrief/DebriefCard.js';
+import { FeelPicker } from '../../components/debrief/FeelPicker.js';
 import { useDebrief } from '../../components/debrief/useDebrief.js';
 import { Verdict } from '../../components/debrief/Verdict.js';
 import { SessionActions } from '../../components/training/SessionActions.js';
@@ -69,6 +70,7 @@ export function SessionHero({ session }) {
         <Verdict session={session} debrief={debrief} />
         <SessionActions session={session} />
       </HeroCard>
+      <FeelPicker session={session} />
       <DebriefCard session={session} debrief={debrief} />
       {session.status === 'planned' && (
         <Disclosure icon={ListOrdered} tint={tint} title={t('today.steps')}>

@@ -1,4 +1,4 @@
-import { Refusal, canMove } from '@tercet/core';
+import { Refusal, canMove, tiredWorkout } from '@tercet/core';
 import { difference, union } from 'es-toolkit';
 import { selectToday } from '../device/selectors.js';
 import { writeUndoable } from '../records/write.js';
@@ -39,6 +39,18 @@ export const reopenSession = id =>
 /** `durationS` null gives the session its full length back. */
 export const shortenSession = (id, durationS) =>
   markSession(id, () => ({ shortenedToS: durationS }));
+
+export const easeSession = id =>
+  markSession(id, session => ({
+    eased: true,
+    shortenedToS: tiredWorkout(session).plannedDurationS,
+  }));
+
+export const restoreSession = id => markSession(id, () => ({ eased: null, shortenedToS: null }));
+
+export const saveFeel = (id, feel) => markSession(id, () => ({ feel }));
+
+export const saveNote = (id, typed) => markSession(id, () => ({ note: typed.trim() || null }));
 
 /** Refuses what the rules forbid. What they only warn of, the caller has asked about. */
 const movingTo = date => (session, state) => {

@@ -7,6 +7,7 @@ import { IntensityCard } from './IntensityCard.js';
 import { LoadTrendCard } from './LoadTrendCard.js';
 import { PeaksCard } from './PeaksCard.js';
 import { RaceDayCard } from './RaceDayCard.js';
+import { RecoveryTrendCard } from './RecoveryTrendCard.js';
 
 export function Analyses() {
   if (!useSelector(selectIsPremium)) return <AnalysesPreview />;
@@ -15,6 +16,7 @@ export function Analyses() {
       <FitnessCard />
       <RaceDayCard />
       <LoadTrendCard />
+      <RecoveryTrendCard />
       <IntensityCard />
       <PeaksCard />
       <ConsistencyBreakdownCard />

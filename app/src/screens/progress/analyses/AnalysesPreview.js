@@ -3,6 +3,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Flag from 'lucide-react-native/icons/flag';
 import Flame from 'lucide-react-native/icons/flame';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import MoonStar from 'lucide-react-native/icons/moon-star';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Zap from 'lucide-react-native/icons/zap';
@@ -16,6 +17,7 @@ const ICONS = {
   fitness: HeartPulse,
   raceDay: Flag,
   trend: TrendingUp,
+  recovery: MoonStar,
   intensity: Flame,
   peaks: Zap,
   consistency: CalendarCheck,

@@ -1,6 +1,6 @@
-import { useFormat } from '../hooks/useFormat.js';
-import { useTranslate } from '../hooks/useTranslate.js';
-import { Figure, Stack, Text } from './ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
+import { Figure, Stack, Text } from '../ui/index.js';
 
 /** `figureOf(kind, value)`, and `remarkOn(reading)`, which sets it against the athlete's usual. */
 export function useRecoveryWords() {

@@ -1,0 +1,61 @@
+import { canMove, tiredWorkout } from '@tercet/core';
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { RecoveryReadings } from '../../components/debrief/RecoveryReadings.js';
+import { MoveSheet } from '../../components/training/MoveSheet.js';
+import { Button, Card, CardHeader, Stack, Text } from '../../components/ui/index.js';
+import { sessionTitle } from '../../format/sessionTitle.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
+import { declineEasing } from '../../store/debrief/index.js';
+import { selectRecovery } from '../../store/recovery/index.js';
+import { easeSession } from '../../store/training/index.js';
+import { useColors } from '../../theme/index.js';
+
+export function EaseOffer({ offer: { reason, session, hardS } }) {
+  const t = useTranslate();
+  const format = useFormat();
+  const run = useRun();
+  const tint = useColors().warning;
+  const { readings } = useSelector(selectRecovery);
+  const [isMoving, setIsMoving] = useState(false);
+  const figures = { session: sessionTitle(session, t), hard: hardS && format.duration(hardS).text };
+  const duration = format.duration(tiredWorkout(session).plannedDurationS).text;
+
+  return (
+    <Card testID="ease-offer" tint={tint}>
+      <CardHeader icon={BatteryLow} tint={tint} label={t('ease.label')} />
+      <Stack gap={4}>
+        <Text variant="section">{t(`ease.offers.${reason}.title`)}</Text>
+        <Text tone="second">{t(`ease.offers.${reason}.message`, figures)}</Text>
+      </Stack>
+      {reason === 'strained' && <RecoveryReadings readings={readings} />}
+      <Button
+        small
+        label={t('ease.accept', { duration })}
+        onPress={() => run(easeSession(session.id), t('ease.eased'))}
+      />
+      <Stack row wrap gap={8}>
+        {canMove(session) && (
+          <Button
+            small
+            grow
+            variant="secondary"
+            label={t('ease.move')}
+            onPress={() => setIsMoving(true)}
+          />
+        )}
+        <Button
+          small
+          grow
+          variant="secondary"
+          label={t('ease.keep')}
+          onPress={() => run(declineEasing())}
+        />
+      </Stack>
+      {isMoving && <MoveSheet session={session} onClose={() => setIsMoving(false)} />}
+    </Card>
+  );
+}

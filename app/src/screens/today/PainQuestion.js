@@ -1,0 +1,35 @@
+import Bandage from 'lucide-react-native/icons/bandage';
+import { TimeOffButton } from '../../components/debrief/TimeOffButton.js';
+import { Button, Card, CardHeader, Stack, Text } from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
+import { painQuestionOf } from '../../store/debrief/index.js';
+import { acknowledgeChange } from '../../store/training/index.js';
+import { useColors } from '../../theme/index.js';
+
+export function PainQuestion({ session }) {
+  const t = useTranslate();
+  const run = useRun();
+  const tint = useColors().danger;
+  const date = useFormat().date(session.date, 'long');
+  return (
+    <Card testID="pain-question" tint={tint}>
+      <CardHeader icon={Bandage} tint={tint} label={t('ease.label')} />
+      <Stack gap={4}>
+        <Text variant="section">{t('ease.offers.pain.title')}</Text>
+        <Text tone="second">{`${t('ease.offers.pain.message', { date })} ${t('feel.painAdvice')}`}</Text>
+      </Stack>
+      <Stack row wrap gap={8}>
+        <TimeOffButton grow session={session} />
+        <Button
+          small
+          grow
+          variant="secondary"
+          label={t('ease.painGone')}
+          onPress={() => run(acknowledgeChange(painQuestionOf(session)))}
+        />
+      </Stack>
+    </Card>
+  );
+}
