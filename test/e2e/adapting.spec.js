@@ -1,4 +1,7 @@
+import { weekdayOf } from '@tercet/core';
+import { liveUntil } from '../support/liveUntil.js';
 import { planDriver } from '../support/planDriver.js';
+import { shown } from './activitySteps.js';
 import { expect, test } from './fixtures.js';
 
 test.beforeEach(({ app }) => app.startWithPlan());
@@ -78,4 +81,47 @@ test('the season’s bars jump to race week, and the day after the race the plan
   await app.button('Set your next goal').click();
   await app.finishOnboarding(4);
   expect(await app.records('plan')).toHaveLength(2);
+});
+
+test('a missed long run is offered another day, and a weekday always missed a week without it', async ({
+  app,
+  page,
+}) => {
+  const isLastLongRun = ({ long, sport, date }) => long && sport === 'run' && date === '2027-01-31';
+  await liveUntil(
+    app,
+    '2027-02-01',
+    session => weekdayOf(session.date) !== 4 && !isLastLongRun(session),
+  );
+  await expect(app.phone.getByTestId('make-up-offer')).toContainText('Make up your long run?');
+  await app.button('Move to Tuesday').click();
+
+  await expect(app.phone.getByTestId('weekday-offer')).toContainText('A week without Thursday?');
+  await app.button('See that week').click();
+  await app.button('Preview changes').click();
+  await app.button('Rebuild my plan').click();
+  await app.tab('Plan');
+  await expect(planDriver(app, page).cards('2027-02-04')).toHaveCount(0);
+  const [madeUp] = (await app.sessions()).filter(({ coached }) => isLastLongRun(coached));
+  expect(madeUp).toMatchObject({ date: '2027-02-02', status: 'planned' });
+});
+
+test('a rider who stopped riding hears it on Today, and Race and Progress agree', async ({
+  app,
+}) => {
+  await liveUntil(app, '2027-02-08', ({ sport }) => sport === 'swim' || sport === 'run');
+  const alert = app.phone.getByTestId('readiness-alert');
+  while (!(await alert.isVisible())) {
+    await app.phone.getByRole('button', { name: /^(Got it|No, thanks)$/ }).click({ delay: 500 });
+    await app.reload();
+    await app.phone.getByTestId('race-countdown').waitFor();
+  }
+  await expect(alert).toContainText('Bike: you have fallen behind');
+  await app.button('See where you stand').click();
+
+  const verdict = /Behind.*No ride in the last six weeks; this race asks for about 2:00\sh/;
+  await expect(shown(app, 'readiness-bike')).toHaveText(verdict);
+  await expect(shown(app, 'readiness-run')).toContainText('On track');
+  await app.tab('Progress');
+  await expect(shown(app, 'readiness-bike').last()).toHaveText(verdict);
 });

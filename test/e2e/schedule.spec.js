@@ -3,8 +3,7 @@ import { groupBy, sumBy } from 'es-toolkit';
 import { shown } from './activitySteps.js';
 import { expect, test } from './fixtures.js';
 
-const weeksOf = async app =>
-  groupBy(await app.records('session'), session => mondayOf(session.date));
+const weeksOf = async app => groupBy(await app.sessions(), session => mondayOf(session.date));
 const totalS = sessions => sumBy(sessions, session => session.plannedDurationS);
 
 async function editSchedule(app, edit) {
@@ -43,7 +42,7 @@ test('a new rest day and race date rebuild the weeks ahead', async ({ app }) => 
   });
   await rebuild(app);
 
-  const sessions = await app.records('session');
+  const sessions = await app.sessions();
   expect(sessions.filter(session => weekdayOf(session.date) === 5)).toEqual([]);
   await app.tab('Today');
   await expect(app.text('145 days to go')).toBeVisible();
@@ -57,7 +56,7 @@ test('a yard pool and a lost power meter reach the coming targets', async ({ app
   });
   await rebuild(app);
 
-  const sessions = await app.records('session');
+  const sessions = await app.sessions();
   for (const [sport, shows] of [
     ['swim', /100\syd/],
     ['bike', /^(?!.*Power).*bpm/],
@@ -66,4 +65,18 @@ test('a yard pool and a lost power meter reach the coming targets', async ({ app
     await app.show('Plan', 'Session', { sessionId: id });
     await expect(shown(app, 'key-targets')).toHaveText(shows);
   }
+});
+
+test('a change in midweek shows what it does to this week, and a near race can be postponed', async ({
+  app,
+}) => {
+  await app.startWithPlan();
+  await app.setClock('2027-04-21T08:00');
+  await editSchedule(app, async () => {
+    await app.phone.getByRole('radio', { name: 'Friday' }).click();
+    await app.phone.getByLabel('Race date').fill('2027-05-16');
+  });
+  await expect(app.text('This week changes too')).toBeVisible();
+  await rebuild(app);
+  expect(await app.plan()).toMatchObject({ raceDate: '2027-05-16', restDay: 5 });
 });

@@ -4,7 +4,7 @@ import { groupBy } from 'es-toolkit';
 export async function season({ app, signInSample, press, choose, visit, stop }) {
   await signInSample();
   const [{ raceDate }] = await app.records('plan');
-  const days = Object.values(groupBy(await app.records('session'), session => session.date));
+  const days = Object.values(groupBy(await app.sessions(), session => session.date));
   const [double] = days.find(([{ date }, second]) => second && date > '2027-01-12');
 
   async function wake(date, name) {
@@ -25,6 +25,8 @@ export async function season({ app, signInSample, press, choose, visit, stop }) 
   await app.show('Today');
   await press('training.timeOff.back');
   await stop('Today, coming back');
+  await wake(addDays(raceDate, -24), 'Today, after a long silence');
+  await visit('Race, at risk', 'Plan', 'Race', { isAboutReadiness: true });
   await wake(raceDate, 'Today, race day');
   await visit('Plan, race week', 'Plan');
   await wake(addDays(raceDate, 1), 'Today, after the race');

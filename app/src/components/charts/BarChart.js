@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 import { RADIUS, useColors } from '../../theme/index.js';
 import { ChartFrame } from './ChartFrame.js';
 import { usePlot } from './usePlot.js';
@@ -37,7 +37,8 @@ function Bar({ plot, bar, parts, target, ...across }) {
 
 /**
  * `bars` stacked from `parts` (`{key, y, color}`). Each fills a grey bar as high as its `target`,
- * and shows that as a tick once past it. `label` and `describe(bar)` say it all in words.
+ * and shows that as a tick once past it. A dashed line marks any `goal`.
+ * `label` and `describe(bar)` say it all in words.
  */
 export function BarChart({
   label,
@@ -45,6 +46,7 @@ export function BarChart({
   bars,
   parts,
   target = () => 0,
+  goal,
   formatX,
   selected,
   onSelect,
@@ -52,7 +54,7 @@ export function BarChart({
 }) {
   const colors = useColors();
   const heights = bars.flatMap(bar => [target(bar), sumBy(parts, part => part.y(bar))]);
-  const plot = usePlot({ ...axis, values: [0, ...heights] });
+  const plot = usePlot({ ...axis, values: [0, goal ?? 0, ...heights] });
   const step = (plot.right - plot.left) / bars.length;
   const across = (index, share) => ({
     x: plot.left + step * (index + (1 - share) / 2),
@@ -90,6 +92,14 @@ export function BarChart({
           {...across(index, BAR_SHARE)}
         />
       ))}
+      {goal > 0 && (
+        <Path
+          d={`M${plot.left} ${plot.y(goal)}H${plot.right}`}
+          stroke={colors.text}
+          strokeWidth={1.5}
+          strokeDasharray="5 4"
+        />
+      )}
     </ChartFrame>
   );
 }

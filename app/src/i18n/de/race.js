@@ -51,13 +51,6 @@ export default {
         pace: 'Schwellenpace',
       },
     },
-    endurance: {
-      title: 'Längste Einheiten in sechs Wochen',
-      progress: '{{longest}} · Ziel {{needed}}',
-      building:
-        'Je näher deine langen Einheiten diesen Zielen kommen, desto besser wird die Prognose.',
-      ready: 'Du hast die Ausdauer für diese Distanz.',
-    },
     effort: 'Anstrengung',
     advice: {
       triathlon: {

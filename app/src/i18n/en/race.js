@@ -51,12 +51,6 @@ export default {
         pace: 'Run threshold',
       },
     },
-    endurance: {
-      title: 'Longest in the last six weeks',
-      progress: '{{longest}} · aim {{needed}}',
-      building: 'As your long sessions near these aims, the slow end of the forecast comes down.',
-      ready: 'You have the endurance for this distance.',
-    },
     effort: 'Effort',
     advice: {
       triathlon: {

@@ -51,13 +51,6 @@ export default {
         pace: 'Allure au seuil',
       },
     },
-    endurance: {
-      title: 'Plus longues séances sur six semaines',
-      progress: '{{longest}} · objectif {{needed}}',
-      building:
-        'Plus vos séances longues approchent ces objectifs, plus la fourchette se resserre.',
-      ready: 'Vous avez l’endurance pour cette distance.',
-    },
     effort: 'Effort',
     advice: {
       triathlon: {

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, EmptyState, IconButton, Screen, Segments } from '../../components/ui/index.js';
 import { useNewPlan } from '../../hooks/useNewPlan.js';
+import { ReadinessCard } from '../../components/race/ReadinessCard.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { prepareProgress, selectHasProgress } from '../../store/progress/index.js';
 import { Analyses } from './analyses/Analyses.js';
@@ -16,6 +17,7 @@ const Overview = () => (
   <>
     <WeeklyLoadCard />
     <ConsistencyCard />
+    <ReadinessCard />
     <TotalsCard />
     <RecordsCard />
   </>

@@ -2,6 +2,7 @@ import { daysBetween } from '@tercet/core';
 import Medal from 'lucide-react-native/icons/medal';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { ReadinessCard } from '../../components/race/ReadinessCard.js';
 import { Group, PageGlow, Pill, Row, Screen, Segments, Stack } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -10,7 +11,6 @@ import { selectForecast } from '../../store/race/index.js';
 import { selectFollowedPlan } from '../../store/training/index.js';
 import { Checklist } from './Checklist.js';
 import { ConditionsRow } from './ConditionsRow.js';
-import { EnduranceCard } from './EnduranceCard.js';
 import { EstimateNotice } from './EstimateNotice.js';
 import { Fuelling } from './Fuelling.js';
 import { LegPacing } from './LegPacing.js';
@@ -18,16 +18,17 @@ import { NoRace } from './NoRace.js';
 import { CutOffNotice, PredictionCard } from './PredictionCard.js';
 import { TargetCard } from './TargetCard.js';
 
-function Forecast({ plan, navigation }) {
+function Forecast({ plan, navigation, isAboutReadiness }) {
   const t = useTranslate();
   const { prediction, target } = useSelector(state => selectForecast(state, plan.id));
   return (
     <>
+      {isAboutReadiness && <ReadinessCard />}
       <PredictionCard plan={plan} prediction={prediction} />
       {prediction.cutOff && <CutOffNotice {...prediction.cutOff} />}
       <EstimateNotice legs={prediction.legs} />
       <TargetCard plan={plan} prediction={prediction} target={target} />
-      <EnduranceCard legs={prediction.legs} />
+      {!isAboutReadiness && <ReadinessCard />}
       <Group>
         {plan.type !== 'swim' && <ConditionsRow plan={plan} />}
         <Row
@@ -57,7 +58,7 @@ function RaceDay({ plan }) {
 
 const PAGES = { forecast: Forecast, raceDay: RaceDay, checklist: Checklist };
 
-export function RaceScreen({ navigation }) {
+export function RaceScreen({ navigation, route }) {
   const t = useTranslate();
   const format = useFormat();
   const plan = useSelector(selectFollowedPlan);
@@ -79,7 +80,7 @@ export function RaceScreen({ navigation }) {
         <Pill tone="accent" label={count ? t('race.daysToGo', { count }) : t('race.today')} />
       </Stack>
       <Segments label={t('race.title')} options={options} value={page} onChange={setPage} />
-      <Page plan={plan} navigation={navigation} />
+      <Page plan={plan} navigation={navigation} {...route.params} />
     </Screen>
   );
 }

@@ -17,11 +17,12 @@ import {
 import { SchedulePreviewSheet } from './SchedulePreviewSheet.js';
 import { useScheduleForm } from './useScheduleForm.js';
 
-export function EditScheduleScreen({ navigation }) {
+export function EditScheduleScreen({ navigation, route }) {
+  const { changes: suggested, isAboutRace } = route.params ?? {};
   const t = useTranslate();
   const run = useRun();
   const plan = useSelector(selectFollowedPlan);
-  const { changes, ...form } = useScheduleForm(plan);
+  const { changes, ...form } = useScheduleForm(plan, suggested);
   const [preview, setPreview] = useState(null);
   const hasChanges = Object.keys(changes).length > 0;
   const markSaved = useDiscardGuard(hasChanges);
@@ -60,8 +61,9 @@ export function EditScheduleScreen({ navigation }) {
       }
     >
       <Text tone="second">{t('schedule.intro')}</Text>
+      {isAboutRace && <RaceDateField {...form} />}
       <AvailabilityFields {...form} />
-      <RaceDateField {...form} />
+      {!isAboutRace && <RaceDateField {...form} />}
       <Problems problems={form.problems} field="tuneUps" />
       <EquipmentFields {...form} />
       {preview && (

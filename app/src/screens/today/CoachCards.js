@@ -7,9 +7,17 @@ import { selectToday } from '../../store/device/selectors.js';
 import { selectLesson } from '../../store/lessons.js';
 import { selectHasAllRecords } from '../../store/records/selectors.js';
 import { selectShouldOfferReminders } from '../../store/reminders/index.js';
-import { selectSilence, selectTimeOff, selectUnreadChange } from '../../store/training/index.js';
+import {
+  selectMakeUpOffer,
+  selectReadinessAlert,
+  selectSilence,
+  selectTimeOff,
+  selectUnreadChange,
+  selectWeekdayOffer,
+} from '../../store/training/index.js';
 import { selectThresholdOffer } from '../../store/zones/index.js';
 import { LessonCard } from './LessonCard.js';
+import { MakeUpOffer, ReadinessAlert, WeekdayOffer } from './PlanOffers.js';
 import { ReminderOffer } from './ReminderOffer.js';
 import { ResultReminder, selectTestWithoutResult } from './ResultReminder.js';
 import { SilenceCard } from './SilenceCard.js';
@@ -26,7 +34,11 @@ const onceRead = select => state => selectHasAllRecords(state) && select(state);
 /** A question first, since its answer changes the plan; then a change, an offer, a lesson. */
 const REMARKS = [
   { select: selectSilence, card: silence => <SilenceCard silence={silence} /> },
+  // Making up a long session calls off the change that missing it made.
+  { select: selectMakeUpOffer, card: offer => <MakeUpOffer offer={offer} /> },
   { select: selectUnreadChange, card: change => <NewChange change={change} /> },
+  { select: selectReadinessAlert, card: alert => <ReadinessAlert alert={alert} /> },
+  { select: selectWeekdayOffer, card: offer => <WeekdayOffer offer={offer} /> },
   { select: onceRead(selectTestWithoutResult), card: test => <ResultReminder session={test} /> },
   { select: onceRead(selectThresholdOffer), card: () => <ThresholdOffer /> },
   { select: onceRead(selectShouldOfferReminders), card: () => <ReminderOffer /> },

@@ -2,6 +2,7 @@ import {
   Refusal,
   calendarOf,
   countsAsTraining,
+  followedPeriods,
   planChange,
   plannerFacts,
   previewReschedule,
@@ -11,7 +12,7 @@ import { v4 as uuid } from 'uuid';
 import { writeFrom } from '../records/write.js';
 import { selectMarksToStore } from './diary.js';
 import { selectFacts } from './facts.js';
-import { selectFollowedPlan, selectOwnChanges } from './planSelectors.js';
+import { selectChoices, selectFollowedPlan, selectOwnChanges } from './planSelectors.js';
 import { selectPlanSessions } from './sessionSelectors.js';
 
 function tryChange(state, { changes, options }, clock) {
@@ -31,7 +32,8 @@ export const previewScheduleChange =
     const { facts, plan, notices } = tryChange(getState(), { changes, options }, clock);
     const shown = selectPlanSessions(getState(), plan.id);
     const current = { plan: facts.plan, sessions: shown.filter(countsAsTraining) };
-    const sessions = calendarOf({ ...facts, plan }).sessions.filter(countsAsTraining);
+    const periods = followedPeriods(plan, selectChoices(getState()));
+    const sessions = calendarOf({ ...facts, plan, periods }).sessions.filter(countsAsTraining);
     const result = { plan, sessions, notices };
     return {
       ...previewReschedule(current, result, facts.today),

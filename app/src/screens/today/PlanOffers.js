@@ -1,0 +1,119 @@
+// What the coach says after misses: where the race now stands, and ways to get back on course.
+import { useNavigation } from '@react-navigation/native';
+import { sportsOfSession, weekdayOf } from '@tercet/core';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Flag from 'lucide-react-native/icons/flag';
+import { VERDICT_TONES, readinessTexts } from '../../components/race/readinessTexts.js';
+import { Button, Card, CardHeader, Stack, Text } from '../../components/ui/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useRun } from '../../hooks/useRun.js';
+import { useTranslate } from '../../hooks/useTranslate.js';
+import { acknowledgeChange, makeUpSession } from '../../store/training/index.js';
+import { useColors } from '../../theme/index.js';
+
+function Offer({
+  subject,
+  icon,
+  tone = 'accent',
+  label,
+  title,
+  message,
+  accept,
+  onAccept,
+  decline,
+  testID,
+}) {
+  const t = useTranslate();
+  const run = useRun();
+  const tint = useColors()[tone];
+  return (
+    <Card testID={testID} tint={tint}>
+      <CardHeader icon={icon} tint={tint} label={label ?? t('training.offers.label')} />
+      <Stack gap={4}>
+        <Text variant="section">{title}</Text>
+        <Text tone="second">{message}</Text>
+      </Stack>
+      <Stack row wrap gap={8}>
+        <Button small grow variant="inverse" label={accept} onPress={onAccept} />
+        <Button
+          small
+          grow
+          variant="secondary"
+          label={decline ?? t('training.offers.decline')}
+          onPress={() => run(acknowledgeChange(subject))}
+        />
+      </Stack>
+    </Card>
+  );
+}
+
+export function MakeUpOffer({ offer }) {
+  const t = useTranslate();
+  const format = useFormat();
+  const run = useRun();
+  const { session, date, replaced } = offer;
+  const message = t('training.offers.makeUp.message', {
+    duration: format.duration(session.plannedDurationS).text,
+    missed: format.date(session.date),
+    date: format.date(date),
+  });
+  const places = replaced.map(({ title }) =>
+    t('training.offers.makeUp.replaces', { title: t(`workouts.${title}.title`) }),
+  );
+  return (
+    <Offer
+      testID="make-up-offer"
+      subject={offer}
+      icon={CalendarPlus}
+      title={t('training.offers.makeUp.title', { context: sportsOfSession(session)[0] })}
+      message={[message, ...places].join(' ')}
+      accept={t('training.offers.makeUp.accept', { day: format.weekday(weekdayOf(date)) })}
+      onAccept={() =>
+        run(makeUpSession(offer), t('training.toasts.moved', { date: format.date(date) }))
+      }
+    />
+  );
+}
+
+export function WeekdayOffer({ offer }) {
+  const t = useTranslate();
+  const { navigate } = useNavigation();
+  const day = useFormat().weekday(offer.weekday);
+  return (
+    <Offer
+      testID="weekday-offer"
+      subject={offer}
+      icon={CalendarOff}
+      title={t('training.offers.weekday.title', { day })}
+      message={t('training.offers.weekday.message', { day })}
+      accept={t('training.offers.weekday.accept')}
+      onAccept={() => navigate('EditSchedule', { changes: offer.changes })}
+    />
+  );
+}
+
+export function ReadinessAlert({ alert }) {
+  const t = useTranslate();
+  const run = useRun();
+  const { navigate } = useNavigation();
+  const { figures, step } = readinessTexts(alert, { t, format: useFormat() });
+  function open() {
+    navigate('Race', { isAboutReadiness: true });
+    run(acknowledgeChange(alert));
+  }
+  return (
+    <Offer
+      testID="readiness-alert"
+      subject={alert}
+      icon={Flag}
+      tone={VERDICT_TONES[alert.verdict]}
+      label={t('readiness.title')}
+      title={t(`readiness.alerts.${alert.verdict}`, { sport: t(`sports.${alert.sport}`) })}
+      message={`${figures} ${step}`}
+      accept={t('readiness.open')}
+      onAccept={open}
+      decline={t('training.change.accept')}
+    />
+  );
+}
