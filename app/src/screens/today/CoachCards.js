@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { ChangeCard } from '../../components/training/ChangeCard.js';
 import { ThresholdOffer } from '../../components/zones/ThresholdOffer.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
+import { selectEaseOffer, selectLingeringPain } from '../../store/debrief/index.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectLesson } from '../../store/lessons.js';
 import { selectHasAllRecords } from '../../store/records/selectors.js';
@@ -16,7 +17,9 @@ import {
   selectWeekdayOffer,
 } from '../../store/training/index.js';
 import { selectThresholdOffer } from '../../store/zones/index.js';
+import { EaseOffer } from './EaseOffer.js';
 import { LessonCard } from './LessonCard.js';
+import { PainQuestion } from './PainQuestion.js';
 import { MakeUpOffer, ReadinessAlert, WeekdayOffer } from './PlanOffers.js';
 import { ReminderOffer } from './ReminderOffer.js';
 import { ResultReminder, selectTestWithoutResult } from './ResultReminder.js';
@@ -31,8 +34,10 @@ function NewChange({ change }) {
 /** Taking an offer sets off work on the whole history, so it waits until that is read. */
 const onceRead = select => state => selectHasAllRecords(state) && select(state);
 
-/** A question first, since its answer changes the plan; then a change, an offer, a lesson. */
+/** Safety first; then a question, since its answer changes the plan; then a change, an offer, a lesson. */
 const REMARKS = [
+  { select: selectLingeringPain, card: session => <PainQuestion session={session} /> },
+  { select: selectEaseOffer, card: offer => <EaseOffer offer={offer} /> },
   { select: selectSilence, card: silence => <SilenceCard silence={silence} /> },
   // Making up a long session calls off the change that missing it made.
   { select: selectMakeUpOffer, card: offer => <MakeUpOffer offer={offer} /> },
