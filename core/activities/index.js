@@ -1,3 +1,4 @@
+export * from './credit.js';
 export {
   decideCorrected,
   decideDeleted,

@@ -54,7 +54,7 @@ export default {
     personalRecord: 'Persönlicher Rekord',
     yourBest: 'Dein Rekord: {{best}}',
     linkedSession: 'Zählt für',
-    plannedThatDay: 'An dem Tag geplant',
+    plannedThatDay: 'Um diesen Tag geplant',
     unplanned: 'Diese Aktivität gehört zu keiner Einheit. Zu deiner Belastung zählt sie trotzdem.',
     comparison: 'Soll und Ist',
     plannedAmount: 'geplant: {{amount}}',

@@ -47,7 +47,7 @@ export default {
     personalRecord: 'Personal record',
     yourBest: 'Your best is {{best}}',
     linkedSession: 'Counts for',
-    plannedThatDay: 'Planned that day',
+    plannedThatDay: 'Planned around that day',
     unplanned: 'This activity isn’t linked to a session. It still counts in your load.',
     comparison: 'Planned vs actual',
     plannedAmount: 'of {{amount}} planned',

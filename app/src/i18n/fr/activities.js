@@ -54,7 +54,7 @@ export default {
     personalRecord: 'Record personnel',
     yourBest: 'Votre record : {{best}}',
     linkedSession: 'Compte pour',
-    plannedThatDay: 'Prévu ce jour-là',
+    plannedThatDay: 'Prévu autour de ce jour',
     unplanned:
       'Cette activité n’est associée à aucune séance. Elle compte quand même dans votre charge.',
     comparison: 'Prévu et réalisé',

@@ -1,4 +1,3 @@
-import { canMatch } from '@tercet/core';
 import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
@@ -12,19 +11,13 @@ import { Verdict } from '../../components/debrief/Verdict.js';
 import { Button, Group, Sheet } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { selectActivitiesBetween } from '../../store/activities/index.js';
-import { linkActivity, selectSessionOfActivity } from '../../store/training/index.js';
-
-const selectUnmatchedOn = (state, date) =>
-  selectActivitiesBetween(state, date, date).filter(
-    activity => canMatch(activity) && !selectSessionOfActivity(state, activity),
-  );
+import { linkActivity, selectLinkableActivities } from '../../store/training/index.js';
 
 function LinkOffer({ session }) {
   const t = useTranslate();
   const run = useRun();
   const [choosing, setChoosing] = useState(false);
-  const unmatched = useSelector(state => selectUnmatchedOn(state, session.date), shallowEqual);
+  const unmatched = useSelector(state => selectLinkableActivities(state, session), shallowEqual);
   if (!unmatched.length) return null;
 
   function link(activity) {

@@ -9,6 +9,7 @@ import { selectLesson } from '../../store/lessons.js';
 import { selectHasAllRecords } from '../../store/records/selectors.js';
 import { selectShouldOfferReminders } from '../../store/reminders/index.js';
 import {
+  selectCreditQuestion,
   selectMakeUpOffer,
   selectReadinessAlert,
   selectSilence,
@@ -17,6 +18,7 @@ import {
   selectWeekdayOffer,
 } from '../../store/training/index.js';
 import { selectThresholdOffer } from '../../store/zones/index.js';
+import { CreditQuestion } from './CreditQuestion.js';
 import { EaseOffer } from './EaseOffer.js';
 import { LessonCard } from './LessonCard.js';
 import { PainQuestion } from './PainQuestion.js';
@@ -38,6 +40,7 @@ const onceRead = select => state => selectHasAllRecords(state) && select(state);
 const REMARKS = [
   { select: selectLingeringPain, card: session => <PainQuestion session={session} /> },
   { select: selectEaseOffer, card: offer => <EaseOffer offer={offer} /> },
+  { select: selectCreditQuestion, card: question => <CreditQuestion question={question} /> },
   { select: selectSilence, card: silence => <SilenceCard silence={silence} /> },
   // Making up a long session calls off the change that missing it made.
   { select: selectMakeUpOffer, card: offer => <MakeUpOffer offer={offer} /> },

@@ -9,6 +9,7 @@ import {
   daysToStore,
   isFollowedToRace,
   localDateOf,
+  onTheirActivitiesDays,
   pastOf,
 } from '@tercet/core';
 import { unionBy, uniq } from 'es-toolkit';
@@ -60,7 +61,8 @@ function marksAround(state, plan) {
   const near = selectPlans(state).filter(
     each => each.raceDate >= from && datesOf(state, each)[0] <= to,
   );
-  return near.filter(ranBeside).flatMap(({ id }) => selectOwnMarks(state, id));
+  const marks = near.filter(ranBeside).flatMap(({ id }) => selectOwnMarks(state, id));
+  return onTheirActivitiesDays(marks, selectActivitiesBetween(state, from, to));
 }
 
 const racesBefore = (state, { raceDate }) =>

@@ -11,6 +11,7 @@ export {
 } from './planSelectors.js';
 export * from './sessionSelectors.js';
 export * from './changeSelectors.js';
+export * from './credit.js';
 export * from './marks.js';
 export * from './schedule.js';
 export * from './replies.js';

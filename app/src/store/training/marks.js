@@ -1,7 +1,8 @@
-import { Refusal, canMove, tiredWorkout } from '@tercet/core';
+import { Refusal, canMove, creditedWith, tiredWorkout } from '@tercet/core';
 import { difference, union } from 'es-toolkit';
 import { selectToday } from '../device/selectors.js';
 import { writeUndoable } from '../records/write.js';
+import { selectUnmatchedAround } from './credit.js';
 import { selectMoveJudge, selectSession } from './sessionSelectors.js';
 import { trainedMark } from './targets.js';
 
@@ -75,14 +76,24 @@ export const makeUpSession =
 
 const sourceIdsOf = activities => activities.flatMap(({ sources }) => sources.map(({ id }) => id));
 
+/** It replaces what the session had, but for a brick's other leg. It may be of a nearby day. */
 export const linkActivity = (id, activity) =>
-  markSession(id, (session, state) => ({
-    ...trainedMark(state, session),
-    status: state.records.mark[id]?.status === 'done' ? 'done' : null,
-    // A session with links takes only those, so what it had matched by itself joins them.
-    linkedSourceIds: union(session.linkedSourceIds, sourceIdsOf([...session.activities, activity])),
-    unlinkedSourceIds: difference(session.unlinkedSourceIds, sourceIdsOf([activity])),
-  }));
+  markSession(id, (session, state) => {
+    const { trainedOn, ...trained } = trainedMark(state, session);
+    const otherLeg = session.activities.filter(
+      ({ sport }) => session.sport === 'brick' && sport !== activity.sport,
+    );
+    const linked = otherLeg.length
+      ? [...otherLeg, activity]
+      : creditedWith(session, activity, selectUnmatchedAround(state, activity.localDate));
+    return {
+      ...trained,
+      ...(trainedOn === activity.localDate && { trainedOn }),
+      status: state.records.mark[id]?.status === 'done' ? 'done' : null,
+      linkedSourceIds: sourceIdsOf(linked),
+      unlinkedSourceIds: difference(session.unlinkedSourceIds, sourceIdsOf(linked)),
+    };
+  });
 
 /** Without an activity, unlinks all that the session has. */
 export const unlinkActivity = (id, activity) =>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { canMatch } from '@tercet/core';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { ComparisonCard } from '../../../components/activities/ComparisonCard.js';
 import { UnlinkOffer } from '../../../components/activities/UnlinkOffer.js';
 import { Button, Group, Row, SportTile } from '../../../components/ui/index.js';
@@ -10,19 +9,20 @@ import { useRun } from '../../../hooks/useRun.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import {
   linkActivity,
+  selectLinkableSessions,
   selectSessionOfActivity,
-  selectSessionsOn,
 } from '../../../store/training/index.js';
 import { useIsTextLarge } from '../../../theme/index.js';
 
 function SessionRow({ session, ...row }) {
   const t = useTranslate();
-  const length = useFormat().duration(session.plannedDurationS).text;
+  const format = useFormat();
+  const length = format.duration(session.plannedDurationS).text;
   return (
     <Row
       leading={<SportTile sport={session.sport} />}
       title={sessionTitle(session, t)}
-      detail={`${length} · ${t(`statuses.${session.status}`)}`}
+      detail={`${format.date(session.date)} · ${length} · ${t(`statuses.${session.status}`)}`}
       {...row}
     />
   );
@@ -40,13 +40,13 @@ function LinkOffer({ session, onLink }) {
   );
 }
 
-/** The session that an activity counts for or, without one, those of its day that it could. */
+/** The session that an activity counts for or, without one, those around its day that it could. */
 export function LinkedSession({ activity }) {
   const t = useTranslate();
   const { navigate } = useNavigation();
   const run = useRun();
   const linked = useSelector(state => selectSessionOfActivity(state, activity));
-  const ofTheDay = useSelector(state => selectSessionsOn(state, activity.localDate));
+  const near = useSelector(state => selectLinkableSessions(state, activity), shallowEqual);
 
   if (linked) {
     return (
@@ -64,10 +64,10 @@ export function LinkedSession({ activity }) {
       </>
     );
   }
-  if (!ofTheDay.length || !canMatch(activity)) return null;
+  if (!near.length) return null;
   return (
     <Group label={t('activities.plannedThatDay')} hint={t('activities.unplanned')}>
-      {ofTheDay.map(session => (
+      {near.map(session => (
         <LinkOffer
           key={session.id}
           session={session}

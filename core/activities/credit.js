@@ -1,0 +1,64 @@
+// Matching by itself stays within one day. Across days, only the athlete can say what was what.
+import { memoize, minBy, sumBy } from 'es-toolkit';
+import { isDoubtfulMatch, matchDay } from './match.js';
+import { daysBetween } from '../calendar/index.js';
+
+export const CREDIT_DAYS = 2;
+
+const daysApart = (session, activity) => Math.abs(daysBetween(session.date, activity.localDate));
+
+/** Whether an activity of another day could have been a session that has no recording. */
+export const canCredit = (session, activity) =>
+  !session.activityId &&
+  !session.tuneUpId &&
+  activity.sport === (session.sport === 'brick' ? 'bike' : session.sport) &&
+  daysApart(session, activity) > 0 &&
+  daysApart(session, activity) <= CREDIT_DAYS;
+
+/** The activity, and for a brick the run after it among the `unmatched`. */
+export function creditedWith({ id, sport, plannedDurationS }, activity, unmatched) {
+  const runs = unmatched.filter(
+    each => each.sport === 'run' && each.localDate === activity.localDate,
+  );
+  return (
+    (sport === 'brick' &&
+      matchDay([{ id, sport, plannedDurationS }], [activity, ...runs]).get(id)) || [activity]
+  );
+}
+
+/** `{id, session, activity}`: the likeliest such pair that the athlete hasn't said no to. */
+export function creditQuestion(sessions, unmatched, replies) {
+  const refused = sessions.flatMap(session => session.unlinkedSourceIds);
+  const pairs = unmatched
+    .filter(
+      ({ sources }) => !sources.some(({ id }) => replies[`credit:${id}`] || refused.includes(id)),
+    )
+    .flatMap(activity =>
+      sessions
+        .filter(session => canCredit(session, activity))
+        .map(session => ({ session, activity, all: creditedWith(session, activity, unmatched) })),
+    )
+    .filter(({ session, all }) => !isDoubtfulMatch(session, all));
+  const best = minBy(pairs, ({ session, activity, all }) => {
+    const ratio = sumBy(all, each => each.durationS) / session.plannedDurationS;
+    return Math.abs(Math.log(ratio)) + daysApart(session, activity) / 10;
+  });
+  return (
+    best && { id: `credit:${best.activity.id}`, session: best.session, activity: best.activity }
+  );
+}
+
+const doneOn = memoize(mark => memoize(trainedOn => ({ ...mark, trainedOn })), {
+  cache: new WeakMap(),
+});
+
+/** A linked session counts on its activity's day, and goes back to its own if that is deleted. */
+export function onTheirActivitiesDays(marks, activities) {
+  const dateOf = new Map(
+    activities.flatMap(({ sources, localDate }) => sources.map(({ id }) => [id, localDate])),
+  );
+  return marks.map(mark => {
+    const date = mark.linkedSourceIds?.map(id => dateOf.get(id)).find(Boolean);
+    return date && date !== mark.trainedOn ? doneOn(mark)(date) : mark;
+  });
+}
