@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, beforeEach, expect } from '@jest/globals';
-import { AxiosError } from 'axios';
 import { startOnlinePhone } from '../support/onlinePhone.js';
 import { startTestServer } from '../support/server.js';
+import { networkError, statusError } from './wires.js';
 
-export const networkError = request => new AxiosError('Network Error', 'ERR_NETWORK', request);
-
-export const statusError = (request, status, data) =>
-  new AxiosError(`Status ${status}`, 'ERR_BAD_RESPONSE', request, null, { status, data });
+export { networkError, statusError };
 
 /** Resolves once no request of the phone's is under way. */
 export function cutOff(phone) {

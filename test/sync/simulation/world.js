@@ -1,84 +1,125 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { touchesRecords } from '@tercet/core';
-import { memoize, noop, range } from 'es-toolkit';
+import { addDays } from '@tercet/core';
+import { noop } from 'es-toolkit';
+import { catchUp } from '../../../app/src/store/catchUp.js';
+import { selectIsRestoring, selectSyncStatus } from '../../../app/src/store/sync/index.js';
+import { selectPlanSessions } from '../../../app/src/store/training/index.js';
 import { startOnlinePhone } from '../../support/onlinePhone.js';
-import { networkError } from '../phones.js';
+import { networkError } from '../wires.js';
 import { createFuse } from './crashes.js';
-import { createLedger } from './ledger.js';
+import { createMemory } from './memory.js';
+import { FIRST_DATE, viewOf } from './screens.js';
 
-export const userOn = phone => phone.state().account.user;
-export const databaseOf = phone => phone.dispatch((_dispatch, _getState, { db }) => db);
+const ROUTES = ['/sync', '/auth/session'];
 
-async function startFragilePhone(url) {
-  const fuse = createFuse();
-  const clock = {
-    errorMs: 0,
-    now: () => new Date(Date.now() + clock.errorMs),
-    subscribe: () => noop,
-  };
-  const phone = await startOnlinePhone(url, services => ({
-    ...fuse.adaptServices(services),
-    clock,
-  }));
-  return Object.assign(phone, { fuse, clock, openRequests: 0 });
-}
+/** One athlete's phones. A phone is within reach of the server only during `online`. */
+export function createWorld(server, log) {
+  const memory = createMemory();
+  let phoneCount = 0;
+  let seconds = 0;
+  let lastNumber = 0;
 
-/** Three phones and two people. A phone is within reach of the server only during `online`. */
-export async function createWorld(server) {
-  const phones = await Promise.all(range(3).map(() => startFragilePhone(server.url)));
-  const ledgerOf = memoize(() => createLedger(phones));
-  const ownerOfToken = new Map();
-
-  async function deliver(phone, request, send) {
-    // What has left the phone arrives, even if the app stops waiting for it.
-    const response = await send({ ...request, signal: undefined });
-    if (request.url === '/sync') {
-      const ledger = ledgerOf(ownerOfToken.get(request.headers.Authorization));
-      ledger.arrived(phone, JSON.parse(request.data).entries);
-    } else if (request.url === '/auth/session' && request.method === 'post') {
-      const { token, user } = JSON.parse(response.data);
-      ownerOfToken.set(`Bearer ${token}`, user.id);
-    }
-    return response;
-  }
-
-  for (const phone of phones) {
-    phone.wire = async (request, send) => {
-      if (!phone.carry) throw networkError(request);
-      phone.openRequests += 1;
-      const reply = phone.carry(request, () => deliver(phone, request, send));
-      return reply.finally(() => (phone.openRequests -= 1));
-    };
-  }
-
-  return {
+  const world = {
     server,
-    phones,
-    ledgerOf,
-    people: [randomUUID(), randomUUID()],
+    memory,
+    log: text => log(`${world.date} ${text}`),
+    athlete: randomUUID(),
+    date: FIRST_DATE,
+    phones: [],
     lateRequests: [],
+    recordings: [],
+    nextNumber: () => (lastNumber += 1),
+
+    async newPhone() {
+      const fuse = createFuse();
+      const clock = {
+        errorDays: 0,
+        now: () =>
+          new Date(Date.parse(`${addDays(world.date, clock.errorDays)}T19:00`) + seconds * 1000),
+        subscribe: () => noop,
+      };
+      const phone = await startOnlinePhone(server.url, services => ({
+        ...fuse.adaptServices(services),
+        clock,
+      }));
+      phone.wire = async (request, send) => {
+        if (request.url.endsWith('/dev/identity')) return send(request);
+        if (!phone.carry || !ROUTES.includes(request.url)) throw networkError(request);
+        phone.openRequests += 1;
+        // What has left the phone arrives, even if the app stops waiting for it.
+        const reply = phone.carry(request, () => send({ ...request, signal: undefined }));
+        return reply
+          .then(response => {
+            if (request.url === '/sync') phone.cantKnowOfRestore = false;
+            return response;
+          })
+          .finally(() => (phone.openRequests -= 1));
+      };
+      return Object.assign(phone, {
+        name: `phone ${(phoneCount += 1)}`,
+        fuse,
+        clock,
+        openRequests: 0,
+        isOnline: true,
+      });
+    },
+
+    isSignedIn: phone => phone.state().account.user?.authSubject === world.athlete,
+    isUsable: phone => world.isSignedIn(phone) && !selectIsRestoring(phone.state()),
+    shutDown: phone => phone.close().then(phone.fuse.finish),
+
+    async open(phone) {
+      seconds += 1;
+      const date = addDays(world.date, phone.clock.errorDays);
+      if (phone.openedOn !== date) await phone.dispatch(catchUp());
+      phone.openedOn = date;
+    },
 
     async online(phone, work, carry = (_request, arrive) => arrive()) {
       phone.carry = carry;
-      await work();
-      do await nextTurn();
-      while (phone.openRequests);
-      phone.carry = null;
+      try {
+        return await work();
+      } finally {
+        phone.carry = null;
+        while (phone.openRequests) await nextTurn();
+      }
     },
 
-    /** Enters in the ledger each write that reaches the open account's disk. */
-    noteWrites(phone) {
-      const db = databaseOf(phone);
-      if (db.isNoted) return;
-      const ledger = ledgerOf(userOn(phone).id);
-      const { write } = db;
-      db.isNoted = true;
-      db.write = async change => {
-        const crash = await write(change).then(noop, error => error);
-        if ((!crash || crash.cause.happened) && touchesRecords(change)) ledger.saved(phone, change);
-        if (crash) throw crash;
-      };
+    /** Signs in again if the phone asks for it. Resolves to whether the sync got through. */
+    async sync(phone, carry) {
+      await world.open(phone);
+      const news = memory.heard(server);
+      const isThrough = await world.online(
+        phone,
+        async () => {
+          const isSynced = await phone.sync();
+          if (world.isSignedIn(phone)) return isSynced;
+          await phone.signIn(world.athlete).catch(noop);
+          return world.isSignedIn(phone) && phone.sync();
+        },
+        carry,
+      );
+      world.log(`${phone.name} ${isThrough ? 'syncs' : 'fails to sync'}`);
+      if (isThrough) memory.tell(phone, news);
+      return isThrough;
+    },
+
+    /** The athlete sees what today asks of them. */
+    remember(phone) {
+      const { plans, state } = viewOf(phone);
+      const sessions = plans.flatMap(({ id }) => selectPlanSessions(state, id));
+      const isAsked = ({ date, followed }) => followed && date === world.date;
+      memory.wasAsked(world.date, sessions.filter(isAsked));
+    },
+
+    /** The athlete looks at a phone, and believes it if it says "backed up". */
+    judge(phone) {
+      if (!world.isUsable(phone)) return;
+      const isBackedUp = selectSyncStatus(phone.state()) === 'synced' && !phone.cantKnowOfRestore;
+      if (isBackedUp) memory.tell(server, memory.heard(phone));
+      if (phone.state().device.today === world.date) memory.check(phone, viewOf(phone));
     },
   };
+  return world;
 }

@@ -1,0 +1,20 @@
+// `node test/sync/simulation/run.js 1 1000` runs those seeds. One seed alone also tells its story.
+import { startTestServer } from '../../support/server.js';
+import { liveWeeks } from './liveWeeks.js';
+
+const [first = 1, last = first] = process.argv.slice(2).map(Number);
+const server = await startTestServer();
+let failures = 0;
+
+for (let seed = first; seed <= last; seed += 1) {
+  const outcome = await liveWeeks(server, seed).catch(error => error);
+  if (first === last) console.log((outcome.story ?? outcome).join('\n'));
+  if (outcome instanceof Error) {
+    failures += 1;
+    console.log(`Seed ${seed}: ${first === last ? outcome.stack : outcome.message.slice(0, 300)}`);
+  }
+}
+
+console.log(`${last - first + 1 - failures} of ${last - first + 1} seeds passed`);
+await server.close();
+process.exitCode = failures ? 1 : 0;

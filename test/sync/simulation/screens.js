@@ -1,0 +1,58 @@
+// What a phone shows, and the topics that an athlete can say something about. A topic reads as
+// undefined where its subject is no longer in the plan.
+import { addDays } from '@tercet/core';
+import { keyBy } from 'es-toolkit';
+import { selectDisplayName } from '../../../app/src/store/account/selectors.js';
+import { selectActivitiesBetween } from '../../../app/src/store/activities/index.js';
+import { selectUnits } from '../../../app/src/store/device/selectors.js';
+import { selectReminderSettings } from '../../../app/src/store/settings/index.js';
+import * as training from '../../../app/src/store/training/index.js';
+
+export const FIRST_DATE = '2027-01-11';
+const SEASON = [addDays(FIRST_DATE, -7), addDays(FIRST_DATE, 100)];
+
+/** An athlete knows a session by its sport and the day that it was planned for. */
+export const nameOf = ({ planId, coached, sport }) =>
+  `the ${sport} of ${coached.date} in plan ${planId.slice(0, 4)}`;
+
+function markOf({ status, date, doneS, activityId }) {
+  if (activityId) return { recordedOn: date };
+  if (status === 'done') return { doneOn: date, doneS };
+  return status === 'skipped' ? status : 'open';
+}
+
+export const aboutSession = (session, what, read) => ({
+  name: `${what} of ${nameOf(session)}`,
+  read: ({ sessionNamed }) => sessionNamed[nameOf(session)] && read(sessionNamed[nameOf(session)]),
+});
+
+export const outcomeOf = session => ({
+  ...aboutSession(session, 'the outcome', markOf),
+  isTraining: value => Boolean(value?.doneOn ?? value?.recordedOn),
+  agrees: (shown, said) =>
+    Boolean(shown?.recordedOn) || JSON.stringify(shown) === JSON.stringify(said),
+});
+
+export function viewOf(phone) {
+  const state = phone.state();
+  const sessions = training.selectSessionsBetween(state, ...SEASON);
+  return {
+    state,
+    today: state.device.today,
+    plan: training.selectFollowedPlan(state),
+    plans: training.selectPlans(state),
+    sessions,
+    sessionNamed: keyBy(sessions, nameOf),
+    marks: sessions
+      .filter(({ status, activityId }) => ['done', 'skipped'].includes(status) && !activityId)
+      .map(session => ({ name: outcomeOf(session).name, value: markOf(session) })),
+    activities: selectActivitiesBetween(state, ...SEASON),
+    timeOff: training.selectTimeOff(state),
+    tests: Object.values(state.records.test),
+    settings: {
+      ...selectReminderSettings(state),
+      displayName: selectDisplayName(state),
+      units: selectUnits(state),
+    },
+  };
+}

@@ -1,0 +1,98 @@
+// What an athlete does about their sessions. `hand` is `{world, phone, dice}`.
+import { addDays } from '@tercet/core';
+import { deleteActivity, saveSources } from '../../../app/src/store/activities/index.js';
+import * as training from '../../../app/src/store/training/index.js';
+import { aSource } from '../../support/sources.js';
+import { aboutSession, nameOf, outcomeOf, viewOf } from './screens.js';
+import { tap, tapOrSlip } from './tap.js';
+
+const SHORT_S = 1200;
+
+/** One of the sessions from yesterday to the day after tomorrow, so that phones often pick the same. */
+export function nearbySession({ phone, dice }, isWanted) {
+  const { sessions, today } = viewOf(phone);
+  const isNear = ({ date }) => addDays(today, -1) <= date && date <= addDays(today, 2);
+  return dice.oneOf(sessions.filter(session => isNear(session) && isWanted(session)));
+}
+
+const isOpen = ({ status }) => status === 'planned' || status === 'missed';
+
+const shorteningOf = session => ({
+  ...aboutSession(session, 'the shortening', each => each.plannedDurationS <= SHORT_S + 300),
+  // A session may be short for other reasons too.
+  agrees: (isShort, wasShortened) => isShort || !wasShortened,
+});
+
+const standingOf = ({ id, localDate, sport }) => ({
+  name: `activity ${id}`,
+  read({ activities, sessions }) {
+    if (!activities.some(activity => activity.id === id)) return 'absent';
+    const own = sessions.filter(each => each.date === localDate && each.sport === sport);
+    return own.some(each => !isOpen(each)) ? 'in the plan' : 'listed';
+  },
+  agrees: (shown, said) => shown === said || (said === 'listed' && shown !== 'absent'),
+});
+
+async function record(hand, { date, sport, plannedDurationS }) {
+  const { world, dice } = hand;
+  const at = `${10 + (world.recordings.length % 8)}:00:00`;
+  const source = aSource(`strava:${world.recordings.length}`, {
+    sport,
+    localDate: date,
+    at,
+    durationS: Math.round(dice.around(plannedDurationS, 0.1)),
+  });
+  world.recordings.push(source);
+  await tap(hand, saveSources([{ source }]), standingOf(source));
+}
+
+/** Every phone of an account reads the same Strava. */
+export const importAll = hand =>
+  tap(hand, saveSources(hand.world.recordings.map(source => ({ source }))));
+
+async function complete(hand, session) {
+  const { world, dice } = hand;
+  if (session.sport !== 'brick' && dice.chance(world.shareRecorded)) return record(hand, session);
+  const minutes = dice.chance(0.3) ? dice.oneOf([25, 40, 70]) : null;
+  await tapOrSlip(hand, training.markDone(session.id, minutes && minutes * 60), outcomeOf(session));
+}
+
+export async function trainToday(hand) {
+  const { sessions, today } = viewOf(hand.phone);
+  for (const session of sessions.filter(each => each.date === today && isOpen(each))) {
+    if (hand.dice.chance(0.85)) await complete(hand, session);
+  }
+}
+
+const onSession = (isWanted, act) => hand => {
+  const session = nearbySession(hand, isWanted);
+  return session && act(hand, session);
+};
+
+export const TRAINING_TAPS = {
+  markDone: onSession(isOpen, (hand, session) =>
+    tapOrSlip(hand, training.markDone(session.id), outcomeOf(session)),
+  ),
+  skip: onSession(isOpen, (hand, session) =>
+    tapOrSlip(hand, training.skipSession(session.id), outcomeOf(session)),
+  ),
+  reopen: onSession(
+    session => !isOpen(session) && !session.activityId,
+    (hand, session) => tapOrSlip(hand, training.reopenSession(session.id), outcomeOf(session)),
+  ),
+  shorten: onSession(
+    ({ status }) => status === 'planned',
+    (hand, session) =>
+      tapOrSlip(hand, training.shortenSession(session.id, SHORT_S), shorteningOf(session)),
+  ),
+  move: onSession(isOpen, (hand, session) => {
+    const date = addDays(hand.world.date, hand.dice.oneOf([0, 1, 2]));
+    hand.world.log(`  ${nameOf(session)} to ${date}`);
+    return tapOrSlip(hand, training.moveSession(session.id, date), shorteningOf(session));
+  }),
+  importAll,
+  deleteActivity(hand) {
+    const activity = hand.dice.oneOf(viewOf(hand.phone).activities);
+    return activity && tapOrSlip(hand, deleteActivity(activity), standingOf(activity));
+  },
+};
