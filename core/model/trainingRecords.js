@@ -10,6 +10,7 @@ const targets = z.looseObject({});
 export const mark = record({
   session,
   status: z.enum(['done', 'skipped']).nullish(),
+  doneIds: z.array(id).optional(),
   actualDurationS: seconds.nullish(),
   trainedOn: date.nullish(),
   targets: targets.nullish(),
@@ -37,7 +38,9 @@ export const day = record({
   planId: id,
   sessions: z.array(session).max(50),
   targets: targets.nullish(),
-  trained: z.boolean(),
+  doneCount: z.int().nonnegative(),
+  // The latest day up to this one on which its phone knew of a session done.
+  lastTrained: date.nullish(),
   plannedOn: date,
   storedOn: date,
 });

@@ -3,9 +3,6 @@
 import { chunk, mapValues, pick, pickBy, sortBy } from 'es-toolkit';
 import { RECORD_KINDS } from '../model/index.js';
 
-/** The records that belong to a plan: a re-plan replaces all of them, and they go with it. */
-export const PLAN_PART_KINDS = ['phase', 'session'];
-
 const SECTIONS = ['put', 'remove', 'edited', 'stamps'];
 
 const idOf = item => item.id ?? item;
@@ -60,11 +57,11 @@ export const joinPages = pages =>
     Object.assign({}, ...pages),
   );
 
-/** A change in pieces of `size` records, with a plan before whatever names it. */
+/** A change in pieces of `size` records. Removals come last, after all that takes their place. */
 export function splitChange(change, size) {
   const records = sortBy(
     [...byRecord(change).values()],
-    [({ kind }) => RECORD_KINDS.indexOf(kind)],
+    [record => Number('remove' in record), ({ kind }) => RECORD_KINDS.indexOf(kind)],
   );
   return chunk(records, size).map(piece => changeOf(piece, change));
 }

@@ -33,7 +33,7 @@ test('splitting loses nothing, and keeps each record with what was edited in it'
   const pieces = splitChange(change, 50);
 
   expect(pieces.flatMap(piece => piece.put.source)).toEqual(change.put.source);
-  expect(pieces.map(piece => piece.remove)).toEqual([change.remove, {}, {}]);
+  expect(pieces.map(piece => piece.remove)).toEqual([{}, {}, change.remove]);
   expect(pieces.map(piece => piece.edited)).toEqual([{}, {}, edited]);
 });
 

@@ -1,9 +1,11 @@
 // Each tap on Done has an id of its own in the mark's `doneIds`. Another status takes away the ids
 // that its phone knew, so it can't take back a Done that it never saw.
-import { difference, isNil, maxBy, omit } from 'es-toolkit';
+import { difference, isNil, maxBy, omit, pick } from 'es-toolkit';
 
 // The first release gave its Done no id.
 const UNNAMED = ['done'];
+
+const AS_DONE = ['session', 'targets', 'eased', 'trainedOn', 'movedTo', 'actualDurationS'];
 
 function doneIdsOf(mark) {
   if (mark?.status !== 'done') return [];
@@ -26,11 +28,20 @@ function witnessOf(marks) {
   return maxBy(timed.length ? timed : marks, doneTimeOf);
 }
 
+/** A session that only one side knew to be trained stays as it was trained. */
+function keepingTrained(merged, earlier, later) {
+  const trained = [earlier, later].filter(mark => mark?.trainedOn);
+  return merged.trainedOn && trained.length === 1
+    ? { ...merged, session: trained[0].session }
+    : merged;
+}
+
 /** A Done that the other side hadn't seen keeps its workout, its day and its time. */
 export function keepingDone(merged, earlier, later) {
   const standing = merged.doneIds ?? [];
   if (!standing.length) {
-    return withDoneIds(merged.status === 'done' ? { ...merged, status: null } : merged);
+    const mark = merged.status === 'done' ? { ...merged, status: null } : merged;
+    return keepingTrained(withDoneIds(mark), earlier, later);
   }
   const isNewsTo = (other, mark) =>
     difference(doneIdsOf(mark), doneIdsOf(other)).some(id => standing.includes(id));
@@ -40,8 +51,7 @@ export function keepingDone(merged, earlier, later) {
   ]);
   if (!witness) return { ...merged, status: 'done' };
 
-  const { session, movedTo, actualDurationS } = witness;
-  const done = { ...merged, status: 'done', session, movedTo, actualDurationS };
+  const done = { ...omit(merged, AS_DONE), ...pick(witness, AS_DONE), status: 'done' };
   const doneS = doneTimeOf(witness);
   return doneTimeOf(done) === doneS ? done : { ...done, actualDurationS: doneS };
 }

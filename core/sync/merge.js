@@ -33,7 +33,7 @@ function shortened(kind, record, stamps) {
 
 /** The copy that holds, of each part, the later of the stored one and the one that arrives. */
 export function mergeCopies(kind, storedCopy, arrivingCopy) {
-  const { gathers, isWhole, settle } = mergeRuleOf(kind);
+  const { gathers, standsWhole, settle } = mergeRuleOf(kind);
   const [stored, arriving] = [spelledOut(kind, storedCopy), spelledOut(kind, arrivingCopy)];
 
   function laterIn(part) {
@@ -47,7 +47,9 @@ export function mergeCopies(kind, storedCopy, arrivingCopy) {
   const later = laterIn('id');
   const earlier = later === stored ? arriving : stored;
   const isRemoved = !storedCopy.record || !arrivingCopy.record;
-  if (isWhole || (isRemoved && !gathers)) return later.copy;
+  if (isRemoved && !gathers) return later.copy;
+  if (standsWhole)
+    return (standsWhole(later.copy.record, earlier.copy.record) ? later : earlier).copy;
 
   const namesIn = side => [...side.parts.keys(), ...side.stamps.keys()];
   const [parts, stamps] = [new Map(), new Map()];

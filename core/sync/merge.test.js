@@ -30,12 +30,13 @@ const inBothOrders = (kind, first, ...records) =>
 
 test.each([
   ['a skip', { status: 'skipped' }, {}],
-  ['a move', { movedTo: '2027-01-06' }, { movedTo: undefined }],
+  ['a move', { movedTo: '2027-01-06' }, {}],
   ['a shortening', { shortenedToS: 900 }, { shortenedToS: 900, actualDurationS: 1800 }],
   ['a Done with minutes', doneOn('b', { actualDurationS: 1500 }), { actualDurationS: 1500 }],
 ])('Done holds against %s that crossed it', (_, other, expected) => {
   for (const mark of inBothOrders('mark', OPEN, doneOn('a'), { ...OPEN, ...other })) {
     expect(mark).toMatchObject({ status: 'done', ...expected });
+    expect(mark).not.toHaveProperty('movedTo');
   }
 });
 

@@ -1,4 +1,5 @@
 // A kind that isn't named here merges field by field, and a removal takes the whole record.
+import { outranksDay } from '../training/dayVersions.js';
 import { keepingDone, withDoneIds } from './done.js';
 
 export const DEFAULT_REMINDERS = {
@@ -22,7 +23,8 @@ const laterUnless = makesSense => (merged, _earlier, later) =>
 /**
  * - `sets`: lists of ids that merge id by id.
  * - `defaults`: values that a new record has without anyone choosing them.
- * - `isWhole`: the fields belong together, so the later record replaces the earlier.
+ * - `standsWhole(later, earlier)`: the fields belong together, so one record stands as it is: the
+ *   later if this holds.
  * - `gathers`: the record collects separate remarks, so a removal takes only those its phone knew.
  * - `prepare(record)` and `settle(merged, earlier, later)` run before and after the merge.
  */
@@ -35,9 +37,12 @@ const RULES = {
     prepare: withDoneIds,
     settle: keepingDone,
   },
+  day: { standsWhole: outranksDay },
+  // Each phone upgrades a released plan under the same id.
+  planChange: { standsWhole: later => later.reason !== 'upgrade' },
   timeOff: { settle: laterUnless(({ startDate, endDate }) => !endDate || startDate <= endDate) },
   source: { settle: laterUnless(isOnItsDate) },
-  sourceCurve: { isWhole: true },
+  sourceCurve: { standsWhole: () => true },
   sourceDecision: { sets: ['separateFrom', 'sameAs'], gathers: true },
 };
 

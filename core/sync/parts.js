@@ -26,11 +26,15 @@ export function recordOf(kind, parts) {
   return Object.fromEntries(fields);
 }
 
+// The server's echo of a record has lost its undefined fields.
+const asSynced = value => JSON.parse(JSON.stringify(value));
+const isSame = (one, other) => one === other || isEqual(asSynced(one), asSynced(other));
+
 /** The parts in which two versions of a record differ. Null and absent are the same. */
 export function editedParts(kind, before, after) {
   const [was, is] = [partsOf(kind, before), partsOf(kind, after)];
   return union([...was.keys()], [...is.keys()]).filter(
-    part => !isEqual(was.get(part) ?? null, is.get(part) ?? null),
+    part => !isSame(was.get(part) ?? null, is.get(part) ?? null),
   );
 }
 

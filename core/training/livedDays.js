@@ -1,35 +1,28 @@
 // A day that is over is stored with its sessions as they were last planned, on `plannedOn`.
-import { groupBy } from 'es-toolkit';
+import { groupBy, intersection } from 'es-toolkit';
 import { addDays, datesBetween } from '../calendar/index.js';
+import { idsOf } from '../model/index.js';
 import { calendarOf } from './calendar.js';
+import { replacesDay } from './dayVersions.js';
 
 const isDone = session => session.status === 'done';
-
-/**
- * Of two versions of a day, the one that the athlete trained by stands; else the one planned
- * nearest to it. So a phone in a drawer, or one with a wrong clock, overwrites nothing real.
- */
-export function outranksDay(day, other) {
-  if (day.trained !== other.trained) return day.trained;
-  if (day.plannedOn !== other.plannedOn) return day.plannedOn > other.plannedOn;
-  return day.storedOn < other.storedOn;
-}
-
-/** An older plan that happens to match the day's activities was not trained by. */
-export const replacesDay = (day, stored) =>
-  !stored || (day.plannedOn >= stored.plannedOn && outranksDay(day, stored));
 
 export const pastDates = ({ periods, today }) =>
   periods.flatMap(({ from, to }) => datesBetween(from, to < today ? to : addDays(today, -1)));
 
-export const dayRecord = ({ plan, today }, date, plannedOn, sessions) => ({
-  id: date,
-  planId: plan.id,
-  sessions: sessions.map(session => session.coached),
-  trained: sessions.some(isDone),
-  plannedOn,
-  storedOn: today,
-});
+/** One date of a season's `sessions`. */
+export function dayRecord({ plan, today }, date, plannedOn, sessions) {
+  const own = sessions.filter(session => session.date === date);
+  return {
+    id: date,
+    planId: plan.id,
+    sessions: own.map(session => session.coached),
+    doneCount: own.filter(isDone).length,
+    lastTrained: sessions.findLast(session => isDone(session) && session.date <= date)?.date,
+    plannedOn,
+    storedOn: today,
+  };
+}
 
 /**
  * The days that have ended since the app was last open, on `openedOn`, and any others that `dayOf`
@@ -42,18 +35,18 @@ export function daysToStore(facts) {
   const byLastPlanning = groupBy(dates, date => (date >= openedOn ? openedOn : dates[0]));
   return Object.entries(byLastPlanning).flatMap(([plannedOn, own]) => {
     const { sessions } = calendarOf({ ...facts, today: plannedOn });
-    const on = groupBy(sessions, session => session.date);
     return own
-      .map(date => dayRecord(facts, date, plannedOn, on[date] ?? []))
+      .map(date => dayRecord(facts, date, plannedOn, sessions))
       .filter(day => replacesDay(day, dayOf[day.id]));
   });
 }
 
 /** The stored days that a late mark or import shows to have been trained by. */
 export const daysNowTrained = ({ dayOf, today }, sessions) =>
-  Object.keys(groupBy(sessions.filter(isDone), session => session.date))
-    .filter(date => date < today && dayOf[date]?.trained === false)
-    .filter(date =>
-      dayOf[date].sessions.some(({ id }) => sessions.some(s => s.id === id && isDone(s))),
-    )
-    .map(date => ({ ...dayOf[date], trained: true }));
+  Object.entries(groupBy(sessions.filter(isDone), session => session.date))
+    .filter(([date, done]) => date < today && done.length > dayOf[date]?.doneCount)
+    .flatMap(([date, done]) => {
+      const day = dayOf[date];
+      const doneCount = intersection(idsOf(done), idsOf(day.sessions)).length;
+      return doneCount > day.doneCount ? { ...day, doneCount, lastTrained: date } : [];
+    });

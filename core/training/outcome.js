@@ -24,6 +24,7 @@ export const shownSession = (coached, mark = {}, { date, excused, targets }) => 
   excused: excused ?? null,
   followed: true,
   status: mark.status ?? 'planned',
+  wasTrained: Boolean(mark.trainedOn),
   actualDurationS: mark.actualDurationS ?? null,
   linkedSourceIds: mark.linkedSourceIds ?? NONE,
   unlinkedSourceIds: mark.unlinkedSourceIds ?? NONE,
@@ -54,7 +55,8 @@ function withOutcome(session, activities, today) {
 
 /** What became of one day's sessions. Training done in spite of time off counts. */
 export function settleDay(sessions, activities, today) {
-  const open = sessions.filter(session => session.status !== 'skipped');
+  // A skip leaves `trainedOn` only if it came from a phone that hadn't seen the recording.
+  const open = sessions.filter(session => session.status !== 'skipped' || session.wasTrained);
   const matches = matchDay(open, activities);
   return sessions.map(session => withOutcome(session, matches.get(session.id), today));
 }

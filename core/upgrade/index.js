@@ -4,8 +4,8 @@ import { isEqual, pickBy } from 'es-toolkit';
 import { addDays, mondayOf } from '../calendar/index.js';
 import { withChanges } from '../plan/index.js';
 import { OBJECTIONS } from '../plan/week/marks.js';
-import { dayRecord, pastDates, replacesDay } from '../training/livedDays.js';
-import { sessionsBetween } from '../training/tally.js';
+import { replacesDay } from '../training/dayVersions.js';
+import { dayRecord, pastDates } from '../training/livedDays.js';
 import { newestTestsFirst } from '../zones/index.js';
 import { releasedSessions } from './releasedSessions.js';
 
@@ -62,7 +62,7 @@ export function upgradePlan(facts) {
   const day = pastDates(facts)
     .map(date => {
       const plannedOn = date < lastOpened ? date : lastOpened;
-      return dayRecord(facts, date, plannedOn, sessionsBetween(sessions, date, date));
+      return dayRecord(facts, date, plannedOn, sessions);
     })
     .filter(record => replacesDay(record, dayOf[record.id]));
   const isUnderWay = periods.length > 0 && plan.raceDate >= today;

@@ -31,7 +31,7 @@ export const livedDays = ({ plan, sessions }, today) =>
     id: date,
     planId: plan.id,
     sessions: sessions.filter(session => session.date === date),
-    trained: true,
+    doneCount: sessions.filter(session => session.date === date).length,
     plannedOn: date,
     storedOn: addDays(date, 1),
   }));

@@ -58,3 +58,12 @@ export async function* recordBatches(db, userId, kind) {
     lastId = rows.at(-1).id;
   }
 }
+
+export async function hasPlanWithoutPhases(db, userId) {
+  const { rowCount } = await db.query(
+    `SELECT id FROM records.plan WHERE user_id = $1
+     EXCEPT SELECT plan_id FROM records.phase WHERE user_id = $1`,
+    [userId],
+  );
+  return rowCount > 0;
+}

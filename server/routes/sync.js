@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit';
 import { Router } from 'express';
 import { inTransaction } from '../db/pool.js';
+import { hasPlanWithoutPhases } from '../db/records.js';
 import { knowsReceipt, readPosition } from '../db/syncLog.js';
 import { lockAthlete } from '../db/users.js';
 import { HttpError } from '../HttpError.js';
@@ -15,9 +16,17 @@ async function hasLostHistory(db, userId, { cursor, lastEntryId }, position) {
   return !(await knowsReceipt(db, userId, lastEntryId));
 }
 
+/**
+ * Release 1.0 can't follow a plan that a later app has made or upgraded. It always names a
+ * `lastEntryId`; a script that keeps no copy doesn't, and is served in any version.
+ */
+const isOutdated = (db, userId, { version, lastEntryId }) =>
+  version === 1 && lastEntryId !== undefined && hasPlanWithoutPhases(db, userId);
+
 async function sync(db, userId, request, quotaMb) {
   const { cursor, entries, pull } = request;
   await lockAthlete(db, userId);
+  if (await isOutdated(db, userId, request)) throw new HttpError(426, 'app_outdated');
   const before = await readPosition(db, userId);
   if (await hasLostHistory(db, userId, request, before)) throw new HttpError(409, 'history_lost');
 

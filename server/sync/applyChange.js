@@ -5,12 +5,14 @@ import {
   latestStamp,
   mergeCopies,
   partsOf,
-  PLAN_PART_KINDS,
   RECORD_KINDS,
 } from '@tercet/core';
 import { partition } from 'es-toolkit';
 import { putRecords, readCopies, removeOthersOfPlan, removeRecords } from '../db/records.js';
 import { renewVersions, setStamps } from '../db/syncLog.js';
+
+// Release 1.0 stored these for a whole season, and its `replan` entries replace them all.
+const PLAN_PART_KINDS = ['phase', 'session'];
 
 const NEVER_STORED = { record: null, stamps: {}, version: 0 };
 

@@ -37,7 +37,7 @@ const SAMPLES = {
     id: date,
     planId: 'plan',
     sessions: [{ id: 'session', ...session }],
-    trained: false,
+    doneCount: 0,
     plannedOn: date,
     storedOn: '2027-01-05',
   },

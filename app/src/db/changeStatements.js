@@ -32,8 +32,8 @@ export const rowStatements = ({ put = {}, remove = {}, stamps = {}, local = {}, 
 ];
 
 /** A long import goes in pieces that a weak connection can carry. */
-export function entryStatements({ put, remove, edited, stamps, replan }) {
-  const change = { put, remove, edited, stamps, replan };
+export function entryStatements({ put, remove, edited, stamps }) {
+  const change = { put, remove, edited, stamps };
   const count = touchedBy(change).length;
   if (!count) return [];
   const whole = JSON.stringify(change);

@@ -98,7 +98,8 @@ export async function liveWeeks(server, seed) {
     }
     await checkEnd(world);
   } catch (error) {
-    throw Object.assign(error, { story });
+    const records = world.phones.map(phone => [phone.name, phone.state().records]);
+    throw Object.assign(error, { story, records: Object.fromEntries(records) });
   } finally {
     await Promise.all(world.phones.map(world.shutDown));
   }

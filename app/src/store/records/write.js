@@ -15,7 +15,7 @@ export const writeFrom =
 
 /**
  * The one write path: rows and their outbox entry in one transaction, and only then Redux.
- * A change is `{put: {kind: records}, remove: {kind: ids}, local: {key: value}, replan: planId}`,
+ * A change is `{put: {kind: records}, remove: {kind: ids}, local: {key: value}}`,
  * and may bring an `image` to upload.
  */
 export const write = draft => writeFrom(() => draft);

@@ -4,12 +4,7 @@ import { postSync } from '../../api/sync.js';
 import { countOutbox } from './countOutbox.js';
 import { doubtEverything, offerDoubted } from './offers.js';
 import { narrowDown } from './refusedEntries.js';
-import {
-  selectIsRestoring,
-  selectSyncedAt,
-  selectSyncPosition,
-  selectUnsentCount,
-} from './selectors.js';
+import { selectIsRestoring, selectSyncPosition } from './selectors.js';
 import { changesPulled } from './syncSlice.js';
 import { isOverQuota, takeReply } from './takeReply.js';
 
@@ -43,7 +38,6 @@ const exchange =
 export const syncRecords =
   () =>
   async (dispatch, getState, { db }) => {
-    const apartSince = selectUnsentCount(getState()) ? selectSyncedAt(getState()) : undefined;
     let hasNews = selectIsRestoring(getState());
     for (let isDone = false; !isDone;) {
       const outcome = await dispatch(exchange());
@@ -52,5 +46,5 @@ export const syncRecords =
       isDone = isIdle && !(await dispatch(offerDoubted()));
       await dispatch(countOutbox());
     }
-    if (hasNews) dispatch(changesPulled({ apartSince }));
+    if (hasNews) dispatch(changesPulled());
   };

@@ -1,7 +1,7 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
 import { changeQueued } from '../records/recordsSlice.js';
 
-/** Another phone's changes have all arrived. `apartSince` is set if they crossed this one's. */
+/** Another phone's changes have all arrived. */
 export const changesPulled = createAction('sync/changesPulled');
 
 const syncSlice = createSlice({
