@@ -1,3 +1,6 @@
+// The widget's library calls these components itself, so React Compiler must add no hooks to them.
+'use no memo';
+
 import { compact, range } from 'es-toolkit';
 import { lookOf } from './look.js';
 import { PROFILE_SIZE } from './timeline.js';
