@@ -78,12 +78,13 @@ test('whatever is pressed, the time is that spent unpaused', () => {
   );
 });
 
-test('every ride, run and circuit keeps its length, and only a brick waits, once', () => {
+test('every ride, run and circuit keeps its length, and waits only in transition and for distances', () => {
   for (const session of sampleWorkouts().filter(({ sport }) => sport !== 'swim')) {
     const lived = liveSteps(session);
+    const byDistance = sumBy(session.blocks, block => (block.distanceM ? block.repeat : 0));
     expect(sumBy(lived, step => step.durationS)).toBe(session.plannedDurationS);
     expect(lived.filter(step => step.waits).map(step => step.kind)).toEqual(
-      session.sport === 'brick' ? ['transition'] : [],
+      session.sport === 'brick' ? ['transition'] : Array(byDistance).fill('effort'),
     );
   }
 });

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { date, id, instant, name, record, seconds, weekday } from './fields.js';
-import { ENDURANCE_SPORTS, LEVELS, PLAN_TYPES, POOL_LENGTHS_M } from './vocabulary.js';
+import { ENDURANCE_SPORTS, INTENSITIES, LEVELS, PLAN_TYPES, POOL_LENGTHS_M } from './vocabulary.js';
 import { workoutFields } from './workoutFields.js';
 
 const bySport = value => z.partialRecord(z.enum(ENDURANCE_SPORTS), value);
@@ -10,6 +10,15 @@ const tuneUp = record({
   type: z.enum(PLAN_TYPES),
   raceDistanceM: z.number().positive().nullish(),
   name: name.nullish(),
+});
+
+/** A regular session, such as a club's, that the week is planned around. */
+const fixedSession = z.looseObject({
+  name,
+  weekday,
+  sport: z.enum(ENDURANCE_SPORTS),
+  durationS: seconds.min(900).max(21_600).multipleOf(300),
+  intensity: z.enum(INTENSITIES),
 });
 
 const goalFields = {
@@ -38,6 +47,7 @@ const goalFields = {
   bodyWeightKg: z.number().min(30).max(250).nullish(),
   course: z.enum(['flat', 'rolling', 'hilly']).nullish(),
   strength: z.boolean().optional(),
+  fixedSessions: z.array(fixedSession).max(12).optional(),
   tuneUps: z.array(tuneUp).max(52).optional(),
 };
 

@@ -33,6 +33,8 @@ const recipe = z.looseObject({
   pool: z.enum(Object.keys(POOL_LENGTHS_M)).optional(),
   cssMps: z.number().positive().optional(),
   runS: seconds.optional(),
+  runSpeedMps: z.number().positive().optional(),
+  addsTempo: z.boolean().optional(),
 });
 
 export const workoutFields = {
@@ -48,4 +50,6 @@ export const workoutFields = {
   long: z.boolean().optional(),
   downgraded: z.boolean().optional(),
   tuneUpId: id.optional(),
+  // The athlete's regular session that this is, with its usual length.
+  regular: z.looseObject({ name, durationS: seconds }).optional(),
 };

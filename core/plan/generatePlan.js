@@ -1,4 +1,4 @@
-import { goalProblems, refuseIfBlocked, refuseIfMalformed } from './goal/problems.js';
+import { goalProblems, isBlocked, refuseIfBlocked, refuseIfMalformed } from './goal/problems.js';
 import { planNotices } from './planNotices.js';
 import { phasesOf } from './season/phases.js';
 import { planSeason } from './season/planSeason.js';
@@ -18,10 +18,14 @@ export function generatePlan(goal, today, options = {}) {
 
   const season = planSeason(plan, options.facts);
   refuseUnreadyTuneUps(tuneUps, season);
+  const replan = change =>
+    isBlocked(goalProblems({ ...goal, ...change }, today))
+      ? null
+      : planSeason({ ...plan, ...change }, options.facts);
   return {
     plan,
     phases: phasesOf(plan),
     sessions: season.sessions,
-    notices: planNotices(season),
+    notices: planNotices(season, replan),
   };
 }

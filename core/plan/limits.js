@@ -5,6 +5,7 @@ export const RACE_WEEKS_AHEAD = { min: 4, max: 52 };
 export const LONGEST_PLAN_WEEKS = 104;
 export const SESSIONS_PER_WEEK = { min: 3, max: 12 };
 export const WEEKLY_HOURS = { min: 0, max: 30 };
+export const DAY_MINUTES = [30, 45, 60, 75, 90, 120, 150, 180, 240, 300];
 export const MAX_SESSIONS_PER_DAY = 2;
 export const HARD_GAP_DAYS = 2;
 export const MAX_WEEKLY_GROWTH = 1.1;

@@ -1,33 +1,19 @@
 // "Ready for the race?" The preview, Race, Progress and Today all take it from here.
-import { dateOfDay, MINUTE_S } from '../calendar/index.js';
-import { raceLegsM } from '../model/vocabulary.js';
+import { dateOfDay } from '../calendar/index.js';
 import { MAX_SESSION_S, roundToStepS } from '../workouts/limits.js';
 import { thresholdsOn } from '../zones/thresholds.js';
-import { firstTimersLongest, swimSessionS } from './goal/demands.js';
+import { longestNeeded } from './goal/longestNeeded.js';
 
-// Below this share of a first-timer's longest session, the distance is out of safe reach.
-const READY_SHARE = 0.8;
+const BEHIND_SHARE = 0.8;
 const RECENT_DAYS = 42;
 const VOLUME = { days: 28, leastShare: 0.5 };
 // A first missed session is no reason to be called behind.
 const FEWEST_DAYS_TO_JUDGE = 14;
-const EASY_SHARE_OF_THRESHOLD_SPEED = 0.83;
-// A first-timer's longest run covers so much of a running race.
-const LONGEST_RUN_OF_RACE = 0.76;
-
-/** A first-timer's longest session, in this athlete's time: a slower one needs longer. */
-function neededS(plan, sport, { cssMps, runSpeedMps }) {
-  const figure = firstTimersLongest(plan)[sport];
-  if (sport === 'swim') return swimSessionS(figure, plan.level, cssMps);
-  const distanceM = plan.type === 'run' ? raceLegsM(plan).run * LONGEST_RUN_OF_RACE : 0;
-  return Math.max(figure * MINUTE_S, distanceM / (runSpeedMps * EASY_SHARE_OF_THRESHOLD_SPEED));
-}
 
 function readinessIn(sport, { athlete, logbook, line, weeks }, thresholds) {
   const { plan, firstDay, raceDay } = athlete;
   const { today, openDay } = logbook;
-  const wantedS = neededS(plan, sport, thresholds);
-  const enoughS = Math.min(wantedS * READY_SHARE, MAX_SESSION_S[sport]);
+  const { wantedS, enoughS } = longestNeeded(plan, sport, thresholds);
   const efforts = logbook.facts.efforts.filter(effort => effort.sport === sport);
   const longestDoneS = (from, until) =>
     efforts.reduce(
@@ -66,7 +52,7 @@ function readinessIn(sport, { athlete, logbook, line, weeks }, thresholds) {
       hasWorsened,
     };
   }
-  const isShort = figures.longestS < READY_SHARE * figures.lineS;
+  const isShort = figures.longestS < BEHIND_SHARE * figures.lineS;
   const isSparse = figures.doneS < VOLUME.leastShare * figures.dueS;
   if (today - firstDay >= FEWEST_DAYS_TO_JUDGE && (isShort || isSparse)) {
     return {

@@ -8,6 +8,9 @@ const most = (items, measure) => items.reduce((best, item) => Math.max(best, mea
 export const longestS = (sessions, sport) =>
   most(sessions, session => sportSeconds(session, sport));
 
+export const longestSwimM = sessions =>
+  most(sessions, session => (session.sport === 'swim' ? sessionDistanceM(session) : 0));
+
 /** The figures that tell an athlete what a plan will ask of them. */
 export function summarisePlan({ plan, sessions }) {
   const sessionsIn = byWeek(sessions);
@@ -15,14 +18,14 @@ export function summarisePlan({ plan, sessions }) {
     ...week,
     durationS: totalS(sessionsIn(dayNumber(week.monday))),
   }));
-  const swims = sessions.filter(session => session.sport === 'swim');
+
   return {
     weeks,
     weekCount: weeks.at(-1).number,
     startS: weeks.find(week => week.number === 1).durationS,
     peakS: most(weeks, week => week.durationS),
     longest: {
-      swimM: most(swims, sessionDistanceM),
+      swimM: longestSwimM(sessions),
       bikeS: longestS(sessions, 'bike'),
       runS: longestS(sessions, 'run'),
     },

@@ -9,12 +9,12 @@ function shareOfS(sessionS, share) {
   return Math.max(1, Math.round((sessionS * share) / unitS)) * unitS;
 }
 
-/** An effort of the library as a block of a session. Only a swim's setting has a `pool`. */
+/** An effort of the library as a block of a session. A distance is measured by the `pool` or `track`. */
 export function blockOf(effort, setting, part = 'main') {
   const zone = effort.racePace ? setting.raceZone : effort.zone;
   const block = { repeat: effort.repeat, durationS: effort.durationS, zone, part };
   if (effort.distance) {
-    const { distanceM, durationS } = setting.pool.measure(effort, zone);
+    const { distanceM, durationS } = (setting.pool ?? setting.track).measure(effort, zone);
     block.distanceM = distanceM;
     block.durationS = durationS;
   }

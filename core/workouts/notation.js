@@ -1,7 +1,7 @@
 // The library writes a set as a coach would on a whiteboard, its efforts parted by commas:
 //
 //   4x5min Z4 r90s         four times five minutes in zone 4, each with 90 s of recovery
-//   8x50 Z1 r15s catchUp   a bare number is a distance in the pool's unit; a last word, a label
+//   8x50 Z1 r15s catchUp   a bare number is metres, or the pool's unit; a last word, a label
 //   *x200 Z2 r20s          as many repeats as there is time for
 //   25% RP                 a quarter of the session at race pace
 //   20min MAX              a test's best effort

@@ -3,6 +3,7 @@ import { DURATION_STEP_S, floorToStepS } from './limits.js';
 import { blockOf, fitMainSet } from './mainSet.js';
 import { blockSeconds } from './measures.js';
 import { parseSet } from './notation.js';
+import { trackFor } from './track.js';
 
 // The most of a session that may be spent at threshold. Running's pounding allows less.
 const STRAIN_SHARES = { run: 0.38, bike: 0.55 };
@@ -12,6 +13,12 @@ const PRIMERS = {
   bike: primer('3x30s Z3 r30s highCadence'),
 };
 const SHORTEST_EASY_S = 3 * MINUTE_S;
+const ADDED_TEMPO = {
+  share: 0.5,
+  mostS: 30 * MINUTE_S,
+  leastS: 10 * MINUTE_S,
+  afterS: 5 * MINUTE_S,
+};
 const LONGEST_BUILD_UP_S = 10 * MINUTE_S;
 
 const frame = (warmUp, coolDown) => ({
@@ -51,6 +58,15 @@ function leadUp(workout, warmUpS, easyS) {
   return blocks;
 }
 
+/** Part of the easy time in a ride that has work in it anyway becomes a stretch in zone 3. */
+function withTempo(set, { kind }, roomS) {
+  const { share, mostS, leastS, afterS } = ADDED_TEMPO;
+  const tempoS = floorToStepS(Math.min((roomS - set.durationS) * share, mostS));
+  if (!set.durationS || tempoS < leastS || !['hard', 'long', 'leg'].includes(kind)) return set;
+  const blocks = [steadyBlock(afterS, 'Z2', 'main'), steadyBlock(tempoS, 'Z3', 'main')];
+  return { ...set, blocks: set.blocks.concat(blocks), durationS: set.durationS + afterS + tempoS };
+}
+
 /**
  * A ride, run or strength session of exactly `sessionS`: the main set, with easy time around it.
  * The legs of a brick have no cool-down or warm-up between them.
@@ -62,16 +78,17 @@ export function timedBlocks(workout, sessionS, recipe, tight) {
   const warmUpS = isLeg && sport === 'run' ? 0 : least.warmUpS;
   const coolDownS = isLeg && sport === 'bike' ? 0 : least.coolDownS;
   const roomS = sessionS - warmUpS - coolDownS;
-  const set = fitMainSet(workout.steps, recipe.step, {
+  const mainSet = fitMainSet(workout.steps, recipe.step, {
     sessionS,
     raceZone: recipe.raceZones[sport],
-    pool: null,
+    track: trackFor(recipe),
     roomS,
     mostStrainS: kind === 'hard' && !tight ? sessionS * STRAIN_SHARES[sport] : null,
     mostRepeats: Infinity,
     tight,
   });
-  if (!set) return null;
+  if (!mainSet) return null;
+  const set = recipe.addsTempo && sport === 'bike' ? withTempo(mainSet, workout, roomS) : mainSet;
 
   const hasSet = set.durationS > 0;
   const spareS = roomS - set.durationS;

@@ -1,6 +1,7 @@
 import { mapValues, memoize, sortBy, uniqBy } from 'es-toolkit';
 import sortedLastIndex from 'es-toolkit/compat/sortedLastIndex';
-import { dayNumber } from '../calendar/index.js';
+import { dayNumber, MINUTE_S } from '../calendar/index.js';
+import { LEVELS } from '../model/vocabulary.js';
 import { TEST_OF_ZONE_SET, testsOfZoneSet, thresholdOfTest } from './protocols.js';
 
 export const THRESHOLD_FIELDS = {
@@ -18,8 +19,21 @@ const ESTIMATES = {
   advanced: { power: 260, hr: 168, pace: 1000 / 260, swim: 100 / 95 },
 };
 
-export const levelInSport = (plan, sport) =>
-  plan?.sportLevels?.[sport] ?? plan?.level ?? 'beginner';
+// The longest recent session that an intermediate and an advanced athlete has at least.
+const LEAST_LONGEST = {
+  swim: { field: 'swimM', least: [400, 1000] },
+  bike: { field: 'bikeS', least: [30 * MINUTE_S, 60 * MINUTE_S] },
+  run: { field: 'runS', least: [25 * MINUTE_S, 40 * MINUTE_S] },
+};
+
+/** What the athlete can do in a sport outranks the level that they gave. */
+export function levelInSport(plan, sport) {
+  const stated = plan?.sportLevels?.[sport] ?? plan?.level ?? 'beginner';
+  const { field, least } = LEAST_LONGEST[sport] ?? {};
+  const longest = plan?.longestRecent?.[field];
+  if (longest == null) return stated;
+  return LEVELS[Math.min(LEVELS.indexOf(stated), least.filter(each => longest >= each).length)];
+}
 
 export const newestTestsFirst = tests => sortBy(tests, ['date', 'createdAt']).reverse();
 

@@ -3,10 +3,12 @@ import {
   addDays,
   generatePlan,
   goalProblems,
+  INTENSITIES,
   LEVELS,
   PLAN_TYPES,
   POOL_LENGTHS_M,
   RACE_DISTANCES_M,
+  sportsOfPlan,
   WEEKDAYS,
 } from '@tercet/core';
 
@@ -79,11 +81,39 @@ export const plainAthlete = fc
     today,
   }));
 
+const isAccepted = ({ goal, today }) =>
+  !goalProblems(goal, today).some(problem => problem.blocking);
+
 /** The same with any fine-tuning that the form accepts, however awkward. */
 export const anyAthlete = fc
   .tuple(plainAthlete, someOf({ ...availability, ...background }))
   .map(([{ goal, today }, tuning]) => ({ goal: { ...goal, ...tuning }, today }))
-  .filter(({ goal, today }) => !goalProblems(goal, today).some(problem => problem.blocking));
+  .filter(isAccepted);
+
+const regular = allOf({
+  weekday,
+  sport: evenly(0, 2),
+  durationS: evenly(2, 12).map(quarters => quarters * 900),
+  intensity: fc.constantFrom(...INTENSITIES),
+});
+
+/** The same with regular sessions, and perhaps a ceiling. */
+export const athleteWithRegulars = fc
+  .tuple(
+    anyAthlete,
+    fc.array(regular, { minLength: 1, maxLength: 4 }),
+    someOf({ maxWeeklyHours: evenly(4, 14) }),
+  )
+  .map(([{ goal, today }, regulars, ceiling]) => {
+    const sports = sportsOfPlan(goal);
+    const fixedSessions = regulars.map((each, index) => ({
+      ...each,
+      name: `Club ${index}`,
+      sport: sports[each.sport % sports.length],
+    }));
+    return { goal: { ...goal, ...ceiling, fixedSessions }, today };
+  })
+  .filter(isAccepted);
 
 export const plainChange = someOf(schedule);
 export const anyChange = someOf({ ...schedule, ...availability });

@@ -7,6 +7,13 @@ function timeText(durationS, { t, format }) {
   return t('session.minutesAndSeconds', { clock: format.clock(durationS) });
 }
 
+// Repeats on foot go by the running track, which is in metres everywhere.
+const distanceText = ({ distanceM, recovery }, sport, poolUnit, format) =>
+  (sport === 'run' && recovery
+    ? format.distance(distanceM, 'swim', 'm')
+    : format.distance(distanceM, sport, poolUnit)
+  ).text;
+
 export function nameKey({ label, allOut, racePace, zone }) {
   if (label) return `blockLabels.${label}`;
   if (allOut) return 'session.allOut';
@@ -19,7 +26,7 @@ export function describeBlock(block, context, { t, format }) {
   const sport = block.sport ?? context.sport;
   const poolUnit = poolUnitOf(context);
   const once = block.distanceM
-    ? format.distance(block.distanceM, sport, poolUnit).text
+    ? distanceText(block, sport, poolUnit, format)
     : timeText(block.durationS, { t, format });
   const recoveryName = t(
     block.recovery?.label ? `blockLabels.${block.recovery.label}` : `session.recoveries.${sport}`,

@@ -1,2 +1,3 @@
-/** A tune-up race goes by the name that the athlete gave it. */
-export const sessionTitle = ({ raceName, title }, t) => raceName || t(`workouts.${title}.title`);
+/** A tune-up race or a regular session goes by the name that the athlete gave it. */
+export const sessionTitle = ({ raceName, regular, title }, t) =>
+  raceName || regular?.name || t(`workouts.${title}.title`);

@@ -18,6 +18,7 @@ export function setLimit({ logbook }, week, slot) {
   const doneS = logbook.limitS(sport, dueDay, week, ability.isLearning);
   const limitS = floorToStepS(doneS * Math.max(durationS / ability.growthS, 1));
   slot.limitS = doneS < ability.growthS ? besideLongestS(slot, limitS) : limitS;
+  if (slot.regular) slot.limitS = Math.max(doneS, slot.regular.durationS);
 }
 
 export function limitTo(slot, mostS, adjustment) {

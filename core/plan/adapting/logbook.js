@@ -5,7 +5,7 @@ import { WORKOUTS } from '../../workouts/library/index.js';
 import { floorToStepS, SAFE_SWIM_M } from '../../workouts/limits.js';
 import { sportSeconds } from '../../workouts/measures.js';
 import { unbrokenM } from '../../workouts/swimmer.js';
-import { newestTestsFirst } from '../../zones/thresholds.js';
+import { newestTestsFirst, thresholdsOn } from '../../zones/thresholds.js';
 import { SESSION_GROWTH, sessionLimitS, WORTHWHILE_SESSION_S } from '../limits.js';
 import { dueDateOf } from '../records.js';
 import { ByDay } from '../season/byDay.js';
@@ -44,6 +44,7 @@ export class Logbook {
   #openingS = each(0);
   #missedTests = each(0);
   #testDays = {};
+  #thresholds = [];
 
   constructor(athlete, facts) {
     this.#athlete = athlete;
@@ -101,6 +102,15 @@ export class Logbook {
       this.trained.total(sports, Math.max(monday, day - 28), Math.min(monday + 7, day)),
     );
     return Math.max(...weeksS, day - firstDay < YOUNG_PLAN_DAYS ? startS * share : 0);
+  }
+
+  /** By the tests that were known on a day, so that a later one changes no week that has begun. */
+  thresholdsBefore(day) {
+    const { plan, firstDay } = this.#athlete;
+    const known = this.facts.tests.filter(
+      ({ date }) => dayNumber(date) < Math.max(day, firstDay + 1),
+    );
+    return (this.#thresholds[known.length] ??= thresholdsOn(known, plan.raceDate, plan));
   }
 
   /** The day of the last such test before a day, whether planned or only entered; else 0. */
@@ -188,7 +198,7 @@ export class Logbook {
   #enterHardWorkout(session, wentWell) {
     const { title, recipe, date, tuneUpId } = session;
     this.lastHardDay[session.sport] = dayNumber(date);
-    if (tuneUpId) return;
+    if (tuneUpId || session.regular) return;
     const [sport] = sportsOfSession(session);
     const stage = recipe.step / (WORKOUTS[title].lastStep || 1);
     this.mostStage[sport] = wentWell ? this.mostStage[sport] + STAGE_GAIN : stage;

@@ -41,7 +41,7 @@ function takeTime(logbook, slots, mostS) {
     const giving = free.filter(slot => who(slot, logbook));
     for (const slot of giving) {
       const keptS = keeps && Math.max(roundToStepS(keeps * slot.idealS), slot.effortS, leastS);
-      slot.leastS = Math.max(keptS, shortestS(slot));
+      slot.leastS = Math.max(keptS, slot.regular?.durationS ?? shortestS(slot));
     }
     settle(giving, Math.min(floorToStepS(mostS - timeOf(slots)), 0));
   }

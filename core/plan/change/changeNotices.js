@@ -1,6 +1,6 @@
 // What a change has to give up, for the athlete to see before confirming. Each compares the season
 // `before` with the one `after`.
-import { keyBy, maxBy } from 'es-toolkit';
+import { isEqual, keyBy, maxBy, uniqBy } from 'es-toolkit';
 import { dayNumber, MINUTE_S, mondayOfDay } from '../../calendar/index.js';
 import { hasQuietDays } from '../goal/athlete.js';
 import { VOLUME_TOLERANCE } from '../limits.js';
@@ -42,7 +42,7 @@ export const hasShrunk = (before, after) =>
 function jumpNotice({ code, sport, limit }, weeks, logbook) {
   const jumps = weeks.map(({ sessions, abilities, was }) => {
     const longS = longestS(
-      ahead({ sessions, logbook }).filter(each => !each.tuneUpId),
+      ahead({ sessions, logbook }).filter(each => !each.tuneUpId && !each.regular),
       sport,
     );
     const hadS = was ? longestS(was.sessions, sport) : 0;
@@ -52,6 +52,20 @@ function jumpNotice({ code, sport, limit }, weeks, logbook) {
   const worst = maxBy(jumps, ({ longS, limitS }) => longS - limitS);
   if (!(worst?.longS > worst?.limitS)) return undefined;
   return notice(code, { minutes: worst.longS / MINUTE_S, limit: worst.limitS / MINUTE_S });
+}
+
+function regularJumpNotices({ athlete }, weeks, logbook) {
+  const isNew = ({ regular }) =>
+    regular &&
+    !athlete.regulars.some(({ name, durationS }) => isEqual({ name, durationS }, regular));
+  const jumps = weeks.flatMap(({ sessions, abilities }) =>
+    ahead({ sessions, logbook })
+      .filter(each => isNew(each) && each.plannedDurationS > abilities[each.sport]?.growthS)
+      .map(({ regular, sport }) =>
+        notice('regularJumps', { name: regular.name, limitS: abilities[sport].growthS }),
+      ),
+  );
+  return uniqBy(jumps, ({ values }) => values.name);
 }
 
 /** Around a race, a week has fewer sessions on purpose. */
@@ -94,6 +108,7 @@ export function changeNotices(before, after) {
   const had = ahead(before).filter(({ date }) => date < after.athlete.plan.raceDate);
   return [
     JUMPS.map(jump => jumpNotice(jump, weeks, after.logbook)).find(Boolean),
+    ...regularJumpNotices(before, weeks, after.logbook),
     fewerSessionsNotice(after, weeks),
     hardWorkNotice(had, ahead(after)),
     movesNotice(after, had, ahead(after)),

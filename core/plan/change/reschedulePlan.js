@@ -1,8 +1,8 @@
 import { isEqual, pick, pickBy, range } from 'es-toolkit';
 import { withChanges } from '../goal/changes.js';
-import { refuseIfBlocked, refuseIfMalformed } from '../goal/problems.js';
+import { isBlocked, refuseIfBlocked, refuseIfMalformed } from '../goal/problems.js';
 import { SESSIONS_PER_WEEK } from '../limits.js';
-import { notice, readinessNotice } from '../planNotices.js';
+import { ceilingNotice, notice, readinessNotice, shortfallsOf } from '../planNotices.js';
 import { phasesOf } from '../season/phases.js';
 import { planSeason } from '../season/planSeason.js';
 import { refuseUnreadyTuneUps } from '../tuneUps.js';
@@ -43,19 +43,25 @@ export function planChange(current, edits, facts, options = {}) {
   const [before, season] = [current, plan].map(each => planSeason(each, facts));
   refuseUnreadyTuneUps(tuneUpsOnlyIn(plan, current), season);
 
-  const holdsWeeks = sessionsPerWeek => {
-    const more = { ...edits, sessionsPerWeek };
-    if (changeProblems(current, more, today).some(({ blocking }) => blocking)) return false;
-    return !hasShrunk(before, planSeason(withEdits(current, more, today, options).plan, facts));
-  };
+  function replan(further) {
+    const more = { ...edits, ...further };
+    if (isBlocked(changeProblems(current, more, today))) return null;
+    return planSeason(withEdits(current, more, today, options).plan, facts);
+  }
+  function holdsWeeks(sessionsPerWeek) {
+    const other = replan({ sessionsPerWeek });
+    return other !== null && !hasShrunk(before, other);
+  }
   function shrinkNotice() {
     if (change.lighter) return notice('weeksLightened');
     const count = range(plan.sessionsPerWeek + 1, SESSIONS_PER_WEEK.max + 1).find(holdsWeeks);
     return count ? notice('weeksShrink', { count }) : notice('weeksShrinkForTime');
   }
+  const fallsShorter = shortfallsOf(season).length > shortfallsOf(before).length;
   const notices = [
     hasShrunk(before, season) && shrinkNotice(),
-    plan.raceDate < current.raceDate && readinessNotice(season),
+    (plan.raceDate < current.raceDate || fallsShorter) && readinessNotice(season, replan),
+    'maxWeeklyHours' in change.figures.to && ceilingNotice(season, replan),
     ...changeNotices(before, season),
   ];
   return { change, plan, season, notices: notices.filter(Boolean) };

@@ -1,15 +1,21 @@
 import { clamp, mapValues } from 'es-toolkit';
-import { dayNumber, HOUR_S, MINUTE_S } from '../../calendar/index.js';
+import { dayNumber, HOUR_S, MINUTE_S, mondayOfDay } from '../../calendar/index.js';
 import { isTriathlon, RACE_DISTANCES_M, sportsOfPlan } from '../../model/vocabulary.js';
 import { floorToStepS, MAX_SESSION_S, MIN_SESSION_S, SAFE_SWIM_M } from '../../workouts/limits.js';
 import { levelInSport } from '../../zones/thresholds.js';
-import { QUIET_DAYS_BEFORE_TUNE_UP, WORTHWHILE_SESSION_S } from '../limits.js';
+import { QUIET_DAYS_BEFORE_TUNE_UP } from '../limits.js';
+import { weekNumber } from '../season/phases.js';
 import { demandsOf, swimSessionS } from './demands.js';
 import { longSessionOf } from './longSessions.js';
+import { leastWeekS, regularsOf } from './regulars.js';
 
 const GENTLE_WEEKS = 4;
 const SETTLING_WEEKS = { swim: 1, bike: 1, run: 2 };
 const WEEKS_AFTER_LEARNING = 2;
+// A short plan hurries run/walk along, to leave weeks of unbroken running before the race.
+const HURRIED_COURSE = { fewestWeeks: 6, weeksLeft: 3 };
+// Half of a first run/walk is walking.
+const LEAST_RECENT_S = { swim: MIN_SESSION_S, bike: MIN_SESSION_S, run: 20 * MINUTE_S };
 const LONGEST_FIRST_RUN_MIN = { beginner: 75, intermediate: 105, advanced: 120 };
 
 export const isStartingOut = ({ weeklyHours }) => weeklyHours <= 1;
@@ -30,10 +36,15 @@ function runLearningWeeks(goal) {
   return goal.weeklyHours < (isTriathlon(goal.type) ? 4 : 2) ? 4 : 0;
 }
 
+function weeksForRunWalk({ startDate, raceDate }) {
+  const weeks = weekNumber(mondayOfDay(dayNumber(raceDate)), dayNumber(startDate));
+  return Math.max(weeks - HURRIED_COURSE.weeksLeft, HURRIED_COURSE.fewestWeeks);
+}
+
 const LEARNING_WEEKS = { swim: swimLearningWeeks, bike: () => 0, run: runLearningWeeks };
 
 /** The longest session of each sport before the plan. Only a run is too risky to leave open. */
-function recentLongestS(goal) {
+export function recentLongestS(goal) {
   const { swimM, bikeS = Infinity, runS } = goal.longestRecent ?? {};
   const level = levelInSport(goal, 'run');
   // A fit cyclist's hours say little of what their legs can take on foot.
@@ -46,7 +57,7 @@ function recentLongestS(goal) {
       bike: bikeS,
       run: runS ?? clamp(likelyRunS, 20 * MINUTE_S, LONGEST_FIRST_RUN_MIN[level] * MINUTE_S),
     },
-    seconds => Math.max(seconds, MIN_SESSION_S),
+    (seconds, sport) => Math.max(seconds, LEAST_RECENT_S[sport]),
   );
 }
 
@@ -58,10 +69,13 @@ function settlingWeeks(sport, level, learningWeeks) {
 
 function disciplineOf(plan, sport, { targetS, recentS, shareOfPeak }) {
   const level = levelInSport(plan, sport);
-  const learningWeeks = LEARNING_WEEKS[sport](plan);
+  const courseWeeks = LEARNING_WEEKS[sport](plan);
+  const learningWeeks =
+    sport === 'run' ? Math.min(courseWeeks, weeksForRunWalk(plan)) : courseWeeks;
   return {
     sport,
     level,
+    courseWeeks,
     learningWeeks,
     settlingWeeks: settlingWeeks(sport, level, learningWeeks),
     capS: MAX_SESSION_S[sport],
@@ -87,8 +101,11 @@ export function athleteOf(plan) {
   const { usualWeeks, peakS, longS, raceZones } = demandsOf(plan);
   const mostWeekS = floorToStepS((plan.maxWeeklyHours ?? Infinity) * HOUR_S);
   const recentS = recentLongestS(plan);
-  const leastWeekS = plan.sessionsPerWeek * WORTHWHILE_SESSION_S;
-  const startS = Math.min(Math.max(floorToStepS(plan.weeklyHours * HOUR_S), leastWeekS), mostWeekS);
+
+  const startS = Math.min(
+    Math.max(floorToStepS(plan.weeklyHours * HOUR_S), leastWeekS(plan)),
+    mostWeekS,
+  );
   return {
     plan,
     usualWeeks,
@@ -96,11 +113,18 @@ export function athleteOf(plan) {
     longS,
     mostWeekS,
     raceZones,
+    // Their whole race is near threshold, so more of their training is.
+    racesFast:
+      isTriathlon(plan.type) &&
+      plan.level === 'advanced' &&
+      raceZones.bike >= 'Z4' &&
+      levelInSport(plan, 'bike') === 'advanced',
     level: plan.level,
     sports: sportsOfPlan(plan),
     firstDay: dayNumber(plan.startDate),
     raceDay: dayNumber(plan.raceDate),
     tuneUps: (plan.tuneUps ?? []).map(tuneUpOf),
+    regulars: regularsOf(plan),
     startS,
     gentleWeeks: isStartingOut(plan) ? GENTLE_WEEKS : 0,
     disciplines: mapValues(longS, (targetS, sport) =>

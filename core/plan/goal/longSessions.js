@@ -1,6 +1,7 @@
 // The course of a sport's long session through the season.
 import { clamp, lerp } from 'es-toolkit';
 import { MINUTE_S } from '../../calendar/index.js';
+import { RACE_DISTANCES_M } from '../../model/vocabulary.js';
 import { floorToStepS } from '../../workouts/limits.js';
 import { JOBS } from '../rhythm/jobs.js';
 
@@ -12,6 +13,9 @@ const VERY_LONG_MINUTES = { swim: 80, bike: 240, run: 120 };
 const LIGHT_WEEK_SHARE = 0.68;
 const STEP_BACK_SHARE = 0.85;
 const MOST_OF_RACES_LONG = 1.5;
+const LEAST_RUNNERS_CLIMB_S = 15 * MINUTE_S;
+// The last long session before a long taper.
+const LAST_LONG_SHARE = 0.85;
 
 function firstS(plan, sport, { targetS, recentS, shareOfPeak }) {
   // A runner's hours are all running, so they tell the long run well enough.
@@ -28,24 +32,46 @@ function comfortableS(sport, { targetS, recentS }) {
   return floorToStepS(clamp(JOBS[sport].long.comfortableS, targetS, usefulS));
 }
 
-/** From the race's `targetS`, the athlete's `recentS`, and their hours' `shareOfPeak`. */
-export const longSessionOf = (plan, sport, figures) => ({
-  firstS: firstS(plan, sport, figures),
-  targetS: figures.targetS,
-  shortestS: SHORTEST_LONG_MINUTES[sport] * MINUTE_S,
-  veryLongS: VERY_LONG_MINUTES[sport] * MINUTE_S,
-  comfortableS: comfortableS(sport, figures),
-});
+/**
+ * From the race's `targetS`, the athlete's `recentS`, and their hours' `shareOfPeak`. A runner's
+ * long run has at least `climbS` to gain, however long it is already.
+ */
+export function longSessionOf(plan, sport, figures) {
+  const climbS =
+    plan.type === 'run' && plan.raceDistanceM > RACE_DISTANCES_M.run[0] ? LEAST_RUNNERS_CLIMB_S : 0;
+  const [startS, mostS] = [firstS(plan, sport, figures), comfortableS(sport, figures)];
+  const targetS = clamp(floorToStepS(startS + climbS), figures.targetS, mostS);
+  return {
+    firstS: Math.min(startS, targetS - climbS),
+    targetS,
+    climbS,
+    shortestS: SHORTEST_LONG_MINUTES[sport] * MINUTE_S,
+    veryLongS: VERY_LONG_MINUTES[sport] * MINUTE_S,
+    comfortableS: mostS,
+  };
+}
+
+/** The same course, for an athlete whose own pace asks for `leastS`. */
+export const reaching = (long, leastS) =>
+  leastS > long.targetS
+    ? { ...long, targetS: leastS, comfortableS: Math.max(long.comfortableS, leastS) }
+    : long;
+
+/** The most that spare hours make of it in a week. */
+export const longComfortS = (long, { longProgress }) =>
+  floorToStepS(long.comfortableS - long.climbS * (1 - longProgress));
 
 /**
  * It climbs from what the athlete does now to what the race asks. Where the safe length, `growthS`,
  * lags behind that climb, a light week steps back from there.
  */
-export function longIdealS(long, week, isKeyLong, growthS) {
-  const climbedS = Math.max(lerp(long.firstS, long.targetS, week.progress), long.shortestS);
+export function longIdealS(long, week, { isKeyLong, isLastLong, growthS }) {
+  const climbedS = Math.max(lerp(long.firstS, long.targetS, week.longProgress), long.shortestS);
+  if (isLastLong) return Math.min(climbedS, growthS) * LAST_LONG_SHARE;
   const isLight = week.kind === 'recovery' || week.kind === 'taper';
   if (isLight) return Math.min(climbedS, growthS) * LIGHT_WEEK_SHARE;
   if (week.easesOff) return climbedS * STEP_BACK_SHARE;
-  if (isKeyLong || week.phase === 'peak' || climbedS <= long.veryLongS) return climbedS;
+  const isAtTop = week.phase === 'peak' || week.longProgress === 1;
+  if (isKeyLong || isAtTop || growthS < climbedS || climbedS <= long.veryLongS) return climbedS;
   return Math.max(climbedS * STEP_BACK_SHARE, long.veryLongS);
 }

@@ -5,6 +5,7 @@ import { floorToStepS, MIN_SESSION_S } from '../../workouts/limits.js';
 import { MAX_SESSIONS_PER_DAY, weekdayLimitS } from '../limits.js';
 
 const LEAST_OF_A_DOUBLE_S = 20 * MINUTE_S;
+const FULL_SESSION_S = 45 * MINUTE_S;
 
 /** How many sessions fit in a day's time. */
 export const sessionsWithin = limitS =>
@@ -16,11 +17,12 @@ export const sessionsWithin = limitS =>
  * An empty day: the sports possible, the time, and the `room` in sessions. `firstOrder` follows the
  * sessions that stand there. Near a race it has `capsS`. A quiet day has nothing hard or long.
  */
-export const newDay = ({ index, weekday, sports, limitS, room }) => ({
+export const newDay = ({ index, weekday, sports, limitS, regulars, room }) => ({
   index,
   weekday,
   sports,
   limitS,
+  regulars,
   room,
   slots: [],
   firstOrder: 0,
@@ -30,24 +32,49 @@ export const newDay = ({ index, weekday, sports, limitS, room }) => ({
   inRaceWeek: false,
 });
 
-/** Monday to Sunday. */
+const regularsOn = ({ fixedSessions }, weekday) =>
+  (fixedSessions ?? []).filter(each => each.weekday === weekday);
+
+/** Monday to Sunday. A regular session has its place and its time, whatever else its day allows. */
 export const usualDays = goal =>
   WEEKDAYS.map((weekday, index) => {
     const sports = sportsOfPlan(goal).filter(
       sport => weekday !== goal.restDay && goal.sportDays[sport]?.includes(weekday) !== false,
     );
-    const limitS = floorToStepS(weekdayLimitS(goal, weekday));
+    const regulars = regularsOn(goal, weekday);
+    const takenS = sumBy(regulars, each => each.durationS);
+    const limitS = Math.max(floorToStepS(weekdayLimitS(goal, weekday)), takenS);
+    const spareRoom = sports.length ? sessionsWithin(limitS - takenS) : 0;
     return newDay({
       index,
       weekday,
       sports,
       limitS,
-      room: sports.length ? sessionsWithin(limitS) : 0,
+      regulars,
+      room: Math.min(regulars.length + spareRoom, MAX_SESSIONS_PER_DAY),
     });
   });
 
+/** A day as its regular sessions leave it. With `isStrict`, none of their sports comes again. */
+export const besideRegulars = (day, isStrict) => ({
+  ...day,
+  regulars: [],
+  room: day.room - day.regulars.length,
+  limitS: day.limitS - sumBy(day.regulars, each => each.durationS),
+  sports: day.sports.filter(sport => !isStrict || day.regulars.every(each => each.sport !== sport)),
+});
+
+export const isWeekend = weekday => weekday === 6 || weekday === 0;
 export const allows = (day, sport) => sport === 'strength' || day.sports.includes(sport);
 export const roomOf = days => sumBy(days, day => day.room);
+function fullRoomOn(day) {
+  const { room, sports, limitS } = besideRegulars(day, true);
+  const fitting = Math.max(Math.floor(limitS / FULL_SESSION_S), day.regulars.length ? 0 : 1);
+  return day.regulars.length + Math.min(room, sports.length, fitting);
+}
+
+/** The sessions that the days hold at a useful length, and with no sport twice in a day. */
+export const fullRoomOf = days => sumBy(days, fullRoomOn);
 export const openDayCount = days => days.filter(day => day.room).length;
 
 export function countSports(sports) {

@@ -65,7 +65,7 @@ function leavesRoomFor(waiting, day, days) {
 }
 
 /** The most important slots choose first, but never so that a later one is left without a day. */
-function placeInTurn(seats, days) {
+function placeInTurn(seats, days, allSeats) {
   const waiting = countSports(seats.map(({ slot }) => slot.sport));
   seats.forEach((seat, turn) => {
     waiting[seat.slot.sport] -= 1;
@@ -78,14 +78,14 @@ function placeInTurn(seats, days) {
     const best = openDaysFor(seat.slot, days)
       .sort((a, b) => penalties[a.index] - penalties[b.index])
       .find(day => leavesRoomFor(waiting, day, days));
-    move(seat, best, seats);
+    move(seat, best, allSeats);
   });
 }
 
 function moveIfBetter(seat, seats, days) {
   const { slot, penalties, day } = seat;
   const best = bestDay(slot, penalties, days);
-  if (!best || penalties[best.index] >= penalties[day.index]) return false;
+  if (slot.regular || !best || penalties[best.index] >= penalties[day.index]) return false;
   move(seat, best, seats);
   return true;
 }
@@ -94,6 +94,7 @@ function swapIfBetter(a, b, seats) {
   const dayA = a.day;
   const dayB = b.day;
   if (dayA === dayB || a.slot.job === b.slot.job) return false;
+  if (a.slot.regular || b.slot.regular) return false;
   const pair = a.pairs[b.number];
   // Each seat's penalties count the other where it is now, so the pair is taken out and put back once.
   const before =
@@ -125,10 +126,13 @@ export function weeklyRhythm(athlete, usualDays, count) {
   for (const slot of slots) {
     const usualS = roundToStepS(usualLengthS(slot.job, athlete.longS[slot.sport]));
     slot.idealS = slot.role === 'long' ? usualS : Math.min(usualS, ENOUGH_FOR_A_SESSION_S);
+    if (slot.regular) slot.idealS = slot.regular.durationS;
   }
   const seats = seatsOf(athlete, slots, days);
-  const [key, others] = partition(seats, isKey);
-  placeInTurn([...key, ...others], days);
+  const [pinned, free] = partition(seats, ({ slot }) => slot.regular !== null);
+  for (const seat of pinned) move(seat, days[seat.slot.regular.index], seats);
+  const [key, others] = partition(free, isKey);
+  placeInTurn([...key, ...others], days, seats);
   improve(seats, days);
   return slots;
 }

@@ -12,7 +12,7 @@ const SHORTEST_RUN_OFF_THE_BIKE_S = 10 * MINUTE_S;
  */
 export function newSlot(
   athlete,
-  { sport, role, isAlone = false, sharesTechnique = false, index = -1 },
+  { sport, role, isAlone = false, sharesTechnique = false, regular = null, index = -1 },
 ) {
   // In a triathlon, swimming spares the legs.
   const tires = sport !== 'swim' || athlete.sports.length === 1;
@@ -23,14 +23,15 @@ export function newSlot(
     role,
     job: JOBS[sport][role],
     isAlone,
+    regular,
     sharesTechnique: sharesTechnique && (role === 'long' || role === 'quality'),
     tires,
     isBig,
     isQuality,
-    mayBeHard: isQuality || (isAlone && !tires),
-    mayBeBrick: sport === 'bike' && (isBig || isQuality),
+    mayBeHard: regular ? regular.intensity === 'hard' : isQuality || (isAlone && !tires),
+    mayBeBrick: sport === 'bike' && (isBig || (isQuality && !regular)),
     // Only an advanced triathlete has hard work in all three sports in one week.
-    needsSpace: tires || athlete.plan.level === 'advanced',
+    needsSpace: tires || athlete.plan.level === 'advanced' || regular !== null,
     index,
     day: null,
     ability: null,

@@ -1,5 +1,6 @@
 // How much a coach dislikes a session's day. Only the sizes relative to each other matter.
 import { MINUTE_S } from '../../calendar/index.js';
+import { isWeekend } from './availability.js';
 
 const PENALTIES = {
   offChosenLongDay: 400,
@@ -8,7 +9,11 @@ const PENALTIES = {
   otherWeekendDay: 4,
   fiveMinutesCut: 3,
   twoInADay: 12,
+  twoInAShortDay: 30,
+  besideRegular: 25,
   sameSportTwice: 60,
+  swimTwice: 600,
+  shortSwimAtWeekend: 12,
   twoLongInADay: 40,
   twoQualityInADay: 14,
   besideLong: 6,
@@ -39,16 +44,25 @@ function longDayPenalty({ plan }, slot, weekday) {
   if (chosen === weekday) return 0;
   const offChosen = chosen == null ? 0 : PENALTIES.offChosenLongDay;
   if (!slot.isBig || weekday === (slot.sport === 'run' ? SUNDAY : SATURDAY)) return offChosen;
-  if (weekday === SATURDAY || weekday === SUNDAY) return offChosen + PENALTIES.otherWeekendDay;
+  if (isWeekend(weekday)) return offChosen + PENALTIES.otherWeekendDay;
   return offChosen + (slot.sport === 'bike' ? PENALTIES.longRideInWeek : PENALTIES.longRunInWeek);
 }
+
+/** A triathlete's weekend is for the long sessions, and the feel for the water fades in five days. */
+const weekendPenalty = ({ tires }, weekday) =>
+  !tires && isWeekend(weekday) ? PENALTIES.shortSwimAtWeekend : 0;
 
 const cutPenalty = (seconds, day) =>
   seconds > day.limitS ? (PENALTIES.fiveMinutesCut * (seconds - day.limitS)) / (5 * MINUTE_S) : 0;
 
+const sharingPenalty = (idealS, day) =>
+  idealS > day.limitS ? PENALTIES.twoInAShortDay + cutPenalty(idealS, day) : 0;
+
 function sameDayPenalty(a, b) {
   let penalty = PENALTIES.twoInADay;
   if (a.sport === b.sport) penalty += PENALTIES.sameSportTwice;
+  if (a.sport === 'swim' && b.sport === 'swim') penalty += PENALTIES.swimTwice;
+  if (a.regular || b.regular) penalty += PENALTIES.besideRegular;
   if (a.tires && b.tires) penalty += PENALTIES.legsTwice;
   if (a.isBig || b.isBig) penalty += PENALTIES.besideLong;
   if (a.isBig && b.isBig) penalty += PENALTIES.twoLongInADay;
@@ -97,7 +111,9 @@ export const penaltiesAlone = (athlete, slot, days) =>
   days.map(
     day =>
       cutPenalty(slot.idealS, day) +
-      (slot.role === 'long' ? longDayPenalty(athlete, slot, day.weekday) : 0),
+      (slot.role === 'long'
+        ? longDayPenalty(athlete, slot, day.weekday)
+        : weekendPenalty(slot, day.weekday)),
   );
 
 /** How two slots get along: their penalty by the days from `a` on to `b`, in a week that repeats. */
@@ -122,13 +138,13 @@ export const turnedRound = ({ idealS, byDaysOn: on }) => ({
 
 export const penaltyOfPair = ({ idealS, byDaysOn }, dayOfA, dayOfB) =>
   dayOfA === dayOfB
-    ? byDaysOn[0] + cutPenalty(idealS, dayOfA)
+    ? byDaysOn[0] + sharingPenalty(idealS, dayOfA)
     : byDaysOn[(dayOfB.index - dayOfA.index + 7) % 7];
 
 /** Adds to each day's penalty for `a` what `b` causes from its day or, times -1, takes it off. */
 export function addPenalties(penalties, { idealS, byDaysOn }, dayOfB, times = 1) {
   const { index } = dayOfB;
-  penalties[index] += times * (byDaysOn[0] + cutPenalty(idealS, dayOfB));
+  penalties[index] += times * (byDaysOn[0] + sharingPenalty(idealS, dayOfB));
   penalties[(index + 6) % 7] += times * byDaysOn[1];
   penalties[(index + 5) % 7] += times * byDaysOn[2];
   penalties[(index + 2) % 7] += times * byDaysOn[5];

@@ -8,7 +8,8 @@ import {
 } from '../../workouts/limits.js';
 import { hasQuietDays } from '../goal/athlete.js';
 import { hasLongTaper } from '../goal/demands.js';
-import { RECOVERY_WEEK_SHARE, weekLimitS, WORTHWHILE_SESSION_S } from '../limits.js';
+import { leastWeekS } from '../goal/regulars.js';
+import { RECOVERY_WEEK_SHARE, weekLimitS } from '../limits.js';
 
 // A taper day's training as a share of a day in the biggest week, by whole weeks before the race.
 const TAPER_SHARES = { short: [0.55, 0.7], long: [0.42, 0.65, 0.8] };
@@ -40,7 +41,7 @@ function climbingVolume(routine, week, line) {
   if (week.kind === 'tuneUp') {
     return { wantedS: roundToStepS(wantedS * TUNE_UP_WEEK_SHARE), leastS: 0, levelS };
   }
-  const leastS = Math.min(wantedS, athlete.plan.sessionsPerWeek * WORTHWHILE_SESSION_S);
+  const leastS = Math.min(wantedS, leastWeekS(athlete.plan));
   const isBelow = wantedS < levelS || hasQuietDays(athlete, week);
   return isBelow ? { wantedS, leastS, levelS } : { wantedS, leastS };
 }

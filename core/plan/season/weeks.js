@@ -5,6 +5,9 @@ import { hasLongTaper } from '../goal/demands.js';
 import { QUIET_DAYS_BEFORE_TUNE_UP } from '../limits.js';
 import { isRecoveryNumber, phaseStartDays, weekNumber } from './phases.js';
 
+// Nearer to a long race, the days' own caps shorten the long sessions.
+const DAYS_FROM_LONGEST = 20;
+
 function kindOf(number, phase) {
   if (phase === 'taper') return 'taper';
   if (number === 0) return 'leadIn';
@@ -18,7 +21,8 @@ const easesForTuneUp = ({ tuneUps }, { monday }) =>
 /**
  * Every week from the plan's start to its race. `rises` counts the loading weeks from this one to
  * the biggest; `progress` runs from
- * 0 to 1 over that climb, and `phaseProgress` over the week's phase. Between the biggest week and a
+ * 0 to 1 over that climb, `longProgress` up to the longest sessions,
+ * and `phaseProgress` over the week's phase. Between the biggest week and a
  * short taper, a week `easesOff`. The biggest week `leads`, as does every other loading week
  * counted from it. A `tuneUp` week keeps a loading week's place in all this, but is none. The
  * first week `opens` the season, as does any that only such weeks have come before.
@@ -40,6 +44,7 @@ export function seasonWeeks(plan) {
       kind: kindOf(number, PHASES[index]),
       phaseProgress: clamp((monday - starts[index]) / phaseDays, 0, 1),
       progress: 0,
+      longProgress: 0,
       rises: 0,
       easesOff: false,
       leads: false,
@@ -50,11 +55,14 @@ export function seasonWeeks(plan) {
   const loading = weeks.filter(week => week.kind === 'loading');
   // Where Peak has room for it, the biggest week is its last but one.
   const summit = loading.length - (loading.at(-2)?.phase === 'peak' ? 1 : 0);
+  const isEarly = ({ monday }) => dayNumber(plan.raceDate) - (monday + 6) >= DAYS_FROM_LONGEST;
+  const longSummit = hasLongTaper(plan) ? Math.min(summit, loading.filter(isEarly).length) : summit;
   let climbed = 0;
   let isOpeningDue = false;
   for (const week of weeks) {
     if (week.kind === 'loading') climbed += 1;
     week.progress = clamp((climbed - 1) / Math.max(summit - 1, 1), 0, 1);
+    week.longProgress = clamp((climbed - 1) / Math.max(longSummit - 1, 1), 0, 1);
     week.rises = Math.max(summit - climbed + 1, 1);
     week.easesOff = climbed > summit && !hasLongTaper(plan);
     week.leads = week.kind === 'taper' || (summit - climbed) % 2 === 0;

@@ -47,7 +47,10 @@ export function jobsLeft(rhythm, booked) {
   let left = rhythm;
   for (const session of sortBy(booked, [slot => Number(!isLong(slot))])) {
     const alike = left.filter(
-      slot => slot.sport === session.sport && (isLong(session) || !isLong(slot)),
+      slot =>
+        slot.sport === session.sport &&
+        (!slot.regular || slot.index === session.index) &&
+        (isLong(session) || !isLong(slot)),
     );
     const served = minBy(
       alike,

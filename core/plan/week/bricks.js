@@ -17,6 +17,13 @@ function isBrickWeek({ level }, { kind, phase, number }) {
 /** Where fewer sessions must keep a week's time, a run off the bike spares the ride some of it. */
 const needsBrick = draft => draft.volume.stretch === 'all' && overflows(draft);
 
+/** Where a second swim takes the place of a second run, a few minutes off the bike make up for it. */
+const needsSecondRun = ({ kind, number }, { slots }) =>
+  kind === 'loading' &&
+  number > 1 &&
+  slots.some(slot => slot.sport === 'run' && slot.isAlone) &&
+  slots.some(slot => slot.sport === 'swim' && !slot.isAlone);
+
 /** Before a short triathlon, a brick at race pace is hard work. */
 export const racesOffTheBike = ({ raceZones }, { phase }) =>
   phase === 'peak' && raceZones.run >= 'Z4';
@@ -39,17 +46,19 @@ const suitsBrick = day =>
 export function runOffTheBike(season, week, draft) {
   const { athlete } = season;
   const { slots, abilities, openS, booked } = draft;
-  if (athlete.sports.length === 1 || !(isBrickWeek(athlete, week) || needsBrick(draft)))
-    return null;
-  if (abilities.run.isLearning || booked.some(isRaceOrBrick)) return null;
+  if (athlete.sports.length === 1 || booked.some(isRaceOrBrick)) return null;
+  const isDue = (isBrickWeek(athlete, week) || needsBrick(draft)) && !abilities.run.isLearning;
+  if (!isDue && !needsSecondRun(week, draft)) return null;
   const rides = slots.filter(
     slot =>
       slot.sport === 'bike' &&
+      !(slot.regular && slot.role !== 'long') &&
       (slot.role === 'long' || (slot.role !== 'recovery' && week.kind !== 'taper')) &&
       suitsBrick(slot.day),
   );
   const rideFor = role => rides.find(slot => slot.role === role);
-  const ride = rideFor(brickRole(season, week)) ?? rideFor('long') ?? rides.at(-1);
+  const role = isDue ? brickRole(season, week) : ['long', 'quality'][week.number % 2];
+  const ride = rideFor(role) ?? rideFor('long') ?? rides.at(-1);
   if (!ride) return null;
   const run = newSlot(athlete, { sport: 'run', role: 'runOff', index: ride.index });
   run.day = ride.day;

@@ -6,10 +6,12 @@ import {
   demandingShare,
   HARD_SESSION_S,
   hardQuota,
+  standInsForTests,
   suitsHardWork,
   tiredDaysOf,
 } from './hardWork.js';
 import { borrowTime } from './lengths.js';
+import { setRegularEfforts } from './regularSessions.js';
 import { isTestDue, testWorkoutFor } from './tests.js';
 import { isTechniqueTurn } from './alternation.js';
 
@@ -74,6 +76,7 @@ const isHard = session => session.intensity === 'hard';
 function qualityQuota(athlete, week, { rhythm, slots }) {
   const places =
     Math.ceil(rhythm.length * demandingShare(athlete)) - (slots.some(isKeyLong) ? 1 : 0);
+  if (athlete.racesFast) return rhythm.filter(slot => slot.isQuality).length;
   const fewest = athlete.sports.length > 1 ? 2 : 1;
   return Math.min(QUALITY_SESSIONS[athlete.level][week.phase], Math.max(places, fewest));
 }
@@ -82,7 +85,11 @@ function setSteadyWork(week, { slots }, most) {
   if (most <= 0) return;
   const free = slots.filter(
     slot =>
-      slot.isQuality && !slot.effort && !isTechniqueTurn(slot, week) && !slot.ability.isSettling,
+      slot.isQuality &&
+      !slot.regular &&
+      !slot.effort &&
+      !isTechniqueTurn(slot, week) &&
+      !slot.ability.isSettling,
   );
   for (let turn = 0; turn < Math.min(most, free.length); turn += 1) {
     free[(week.number + turn) % free.length].effort = 'steady';
@@ -91,12 +98,14 @@ function setSteadyWork(week, { slots }, most) {
 
 export function setEfforts(season, week, draft) {
   const { athlete } = season;
+  const regular = athlete.regulars.length && setRegularEfforts(season, week, draft);
   if (week.number === 0 || isGentle(athlete, week)) return;
   const candidates = candidatesOf(season, week, draft);
   const booked = draft.booked.filter(isHard).length;
-  const tests = setTests(season, week, draft, candidates, MOST_TESTS[athlete.level] - booked);
-  const quota = hardQuota(athlete, week, draft.rhythm) - booked;
+  const testable = [...candidates, ...standInsForTests(season, week, draft)];
+  const tests = setTests(season, week, draft, testable, MOST_TESTS[athlete.level] - booked);
+  const quota = hardQuota(athlete, week, draft.rhythm) - booked - regular;
   const hard = setHardWork(season, week, draft, candidates, quota - tests);
   if (week.kind === 'recovery') return;
-  setSteadyWork(week, draft, qualityQuota(athlete, week, draft) - tests - hard);
+  setSteadyWork(week, draft, qualityQuota(athlete, week, draft) - tests - hard - regular);
 }

@@ -14,6 +14,7 @@ export function periodOf(athlete, { phase, kind, number }) {
 const hasKeyLong = ability => ability.isKeyLong && !ability.staysEasy;
 
 export function topZoneOf(hardDays, week, { ability, index, isEasy }, kind) {
+  if (kind === 'regular') return 'Z6';
   if (isEasy || ability.staysEasy || (kind === 'long' && !ability.isKeyLong)) return 'Z2';
   if (week.kind !== 'loading') return kind === 'hard' ? 'Z4' : 'Z5';
   return hardDays.includes(week.monday + index + 1) ? 'Z5' : 'Z6';

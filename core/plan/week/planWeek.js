@@ -5,6 +5,7 @@ import { easeForAbsences } from '../adapting/comeback.js';
 import { adaptationOf } from '../adapting/compliance.js';
 import { limitTo, setLimit } from '../adapting/growth.js';
 import { fitWeeklyVolume } from '../adapting/weeklyVolume.js';
+import { fewestSessions } from '../goal/regulars.js';
 import { SESSIONS_PER_WEEK } from '../limits.js';
 import { openSlot } from '../rhythm/slot.js';
 import { abilitiesOf } from './ability.js';
@@ -15,6 +16,7 @@ import { setIdealLengths } from './idealLengths.js';
 import { layoutOf } from './layout.js';
 import { setLengths } from './lengths.js';
 import { isRuledOut, markedSessions } from './marks.js';
+import { setRegularLengths } from './regularSessions.js';
 import { sessionsOf } from './sessions.js';
 
 const plusFull = (sumS, session) => sumS + (session.fullS ?? session.plannedDurationS);
@@ -24,9 +26,8 @@ export function draftWeek(season, week, volume, booked) {
   const { athlete } = season;
   const bookedS = booked.reduce(plusFull, 0);
   const filled = Math.floor(volume.wantedS / (volume.leastMeanS ?? MIN_SESSION_S));
-  const rhythm = season.rhythmOf(
-    clamp(filled, SESSIONS_PER_WEEK.min, athlete.plan.sessionsPerWeek),
-  );
+  const fewest = Math.max(SESSIONS_PER_WEEK.min, fewestSessions(athlete.plan));
+  const rhythm = season.rhythmOf(clamp(filled, fewest, athlete.plan.sessionsPerWeek));
   const openS = volume.wantedS - bookedS;
   const abilities = abilitiesOf(season, week);
   const { slots, days } = layoutOf(season, week, { rhythm, booked, volume, openS });
@@ -38,7 +39,8 @@ export function draftWeek(season, week, volume, booked) {
   const draft = { rhythm, booked, volume, openS, slots, days, abilities, hardDays, runOff: null };
   draft.runOff = runOffTheBike(season, week, draft);
   if (draft.runOff) draft.slots = [...slots, draft.runOff];
-  setIdealLengths(athlete, draft);
+  if (athlete.regulars.length) setRegularLengths(week, draft);
+  setIdealLengths(athlete, week, draft);
   setLengths(draft, volume.leastS - bookedS);
   return draft;
 }

@@ -8,6 +8,7 @@ const STAGES = {
   intermediate: { first: 0.2, last: 0.85 },
   advanced: { first: 0.45, last: 1 },
 };
+const REGULAR_STAGES = { steady: 0.5, hard: 1 };
 const LIGHT_WEEK_STAGE = 0.5;
 const LONGEST_SWIM_STEP_S = 90 * MINUTE_S;
 const FULL_COURSE_WEEKS = { swim: 10, run: 8 };
@@ -20,10 +21,13 @@ export function stageOfWeek(level, week) {
 }
 
 /** The week's stage, except for the kinds of workout that go by something else. */
-export function stageOf({ athlete, logbook }, { sport, ability, durationS }, kind) {
+export function stageOf({ athlete, logbook }, { sport, ability, durationS, effort }, kind) {
+  if (kind === 'regular') return REGULAR_STAGES[effort] ?? 0;
   if (kind === 'learn') {
-    const weeksToGo = athlete.disciplines[sport].learningWeeks - Math.max(ability.weekInSport, 1);
-    return 1 - Math.max(weeksToGo, 0) / (FULL_COURSE_WEEKS[sport] - 1);
+    const { courseWeeks, learningWeeks } = athlete.disciplines[sport];
+    const weeksToGo = Math.max(learningWeeks - Math.max(ability.weekInSport, 1), 0);
+    const haste = weeksToGo && (courseWeeks - 1) / (learningWeeks - 1);
+    return 1 - (weeksToGo * haste) / (FULL_COURSE_WEEKS[sport] - 1);
   }
   if (kind === 'long' && sport === 'swim') {
     return clamp(durationS / LONGEST_SWIM_STEP_S - (ability.level === 'beginner' ? 0.2 : 0), 0, 1);

@@ -3,14 +3,15 @@ import { sumBy } from 'es-toolkit';
 import { MINUTE_S } from '../../calendar/index.js';
 import { floorToStepS } from '../../workouts/limits.js';
 import { inOrder, plusLeast, plusMost, plusIdeal } from '../rhythm/slot.js';
+import { regularLengthS } from './regularSessions.js';
 
 const LONGEST_RUN_OFF_S = 60 * MINUTE_S;
 const BEGINNERS_RUN_OFF_S = 30 * MINUTE_S;
 const BEGINNERS_FULL_SWIM_S = 65 * MINUTE_S;
 const HARD_BRICK_RIDE_S = 65 * MINUTE_S;
 
-function comfortableS({ role, runOff, job }, ability) {
-  if (role === 'long') return ability.longS;
+function comfortableS({ role, runOff, job, isAlone }, ability) {
+  if (role === 'long') return Math.min(ability.longS, isAlone ? ability.unbrokenS : Infinity);
   const { level, otherS } = ability;
   if (role === 'runOff' && level === 'beginner') return Math.min(BEGINNERS_RUN_OFF_S, otherS);
   return Math.min(runOff && role === 'quality' ? HARD_BRICK_RIDE_S : job.comfortableS, otherS);
@@ -79,7 +80,10 @@ export function applyCap({ ownS, eases }, { slots, days, runOff }) {
     const { day, ability } = slot;
     const capS = slot === runOff ? LONGEST_RUN_OFF_S : ability.capS;
     const easedS = day.capsS && (eases || day.isEve) ? day.capsS[slot.sport] : capS;
-    slot.mostS = Math.max(Math.min(capS, easedS, ownS(slot, ability)), slot.leastS);
+    slot.mostS = Math.max(
+      Math.min(capS, easedS, (slot.regular ? regularLengthS : ownS)(slot, ability)),
+      slot.leastS,
+    );
     heldS += slot.mostS;
   }
   for (const day of days) {

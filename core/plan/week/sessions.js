@@ -1,5 +1,5 @@
 // Turns a week's finished slots into sessions.
-import { omit } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 import { dateOfDay } from '../../calendar/index.js';
 import { MIN_SESSION_S } from '../../workouts/limits.js';
 import { easeWorkout, resizeWorkout, shortenBrick } from '../../workouts/reshape.js';
@@ -79,6 +79,7 @@ export function sessionsOf(season, week, slots, hardDays) {
     const place = { id: slot.id, planId: athlete.plan.id, revision, date, order };
     const session = newSession(place, workoutFor(slot, day));
     if (slot.role === 'long') session.long = true;
+    if (slot.regular) session.regular = pick(slot.regular, ['name', 'durationS']);
     if (slot.effort === 'downgraded' && session.intensity === 'moderate') session.downgraded = true;
     sessions.push(explain(session, slot));
   }

@@ -1,7 +1,7 @@
 // Fits the weekly rhythm to one calendar week, which may have begun, or hold a race.
 import { clamp, minBy, partition, union, uniqBy } from 'es-toolkit';
 import { MIN_SESSION_S } from '../../workouts/limits.js';
-import { openDayCount } from '../rhythm/availability.js';
+import { fullRoomOf, openDayCount } from '../rhythm/availability.js';
 import { bestDayFor } from '../rhythm/placement.js';
 import { newSlot } from '../rhythm/slot.js';
 import { GENTLEST_FIRST, inTurnBySport, openerOn, quieten, reserveEve } from './quietDays.js';
@@ -17,7 +17,7 @@ function raceWeekCount({ athlete, days: usual }, { days, rhythm }) {
   const doubles = athlete.level !== 'beginner' || rhythm.length > openDayCount(usual);
   const shared = athlete.sports.length > 1 && open > 2 && doubles ? 1 : 0;
   const inProportion = Math.ceil((rhythm.length * open) / openDayCount(usual)) + shared;
-  return clamp(inProportion, open, rhythm.length);
+  return clamp(Math.min(inProportion, fullRoomOf(days)), open, rhythm.length);
 }
 
 function wantedCount(season, week, draft, jobs) {
@@ -40,17 +40,20 @@ function inOrderOfNeed({ athlete, fromDay }, week, { days, rhythm }, jobs, booke
   const missing = queue.filter(slot => booked.every(other => other.sport !== slot.sport));
   const first = week.monday >= fromDay ? uniqBy(missing, slot => slot.sport) : [];
   const extras = rhythm.map(({ sport }) => newSlot(athlete, { sport, role: 'easy' }));
-  return [...union(first, queue), ...extras].filter(
+  const regulars = isRaceWeek(athlete, week) ? [] : settled.filter(slot => slot.regular);
+  return [...union([...regulars, ...first], queue), ...extras].filter(
     slot => slot.sport !== 'strength' || !days[6].inRaceWeek,
   );
 }
 
 /** A new athlete trains on the first day: with the session that was due first, if need be. */
 function startToday(athlete, slots, today) {
-  if (!today?.room || slots.some(slot => slot.index === today.index)) return slots;
-  const possible = slots.filter(slot => today.sports.includes(slot.sport));
-  const moved = minBy(possible, slot => slot.index) ?? slots.at(-1);
-  const sport = today.sports.includes(moved.sport) ? moved.sport : today.sports[0];
+  if (!today?.room || !today.sports.length || slots.some(slot => slot.index === today.index))
+    return slots;
+  const movable = slots.filter(slot => !slot.regular);
+  const possible = movable.filter(slot => today.sports.includes(slot.sport));
+  const moved = minBy(possible, slot => slot.index) ?? movable.at(-1);
+  const sport = today.sports.includes(moved?.sport) ? moved.sport : today.sports[0];
   const first = newSlot(athlete, { sport, role: 'easy', index: today.index });
   return [first, ...slots.filter(slot => slot !== moved)];
 }

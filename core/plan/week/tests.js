@@ -7,6 +7,7 @@ const DAYS_BETWEEN_TESTS = { recovery: 42, loading: 49 };
 const FEWEST_DAYS_TO_RACE = { first: 14, repeat: 25 };
 // Two best efforts within a week spoil each other.
 const FEWEST_DAYS_FROM_TUNE_UP = 7;
+
 // In a longer session a test is too much, but one in a recovery week is better than none at all.
 const LONGEST_TEST_SESSION_S = 2 * HOUR_S;
 
@@ -22,6 +23,7 @@ export function isTestDue({ athlete, logbook }, week, { sport, index, durationS 
   const day = week.monday + index;
   const workout = testWorkoutFor(athlete.plan, sport);
   if (!workout || day < logbook.noTestUntil[sport]) return false;
+
   const lastDay = logbook.lastTestBefore(day, workout);
   return (
     (durationS <= LONGEST_TEST_SESSION_S || (!lastDay && week.kind === 'recovery')) &&

@@ -11,16 +11,24 @@ import { stageOf } from './progression.js';
 import { testWorkoutFor } from './tests.js';
 import { isTechniqueTurn } from './alternation.js';
 
-const FALLBACK_KINDS = { hard: 'steady', steady: 'easy', long: 'easy', sharpener: 'opener' };
+const FALLBACK_KINDS = {
+  regular: 'easy',
+  hard: 'steady',
+  steady: 'easy',
+  long: 'easy',
+  sharpener: 'opener',
+};
 const POOL_SWIM_DAYS = 21;
 
 /** A new runner's long run keeps its walk breaks until any short runs have done without. */
-const keepsWalking = (athlete, { sport, role, isAlone }) =>
-  sport === 'run' && role === 'long' && !isAlone && athlete.disciplines.run.learningWeeks;
+const keepsWalking = ({ role, durationS, ability }) =>
+  role === 'long' && durationS > ability.unbrokenS;
 
-function kindOf(athlete, week, slot) {
+function kindOf(week, slot) {
   const { ability, effort, role } = slot;
-  if (ability.isSettling && (ability.isLearning || keepsWalking(athlete, slot))) return 'learn';
+  if (ability.isSettling && (ability.isLearning || keepsWalking(slot))) return 'learn';
+  if (slot.runOff?.ability.isLearning) return 'learn';
+  if (slot.regular) return 'regular';
   if (effort === 'hard') return 'hard';
   if (slot.runOff) return 'long';
   if (effort) return 'steady';
@@ -29,15 +37,17 @@ function kindOf(athlete, week, slot) {
 }
 
 function buildAnew(
-  { plan, raceZones },
-  { sport, ability, durationS, runOff },
+  { plan, raceZones, racesFast },
+  { sport, ability, durationS, runOff, regular },
   workout,
   step,
-  cssMps,
+  { cssMps, runSpeedMps } = {},
 ) {
   const recipe = { step, level: ability.level, raceZones };
   if (sport === 'swim' && plan.pool) recipe.pool = plan.pool;
   if (sport === 'swim' && cssMps) recipe.cssMps = cssMps;
+  if (sport === 'run' && runSpeedMps) recipe.runSpeedMps = runSpeedMps;
+  if (sport === 'bike' && racesFast && !regular) recipe.addsTempo = true;
   if (runOff) recipe.runS = runOff.durationS;
   const sessionS = runOff ? durationS + runOff.durationS : durationS;
   if (workout.test || workout === PLAIN_WORKOUTS[workout.sport]) {
@@ -58,7 +68,9 @@ export function workoutPicker(season, week, hardDays) {
   const period = periodOf(athlete, week);
   const menuOf = repertoire.menusOf(period);
   const cssMps = testedCssMps(season, week);
-  const builds = (season.builds[`${athlete.plan.pool}/${cssMps}`] ??= {});
+  const { runSpeedMps, estimated } = logbook.thresholdsBefore(week.monday);
+  const speeds = { cssMps, runSpeedMps: estimated.pace ? 0 : runSpeedMps };
+  const builds = (season.builds[`${athlete.plan.pool}/${cssMps}/${runSpeedMps}`] ??= {});
 
   /** A season asks for the same workout, step and length many times, and builds it once. */
   function build(slot, workout, step) {
@@ -67,7 +79,7 @@ export function workoutPicker(season, week, hardDays) {
     const key = slot.durationS * 10_000 + (slot.runOff?.durationS ?? 0) + step;
     if (!known.has(key)) {
       // A slow swimmer's test is swum whole, however long it takes.
-      const fields = buildAnew(athlete, slot, workout, step, cssMps);
+      const fields = buildAnew(athlete, slot, workout, step, speeds);
       known.set(key, fields ?? (workout.test ? buildAnew(athlete, slot, workout, step) : null));
     }
     return known.get(key);
@@ -86,16 +98,26 @@ export function workoutPicker(season, week, hardDays) {
     if (slot.effort === 'test') return take(testWorkoutFor(athlete.plan, slot.sport), slot, day);
     const sport = slot.runOff ? 'brick' : slot.sport;
     const hardest = slot.isEasy ? 'easy' : 'moderate';
-    for (let kind = kindOf(athlete, week, slot); kind; kind = FALLBACK_KINDS[kind]) {
+    for (let kind = kindOf(week, slot); kind; kind = FALLBACK_KINDS[kind]) {
       let menu = menuOf(sport, kind, topZoneOf(hardDays, week, slot, kind));
       while (menu.length) {
         const entry = nextOn(menu, week, slot, kind, period);
         const { lastStep, title } = entry.workout;
-        const step = lastStep && Math.round(lastStep * stageOf(season, slot, kind));
+        const step =
+          lastStep &&
+          Math.round(lastStep * stageOf(season, (kind === 'learn' && slot.runOff) || slot, kind));
         const fields =
           isSafe(entry.workout, slot) &&
-          build(slot, entry.workout, Math.min(step, logbook.mostStep[title] ?? step));
-        if (fields && (kind === 'hard' || isNoHarder(fields.intensity, hardest))) {
+          build(
+            slot,
+            entry.workout,
+            kind === 'regular' ? step : Math.min(step, logbook.mostStep[title] ?? step),
+          );
+        if (
+          fields &&
+          ((slot.effort === 'hard' && (kind === 'hard' || kind === 'regular')) ||
+            isNoHarder(fields.intensity, hardest))
+        ) {
           entry.lastDay = day;
           return fields;
         }

@@ -198,6 +198,8 @@ export const bike = {
     steps: ['3x10% RP r5min', '3x12% RP r10min', '3x15% RP r10min'],
   },
 
+  bikeRegular: { kind: 'regular', steps: ['50% Z2', '30% Z3', '4x7% Z4 r2min'] },
+
   bikeSharpener: {
     kind: 'sharpener',
     steps: ['2x90s RP r90s, 2x30s Z5 r90s', '4x90s RP r150s, 2x30s Z5 r90s'],

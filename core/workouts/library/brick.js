@@ -1,7 +1,21 @@
+import { bike } from './bike.js';
 import { FROM_BUILD, UNTIL_PEAK } from './phases.js';
 
 export const brick = {
+  brickRunWalk: {
+    kind: 'learn',
+    legs: {
+      bike: {},
+      run: {
+        frameLabel: 'walk',
+        easyLabel: 'walk',
+        setAt: 0,
+        steps: ['*x1min Z2 r1min jog', '*x3min Z2 r1min jog'],
+      },
+    },
+  },
   brickEasy: { kind: 'long', legs: { bike: {}, run: {} } },
+  brickRegular: { kind: 'regular', legs: { bike: { steps: bike.bikeRegular.steps }, run: {} } },
   brickQuickFeet: {
     kind: 'long',
     phases: UNTIL_PEAK,

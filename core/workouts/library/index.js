@@ -1,7 +1,8 @@
 // Each workout is listed under its title, which is also the key of its texts.
 //
 //   kind         its job in a week: learn, recovery, easy, steady (zone 3), hard, long, test, and
-//                in race week sharpener and opener
+//                in race week sharpener and opener. A regular one stands in for a group's own
+//                session, and its steps are an easy, a moderate and a hard day
 //   steps        its main sets (see notation.js), from a beginner's first to an expert's last
 //   setAt        how much of the easy time comes before the main set, from 0 to 1
 //   phases       where it belongs, if not everywhere. The taper uses Peak's workouts
@@ -38,7 +39,7 @@ function readWorkout(entry, title, sport) {
     isDemanding: entry.kind === 'hard' || entry.kind === 'test',
     steps,
     legs,
-    lastStep: Math.max(0, steps.length - 1, legs.bike?.lastStep ?? 0),
+    lastStep: Math.max(0, steps.length - 1, legs.bike?.lastStep || legs.run?.lastStep || 0),
     topZone: ['Z2', ...zones].sort().pop(),
     rehearses: entry.rehearses ?? efforts.some(effort => effort.racePace),
     phases: entry.phases ?? ['base', 'build', 'peak'],

@@ -41,7 +41,7 @@ test.each(workouts)('$title fills any length that it fits, and is as hard as its
       ),
     )
     .filter(Boolean);
-  const mayBeHard = workout.kind === 'hard' || workout.kind === 'test';
+  const mayBeHard = ['hard', 'test', 'regular'].includes(workout.kind);
   const wrong = built.filter(
     session =>
       Math.abs(sumBy(session.blocks, blockSeconds) - session.plannedDurationS) > 10 ||

@@ -60,6 +60,16 @@ export const run = {
       '3x12min Z3 r3min',
     ],
   },
+  runTempoRepeats: {
+    kind: 'steady',
+    steps: [
+      '3x600 Z3 r2min',
+      '3x800 Z3 r2min',
+      '3x1000 Z3 r2min',
+      '3x1600 Z3 r2min',
+      '3x2000 Z3 r2min',
+    ],
+  },
   runProgression: { kind: 'steady', setAt: 1, steps: ['25% Z3', '30% Z3', '35% Z3', '40% Z3'] },
   runTempo: {
     kind: 'steady',
@@ -107,9 +117,28 @@ export const run = {
       '5x6min Z4 r1min',
     ],
   },
+  runKilometres: {
+    kind: 'hard',
+    steps: [
+      '3x600 Z4 r90s',
+      '3x800 Z4 r90s',
+      '3x1000 Z4 r90s',
+      '4x1000 Z4 r90s',
+      '5x1000 Z4 r75s',
+      '4x1600 Z4 r90s',
+    ],
+  },
+  runTrack: {
+    kind: 'hard',
+    phases: ['build'],
+    racePace: 'fast',
+    experienced: true,
+    steps: ['5x400 Z5 r90s', '6x400 Z5 r90s', '5x600 Z5 r2min', '5x800 Z5 r2min', '6x800 Z5 r2min'],
+  },
   runVo2: {
     kind: 'hard',
     phases: ['build'],
+    racePace: 'fast',
     experienced: true,
     steps: [
       '4x2min Z5 r2min',
@@ -134,6 +163,7 @@ export const run = {
   runLadder: {
     kind: 'hard',
     phases: ['build'],
+    racePace: 'fast',
     steps: [
       '4min Z4 r2min, 3min Z4 r90s, 2min Z4 r90s',
       '5min Z4 r2min, 4min Z4 r2min, 3min Z4 r1min, 1min Z5 r1min',
@@ -202,6 +232,8 @@ export const run = {
     setAt: 0.8,
     steps: ['2x10% RP r5min', '2x12% RP r5min', '3x10% RP r5min', '2x20% RP r5min'],
   },
+
+  runRegular: { kind: 'regular', steps: ['50% Z2', '35% Z3', '30% Z4'] },
 
   runSharpener: {
     kind: 'sharpener',

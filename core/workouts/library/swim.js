@@ -234,6 +234,11 @@ export const swim = {
     steps: [600, 750, 1000, 1250, 1500, 1750, 2000, 2500, 3000].map(unbroken),
   },
 
+  swimRegular: {
+    kind: 'regular',
+    steps: ['*x200 Z2 r20s', '*x100 Z3 r20s', '*x100 Z4 r20s, *x100 Z2 r20s'],
+  },
+
   swimSharpener: {
     kind: 'sharpener',
     drill: 'headUp',

@@ -1,24 +1,16 @@
-import { SESSIONS_PER_WEEK, WEEKDAYS, sportsOfPlan } from '@tercet/core';
+import { WEEKDAYS, sportsOfPlan } from '@tercet/core';
 import { without } from 'es-toolkit';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { Card, Stepper } from '../ui/index.js';
 import { Problems } from './Problems.js';
 import { WeekdayField } from './WeekdayField.js';
 import { WeekFineTuning } from './WeekFineTuning.js';
+import { WeekSize } from './WeekSize.js';
 
 export function AvailabilityFields({ goal, problems, onChange }) {
   const t = useTranslate();
   return (
     <>
-      <Card>
-        <Stepper
-          label={t('goal.sessionsPerWeek')}
-          {...SESSIONS_PER_WEEK}
-          value={goal.sessionsPerWeek}
-          onChange={sessionsPerWeek => onChange({ sessionsPerWeek })}
-        />
-      </Card>
-      <Problems problems={problems} field="sessionsPerWeek" />
+      <WeekSize goal={goal} problems={problems} onChange={onChange} />
       <WeekdayField
         label={t('goal.restDay')}
         value={goal.restDay}

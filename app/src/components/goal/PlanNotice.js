@@ -1,11 +1,28 @@
+import { noticeTexts } from '../../format/noticeTexts.js';
+import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { Notice } from '../ui/index.js';
+import { Button, Notice } from '../ui/index.js';
 
-export function PlanNotice({ notice, children }) {
+const ONLY_NEWS = ['holdsHours', 'ceilingCosts', 'noBikeTest'];
+
+/** `onRemedy(change)` takes the way out that a notice offers. A race's date is not ours to move. */
+export function PlanNotice({ notice, goal, onRemedy, children }) {
   const t = useTranslate();
-  const tone = notice.code === 'holdsHours' ? 'accent' : 'warning';
+  const format = useFormat();
+  const { code, remedy } = notice;
   return (
-    <Notice tone={tone} message={t(`notices.${notice.code}`, notice.values)}>
+    <Notice
+      tone={ONLY_NEWS.includes(code) ? 'accent' : 'warning'}
+      {...noticeTexts(notice, goal, { t, format })}
+    >
+      {onRemedy && remedy && !remedy.raceDate && (
+        <Button
+          small
+          variant="secondary"
+          label={t('remedies.apply')}
+          onPress={() => onRemedy(remedy)}
+        />
+      )}
       {children}
     </Notice>
   );

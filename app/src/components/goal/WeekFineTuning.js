@@ -1,4 +1,4 @@
-import { WEEKDAYS, sportsOfPlan } from '@tercet/core';
+import { DAY_MINUTES, sportsOfPlan, WEEKDAYS } from '@tercet/core';
 import { omit, without } from 'es-toolkit';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -6,10 +6,11 @@ import { useTranslate } from '../../hooks/useTranslate.js';
 import { Card, Disclosure, Field, Group, SwitchRow } from '../ui/index.js';
 import { LadderStepper } from './LadderStepper.js';
 import { Problems } from './Problems.js';
+import { RegularSessions } from './RegularSessions.js';
 import { WeekdayField } from './WeekdayField.js';
 
-const FIELDS = ['dayMinutes', 'longDays', 'strength'];
-const DAY_MINUTES = [30, 45, 60, 75, 90, 120, 150, 180, 240, 300, null];
+const FIELDS = ['fixedSessions', 'dayMinutes', 'longDays', 'strength'];
+
 const NO_LIMITS = Array(7).fill(null);
 
 function DayLimits({ goal, onChange }) {
@@ -23,7 +24,7 @@ function DayLimits({ goal, onChange }) {
           <LadderStepper
             key={day}
             label={format.weekday(day)}
-            ladder={DAY_MINUTES}
+            ladder={[...DAY_MINUTES, null]}
             value={limits[day]}
             figure={limits[day] ? format.duration(limits[day] * 60) : { value: t('goal.noLimit') }}
             onChange={minutes =>
@@ -58,6 +59,8 @@ export function WeekFineTuning({ goal, problems, onChange }) {
         problem => problem.blocking && FIELDS.includes(problem.field),
       )}
     >
+      <RegularSessions goal={goal} onChange={onChange} />
+      <Problems problems={problems} field="fixedSessions" />
       <DayLimits goal={goal} onChange={onChange} />
       <Problems problems={problems} field="dayMinutes" />
       {longSports.map(sport => (

@@ -1,4 +1,4 @@
-import { sessionDistanceM } from '@tercet/core';
+import { sessionDistanceM, sportSeconds, sportsOfSession } from '@tercet/core';
 import { useSelector } from 'react-redux';
 import { effortWords } from '../../format/stepTexts.js';
 import { poolUnitOf } from '../../format/zoneFigures.js';
@@ -10,6 +10,25 @@ import { keyBlock } from '../../format/workoutOutline.js';
 import { useBlockTexts } from './useBlockTexts.js';
 
 const BIG_FIGURES = 3;
+
+/** Says where the week asks for more or less than the group does. */
+function RegularLength({ session }) {
+  const t = useTranslate();
+  const format = useFormat();
+  const usualS = session.regular.durationS;
+  const extraS = sportSeconds(session, sportsOfSession(session)[0]) - usualS;
+  const lengths = {
+    usual: format.duration(usualS).text,
+    gap: format.duration(Math.abs(extraS)).text,
+  };
+  return (
+    extraS !== 0 && (
+      <Text variant="caption">
+        {t(extraS > 0 ? 'regulars.longer' : 'regulars.shorter', lengths)}
+      </Text>
+    )
+  );
+}
 
 /** A session at a glance: its length and the targets of the block that it is about. */
 export function KeyTargets({ session }) {
@@ -54,6 +73,7 @@ export function KeyTargets({ session }) {
           {` · ${remarks.join(' · ')}`}
         </Text>
       )}
+      {session.regular && <RegularLength session={session} />}
       {estimated.length > 0 && (
         <Text variant="caption" tone="warning">
           {t('zones.estimatedTargets', { measures: estimated.join(', ') })}

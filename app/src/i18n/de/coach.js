@@ -1,23 +1,13 @@
 export default {
   notices: {
-    tooShort:
-      '{{weeks}} Wochen reichen nicht, um diese Distanz sicher zu erreichen. Dies ist der sicherste Plan für die Zeit, doch ein kürzeres oder späteres Rennen wäre besser für dich.',
     tooFar:
-      'Auch in {{weeks}} Wochen können deine langen Einheiten nicht sicher auf das wachsen, was diese Distanz verlangt. Erwäge zuerst ein kürzeres Rennen.',
+      'Ein späterer Termin und mehr Zeit an diesen Tagen ändern das nicht. Wähle besser erst ein kürzeres Rennen.',
     briefPlan:
       'Für dieses Rennen sind {{usualWeeks}} Wochen üblich. In {{weeks}} schärft der Plan deine Form, kann sie aber kaum steigern.',
-    daysTooShort_swim:
-      'Dieses Rennen verlangt Schwimmeinheiten von etwa {{minutes}} Minuten. Plane an einem Schwimmtag mehr Zeit ein.',
-    daysTooShort_bike:
-      'Dieses Rennen verlangt Ausfahrten von etwa {{minutes}} Minuten. Plane an einem Radtag mehr Zeit ein.',
-    daysTooShort_run:
-      'Dieses Rennen verlangt Läufe von etwa {{minutes}} Minuten. Plane an einem Lauftag mehr Zeit ein.',
     learnToSwim:
       'In den ersten {{weeks}} Wochen schwimmst du kurze Strecken unter Aufsicht; ein Kurs hilft am meisten. Kein Test und kein Freiwasser, bevor du {{metres}} m am Stück schaffst.',
     gentleStart:
       'Deine ersten {{weeks}} Wochen sind locker und ohne Tests, damit sich dein Körper ans Training gewöhnt.',
-    startsBelowHours:
-      'Der Plan beginnt unter deinem jetzigen Umfang, weil diese Einheiten ihn nicht sicher fassen. Mehr Einheiten oder mehr Zeit pro Tag würden helfen.',
     startsAboveHours:
       'So viele Einheiten ergeben mehr, als du jetzt trainierst. Mit weniger wäre der Einstieg sanfter.',
     holdsHours:
@@ -48,6 +38,33 @@ export default {
       '{{count}} harte Einheiten werden zu mittleren, damit 48 Stunden zwischen harten Tagen bleiben.',
     fewerHardSessions:
       'Der Rest deines Plans hat {{to}} statt {{from}} harte Einheiten, damit der größte Teil locker bleibt.',
+    fallsShort_swim:
+      'Dein längstes Schwimmen erreicht {{reachS}}, das Rennen verlangt etwa {{neededS}}.',
+    fallsShort_bike:
+      'Deine längste Ausfahrt erreicht {{reachS}}, das Rennen verlangt etwa {{neededS}}.',
+    fallsShort_run: 'Dein längster Lauf erreicht {{reachS}}, das Rennen verlangt etwa {{neededS}}.',
+    swimsFallShort: 'Dein längstes Schwimmen erreicht {{reachM}}, das Rennen verlangt {{neededM}}.',
+    stillLearning: 'Du würdest kurz vor dem Rennen noch schwimmen lernen.',
+    notEnough:
+      'Mit {{remedy}} macht dich der Plan bereit. Sonst ist dies der sicherste mögliche Plan.',
+    startsBelowHours_sessions:
+      'Der Plan beginnt unter deinem jetzigen Umfang, weil so wenige Einheiten ihn nicht sicher fassen. Mit {{remedy}} kommt er ihm näher.',
+    startsBelowHours_days:
+      'Der Plan beginnt unter deinem jetzigen Umfang, weil deine Tage ihn nicht fassen. Mehr Tage oder mehr Zeit pro Tag würden helfen.',
+    startsBelowHours_growth:
+      'Der Plan beginnt unter deinem jetzigen Umfang, damit keine Einheit länger ist als jetzt sicher und sinnvoll.',
+    ceilingCosts_kept:
+      'Deine größte Woche hat {{peakS}} statt {{freeS}}, insgesamt trainierst du {{percent}}\u00a0% weniger. Deine längsten Einheiten bleiben: Das kostet Tempo, nicht das Ankommen.',
+    ceilingCosts_shorter:
+      'Deine größte Woche hat {{peakS}} statt {{freeS}}, insgesamt trainierst du {{percent}}\u00a0% weniger.',
+    longestShrinks_swim: 'Dein längstes Schwimmen dauert {{reachS}} statt {{freeS}}.',
+    longestShrinks_bike: 'Deine längste Ausfahrt dauert {{reachS}} statt {{freeS}}.',
+    longestShrinks_run: 'Dein längster Lauf dauert {{reachS}} statt {{freeS}}.',
+    noTimeForTest_swim: 'Kein Schwimmtest passt: Er braucht {{neededS}} eines Tages für sich.',
+    noTimeForTest_bike: 'Kein Radtest passt: Er braucht {{neededS}} eines Tages für sich.',
+    noTimeForTest_run: 'Kein Lauftest passt: Er braucht {{neededS}} eines Tages für sich.',
+    regularJumps:
+      '„{{name}}“ ist länger als {{limitS}}, dein derzeit sicherer Schritt. Der Termin bleibt so, also steig anfangs früher aus.',
   },
   readiness: {
     title: 'Bereit für den Wettkampf?',
@@ -127,5 +144,24 @@ export default {
       'Bis dahin reicht dein Training für dieses Rennen nicht. Wähle ein kürzeres oder späteres.',
     tuneUpRunTooLong:
       'Dieses Rennen bedeutet etwa {{minutes}} Minuten Laufen, sicher sind bis dahin {{limit}}. Wähle ein kürzeres oder späteres.',
+    sessionsShareDays:
+      'Bei so vielen teilen sich Einheiten kurze Tage, oder eine Sportart kommt zweimal am Tag. Bei {{count}} wären sie vollwertiger.',
+    needsAnotherDay:
+      'Ein Plan hat mindestens drei Einheiten pro Woche, also teilen sich zwei einen Tag. Ein weiterer Tag vermeidet das.',
+    firstMarathonTakes:
+      'Bei unter 4 Stunden pro Woche braucht ein erster Marathon {{weeks}} Wochen. Ein späteres Rennen ließe Luft für eine Erkältung oder eine volle Woche.',
+    ceilingTooLow:
+      'Diese Einheiten brauchen mindestens {{hours, number}} Stunden pro Woche. Erlaube so viel oder wähle weniger.',
+    tooFewForRegulars:
+      'Deine festen Termine und die übrigen Sportarten brauchen mindestens {{count}} Einheiten pro Woche.',
+    regularOnRestDay: '„{{name}}“ liegt auf deinem Ruhetag. Verlege eins von beiden.',
+    regularOfOtherSport:
+      'Die Sportart von „{{name}}“ gehört nicht zu diesem Plan. Ändere oder entferne den Termin.',
+    regularThirdOfDay: '„{{name}}“ wäre die dritte Einheit des Tages. Ein Tag hat höchstens zwei.',
+    regularTooLong: '„{{name}}“ darf höchstens {{hours}} Stunden dauern.',
+    regularIsAJump:
+      '„{{name}}“ ist länger als {{minutes}} Minuten, dein derzeit sicherer Schritt. Der Termin bleibt so, also steig anfangs früher aus.',
+    regularEased:
+      '„{{name}}“ liegt keine 48 Stunden neben einer anderen harten Einheit, daher plant Tercet den Termin moderat.',
   },
 };

@@ -55,7 +55,7 @@ export default {
       'Dein Schnitt im letzten Monat. Dort beginnt der Plan und steigert sich behutsam.',
     fineTune: 'Feinabstimmung',
     fineTuneLevel: 'Niveau je Sportart, längste Einheiten und mehr',
-    fineTuneWeek: 'Zeit pro Tag, lange Tage, Kraft',
+    fineTuneWeek: 'Feste Termine, Zeit pro Tag, lange Tage, Kraft',
     longestRecent: {
       swim: 'Längstes Schwimmen im letzten Monat',
       bike: 'Längste Fahrt im letzten Monat',
@@ -113,6 +113,10 @@ export default {
     },
     bodyWeight: 'Gewicht (optional)',
     bodyWeightHint: 'Dient nur der Prognose deiner Radzeit.',
+    suggestedSessions: '{{sessions}} Einheiten passen zu deinen Tagen und Stunden.',
+    useSuggested: 'Nimm {{sessions}}',
+    mostHours: 'Höchstens pro Woche',
+    mostHoursHint: 'Keine Woche geht darüber. Senke es auf das, was dein Alltag erlaubt.',
   },
   schedule: {
     title: 'Zeitplan ändern',
@@ -154,5 +158,38 @@ export default {
     used: 'Ausgefüllt, samt deinen üblichen Tagen und Sensoren. Ändere, was nicht stimmt.',
     likelyNumbers:
       'Dein Training legt diese Werte nahe. Korrigiere sie oder lösche einen, um ihn in den ersten Wochen zu testen.',
+    useForPlan: 'Plan darauf aufbauen',
+  },
+  regulars: {
+    title: 'Feste Termine',
+    one: 'Fester Termin',
+    add: 'Festen Termin hinzufügen',
+    hint: 'Vereinstraining oder Gruppenausfahrt. Jeder Termin zählt als Einheit, der Rest wird darum herum geplant.',
+    day: 'Tag',
+    intensity: 'Wie hart es ist',
+    names: {
+      swim: 'Schwimmen im Verein',
+      bike: 'Radtreff',
+      run: 'Lauftreff',
+    },
+    longer: '{{usual}} wie üblich und {{gap}} zusätzlich allein.',
+    shorter: 'Mach diese Woche {{gap}} weniger als die üblichen {{usual}}.',
+  },
+  remedies: {
+    causes: {
+      weeks: 'Zu wenige Wochen für diese Distanz',
+      days: 'Kein Tag ist lang genug',
+      hours: 'Zu wenige Stunden für diese Distanz',
+      manySessions: 'Zu viele Einheiten für deine Zeit',
+      fewSessions: 'Zu wenige Einheiten für diese Distanz',
+      distance: 'Diese Distanz ist nicht sicher erreichbar',
+    },
+    laterRace: 'einem Rennen um den {{date}}',
+    longerDay: '{{length}} am {{day}}',
+    freeDay: 'unbegrenzter Zeit am {{day}}',
+    hours: 'bis zu {{hours}} Stunden pro Woche',
+    sessions: '{{sessions}} Einheiten pro Woche',
+    and: ' und ',
+    apply: 'So ändern',
   },
 };

@@ -1,23 +1,13 @@
 export default {
   notices: {
-    tooShort:
-      '{{weeks}} weeks is too short to reach this distance safely from where you are. This is the safest plan for the time, but a shorter or later race would serve you better.',
     tooFar:
-      'Even in {{weeks}} weeks, your longest sessions can’t safely grow to what this distance needs. Consider a shorter race first.',
+      'A later date and more time on these days wouldn’t change that. Consider a shorter race first.',
     briefPlan:
       'This race usually gets {{usualWeeks}} weeks. In {{weeks}}, the plan sharpens the fitness you have but can’t add much to it.',
-    daysTooShort_swim:
-      'This race calls for swims of about {{minutes}} minutes. Allow more time on one swimming day to be ready for the distance.',
-    daysTooShort_bike:
-      'This race calls for rides of about {{minutes}} minutes. Allow more time on one riding day to be ready for the distance.',
-    daysTooShort_run:
-      'This race calls for runs of about {{minutes}} minutes. Allow more time on one running day to be ready for the distance.',
     learnToSwim:
       'Your first {{weeks}} weeks of swimming are short, supervised repeats, and lessons will help most. Do no swim test and no open water until you can swim {{metres}} m without stopping.',
     gentleStart:
       'Your first {{weeks}} weeks are all easy, with no tests, while your body gets used to training.',
-    startsBelowHours:
-      'The plan starts below your current hours, since these sessions can’t safely hold them. More sessions, or more time a day, would.',
     startsAboveHours:
       'So many sessions add up to more than you train now. Fewer would be a gentler start.',
     holdsHours:
@@ -46,6 +36,34 @@ export default {
       '{{count}} hard sessions become moderate, to keep 48 hours between hard days.',
     fewerHardSessions:
       'The rest of your plan has {{to}} hard sessions instead of {{from}}, so that most of your training stays easy.',
+    fallsShort_swim:
+      'Your longest swim reaches {{reachS}}, and this race asks for about {{neededS}}.',
+    fallsShort_bike:
+      'Your longest ride reaches {{reachS}}, and this race asks for about {{neededS}}.',
+    fallsShort_run:
+      'Your longest run reaches {{reachS}}, and this race asks for about {{neededS}}.',
+    swimsFallShort: 'Your longest swim reaches {{reachM}}, and this race asks for {{neededM}}.',
+    stillLearning: 'You would still be learning to swim just before the race.',
+    notEnough:
+      'With {{remedy}}, the plan gets you ready. Without, this is the safest plan there is.',
+    startsBelowHours_sessions:
+      'The plan starts below your current hours, since so few sessions can’t safely hold them. With {{remedy}} it starts nearer to them.',
+    startsBelowHours_days:
+      'The plan starts below your current hours, since your days can’t hold them. More days, or more time on them, would.',
+    startsBelowHours_growth:
+      'The plan starts below your current hours, so that no session is longer than is safe and useful for you now.',
+    ceilingCosts_kept:
+      'Your biggest week is {{peakS}} instead of {{freeS}}, and you train {{percent}}% less in all. Your longest sessions keep their length, so it costs you speed, not the finish.',
+    ceilingCosts_shorter:
+      'Your biggest week is {{peakS}} instead of {{freeS}}, and you train {{percent}}% less in all.',
+    longestShrinks_swim: 'Your longest swim is {{reachS}} instead of {{freeS}}.',
+    longestShrinks_bike: 'Your longest ride is {{reachS}} instead of {{freeS}}.',
+    longestShrinks_run: 'Your longest run is {{reachS}} instead of {{freeS}}.',
+    noTimeForTest_swim: 'No swim test fits: it needs {{neededS}} of a day to itself.',
+    noTimeForTest_bike: 'No bike test fits: it needs {{neededS}} of a day to itself.',
+    noTimeForTest_run: 'No run test fits: it needs {{neededS}} of a day to itself.',
+    regularJumps:
+      '“{{name}}” is longer than the {{limitS}} that is a safe step for you now. It stays as you set it, so leave early at first.',
   },
   readiness: {
     title: 'Ready for the race?',
@@ -120,5 +138,24 @@ export default {
       'Your training won’t be ready for that race by then. Choose a shorter or a later one.',
     tuneUpRunTooLong:
       'That race means about {{minutes}} minutes of running, and by then {{limit}} is your safe limit. Choose a shorter or a later one.',
+    sessionsShareDays:
+      'With so many, sessions share short days or repeat a sport in one day. {{count}} would be fuller sessions.',
+    needsAnotherDay:
+      'A plan has three sessions a week at least, so two will share a day. One more day would avoid that.',
+    firstMarathonTakes:
+      'From under 4 hours a week, give a first marathon {{weeks}} weeks. A later race would leave room for a cold or a busy week.',
+    ceilingTooLow:
+      'These sessions need {{hours, number}} hours a week at least. Allow that much, or choose fewer.',
+    tooFewForRegulars:
+      'Your regular sessions and the other sports need {{count}} sessions a week at least.',
+    regularOnRestDay: '“{{name}}” is on your rest day. Move one of the two.',
+    regularOfOtherSport:
+      '“{{name}}” is in a sport that this plan doesn’t have. Change or remove it.',
+    regularThirdOfDay: '“{{name}}” would be the third session of its day. A day has two at most.',
+    regularTooLong: '“{{name}}” can last {{hours}} hours at most.',
+    regularIsAJump:
+      '“{{name}}” is longer than the {{minutes}} minutes that are a safe step for you now. It stays as you set it, so leave early at first.',
+    regularEased:
+      '“{{name}}” is within 48 hours of another hard session, so the plan asks you to keep it moderate.',
   },
 };

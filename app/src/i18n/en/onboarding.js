@@ -55,7 +55,7 @@ export default {
       'Your average over the last month. The plan starts there and builds gradually.',
     fineTune: 'Fine-tune',
     fineTuneLevel: 'Each sport’s level, longest sessions and more',
-    fineTuneWeek: 'Time each day, long days, strength',
+    fineTuneWeek: 'Regular sessions, time each day, long days, strength',
     longestRecent: {
       swim: 'Longest swim last month',
       bike: 'Longest ride last month',
@@ -112,6 +112,10 @@ export default {
     },
     bodyWeight: 'Body weight (optional)',
     bodyWeightHint: 'Only used to forecast your ride.',
+    suggestedSessions: '{{sessions}} sessions suit your days and hours.',
+    useSuggested: 'Use {{sessions}}',
+    mostHours: 'Most hours a week',
+    mostHoursHint: 'No week goes above this. Lower it to what your life allows.',
   },
   schedule: {
     title: 'Edit schedule',
@@ -153,5 +157,38 @@ export default {
     used: 'Filled in, with your usual days and sensors. Change whatever isn’t right.',
     likelyNumbers:
       'Your training suggests these. Correct them, or clear one to have it tested in the first weeks.',
+    useForPlan: 'Start my plan from this',
+  },
+  regulars: {
+    title: 'Regular sessions',
+    one: 'Regular session',
+    add: 'Add a regular session',
+    hint: 'A club swim or a group ride. Each is one of your weekly sessions, and the rest is planned around it.',
+    day: 'Day',
+    intensity: 'How hard it is',
+    names: {
+      swim: 'Club swim',
+      bike: 'Group ride',
+      run: 'Club run',
+    },
+    longer: '{{usual}} as usual, and {{gap}} more on your own.',
+    shorter: 'This week, stop {{gap}} short of the usual {{usual}}.',
+  },
+  remedies: {
+    causes: {
+      weeks: 'Too few weeks for this distance',
+      days: 'No day is long enough',
+      hours: 'Too few hours for this distance',
+      manySessions: 'Too many sessions for your time',
+      fewSessions: 'Too few sessions for this distance',
+      distance: 'This distance is out of safe reach',
+    },
+    laterRace: 'a race around {{date}}',
+    longerDay: '{{length}} on {{day}}',
+    freeDay: 'no limit on {{day}}',
+    hours: 'up to {{hours}} hours a week',
+    sessions: '{{sessions}} sessions a week',
+    and: ' and ',
+    apply: 'Make this change',
   },
 };

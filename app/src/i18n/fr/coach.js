@@ -1,23 +1,13 @@
 export default {
   notices: {
-    tooShort:
-      '{{weeks}} semaines ne suffisent pas pour atteindre cette distance sans risque. Ce plan est le plus sûr dans ce délai, mais une course plus courte ou plus tardive vous conviendrait mieux.',
     tooFar:
-      'Même en {{weeks}} semaines, vos sorties longues ne peuvent pas atteindre sans risque ce que demande cette distance. Envisagez d’abord une course plus courte.',
+      'Une date plus lointaine et plus de temps ces jours-là n’y changeraient rien. Envisagez d’abord une course plus courte.',
     briefPlan:
       'Cette course se prépare d’ordinaire en {{usualWeeks}} semaines. En {{weeks}}, le plan affûte votre forme sans pouvoir beaucoup l’augmenter.',
-    daysTooShort_swim:
-      'Cette course demande des séances de natation d’environ {{minutes}} minutes. Prévoyez plus de temps un jour de natation.',
-    daysTooShort_bike:
-      'Cette course demande des sorties à vélo d’environ {{minutes}} minutes. Prévoyez plus de temps un jour de vélo.',
-    daysTooShort_run:
-      'Cette course demande des sorties à pied d’environ {{minutes}} minutes. Prévoyez plus de temps un jour de course.',
     learnToSwim:
       'Vos {{weeks}} premières semaines de natation se font en courtes répétitions, sous surveillance ; des cours vous aideront beaucoup. Ni test ni eau libre avant de nager {{metres}} m sans arrêt.',
     gentleStart:
       'Vos {{weeks}} premières semaines sont faciles et sans test, le temps que le corps s’habitue.',
-    startsBelowHours:
-      'Le plan démarre sous votre volume actuel, que ces séances ne peuvent pas contenir sans risque. Il faudrait plus de séances ou plus de temps par jour.',
     startsAboveHours:
       'Autant de séances dépassent votre volume actuel. En choisir moins ferait un début plus doux.',
     holdsHours:
@@ -48,6 +38,36 @@ export default {
       '{{count}} séances dures deviennent modérées, pour garder 48 heures entre les jours durs.',
     fewerHardSessions:
       'La suite du plan compte {{to}} séances dures au lieu de {{from}}, pour que l’essentiel reste facile.',
+    fallsShort_swim:
+      'Votre plus longue nage atteint {{reachS}}, et cette course demande environ {{neededS}}.',
+    fallsShort_bike:
+      'Votre plus longue sortie à vélo atteint {{reachS}}, et cette course demande environ {{neededS}}.',
+    fallsShort_run:
+      'Votre plus longue sortie à pied atteint {{reachS}}, et cette course demande environ {{neededS}}.',
+    swimsFallShort:
+      'Votre plus longue nage atteint {{reachM}}, et cette course demande {{neededM}}.',
+    stillLearning: 'Vous seriez encore en train d’apprendre à nager juste avant la course.',
+    notEnough:
+      'Avec {{remedy}}, le plan vous y prépare. Sinon, voici le plan le plus sûr possible.',
+    startsBelowHours_sessions:
+      'Le plan démarre sous votre volume actuel, que si peu de séances ne peuvent contenir sans risque. Avec {{remedy}}, il s’en rapproche.',
+    startsBelowHours_days:
+      'Le plan démarre sous votre volume actuel, que vos jours ne peuvent contenir. Il faudrait plus de jours, ou plus de temps par jour.',
+    startsBelowHours_growth:
+      'Le plan démarre sous votre volume actuel, pour qu’aucune séance ne dépasse ce qui est sûr et utile aujourd’hui.',
+    ceilingCosts_kept:
+      'Votre plus grosse semaine fait {{peakS}} au lieu de {{freeS}}, soit {{percent}} % d’entraînement en moins au total. Vos plus longues séances restent : cela coûte de la vitesse, pas l’arrivée.',
+    ceilingCosts_shorter:
+      'Votre plus grosse semaine fait {{peakS}} au lieu de {{freeS}}, soit {{percent}} % d’entraînement en moins au total.',
+    longestShrinks_swim: 'Votre plus longue nage dure {{reachS}} au lieu de {{freeS}}.',
+    longestShrinks_bike: 'Votre plus longue sortie à vélo dure {{reachS}} au lieu de {{freeS}}.',
+    longestShrinks_run: 'Votre plus longue sortie à pied dure {{reachS}} au lieu de {{freeS}}.',
+    noTimeForTest_swim:
+      'Aucun test de natation ne tient : il lui faut {{neededS}} dans une journée.',
+    noTimeForTest_bike: 'Aucun test à vélo ne tient : il lui faut {{neededS}} dans une journée.',
+    noTimeForTest_run: 'Aucun test de course ne tient : il lui faut {{neededS}} dans une journée.',
+    regularJumps:
+      '« {{name}} » dépasse {{limitS}}, le palier sûr pour vous aujourd’hui. La séance reste telle quelle : écourtez-la au début.',
   },
   readiness: {
     title: 'Prêt pour la course\u00a0?',
@@ -132,5 +152,25 @@ export default {
       'Votre entraînement ne suffira pas encore pour cette course. Choisissez-en une plus courte ou plus tardive.',
     tuneUpRunTooLong:
       'Cette course représente environ {{minutes}} minutes à pied, pour une limite sûre de {{limit}} à cette date. Choisissez-en une plus courte ou plus tardive.',
+    sessionsShareDays:
+      'Avec autant de séances, certaines se partagent un jour court ou doublent un sport. Avec {{count}}, elles seraient plus complètes.',
+    needsAnotherDay:
+      'Un plan compte au moins trois séances par semaine : deux se partageront un jour. Un jour de plus l’éviterait.',
+    firstMarathonTakes:
+      'À moins de 4 heures par semaine, prévoyez {{weeks}} semaines pour un premier marathon. Une course plus tardive laisserait de la marge.',
+    ceilingTooLow:
+      'Ces séances demandent au moins {{hours, number}} heures par semaine. Accordez-les, ou choisissez moins de séances.',
+    tooFewForRegulars:
+      'Vos séances fixes et les autres sports demandent au moins {{count}} séances par semaine.',
+    regularOnRestDay: '« {{name}} » tombe sur votre jour de repos. Déplacez l’un des deux.',
+    regularOfOtherSport:
+      '« {{name}} » relève d’un sport absent de ce plan. Modifiez ou retirez cette séance.',
+    regularThirdOfDay:
+      '« {{name}} » serait la troisième séance du jour. Un jour en compte deux au plus.',
+    regularTooLong: '« {{name}} » peut durer {{hours}} heures au plus.',
+    regularIsAJump:
+      '« {{name}} » dépasse {{minutes}} minutes, le palier sûr pour vous aujourd’hui. La séance reste telle quelle : écourtez-la au début.',
+    regularEased:
+      '« {{name}} » est à moins de 48 heures d’une autre séance dure : le plan vous demande de la faire en modéré.',
   },
 };

@@ -54,7 +54,7 @@ export default {
     weeklyHoursHint: 'Votre moyenne du dernier mois. Le plan part de là et progresse peu à peu.',
     fineTune: 'Affiner',
     fineTuneLevel: 'Niveau par sport, plus longues séances, etc.',
-    fineTuneWeek: 'Temps par jour, sorties longues, renforcement',
+    fineTuneWeek: 'Séances fixes, temps par jour, jours longs, renfo',
     longestRecent: {
       swim: 'Plus longue nage du mois',
       bike: 'Plus longue sortie vélo du mois',
@@ -113,6 +113,10 @@ export default {
     },
     bodyWeight: 'Poids (facultatif)',
     bodyWeightHint: 'Ne sert qu’à prévoir votre temps à vélo.',
+    suggestedSessions: '{{sessions}} séances conviennent à vos jours et à vos heures.',
+    useSuggested: 'Choisir {{sessions}}',
+    mostHours: 'Heures maximum par semaine',
+    mostHoursHint: 'Aucune semaine ne dépasse ce total. Baissez-le selon votre emploi du temps.',
   },
   schedule: {
     title: 'Modifier le planning',
@@ -156,5 +160,38 @@ export default {
     used: 'C’est rempli, avec vos jours et capteurs habituels. Corrigez ce qui ne va pas.',
     likelyNumbers:
       'Votre entraînement suggère ces valeurs. Corrigez-les, ou effacez-en une pour la tester dès les premières semaines.',
+    useForPlan: 'Repartir de ces données',
+  },
+  regulars: {
+    title: 'Séances fixes',
+    one: 'Séance fixe',
+    add: 'Ajouter une séance fixe',
+    hint: 'Natation en club ou sortie en groupe. Chacune compte parmi vos séances, et le reste s’organise autour.',
+    day: 'Jour',
+    intensity: 'Intensité',
+    names: {
+      swim: 'Natation en club',
+      bike: 'Sortie en groupe',
+      run: 'Course en club',
+    },
+    longer: '{{usual}} comme d’habitude, puis {{gap}} de plus en solo.',
+    shorter: 'Cette semaine, faites {{gap}} de moins que la durée habituelle ({{usual}}).',
+  },
+  remedies: {
+    causes: {
+      weeks: 'Trop peu de semaines pour cette distance',
+      days: 'Aucun jour n’est assez long',
+      hours: 'Trop peu d’heures pour cette distance',
+      manySessions: 'Trop de séances pour votre temps',
+      fewSessions: 'Trop peu de séances pour cette distance',
+      distance: 'Cette distance est hors de portée',
+    },
+    laterRace: 'une course vers le {{date}}',
+    longerDay: '{{length}} le {{day}}',
+    freeDay: 'aucune limite le {{day}}',
+    hours: 'jusqu’à {{hours}} heures par semaine',
+    sessions: '{{sessions}} séances par semaine',
+    and: ' et ',
+    apply: 'Faire ce changement',
   },
 };

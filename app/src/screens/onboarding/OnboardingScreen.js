@@ -124,6 +124,7 @@ export function OnboardingScreen({ navigation }) {
         <PlanPreviewSheet
           goal={form.goal}
           tests={form.tests}
+          onChange={form.onChange}
           onClose={() => setPreviewing(false)}
           onCreated={showPlan}
         />

@@ -1,6 +1,6 @@
-import { generatePlan, sportsOfPlan, summarisePlan } from '@tercet/core';
+import { sportsOfPlan, summarisePlan } from '@tercet/core';
 import { useState } from 'react';
-import { useSelector, useStore } from 'react-redux';
+import { useStore } from 'react-redux';
 import { LONGEST_FIELDS, longestFigure } from '../../components/goal/longestFigure.js';
 import { PlanNotice } from '../../components/goal/PlanNotice.js';
 import {
@@ -18,29 +18,25 @@ import { PairedLines } from '../../components/workout/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { selectToday } from '../../store/device/selectors.js';
-import { createPlan } from '../../store/plans/index.js';
+import { createPlan, previewPlan } from '../../store/plans/index.js';
 import { selectFollowedPlan } from '../../store/training/index.js';
-import { addTest } from '../../store/zones/index.js';
 import { SampleWeek } from './SampleWeek.js';
 import { VolumeSketch } from './VolumeSketch.js';
 
-export function PlanPreviewSheet({ goal, tests, onClose, onCreated }) {
+export function PlanPreviewSheet({ goal, tests, onChange, onClose, onCreated }) {
   const t = useTranslate();
   const format = useFormat();
   const run = useRun();
-  const today = useSelector(selectToday);
+
   const store = useStore();
   const [followedPlan] = useState(() => selectFollowedPlan(store.getState()));
   const [follow, setFollow] = useState(true);
-  const draft = generatePlan(goal, today);
+  const draft = previewPlan(store.getState(), goal, { tests });
   const { weekCount, startS, peakS, longest, weeks } = summarisePlan(draft);
 
   async function generate() {
-    const { ok } = await run(createPlan(goal, { follow }));
-    if (!ok) return;
-    if (tests.length > 0) await run(addTest(tests));
-    onCreated({ follow });
+    const { ok } = await run(createPlan(goal, { follow, tests }));
+    if (ok) onCreated({ follow });
   }
 
   return (
@@ -72,7 +68,7 @@ export function PlanPreviewSheet({ goal, tests, onClose, onCreated }) {
         ))}
       </Stack>
       {draft.notices.map((notice, index) => (
-        <PlanNotice key={index} notice={notice} />
+        <PlanNotice key={index} notice={notice} goal={goal} onRemedy={onChange} />
       ))}
       {followedPlan && (
         <Group>

@@ -12,7 +12,16 @@ import { selectThresholds } from '../../store/zones/index.js';
 import { readAnswers } from './goalOfAnswers.js';
 
 // What a second plan takes over from the first.
-const CARRIED_OVER = ['level', 'restDay', 'equipment', 'pool', 'dayMinutes', 'strength'];
+const CARRIED_OVER = [
+  'level',
+  'restDay',
+  'equipment',
+  'pool',
+  'dayMinutes',
+  'strength',
+  'fixedSessions',
+  'maxWeeklyHours',
+];
 
 function firstAnswers(state, i18n) {
   const lastPlan = selectPlans(state)[0] ?? {};

@@ -68,6 +68,7 @@ export function EditScheduleScreen({ navigation, route }) {
       <EquipmentFields {...form} />
       {preview && (
         <SchedulePreviewSheet
+          goal={form.goal}
           preview={preview}
           onRevise={showPreview}
           onApply={apply}

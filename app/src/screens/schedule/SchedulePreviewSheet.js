@@ -37,7 +37,7 @@ function Remedy({ notice: { code, values }, onRevise }) {
   );
 }
 
-export function SchedulePreviewSheet({ preview, onRevise, onApply, onClose }) {
+export function SchedulePreviewSheet({ goal, preview, onRevise, onApply, onClose }) {
   const t = useTranslate();
   const format = useFormat();
   const { monday, weeks, weekUnderWay, merged, downgraded, notices } = preview;
@@ -71,7 +71,7 @@ export function SchedulePreviewSheet({ preview, onRevise, onApply, onClose }) {
         />
       )}
       {notices.map((notice, index) => (
-        <PlanNotice key={index} notice={notice}>
+        <PlanNotice key={index} notice={notice} goal={goal} onRemedy={onRevise}>
           <Remedy notice={notice} onRevise={onRevise} />
         </PlanNotice>
       ))}

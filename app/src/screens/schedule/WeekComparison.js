@@ -1,6 +1,7 @@
 import { addDays, datesBetween } from '@tercet/core';
 import { StyleSheet, View } from 'react-native';
 import { Figure, Stack, Text } from '../../components/ui/index.js';
+import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { RADIUS, useColors } from '../../theme/index.js';
@@ -24,10 +25,10 @@ function DaySessions({ sessions }) {
         },
       ]}
     >
-      {sessions.map(({ id, sport, title, plannedDurationS }) => (
+      {sessions.map(({ id, sport, title, regular, plannedDurationS }) => (
         <View key={id} style={[styles.session, { borderColor: colors.sport[sport] }]}>
           <Text variant="caption" maxFontSizeMultiplier={TABLE_SCALE}>
-            {t(`workouts.${title}.title`)}
+            {sessionTitle({ title, regular }, t)}
           </Text>
           <Text variant="caption" tone="second" maxFontSizeMultiplier={TABLE_SCALE}>
             {t(`sports.${sport}`)}, {format.duration(plannedDurationS).text}

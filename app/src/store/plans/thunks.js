@@ -11,23 +11,25 @@ import {
 } from '../training/index.js';
 import { selectActivePlans, selectCanAddPlan, selectCanFollowPlan } from './selectors.js';
 
-/** The plan that a goal would give this athlete, with their tests, time off and recent training. */
-export function previewPlan(state, goal, options) {
+/** The plan that a goal would give this athlete, with their training, time off and any new `tests`. */
+export function previewPlan(state, goal, { tests = [], ...options } = {}) {
   const startDate = selectToday(state);
   const facts = plannerFacts(selectFactsForNew(state, { ...goal, startDate }));
-  return generatePlan(goal, startDate, { ...options, facts });
+  return generatePlan(goal, startDate, {
+    ...options,
+    facts: { ...facts, tests: [...facts.tests, ...tests] },
+  });
 }
 
 export const createPlan =
-  (goal, { follow = true } = {}) =>
+  (goal, { follow = true, tests = [] } = {}) =>
   async (dispatch, getState, { clock }) => {
     if (!selectCanAddPlan(getState())) throw new Refusal('planLimit');
-    const { plan } = previewPlan(getState(), goal, {
-      planId: uuid(),
-      createdAt: clock.now().toISOString(),
-    });
+    const createdAt = clock.now().toISOString();
+    const test = tests.map(result => ({ ...result, id: uuid(), createdAt }));
+    const { plan } = previewPlan(getState(), goal, { planId: uuid(), createdAt, tests: test });
     const following = follow ? selectFollowingFromToday(getState(), plan.id) : [];
-    await dispatch(write({ put: { plan: [plan], following } }));
+    await dispatch(write({ put: { plan: [plan], following, test } }));
     return plan;
   };
 

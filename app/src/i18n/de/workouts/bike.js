@@ -149,4 +149,9 @@ export const bike = {
     purpose: 'Misst deinen Puls bei harter Fahrt, damit deine Vorgaben zu dir passen.',
     cues: 'Fahr 30 Minuten allein, so hart du es gleichmäßig kannst. Notiere den mittleren Puls der letzten 20.',
   },
+  bikeRegular: {
+    title: 'Feste Ausfahrt',
+    purpose: 'Deine wöchentliche Ausfahrt. Der Rest der Woche richtet sich danach.',
+    cues: 'Fahr mit deiner Gruppe, etwa in dieser Intensität; an lockeren Tagen im Windschatten. Die Schritte gelten, wenn du allein fährst.',
+  },
 };

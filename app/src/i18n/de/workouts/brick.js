@@ -29,4 +29,14 @@ export const brick = {
     purpose: 'Das Renntempo geht ohne Pause vom Ende der Radfahrt in den Lauf über.',
     cues: 'Trag deine Wettkampfkleidung. Trink vor dem Absteigen und lauf binnen zwei Minuten los.',
   },
+  brickRegular: {
+    title: 'Feste Ausfahrt mit Lauf',
+    purpose: 'Deine wöchentliche Ausfahrt, direkt danach ein kurzer Lauf.',
+    cues: 'Fahr mit deiner Gruppe, etwa in dieser Intensität. Stell die Laufschuhe an die Tür.',
+  },
+  brickRunWalk: {
+    title: 'Rad, dann Laufen und Gehen',
+    purpose: 'Ein paar sanfte Minuten zu Fuß geben deinen Beinen einen zweiten Laufreiz.',
+    cues: 'Wechsle die Schuhe und geh, bis sich die Beine normal anfühlen. Trab dann ganz langsam.',
+  },
 };

@@ -144,4 +144,24 @@ export const run = {
     purpose: 'Misst, wie schnell du laufen kannst, damit deine Vorgaben zu dir passen.',
     cues: 'Lauf 30 Minuten flach, so schnell du es gleichmäßig kannst. Notiere das mittlere Tempo und den mittleren Puls der letzten 20.',
   },
+  runTempoRepeats: {
+    title: 'Zügige Wiederholungen',
+    purpose: 'Dieselbe Strecke mehrmals lehrt dich ein gleichmäßiges Tempo.',
+    cues: 'Nimm eine Bahn mit 400\u00a0m pro Runde oder ein vermessenes Stück. Lauf die letzte so schnell wie die erste.',
+  },
+  runKilometres: {
+    title: 'Intervalle nach Strecke',
+    purpose: 'Feste Strecken in starkem Tempo zeigen, wie deine Form wächst.',
+    cues: 'Nimm eine Bahn mit 400\u00a0m pro Runde oder ein flaches, vermessenes Stück. Alle sollen auf wenige Sekunden gleich sein.',
+  },
+  runTrack: {
+    title: 'Intervalle auf der Bahn',
+    purpose: 'Kurze, schnelle Runden machen das Renntempo leichter.',
+    cues: 'Eine Runde hat 400\u00a0m. Schnell, aber locker; hör auf, wenn du die Zeit nicht mehr hältst.',
+  },
+  runRegular: {
+    title: 'Fester Lauf',
+    purpose: 'Dein wöchentlicher Lauf. Der Rest der Woche richtet sich danach.',
+    cues: 'Mach das Programm deiner Gruppe, etwa in dieser Intensität. Die Schritte gelten, wenn du allein läufst.',
+  },
 };

@@ -145,4 +145,9 @@ export const swim = {
     purpose: 'Misst, wie schnell du schwimmen kannst, damit deine Vorgaben zu dir passen.',
     cues: 'Schwimm die 400 und die 200 so schnell, wie du es gleichmäßig kannst, ohne Startsprung. Notiere beide Zeiten.',
   },
+  swimRegular: {
+    title: 'Festes Schwimmen',
+    purpose: 'Dein wöchentliches Schwimmen. Der Rest der Woche richtet sich danach.',
+    cues: 'Schwimm das Programm deines Vereins, etwa in dieser Intensität; an lockeren Tagen auf einer langsameren Bahn. Die Schritte gelten, wenn du allein schwimmst.',
+  },
 };

@@ -149,4 +149,9 @@ export const bike = {
     purpose: 'Measures your pulse in a hard ride, so that your targets fit you.',
     cues: 'Ride 30 minutes alone, as hard as you can hold evenly. Note your average heart rate over the last 20.',
   },
+  bikeRegular: {
+    title: 'Regular ride',
+    purpose: 'Your own weekly ride. The rest of the week is planned around it.',
+    cues: 'Ride with your group, at about this effort; on an easy day, stay in the wheels. The steps are for a day when you ride alone.',
+  },
 };

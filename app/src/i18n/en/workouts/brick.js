@@ -29,4 +29,14 @@ export const brick = {
     purpose: 'Race effort runs unbroken from the end of the ride into the run.',
     cues: 'Wear your race kit. Drink before you get off, and be running within two minutes.',
   },
+  brickRegular: {
+    title: 'Regular ride and a run',
+    purpose: 'Your own weekly ride, with a short run straight after it.',
+    cues: 'Ride with your group, at about this effort. Have your shoes ready at the door.',
+  },
+  brickRunWalk: {
+    title: 'Ride, then run/walk',
+    purpose: 'A few gentle minutes on foot give your legs a second taste of running.',
+    cues: 'Change your shoes and walk until your legs feel like your own. Then jog very slowly.',
+  },
 };

@@ -144,4 +144,24 @@ export const run = {
     purpose: 'Measures how fast you can run, so that your targets fit you.',
     cues: 'Run 30 minutes on the flat, as fast as you can hold evenly. Note your average pace, and your average heart rate over the last 20.',
   },
+  runTempoRepeats: {
+    title: 'Steady repeats',
+    purpose: 'The same stretch a few times over teaches you an even pace.',
+    cues: 'Use a track, where a lap is 400\u00a0m, or a stretch you have measured. Run the last as fast as the first.',
+  },
+  runKilometres: {
+    title: 'Measured repeats',
+    purpose: 'Set distances at a strong pace show how your fitness grows.',
+    cues: 'Use a track, where a lap is 400\u00a0m, or a flat stretch you have measured. Keep all within a few seconds.',
+  },
+  runTrack: {
+    title: 'Track repeats',
+    purpose: 'Short, fast laps make race pace feel easier.',
+    cues: 'A lap is 400\u00a0m. Fast but relaxed; stop once you can’t hold the time.',
+  },
+  runRegular: {
+    title: 'Regular run',
+    purpose: 'Your own weekly run. The rest of the week is planned around it.',
+    cues: 'Do your group’s session, at about this effort. The steps are for a day when you run alone.',
+  },
 };

@@ -144,4 +144,9 @@ export const swim = {
     purpose: 'Measures how fast you can swim, so that your targets fit you.',
     cues: 'Swim the 400 and the 200 as fast as you can hold evenly, each from a push. Note both times.',
   },
+  swimRegular: {
+    title: 'Regular swim',
+    purpose: 'Your own weekly swim. The rest of the week is planned around it.',
+    cues: 'Swim your club’s set, at about this effort; on an easy day, move down a lane. The steps are for a day when you swim alone.',
+  },
 };

@@ -149,4 +149,9 @@ export const bike = {
     purpose: 'Mesure votre pouls dans un effort dur, pour des cibles à votre mesure.',
     cues: 'Roulez 30 minutes en solo, au plus fort effort régulier. Notez la fréquence moyenne des 20 dernières.',
   },
+  bikeRegular: {
+    title: 'Sortie habituelle',
+    purpose: 'Votre sortie de chaque semaine. Le reste s’organise autour.',
+    cues: 'Roulez avec le groupe, à peu près à cet effort ; un jour facile, restez dans les roues. Les étapes servent si vous roulez en solo.',
+  },
 };

@@ -29,4 +29,14 @@ export const brick = {
     purpose: 'L’effort de course se poursuit sans pause, de la fin du vélo à la course à pied.',
     cues: 'Portez votre tenue de course. Buvez avant de descendre et repartez en moins de deux minutes.',
   },
+  brickRegular: {
+    title: 'Sortie habituelle, puis course',
+    purpose: 'Votre sortie de chaque semaine, suivie aussitôt d’une courte course.',
+    cues: 'Roulez avec le groupe, à peu près à cet effort. Préparez vos chaussures à la porte.',
+  },
+  brickRunWalk: {
+    title: 'Vélo, puis course-marche',
+    purpose: 'Quelques minutes douces à pied offrent une deuxième course à vos jambes.',
+    cues: 'Changez de chaussures et marchez jusqu’à retrouver vos jambes. Puis trottinez très lentement.',
+  },
 };

@@ -146,4 +146,24 @@ export const run = {
     purpose: 'Mesure l’allure que vous tenez, pour des cibles à votre mesure.',
     cues: 'Courez 30 minutes sur le plat, à la meilleure allure régulière. Notez l’allure moyenne et la fréquence cardiaque moyenne des 20 dernières.',
   },
+  runTempoRepeats: {
+    title: 'Répétitions soutenues',
+    purpose: 'Répéter la même distance vous apprend à courir régulièrement.',
+    cues: 'Sur piste, où un tour fait 400\u00a0m, ou sur un tronçon mesuré. Courez la dernière aussi vite que la première.',
+  },
+  runKilometres: {
+    title: 'Répétitions mesurées',
+    purpose: 'Des distances fixes à bonne allure montrent vos progrès.',
+    cues: 'Sur piste, où un tour fait 400\u00a0m, ou sur un tronçon plat mesuré. Gardez le même temps à quelques secondes près.',
+  },
+  runTrack: {
+    title: 'Fractionné sur piste',
+    purpose: 'Des tours courts et rapides rendent l’allure de course plus facile.',
+    cues: 'Un tour fait 400\u00a0m. Vite, mais relâché ; arrêtez quand vous ne tenez plus le temps.',
+  },
+  runRegular: {
+    title: 'Sortie habituelle',
+    purpose: 'Votre sortie de chaque semaine. Le reste s’organise autour.',
+    cues: 'Suivez la séance du groupe, à peu près à cet effort. Les étapes servent si vous courez en solo.',
+  },
 };

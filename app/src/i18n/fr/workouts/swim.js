@@ -144,4 +144,9 @@ export const swim = {
     purpose: 'Mesure votre vitesse de nage, pour des cibles à votre mesure.',
     cues: 'Nagez le 400 puis le 200 à la meilleure allure régulière, départ dans l’eau. Notez les deux temps.',
   },
+  swimRegular: {
+    title: 'Séance habituelle',
+    purpose: 'Votre séance de chaque semaine. Le reste s’organise autour.',
+    cues: 'Nagez la série du club, à peu près à cet effort ; un jour facile, prenez une ligne plus lente. Les étapes servent si vous nagez en solo.',
+  },
 };
