@@ -11,8 +11,7 @@ export function TiredSheet({ session, onClose }) {
   const t = useTranslate();
   const format = useFormat();
   const run = useRun();
-  const easier = tiredWorkout(session.coached);
-  const durationS = Math.min(easier.plannedDurationS, session.plannedDurationS);
+  const easier = tiredWorkout(session);
   const take = (thunk, toast) => async () => (await run(thunk, t(toast))).ok && onClose();
 
   return (
@@ -22,7 +21,7 @@ export function TiredSheet({ session, onClose }) {
         <Text variant="section">
           {t('ease.change', {
             title: sessionTitle(easier, t),
-            duration: format.duration(durationS).text,
+            duration: format.duration(easier.plannedDurationS).text,
           })}
         </Text>
         <Text tone="second">{t('ease.message')}</Text>
