@@ -11,6 +11,8 @@ const PUBLIC_ROUTES = [
   'POST /auth/session',
   'POST /billing/notifications/apple',
   'POST /billing/notifications/google',
+  'GET /strava/events',
+  'POST /strava/events',
 ];
 
 const namingTheOwner = (request, { user }) => request.send({ userId: user.id, id: user.id });
