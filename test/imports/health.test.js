@@ -1,6 +1,7 @@
 import { Refusal } from '@tercet/core';
 import { range } from 'es-toolkit';
-import { readRecording } from '../../app/src/store/activities/index.js';
+import { readCurve, readRecording } from '../../app/src/store/activities/index.js';
+import { updateConnection } from '../../app/src/store/imports/connection.js';
 import { beforeEachPhone } from './eachPhone.js';
 import { healthEntry } from './healthSamples.js';
 
@@ -127,4 +128,42 @@ test('late figures keep the curve and best efforts of a recording that can no lo
   await phone.sync();
   expect(phone.activities()).toMatchObject([{ avgHr: 150, calories: 400, bests, curveSourceId }]);
   expect(phone.crashReports.errors.splice(0)).toHaveLength(1);
+});
+
+test('the last eight weeks are in before any of the history is read', async () => {
+  const daysAgo = days =>
+    healthEntry({ ...RUN, startAt: new Date(phone.clock.now() - days * 86_400_000).toISOString() });
+  await phone.health.add(...oldRuns(30), daysAgo(57), daysAgo(55), daysAgo(1));
+  phone.health.listChanges = () => Promise.reject(new Refusal('healthBusy'));
+  await phone.connect('health');
+  expect(phone.activities()).toHaveLength(2);
+  expect(connection().lastSyncAt).toBeTruthy();
+});
+
+test('a later page has the last word on a workout that an earlier one listed', async () => {
+  const [edited, deleted, ...others] = oldRuns(45);
+  await phone.health.add(edited, deleted, ...others);
+  await phone.health.add(healthEntry({ startAt: edited.workout.startAt, durationS: 900 }), {
+    deletedId: deleted.workout.workoutId,
+  });
+  await phone.connect('health');
+  expect(phone.activities()).toHaveLength(44);
+  expect(phone.activities().at(-1)).toMatchObject({
+    startAt: edited.workout.startAt,
+    durationS: 900,
+  });
+  expect(await phone.dispatch(readCurve(`health:${deleted.workout.workoutId}`))).toBeFalsy();
+});
+
+test('a history that release 1.0 misread is read again, once', async () => {
+  const [{ workout, recordings }] = oldRuns(1);
+  const misread = { ...workout, distanceM: 0 };
+  await phone.health.add({ workout: misread, recordings });
+  await phone.connect('health');
+  await phone.dispatch(updateConnection('health', { readerVersion: undefined }));
+
+  for (misread.distanceM of [1800, 5000]) {
+    await phone.sync();
+    expect(phone.activities()).toMatchObject([{ distanceM: 1800 }]);
+  }
 });

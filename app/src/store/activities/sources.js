@@ -34,7 +34,11 @@ export const saveSources = items => async (dispatch, getState) => {
   const changed = (kind, field) =>
     compact(items.map(item => ifChanged(kind, item[field], records[kind][item[field]?.id])));
   const curves = compact(items.map(item => item.curve)).map(async curve =>
-    ifChanged('sourceCurve', curve, await dispatch(readCurve(curve.id))),
+    ifChanged(
+      'sourceCurve',
+      curve,
+      records.source[curve.id] && (await dispatch(readCurve(curve.id))),
+    ),
   );
   const put = {
     source: changed('source', 'source'),

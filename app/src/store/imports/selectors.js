@@ -61,5 +61,6 @@ const selectDaysWithDeletes = createSelector(
 export function selectImportedCount(state, provider) {
   const days = selectDaysWithDeletes(state);
   const isShown = ({ id, localDate }) => !days.has(localDate) || selectActivity(state, id);
-  return selectSourcesFrom(state, provider).filter(isShown).length;
+  const sources = selectSourcesFrom(state, provider);
+  return (days.size ? sources.filter(isShown) : sources).length;
 }

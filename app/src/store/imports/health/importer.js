@@ -4,11 +4,17 @@ import { maxBy } from 'es-toolkit';
 import { resetConnection, syncedAt, updateConnection } from '../connection.js';
 import { isOn, selectConnection, selectSourcesFrom } from '../selectors.js';
 import { unlessAhead } from '../waits.js';
+import { backfillStep } from './history.js';
 import { saveWorkouts } from './saveWorkouts.js';
 
-const RECENT_DAYS = 28;
+export { backfillStep };
+
+// What a new plan is built on.
+const RECENT_DAYS = 56;
 // On Android a workout's figures can arrive after the workout, and are not announced as changes.
 const REREAD_DAYS = 2;
+// Raised when the adapters learn to read what they got wrong, so that the history is read again.
+const READER_VERSION = 2;
 
 export const connect =
   () =>
@@ -20,7 +26,9 @@ export const connect =
       await dispatch(resetConnection('health', { status: 'disconnected', problem: error.code }));
       return false;
     }
-    await dispatch(resetConnection('health', { status: 'connected' }));
+    await dispatch(
+      resetConnection('health', { status: 'connected', readerVersion: READER_VERSION }),
+    );
     return true;
   };
 
@@ -28,22 +36,6 @@ export const disconnect =
   () =>
   (_dispatch, _getState, { health }) =>
     health.disconnect();
-
-/** Imports one page of the history or, once that is in, of later changes. True if more wait. */
-export const backfillStep =
-  () =>
-  async (dispatch, getState, { health, clock }) => {
-    const connection = selectConnection(getState(), 'health');
-    const page = await health.listChanges(connection.cursor ?? undefined);
-    await dispatch(saveWorkouts(page));
-
-    const foundAt = connection.foundAt ?? (page.workouts.length ? clock.now().toISOString() : null);
-    // A store that looks empty may be hiding everything, so its cursor is not worth keeping.
-    const cursor = foundAt || page.hasMore ? page.cursor : null;
-    const hasHistory = connection.hasHistory || !page.hasMore;
-    await dispatch(updateConnection('health', { cursor, foundAt, hasHistory }));
-    return page.hasMore;
-  };
 
 /** iOS never says that access was withdrawn: the workouts that were there just vanish, undeleted. */
 const refuseIfHidden =
@@ -73,5 +65,10 @@ export const importRecent =
     if (connection.foundAt && workouts.length === 0) await dispatch(refuseIfHidden());
 
     const found = workouts.length > 0 && { foundAt: now.toISOString() };
-    await dispatch(updateConnection('health', { ...syncedAt(now), ...found }));
+    const afresh = connection.readerVersion !== READER_VERSION && {
+      readerVersion: READER_VERSION,
+      cursor: null,
+      hasHistory: false,
+    };
+    await dispatch(updateConnection('health', { ...syncedAt(now), ...found, ...afresh }));
   };

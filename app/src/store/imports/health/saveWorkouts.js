@@ -6,7 +6,7 @@ import { isSameRecording, renewed } from '../detailRecords.js';
 import { selectSourcesFrom } from '../selectors.js';
 import { healthSourceId, toSource, workoutIdOf } from './toSource.js';
 
-// Four weeks of workouts in one write would hold up the screen.
+// Eight weeks of workouts in one write would hold up the screen.
 const BATCH_SIZE = 20;
 
 /** What a page shows to be gone: deleted workouts, and legs that an edit took away. */
@@ -14,14 +14,15 @@ function goneIds({ workouts, deletedIds = [], inventory }, sources) {
   const touched = new Set([...deletedIds, ...workouts.map(({ workoutId }) => workoutId)]);
   const listed = new Set(workouts.map(healthSourceId));
   const held = new Set(inventory?.workoutIds);
-  const wasTakenAway = source => touched.has(workoutIdOf(source)) && !listed.has(source.id);
+  const wasTakenAway = source => touched.has(workoutIdOf(source));
   const isMissing = source =>
     source.ownerId === inventory.storeId &&
     source.startAt >= inventory.since &&
     !held.has(workoutIdOf(source));
   return sources
     .filter(source => wasTakenAway(source) || (inventory && isMissing(source)))
-    .map(({ id }) => id);
+    .map(({ id }) => id)
+    .filter(id => !listed.has(id));
 }
 
 /** A recording that can't be read costs the workout its curve, and no more. */
@@ -34,7 +35,7 @@ const readRecordings = (workout, { health, crashReports }) =>
 
 const isWhole = (detail, source) => detail.hasRecording && (detail.hasCurve || !source.distanceM);
 
-async function readChanged(workout, records, services) {
+async function readChanged(workout, records, services, pause) {
   const id = healthSourceId(workout);
   const [stored, detail] = [records.source[id], records.sourceDetail[id]];
   // With no zone of its own, a workout keeps the one that the phone had when it was first read.
@@ -47,16 +48,27 @@ async function readChanged(workout, records, services) {
   }
 
   const sensors = await readRecordings(workout, services);
-  const summary = await summariseSensors(workout.sport, sensors, paced());
+  const summary = await summariseSensors(workout.sport, sensors, pause);
   return [{ source, ...renewed(kept, recordingRecords(id, { ...summary, calories })) }];
 }
 
-export const saveWorkouts = page => async (dispatch, getState, services) => {
+/** The workouts' `{source, detail, curve?}`, as `saveSources` takes them. */
+export const readWorkouts = (workouts, pause) => async (_dispatch, getState, services) => {
   const { records } = getState();
-  for (const batch of chunk(page.workouts, BATCH_SIZE)) {
-    const changed = [];
-    for (const workout of batch) changed.push(...(await readChanged(workout, records, services)));
-    await dispatch(saveSources(changed));
+  const items = [];
+  for (const workout of workouts) {
+    items.push(...(await readChanged(workout, records, services, pause)));
+    await pause();
   }
-  await dispatch(removeSources(goneIds(page, selectSourcesFrom(getState(), 'health'))));
+  return items;
+};
+
+export const removeGone = page => (dispatch, getState) =>
+  dispatch(removeSources(goneIds(page, selectSourcesFrom(getState(), 'health'))));
+
+export const saveWorkouts = page => async dispatch => {
+  for (const batch of chunk(page.workouts, BATCH_SIZE)) {
+    await dispatch(saveSources(await dispatch(readWorkouts(batch, paced()))));
+  }
+  await dispatch(removeGone(page));
 };
