@@ -20,6 +20,14 @@ const isOnItsDate = ({ startAt, localDate, utcOffsetS }) => {
 const laterUnless = makesSense => (merged, _earlier, later) =>
   makesSense(merged) ? merged : later;
 
+/** Each phone upgrades a released plan under the same id, with what it has heard by then. */
+const knewMore = ({ lastTrained = '', changeCount }, other) =>
+  lastTrained === (other.lastTrained ?? '')
+    ? changeCount > other.changeCount
+    : lastTrained > (other.lastTrained ?? '');
+
+const WHOLE = { standsWhole: () => true };
+
 /**
  * - `sets`: lists of ids that merge id by id.
  * - `defaults`: values that a new record has without anyone choosing them.
@@ -31,6 +39,7 @@ const laterUnless = makesSense => (merged, _earlier, later) =>
 const RULES = {
   profile: { sets: ['lessonsRead'] },
   reminders: { defaults: DEFAULT_REMINDERS },
+  session: WHOLE,
   mark: {
     sets: ['doneIds', 'linkedSourceIds', 'unlinkedSourceIds'],
     gathers: true,
@@ -38,11 +47,12 @@ const RULES = {
     settle: keepingDone,
   },
   day: { standsWhole: outranksDay },
-  // Each phone upgrades a released plan under the same id.
-  planChange: { standsWhole: later => later.reason !== 'upgrade' },
+  planChange: {
+    standsWhole: (later, earlier) => later.reason !== 'upgrade' || knewMore(later, earlier),
+  },
   timeOff: { settle: laterUnless(({ startDate, endDate }) => !endDate || startDate <= endDate) },
   source: { settle: laterUnless(isOnItsDate) },
-  sourceCurve: { standsWhole: () => true },
+  sourceCurve: WHOLE,
   sourceDecision: { sets: ['separateFrom', 'sameAs'], gathers: true },
 };
 

@@ -11,17 +11,16 @@ const SIGNS = [
   day => daysBetween(day.plannedOn, day.storedOn) <= FRESH_DAYS,
 ];
 
-/**
- * The version that the athlete trained by stands; else the one that the signs point to. Where they
- * disagree or say nothing, it is the one that asks less, so that no miss is invented.
- */
-export function outranksDay(day, other) {
-  if (day.doneCount !== other.doneCount) return day.doneCount > other.doneCount;
-  const leads = (one, behind) => SIGNS.some(sign => sign(one) > sign(behind));
-  if (leads(day, other) !== leads(other, day)) return leads(day, other);
-  return day.sessions.length < other.sessions.length;
-}
+const leads = (day, other) => SIGNS.some(sign => sign(day) > sign(other));
+
+/** Above 0 if the athlete trained by `day` rather than `other`, or else if all signs point to it. */
+const leadOf = (day, other) =>
+  day.doneCount - other.doneCount || Number(leads(day, other)) - Number(leads(other, day));
+
+/** In doubt the version that asks less stands, so that no miss is invented. */
+export const outranksDay = (day, other) =>
+  (leadOf(day, other) || other.sessions.length - day.sessions.length) > 0;
 
 /** On one phone, an older plan that happens to match the day's activities was not trained by. */
 export const replacesDay = (day, stored) =>
-  !stored || (day.plannedOn >= stored.plannedOn && outranksDay(day, stored));
+  !stored || (day.plannedOn >= stored.plannedOn && leadOf(day, stored) > 0);

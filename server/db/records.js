@@ -30,11 +30,11 @@ export async function readRecords(db, userId, kind, ids) {
   return rows;
 }
 
-/** `{id, record, stamps, version}` for each of these that was ever stored. */
+/** `{id, record, stamps, version, replaced}` for each of these that was ever stored. */
 export async function readCopies(db, userId, kind, ids) {
   const { rows } = await db.query({
     name: `read ${kind}`,
-    text: `SELECT id, version, ${STAMPS} AS stamps,
+    text: `SELECT id, version, replaced, ${STAMPS} AS stamps,
              (SELECT data FROM ${TABLES[kind]} WHERE user_id = $1 AND id = known.id) AS record
            FROM unnest($3::text[]) AS wanted, LATERAL (
              SELECT * FROM record_versions WHERE (user_id, kind, id) = ($1, $2, wanted) LIMIT 1

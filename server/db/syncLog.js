@@ -36,13 +36,15 @@ export async function knowsReceipt(db, userId, receipt) {
   return rowCount > 0;
 }
 
-const COPIES = 'jsonb_to_recordset($3) AS copy (id text, stamps jsonb)';
-const stampsJson = copies => JSON.stringify(copies.map(({ id, stamps }) => ({ id, stamps })));
+const COPIES = 'jsonb_to_recordset($3) AS copy (id text, stamps jsonb, replaced jsonb)';
+const stampsJson = copies =>
+  JSON.stringify(copies.map(({ id, stamps, replaced }) => ({ id, stamps, replaced })));
 
 /** For records that have just been written, and so have their new version. */
 export const setStamps = (db, userId, kind, copies) =>
   db.query(
-    `UPDATE record_versions AS known SET stamps = copy.stamps FROM ${COPIES}
+    `UPDATE record_versions AS known SET stamps = copy.stamps, replaced = copy.replaced
+     FROM ${COPIES}
      WHERE (user_id, kind, known.id) = ($1, $2, copy.id) AND known.id = ANY ($4)`,
     [userId, kind, stampsJson(copies), copies.map(copy => copy.id)],
   );

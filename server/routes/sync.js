@@ -31,7 +31,11 @@ async function sync(db, userId, request, quotaMb) {
   if (await hasLostHistory(db, userId, request, before)) throw new HttpError(409, 'history_lost');
 
   const isFull = before.usedBytes >= quotaMb * 1024 * 1024;
-  const { refused, needsEcho } = await applyEntries(db, userId, entries, { cursor, isFull });
+  const { refused, needsEcho } = await applyEntries(db, userId, entries, {
+    cursor,
+    latest: before.latest,
+    isFull,
+  });
   const after = entries.length ? await readPosition(db, userId) : before;
   const noNews = { cursor, put: {}, remove: {}, stamps: {} };
   const reply = { ...pick(after, ['latest', 'lastEntryId']), refused, ...noNews };

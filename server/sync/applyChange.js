@@ -1,15 +1,8 @@
-import {
-  chosenParts,
-  editedParts,
-  idsOf,
-  latestStamp,
-  mergeCopies,
-  partsOf,
-  RECORD_KINDS,
-} from '@tercet/core';
+import { editedParts, idsOf, latestStamp, mergeCopies, RECORD_KINDS } from '@tercet/core';
 import { partition } from 'es-toolkit';
 import { putRecords, readCopies, removeOthersOfPlan, removeRecords } from '../db/records.js';
 import { renewVersions, setStamps } from '../db/syncLog.js';
+import { withReplaced } from './wholeRecords.js';
 
 // Release 1.0 stored these for a whole season, and its `replan` entries replace them all.
 const PLAN_PART_KINDS = ['phase', 'session'];
@@ -20,50 +13,41 @@ const byId = (items = []) => new Map(items.map(item => [item.id, item]));
 const differ = (kind, one, other) =>
   one !== other && (!one || !other || editedParts(kind, one, other).length > 0);
 
-/** The copy of a record whose `parts` are written now, after all that is stored. */
-function stampedNow(record, parts, stored, now) {
+/** The stored copy, with `parts` of a record written after all that it holds. */
+function withWritten(kind, stored, record, parts, now) {
   const stamp = Math.max(now, latestStamp(stored.stamps) + 1);
-  return { record, stamps: Object.fromEntries(['id', ...parts].map(part => [part, stamp])) };
+  const stamps = Object.fromEntries(['id', ...parts].map(part => [part, stamp]));
+  return mergeCopies(kind, stored, { record, stamps });
 }
 
-/** What a phone that hadn't seen the stored record writes: all it chose, or it removes all but Done. */
-const writtenBlind = (kind, record, stored) =>
-  record
-    ? chosenParts(kind, partsOf(kind, record))
-    : editedParts(kind, stored.record, null).filter(part => !part.startsWith('doneIds/'));
+/** The function that gives the copy to store for each record, if any. A new one has no stamps yet. */
+function mergerOf(kind, entry, { now, writtenParts }) {
+  const [edits, offers] = [byId(entry.edited?.[kind]), byId(entry.stamps?.[kind])];
 
-/** The copy to store for one record of an entry, if any. With no stamps, all of it is new. */
-function outcomeOf(kind, { record, parts, stamps, replaces }, stored, now) {
-  if (stamps) return mergeCopies(kind, stored, { record, stamps });
-  if (parts) return mergeCopies(kind, stored, stampedNow(record, parts, stored, now));
-  if (record && stored === NEVER_STORED) return { record };
-
-  const written = replaces
-    ? editedParts(kind, stored.record, record)
-    : writtenBlind(kind, record, stored);
-  const merged = mergeCopies(kind, stored, stampedNow(record, written, stored, now));
-  return record && !differ(kind, merged.record, stored.record) ? null : merged;
+  return (id, record, stored) => {
+    if (offers.has(id)) return mergeCopies(kind, stored, { record, stamps: offers.get(id).stamps });
+    if (edits.has(id)) return withWritten(kind, stored, record, edits.get(id).parts, now);
+    const parts = writtenParts(kind, id, record, stored, entry);
+    if (record && stored === NEVER_STORED) return { record };
+    const merged = withWritten(kind, stored, record, parts, now);
+    return record && !differ(kind, merged.record, stored.record) ? null : merged;
+  };
 }
 
 async function applyKind(db, userId, kind, entry, sender) {
-  const sent = new Map([
-    ...(entry.remove?.[kind] ?? []).map(id => [id]),
-    ...byId(entry.put?.[kind]),
-  ]);
+  const removals = (entry.remove?.[kind] ?? []).map(id => [id, null]);
+  const sent = new Map([...removals, ...byId(entry.put?.[kind])]);
   if (!sent.size) return;
   const storedCopies = byId(await readCopies(db, userId, kind, [...sent.keys()]));
-  const [edits, offers] = [byId(entry.edited?.[kind]), byId(entry.stamps?.[kind])];
-  const isReplanned = Boolean(entry.replan) && ['plan', ...PLAN_PART_KINDS].includes(kind);
+  const merge = mergerOf(kind, entry, sender);
 
-  const outcomes = [...sent].flatMap(([id, record = null]) => {
+  const outcomes = [...sent].flatMap(([id, record]) => {
     const stored = storedCopies.get(id) ?? NEVER_STORED;
-    const replaces = sender.knew(kind, id, stored, entry) || isReplanned;
-    const said = isReplanned ? {} : { parts: edits.get(id)?.parts, stamps: offers.get(id)?.stamps };
-    const outcome = outcomeOf(kind, { ...said, record, replaces }, stored, sender.now);
-    if (differ(kind, (outcome ?? stored).record, record)) sender.needsEcho = true;
-    return outcome
-      ? { ...outcome, id, isChanged: differ(kind, outcome.record, stored.record) }
-      : [];
+    const copy = merge(id, record, stored);
+    if (differ(kind, (copy ?? stored).record, record)) sender.needsEcho = true;
+    if (!copy) return [];
+    const replaced = stored.record && withReplaced(kind, stored, copy.record, sender);
+    return { ...copy, id, replaced, isChanged: differ(kind, copy.record, stored.record) };
   });
 
   const [changed, unchanged] = partition(outcomes, outcome => outcome.isChanged);

@@ -1,25 +1,11 @@
-import { recordKey } from '@tercet/core';
 import { claimEntry, readPosition } from '../db/syncLog.js';
 import { applyChange } from './applyChange.js';
 import { problemWith, storable } from './checkEntry.js';
+import { writtenPartsAt } from './wholeRecords.js';
 
 // PostgreSQL's classes for bad data, a broken constraint and too great a size, and JavaScript's
 // error for nesting without end. Sending the entry again would fail again.
 const isEntrysFault = error => /^(21|22|23|54)/.test(error.code) || error instanceof RangeError;
-
-/** What one request's phone had seen, and whether its records come out other than it sent them. */
-function senderAt(cursor) {
-  const wasKnown = new Map();
-  return {
-    needsEcho: false,
-    /** An entry with no `edited` sends records whole. They replace only what their phone had seen. */
-    knew(kind, id, { version }, entry) {
-      const key = recordKey(kind, id);
-      if (!wasKnown.has(key)) wasKnown.set(key, version <= cursor);
-      return !entry.edited && wasKnown.get(key);
-    },
-  };
-}
 
 async function applyIfItMakesRoom(db, userId, entry, sender) {
   const before = await readPosition(db, userId);
@@ -45,10 +31,13 @@ async function applyEntry(db, userId, entry, sender, apply) {
   }
 }
 
-/** Gives the entries that were refused. The others are stored, now or earlier. */
-export async function applyEntries(db, userId, entries, { cursor, isFull }) {
+/**
+ * Gives the entries that were `refused`; the others are stored, now or earlier. `needsEcho` says
+ * that a record came out other than it was sent.
+ */
+export async function applyEntries(db, userId, entries, { cursor, latest, isFull }) {
   const apply = isFull ? applyIfItMakesRoom : applyChange;
-  const sender = senderAt(cursor);
+  const sender = { latest, writtenParts: writtenPartsAt(cursor), needsEcho: false };
   const refused = [];
   for (const entry of entries) {
     const problem = await applyEntry(db, userId, entry, sender, apply);
