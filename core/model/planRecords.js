@@ -58,6 +58,8 @@ export const plan = record({
   ...goalFields,
   startDate: date,
   status: z.enum(['active', 'archived', 'completed']),
+  // Whether its phone knew of no other active plan when it was made or taken up again.
+  isOnlyPlan: z.boolean().optional(),
   createdAt: instant,
 });
 

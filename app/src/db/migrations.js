@@ -54,6 +54,7 @@ export const MIGRATIONS = [
        FROM outbox, json_each(change, '$.remove') AS kinds, json_each(kinds.value) AS ids
        WHERE state = 'sent'
      ) AS known, local_values WHERE key = 'syncPosition' AND value ->> '$.cursor' > 0`,
+    "INSERT INTO local_values SELECT 'hasGuessedStamps', 'true' FROM stamps LIMIT 1",
   ],
 ];
 

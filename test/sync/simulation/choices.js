@@ -1,5 +1,6 @@
 // What an athlete chooses beside their sessions: settings, tests, time off and the plan itself.
-import { addDays } from '@tercet/core';
+import { addDays, idsOf } from '@tercet/core';
+import { union } from 'es-toolkit';
 import { archivePlans, createPlan } from '../../../app/src/store/plans/index.js';
 import { setTargetTime } from '../../../app/src/store/race/index.js';
 import { changeProfile, changeReminderSettings } from '../../../app/src/store/settings/index.js';
@@ -98,6 +99,7 @@ export const CHOICES = {
           endDate: addDays(startDate, 1),
           blockedSports: ['swim', 'bike'],
         };
-    return tapOrSlip(hand, training.saveTimeOff(entry), endOf(entry.id));
+    const joinable = union([entry.id], idsOf(viewOf(phone).timeOff));
+    return tapOrSlip(hand, training.saveTimeOff(entry), ...joinable.map(endOf));
   },
 };

@@ -36,7 +36,7 @@ export function createMemory() {
   return {
     /** The athlete changed what a phone showed of a topic, from `inPlaceOf` to `value`. */
     said(phone, topic, value, inPlaceOf) {
-      const overrules = [...heard(phone)].filter(saying => saying.topic.name === topic.name);
+      const overrules = [...heard(phone)].filter(saying => saying.topic?.name === topic.name);
       const saying = { topic, value, inPlaceOf, overrules };
       sayings.push(saying);
       heardBy.set(phone, heard(phone).add(saying));
@@ -63,8 +63,10 @@ export function createMemory() {
         );
       }
       for (const [date, sessions] of Object.entries(groupBy(view.sessions, each => each.date))) {
+        // A phone learns how a day went from one that was in the athlete's hand on it.
+        if (!heard(phone).has(date)) continue;
         const count = status => sessions.filter(session => session.status === status).length;
-        const undone = Math.max((askedOn[date] ?? Infinity) - count('done'), 0);
+        const undone = Math.max(askedOn[date] - count('done'), 0);
         assert(count('missed') <= undone, `${phone.name} invents a miss on ${date}`);
       }
     },

@@ -11,9 +11,9 @@ import * as training from '../../../app/src/store/training/index.js';
 export const FIRST_DATE = '2027-01-11';
 const SEASON = [addDays(FIRST_DATE, -7), addDays(FIRST_DATE, 100)];
 
-/** An athlete knows a session by its sport and the day that it was planned for. */
-export const nameOf = ({ planId, coached, sport }) =>
-  `the ${sport} of ${coached.date} in plan ${planId.slice(0, 4)}`;
+/** With the sport and the day that it was planned for, in case an id passes to another session. */
+export const nameOf = ({ id, coached, sport }) =>
+  `the ${sport} of ${coached.date} (${id.slice(0, 4)}…${id.slice(-6)})`;
 
 function markOf({ status, date, doneS, activityId }) {
   if (activityId) return { recordedOn: date };

@@ -74,6 +74,8 @@ export function createWorld(server, log) {
       const date = addDays(world.date, phone.clock.errorDays);
       if (phone.openedOn !== date) await phone.dispatch(catchUp());
       phone.openedOn = date;
+      const hasEndedADay = date === world.date && phone.inHandOn < date && world.isUsable(phone);
+      if (hasEndedADay) memory.tell(phone, [phone.inHandOn]);
     },
 
     async online(phone, work, carry = (_request, arrive) => arrive()) {
@@ -102,7 +104,7 @@ export function createWorld(server, log) {
       );
       world.log(`${phone.name} ${isThrough ? 'syncs' : 'fails to sync'}`);
       if (isThrough) memory.tell(phone, news);
-      return isThrough;
+      return world.believe(phone) && isThrough;
     },
 
     /** The athlete sees what today asks of them. */
@@ -110,14 +112,20 @@ export function createWorld(server, log) {
       const { plans, state } = viewOf(phone);
       const sessions = plans.flatMap(({ id }) => selectPlanSessions(state, id));
       const isAsked = ({ date, followed }) => followed && date === world.date;
+      phone.inHandOn = world.date;
       memory.wasAsked(world.date, sessions.filter(isAsked));
     },
 
-    /** The athlete looks at a phone, and believes it if it says "backed up". */
+    /** The athlete believes a phone that says "backed up". */
+    believe(phone) {
+      const isBackedUp = world.isUsable(phone) && selectSyncStatus(phone.state()) === 'synced';
+      if (isBackedUp && !phone.cantKnowOfRestore) memory.tell(server, memory.heard(phone));
+      return isBackedUp;
+    },
+
     judge(phone) {
       if (!world.isUsable(phone)) return;
-      const isBackedUp = selectSyncStatus(phone.state()) === 'synced' && !phone.cantKnowOfRestore;
-      if (isBackedUp) memory.tell(server, memory.heard(phone));
+      world.believe(phone);
       if (phone.state().device.today === world.date) memory.check(phone, viewOf(phone));
     },
   };

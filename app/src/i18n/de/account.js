@@ -96,6 +96,16 @@ export default {
         'Änderungen, die noch nicht gesichert waren, können fehlen. Prüfe deine letzten Einheiten und deine Verbindungen.',
       dismiss: 'Verstanden',
     },
+    rivals: {
+      label: 'Welcher Plan gilt?',
+      archived:
+        'Du hast diese Pläne auf verschiedenen Handys erstellt. Wähle, welchem du folgst. Der andere kommt ins Archiv, und dein ganzes Training bleibt erhalten.',
+      kept: 'Du hast diese Pläne auf verschiedenen Handys erstellt. Wähle, welchem du folgst. Der andere bleibt bei deinen Plänen.',
+      begun_one: 'Begonnen am {{date}} · {{count}} Einheit erledigt',
+      begun_other: 'Begonnen am {{date}} · {{count}} Einheiten erledigt',
+      follow: '{{name}} folgen',
+      followed: 'Du folgst {{name}}',
+    },
     restore: {
       title: 'Willkommen zurück',
       message: 'Deine Pläne und Aktivitäten kommen auf dieses Handy.',

@@ -94,6 +94,16 @@ export default {
         'Changes that weren’t backed up yet may be missing. Check your latest sessions and your connections.',
       dismiss: 'Got it',
     },
+    rivals: {
+      label: 'Which plan is yours?',
+      archived:
+        'You made these plans on different phones. Choose the one to follow. The other goes to the archive, and all your training stays.',
+      kept: 'You made these plans on different phones. Choose the one to follow. The other stays among your plans.',
+      begun_one: 'Begun {{date}} · {{count}} session done',
+      begun_other: 'Begun {{date}} · {{count}} sessions done',
+      follow: 'Follow {{name}}',
+      followed: 'You’re following {{name}}',
+    },
     restore: {
       title: 'Welcome back',
       message: 'Bringing your plans and activities to this phone.',

@@ -95,6 +95,16 @@ export default {
         'Des modifications pas encore sauvegardées peuvent manquer. Vérifiez vos dernières séances et vos connexions.',
       dismiss: 'Compris',
     },
+    rivals: {
+      label: 'Quel plan suivre ?',
+      archived:
+        'Vous avez créé ces plans sur des téléphones différents. Choisissez celui à suivre. L’autre sera archivé, et tout votre entraînement est conservé.',
+      kept: 'Vous avez créé ces plans sur des téléphones différents. Choisissez celui à suivre. L’autre reste dans vos plans.',
+      begun_one: 'Commencé le {{date}} · {{count}} séance faite',
+      begun_other: 'Commencé le {{date}} · {{count}} séances faites',
+      follow: 'Suivre {{name}}',
+      followed: 'Vous suivez {{name}}',
+    },
     restore: {
       title: 'Bon retour',
       message: 'Vos plans et activités arrivent sur ce téléphone.',

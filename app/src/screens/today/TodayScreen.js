@@ -18,6 +18,7 @@ import { MissedYesterday } from './MissedYesterday.js';
 import { OpenDayHero } from './OpenDayHero.js';
 import { RaceCountdown } from './RaceCountdown.js';
 import { RescueNotice } from './RescueNotice.js';
+import { RivalPlans } from './RivalPlans.js';
 import { SessionHero } from './SessionHero.js';
 import { StalledImportRow } from './StalledImportRow.js';
 import { Tomorrow } from './Tomorrow.js';
@@ -73,6 +74,7 @@ export function TodayScreen() {
     <Screen backdrop={<PageGlow />}>
       <Greeting />
       <RescueNotice />
+      <RivalPlans />
       <UnfinishedSession />
       {!plan && <StalledImportRow />}
       {!plan && <LatestResult />}

@@ -21,6 +21,8 @@ export function previewPlan(state, goal, { tests = [], ...options } = {}) {
   });
 }
 
+const hasNoOtherPlan = (state, planId) => selectActivePlans(state).every(({ id }) => id === planId);
+
 export const createPlan =
   (goal, { follow = true, tests = [] } = {}) =>
   async (dispatch, getState, { clock }) => {
@@ -29,7 +31,8 @@ export const createPlan =
     const test = tests.map(result => ({ ...result, id: uuid(), createdAt }));
     const { plan } = previewPlan(getState(), goal, { planId: uuid(), createdAt, tests: test });
     const following = follow ? selectFollowingFromToday(getState(), plan.id) : [];
-    await dispatch(write({ put: { plan: [plan], following, test } }));
+    const isOnlyPlan = hasNoOtherPlan(getState(), plan.id);
+    await dispatch(write({ put: { plan: [{ ...plan, isOnlyPlan }], following, test } }));
     return plan;
   };
 
@@ -45,6 +48,7 @@ export const switchToPlan = planId => async (dispatch, getState) => {
   const plan = {
     ...state.records.plan[planId],
     status: 'active',
+    isOnlyPlan: hasNoOtherPlan(state, planId),
     startDate: [startDate, today].sort()[0],
   };
   await dispatch(

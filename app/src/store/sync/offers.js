@@ -3,6 +3,8 @@
 import { editedParts, filterChange, idsOf, recordKey } from '@tercet/core';
 import { groupBy, isEqual, keyBy, mapValues } from 'es-toolkit';
 import { changeWritten } from '../records/recordsSlice.js';
+import { write } from '../records/write.js';
+import { selectSyncPosition } from './selectors.js';
 
 export const doubtEverything =
   () =>
@@ -50,3 +52,11 @@ export const offerDoubted =
       if (copies.length) await db.doubts.endWith(offerOf(copies), copies);
       return copies.length > 0;
     });
+
+/** A file of release 1.0 pulls everything once more, for its stamps. Resolves to whether it must. */
+export const rewindForStamps = () => async (dispatch, getState) => {
+  if (!getState().local.hasGuessedStamps) return false;
+  const syncPosition = { ...selectSyncPosition(getState()), cursor: 0 };
+  await dispatch(write({ local: { syncPosition, hasGuessedStamps: false } }));
+  return true;
+};

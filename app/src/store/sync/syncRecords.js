@@ -2,7 +2,7 @@ import { Refusal, idsOf } from '@tercet/core';
 import { errorCodeOf } from '../../api/backend.js';
 import { postSync } from '../../api/sync.js';
 import { countOutbox } from './countOutbox.js';
-import { doubtEverything, offerDoubted } from './offers.js';
+import { doubtEverything, offerDoubted, rewindForStamps } from './offers.js';
 import { narrowDown } from './refusedEntries.js';
 import { selectIsRestoring, selectSyncPosition } from './selectors.js';
 import { changesPulled } from './syncSlice.js';
@@ -43,7 +43,7 @@ export const syncRecords =
       const outcome = await dispatch(exchange());
       hasNews ||= outcome.hasNews;
       const isIdle = outcome.isCaughtUp && (await db.outbox.countUnsent()) === 0;
-      isDone = isIdle && !(await dispatch(offerDoubted()));
+      isDone = isIdle && !(await dispatch(offerDoubted())) && !(await dispatch(rewindForStamps()));
       await dispatch(countOutbox());
     }
     if (hasNews) dispatch(changesPulled());
