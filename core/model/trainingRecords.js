@@ -37,6 +37,8 @@ export const day = record({
   id: date,
   planId: id,
   sessions: z.array(session).max(50),
+  // By session id, where the athlete eased or shortened one.
+  ownWorkouts: z.record(id, session.partial()).optional(),
   targets: targets.nullish(),
   doneCount: z.int().nonnegative(),
   // The latest day up to this one on which its phone knew of a session done.

@@ -30,11 +30,12 @@ function settlerOf({ plan, marks, activities, timeOff, today }) {
   const activitiesOn = groupBy(activities, activity => activity.localDate);
   const known = settledDaysOf(plan);
 
-  function settle(date, { sessions, targets }, finished, recorded) {
+  function settle(date, { sessions, targets, ownWorkouts }, finished, recorded) {
     const shown = (coached, ownTargets = targets) =>
       shownSession(coached, markOf[coached.id], {
         date,
         targets: ownTargets,
+        lived: ownWorkouts?.[coached.id],
         excused: excuseFor(coached, date, timeOff),
       });
     const all = [
@@ -61,7 +62,7 @@ function settlerOf({ plan, marks, activities, timeOff, today }) {
       last?.inputs.length !== inputs.length ||
       !inputs.every((x, at) => isAlike(x, last.inputs[at]))
     ) {
-      known.set(key, { inputs, sessions: settle(date, { sessions, targets }, finished, recorded) });
+      known.set(key, { inputs, sessions: settle(date, { ...day, sessions }, finished, recorded) });
     }
     return known.get(key).sessions;
   }

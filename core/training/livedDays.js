@@ -3,6 +3,7 @@ import { groupBy, intersection } from 'es-toolkit';
 import { addDays, datesBetween } from '../calendar/index.js';
 import { idsOf } from '../model/index.js';
 import { calendarOf } from './calendar.js';
+import { ownWorkoutOf } from './outcome.js';
 import { replacesDay } from './dayVersions.js';
 
 const isDone = session => session.status === 'done';
@@ -17,6 +18,9 @@ export function dayRecord({ plan, today }, date, plannedOn, sessions) {
     id: date,
     planId: plan.id,
     sessions: own.map(session => session.coached),
+    ownWorkouts: Object.fromEntries(
+      own.filter(ownWorkoutOf).map(each => [each.id, ownWorkoutOf(each)]),
+    ),
     doneCount: own.filter(isDone).length,
     lastTrained: sessions.findLast(session => isDone(session) && session.date <= date)?.date,
     plannedOn,

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { pick, sumBy } from 'es-toolkit';
 import { matchDay } from '../activities/index.js';
 import { easeWorkout, shortenWorkout, sportSeconds } from '../workouts/index.js';
 
@@ -8,16 +8,34 @@ const NONE = [];
 export const isFinished = mark =>
   Boolean(mark?.trainedOn) || mark?.status === 'done' || mark?.linkedSourceIds?.length > 0;
 
-function asMarked(coached, { eased, shortenedToS }) {
+const WORKOUT_FIELDS = [
+  'title',
+  'intensity',
+  'plannedDurationS',
+  'plannedTss',
+  'blocks',
+  'test',
+  'adjustment',
+];
+
+/** The workout that the athlete made of a session, if they eased or shortened it. */
+export const ownWorkoutOf = session =>
+  session.blocks === session.coached.blocks ? undefined : pick(session, WORKOUT_FIELDS);
+
+/** One that was `lived` stays as it was, however later releases shorten a workout. */
+function asMarked(coached, { eased, shortenedToS }, lived) {
+  const isShortened = shortenedToS > 0 && shortenedToS < coached.plannedDurationS;
+  if (lived && (eased || isShortened)) return { ...coached, test: undefined, ...lived };
   const workout = eased ? { ...easeWorkout(coached, 'easy'), adjustment: 'eased' } : coached;
-  if (!(shortenedToS && shortenedToS < coached.plannedDurationS)) return workout;
-  return { ...shortenWorkout(workout, shortenedToS), adjustment: eased ? 'eased' : 'shortened' };
+  return isShortened
+    ? { ...shortenWorkout(workout, shortenedToS), adjustment: 'shortened' }
+    : workout;
 }
 
 /** What the coach asked for as the athlete sees it, before anything is known of its outcome. */
-export const shownSession = (coached, mark = {}, { date, excused, targets }) => ({
+export const shownSession = (coached, mark = {}, { date, excused, targets, lived }) => ({
   adjustment: null,
-  ...asMarked(coached, mark),
+  ...asMarked(coached, mark, lived),
   date,
   coached,
   targets,

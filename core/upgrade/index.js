@@ -52,10 +52,16 @@ function upgradeChange({ plan, changes, today }, sessions) {
  */
 export function upgradePlan(facts) {
   const { plan, periods, marks, changes, adaptations, dayOf, today } = facts;
+  const withReply = each => {
+    const { factor, keepOriginal } = facts.replies[each.id] ?? {};
+    return { ...each, keepOriginal: keepOriginal && factor === each.factor };
+  };
   const swimTests = newestTestsFirst(facts.tests.filter(({ type }) => type === 'css'));
-  const sessions = releasedSessions({ ...facts, swimTests }).map(each =>
-    inTodaysWords(facts, each),
-  );
+  const sessions = releasedSessions({
+    ...facts,
+    swimTests,
+    adaptations: adaptations.map(withReply),
+  }).map(each => inTodaysWords(facts, each));
   const lastOpened = [facts.openedOn ?? plan.startDate, ...adaptations.map(({ date }) => date)]
     .sort()
     .at(-1);

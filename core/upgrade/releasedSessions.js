@@ -18,6 +18,8 @@ import {
   swapWorkoutSport,
   unbrokenM,
 } from '../workouts/index.js';
+import { WORKOUTS } from '../workouts/library/index.js';
+import { rebuilt, resizing } from '../workouts/reshape.js';
 import { thresholdOfTest } from '../zones/index.js';
 import {
   LONG_ABSENCE_DAYS,
@@ -102,6 +104,16 @@ function coachSession(context, slot, lengthS, soFar) {
   return isFinished(mark) ? { ...asked, coached: mark.session } : asked;
 }
 
+function shortened(session, { shortenedToS }) {
+  if (!shortenedToS) return undefined;
+  const resized = resizeWorkout(session, shortenedToS);
+  const options = { ...resizing(session, shortenedToS), tight: true };
+  const tighter =
+    resized.recipe.step !== session.recipe.step &&
+    rebuilt(session, [WORKOUTS[session.title]], options);
+  return { ...(tighter || resized), adjustment: 'shortened' };
+}
+
 function liveDay(context, { date, slots, activities }, { lengths, scale }, soFar) {
   const planned = slots.map(slot => {
     const { id, plannedDurationS } = slot.prescribed;
@@ -109,7 +121,12 @@ function liveDay(context, { date, slots, activities }, { lengths, scale }, soFar
     const lengthS = lengths.get(id) ?? roundToStepS(Math.min(scale, 1) * plannedDurationS);
     const { coached, adjustment, excused } = coachSession(context, slot, lengthS, soFar);
     const fullS = adjustment && plannedDurationS;
-    return shownSession({ ...coached, adjustment, fullS }, slot.mark, { date: slot.date, excused });
+    const lived = shortened(coached, slot.mark);
+    return shownSession({ ...coached, adjustment, fullS }, slot.mark, {
+      date: slot.date,
+      excused,
+      lived,
+    });
   });
   const sessions = settleDay(planned, activities, context.today);
   soFar.runs.push(longestRunOn(date, sessions, activities));

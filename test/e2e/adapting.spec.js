@@ -11,6 +11,19 @@ const open = async (app, name) => {
   await app.phone.getByRole('button', { name }).click();
 };
 
+/** The coach says one thing at a time, so this answers whatever comes before a card. */
+async function readOnTo(app, testId) {
+  const card = app.phone.getByTestId(testId);
+  const answer = app.phone
+    .getByTestId(/plan-change|make-up-offer/)
+    .getByRole('button', { name: /^(Got it|No, thanks)$/ });
+  await expect(async () => {
+    if (await answer.isVisible()) await answer.click({ timeout: 1000 });
+    await expect(card).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  return card;
+}
+
 test('a lighter week explains itself once, and the athlete can keep the original', async ({
   app,
 }) => {
@@ -95,8 +108,9 @@ test('a missed long run is offered another day, and a weekday always missed a we
   );
   await expect(app.phone.getByTestId('make-up-offer')).toContainText('Make up your long run?');
   await app.button('Move to Tuesday').click();
+  await expect(app.toast).toContainText('Moved to');
 
-  await expect(app.phone.getByTestId('weekday-offer')).toContainText('A week without Thursday?');
+  await expect(await readOnTo(app, 'weekday-offer')).toContainText('A week without Thursday?');
   await app.button('See that week').click();
   await app.button('Preview changes').click();
   await app.button('Rebuild my plan').click();
@@ -110,12 +124,7 @@ test('a rider who stopped riding hears it on Today, and Race and Progress agree'
   app,
 }) => {
   await liveUntil(app, '2027-02-08', ({ sport }) => sport === 'swim' || sport === 'run');
-  const alert = app.phone.getByTestId('readiness-alert');
-  while (!(await alert.isVisible())) {
-    await app.phone.getByRole('button', { name: /^(Got it|No, thanks)$/ }).click({ delay: 500 });
-    await app.reload();
-    await app.phone.getByTestId('race-countdown').waitFor();
-  }
+  const alert = await readOnTo(app, 'readiness-alert');
   await expect(alert).toContainText('Bike: you have fallen behind');
   await app.button('See where you stand').click();
 

@@ -52,7 +52,7 @@ test('a yard pool and a lost power meter reach the coming targets', async ({ app
   await app.startWithPlan();
   await editSchedule(app, async () => {
     await app.phone.getByRole('radio', { name: '25 yd' }).click();
-    await app.phone.getByRole('switch', { name: 'Power meter' }).click();
+    await app.phone.getByRole('checkbox', { name: 'Power meter' }).click();
   });
   await rebuild(app);
 

@@ -103,7 +103,7 @@ function returnByWeeks(season, week, comeback, { own, back, weekS }) {
     const longestS = slot => longestBackS(season, comeback, before, slot, step);
     for (const slot of slots) {
       if (step < climb.easyWeeks) keepEasy(slot);
-      if (slot.isEasy && slot.role === 'runOff') slot.excused = 'comeback';
+      if (slot.isEasy && slot.role === 'runOff' && !slot.booked) slot.excused = 'comeback';
       const regains =
         climb === CLIMBS.usual && step < climb.weeks && !hasMissedStep(logbook, comeback, slot);
       if (regains) slot.limitS = Math.max(slot.limitS, longestS(slot));

@@ -17,6 +17,7 @@ function upgraded(state, plan) {
   const { day, ...others } = upgradePlan({
     ...selectStoredFacts(state, plan.id),
     plan,
+    replies: state.records.changeReply,
     changes: selectOwnChanges(state, plan.id),
     prescription: own('session'),
     adaptations: own('adaptation'),
