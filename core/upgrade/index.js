@@ -39,6 +39,8 @@ function upgradeChange({ plan, changes, today }, sessions) {
     date: today,
     at: `${today}T23:59:59.000Z`,
     reason: 'upgrade',
+    lastTrained: sessions.findLast(({ status }) => status === 'done')?.date,
+    changeCount: changes.length,
     figures: { from: pickBy(folded, (_value, field) => field in to), to },
     sessions: sessions.map(session => session.coached).filter(isLeftOfWeek),
   };
@@ -70,6 +72,8 @@ export function upgradePlan(facts) {
       const plannedOn = date < lastOpened ? date : lastOpened;
       return dayRecord(facts, date, plannedOn, sessions);
     })
+    // A released phone's late re-plan brings only part of a season.
+    .filter(({ id }) => !dayOf[id] || facts.prescription.some(({ date }) => date <= id))
     .filter(record => replacesDay(record, dayOf[record.id]));
   const isUnderWay = periods.length > 0 && plan.raceDate >= today;
   const isFirst = !changes.some(({ reason }) => reason === 'upgrade');
