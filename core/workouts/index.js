@@ -1,6 +1,7 @@
 export {
   DURATION_STEP_S,
   floorToStepS,
+  MAX_SESSION_S,
   MIN_SESSION_S,
   roundToStepS,
   SAFE_SWIM_M,
