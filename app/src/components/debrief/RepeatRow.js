@@ -1,5 +1,6 @@
 import { clamp } from 'es-toolkit';
 import { View } from 'react-native';
+import { isPaceKind } from '../../format/zoneFigures.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { faded, RADIUS, themedStyles, useColors, useIsTextLarge } from '../../theme/index.js';
 import { Stack, Text } from '../ui/index.js';
@@ -20,13 +21,17 @@ function Track({ value, target: { low, high }, tone }) {
   );
 }
 
-/** One repeat's result against its target. Against an estimate it says where, not whether. */
+/** One repeat's result against its target. Against an estimate it has no colour. */
 export function RepeatRow({ number, repeat, result, isEstimated }) {
   const t = useTranslate();
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
   const tone = isEstimated ? 'second' : TONES[repeat.outcome];
-  const outcome = t(`debrief.${isEstimated ? 'estimatedOutcomes' : 'outcomes'}.${repeat.outcome}`);
+  const measure = isPaceKind(repeat.target.kind) ? 'pace' : 'level';
+  const outcome = t([
+    `debrief.outcomes.${measure}.${repeat.outcome}`,
+    `debrief.outcomes.${repeat.outcome}`,
+  ]);
   return (
     <Stack row gap={8} accessible testID="repeat">
       <Text variant="caption" tone="second" style={styles.number}>

@@ -14,7 +14,7 @@ export default {
       incomplete: 'die Aufzeichnung zeigt {{found}}',
       short: 'kürzer als geplant',
       noRepeats: 'die schnellen Teile fehlen in der Aufzeichnung',
-      tooEasy: 'lockerer als geplant',
+      tooEasy: 'unter der geplanten Belastung',
       aboveEstimate: 'härter als dein geschätztes Ziel',
       long: 'viel länger als geplant',
       belowEstimate: 'lockerer als dein geschätztes Ziel',
@@ -35,9 +35,12 @@ export default {
     estimated:
       'Deine Zonen sind geschätzt, also liegt vielleicht das Ziel daneben. Ein Test klärt das.',
     addTest: 'Test eintragen',
-    repeat: 'Intervall {{number}}',
-    outcomes: { hit: 'Im Ziel', over: 'Zu hart', under: 'Zu locker', missing: 'Fehlt' },
-    estimatedOutcomes: { hit: 'Im Bereich', over: 'Darüber', under: 'Darunter', missing: 'Fehlt' },
+    outcomes: {
+      hit: 'Im Ziel',
+      missing: 'Fehlt',
+      pace: { over: 'Schneller', under: 'Langsamer' },
+      level: { over: 'Darüber', under: 'Darunter' },
+    },
   },
   feel: {
     question: 'Wie hat es sich angefühlt?',

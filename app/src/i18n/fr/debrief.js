@@ -14,7 +14,7 @@ export default {
       incomplete: 'l’enregistrement en montre {{found}}',
       short: 'plus court que prévu',
       noRepeats: 'les parties rapides n’apparaissent pas dans l’enregistrement',
-      tooEasy: 'plus facile que prévu',
+      tooEasy: 'en deçà de l’effort prévu',
       aboveEstimate: 'plus dur que votre cible estimée',
       long: 'bien plus long que prévu',
       belowEstimate: 'plus facile que votre cible estimée',
@@ -36,18 +36,11 @@ export default {
     estimated:
       'Vos zones sont estimées\u00a0: c’est peut-être la cible qui est fausse. Un test tranchera.',
     addTest: 'Ajouter un test',
-    repeat: 'Répétition {{number}}',
     outcomes: {
       hit: 'Dans la cible',
-      over: 'Trop dur',
-      under: 'Trop facile',
       missing: 'Introuvable',
-    },
-    estimatedOutcomes: {
-      hit: 'Dans la plage',
-      over: 'Au-dessus',
-      under: 'En dessous',
-      missing: 'Introuvable',
+      pace: { over: 'Plus vite', under: 'Moins vite' },
+      level: { over: 'Au-dessus', under: 'En dessous' },
     },
   },
   feel: {
