@@ -17,6 +17,8 @@ export async function onboarding({ app, press, choose, type, stop, overlay }) {
   await stop('Onboarding, level');
   await press('common.next');
   await press('goal.fineTune');
+  await press('regulars.add');
+  await overlay('Regular session sheet', 'common.save');
   await stop('Onboarding, week');
   await press('common.close');
   await overlay('Discard dialog', 'common.keepEditing');

@@ -53,7 +53,7 @@ test.each([
   ['de-DE', true, '00:05', '19:30'],
 ])('in %s, times follow a 24-hour switch that is %s', (languageTag, uses24HourClock, ...shown) => {
   const state = {
-    records: { profile: {}, plan: {}, following: {} },
+    records: { profile: {}, plan: {}, following: {}, planChange: {} },
     device: { locale: { languageTag, uses24HourClock } },
   };
   const { time } = selectFormat(state, i18n);
