@@ -14,7 +14,7 @@ const tuneUp = record({
 
 /** A regular session, such as a club's, that the week is planned around. */
 const fixedSession = z.looseObject({
-  name,
+  name: name.optional(),
   weekday,
   sport: z.enum(ENDURANCE_SPORTS),
   durationS: seconds.min(900).max(21_600).multipleOf(300),

@@ -51,5 +51,5 @@ export const workoutFields = {
   downgraded: z.boolean().optional(),
   tuneUpId: id.optional(),
   // The athlete's regular session that this is, with its usual length.
-  regular: z.looseObject({ name, durationS: seconds }).optional(),
+  regular: z.looseObject({ name: name.optional(), durationS: seconds }).optional(),
 };

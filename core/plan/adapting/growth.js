@@ -1,6 +1,6 @@
 // Sessions grow from what was done.
 import { MINUTE_S } from '../../calendar/index.js';
-import { floorToStepS, roundToStepS } from '../../workouts/limits.js';
+import { roundToStepS } from '../../workouts/limits.js';
 import { shortestS } from '../rhythm/slot.js';
 
 const OTHERS_OF_LONGEST = 0.8;
@@ -12,13 +12,13 @@ export const besideLongestS = ({ role }, longestS) =>
     ? longestS
     : Math.min(longestS, Math.max(roundToStepS(longestS * OTHERS_OF_LONGEST), ROOM_FOR_A_TEST_S));
 
-/** Sets a slot's `limitS`. A jump that the athlete accepted keeps its size against the limit. */
+/** Sets a slot's `limitS`. A jump that the athlete accepted stands for as long as they keep up. */
 export function setLimit({ logbook }, week, slot) {
   const { sport, dueDay, durationS, ability } = slot;
-  const doneS = logbook.limitS(sport, dueDay, week, ability.isLearning);
-  const limitS = floorToStepS(doneS * Math.max(durationS / ability.growthS, 1));
-  slot.limitS = doneS < ability.growthS ? besideLongestS(slot, limitS) : limitS;
-  if (slot.regular) slot.limitS = Math.max(doneS, slot.regular.durationS);
+  const limitS = logbook.limitS(sport, dueDay, week, ability.isLearning);
+  slot.limitS =
+    limitS < ability.growthS ? besideLongestS(slot, limitS) : Math.max(limitS, durationS);
+  if (slot.regular) slot.limitS = Math.max(limitS, slot.regular.durationS);
 }
 
 export function limitTo(slot, mostS, adjustment) {

@@ -22,6 +22,9 @@ const LAST_LONG = { days: 23, fewestDays: 14, share: 0.8 };
 // After the last lesson or run/walk, sessions gain a step a week from these.
 const LEARNERS_LONGEST_S = { swim: LONGEST_LEARNERS_SWIM_S, run: 20 * MINUTE_S };
 
+// Whoever needed only this much run/walk could run a little already.
+const SHORT_COURSE_WEEKS = 4;
+
 const longsOf = memoize(
   athlete =>
     memoize(
@@ -34,10 +37,12 @@ const longsOf = memoize(
   { cache: new WeakMap() },
 );
 
-function newcomersCapS({ sport, learningWeeks }, weekInSport, isLearning) {
+function newcomersCapS({ sport, courseWeeks, learningWeeks }, weekInSport, isLearning) {
   if (!learningWeeks) return Infinity;
+  const headStart = Number(sport === 'run' && courseWeeks <= SHORT_COURSE_WEEKS);
   return (
-    LEARNERS_LONGEST_S[sport] + (isLearning ? 0 : weekInSport - learningWeeks) * DURATION_STEP_S
+    LEARNERS_LONGEST_S[sport] +
+    (isLearning ? 0 : weekInSport - learningWeeks + headStart) * DURATION_STEP_S
   );
 }
 
