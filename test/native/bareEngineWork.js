@@ -6,7 +6,7 @@ import { aGoal } from '../support/goals.js';
 const TODAY = '2027-01-12';
 const NAME = 'Côte à Müden';
 
-const ACTIVITY_FILES = {
+export const ACTIVITY_FILES = {
   'run.gpx': Buffer.from(gpxText({ name: NAME })),
   'run.tcx': Buffer.from(tcxText()),
   'run.fit': fitBytes(),

@@ -5,29 +5,15 @@ import { test } from 'node:test';
 import { attempt } from 'es-toolkit';
 import { defineOnBareEngine } from './bareEngine.js';
 import { WORK } from './bareEngineWork.js';
-import { OUTPUT, inApp, reactNative, read, readJson, run } from './project.js';
+import { BINARIES, bundle, inApp, read, readJson, run } from './project.js';
 
-const HERMESC = inApp(
-  '../node_modules/hermes-compiler/hermesc',
-  { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[process.platform],
-  'hermesc',
-);
+const HERMESC = inApp('../node_modules/hermes-compiler/hermesc', BINARIES, 'hermesc');
 
 const NEEDS_NATIVE_CODE = /node_modules\/(@[^/]+\/)?(@?react-native|@gorhom|@op-engineering)/;
 
 for (const platform of ['ios', 'android']) {
   test(`the ${platform} release bundle`, async t => {
-    const file = path.join(OUTPUT, `${platform}.js`);
-    const options = {
-      platform,
-      dev: false,
-      minify: false,
-      'entry-file': 'index.js',
-      'bundle-output': file,
-      'sourcemap-output': `${file}.map`,
-      'max-workers': 2,
-    };
-    reactNative('bundle', ...Object.entries(options).map(([name, value]) => `--${name}=${value}`));
+    const file = bundle('index.js', platform);
     const { sources } = readJson(`${file}.map`);
     const modules = defineOnBareEngine(read(file), sources, source =>
       NEEDS_NATIVE_CODE.test(source),

@@ -4,4 +4,5 @@ import './xcodeProject.js';
 import './androidProject.js';
 import './ownModules.js';
 import './sources.js';
+import './hermes/index.js';
 import './bundles.js';

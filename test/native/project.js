@@ -24,7 +24,28 @@ export const filesLike = (...patterns) =>
     .split('\n')
     .filter(Boolean);
 
+/** The folder of a Hermes package that suits this computer. */
+export const BINARIES = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[
+  process.platform
+];
+
 export const OUTPUT = mkdtempSync(path.join(tmpdir(), 'tercet-native-'));
 process.on('exit', () => rmSync(OUTPUT, { recursive: true }));
+
+/** Has Metro make a release bundle. Gives its path; its source map lies beside it. */
+export function bundle(entry, platform) {
+  const file = path.join(OUTPUT, `${platform}.${path.basename(entry)}`);
+  const options = {
+    platform,
+    dev: false,
+    minify: false,
+    'entry-file': entry,
+    'bundle-output': file,
+    'sourcemap-output': `${file}.map`,
+    'max-workers': 2,
+  };
+  reactNative('bundle', ...Object.entries(options).map(([name, value]) => `--${name}=${value}`));
+  return file;
+}
 
 export const captures = (text, pattern) => [...text.matchAll(pattern)].map(match => match[1]);

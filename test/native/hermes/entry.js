@@ -1,0 +1,4 @@
+import './newerBuiltIns.js';
+import { live } from './athlete.js';
+
+globalThis.live = live;
