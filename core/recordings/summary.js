@@ -1,7 +1,7 @@
 import { isEmptyObject, range } from 'es-toolkit';
 import { measured } from '../activities/outsideValues.js';
 import { bestEfforts, peaksOf, weightedPower } from './bestEfforts.js';
-import { withoutLeaps } from './distance.js';
+import { correctionOf, withoutLeaps } from './distance.js';
 import { packLaps } from './laps.js';
 import { pack } from './packing.js';
 import { accumulate, growthBetween, meansBetween, seriesOf } from './series.js';
@@ -47,20 +47,27 @@ const summed = (samples, channel) => accumulate(seriesOf(ifBelievable(samples), 
  * The curve comes from whichever was sampled more often. Measured distance gives truer best efforts
  * than summed speed, unless its long steps blur them.
  */
-function distancesOf(sport, distance, speed) {
-  const counted = withoutLeaps(sport, seriesOf(ifBelievable(distance), 'distanceM'));
-  const countedM = counted.values.at(-1);
-  if (countedM && !(speed?.timeS.length > distance.timeS.length)) {
-    return { truest: counted, finest: counted };
+function distancesOf(sport, { distance, speed, stated = {} }) {
+  function coveredOf(counted) {
+    const covered = withoutLeaps(sport, counted);
+    const correction = correctionOf(sport, stated, { counted, covered });
+    return correction === 1
+      ? covered
+      : { ...covered, values: covered.values.map(m => m * correction) };
   }
-  const finest = withoutLeaps(sport, summed(speed, 'speedMps'));
-  const isFine = countedM && countedM <= counted.values.length * LONGEST_FINE_STEP_M;
-  return { truest: isFine ? counted : finest, finest };
+  const byCount = coveredOf(seriesOf(ifBelievable(distance), 'distanceM'));
+  const countedM = byCount.values.at(-1);
+  if (countedM && !(speed?.timeS.length > distance.timeS.length)) {
+    return { truest: byCount, finest: byCount };
+  }
+  const finest = coveredOf(summed(speed, 'speedMps'));
+  const isFine = countedM && countedM <= byCount.values.length * LONGEST_FINE_STEP_M;
+  return { truest: isFine ? byCount : finest, finest };
 }
 
 /** Yields between its stages, each of which passes over every sample. */
-function* summarising(sport, { distance, speed, hr, power, altitude, laps = [] }) {
-  const { truest, finest } = distancesOf(sport, distance, speed);
+function* summarising(sport, { hr, power, altitude, laps = [], ...motion }) {
+  const { truest, finest } = distancesOf(sport, motion);
   const totals = { speedMps: truest };
   const sensors = {
     hr,
@@ -87,7 +94,7 @@ function* summarising(sport, { distance, speed, hr, power, altitude, laps = [] }
 
 /**
  * What is kept of a recording. Each sensor is `{timeS, [channel]: readings}`, on its own time axis as
- * in a health store. `pause` is awaited between the stages of the work.
+ * in a health store. Beside them go `laps` and the `stated` totals. `pause` is awaited between stages.
  * @returns `{bests, curve}`, with no `curve` where nothing was measured
  */
 export async function summariseSensors(sport, sensors, pause) {

@@ -32,7 +32,7 @@ test('a ride arrives with its curve and best power, also offline', async () => {
 test('measured distance gives the best efforts, and finer speed samples the curve', async () => {
   const entry = healthEntry(RUN);
   const timeS = range(0, 1801, 25);
-  entry.recordings.distance = { timeS, distanceM: timeS.map(t => 4 * t) };
+  entry.recordings.distance = { timeS, distanceM: timeS.map(t => Math.min(4 * t, 5400)) };
   await phone.health.add(entry);
   await phone.connect('health');
   const [run] = phone.activities();

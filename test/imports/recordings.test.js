@@ -76,3 +76,11 @@ test('a pulse that reaches the health store after its workout is picked up', asy
   await phone.sync();
   expect((await recording()).hr[100]).toBe(150);
 });
+
+test('a treadmill run corrected to 4.2 km sets no 5 km record, from either provider', async () => {
+  phone.strava.activities = [stravaActivity(START, { distance: 4200 })];
+  await phone.health.add(healthEntry({ startAt: START, durationS: 1800, distanceM: 4200 }));
+  for (const provider of Object.keys(PROVIDERS)) await phone.connect(provider);
+  const [{ sources, bests }] = phone.activities();
+  expect([sources.length, bests]).toEqual([2, {}]);
+});

@@ -38,6 +38,7 @@ export async function history({ app, page, signInSample, press, choose, visit, s
     await choose(`sports.${sport}`);
     await stop(`Activities, ${sport}`);
     await app.phone.getByTestId('activity').and(app.phone.getByRole('button')).first().click();
+    await app.phone.getByTestId('show-laps').click();
     await stop(`Activity, ${sport}`);
   }
   await app.phone.getByTestId('linked-session').click();

@@ -8,7 +8,7 @@ import { profileOf } from './altitude.js';
 import { distancesOf } from './distance.js';
 import { timedPoints } from './points.js';
 import { startOf } from './start.js';
-import { completeTotals, correctionOf } from './totals.js';
+import { completeTotals } from './totals.js';
 
 function samplesOf(points, startMs) {
   const column = field => points.map(point => point[field]);
@@ -44,18 +44,17 @@ export async function legOf(track, sport, pause) {
   if (!startMs) return null;
 
   const samples = await inTurn(() => samplesOf(points, startMs));
-  const counted = await inTurn(() => seriesOf(samples, 'distanceM'));
-  const covered = withoutLeaps(sport, counted);
+  const covered = await inTurn(() => withoutLeaps(sport, seriesOf(samples, 'distanceM')));
   const profile = await inTurn(() => profileOf(seriesOf(samples, 'altitudeM')));
   const totals = await inTurn(() =>
     completeTotals(sport, track.totals, { samples, covered, profile }),
   );
   if (!totals.durationS) return null;
 
-  const correction = await inTurn(() => correctionOf(sport, track.totals, { counted, covered }));
   const sensors = {
-    distance: { timeS: covered.times, distanceM: covered.values.map(m => m * correction) },
-    speed: covered.values.at(-1) ? undefined : samples,
+    stated: track.totals,
+    distance: samples,
+    speed: samples,
     hr: samples,
     power: samples,
     altitude: profile,

@@ -1,20 +1,11 @@
 import { once } from 'es-toolkit';
 import { measured } from '../../activities/outsideValues.js';
+import { movingS } from '../../recordings/distance.js';
 import { accumulate, pauseGapS, seriesOf } from '../../recordings/series.js';
 
-const SLOWEST_MOVING_MPS = { swim: 0.15, run: 0.5, bike: 1, other: 0.2 };
 // Within this, two figures for one thing differ only by rounding.
 const AGREEMENT = 0.01;
-const SAME_STRETCH = 0.1;
-
-function movingS(sport, { times, values }) {
-  let totalS = 0;
-  for (let i = 1; i < times.length; i++) {
-    const stepS = times[i] - times[i - 1];
-    if (values[i] - values[i - 1] >= SLOWEST_MOVING_MPS[sport] * stepS) totalS += stepS;
-  }
-  return totalS;
-}
+const BORNE_OUT_WITHIN = 0.2;
 
 function recordedS(times) {
   const pauseS = pauseGapS(times);
@@ -40,7 +31,7 @@ function timesOf(sport, stated, { timeS }, covered) {
   }
   // No timer outruns the clock: the two are swapped, or one is wrong. The samples tell which.
   const borneOut = seconds =>
-    [timerS, clockS].find(each => Math.abs(each / seconds - 1) <= 2 * SAME_STRETCH) ??
+    [timerS, clockS].find(each => Math.abs(each / seconds - 1) <= BORNE_OUT_WITHIN) ??
     seconds ??
     timerS;
   const durationS = borneOut(sampledS());
@@ -58,21 +49,4 @@ export function completeTotals(sport, stated, { samples, covered, profile }) {
     avgHr: total('avgHr', () => averageOf(samples, 'hr')),
     avgPowerW: sport === 'bike' ? total('avgPowerW', () => averageOf(samples, 'powerW')) : null,
   };
-}
-
-/**
- * The factor that brings the samples to a total that the athlete corrected, as after a treadmill run.
- * A total for more or less time than the samples hold is no correction.
- */
-export function correctionOf(sport, stated, { counted, covered }) {
-  const countedM = counted.values.reduce(
-    (sumM, value, index) => sumM + Math.max(0, value - (counted.values[index - 1] ?? value)),
-    0,
-  );
-  const factor = measured('distanceM', stated.distanceM) / countedM;
-  if (!factor || !countedM || Math.abs(factor - 1) <= AGREEMENT) return 1;
-  const sampledShare = movingS(sport, covered) / (stated.durationS || stated.elapsedS);
-  const isSameStretch =
-    factor > 1 ? sampledShare >= 1 - AGREEMENT : sampledShare <= 1 + SAME_STRETCH;
-  return isSameStretch ? factor : 1;
 }

@@ -47,7 +47,7 @@ async function readChanged(workout, records, services, pause) {
     return [{ source, detail: { ...kept, calories } }];
   }
 
-  const sensors = await readRecordings(workout, services);
+  const sensors = { ...(await readRecordings(workout, services)), stated: source };
   const summary = await summariseSensors(workout.sport, sensors, pause);
   return [{ source, ...renewed(kept, recordingRecords(id, { ...summary, calories })) }];
 }

@@ -22,7 +22,7 @@ async function readDetails(strava, source, activity, now) {
   if (!isRecorded) return { calories };
   const recording = await orFailed(strava.recording(source));
   if (recording === FAILED) return { calories, ...later };
-  const sensors = sensorsOf({ laps, ...recording });
+  const sensors = { ...sensorsOf({ laps, ...recording }), stated: source };
   return { calories, ...(await summariseSensors(source.sport, sensors, paced())) };
 }
 

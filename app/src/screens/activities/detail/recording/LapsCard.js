@@ -2,14 +2,12 @@ import { compact } from 'es-toolkit';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Card, CardHeader, Meter, Stack, Text } from '../../../../components/ui/index.js';
+import { Button, Card, Disclosure, Meter, Stack, Text } from '../../../../components/ui/index.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useTranslate } from '../../../../hooks/useTranslate.js';
 import { useColors, useIsTextLarge } from '../../../../theme/index.js';
 
-const FIRST_SHOWN = 10;
-const MOST_UNFOLDED = 16;
-const SHOWN_PER_TAP = 40;
+const SHOWN_PER_TAP = 25;
 
 function columnsOf(sport, laps, { t, format }) {
   const has = field => laps.some(lap => lap[field]);
@@ -48,14 +46,12 @@ const Cells = ({ first, cells, ...look }) => (
   </Stack>
 );
 
-export function LapsCard({ sport, laps: recorded }) {
+function LapTable({ sport, laps }) {
   const t = useTranslate();
   const format = useFormat();
   const color = useColors().sport[sport];
   const isTextLarge = useIsTextLarge();
-  const laps = sport === 'swim' ? withRests(recorded) : recorded;
-  const [askedCount, setCount] = useState(FIRST_SHOWN);
-  const count = laps.length > MOST_UNFOLDED ? askedCount : laps.length;
+  const [count, setCount] = useState(SHOWN_PER_TAP);
   const columns = columnsOf(sport, laps, { t, format });
   const hasPower = laps.some(lap => lap.avgPowerW);
   const efforts = laps.map(lap => (hasPower ? lap.avgPowerW : lap.distanceM / lap.durationS) || 0);
@@ -87,7 +83,6 @@ export function LapsCard({ sport, laps: recorded }) {
   }
   return (
     <Card testID="laps">
-      <CardHeader icon={Repeat} tint={color} label={t('recording.laps', { count: laps.length })} />
       {!isTextLarge && <Cells variant="caption" tone="second" cells={headings} />}
       {laps.slice(0, count).map(rowOf)}
       {laps.length > count && (
@@ -99,6 +94,22 @@ export function LapsCard({ sport, laps: recorded }) {
         />
       )}
     </Card>
+  );
+}
+
+export function LapsCard({ sport, laps: recorded }) {
+  const t = useTranslate();
+  const tint = useColors().sport[sport];
+  const laps = sport === 'swim' ? withRests(recorded) : recorded;
+  return (
+    <Disclosure
+      testID="show-laps"
+      icon={Repeat}
+      tint={tint}
+      title={t('recording.laps', { count: laps.length })}
+    >
+      <LapTable sport={sport} laps={laps} />
+    </Disclosure>
   );
 }
 
