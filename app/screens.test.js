@@ -49,6 +49,7 @@ test('every screen of an athlete with a year behind them can be drawn by a phone
   const params = {
     Activity: { activityId: records.source.at(-1).id },
     EditZones: { kind: 'pace' },
+    OwnWeek: { planId: records.plan.at(-1).id, monday: '2027-01-11' },
     RaceResult: { raceId: records.plan[0].id },
     Record: { metric: 'fastest5k' },
     Session: { sessionId: records.day.flatMap(day => day.sessions).at(-1).id },

@@ -1,6 +1,16 @@
 import * as z from 'zod';
-import { date, id, record, seconds } from './fields.js';
+import { date, id, record, seconds, weekday } from './fields.js';
 import { TRIATHLON_PARTS } from './vocabulary.js';
+
+/** One week's own days, from the date that is its id. Without `minutes`, its usual ones again. */
+export const ownWeek = record({
+  id: date,
+  // Indexed by weekday: 0 for a day off, null for one with no limit.
+  minutes: z.array(z.int().min(0).max(1440).nullable()).length(7).nullable(),
+  poolDays: z.array(weekday).max(7).nullable(),
+  // The sessions that were done, skipped or placed by then, which the others are fitted around.
+  kept: z.array(z.looseObject({ id, date, durationS: seconds, isHard: z.boolean() })).max(200),
+});
 
 /** How the race of the plan, or the tune-up, with the same id went. A part may be unknown. */
 export const raceResult = record({

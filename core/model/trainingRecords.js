@@ -17,6 +17,8 @@ export const mark = record({
   movedTo: date.nullish(),
   // The warnings that the athlete accepted with the move.
   accepted: z.array(name).max(50).nullish(),
+  // The workout that the athlete chose in its place, or added.
+  placed: session.nullish(),
   eased: z.boolean().nullish(),
   feel: z.enum(FEELS).nullish(),
   note: z.string().max(LONGEST_NOTE).nullish(),
@@ -29,6 +31,8 @@ export const mark = record({
 export const following = record({
   planId: id.nullable(),
   startDate: date,
+  // The plan after whose race this one took over by itself.
+  after: id.nullish(),
   withdrawn: z.boolean().nullish(),
 });
 

@@ -1,7 +1,11 @@
 import { memoize, sumBy, windowed } from 'es-toolkit';
-import { daysBetween, mondayOf, weekdayOf } from '../calendar/index.js';
+import { dayNumber, daysBetween, mondayOf } from '../calendar/index.js';
+import { sportsOfSession } from '../model/index.js';
+import { isComingBack } from '../plan/adapting/absences.js';
+import { goalOfDay, isRestDay, libraryOn } from '../plan/index.js';
 import { HARD_GAP_DAYS, MAX_SESSIONS_PER_DAY, MAX_WEEKLY_GROWTH } from '../plan/limits.js';
 import { OBJECTIONS } from '../plan/week/marks.js';
+import { sportSeconds } from '../workouts/index.js';
 import { talliedWeeks } from './seasonSummary.js';
 import { hindranceOn } from './timeOff.js';
 
@@ -17,13 +21,12 @@ const REFUSALS = {
   moveIntoPast: ({ date, today }) => date < today,
   moveOntoRaceDay: ({ date, plan }) => date === plan.raceDate,
   movePastRace: ({ date, plan }) => date > plan.raceDate,
-  moveOntoRestDay: ({ date, plan }) => weekdayOf(date) === plan.restDay,
+  moveOntoRestDay: ({ date, plan }) => isRestDay(plan, date),
   moveIntoTimeOff: ({ date, session, timeOff }) => hindranceOn(date, session, timeOff),
 };
 
-function steepensGrowth({ session, weeks, addsTo, takesFrom }) {
-  const { plannedDurationS } = session;
-  const shiftS = week => plannedDurationS * (Number(week === addsTo) - Number(week === takesFrom));
+function steepensGrowth({ gainS, weeks, addsTo, takesFrom }) {
+  const shiftS = week => gainS * (Number(week === addsTo) - Number(week === takesFrom));
   const afterS = week => week.plannedS + shiftS(week);
   const loading = weeks.filter(week => week.kind === 'loading');
   return windowed(loading, 2).some(
@@ -50,17 +53,22 @@ const broken = (rules, move) => Object.keys(rules).filter(code => rules[code](mo
 
 /**
  * Gives a function that says, for a date, why a session can't move there or what to ask first:
- * `{refusal, warnings}`, as codes.
+ * `{refusal, warnings}`, as codes. With `addedS` the session doesn't move, but brings that much new time.
  */
-export function moveJudge(session, { plan, sessions, timeOff, today }) {
+export function moveJudge(
+  session,
+  { plan: usual, sessions, timeOff, ownWeeks = [], today },
+  addedS,
+) {
   // Time off can end early, and its sessions are then due again.
   const isStanding = ({ status, excused, date }) =>
     ['planned', 'done'].includes(status) || (excused && date >= today);
   const others = sessions.filter(each => each.id !== session.id && isStanding(each));
   const isHard = session.coached.intensity === 'hard';
-  const weeks = talliedWeeks(plan, sessions);
+  const weeks = talliedWeeks(usual, sessions);
 
   return memoize(date => {
+    const plan = goalOfDay(usual, ownWeeks, date);
     const move = { session: session.coached, date, plan, timeOff, today, others, isHard, weeks };
     const [refusal = null] = broken(REFUSALS, move);
     if (refusal) return { refusal, warnings: [] };
@@ -73,8 +81,31 @@ export function moveJudge(session, { plan, sessions, timeOff, today }) {
       daysTo: other => Math.abs(daysBetween(date, other)),
       sameDay,
       besideS: sumBy(sameDay, each => each.plannedDurationS),
+      gainS: addedS ?? session.coached.plannedDurationS,
+      addsTo: addedS > 0 ? target : undefined,
       ...(origin !== target && { takesFrom: origin, addsTo: target }),
     });
     return { refusal, warnings };
   });
+}
+
+/** A move's verdict on a workout that is added on a date, or replaces the session with its id. */
+export function placingVerdict(workout, date, facts) {
+  const replaced = facts.sessions.find(({ id }) => id === workout.id);
+  const addedS = workout.plannedDurationS - (replaced?.plannedDurationS ?? 0);
+  const { refusal, warnings } = moveJudge(
+    { id: workout.id, date, coached: workout },
+    facts,
+    addedS,
+  )(date);
+  const isTooLong = sport =>
+    sportSeconds(workout, sport) > libraryOn(facts.season, date, sport).safeS;
+  if (refusal) return { refusal, warnings };
+  const own = {
+    pastGrowthLimit: () => sportsOfSession(workout).some(isTooLong),
+    comingBack: () =>
+      (addedS > 0 || workout.intensity !== 'easy') &&
+      isComingBack(facts.season.comebacks, workout, dayNumber(date)),
+  };
+  return { refusal, warnings: [...broken(own), ...warnings] };
 }

@@ -9,9 +9,14 @@ import {
 } from '@tercet/core';
 import {
   applyScheduleChange,
+  changeWeeks,
   keepOriginalWeek,
+  linkActivity,
   moveSession,
+  placeSession,
+  previewPlacing,
   previewScheduleChange,
+  selectCreditQuestion,
   selectFollowedPlan,
   selectMoveJudge,
   selectPlanChanges,
@@ -19,6 +24,7 @@ import {
   selectSessionsOn,
   shortenSession,
 } from '../../app/src/store/training/index.js';
+import { anyOwnWeeks, anyPlacing } from '../support/ownEdits.js';
 
 async function move({ phone, random, confirmed, confirmedWeeks }) {
   const today = phone.today();
@@ -65,7 +71,51 @@ async function keepOriginal({ phone }) {
   if (change) await phone.dispatch(keepOriginalWeek(change, true));
 }
 
-const EDITS = [move, move, move, move, shorten, shorten, reschedule, keepOriginal];
+async function changeWeek({ phone, random }) {
+  await phone.dispatch(changeWeeks(phone.select(anyOwnWeeks, random)));
+}
+
+async function place({ phone, random, confirmed, confirmedWeeks, placed }) {
+  const placing = phone.select(anyPlacing, random);
+  if (!placing) return;
+  const { warnings } = phone.select(previewPlacing, placing);
+  if (warnings.length) confirmed.add(placing.workout.id);
+  // What the athlete placed stands, whatever becomes of the training before it.
+  confirmedWeeks.add(mondayOf(placing.date));
+  placed.add(placing.workout.id);
+  await phone.dispatch(placeSession(placing));
+}
+
+async function trainADayEarly({ phone, confirmed, confirmedWeeks }) {
+  const tomorrow = addDays(phone.today(), 1);
+  const [session] = phone
+    .select(selectSessionsOn, tomorrow)
+    .filter(({ sport }) => sport !== 'brick');
+  if (!session) return;
+  await phone.record(session.sport, session.plannedDurationS, { time: '20:00' });
+  const question = phone.select(selectCreditQuestion);
+  if (!question) return;
+  confirmed.add(question.session.id);
+  for (const date of [question.session.date, question.activity.localDate])
+    confirmedWeeks.add(mondayOf(date));
+  await phone.dispatch(linkActivity(question.session.id, question.activity));
+}
+
+const EDITS = [
+  move,
+  move,
+  move,
+  move,
+  shorten,
+  shorten,
+  reschedule,
+  keepOriginal,
+  changeWeek,
+  changeWeek,
+  place,
+  place,
+  trainADayEarly,
+];
 
 /** Tries one edit, which the app is free to refuse. Resolves to its name. */
 export async function tryEdit(day) {

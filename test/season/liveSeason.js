@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { addDays, calendarOf } from '@tercet/core';
-import { countBy, isEqual, sumBy } from 'es-toolkit';
+import { countBy, isEqual, sortBy, sumBy } from 'es-toolkit';
 import { selectActivities } from '../../app/src/store/activities/index.js';
 import {
   keepDiary,
@@ -43,6 +43,7 @@ async function check(day, step) {
     plan: phone.select(selectPlan, phone.planId),
     activities: phone.select(selectActivities),
     timeOff: Object.values(phone.records('timeOff')),
+    ownWeeks: sortBy(Object.values(phone.records('ownWeek')), ['id']),
     today: phone.today(),
   };
   for (const [rule, findBreach] of Object.entries(RULES)) {
@@ -85,6 +86,7 @@ export async function liveSeason(kind, seed) {
     random,
     confirmed: new Set(),
     confirmedWeeks: new Set(),
+    placed: new Set(),
     finished: {},
     past: [],
   };
@@ -97,7 +99,7 @@ export async function liveSeason(kind, seed) {
       if (phone.select(selectPlan, phone.planId).status === 'completed') break;
       await check(day, 'waking');
       if (isAway(index - 1)) checkUnannouncedReturn(day);
-      if (random.chance(0.25)) await check(day, await tryEdit(day));
+      if (random.chance(0.35)) await check(day, await tryEdit(day));
       for (const change of phone.select(selectPlanChanges)) reasons.set(change.id, change.reason);
       await live(day);
       await check(day, 'training');

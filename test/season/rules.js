@@ -19,9 +19,35 @@ const askedS = sessions => totalS(sessions.filter(s => !s.excused).map(s => s.co
 const grown = seconds => Math.max(1.1 * seconds, seconds + STEP_S) + 1;
 const isTouchedByTimeOff = s => s.excused || ['comeback', 'oneLeg'].includes(s.adjustment);
 
+const ownDays = ({ ownWeeks }, date) => {
+  const own = ownWeeks.findLast(({ id }) => id <= date && mondayOf(id) === mondayOf(date));
+  return own?.minutes ? own : undefined;
+};
+
+function minutesOn(facts, date) {
+  const own = ownDays(facts, date);
+  if (!own && weekdayOf(date) === facts.plan.restDay) return 0;
+  return (own?.minutes ?? facts.plan.dayMinutes)?.[weekdayOf(date)] ?? Infinity;
+}
+
 export const RULES = {
-  'the rest day and race day stay free': ({ coming, plan }) =>
-    coming.find(({ date }) => weekdayOf(date) === plan.restDay || date >= plan.raceDate),
+  'the rest day and race day stay free': facts =>
+    facts.coming.find(
+      ({ id, date }) =>
+        (!minutesOn(facts, date) && !facts.placed.has(id)) || date >= facts.plan.raceDate,
+    ),
+
+  'nobody swims without a pool': facts =>
+    facts.coming.find(
+      ({ id, sport, date }) =>
+        sport === 'swim' &&
+        !facts.confirmed.has(id) &&
+        !facts.placed.has(id) &&
+        ownDays(facts, date)?.poolDays.includes(weekdayOf(date)) === false,
+    ),
+
+  'no session is there twice': ({ sessions }) =>
+    Object.values(groupBy(sessions, s => s.id)).find(twins => twins.length > 1),
 
   '48 hours lie between hard sessions'({ sessions, confirmed, plan, today }) {
     const hard = sessions.filter(
@@ -40,23 +66,20 @@ export const RULES = {
         Object.entries(CAPS_S).some(([sport, capS]) => sportSeconds(s, sport) > capS),
     ),
 
-  'days keep their limits': ({ coming, confirmed, plan }) =>
+  'days keep their limits': ({ coming, confirmed, placed, ...facts }) =>
     Object.values(
       groupBy(
-        coming.filter(s => !confirmed.has(s.id)),
+        coming.filter(s => !confirmed.has(s.id) && !placed.has(s.id)),
         s => s.date,
       ),
-    ).find(
-      day =>
-        day.length > 2 ||
-        totalS(day) > 60 * (plan.dayMinutes?.[weekdayOf(day[0].date)] ?? Infinity),
-    ),
+    ).find(day => day.length > 2 || totalS(day) > 60 * minutesOn(facts, day[0].date)),
 
   'a loading week is at most 10% above the last'({
     sessions,
     plan,
     today,
     timeOff,
+    ownWeeks,
     confirmedWeeks,
   }) {
     const byWeek = groupBy(sessions, s => mondayOf(s.date));
@@ -79,12 +102,14 @@ export const RULES = {
       const movedOut = difference(byPlannedWeek[monday] ?? [], own);
       const wholeS = askedS([...own, ...movedOut]) + STEP_S * movedOut.length;
       // A week with time off may have been a whole one for the sports that went on.
-      levelS = isNearTimeOff(monday) || own.some(isTouchedByTimeOff) ? grown(levelS) : wholeS;
+      const isOwn = ownWeeks.some(({ id }) => mondayOf(id) === monday);
+      const doneS = isOwn ? Math.max(wholeS, levelS) : wholeS;
+      levelS = isNearTimeOff(monday) || own.some(isTouchedByTimeOff) ? grown(levelS) : doneS;
       return isTooBig;
     });
   },
 
-  'a run builds on those that were done'({ sessions, coming, activities, plan }) {
+  'a run builds on those that were done'({ sessions, coming, activities, plan, placed }) {
     const runs = [
       ...sessions
         .filter(s => ['planned', 'done'].includes(s.status))
@@ -92,13 +117,19 @@ export const RULES = {
       ...activities.filter(a => a.sport === 'run').map(a => [a.localDate, a.durationS]),
     ].filter(([, runS]) => runS > 0);
     return coming.find(s => {
+      if (placed.has(s.id)) return false;
       if (sportSeconds(s, 'run') <= 1800 || daysBetween(plan.startDate, s.date) < 30) return false;
       const recent = runs.filter(([date]) => date < s.date && daysBetween(date, s.date) <= 30);
       return sportSeconds(s, 'run') > grown(Math.max(0, ...recent.map(([, runS]) => runS)));
     });
   },
 
-  'a week or more away is followed by easy weeks at 50% and 75%': ({ sessions, timeOff }) =>
+  'a week or more away is followed by easy weeks at 50% and 75%': ({
+    sessions,
+    timeOff,
+    confirmed,
+    placed,
+  }) =>
     timeOff
       .filter(off => off.endDate && daysBetween(off.startDate, off.endDate) >= 6)
       .flatMap(off => [0.5, 0.75].map((share, index) => ({ off, share, index })))
@@ -111,6 +142,7 @@ export const RULES = {
         const back = sessions.filter(
           s =>
             s.status === 'planned' &&
+            !(placed.has(s.id) && confirmed.has(s.id)) &&
             stoppedS(s) &&
             Math.floor((daysBetween(off.endDate, s.date) - 1) / 7) === index,
         );

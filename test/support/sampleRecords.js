@@ -54,6 +54,7 @@ const SAMPLES = {
   timeOff: { reason: 'illness', startDate: date, endDate: null, blockedSports: ['run'] },
   planChange: { planId: 'plan', at, date, reason: 'schedule', figures: {} },
   changeReply: { seen: true, keepOriginal: false },
+  ownWeek: { id: date, minutes: [null, 0, 30, 60, 90, 0, null], poolDays: [2], kept: [] },
   raceResult: { finishS: 3120, partsS: {} },
   calendarExport: { events: [{ id: 'plan-race', date }] },
   test: { type: 'ftp20', date, values: { avgPower20: 250 }, createdAt: at },

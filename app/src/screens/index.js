@@ -5,6 +5,7 @@ export { FileImportScreen as FileImport } from './activities/files/FileImportScr
 export { ActivityFormScreen as ActivityForm } from './activities/form/ActivityFormScreen.js';
 export { ActivitiesScreen as Activities } from './activities/list/ActivitiesScreen.js';
 export { ConnectionsScreen as Connections } from './connections/ConnectionsScreen.js';
+export { OwnWeekScreen as OwnWeek } from './ownWeek/OwnWeekScreen.js';
 export { PlanChangesScreen as PlanChanges } from './plan/PlanChangesScreen.js';
 export { PlanScreen as Plan } from './plan/PlanScreen.js';
 export { PaywallScreen as Paywall } from './premium/PaywallScreen.js';

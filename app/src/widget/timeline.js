@@ -1,4 +1,4 @@
-import { addDays, datesBetween, mondayOf, weekdayOf } from '@tercet/core';
+import { addDays, datesBetween, mondayOf } from '@tercet/core';
 import { profileBars } from '../format/profileBars.js';
 import { sessionLine } from '../format/sessionLine.js';
 import { sessionTitle } from '../format/sessionTitle.js';
@@ -38,16 +38,17 @@ function sessionFace(sessions, { t, format }) {
   };
 }
 
-function dayFace(date, { plan, sessionsOn, isTimeOff }, wording) {
+function dayFace(date, { plans, kindOfDay, sessionsOn, isTimeOff }, wording) {
   const { t, format } = wording;
   const label = t('widget.today');
-  if (date === plan.raceDate) {
+  const plan = plans.find(({ raceDate }) => date <= raceDate);
+  const kind = kindOfDay(plan, date);
+  if (kind === 'race') {
     const detail = format.raceName(plan);
     return { label, title: t('widget.raceDay'), detail, color: COBALT, profile: [] };
   }
   const sessions = sessionsOn(date);
   if (sessions.length > 0) return sessionFace(sessions, wording);
-  const kind = weekdayOf(date) === plan.restDay ? 'rest' : 'free';
   return { ...message(t, isTimeOff(date) ? 'timeOff' : kind), label };
 }
 
@@ -70,7 +71,8 @@ export const signedOutTimeline = t => ({ days: {}, otherwise: message(t, 'signed
  * without the app, and one for any other day.
  */
 export function widgetTimeline(training, wording) {
-  const { today, plan, weekOn } = training;
+  const { today, plans, weekOn } = training;
+  const plan = plans.at(-1);
   if (!plan) return { days: {}, otherwise: message(wording.t, 'noPlan') };
 
   const horizon = addDays(today, DAYS_AHEAD);

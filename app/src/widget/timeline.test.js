@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { sampleRecord } from '../../../test/support/sampleRecords.js';
 import { createFormat } from '../format/createFormat.js';
 import { createI18n } from '../i18n/createI18n.js';
+import { selectKindOfOpenDay } from '../store/training/index.js';
 import { faceOn, signedOutTimeline, widgetTimeline } from './timeline.js';
 
 const TODAY = '2027-01-12';
@@ -15,7 +16,8 @@ const timelineOf = ({ sessions = [], ...training }) =>
   widgetTimeline(
     {
       today: TODAY,
-      plan: sampleRecord('plan'),
+      plans: [sampleRecord('plan')],
+      kindOfDay: (plan, date) => selectKindOfOpenDay({ records: { ownWeek: {} } }, plan, date),
       sessionsOn: date => (date === TODAY ? sessions : []),
       weekOn: monday => ({ doneCount: monday < TODAY ? 2 : 0, plannedCount: 6 }),
       isTimeOff: () => false,
@@ -44,7 +46,7 @@ test('a day without a session says why', () => {
   expect(title({})).toBe('No session');
   expect(faceOn(timelineOf({}), '2027-01-18').title).toBe('Rest day');
   expect(title({ isTimeOff: () => true })).toBe('Time off');
-  expect(title({ plan: undefined })).toBe('Create a plan');
+  expect(title({ plans: [] })).toBe('Create a plan');
 });
 
 test('the count starts afresh on Monday, and is left out of a week with nothing planned', () => {
@@ -55,7 +57,7 @@ test('the count starts afresh on Monday, and is left out of a week with nothing 
 });
 
 test('race day is followed by the call for a new plan; a plan that runs on asks for the app', () => {
-  const racing = timelineOf({ plan: sampleRecord('plan', { raceDate: '2027-01-17' }) });
+  const racing = timelineOf({ plans: [sampleRecord('plan', { raceDate: '2027-01-17' })] });
   expect(faceOn(racing, '2027-01-17')).toMatchObject({ title: 'Race day', detail: '10K run' });
   expect(faceOn(racing, '2027-01-18').title).toBe('Create a plan');
   expect(faceOn(timelineOf({}), '2027-02-09').title).toBe('Open Tercet');
@@ -72,7 +74,7 @@ test('every face has just the fields that the iOS widget decodes', () => {
   const keysOf = value => Object.keys(value).sort();
 
   const plan = sampleRecord('plan', { raceDate: '2027-01-14' });
-  const timeline = timelineOf({ plan, sessions: [session('planned')] });
+  const timeline = timelineOf({ plans: [plan], sessions: [session('planned')] });
   expect(keysOf(timeline)).toEqual(fieldsOf('PublishedTimeline'));
   for (const face of [...Object.values(timeline.days), signedOutTimeline(i18n.t).otherwise]) {
     expect(keysOf(face)).toEqual(fieldsOf('Face'));

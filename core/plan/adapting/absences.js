@@ -1,7 +1,7 @@
 // All that an athlete comes back from: time off, a fortnight without training, an earlier race.
 import { groupBy, range, sortBy, uniq } from 'es-toolkit';
 import { dayNumber } from '../../calendar/index.js';
-import { ENDURANCE_SPORTS } from '../../model/vocabulary.js';
+import { ENDURANCE_SPORTS, sportsOfSession } from '../../model/vocabulary.js';
 import { hasLongTaper } from '../goal/demands.js';
 
 export const LONG_ABSENCE_DAYS = 7;
@@ -97,4 +97,13 @@ export const isOffHardWork = (comebacks, { monday }, { sport, index }) =>
       from <= monday &&
       monday + index <= to + (ramp.name === 'weeks' ? ramp.easyDays : 0) &&
       sports.includes(sport),
+  );
+
+/** Whether a session's day lies on the way back from an absence in its sport. */
+export const isComingBack = (comebacks, session, day) =>
+  comebacks.some(
+    ({ sports, to, ramp }) =>
+      day > to &&
+      day - to <= (ramp.name === 'weeks' ? 7 * ramp.shares.length : ramp.easyDays) &&
+      sportsOfSession(session).some(sport => sports.includes(sport)),
   );

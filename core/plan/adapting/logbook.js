@@ -58,6 +58,7 @@ export class Logbook {
     this.periods = facts.periods?.map(({ from, to }) => [dayNumber(from), dayNumber(to)]);
     this.markOf = keyBy(facts.marks, mark => mark.id);
     this.marksIn = groupBy(facts.marks, mark => mondayOfDay(dayNumber(mark.session.date)));
+    this.ownWeeksIn = groupBy(facts.ownWeeks, ({ id }) => mondayOfDay(dayNumber(id)));
     this.swimTests = newestTestsFirst(facts.tests.filter(({ type }) => type === 'css'));
     const { swimM = SAFE_SWIM_M } = athlete.plan.longestRecent ?? {};
     this.unbrokenSwimM = this.swimTests.length ? SAFE_SWIM_M : swimM;
@@ -129,7 +130,7 @@ export class Logbook {
     const { monday, kind, number } = week;
     const effortsOf = this.#findEfforts(sessions);
     let askedS = 0;
-    let isInterrupted = false;
+    let isInterrupted = monday in this.ownWeeksIn;
     for (const session of sessions) {
       const day = this.dayOf(session);
       isInterrupted ||= Boolean(session.excused) || session.adjustment === 'comeback';

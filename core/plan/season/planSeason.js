@@ -13,7 +13,15 @@ import { Repertoire } from './repertoire.js';
 import { routinesOf } from './routines.js';
 import { growingVolume } from './volume.js';
 
-const NO_FACTS = { efforts: [], marks: [], timeOff: [], earlierRaces: [], tests: [], replies: {} };
+const NO_FACTS = {
+  efforts: [],
+  marks: [],
+  timeOff: [],
+  ownWeeks: [],
+  earlierRaces: [],
+  tests: [],
+  replies: {},
+};
 
 /** What depends on the goal alone, and so lasts from tap to tap. */
 const groundworkOf = memoize(
@@ -32,7 +40,7 @@ const groundworkOf = memoize(
  *
  * @param plan a goal with its `id`, `startDate` and any `changes`
  * @param known any of: `today`; the `periods` in which the plan was followed; the `efforts` done, as
- *   `{day, sport, durationS, sessionId?}`; the athlete's `marks`, `timeOff`, `tests` and `replies`;
+ *   `{day, sport, durationS, sessionId?}`; the athlete's `marks`, `timeOff`, `ownWeeks`, `tests` and `replies`;
  *   `earlierRaces`; `unreadSince`, from when a provider's training may be missing; `didAll`, to take
  *   the past as done
  */

@@ -3,6 +3,8 @@
 import { partition } from 'es-toolkit';
 import { dayNumber, weekdayOf } from '../../calendar/index.js';
 import { sportsOfSession } from '../../model/vocabulary.js';
+import { isComingBack } from '../adapting/absences.js';
+import { goalOfDay, isRestDay } from '../goal/ownWeeks.js';
 import { dayLimitS, HARD_GAP_DAYS } from '../limits.js';
 
 /** What a goal has against a session on a date. The athlete may accept these when moving it. */
@@ -18,20 +20,35 @@ export const OBJECTIONS = {
     session.plannedDurationS + besideS > dayLimitS(plan, date),
 };
 
-/** A move stands until a later change of goal rules its day out. */
-export function isRuledOut({ logbook, routineOn }, { id }) {
-  const { session, movedTo: date, trainedOn, status, accepted = [] } = logbook.markOf[id] ?? {};
+/** A move stands until a later change of goal, or of that week, rules its day out. */
+export function rulesOutMove(plan, { session, movedTo: date, trainedOn, status, accepted }) {
   if (!date || trainedOn || status) return false;
-  const { plan } = routineOn(dayNumber(date)).athlete;
   return (
-    weekdayOf(date) === plan.restDay ||
+    isRestDay(plan, date) ||
     date >= plan.raceDate ||
     Object.entries(OBJECTIONS).some(
-      ([code, objects]) => !accepted.includes(code) && objects({ session, date, plan }),
+      ([code, objects]) => !accepted?.includes(code) && objects({ session, date, plan }),
     )
   );
 }
 
+export function isRuledOut({ logbook, routineOn }, { id }) {
+  const mark = logbook.markOf[id];
+  if (!mark?.movedTo) return false;
+  const { plan } = routineOn(dayNumber(mark.movedTo)).athlete;
+  return rulesOutMove(goalOfDay(plan, logbook.facts.ownWeeks, mark.movedTo), mark);
+}
+
+/** What the athlete placed stands, unless an absence has come before it since. */
+export function standsAsPlaced({ logbook, comebacks }, session) {
+  const { placed, accepted } = logbook.markOf[session.id] ?? {};
+  return (
+    Boolean(placed) &&
+    (accepted?.includes('comingBack') || !isComingBack(comebacks, placed, logbook.dayOf(session)))
+  );
+}
+
+const sessionOf = mark => mark.placed ?? mark.session;
 const isPlaced = mark => Boolean(mark.movedTo || mark.placed);
 const isSettled = mark => Boolean(mark.status || mark.trainedOn);
 
@@ -48,9 +65,12 @@ export function markedSessions(season, { monday }, has) {
       !has.some(other => other.id === id) &&
       !isRuledOut(season, session),
   );
-  const [own, earlier] = partition(marks, mark => mark.session.revision === revision);
+  const [own, earlier] = partition(
+    marks,
+    ({ session }) => session.added || session.revision === revision,
+  );
   return {
-    booked: earlier.filter(mark => isPlaced(mark) || isSettled(mark)).map(mark => mark.session),
-    placed: own.filter(isPlaced).map(mark => mark.session),
+    booked: earlier.filter(mark => isPlaced(mark) || isSettled(mark)).map(sessionOf),
+    placed: own.filter(isPlaced).map(sessionOf),
   };
 }

@@ -15,7 +15,8 @@ import { setEfforts } from './efforts.js';
 import { setIdealLengths } from './idealLengths.js';
 import { layoutOf } from './layout.js';
 import { setLengths } from './lengths.js';
-import { isRuledOut, markedSessions } from './marks.js';
+import { isRuledOut, markedSessions, standsAsPlaced } from './marks.js';
+import { fitToOwnWeek } from './ownWeek.js';
 import { setRegularLengths } from './regularSessions.js';
 import { sessionsOf } from './sessions.js';
 
@@ -86,7 +87,9 @@ export function planWeek(season, week, volume, earlier) {
 
   const legs = session => {
     const mark = logbook.markOf[session.id];
-    const isFixed = fixed.includes(session) || Boolean(session.tuneUpId || mark?.trainedOn);
+    const isFixed =
+      fixed.includes(session) ||
+      Boolean(session.tuneUpId || mark?.trainedOn || standsAsPlaced(season, session));
     const slots = legsOf(season, week, abilities, session, isFixed);
     if (!mark?.placed) for (const slot of slots) if (slot.ability) setLimit(season, week, slot);
     return slots;
@@ -100,6 +103,7 @@ export function planWeek(season, week, volume, earlier) {
     const others = carried.sessions.filter(({ id }) => !kept.some(slot => slot.id === id));
     slots = [...kept, ...others.flatMap(legs)];
   }
+  slots = fitToOwnWeek(season, week, slots);
   for (const session of placed) {
     const own = slots.find(({ id }) => id === session.id);
     if (own && !logbook.markOf[session.id].placed) continue;

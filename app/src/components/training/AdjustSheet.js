@@ -1,16 +1,24 @@
-import { MIN_SESSION_S, canEase } from '@tercet/core';
+import { MIN_SESSION_S, canEase, sessionCapS } from '@tercet/core';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
+import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import Timer from 'lucide-react-native/icons/timer';
+import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { reopenSession, restoreSession } from '../../store/training/index.js';
+import { reopenSession, restoreSession, unplaceSession } from '../../store/training/index.js';
 import { Group, Row, Sheet } from '../ui/index.js';
 import { ActualTimeSheet } from './ActualTimeSheet.js';
+import { LengthenSheet } from './LengthenSheet.js';
 import { ShortenSheet } from './ShortenSheet.js';
+import { SwapSheet } from './SwapSheet.js';
 import { TiredSheet } from './TiredSheet.js';
 
+const OWN_CHANGES = ['indoors', 'otherSport', 'easier', 'lengthened'];
+
+const isOpen = ({ status, tuneUpId }) => status === 'planned' && !tuneUpId;
 const isOnlyMarkedDone = ({ status, activityId }) => status === 'done' && !activityId;
 
 /**
@@ -43,6 +51,32 @@ const ADJUSTMENTS = [
     thunk: restoreSession,
     toast: 'ease.restore',
     suits: ({ status, adjustment }) => status === 'planned' && adjustment === 'eased',
+  },
+  { title: 'swap.title', detail: 'swap.detail', icon: Repeat2, Sheet: SwapSheet, suits: isOpen },
+  {
+    title: 'lengthen.title',
+    detail: 'lengthen.detail',
+    icon: ClockPlus,
+    Sheet: LengthenSheet,
+    suits: session =>
+      isOpen(session) && !session.test && session.coached.plannedDurationS < sessionCapS(session),
+  },
+  {
+    title: 'swap.back',
+    detail: 'swap.backDetail',
+    icon: Undo2,
+    thunk: unplaceSession,
+    toast: 'swap.backDone',
+    suits: session =>
+      isOpen(session) && OWN_CHANGES.includes(session.coached.adjustment) && !session.added,
+  },
+  {
+    title: 'addSession.remove',
+    detail: 'addSession.removeDetail',
+    icon: Trash,
+    thunk: unplaceSession,
+    toast: 'addSession.removed',
+    suits: session => isOpen(session) && session.added,
   },
   {
     title: 'training.actions.editTime',

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import { mondayOf } from '@tercet/core';
 import { useStore } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { moveSession, selectMoveJudge } from '../../store/training/index.js';
-import { useConfirm } from '../ui/index.js';
+import { useConfirm, useToast } from '../ui/index.js';
 
 /** `move(session, date)` asks first where a rule warns, and resolves to whether it moved. */
 export function useMove() {
@@ -12,9 +14,17 @@ export function useMove() {
   const format = useFormat();
   const confirm = useConfirm();
   const run = useRun();
+  const toast = useToast();
+  const { navigate } = useNavigation();
 
   return async (session, date) => {
-    const { warnings } = selectMoveJudge(store.getState(), session)(date);
+    const { refusal, warnings } = selectMoveJudge(store.getState(), session)(date);
+    if (refusal === 'moveOntoRestDay') {
+      const onPress = () => navigate('OwnWeek', { planId: session.planId, monday: mondayOf(date) });
+      const action = { label: t('ownWeek.offer'), onPress };
+      toast({ message: t('refusals.moveOntoRestDay'), isError: true, action });
+      return false;
+    }
     const day = { date: format.date(date, 'long') };
     const question = {
       title: t('training.move.confirmTitle', day),

@@ -33,6 +33,11 @@ export default {
       oneLeg: 'Der Teil deines Koppeltrainings, der in deiner Auszeit möglich ist.',
       unready:
         'In diesem Wettkampf läufst du länger als zuletzt im Training. Geh einen Teil der Strecke oder entferne ihn aus dem Plan.',
+      indoors: 'Du machst diese Einheit drinnen.',
+      otherSport: 'Du hast sie statt einer anderen Sportart gewählt.',
+      easier: 'Du hast diese leichtere Einheit gewählt.',
+      lengthened: 'Du hast diese Einheit verlängert.',
+      added: 'Du hast diese Einheit hinzugefügt.',
     },
     excused: {
       illness: 'Krank',
@@ -48,7 +53,6 @@ export default {
       hint: 'Minuten oder eine Zeit wie 1:15. Eine aufgezeichnete Aktivität ersetzt sie.',
     },
     shorten: {
-      message: 'Aufwärmen und Ausklang werden zuerst gekürzt, damit der Hauptteil bleibt.',
       swapped: 'Der Hauptteil passt nicht in diese Zeit. Aus der Einheit wird „{{title}}“.',
       label: 'Deine Zeit',
       confirm: 'Auf {{duration}} kürzen',
@@ -96,6 +100,9 @@ export default {
         addsToTuneUp:
           'Das bringt mehr Training in eine Woche, die für deinen Testwettkampf leicht bleiben soll.',
         addsToTaper: 'Das bringt mehr Training ins Tapering, in dem du frisch werden sollst.',
+        pastGrowthLimit:
+          'Das ist deutlich mehr als deine zuletzt längste Einheit in dieser Sportart und erhöht das Verletzungsrisiko.',
+        comingBack: 'Du baust noch wieder auf, deshalb sind diese Tage bewusst leicht.',
       },
     },
     plan: {

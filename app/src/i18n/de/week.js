@@ -36,6 +36,7 @@ export default {
     applied_other: '{{count}} Wochen geändert.',
     nextWeek:
       'Damit sie auf dieser Woche aufbaut, hat die Woche {{week}} dann {{to}} statt {{from}}.',
+    offer: 'Woche ändern',
   },
   weekEffect: {
     time: 'Die Woche',

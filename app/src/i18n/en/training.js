@@ -33,6 +33,11 @@ export default {
       oneLeg: 'The part of your brick that is possible during your time off.',
       unready:
         'This race has more running than your recent runs prepare for. Walk part of it, or remove it under Tune-up races.',
+      indoors: 'You took this session indoors.',
+      otherSport: 'You chose this in place of another sport.',
+      easier: 'You chose this easier session.',
+      lengthened: 'You made this session longer.',
+      added: 'You added this session.',
     },
     excused: {
       illness: 'Ill',
@@ -48,7 +53,6 @@ export default {
       hint: 'Minutes, or a time such as 1:15. A recorded activity replaces it.',
     },
     shorten: {
-      message: 'Warm-up and cool-down give way first, so that you keep the main set.',
       swapped: 'The main set doesn’t fit in that time, so the session becomes “{{title}}”.',
       label: 'Time you have',
       confirm: 'Shorten to {{duration}}',
@@ -95,6 +99,9 @@ export default {
         addsToRecovery: 'That adds training to a recovery week, which is light on purpose.',
         addsToTuneUp: 'That adds training to a week that is kept light for your tune-up race.',
         addsToTaper: 'That adds training to your taper, when you should be getting fresh.',
+        pastGrowthLimit:
+          'That is a big jump from your longest recent session in this sport, which raises the risk of injury.',
+        comingBack: 'You are still building back up, so these days are light on purpose.',
       },
     },
     plan: {

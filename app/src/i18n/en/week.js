@@ -35,6 +35,7 @@ export default {
     applied_one: 'Week changed.',
     applied_other: '{{count}} weeks changed.',
     nextWeek: 'So that it builds on this week, {{week}} will have {{to}} instead of {{from}}.',
+    offer: 'Change week',
   },
   weekEffect: {
     time: 'The week',

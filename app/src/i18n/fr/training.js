@@ -33,6 +33,11 @@ export default {
       oneLeg: 'La partie de votre enchaînement qui reste possible pendant votre pause.',
       unready:
         'Cette course dépasse vos sorties récentes à pied. Marchez-en une partie, ou retirez-la du plan.',
+      indoors: 'Vous faites cette séance en intérieur.',
+      otherSport: 'Vous l’avez choisie à la place d’un autre sport.',
+      easier: 'Vous avez choisi cette séance plus facile.',
+      lengthened: 'Vous avez allongé cette séance.',
+      added: 'Vous avez ajouté cette séance.',
     },
     excused: {
       illness: 'Maladie',
@@ -48,8 +53,6 @@ export default {
       hint: 'En minutes, ou une durée comme 1:15. Une activité enregistrée la remplace.',
     },
     shorten: {
-      message:
-        'L’échauffement et le retour au calme cèdent d’abord, pour garder le corps de séance.',
       swapped:
         'Le corps de séance ne tient pas dans ce temps\u00a0: la séance devient «\u00a0{{title}}\u00a0».',
       label: 'Temps disponible',
@@ -97,6 +100,9 @@ export default {
         addsToRecovery: 'Cela alourdit une semaine de récupération, qui est légère à dessein.',
         addsToTuneUp: 'Cela alourdit une semaine allégée pour votre course de préparation.',
         addsToTaper: 'Cela alourdit votre affûtage, alors qu’il faut faire le plein de fraîcheur.',
+        pastGrowthLimit:
+          'C’est bien plus que votre plus longue séance récente dans ce sport, ce qui augmente le risque de blessure.',
+        comingBack: 'Vous êtes encore en reprise\u00a0: ces journées sont légères exprès.',
       },
     },
     plan: {

@@ -37,6 +37,7 @@ export default {
     applied_other: '{{count}} semaines modifiées.',
     nextWeek:
       'Pour s’appuyer sur cette semaine, celle du {{week}} comptera {{to}} au lieu de {{from}}.',
+    offer: 'Modifier',
   },
   weekEffect: {
     time: 'La semaine',

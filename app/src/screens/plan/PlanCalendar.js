@@ -25,6 +25,7 @@ import { PlanLinks } from './PlanLinks.js';
 import { SeasonCard } from './SeasonCard.js';
 import { useWeekDrag } from './week/useWeekDrag.js';
 import { WeekDays } from './week/WeekDays.js';
+import { WeekActions } from './WeekActions.js';
 
 function Actions({ isElsewhere, onChoose }) {
   const t = useTranslate();
@@ -89,6 +90,9 @@ export function PlanCalendar({ plan }) {
             detail={volume}
             onChange={setChosenMonday}
           />
+          {isFollowed && week.monday >= current.monday && (
+            <WeekActions plan={plan} monday={week.monday} />
+          )}
           <WeekDays plan={plan} isFollowed={isFollowed} week={week} {...dragging} />
           {isFollowed && (
             <Text variant="caption" tone="second" center>

@@ -1,16 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { weekdayOf } from '@tercet/core';
 import Flag from 'lucide-react-native/icons/flag';
 import Moon from 'lucide-react-native/icons/moon';
+import { useSelector } from 'react-redux';
 import { Button, CardHeader, HeroCard, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
+import { selectKindOfOpenDay } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
-
-export function kindOfOpenDay(plan, date) {
-  if (date === plan.raceDate) return 'race';
-  return weekdayOf(date) === plan.restDay ? 'rest' : 'free';
-}
 
 /** A day with no session: the rest day, a day that the week leaves free, or the race itself. */
 export function OpenDayHero({ plan, today }) {
@@ -18,7 +14,7 @@ export function OpenDayHero({ plan, today }) {
   const format = useFormat();
   const colors = useColors();
   const navigation = useNavigation();
-  const kind = kindOfOpenDay(plan, today);
+  const kind = useSelector(state => selectKindOfOpenDay(state, plan, today));
   const isRace = kind === 'race';
   return (
     <HeroCard tint={colors.accent} glow={0.5}>

@@ -5,14 +5,13 @@ import { useSelector } from 'react-redux';
 import { SessionCard } from '../../components/training/SessionCard.js';
 import { Group, Row, Stack, Text } from '../../components/ui/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { selectSessionsOn } from '../../store/training/index.js';
-import { kindOfOpenDay } from './OpenDayHero.js';
+import { selectKindOfOpenDay, selectSessionsOn } from '../../store/training/index.js';
 
 export function Tomorrow({ plan, today }) {
   const t = useTranslate();
   const date = addDays(today, 1);
   const sessions = useSelector(state => selectSessionsOn(state, date));
-  const kind = kindOfOpenDay(plan, date);
+  const kind = useSelector(state => selectKindOfOpenDay(state, plan, date));
   return (
     <Stack gap={8}>
       <Text variant="section">{t('today.tomorrow')}</Text>

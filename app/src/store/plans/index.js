@@ -1,2 +1,2 @@
-export { selectActivePlans, selectCanAddPlan, selectCanFollowPlan } from './selectors.js';
-export { archivePlans, createPlan, previewPlan, switchToPlan } from './thunks.js';
+export * from './selectors.js';
+export * from './thunks.js';

@@ -2,13 +2,15 @@ import { isEqual } from 'es-toolkit';
 import { signedOutTimeline, widgetTimeline } from '../../widget/timeline.js';
 import { selectUser } from '../account/selectors.js';
 import { selectToday } from '../device/selectors.js';
+import { selectSeasonPlans } from '../plans/index.js';
 import { selectWeekTotal } from '../progress/index.js';
-import { selectFollowedPlan, selectSessionsOn, selectTimeOffOn } from '../training/index.js';
+import { selectKindOfOpenDay, selectSessionsOn, selectTimeOffOn } from '../training/index.js';
 import { phoneChanged } from './phoneSlice.js';
 
 const trainingOf = state => ({
   today: selectToday(state),
-  plan: selectFollowedPlan(state),
+  plans: selectSeasonPlans(state),
+  kindOfDay: (plan, date) => selectKindOfOpenDay(state, plan, date),
   sessionsOn: date => selectSessionsOn(state, date),
   weekOn: monday => selectWeekTotal(state, monday),
   isTimeOff: date => Boolean(selectTimeOffOn(state, date)),

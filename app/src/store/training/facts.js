@@ -20,6 +20,7 @@ import { selectAll } from '../records/selectors.js';
 import {
   ofPlan,
   selectChoices,
+  selectOwnWeeks,
   selectPeriods,
   selectPlan,
   selectPlans,
@@ -109,6 +110,7 @@ export const selectStoredFacts = byPlan((state, plan) => {
     marks: selectMarks(state, plan.id),
     activities: selectActivitiesBetween(state, ...datesOf(state, plan)),
     timeOff: selectPlanTimeOff(state, plan.id),
+    ownWeeks: selectOwnWeeks(state),
     earlierRaces: selectEarlierRaces(state, plan.id),
     leadUp: selectLeadUp(state, plan.id),
     tests: selectAll('test')(state),
@@ -126,6 +128,7 @@ export const selectFactsForNew = (state, plan) => ({
   marks: marksAround(state, plan),
   activities: selectActivitiesBetween(state, ...datesOf(state, plan)),
   timeOff: selectTimeOff(state),
+  ownWeeks: selectOwnWeeks(state),
   earlierRaces: racesBefore(state, { raceDate: addDays(plan.takesOverOn ?? plan.startDate, 1) }),
   leadUp: leadUpTo(state, plan),
   tests: selectAll('test')(state),

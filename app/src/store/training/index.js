@@ -13,6 +13,8 @@ export * from './sessionSelectors.js';
 export * from './changeSelectors.js';
 export * from './credit.js';
 export * from './marks.js';
+export * from './ownSessions.js';
+export * from './ownWeeks.js';
 export * from './schedule.js';
 export * from './replies.js';
 export * from './timeOff.js';

@@ -111,6 +111,10 @@ export const selectPhases = createSelector([selectFollowedPlan], plan =>
   plan ? phasesOf(plan) : [],
 );
 
+export const selectOwnWeeks = createSelector([selectAll('ownWeek')], all =>
+  orderBy(all, ['id'], ['asc']),
+);
+
 export const selectTimeOff = createSelector([selectAll('timeOff')], all =>
   orderBy(all, ['startDate', 'id'], ['desc']),
 );

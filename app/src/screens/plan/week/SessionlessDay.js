@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { weekdayOf } from '@tercet/core';
 import Flag from 'lucide-react-native/icons/flag';
 import Moon from 'lucide-react-native/icons/moon';
+import { useSelector } from 'react-redux';
 import { ResultRow } from '../../../components/race/ResultRow.js';
 import { CardHeader, HeroCard, Stack, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
+import { selectIsRestDay } from '../../../store/training/index.js';
 import { RADIUS, themedStyles, useColors } from '../../../theme/index.js';
 
 export function RaceDay({ plan, isFollowed }) {
@@ -27,7 +28,7 @@ export function FreeDay({ plan, date }) {
   const t = useTranslate();
   const styles = useStyles();
   const colors = useColors();
-  const isRestDay = weekdayOf(date) === plan.restDay;
+  const isRestDay = useSelector(state => selectIsRestDay(state, plan, date));
   return (
     <Stack row gap={8} style={[styles.free, isRestDay && styles.rest]}>
       {isRestDay && <Moon aria-hidden size={16} color={colors.secondText} />}

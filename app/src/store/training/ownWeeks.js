@@ -1,0 +1,96 @@
+import {
+  Refusal,
+  addDays,
+  asOwnWeek,
+  calendarOf,
+  goalOfDay,
+  goalWithin,
+  idsOf,
+  isRestDay,
+  ownWeekOn,
+  rulesOutMove,
+} from '@tercet/core';
+import { isEqual, partition, sortBy, unionBy } from 'es-toolkit';
+import { selectToday } from '../device/selectors.js';
+import { writeUndoable } from '../records/write.js';
+import { selectFacts } from './facts.js';
+import { selectOwnWeeks, selectPlan } from './planSelectors.js';
+import { selectSessionsBetween } from './sessionSelectors.js';
+
+export const selectIsRestDay = (state, plan, date) =>
+  isRestDay(goalOfDay(plan, selectOwnWeeks(state), date), date);
+
+/** Why a day has no session: it is the `race`, the `rest` day, or just `free`. */
+export function selectKindOfOpenDay(state, plan, date) {
+  if (date === plan.raceDate) return 'race';
+  return selectIsRestDay(state, plan, date) ? 'rest' : 'free';
+}
+
+/** The latest version of a week that has its own days, if it has. */
+export function selectOwnWeek(state, monday) {
+  const own = ownWeekOn(selectOwnWeeks(state), addDays(monday, 6));
+  return own?.minutes ? own : undefined;
+}
+
+/** A move that the new days rule out is taken back. All else that the athlete did or said stays. */
+function changeOfWeek(state, plan, monday, days) {
+  const today = selectToday(state);
+  const id = monday > today ? monday : today;
+  const hasEarlier = Boolean(ownWeekOn(selectOwnWeeks(state), addDays(id, -1))) && id > monday;
+  const [freed, marked] = partition(
+    selectSessionsBetween(state, monday, addDays(monday, 6)).filter(
+      each => state.records.mark[each.id],
+    ),
+    session =>
+      session.date >= id &&
+      rulesOutMove(goalWithin(plan, days ?? {}), state.records.mark[session.id]),
+  );
+  const kept = marked
+    .filter(({ id: markId, status }) => {
+      const { movedTo, placed } = state.records.mark[markId];
+      return movedTo || placed || status === 'done' || status === 'skipped';
+    })
+    .map(session => ({
+      id: session.id,
+      date: session.date,
+      durationS: session.status === 'skipped' ? 0 : session.plannedDurationS,
+      isHard: session.intensity === 'hard',
+    }));
+  return {
+    id,
+    record: (days || hasEarlier) && { id, minutes: null, poolDays: null, ...days, kept },
+    marks: freed.map(session => ({ ...state.records.mark[session.id], movedTo: null })),
+  };
+}
+
+function changeOfWeeks(state, { planId, mondays, days }) {
+  const plan = selectPlan(state, planId);
+  if (days && !days.minutes.includes(0)) throw new Refusal('ownWeekNeedsRest');
+  if (addDays(mondays[0], 6) < selectToday(state)) throw new Refusal('ownWeekIsOver');
+  const own = isEqual(days, asOwnWeek(plan)) ? null : days;
+  const weeks = mondays.map(monday => changeOfWeek(state, plan, monday, own));
+  const [changed, usual] = partition(weeks, week => Boolean(week.record));
+  return {
+    put: {
+      ownWeek: changed.map(({ record }) => record),
+      mark: weeks.flatMap(({ marks }) => marks),
+    },
+    remove: { ownWeek: idsOf(usual).filter(id => state.records.ownWeek[id]) },
+  };
+}
+
+/** A plan's sessions as they would be if `mondays` had these `days`, or with null the usual ones. */
+export function previewOwnWeeks(state, wish) {
+  const { put, remove } = changeOfWeeks(state, wish);
+  const facts = selectFacts(state, wish.planId);
+  const others = facts.ownWeeks.filter(({ id }) => !remove.ownWeek.includes(id));
+  const ownWeeks = sortBy(
+    unionBy(put.ownWeek, others, ({ id }) => id),
+    ['id'],
+  );
+  return calendarOf({ ...facts, ownWeeks, marks: unionBy(put.mark, facts.marks, ({ id }) => id) })
+    .sessions;
+}
+
+export const changeWeeks = wish => async (dispatch, getState) =>
+  dispatch(writeUndoable(changeOfWeeks(getState(), wish)));
