@@ -119,7 +119,9 @@ export const RULES = {
     return coming.find(s => {
       if (placed.has(s.id)) return false;
       if (sportSeconds(s, 'run') <= 1800 || daysBetween(plan.startDate, s.date) < 30) return false;
-      const recent = runs.filter(([date]) => date < s.date && daysBetween(date, s.date) <= 30);
+      // The way back climbs to the longest run before the absence.
+      const days = s.adjustment === 'comeback' ? 65 : 30;
+      const recent = runs.filter(([date]) => date < s.date && daysBetween(date, s.date) <= days);
       return sportSeconds(s, 'run') > grown(Math.max(0, ...recent.map(([, runS]) => runS)));
     });
   },

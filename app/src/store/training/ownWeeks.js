@@ -43,7 +43,7 @@ function changeOfWeek(state, plan, monday, days) {
     ),
     session =>
       session.date >= id &&
-      rulesOutMove(goalWithin(plan, days ?? {}), state.records.mark[session.id]),
+      rulesOutMove(goalWithin(plan, days ?? {}), { ...state.records.mark[session.id], session }),
   );
   const kept = marked
     .filter(({ id: markId, status }) => {
