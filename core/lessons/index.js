@@ -3,14 +3,15 @@ import { MINUTE_S, addDays, mondayOf } from '../calendar/index.js';
 import { isTriathlon } from '../model/vocabulary.js';
 
 const NEEDS_FOOD_S = 75 * MINUTE_S;
+const ABOUT_RACING = ['openWater', 'raceWeek', 'transitions', 'pacing'];
 const KITS = { run: 'kitRun', bike: 'kitBike', swim: 'kitSwim' };
 
 /** `{name, due}`, the most needed first. One with no `due` fills a free week, unless it `expires`. */
-function lessonsOf({ type, startDate, raceDate }, sessions) {
+function lessonsOf({ type, startDate, raceDate, noRace }, sessions) {
   const has = sport => type === sport || isTriathlon(type);
   const weeksOut = weeks => addDays(raceDate, -7 * weeks);
   const first = isIt => sessions.find(isIt)?.date;
-  return [
+  const lessons = [
     has('swim') && {
       name: 'openWater',
       due:
@@ -35,7 +36,8 @@ function lessonsOf({ type, startDate, raceDate }, sessions) {
     { name: 'missed' },
     has('bike') && { name: 'puncture' },
     { name: 'weather' },
-  ].filter(Boolean);
+  ];
+  return lessons.filter(lesson => lesson && !(noRace && ABOUT_RACING.includes(lesson.name)));
 }
 
 /**

@@ -24,6 +24,9 @@ const fixedSession = z.looseObject({
 const goalFields = {
   type: z.enum(PLAN_TYPES),
   raceDate: date,
+  // A block of Base with no race. Its `raceDate` is just its last day.
+  noRace: z.boolean().optional(),
+  focusSport: z.enum(ENDURANCE_SPORTS).nullish(),
   raceName: name.nullish(),
   raceDistanceM: z.number().positive().nullish(),
   targetTime: seconds.nullish(),
@@ -60,6 +63,8 @@ export const plan = record({
   status: z.enum(['active', 'archived', 'completed']),
   // Whether its phone knew of no other active plan when it was made or taken up again.
   isOnlyPlan: z.boolean().optional(),
+  // Whether it takes over by itself after an earlier race. Release 1.0's plans don't.
+  waits: z.boolean().optional(),
   createdAt: instant,
 });
 

@@ -53,3 +53,5 @@ export const raceLegsM = ({ type, raceDistanceM }) =>
 
 export const sportsOfPlan = ({ type }) => (isTriathlon(type) ? ENDURANCE_SPORTS : [type]);
 export const sportsOfSession = ({ sport }) => (sport === 'brick' ? ['bike', 'run'] : [sport]);
+
+export const isRaceDay = ({ raceDate, noRace }, date) => date === raceDate && !noRace;

@@ -34,6 +34,7 @@ export function shortfallsOf(season) {
  */
 export function readinessNotice(season, replan) {
   const { plan, usualWeeks } = season.athlete;
+  if (plan.noRace) return null;
   const weeks = season.weeks.at(-1).week.number;
   const shortfalls = shortfallsOf(season);
   if (!shortfalls.length)
@@ -78,7 +79,7 @@ function startNotice(season, replan) {
       notice('startsAboveHours')
     );
   }
-  return Math.min(firstS, currentS) >= peakS && notice('holdsHours');
+  return Math.min(firstS, currentS) >= peakS && !plan.noRace && notice('holdsHours');
 }
 
 /** What the athlete's most hours a week cost, against the plan without them. */

@@ -71,6 +71,7 @@ function readinessIn(sport, { athlete, logbook, line, weeks }, thresholds) {
  */
 export function raceReadiness(season) {
   const { athlete, logbook } = season;
+  if (athlete.plan.noRace) return [];
   const thresholds = thresholdsOn(logbook.facts.tests, logbook.facts.today, athlete.plan);
   return athlete.sports.map(sport => readinessIn(sport, season, thresholds));
 }

@@ -1,6 +1,6 @@
 import { memoize, sumBy, windowed } from 'es-toolkit';
 import { dayNumber, daysBetween, mondayOf } from '../calendar/index.js';
-import { sportsOfSession } from '../model/index.js';
+import { isRaceDay, sportsOfSession } from '../model/index.js';
 import { isComingBack } from '../plan/adapting/absences.js';
 import { goalOfDay, isRestDay, libraryOn } from '../plan/index.js';
 import { HARD_GAP_DAYS, MAX_SESSIONS_PER_DAY, MAX_WEEKLY_GROWTH } from '../plan/limits.js';
@@ -19,7 +19,7 @@ export const canMove = session =>
 
 const REFUSALS = {
   moveIntoPast: ({ date, today }) => date < today,
-  moveOntoRaceDay: ({ date, plan }) => date === plan.raceDate,
+  moveOntoRaceDay: ({ date, plan }) => isRaceDay(plan, date),
   movePastRace: ({ date, plan }) => date > plan.raceDate,
   moveOntoRestDay: ({ date, plan }) => isRestDay(plan, date),
   moveIntoTimeOff: ({ date, session, timeOff }) => hindranceOn(date, session, timeOff),

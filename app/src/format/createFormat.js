@@ -20,7 +20,8 @@ export const createFormat = weakMapMemoize(
     }
 
     /** "Olympic triathlon", "Half marathon", "100 km ride". */
-    function raceKind({ type, raceDistanceM }) {
+    function raceKind({ type, raceDistanceM, noRace }) {
+      if (noRace) return t('noRace.name');
       if (isTriathlon(type)) return t(`planTypes.${type}`);
       if (type === 'run') return t(`raceNames.run${raceDistanceM}`);
       return t(`raceNames.${type}`, { distance: billedDistance(raceDistanceM, type) });

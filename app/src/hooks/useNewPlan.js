@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
-import { selectCanAddPlan } from '../store/plans/index.js';
+import { idsOf } from '@tercet/core';
+import { useStore } from 'react-redux';
+import { selectActivePlans, selectCanAddPlan } from '../store/plans/index.js';
 
-export function useNewPlan() {
-  const navigation = useNavigation();
-  const canAddPlan = useSelector(selectCanAddPlan);
-  return () =>
-    canAddPlan
-      ? navigation.navigate('Onboarding')
-      : navigation.navigate('Paywall', { reason: 'plans' });
+/** Opens onboarding, with any `answers` given already. A plan with no race makes way for the new one. */
+export function useNewPlan(answers) {
+  const { navigate } = useNavigation();
+  const store = useStore();
+  return () => {
+    const replacing = idsOf(selectActivePlans(store.getState()).filter(plan => plan.noRace));
+    if (selectCanAddPlan(store.getState(), replacing))
+      navigate('Onboarding', { answers, replacing });
+    else navigate('Paywall', { reason: 'plans' });
+  };
 }

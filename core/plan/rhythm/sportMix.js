@@ -8,6 +8,7 @@ export const FEWEST_SESSIONS_WITH_STRENGTH = 4;
 const FEWEST_SESSIONS_WITH_TWO_STRENGTH = 10;
 
 const TRIATHLON_WEIGHTS = { swim: 0.25, bike: 0.4, run: 0.35 };
+const FOCUS_WEIGHT = 0.5;
 
 // The weakest sport gets the odd session, where its weight gives it a quarter of one or more.
 const WEAKEST = { leastOwed: 0.25, claim: 0.55 };
@@ -29,6 +30,11 @@ function strengthCount({ strength }, count) {
   return count < FEWEST_SESSIONS_WITH_TWO_STRENGTH ? 1 : 2;
 }
 
+function weightOf({ focusSport }, sport) {
+  if (!focusSport) return TRIATHLON_WEIGHTS[sport];
+  return sport === focusSport ? FOCUS_WEIGHT : (1 - FOCUS_WEIGHT) / 2;
+}
+
 /** Among beginners' sports it is swimming, which is learned by doing it often. */
 function weakestSport({ sports, disciplines }) {
   if (disciplines.swim.level === 'beginner') return 'swim';
@@ -42,9 +48,9 @@ function shareSessions(athlete, days, count) {
   if (sports.length === 1) return { [sports[0]]: count };
   const others = countSports(sportsWithoutRegular(athlete.plan));
   const regulars = countSports(athlete.regulars.map(({ sport }) => sport));
-  const weakest = weakestSport(athlete);
+  const weakest = athlete.plan.focusSport ?? weakestSport(athlete);
   const owed = sport => {
-    const share = TRIATHLON_WEIGHTS[sport] * count - others[sport] - regulars[sport];
+    const share = weightOf(athlete.plan, sport) * count - others[sport] - regulars[sport];
     return sport === weakest && share >= WEAKEST.leastOwed ? share + WEAKEST.claim : share;
   };
   const spread = placesOf(

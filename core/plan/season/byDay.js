@@ -6,8 +6,8 @@ export class ByDay {
   #firstDay;
   #seconds;
 
-  constructor({ firstDay, raceDay }) {
-    const none = () => new Float64Array(raceDay - firstDay + DAYS_BEFORE + 1);
+  constructor({ firstDay, lastDay }) {
+    const none = () => new Float64Array(lastDay - firstDay + DAYS_BEFORE + 1);
     this.#firstDay = firstDay - DAYS_BEFORE;
     this.#seconds = { swim: none(), bike: none(), run: none(), strength: none() };
   }

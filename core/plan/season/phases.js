@@ -12,9 +12,10 @@ export const weekNumber = (monday, startDay) => (monday - mondayOfDay(startDay +
 
 export const isRecoveryNumber = number => number > 0 && number % 4 === 0;
 
-/** The first day of Base, Build, Peak and Taper. */
+/** The first day of Base, Build, Peak and Taper. With no race, it is Base to the end. */
 export function phaseStartDays(plan) {
   const start = dayNumber(plan.startDate);
+  if (plan.noRace) return [start, ...Array(3).fill(dayNumber(plan.raceDate) + 1)];
   const taperDays = SHORTEST_TAPER_DAYS[hasLongTaper(plan) ? 'long' : 'short'];
   const taper = mondayOfDay(dayNumber(plan.raceDate) - taperDays + 1);
   const days = taper - start;
@@ -30,7 +31,7 @@ export function phaseStartDays(plan) {
 
 export function phasesOf(plan) {
   const starts = phaseStartDays(plan);
-  return PHASES.map((name, index) => ({
+  return PHASES.slice(0, plan.noRace ? 1 : undefined).map((name, index) => ({
     id: `${plan.id}.${name}`,
     planId: plan.id,
     name,

@@ -62,7 +62,7 @@ export function planSeason(plan, known) {
   const seasonOf = memoize(routine => ({ ...shared, ...routine, fromDay: 0, untilDay: 0 }));
 
   const weeks = [];
-  for (let monday = mondayOfDay(athlete.firstDay); monday <= athlete.raceDay; monday += 7) {
+  for (let monday = mondayOfDay(athlete.firstDay); monday <= athlete.lastDay; monday += 7) {
     let planned;
     for (const { routine, week, fromDay, untilDay } of partsOf(monday)) {
       const season = Object.assign(seasonOf(routine), { fromDay, untilDay });

@@ -24,7 +24,7 @@ function routineOf(goal, { since, revision, lighter }) {
     sinceDay: dayNumber(since),
     peakS: Math.max(
       athlete.startS,
-      comfortablePeakS(athlete, rhythmOf(goal.sessionsPerWeek), days),
+      goal.noRace ? 0 : comfortablePeakS(athlete, rhythmOf(goal.sessionsPerWeek), days),
     ),
     weekOn: keyBy(seasonWeeks(goal), week => week.monday),
     tuneUpsIn: byWeek((goal.tuneUps ?? []).map(tuneUp => tuneUpSession(athlete, tuneUp))),

@@ -7,6 +7,7 @@ import { isRecoveryNumber, phaseStartDays, weekNumber } from './phases.js';
 
 // Nearer to a long race, the days' own caps shorten the long sessions.
 const DAYS_FROM_LONGEST = 20;
+const BASE_OF_CLIMB = 0.45;
 
 function kindOf(number, phase) {
   if (phase === 'taper') return 'taper';
@@ -54,9 +55,11 @@ export function seasonWeeks(plan) {
 
   const loading = weeks.filter(week => week.kind === 'loading');
   // Where Peak has room for it, the biggest week is its last but one.
-  const summit = loading.length - (loading.at(-2)?.phase === 'peak' ? 1 : 0);
+  const top = loading.length - (loading.at(-2)?.phase === 'peak' ? 1 : 0);
+  const summit = plan.noRace ? Math.round(top / BASE_OF_CLIMB) : top;
   const isEarly = ({ monday }) => dayNumber(plan.raceDate) - (monday + 6) >= DAYS_FROM_LONGEST;
-  const longSummit = hasLongTaper(plan) ? Math.min(summit, loading.filter(isEarly).length) : summit;
+  const longSummit =
+    hasLongTaper(plan) && !plan.noRace ? Math.min(summit, loading.filter(isEarly).length) : summit;
   let climbed = 0;
   let isOpeningDue = false;
   for (const week of weeks) {

@@ -2,7 +2,7 @@
 // week in which that was planned, wherever it has moved since.
 import { partition } from 'es-toolkit';
 import { dayNumber, weekdayOf } from '../../calendar/index.js';
-import { sportsOfSession } from '../../model/vocabulary.js';
+import { isRaceDay, sportsOfSession } from '../../model/vocabulary.js';
 import { isComingBack } from '../adapting/absences.js';
 import { goalOfDay, isRestDay } from '../goal/ownWeeks.js';
 import { dayLimitS, HARD_GAP_DAYS } from '../limits.js';
@@ -10,7 +10,9 @@ import { dayLimitS, HARD_GAP_DAYS } from '../limits.js';
 /** What a goal has against a session on a date. The athlete may accept these when moving it. */
 export const OBJECTIONS = {
   hardBeforeRace: ({ session, date, plan }) =>
-    session.intensity === 'hard' && dayNumber(plan.raceDate) - dayNumber(date) < HARD_GAP_DAYS,
+    session.intensity === 'hard' &&
+    !plan.noRace &&
+    dayNumber(plan.raceDate) - dayNumber(date) < HARD_GAP_DAYS,
   onTuneUpDay: ({ date, plan }) => plan.tuneUps?.some(race => race.date === date),
   sportNotPossible: ({ session, date, plan }) =>
     sportsOfSession(session).some(
@@ -25,7 +27,8 @@ export function rulesOutMove(plan, { session, movedTo: date, trainedOn, status, 
   if (!date || trainedOn || status) return false;
   return (
     isRestDay(plan, date) ||
-    date >= plan.raceDate ||
+    isRaceDay(plan, date) ||
+    date > plan.raceDate ||
     Object.entries(OBJECTIONS).some(
       ([code, objects]) => !accepted?.includes(code) && objects({ session, date, plan }),
     )

@@ -3,8 +3,10 @@ import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useNewPlan } from '../../hooks/useNewPlan.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
+import { selectActivePlans } from '../../store/plans/index.js';
 import { selectLastPlan, selectSeasonSummary } from '../../store/training/index.js';
 import { useColors, useIsTextLarge } from '../../theme/index.js';
+import { FollowOffers } from '../goal/NoPlan.js';
 import {
   Button,
   CardHeader,
@@ -34,11 +36,16 @@ function SportTotal({ sport, doneS, longestS }) {
   );
 }
 
+const messageOf = ({ doneCount }) =>
+  doneCount ? 'training.summary.message' : 'season.nothingLogged';
+
 /** What went into a completed plan. The latest one also leads on to the next goal. */
 export function SeasonSummary({ plan }) {
   const t = useTranslate();
   const format = useFormat();
   const newPlan = useNewPlan();
+  const newPlanWithoutRace = useNewPlan({ type: plan.type, noRace: true });
+  const hasOthers = useSelector(selectActivePlans).length > 0;
   const isLatest = useSelector(selectLastPlan) === plan;
   const summary = useSelector(state => selectSeasonSummary(state, plan.id));
 
@@ -48,7 +55,7 @@ export function SeasonSummary({ plan }) {
       <Stack gap={4}>
         <Text variant="sheetTitle">{format.raceName(plan)}</Text>
         <Text tone="second">
-          {t('training.summary.message', {
+          {t(plan.noRace ? 'noRace.ended' : messageOf(summary), {
             weeks: summary.weekCount,
             date: format.date(plan.raceDate, 'dated'),
           })}
@@ -73,8 +80,26 @@ export function SeasonSummary({ plan }) {
           <SportTotal key={total.sport} {...total} />
         ))}
       </Stack>
-      {isLatest && <Text tone="second">{t('training.summary.recover')}</Text>}
-      {isLatest && <Button label={t('training.summary.next')} onPress={newPlan} />}
+      {isLatest && !plan.noRace && summary.doneCount > 0 && (
+        <Text tone="second">{t('training.summary.recover')}</Text>
+      )}
+      {isLatest && (
+        <Stack gap={8}>
+          <FollowOffers />
+          <Button
+            variant={hasOthers ? 'secondary' : 'primary'}
+            label={t('training.summary.next')}
+            onPress={newPlan}
+          />
+          {!hasOthers && (
+            <Button
+              variant="secondary"
+              label={t('noRace.keepTraining')}
+              onPress={newPlanWithoutRace}
+            />
+          )}
+        </Stack>
+      )}
     </HeroCard>
   );
 }

@@ -68,6 +68,7 @@ export default {
       active: 'Startbereit',
       archived: 'Archiviert',
       completed: 'Abgeschlossen',
+      waiting: 'Kommt danach',
     },
     summary: '{{date}} · {{sessions}} Einheiten pro Woche',
     daysLeft_one: 'Noch 1 Tag',

@@ -16,6 +16,7 @@ export { default as race } from './race.js';
 export { default as recording } from './recording.js';
 export { default as recovery } from './recovery.js';
 export { default as result } from './result.js';
+export { default as season } from './season.js';
 export { default as session } from './session.js';
 export { default as settings } from './settings.js';
 export { default as today } from './today.js';

@@ -66,6 +66,7 @@ export default {
       active: 'Ready to follow',
       archived: 'Archived',
       completed: 'Completed',
+      waiting: 'Waiting its turn',
     },
     summary: '{{date}} · {{sessions}} sessions a week',
     daysLeft_one: '1 day to go',

@@ -71,6 +71,7 @@ export default {
       active: 'Prêts à suivre',
       archived: 'Archivés',
       completed: 'Terminés',
+      waiting: 'En attente de son tour',
     },
     summary: '{{date}} · {{sessions}} séances par semaine',
     daysLeft_one: 'Dans 1 jour',

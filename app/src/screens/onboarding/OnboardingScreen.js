@@ -40,14 +40,14 @@ const STEPS = [
   { name: 'week', Fields: AvailabilityFields },
 ];
 
-export function OnboardingScreen({ navigation }) {
+export function OnboardingScreen({ navigation, route: { params } }) {
   const t = useTranslate();
   const dispatch = useDispatch();
   const toast = useToast();
   const { bottom } = useSafeAreaInsets();
   const store = useStore();
   const [draft] = useState(() => selectOnboardingDraft(store.getState()));
-  const form = useGoalForm(draft?.answers);
+  const form = useGoalForm(draft?.answers ?? params?.answers);
   const [step, setStep] = useState(draft?.step ?? 0);
   const dropDraft = useDraft(step, form.given);
   const [previewing, setPreviewing] = useState(false);
@@ -124,6 +124,7 @@ export function OnboardingScreen({ navigation }) {
         <PlanPreviewSheet
           goal={form.goal}
           tests={form.tests}
+          replacing={params?.replacing}
           onChange={form.onChange}
           onClose={() => setPreviewing(false)}
           onCreated={showPlan}

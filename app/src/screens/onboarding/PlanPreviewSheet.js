@@ -1,4 +1,4 @@
-import { sportsOfPlan, summarisePlan } from '@tercet/core';
+import { addDays, sportsOfPlan, summarisePlan } from '@tercet/core';
 import { useState } from 'react';
 import { useStore } from 'react-redux';
 import { LONGEST_FIELDS, longestFigure } from '../../components/goal/longestFigure.js';
@@ -8,6 +8,7 @@ import {
   Figure,
   FigureGrid,
   Group,
+  Notice,
   Sheet,
   SportTile,
   Stack,
@@ -18,24 +19,30 @@ import { PairedLines } from '../../components/workout/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { createPlan, previewPlan } from '../../store/plans/index.js';
+import { createPlan, previewPlan, selectPlanBefore } from '../../store/plans/index.js';
 import { selectFollowedPlan } from '../../store/training/index.js';
 import { SampleWeek } from './SampleWeek.js';
 import { VolumeSketch } from './VolumeSketch.js';
 
-export function PlanPreviewSheet({ goal, tests, onChange, onClose, onCreated }) {
+export function PlanPreviewSheet({ goal, tests, replacing = [], onChange, onClose, onCreated }) {
   const t = useTranslate();
   const format = useFormat();
   const run = useRun();
 
   const store = useStore();
-  const [followedPlan] = useState(() => selectFollowedPlan(store.getState()));
-  const [follow, setFollow] = useState(true);
-  const draft = previewPlan(store.getState(), goal, { tests });
+  const [[followedPlan, planBefore]] = useState(() =>
+    [
+      selectFollowedPlan(store.getState()),
+      !goal.noRace && selectPlanBefore(store.getState(), goal.raceDate),
+    ].map(plan => (plan && !replacing.includes(plan.id) ? plan : undefined)),
+  );
+  const [follow, setFollow] = useState(!planBefore);
+  const takesOverOn = planBefore && addDays(planBefore.raceDate, 1);
+  const draft = previewPlan(store.getState(), goal, { tests, takesOverOn: !follow && takesOverOn });
   const { weekCount, startS, peakS, longest, weeks } = summarisePlan(draft);
 
   async function generate() {
-    const { ok } = await run(createPlan(goal, { follow, tests }));
+    const { ok } = await run(createPlan(goal, { follow, tests, replacing }));
     if (ok) onCreated({ follow });
   }
 
@@ -70,6 +77,14 @@ export function PlanPreviewSheet({ goal, tests, onChange, onClose, onCreated }) 
       {draft.notices.map((notice, index) => (
         <PlanNotice key={index} notice={notice} goal={goal} onRemedy={onChange} />
       ))}
+      {planBefore && !follow && (
+        <Notice
+          message={t('season.waits', {
+            race: format.raceName(planBefore),
+            date: format.date(takesOverOn, 'long'),
+          })}
+        />
+      )}
       {followedPlan && (
         <Group>
           <SwitchRow

@@ -1,13 +1,13 @@
-import { RACE_DISTANCES_M } from '@tercet/core';
+import { ENDURANCE_SPORTS, RACE_DISTANCES_M, isTriathlon } from '@tercet/core';
 import { useState } from 'react';
 import { CourseField } from '../../components/goal/ConditionFields.js';
 import { RaceDateField } from '../../components/goal/RaceDateField.js';
-import { Chips, Field, TextField } from '../../components/ui/index.js';
+import { Chips, Field, Text, TextField } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { PhaseOutline } from './PhaseOutline.js';
 
-export function RaceStep({ answers, goal, problems, onChange }) {
+function RaceFields({ answers, goal, problems, onChange }) {
   const t = useTranslate();
   const format = useFormat();
   const [isTyping, setIsTyping] = useState(false);
@@ -58,6 +58,51 @@ export function RaceStep({ answers, goal, problems, onChange }) {
         <CourseField value={goal.course} onChange={course => onChange({ course })} />
       )}
       {!isDateRefused && <PhaseOutline goal={goal} />}
+    </>
+  );
+}
+
+function NoRaceFields({ goal, onChange }) {
+  const t = useTranslate();
+  const options = [
+    { value: null, label: t('noRace.allThree') },
+    ...ENDURANCE_SPORTS.map(value => ({ value, label: t(`sports.${value}`) })),
+  ];
+  return (
+    <>
+      <Text tone="second">{t('noRace.intro')}</Text>
+      {isTriathlon(goal.type) && (
+        <Field label={t('noRace.focus')} hint={t('noRace.focusHint')}>
+          <Chips
+            label={t('noRace.focus')}
+            options={options}
+            value={goal.focusSport ?? null}
+            onChange={focusSport => onChange({ focusSport })}
+          />
+        </Field>
+      )}
+      <PhaseOutline goal={goal} />
+    </>
+  );
+}
+
+export function RaceStep(form) {
+  const t = useTranslate();
+  const noRace = Boolean(form.goal.noRace);
+  const options = [
+    { value: false, label: t('noRace.hasRace') },
+    { value: true, label: t('noRace.title') },
+  ];
+  return (
+    <>
+      <Chips
+        fill
+        label={t('onboarding.race.title')}
+        options={options}
+        value={noRace}
+        onChange={chosen => form.onChange({ noRace: chosen })}
+      />
+      {noRace ? <NoRaceFields {...form} /> : <RaceFields {...form} />}
     </>
   );
 }

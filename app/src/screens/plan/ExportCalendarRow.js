@@ -9,7 +9,7 @@ import { useColors } from '../../theme/index.js';
 
 const nextPaint = () => new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
 
-export function ExportCalendarRow({ planId }) {
+export function ExportCalendarRow() {
   const t = useTranslate();
   const { accentText } = useColors();
   const run = useRun();
@@ -19,7 +19,7 @@ export function ExportCalendarRow({ planId }) {
   async function share() {
     setIsBusy(true);
     await nextPaint();
-    await run(shareCalendar(planId));
+    await run(shareCalendar());
     setIsBusy(false);
   }
 

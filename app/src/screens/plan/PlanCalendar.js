@@ -17,6 +17,7 @@ import {
 } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
+import { useWaitingText } from '../../hooks/useWaitingText.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectWeekTotal } from '../../store/progress/index.js';
 import { selectFollowedPlan, selectSeasonWeeks } from '../../store/training/index.js';
@@ -54,6 +55,7 @@ export function PlanCalendar({ plan }) {
   const format = useFormat();
   const today = useSelector(selectToday);
   const isFollowed = useSelector(selectFollowedPlan) === plan;
+  const waitingText = useWaitingText(plan);
   const weeks = useSelector(state => selectSeasonWeeks(state, plan.id));
   const [chosenMonday, setChosenMonday] = useState(null);
   const { scroller, ...dragging } = useWeekDrag();
@@ -79,7 +81,7 @@ export function PlanCalendar({ plan }) {
         {plan.status === 'completed' ? (
           <SeasonSummary plan={plan} />
         ) : (
-          !isFollowed && <Notice message={t('training.plan.readOnly')} />
+          !isFollowed && <Notice message={waitingText ?? t('training.plan.readOnly')} />
         )}
         <SeasonCard plan={plan} weeks={weeks} week={week} onChange={setChosenMonday} />
         <Stack gap={8}>

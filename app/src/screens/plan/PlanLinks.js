@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Flag from 'lucide-react-native/icons/flag';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -12,7 +13,6 @@ const LINKS = {
   EditSchedule: CalendarCog,
   TimeOff: CirclePause,
   PlanChanges: ListChecks,
-  Race: Flag,
 };
 
 export function PlanLinks({ plan }) {
@@ -21,7 +21,7 @@ export function PlanLinks({ plan }) {
   const schedule = { sessions: plan.sessionsPerWeek, day: useFormat().weekday(plan.restDay) };
   return (
     <Group label={t('training.plan.manage')}>
-      {Object.entries(LINKS).map(([route, icon]) => (
+      {Object.entries(plan.noRace ? LINKS : { ...LINKS, Race: Flag }).map(([route, icon]) => (
         <Row
           key={route}
           icon={icon}
@@ -30,7 +30,13 @@ export function PlanLinks({ plan }) {
           onPress={() => navigation.navigate(route)}
         />
       ))}
-      <ExportCalendarRow planId={plan.id} />
+      <Row
+        icon={CalendarRange}
+        title={t('season.title')}
+        detail={t('season.detail')}
+        onPress={() => navigation.navigate('Plans')}
+      />
+      <ExportCalendarRow />
     </Group>
   );
 }

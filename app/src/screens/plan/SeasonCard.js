@@ -14,7 +14,7 @@ export function SeasonCard({ plan, weeks, week, onChange }) {
     ? t('training.week.number', { number: week.number, total: last.number })
     : t('training.week.leadIn');
   const isLight = week.kind === 'recovery' || week.kind === 'tuneUp';
-  const theme = week === last ? 'race' : isLight ? week.kind : week.phase;
+  const theme = week === last && !plan.noRace ? 'race' : isLight ? week.kind : week.phase;
 
   return (
     <HeroCard tint={tint}>

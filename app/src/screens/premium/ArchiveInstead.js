@@ -1,3 +1,4 @@
+import { idsOf } from '@tercet/core';
 import { useSelector } from 'react-redux';
 import { Button, Card, Stack, Text, useConfirm } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -5,7 +6,8 @@ import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { archivePlans, selectActivePlans } from '../../store/plans/index.js';
 
-export function ArchiveInstead({ keptPlanId, onArchived }) {
+/** To follow a plan that is `kept`, the others go at once. For a new one they stay until it is made. */
+export function ArchiveInstead({ keptPlanId, onAgreed }) {
   const t = useTranslate();
   const format = useFormat();
   const run = useRun();
@@ -17,10 +19,11 @@ export function ArchiveInstead({ keptPlanId, onArchived }) {
   async function archive() {
     const agreed = await confirm({
       title: t('plans.archiveTitle', { names: plans.map(format.raceName).join(', ') }),
-      message: t('plans.archiveMessage'),
+      message: t(keptPlanId ? 'plans.archiveMessage' : 'season.archiveLater'),
       confirmLabel: t('plans.archive'),
     });
-    if (agreed && (await run(archivePlans(plans.map(plan => plan.id)))).ok) onArchived();
+    if (agreed && (!keptPlanId || (await run(archivePlans(idsOf(plans)))).ok))
+      onAgreed(idsOf(plans));
   }
 
   return (

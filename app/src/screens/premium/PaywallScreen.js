@@ -11,11 +11,11 @@ export function PaywallScreen({ navigation, route }) {
   const isPremium = useSelector(selectIsPremium);
   const switchTo = usePlanSwitch();
 
-  function carryOn() {
+  function carryOn(replacing) {
     if (!reason || !navigation.isFocused()) return;
     navigation.goBack();
     if (planId) switchTo(planId);
-    else if (reason === 'plans') navigation.navigate('Onboarding');
+    else if (reason === 'plans') navigation.navigate('Onboarding', { replacing });
   }
 
   return (

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
+import Trash from 'lucide-react-native/icons/trash';
 import { useSelector } from 'react-redux';
-import { Button, Stack, useConfirm } from '../../components/ui/index.js';
+import { Button, IconButton, Stack, useConfirm } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { archivePlans, selectCanFollowPlan } from '../../store/plans/index.js';
+import { archivePlans, deletePlan, selectCanFollowPlan } from '../../store/plans/index.js';
 import { usePlanSwitch } from './usePlanSwitch.js';
 
 export function PlanActions({ plan, canTakeOver }) {
@@ -28,8 +29,18 @@ export function PlanActions({ plan, canTakeOver }) {
     if (agreed) await switchTo(plan.id);
   }
 
+  async function remove() {
+    const agreed = await confirm({
+      title: t('season.deleteTitle', { race: format.raceName(plan) }),
+      message: t('season.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      danger: true,
+    });
+    if (agreed) await run(deletePlan(plan.id), t('season.deleted'));
+  }
+
   return (
-    <Stack row wrap gap={8}>
+    <Stack row wrap gap={8} justify="flex-end">
       {canTakeOver && (
         <Button
           small
@@ -49,6 +60,11 @@ export function PlanActions({ plan, canTakeOver }) {
           onPress={() => run(archivePlans([plan.id]), t('plans.archived'))}
         />
       )}
+      <IconButton
+        icon={Trash}
+        label={t('season.delete', { race: format.raceName(plan) })}
+        onPress={remove}
+      />
     </Stack>
   );
 }

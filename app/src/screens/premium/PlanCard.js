@@ -16,6 +16,7 @@ import {
 } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
+import { useWaitingText } from '../../hooks/useWaitingText.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectPhases } from '../../store/training/index.js';
 import { faded, useColors } from '../../theme/index.js';
@@ -66,6 +67,7 @@ export const PlanCard = memo(function PlanCard({ plan, standing }) {
   const colors = useColors();
   const daysLeft = daysBetween(useSelector(selectToday), plan.raceDate);
   const isFollowed = standing === 'followed';
+  const waitingText = useWaitingText(plan);
   const Surface = isFollowed ? HeroCard : Card;
 
   return (
@@ -85,7 +87,8 @@ export const PlanCard = memo(function PlanCard({ plan, standing }) {
       </Stack>
       <PlanLink plan={plan} />
       {isFollowed && <PhaseStrip />}
-      {daysLeft >= 0 && <PlanActions plan={plan} canTakeOver={!isFollowed && daysLeft > 0} />}
+      {waitingText && <Text tone="second">{waitingText}</Text>}
+      <PlanActions plan={plan} canTakeOver={!isFollowed && daysLeft > 0} />
     </Surface>
   );
 }, isEqual);

@@ -1,15 +1,17 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, union } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useSelector } from 'react-redux';
 import { NoPlan } from '../../components/goal/NoPlan.js';
 import { Button, Notice, Screen, Stack, Text } from '../../components/ui/index.js';
 import { useNewPlan } from '../../hooks/useNewPlan.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
+import { selectSeasonPlans } from '../../store/plans/index.js';
 import { selectIsPremium } from '../../store/premium/index.js';
 import { selectFollowedPlan, selectPlans } from '../../store/training/index.js';
 import { PlanCard } from './PlanCard.js';
+import { SeasonChart } from './SeasonChart.js';
 
-const SECTIONS = ['followed', 'active', 'archived', 'completed'];
+const SECTIONS = ['followed', 'waiting', 'active', 'archived', 'completed'];
 
 export function PlansScreen() {
   const t = useTranslate();
@@ -17,7 +19,11 @@ export function PlansScreen() {
   const plans = useSelector(selectPlans);
   const followedId = useSelector(selectFollowedPlan)?.id;
   const isPremium = useSelector(selectIsPremium);
-  const sections = groupBy(plans, plan => (plan.id === followedId ? 'followed' : plan.status));
+  const season = useSelector(selectSeasonPlans);
+  const standingOf = plan => (season.includes(plan) ? 'waiting' : plan.status);
+  const sections = groupBy(union(season, plans), plan =>
+    plan.id === followedId ? 'followed' : standingOf(plan),
+  );
 
   return (
     <Screen
@@ -26,6 +32,7 @@ export function PlansScreen() {
     >
       {plans.length === 0 && <NoPlan />}
       {sections.active && !followedId && <Notice message={t('plans.chooseOne')} />}
+      <SeasonChart />
       {SECTIONS.filter(standing => sections[standing]).map(standing => (
         <Stack key={standing} gap={8}>
           <Text role="heading" variant="label" tone="second">

@@ -56,7 +56,7 @@ export function SalesPage({ reason = 'any', planId, onUnlocked }) {
       <SeasonArtwork height={64} />
       <Benefits />
       <Offers offers={offers} chosen={offer} onChoose={setPlan} onRetry={retry} />
-      {reason === 'plans' && <ArchiveInstead keptPlanId={planId} onArchived={onUnlocked} />}
+      {reason === 'plans' && <ArchiveInstead keptPlanId={planId} onAgreed={onUnlocked} />}
       <Button variant="secondary" label={t('premium.restore')} onPress={restore} />
       <SmallPrint />
     </Screen>

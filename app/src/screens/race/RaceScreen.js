@@ -64,7 +64,7 @@ export function RaceScreen({ navigation, route }) {
   const plan = useSelector(selectFollowedPlan);
   const today = useSelector(selectToday);
   const [page, setPage] = useState(today === plan?.raceDate ? 'raceDay' : 'forecast');
-  if (!plan) return <NoRace />;
+  if (!plan || plan.noRace) return <NoRace />;
 
   const count = daysBetween(today, plan.raceDate);
   const options = Object.keys(PAGES).map(value => ({ value, label: t(`race.pages.${value}`) }));

@@ -63,7 +63,7 @@ export function EditScheduleScreen({ navigation, route }) {
       <Text tone="second">{t('schedule.intro')}</Text>
       {isAboutRace && <RaceDateField {...form} />}
       <AvailabilityFields {...form} />
-      {!isAboutRace && <RaceDateField {...form} />}
+      {!isAboutRace && !plan.noRace && <RaceDateField {...form} />}
       <Problems problems={form.problems} field="tuneUps" />
       <EquipmentFields {...form} />
       {preview && (

@@ -4,20 +4,20 @@ import { unionBy } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { selectFormat, selectToday } from '../device/selectors.js';
+import { selectSeasonPlans } from '../plans/index.js';
 import { selectAll } from '../records/selectors.js';
 import { write } from '../records/write.js';
-import { selectPlan, selectPlanSessions } from '../training/index.js';
+import { selectPlanSessions } from '../training/index.js';
 import { selectBlockDescriber } from '../zones/index.js';
 import { shareText } from './share.js';
 
 const lineOf = ({ length, name, targets, recovery }) =>
   [length, name, targets[0].text, recovery].filter(Boolean).join(' · ');
 
-function comingEvents(state, planId, i18n) {
+function comingEvents(state, plan, i18n) {
   const t = weakMapMemoize(i18n.t);
   const format = selectFormat(state, i18n);
-  const plan = selectPlan(state, planId);
-  const sessions = selectPlanSessions(state, planId);
+  const sessions = selectPlanSessions(state, plan.id);
   const ids = calendarEventIds(sessions.map(({ coached }) => coached));
   const eventOf = session => ({
     id: ids.get(session.id),
@@ -36,11 +36,11 @@ function comingEvents(state, planId, i18n) {
   return [
     ...sessions
       .filter(
-        ({ date, status, excused }) =>
-          date >= selectToday(state) && status !== 'skipped' && !excused,
+        ({ date, status, excused, followed }) =>
+          followed && date >= selectToday(state) && status !== 'skipped' && !excused,
       )
       .map(eventOf),
-    { id: `${planId}-race`, date: plan.raceDate, title: raceDay },
+    ...(plan.noRace ? [] : [{ id: `${plan.id}-race`, date: plan.raceDate, title: raceDay }]),
   ];
 }
 
@@ -48,9 +48,9 @@ function comingEvents(state, planId, i18n) {
 const keptOnPhone = ({ local }) =>
   Object.keys(local).flatMap(key => (key.startsWith('exportedEvents/') ? local[key] : []));
 
-/** What any phone exported before, of any plan, goes out as cancelled unless this plan holds it. */
+/** What any phone exported before, of any plan, goes out as cancelled unless the season holds it. */
 export const shareCalendar =
-  planId =>
+  () =>
   async (dispatch, getState, { i18n, clock, sharing }) => {
     const state = getState();
     const exports = selectAll('calendarExport')(state);
@@ -58,7 +58,8 @@ export const shareCalendar =
     const earlier = [...exports.flatMap(each => each.events), ...keptOnPhone(state)]
       .filter(({ date }) => date >= selectToday(state))
       .map(event => ({ ...event, title, cancelled: true }));
-    const events = unionBy(comingEvents(state, planId, i18n), earlier, ({ id }) => id);
+    const coming = selectSeasonPlans(state).flatMap(plan => comingEvents(state, plan, i18n));
+    const events = unionBy(coming, earlier, ({ id }) => id);
     // A record of its own, so that two phones which export offline don't overwrite each other.
     const record = { id: uuid(), events };
     await dispatch(

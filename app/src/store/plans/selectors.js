@@ -7,6 +7,12 @@ export const selectActivePlans = createSelector([selectPlans], plans =>
   plans.filter(plan => plan.status === 'active'),
 );
 
+/** The records to write for archiving these plans. */
+export const selectAsArchived = (state, planIds) =>
+  selectActivePlans(state)
+    .filter(({ id }) => planIds.includes(id))
+    .map(({ id }) => ({ ...state.records.plan[id], status: 'archived' }));
+
 export const selectCanAddPlan = (state, replacing = []) =>
   canAddPlan(
     selectPlans(state).filter(({ id }) => !replacing.includes(id)),
@@ -21,10 +27,6 @@ export const selectSeasonPlans = createSelector(
       ? [followed, ...handovers.map(({ planId }) => plans.find(({ id }) => id === planId))]
       : [],
 );
-
-/** The season's plan for a date from today on. */
-export const selectPlanOn = (state, date) =>
-  selectSeasonPlans(state).find(({ raceDate }) => date <= raceDate);
 
 /** The plan that one for a race on this date would wait for, if any. */
 export const selectPlanBefore = (state, raceDate) =>

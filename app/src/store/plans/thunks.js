@@ -1,38 +1,55 @@
-import { generatePlan, plannerFacts, Refusal } from '@tercet/core';
+import { buildingOn, generatePlan, plannerFacts, Refusal, takingOverOn } from '@tercet/core';
 import { v4 as uuid } from 'uuid';
 import { selectToday } from '../device/selectors.js';
-import { selectIsPremium } from '../premium/index.js';
-import { write, writeUndoable } from '../records/write.js';
+import { write } from '../records/write.js';
 import {
   selectFactsForNew,
   selectFollowedPlan,
   selectFollowingFromToday,
   selectPlan,
 } from '../training/index.js';
-import { selectActivePlans, selectCanAddPlan, selectCanFollowPlan } from './selectors.js';
+import {
+  selectActivePlans,
+  selectAsArchived,
+  selectCanAddPlan,
+  selectCanFollowPlan,
+} from './selectors.js';
 
-/** The plan that a goal would give this athlete, with their training, time off and any new `tests`. */
-export function previewPlan(state, goal, { tests = [], ...options } = {}) {
-  const startDate = selectToday(state);
-  const facts = plannerFacts(selectFactsForNew(state, { ...goal, startDate }));
-  return generatePlan(goal, startDate, {
+/**
+ * The plan that a goal would give this athlete, with their training, time off and any new `tests`:
+ * from today or, where it waits its turn, from `takesOverOn`.
+ */
+export function previewPlan(state, goal, { tests = [], takesOverOn, ...options } = {}) {
+  const plan = takesOverOn
+    ? takingOverOn(goal, takesOverOn)
+    : { ...goal, startDate: selectToday(state) };
+  const facts = plannerFacts(selectFactsForNew(state, plan));
+  return generatePlan(buildingOn(plan, facts.efforts), plan.startDate, {
     ...options,
     facts: { ...facts, tests: [...facts.tests, ...tests] },
   });
 }
 
-const hasNoOtherPlan = (state, planId) => selectActivePlans(state).every(({ id }) => id === planId);
+const hasNoOtherPlan = (state, planIds) =>
+  selectActivePlans(state).every(({ id }) => planIds.includes(id));
 
+/** One that isn't followed waits its turn. The plans that it is `replacing` are archived with it. */
 export const createPlan =
-  (goal, { follow = true, tests = [] } = {}) =>
+  (goal, { follow = true, tests = [], replacing = [] } = {}) =>
   async (dispatch, getState, { clock }) => {
-    if (!selectCanAddPlan(getState())) throw new Refusal('planLimit');
+    if (!selectCanAddPlan(getState(), replacing)) throw new Refusal('planLimit');
     const createdAt = clock.now().toISOString();
     const test = tests.map(result => ({ ...result, id: uuid(), createdAt }));
     const { plan } = previewPlan(getState(), goal, { planId: uuid(), createdAt, tests: test });
     const following = follow ? selectFollowingFromToday(getState(), plan.id) : [];
-    const isOnlyPlan = hasNoOtherPlan(getState(), plan.id);
-    await dispatch(write({ put: { plan: [{ ...plan, isOnlyPlan }], following, test } }));
+    const made = {
+      ...plan,
+      waits: !goal.noRace,
+      isOnlyPlan: hasNoOtherPlan(getState(), replacing),
+    };
+    await dispatch(
+      write({ put: { plan: [...selectAsArchived(getState(), replacing), made], following, test } }),
+    );
     return plan;
   };
 
@@ -44,31 +61,14 @@ export const switchToPlan = planId => async (dispatch, getState) => {
   if (!selectCanFollowPlan(state, planId)) throw new Refusal('planLimit');
   const { startDate, raceDate } = selectPlan(state, planId);
   if (raceDate < today) throw new Refusal('raceIsOver');
-  // Only a wrong clock makes a plan that starts later than today.
+  // A plan that was waiting, or made under a wrong clock, starts later than today.
   const plan = {
     ...state.records.plan[planId],
     status: 'active',
-    isOnlyPlan: hasNoOtherPlan(state, planId),
+    isOnlyPlan: hasNoOtherPlan(state, [planId]),
     startDate: [startDate, today].sort()[0],
   };
   await dispatch(
     write({ put: { plan: [plan], following: selectFollowingFromToday(state, planId) } }),
   );
-};
-
-export const archivePlans = planIds => async (dispatch, getState) => {
-  const put = { plan: planIds.map(id => ({ ...getState().records.plan[id], status: 'archived' })) };
-  if (planIds.includes(selectFollowedPlan(getState())?.id)) {
-    put.following = selectFollowingFromToday(getState(), null);
-  }
-  const { undo } = await dispatch(writeUndoable({ put }));
-  const activeCount = selectActivePlans(getState()).length;
-
-  return {
-    async undo() {
-      const placeIsTaken = selectActivePlans(getState()).length > activeCount;
-      if (placeIsTaken && !selectIsPremium(getState())) throw new Refusal('planLimit');
-      await dispatch(undo);
-    },
-  };
 };

@@ -16,7 +16,10 @@ export const selectFitnessHistory = createSelector(
   (efforts, firstPlan, today) => fitnessHistory({ efforts, firstPlan, today }),
 );
 
-const selectRaceDate = state => selectFollowedPlan(state)?.raceDate ?? selectToday(state);
+function selectRaceDate(state) {
+  const plan = selectFollowedPlan(state);
+  return plan && !plan.noRace ? plan.raceDate : selectToday(state);
+}
 
 export const selectFitnessForecast = createSelector(
   [

@@ -20,7 +20,7 @@ const RESULT_NEWS_DAYS = 6;
 /** Every plan's race and tune-ups by date. A plan's own race has the plan's id. */
 export const selectRaces = createSelector([selectPlans], plans => {
   const races = plans.flatMap(plan => [
-    { ...plan, plan, date: plan.raceDate },
+    ...(plan.noRace ? [] : [{ ...plan, plan, date: plan.raceDate }]),
     ...(plan.tuneUps ?? []).map(({ id, name }) => ({
       ...raceOfSession({ tuneUpId: id }, plan),
       plan,

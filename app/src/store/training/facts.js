@@ -68,7 +68,8 @@ function marksAround(state, plan) {
 
 const racesBefore = (state, { raceDate }) =>
   selectPlans(state).filter(
-    each => each.raceDate < raceDate && isFollowedToRace(each, selectChoices(state)),
+    each =>
+      !each.noRace && each.raceDate < raceDate && isFollowedToRace(each, selectChoices(state)),
   );
 
 /** What the plans before a waiting one still have to give, in the weeks that it builds on. */

@@ -6,6 +6,7 @@ import {
   goalOfDay,
   goalWithin,
   idsOf,
+  isRaceDay,
   isRestDay,
   ownWeekOn,
   rulesOutMove,
@@ -22,7 +23,7 @@ export const selectIsRestDay = (state, plan, date) =>
 
 /** Why a day has no session: it is the `race`, the `rest` day, or just `free`. */
 export function selectKindOfOpenDay(state, plan, date) {
-  if (date === plan.raceDate) return 'race';
+  if (isRaceDay(plan, date)) return 'race';
   return selectIsRestDay(state, plan, date) ? 'rest' : 'free';
 }
 

@@ -1,4 +1,4 @@
-import { addDays, datesBetween, weekdayOf } from '@tercet/core';
+import { addDays, datesBetween, isRaceDay, weekdayOf } from '@tercet/core';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Stack } from '../../../components/ui/index.js';
@@ -27,7 +27,7 @@ const daysOf = (plan, monday, sessions, efforts, today) =>
       sessions: own,
       extras: extras.reverse(),
       isToday: date === today,
-      isRaceDay: date === plan.raceDate,
+      isRaceDay: isRaceDay(plan, date),
       isInPlan: own.length + extras.length > 0 || (plan.startDate <= date && date <= plan.raceDate),
     };
   });

@@ -73,7 +73,7 @@ export function Poster({ ref, period, look: { ground, ink, strokes } }) {
         <Print ink={ink} variant="figureLarge">
           {totalTime(totals, format).text}
         </Print>
-        {plan && (
+        {plan && !plan.noRace && (
           <Print ink={ink} variant="rowTitle" numberOfLines={2}>
             {t('progress.share.goal', { race: format.raceName(plan) })}
           </Print>
