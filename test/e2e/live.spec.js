@@ -54,6 +54,9 @@ async function start(app) {
 
 async function finish(app, durationS) {
   await app.button('Finish').click();
+  const feel = app.phone.getByRole('radio', { name: 'Right' });
+  await feel.click();
+  await expect(feel).toBeChecked();
   await app.button('Close').click();
   const { actualDurationS } = (await app.records('mark')).find(mark => mark.actualDurationS);
   expect(actualDurationS).toBeGreaterThanOrEqual(durationS);
@@ -164,6 +167,17 @@ test('a Finish forgotten overnight asks for the minutes', async ({ app }) => {
   await app.phone.getByLabel('Actual time').fill('27');
   await app.button('Save').click();
   await expect(app.text('Done in 27 min')).toBeVisible();
+});
+
+test('a test that is finished early keeps its time, and leads to its result', async ({ app }) => {
+  const date = await trainUntil(app, {}, card => card.includes('FTP test'));
+  await app.button('Start').click();
+  await app.button('Pause').waitFor();
+  await app.setClock(`${date}T08:30:15`);
+  await app.button('Finish').click();
+  await app.button('Save 30 min').click();
+  await app.button('Enter the result').click();
+  await expect(app.phone.getByRole('heading', { name: 'Add test' })).toBeVisible();
 });
 
 test('a swim gets a card in lengths, whose drills are explained', async ({ app }) => {

@@ -18,8 +18,12 @@ test('a first-timer gets one lesson a week', async ({ app }) => {
   await app.button('Remind me').click();
   await expect(shown(app, 'lesson')).toContainText('running shoes');
   await app.button('Thanks, noted').click();
-  await expect(shown(app, 'lesson')).toBeHidden();
-  await app.button('Done').click();
+  for (const { date } of (await app.sessions()).filter(session => session.date < '2027-01-18')) {
+    await app.setClock(`${date}T08:00`);
+    await app.button('Done').click();
+    await app.button('Done').waitFor({ state: 'hidden' });
+    await expect(shown(app, 'lesson')).toBeHidden();
+  }
   await app.setClock('2027-01-18T08:00');
   await expect(shown(app, 'lesson')).toContainText('Easy means easy');
 });

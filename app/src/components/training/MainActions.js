@@ -10,7 +10,7 @@ import { selectToday } from '../../store/device/selectors.js';
 import { selectLiveSession, startSession } from '../../store/live/index.js';
 import { markDone } from '../../store/training/index.js';
 import { selectMissingResults } from '../../store/zones/index.js';
-import { Button, Stack } from '../ui/index.js';
+import { Button, Stack, useToast } from '../ui/index.js';
 
 export function BackToLive({ sessionId }) {
   const t = useTranslate();
@@ -29,6 +29,7 @@ export function MainActions({ session }) {
   const t = useTranslate();
   const navigation = useNavigation();
   const run = useRun();
+  const toast = useToast();
   const today = useSelector(selectToday);
   const isStartable = useSelector(state => canStart(session, today) && !selectLiveSession(state));
   const lacksResult = useSelector(state => selectMissingResults(state, session).length > 0);
@@ -37,6 +38,7 @@ export function MainActions({ session }) {
   const addResult = () => navigation.navigate('AddTest', { sessionId });
 
   async function start() {
+    toast(null);
     if ((await run(startSession(session))).ok) navigation.navigate('Live', { sessionId });
   }
 

@@ -3,6 +3,7 @@ import { isEqual, pick } from 'es-toolkit';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import { StyleSheet } from 'react-native';
 import { memo } from 'react';
 import { DebriefCard } from '../../components/debrief/DebriefCard.js';
 import { FeelPicker } from '../../components/debrief/FeelPicker.js';
@@ -22,7 +23,7 @@ import {
 import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/workout/index.js';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { PALETTES, useIsTextLarge } from '../../theme/index.js';
+import { PALETTES, TOUCH_SIZE, useIsTextLarge } from '../../theme/index.js';
 import { useRoom } from './useRoom.js';
 
 const colors = PALETTES.dark;
@@ -43,6 +44,7 @@ const Workout = memo(function Workout(session) {
       </CardHeader>
       <Touchable
         testID="open-session"
+        style={styles.title}
         onPress={() => navigation.navigate('Session', { sessionId: session.id })}
       >
         <Stack row>
@@ -80,3 +82,7 @@ export function SessionHero({ session }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { minHeight: TOUCH_SIZE, justifyContent: 'center', marginVertical: -4 },
+});
