@@ -23,14 +23,15 @@ export const canEase = (session, today) =>
   session.adjustment !== 'eased' &&
   tiredWorkout(session).plannedTss < session.plannedTss;
 
+export const isRestedAfter = ({ date }, timeOff) =>
+  timeOff.some(({ reason, startDate }) => reason === 'injury' && startDate >= date);
+
 /** The sessions that hurt, where their sport is due again today. `sessions` are the last week's, in order. */
 export function lingeringPain(sessions, timeOff, today) {
-  const wasRested = ({ date }) =>
-    timeOff.some(({ reason, startDate }) => reason === 'injury' && startDate >= date);
   return sessions
     .filter(session => isOpenOn(session, today))
     .map(due => sessions.findLast(each => each.status === 'done' && shareASport(each, due)))
-    .filter(last => last?.feel === 'pain' && last.date < today && !wasRested(last));
+    .filter(last => last?.feel === 'pain' && last.date < today && !isRestedAfter(last, timeOff));
 }
 
 /**

@@ -28,7 +28,7 @@ function asMarked(coached, { eased, shortenedToS }, lived) {
   if (lived && (eased || isShortened)) return { ...coached, test: undefined, ...lived };
   const workout = eased ? { ...easeWorkout(coached, 'easy'), adjustment: 'eased' } : coached;
   return isShortened
-    ? { ...shortenWorkout(workout, shortenedToS), adjustment: 'shortened' }
+    ? { ...shortenWorkout(workout, shortenedToS), adjustment: eased ? 'eased' : 'shortened' }
     : workout;
 }
 

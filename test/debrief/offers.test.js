@@ -89,6 +89,7 @@ describe('a hard workout', () => {
     ['easy', true],
     ['right', true],
     ['tooHard', false],
+    ['pain', false],
   ])('that felt %s steps up next time: %s', async (feel, expected) => {
     const session = await trainUpTo(each => isHardWorkout(each) && stepsUp(each));
     await phone.dispatch(markDone(session.id));

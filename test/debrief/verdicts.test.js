@@ -181,6 +181,16 @@ test('a test can’t be too hard', () => {
   expect(debrief(aWorkout('runTest', 50), [outing]).grade).toBe('right');
 });
 
+test('a club’s run has no repeats to miss, and is too hard only where it was to be easy', () => {
+  const withTheClub = (title, speedMps) =>
+    debrief({ ...aWorkout(title, 60), regular: { name: 'Harriers' } }, [
+      run([part(60, speedMps, { hr: 160 })]),
+    ]).verdict;
+  expect(withTheClub('runTempo', EASY)).toBe('byFeel');
+  expect(withTheClub('runCruise', THRESHOLD)).toBe('byFeel');
+  expect(withTheClub('runEasy', THRESHOLD)).toBe('muchTooHard');
+});
+
 describe('what was really hard', () => {
   const isHard = ({ activity, recording }, options) =>
     Boolean(hardEffort(activity, recording, targetContext(activity.sport, options)));

@@ -184,7 +184,7 @@ export class Logbook {
     if (!isDone && mark?.status !== 'skipped') this.missedHardDays.push(day);
     const isWhole = isDone && dueShare === 1 && !mark?.eased;
     if (session.test) this.#enterTest(session, isWhole);
-    else this.#enterHardWorkout(session, isWhole && mark?.feel !== 'tooHard');
+    else this.#enterHardWorkout(session, isWhole && !['tooHard', 'pain'].includes(mark?.feel));
   }
 
   #enterTest({ sport, test, date }, isDone) {

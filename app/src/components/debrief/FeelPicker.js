@@ -8,8 +8,8 @@ import { Card, Chips, IconButton, Notice, Stack, Text } from '../ui/index.js';
 import { NoteSheet } from './NoteSheet.js';
 import { TimeOffButton } from './TimeOffButton.js';
 
-function replyTo({ feel, intensity, test, tuneUpId }) {
-  if (test || tuneUpId) return null;
+function replyTo({ feel, intensity, test, tuneUpId, regular }) {
+  if (test || tuneUpId || regular) return null;
   const replies = {
     hard: { easy: 'maybeFitter', tooHard: 'holdsStep' },
     easy: { tooHard: 'goSlower' },

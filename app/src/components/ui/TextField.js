@@ -31,7 +31,10 @@ export function TextField({ label, hint, error, unit, grow, onBlur, ...input }) 
           placeholderTextColor={colors.secondText}
           onFocus={() => setFocused(true)}
           onBlur={leave}
-          style={[styles.input, Boolean(input.value) && styles.filled]}
+          style={[
+            styles.input,
+            input.multiline ? styles.prose : Boolean(input.value) && styles.filled,
+          ]}
           {...input}
         />
         {unit && <Text tone="second">{unit}</Text>}
@@ -50,5 +53,6 @@ const useStyles = themedStyles(colors => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  prose: { minHeight: 104, paddingTop: 12, paddingBottom: 12, verticalAlign: 'top' },
   filled: { fontWeight: '700' },
 }));

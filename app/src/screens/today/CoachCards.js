@@ -36,10 +36,16 @@ function NewChange({ change }) {
 /** Taking an offer sets off work on the whole history, so it waits until that is read. */
 const onceRead = select => state => selectHasAllRecords(state) && select(state);
 
-/** Safety first; then a question, since its answer changes the plan; then a change, an offer, a lesson. */
-const REMARKS = [
+const CAUTIONS = [
   { select: selectLingeringPain, card: session => <PainQuestion session={session} /> },
   { select: selectEaseOffer, card: offer => <EaseOffer offer={offer} /> },
+];
+
+export const selectHasCaution = state => CAUTIONS.some(({ select }) => select(state));
+
+/** Safety first; then a question, since its answer changes the plan; then a change, an offer, a lesson. */
+const REMARKS = [
+  ...CAUTIONS,
   { select: selectCreditQuestion, card: question => <CreditQuestion question={question} /> },
   { select: selectSilence, card: silence => <SilenceCard silence={silence} /> },
   // Making up a long session calls off the change that missing it made.

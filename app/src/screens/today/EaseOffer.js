@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { RecoveryReadings } from '../../components/debrief/RecoveryReadings.js';
 import { MoveSheet } from '../../components/training/MoveSheet.js';
-import { Button, Card, CardHeader, Stack, Text } from '../../components/ui/index.js';
+import { Button, Stack } from '../../components/ui/index.js';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
@@ -13,6 +13,7 @@ import { declineEasing } from '../../store/debrief/index.js';
 import { selectRecovery } from '../../store/recovery/index.js';
 import { easeSession } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
+import { Caution } from './Caution.js';
 
 export function EaseOffer({ offer: { reason, session, hardS } }) {
   const t = useTranslate();
@@ -25,12 +26,13 @@ export function EaseOffer({ offer: { reason, session, hardS } }) {
   const duration = format.duration(tiredWorkout(session).plannedDurationS).text;
 
   return (
-    <Card testID="ease-offer" tint={tint}>
-      <CardHeader icon={BatteryLow} tint={tint} label={t('ease.label')} />
-      <Stack gap={4}>
-        <Text variant="section">{t(`ease.offers.${reason}.title`)}</Text>
-        <Text tone="second">{t(`ease.offers.${reason}.message`, figures)}</Text>
-      </Stack>
+    <Caution
+      testID="ease-offer"
+      icon={BatteryLow}
+      tint={tint}
+      title={t(`ease.offers.${reason}.title`)}
+      message={t(`ease.offers.${reason}.message`, figures)}
+    >
       {reason === 'strained' && <RecoveryReadings readings={readings} />}
       <Button
         small
@@ -56,6 +58,6 @@ export function EaseOffer({ offer: { reason, session, hardS } }) {
         />
       </Stack>
       {isMoving && <MoveSheet session={session} onClose={() => setIsMoving(false)} />}
-    </Card>
+    </Caution>
   );
 }

@@ -1,12 +1,13 @@
 import Bandage from 'lucide-react-native/icons/bandage';
 import { TimeOffButton } from '../../components/debrief/TimeOffButton.js';
-import { Button, Card, CardHeader, Stack, Text } from '../../components/ui/index.js';
+import { Button, Stack } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { painQuestionOf } from '../../store/debrief/index.js';
 import { acknowledgeChange } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
+import { Caution } from './Caution.js';
 
 export function PainQuestion({ session }) {
   const t = useTranslate();
@@ -14,12 +15,13 @@ export function PainQuestion({ session }) {
   const tint = useColors().danger;
   const date = useFormat().date(session.date, 'long');
   return (
-    <Card testID="pain-question" tint={tint}>
-      <CardHeader icon={Bandage} tint={tint} label={t('ease.label')} />
-      <Stack gap={4}>
-        <Text variant="section">{t('ease.offers.pain.title')}</Text>
-        <Text tone="second">{`${t('ease.offers.pain.message', { date })} ${t('feel.painAdvice')}`}</Text>
-      </Stack>
+    <Caution
+      testID="pain-question"
+      icon={Bandage}
+      tint={tint}
+      title={t('ease.offers.pain.title')}
+      message={`${t('ease.offers.pain.message', { date })} ${t('feel.painAdvice')}`}
+    >
       <Stack row wrap gap={8}>
         <TimeOffButton grow session={session} />
         <Button
@@ -30,6 +32,6 @@ export function PainQuestion({ session }) {
           onPress={() => run(acknowledgeChange(painQuestionOf(session)))}
         />
       </Stack>
-    </Card>
+    </Caution>
   );
 }

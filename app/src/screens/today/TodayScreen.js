@@ -12,7 +12,7 @@ import {
   selectSessionsOn,
   selectTimeOffOn,
 } from '../../store/training/index.js';
-import { CoachCards } from './CoachCards.js';
+import { CoachCards, selectHasCaution } from './CoachCards.js';
 import { Greeting } from './Greeting.js';
 import { MissedYesterday } from './MissedYesterday.js';
 import { OpenDayHero } from './OpenDayHero.js';
@@ -49,15 +49,17 @@ function PlannedDay({ plan }) {
   const today = useSelector(selectToday);
   const isBeforeRace = today < plan.raceDate;
   const { isTall } = useRoom();
+  const coachLeads = useSelector(selectHasCaution) && isTall;
+  const coach = isBeforeRace && <CoachCards />;
   const countdown = isBeforeRace && <RaceCountdown plan={plan} today={today} />;
   return (
     <>
-      {isTall && countdown}
+      {coachLeads ? coach : isTall && countdown}
       <DaySessions plan={plan} today={today} />
       <LatestResult />
-      {isBeforeRace && <CoachCards />}
+      {!coachLeads && coach}
       <StalledImportRow />
-      {!isTall && countdown}
+      {(coachLeads || !isTall) && countdown}
       <UnplannedActivities date={today} title={t('today.recorded')} />
       {isBeforeRace && <MissedYesterday today={today} />}
       <WeekCard today={today} />
