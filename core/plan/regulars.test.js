@@ -115,3 +115,14 @@ test('a ceiling that is set later holds from then on, and says what it costs', (
   expect(Math.max(...trainingWeeks(after).slice(8).map(minutesOf))).toBe(540);
   expect(after.notices.map(({ code }) => code)).toContain('ceilingCosts');
 });
+
+test('the eve of the race may be a day that only a regular session opens', () => {
+  const rider = {
+    type: 'bike',
+    raceDistanceM: 100000,
+    sessionsPerWeek: 3,
+    sportDays: { bike: [2, 4] },
+  };
+  const { plan, sessions } = planFor({ ...rider, fixedSessions: [GROUP] });
+  expect(daysBetween(sessions.at(-1).date, plan.raceDate)).toBe(3);
+});

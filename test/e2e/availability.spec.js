@@ -52,7 +52,7 @@ test('a warning names its cause, and its remedy removes it', async ({ app }) => 
   for (const day of ['Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'])
     await step(app, `${day}: less`, 6);
   await app.button('Preview my plan').click();
-  await expect(sheet(app)).toContainText(/No day is long enough.*With 3:00\sh on Sunday/);
+  await expect(sheet(app)).toContainText(/No day is long enough.*With 3:00\sh on Sunday/s);
   await app.button('Make this change').click();
   await expect(sheet(app)).toContainText(/Longest ride\s*3:00/);
   await expect(sheet(app)).not.toContainText('No day is long enough');

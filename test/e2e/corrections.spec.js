@@ -16,9 +16,10 @@ test('a typed ride that resembles an import merges only if the athlete says so',
 });
 
 test('two rides that overlap are offered a merge', async ({ app }) => {
+  const points = steadyPoints({ startAt: '2027-01-09T06:20:00Z', durationS: 2400, speedMps: 8 });
   await importFiles(app, {
     'whole.fit': rideFile('2027-01-09', 3600),
-    'cropped.fit': rideFile('2027-01-09', 2400),
+    'cropped.fit': fitBytes({ legs: [{ sport: 'cycling', points }] }),
   });
   await app.button('Back').click();
   await expect(app.text('and both count')).toBeVisible();

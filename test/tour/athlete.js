@@ -13,6 +13,8 @@ export async function planning({ app, signInSample, press, choose, visit, stop, 
   await visit('Race', 'Today', 'Race');
   await press('race.target.change');
   await overlay('Target time sheet');
+  await press('race.courseAndWeight');
+  await overlay('Course and weight sheet');
   await choose('race.pages.raceDay');
   await stop('Race, pacing');
   await choose('race.pages.checklist');

@@ -39,6 +39,6 @@ export function noticeTexts(notice, goal, words) {
   const cause = { notEnough: parts[0]?.[0], tooFar: 'distance' }[notice.code];
   return {
     title: cause && t(`remedies.causes.${cause}`),
-    message: (cause ? [...shortfalls, own] : [own, ...shortfalls]).join(' '),
+    message: cause ? `${shortfalls.join('\n')}\n\n${own}` : [own, ...shortfalls].join(' '),
   };
 }

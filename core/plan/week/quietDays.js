@@ -15,6 +15,8 @@ export function reserveEve(athlete, days, count) {
   const eve = days.find(day => day.isEve && day.room);
   if (!eve) return null;
   eve.room = 0;
+  // Only a regular session opened that day.
+  if (eve.sports.length === 0) return null;
   return count > Math.min(athlete.sports.length, openDayCount(days)) ? eve : null;
 }
 

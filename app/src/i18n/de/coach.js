@@ -54,7 +54,7 @@ export default {
     startsBelowHours_growth:
       'Der Plan beginnt unter deinem jetzigen Umfang, damit keine Einheit länger ist als jetzt sicher und sinnvoll.',
     ceilingCosts_kept:
-      'Deine größte Woche hat {{peakS}} statt {{freeS}}, insgesamt trainierst du {{percent}}\u00a0% weniger. Deine längsten Einheiten bleiben: Das kostet Tempo, nicht das Ankommen.',
+      'Deine größte Woche hat {{peakS}} statt {{freeS}}, insgesamt trainierst du {{percent}}\u00a0% weniger. Deine längsten Einheiten bleiben erhalten.',
     ceilingCosts_shorter:
       'Deine größte Woche hat {{peakS}} statt {{freeS}}, insgesamt trainierst du {{percent}}\u00a0% weniger.',
     longestShrinks_swim: 'Dein längstes Schwimmen dauert {{reachS}} statt {{freeS}}.',

@@ -53,7 +53,7 @@ export default {
     startsBelowHours_growth:
       'The plan starts below your current hours, so that no session is longer than is safe and useful for you now.',
     ceilingCosts_kept:
-      'Your biggest week is {{peakS}} instead of {{freeS}}, and you train {{percent}}% less in all. Your longest sessions keep their length, so it costs you speed, not the finish.',
+      'Your biggest week is {{peakS}} instead of {{freeS}}, and you train {{percent}}% less in all. Your longest sessions keep their length.',
     ceilingCosts_shorter:
       'Your biggest week is {{peakS}} instead of {{freeS}}, and you train {{percent}}% less in all.',
     longestShrinks_swim: 'Your longest swim is {{reachS}} instead of {{freeS}}.',

@@ -56,7 +56,7 @@ export default {
     startsBelowHours_growth:
       'Le plan démarre sous votre volume actuel, pour qu’aucune séance ne dépasse ce qui est sûr et utile aujourd’hui.',
     ceilingCosts_kept:
-      'Votre plus grosse semaine fait {{peakS}} au lieu de {{freeS}}, soit {{percent}} % d’entraînement en moins au total. Vos plus longues séances restent : cela coûte de la vitesse, pas l’arrivée.',
+      'Votre plus grosse semaine fait {{peakS}} au lieu de {{freeS}}, soit {{percent}} % d’entraînement en moins au total. Vos plus longues séances restent entières.',
     ceilingCosts_shorter:
       'Votre plus grosse semaine fait {{peakS}} au lieu de {{freeS}}, soit {{percent}} % d’entraînement en moins au total.',
     longestShrinks_swim: 'Votre plus longue nage dure {{reachS}} au lieu de {{freeS}}.',
