@@ -7,7 +7,14 @@ import * as training from '../../app/src/store/training/index.js';
 import { signInAs } from '../panel/signInAs.js';
 import { createStandIns } from '../standIns/index.js';
 import { browserServices, speaker } from './services.js';
-import './touches.js';
+
+// On a phone, a drag that has begun takes the finger from the scroll view. A browser would still
+// start scrolling, and cancel the drag, unless the move is prevented.
+document.addEventListener(
+  'touchmove',
+  event => event.target.closest('[data-testid="dragged"]') && event.preventDefault(),
+  { passive: false },
+);
 
 // Lists then fill on a timer, as on a phone. After a scroll, Chromium may never report being idle.
 InteractionManager.setDeadline(10);

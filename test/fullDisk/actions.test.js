@@ -1,11 +1,10 @@
 import { RECORD_KINDS } from '@tercet/core';
-import { rename } from '../../app/src/store/account/rename.js';
 import * as activities from '../../app/src/store/activities/index.js';
 import { connect } from '../../app/src/store/imports/index.js';
 import { queueImage } from '../../app/src/store/media/index.js';
 import { archivePlans } from '../../app/src/store/plans/index.js';
 import { setTargetTime, setTicked } from '../../app/src/store/race/index.js';
-import { changeReminderSettings } from '../../app/src/store/settings/index.js';
+import { changeReminderSettings, rename } from '../../app/src/store/settings/index.js';
 import * as training from '../../app/src/store/training/index.js';
 import { addTest } from '../../app/src/store/zones/index.js';
 import { gpxText } from '../support/activityFiles.js';

@@ -1,8 +1,8 @@
-import { rename } from '../../app/src/store/account/rename.js';
 import { selectDisplayName, selectUser } from '../../app/src/store/account/selectors.js';
 import { signIn } from '../../app/src/store/account/signIn.js';
 import { signOut } from '../../app/src/store/account/signOut.js';
 import { selectIsStalled } from '../../app/src/store/imports/index.js';
+import { rename } from '../../app/src/store/settings/index.js';
 import { syncEverything } from '../../app/src/store/sync/index.js';
 import { beforeEachPhone } from '../imports/eachPhone.js';
 import { healthEntry } from '../imports/healthSamples.js';

@@ -4,8 +4,8 @@ import { Button, Stack, TextField } from '../../components/ui/index.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { rename } from '../../store/account/rename.js';
 import { selectDisplayName } from '../../store/account/selectors.js';
+import { rename } from '../../store/settings/index.js';
 
 export function NameForm() {
   const t = useTranslate();

@@ -1,4 +1,4 @@
-import { parseBodyWeight, sportsOfPlan, WEIGHT_UNITS } from '@tercet/core';
+import { WEIGHT_UNITS, parseBodyWeight, sportsOfPlan } from '@tercet/core';
 import { attempt, compact } from 'es-toolkit';
 import Mountain from 'lucide-react-native/icons/mountain';
 import { useState } from 'react';
@@ -10,7 +10,7 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectUnits } from '../../store/device/selectors.js';
-import { setRaceConditions } from '../../store/race/conditions.js';
+import { setRaceConditions } from '../../store/race/index.js';
 
 function ConditionsSheet({ plan, title, weight, hasRide, onClose }) {
   const t = useTranslate();

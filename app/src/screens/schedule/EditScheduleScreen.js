@@ -1,3 +1,5 @@
+import { changeProblems } from '@tercet/core';
+import { isEqual, pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { AvailabilityFields } from '../../components/goal/AvailabilityFields.js';
@@ -9,13 +11,27 @@ import { Button, Screen, Text } from '../../components/ui/index.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
+import { selectToday } from '../../store/device/selectors.js';
 import {
   applyScheduleChange,
   previewScheduleChange,
   selectFollowedPlan,
 } from '../../store/training/index.js';
 import { SchedulePreviewSheet } from './SchedulePreviewSheet.js';
-import { useScheduleForm } from './useScheduleForm.js';
+
+/** A plan's goal as edited so far. `changes` holds the fields that now differ from the plan's. */
+function useScheduleForm(plan, suggested = {}) {
+  const today = useSelector(selectToday);
+  const [edits, setEdits] = useState(suggested);
+
+  const changes = pickBy(edits, (value, field) => !isEqual(value, plan?.[field]));
+  return {
+    changes,
+    goal: { ...plan, ...changes },
+    problems: plan && changeProblems(plan, changes, today),
+    onChange: more => setEdits({ ...edits, ...more }),
+  };
+}
 
 export function EditScheduleScreen({ navigation, route }) {
   const { changes: suggested, isAboutRace } = route.params ?? {};

@@ -39,3 +39,9 @@ export const selectIsTicked = (state, planId, item) => state.local[tickKey(planI
 
 export const setTicked = (planId, item, ticked) =>
   write({ local: { [tickKey(planId, item)]: ticked } });
+
+/** The course and the athlete's weight shape the forecast, and change no session. */
+export const setRaceConditions = (planId, { course, bodyWeightKg }) =>
+  writeFrom(({ records }) => ({
+    put: { plan: [{ ...records.plan[planId], course, bodyWeightKg }] },
+  }));

@@ -14,3 +14,5 @@ export const changeProfile = changes =>
   writeFrom(({ records }) => ({
     put: { profile: [{ ...records.profile.profile, id: 'profile', ...changes }] },
   }));
+
+export const rename = typed => changeProfile({ displayName: typed.replace(/\s+/g, ' ').trim() });
