@@ -50,6 +50,8 @@ const RULES = {
   planChange: {
     standsWhole: (later, earlier) => later.reason !== 'upgrade' || knewMore(later, earlier),
   },
+  ownWeek: WHOLE,
+  raceResult: WHOLE,
   timeOff: { settle: laterUnless(({ startDate, endDate }) => !endDate || startDate <= endDate) },
   source: { settle: laterUnless(isOnItsDate) },
   sourceCurve: WHOLE,

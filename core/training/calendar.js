@@ -1,6 +1,6 @@
 // A plan as the athlete sees it: the days already lived as they were shown, and the rest as the
 // planner has them now.
-import { groupBy, keyBy, memoize, union } from 'es-toolkit';
+import { difference, groupBy, keyBy, memoize, partition, union } from 'es-toolkit';
 import { dayNumber } from '../calendar/index.js';
 import { sportsOfSession } from '../model/index.js';
 import { dueDateOf } from '../plan/records.js';
@@ -11,7 +11,10 @@ import { excuseFor } from './timeOff.js';
 
 const NONE = [];
 
-export const inSessionOrder = (a, b) => dayNumber(a.date) - dayNumber(b.date) || a.order - b.order;
+export const inSessionOrder = (a, b) =>
+  dayNumber(a.date) - dayNumber(b.date) || a.order - b.order || (a.id < b.id ? -1 : 1);
+
+const isWithin = (periods, date) => periods.some(({ from, to }) => from <= date && date <= to);
 
 function isAlike(a, b) {
   if (a === b || !a || !b || typeof a !== 'object') return a === b;
@@ -44,9 +47,21 @@ function settlerOf({ plan, marks, activities, timeOff, today }) {
     ];
     const isDue = ({ id, coached }) =>
       sessions.some(each => each.id === id) && dueDateOf(coached, markOf[id]) === date;
-    return settleDay(all.sort(inSessionOrder), recorded, today).filter(
-      session => session.status === 'done' || isDue(session),
-    );
+    // Another phone's version of a past day takes only the recordings that this one leaves.
+    const isSpare = session =>
+      date < today &&
+      session.planId === plan.id &&
+      !(isDue(session) || session.status === 'done' || session.linkedSourceIds.length);
+    const [spare, own] = partition(all.sort(inSessionOrder), isSpare);
+    const outcomes = settleDay(own, recorded, today);
+    if (spare.length) {
+      const left = difference(
+        recorded,
+        outcomes.flatMap(session => session.activities),
+      );
+      outcomes.push(...settleDay(spare, left, today));
+    }
+    return outcomes.filter(session => session.status === 'done' || isDue(session));
   }
 
   function settled(date, day) {
@@ -106,14 +121,20 @@ function effortsOf({ activities, today }, lived) {
   return efforts;
 }
 
-function livedSessions({ days, today }, { settled, finishedDates }) {
+/** A phone that hadn't heard of a plan's end stores days for it, but none of them can be missed. */
+function livedSessions({ days, periods = NONE, today }, { settled, finishedDates }) {
   const dayOf = keyBy(
     days.filter(({ id }) => id < today),
     day => day.id,
   );
   return union(Object.keys(dayOf), finishedDates)
     .sort()
-    .flatMap(date => settled(date, dayOf[date]));
+    .flatMap(date => {
+      const sessions = settled(date, dayOf[date]);
+      return isWithin(periods, date)
+        ? sessions
+        : sessions.filter(({ status }) => status === 'done');
+    });
 }
 
 /** The marks of release 1.0's past name sessions that this planner never made. */
@@ -162,8 +183,7 @@ export function calendarOf(facts) {
     .sort()
     .flatMap(date => {
       const sessions = dueOn[date] ?? NONE;
-      const isFollowed = periods.some(({ from, to }) => from <= date && date <= to);
-      if (isFollowed) return settler.settled(date, { sessions });
+      if (isWithin(periods, date)) return settler.settled(date, { sessions });
       const open = sessions.filter(({ id }) => !isFinished(settler.markOf[id]));
       const toRead = open.map(coached => ({
         ...shownSession(coached, {}, { date }),

@@ -147,3 +147,24 @@ test("Undo works after the server's echo of the change", async () => {
     { status: 'skipped' },
   ]);
 });
+
+test('a phone in a drawer invents no miss for a plan that was archived meanwhile', async () => {
+  await cutOff(tablet);
+  await train(2, markDone);
+  await phone.dispatch(archivePlans([planId]));
+  await openOn('2027-01-20', phone, tablet);
+  const lived = pastOn(phone);
+  await syncInTurn(tablet, phone, tablet);
+  expect([phone, tablet].map(pastOn)).toEqual([lived, lived]);
+});
+
+test('a launch with the clock years behind leaves the day as it was shown', async () => {
+  await train(3, markDone);
+  await reschedule(phone, { restDay: 5 });
+  await openOn('2022-02-09', phone);
+  await openOn('2027-01-16', phone);
+  expect(phone.state().records.day['2027-01-15']).toMatchObject({
+    plannedOn: '2027-01-15',
+    sessions: [],
+  });
+});

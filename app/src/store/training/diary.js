@@ -22,6 +22,7 @@ export function selectMarksToStore(state) {
 
 function diaryEntry(state) {
   const today = selectToday(state);
+  const { openedOn } = state.local;
   const ended = selectPlans(state)
     .flatMap(({ id }) => selectDaysToStore(state, id))
     .map(day =>
@@ -35,7 +36,7 @@ function diaryEntry(state) {
   );
   return {
     put: { following, day: [...trained, ...ended], mark: selectMarksToStore(state) },
-    local: { openedOn: today },
+    local: { openedOn: today, ...(today < openedOn && { clockFellFrom: openedOn }) },
   };
 }
 

@@ -136,13 +136,15 @@ export const selectFactsForNew = (state, plan) => ({
   today: selectToday(state),
 });
 
+/** Once a clock that fell back has caught up, the day that it fell from was the last real one. */
+function selectLastOpenedOn(state) {
+  const { openedOn, clockFellFrom } = state.local;
+  return openedOn < clockFellFrom && clockFellFrom <= selectToday(state) ? clockFellFrom : openedOn;
+}
+
 export const selectDaysToStore = selectorByKey(planId =>
   stableSelector(
-    [
-      state => selectStoredFacts(state, planId),
-      state => state.records.day,
-      state => state.local.openedOn,
-    ],
+    [state => selectStoredFacts(state, planId), state => state.records.day, selectLastOpenedOn],
     (facts, dayOf, openedOn) => (facts ? daysToStore({ ...facts, dayOf, openedOn }) : NONE),
   ),
 );
