@@ -12,8 +12,9 @@ export function unexplainedSilence({ periods, activities, today }, sessions, ans
     ...activities.filter(({ sport }) => sport !== 'other').map(activity => activity.localDate),
     ...sessions.filter(each => each.status === 'done' || each.excused).map(each => each.date),
   ];
-  const lastDate = accountedFor.reduce((last, date) =>
-    date > last && date <= today ? date : last,
+  const lastDate = accountedFor.reduce(
+    (last, date) => (date > last && date <= today ? date : last),
+    '',
   );
   const startDate = addDays(lastDate || today, 1);
   const days = daysBetween(startDate, today);

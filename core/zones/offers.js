@@ -45,9 +45,11 @@ export function thresholdOffer({ activities, races = [], tests, thresholds, decl
     })
     .filter(({ test, from, to }) => {
       const refused = declined[test.type];
+      const isRecent =
+        refused?.date >= offerEvidenceStart(today) && refused.date <= addDays(today, 1);
       return (
         to >= from * CLEAR_RISE &&
-        !(refused?.date >= offerEvidenceStart(today) && to < refused.threshold * CLEAR_RISE) &&
+        !(isRecent && to < refused.threshold * CLEAR_RISE) &&
         !tests.some(({ type, date }) => type === test.type && date >= test.date) &&
         isPossibleResult(test)
       );

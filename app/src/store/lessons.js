@@ -19,7 +19,8 @@ const selectUnreadLesson = createSelector(
 
 /** A beginner gets one lesson a week, and none twice, whichever plan or phone it came on. */
 export function selectLesson(state) {
-  const hasReadOne = selectProfile(state)?.lessonReadOn >= mondayOf(selectToday(state));
+  const readOn = selectProfile(state)?.lessonReadOn;
+  const hasReadOne = readOn && mondayOf(readOn) === mondayOf(selectToday(state));
   return selectFollowedPlan(state)?.level === 'beginner' && !hasReadOne
     ? selectUnreadLesson(state)
     : undefined;
