@@ -23,7 +23,8 @@ const BY_FEEL_SHARE = 0.25;
 
 function judgeRepeats({ basis, repeats }, { isEstimated }) {
   const { hit: hits = 0, ...misses } = countBy(repeats, repeat => repeat.outcome);
-  const isHit = hits >= ENOUGH_HITS * repeats.length && !misses.missing;
+  const pardons = hits > 0 && repeats.some(repeat => repeat.isNearMiss) ? 1 : 0;
+  const isHit = hits + pardons >= ENOUGH_HITS * repeats.length && !misses.missing;
   const commonestMiss = maxBy(Object.keys(VERDICT_OF_MISS), outcome => misses[outcome] ?? 0);
   const found = repeats.filter(repeat => repeat.value);
   const { target } = maxBy(found, repeat => repeat.block.durationS);

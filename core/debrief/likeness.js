@@ -4,7 +4,7 @@
 // `weight` keeps a drill from taking a repeat's place. `pastTarget` is what effort above the target
 // still counts for: were it nothing, a repeat run too fast would be blended with its recovery.
 const ROLES = {
-  timed: { weight: 1, pastTarget: 0.4 },
+  onLand: { weight: 1, pastTarget: 0.4 },
   swum: { weight: 1, pastTarget: 0.1 },
   stride: { weight: 0.7, pastTarget: -0.5 },
   drill: { weight: 0.05, pastTarget: -0.5 },
@@ -20,8 +20,8 @@ const RECOVERY_DROP = 1.5;
 /** Strides, hills and drills go by feel, and easy repeats are judged as a whole. */
 export const hasTarget = ({ part, zone, byFeel }) => part === 'main' && zone >= 'Z3' && !byFeel;
 
-function roleOf(block) {
-  if (hasTarget(block)) return block.distanceM ? ROLES.swum : ROLES.timed;
+function roleOf(block, kind) {
+  if (hasTarget(block)) return kind === 'swim' ? ROLES.swum : ROLES.onLand;
   return block.zone >= 'Z3' ? ROLES.stride : ROLES.drill;
 }
 
@@ -36,12 +36,12 @@ export function workLevel(stretches, workS) {
 }
 
 /** The `rate` and `skipCost` that `placeRepeats` takes, for an athlete who worked at `level`. */
-export function likenessTo(block, level, { leeway, targetOf }) {
+export function likenessTo(block, level, { kind, leeway, targetOf }) {
   const { low, high } = targetOf(block);
   const reached = low * (1 - leeway);
   const distinct = Math.min(reached, targetOf({ zone: 'Z2' }).high * (1 + leeway));
   const slowest = Math.min(distinct, Math.min(low, level) * (1 - FURTHEST_UNDER * leeway));
-  const role = roleOf(block);
+  const role = roleOf(block, kind);
   // Of two efforts side by side, the harder one gains more from the harder stretch.
   const weight = role.weight * block.durationS * low ** 2;
 

@@ -13,12 +13,13 @@ function runningTotal(stretches, amountOf) {
 }
 
 /** Gives a function that lists, in order, each run of stretches that could be a wanted repeat. */
-function runFinder(stretches, field) {
-  const sizes = runningTotal(stretches, stretch => stretch[field]);
+function runFinder(stretches) {
+  const metres = runningTotal(stretches, stretch => stretch.distanceM ?? 0);
   const seconds = runningTotal(stretches, stretch => stretch.durationS);
   const work = runningTotal(stretches, stretch => stretch.durationS * stretch.value);
 
-  return ({ size, slack, mostStoppedS = Infinity, recoveryS, rate }) => {
+  return ({ field, size, slack, mostStoppedS = Infinity, recoveryS, rate }) => {
+    const sizes = field === 'distanceM' ? metres : seconds;
     const runs = [];
     const restS = RECOVERY_SHARE * recoveryS;
     let [from, rested] = [0, 0];
@@ -69,8 +70,8 @@ function extend(earlier, runs, index, { gapS, longestGapS } = {}) {
  * the one before. Athletes give up at the end of a set, so to pass a repeat over has its
  * `skipCost`. The best total wins. A run that `isFaint` counts only beside another.
  */
-export function placeRepeats(stretches, wanted, field) {
-  const runsFor = memoize(runFinder(stretches, field));
+export function placeRepeats(stretches, wanted) {
+  const runsFor = memoize(runFinder(stretches));
   const bestEndingAt = Array(stretches.length + 1).fill(null);
   let last = NOTHING_PLACED;
   let [lastScore, skipCosts] = [0, 0];

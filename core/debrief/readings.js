@@ -8,55 +8,53 @@ const SHORTEST_BY_PULSE_S = 3 * MINUTE_S;
 const FEWEST_READINGS = 4;
 const HILLY_SLOPE = 0.005;
 
-const byDistance = (basis, stretches) => ({
+const fieldOf = block => (block.distanceM ? 'distanceM' : 'durationS');
+
+const byWholes = (basis, sport, stretches) => ({
   basis,
   stretches,
-  field: 'distanceM',
-  // Two fifties with a rest between them are no hundred.
-  fit: ({ distanceM, durationS }) => ({
-    size: distanceM,
-    slack: 0.15 * distanceM,
-    mostStoppedS: 8 + 0.05 * durationS,
+  fit: block => ({
+    field: fieldOf(block),
+    size: block[fieldOf(block)],
+    slack: 0.15 * block[fieldOf(block)],
+    // Two fifties with a rest between them are no hundred.
+    ...(sport === 'swim' && { mostStoppedS: 8 + 0.05 * block.durationS }),
   }),
 });
 
-const byLaps = stretches => ({
-  basis: 'laps',
-  stretches,
-  field: 'durationS',
-  fit: ({ durationS }) => ({ size: durationS, slack: 0.15 * durationS }),
+const bySteps = (basis, sport, recording, guide) => ({
+  basis,
+  stretches: movingSteps(sport, recording, guide),
+  fit(block) {
+    const field = recording.speedMps ? fieldOf(block) : 'durationS';
+    const step = (recording.stepS * block[field]) / block.durationS;
+    const heart = HEART_OF[guide.kind];
+    const betweenS = (block.recovery?.durationS ?? 0) + (1 - heart) * block.durationS;
+    return {
+      field,
+      size: heart * block[field] - step,
+      slack: step,
+      gapS: Math.max(betweenS / 2, 15),
+    };
+  },
 });
-
-function bySteps(basis, sport, recording, guide) {
-  const { stepS } = recording;
-  return {
-    basis,
-    stretches: movingSteps(sport, recording, guide),
-    field: 'durationS',
-    fit: ({ durationS, recovery }) => ({
-      size: HEART_OF[guide.kind] * durationS - stepS,
-      slack: stepS / 2,
-      gapS: Math.max(((recovery?.durationS ?? 0) + (1 - HEART_OF[guide.kind]) * durationS) / 2, 15),
-    }),
-  };
-}
 
 /** The ways in which repeats could be read from a recording, the most exact first. */
 export function readingsOf({ sport, elevationM, distanceM }, recording, guide, repeats) {
-  const laps = pressedLaps(sport, recording, guide);
+  const laps = byWholes('laps', sport, pressedLaps(sport, recording, guide));
   const shortestS = Math.min(...repeats.map(block => block.durationS));
   if (sport === 'swim') {
     const showsRests = repeats.every(block => block.recovery?.durationS >= 2 * recording.stepS);
     const efforts = showsRests ? swimEfforts(recording) : [];
-    return [byDistance('laps', laps), byDistance('recording', efforts)];
+    return [laps, byWholes('recording', sport, efforts)];
   }
   const steps = bySteps('recording', sport, recording, guide);
   const isSharp = shortestS >= FEWEST_READINGS * readEveryS(recording, guide);
   // A lap's average pulse includes its climb from the recovery before.
   if (guide.kind === 'hr') return isSharp && shortestS >= SHORTEST_BY_PULSE_S ? [steps] : [];
-  if (!isSharp) return [byLaps(laps)];
+  if (!isSharp) return [laps];
   const isHilly = sport === 'run' && recording.altitudeM && elevationM > HILLY_SLOPE * distanceM;
   return isHilly && recording.speedMps
-    ? [byLaps(laps), steps, bySteps('hills', sport, onTheFlat(recording), guide)]
-    : [byLaps(laps), steps];
+    ? [laps, steps, bySteps('hills', sport, onTheFlat(recording), guide)]
+    : [laps, steps];
 }

@@ -34,13 +34,13 @@ function hasRecoveries(found, stretches, { restDrop }) {
   return drops.length === 0 || median(drops) > restDrop;
 }
 
-function outcomeFor({ zone, durationS }, value, target, { leeway }) {
+function outcomeFor({ zone, durationS }, value, target, leeway) {
   // The top zone has no ceiling.
   const band = zone === 'Z6' ? { ...target, high: Infinity } : target;
   return outcomeOf(value, band, { leeway: durationS <= BRIEF_S ? 1.5 * leeway : leeway });
 }
 
-function read({ basis, stretches, field, fit }, blocks, guide) {
+function read({ basis, stretches, fit }, blocks, guide) {
   const level = workLevel(
     stretches,
     sumBy(blocks.filter(hasTarget), block => block.durationS),
@@ -55,12 +55,15 @@ function read({ basis, stretches, field, fit }, blocks, guide) {
       ...fit(block),
     };
   });
-  const repeats = placeRepeats(stretches, blocks.map(searchFor), field).flatMap((place, index) => {
+  const repeats = placeRepeats(stretches, blocks.map(searchFor)).flatMap((place, index) => {
     const block = blocks[index];
     if (!hasTarget(block)) return [];
     const target = guide.targetOf(block);
-    const outcome = place ? outcomeFor(block, place.value, target, guide) : 'missing';
-    return { block, target, outcome, ...place };
+    if (!place) return { block, target, outcome: 'missing' };
+    const [outcome, lenient] = [1, 2].map(times =>
+      outcomeFor(block, place.value, target, times * guide.leeway),
+    );
+    return { block, target, outcome, isNearMiss: outcome !== lenient, ...place };
   });
   const found = repeats.filter(({ outcome }) => outcome !== 'missing');
   return { basis, repeats, isSure: found.length > 0 && hasRecoveries(found, stretches, guide) };

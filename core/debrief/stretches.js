@@ -15,14 +15,20 @@ function isStopped(sport, { speedMps, powerW }, step) {
 
 /** Without stops, and without the steps beside them, which are part stop. */
 export function movingSteps(sport, recording, { channel }) {
-  const { stepS, [channel]: values = [] } = recording;
+  const { stepS, speedMps, [channel]: values = [] } = recording;
   const isMoving = values.map(
     (value, step) => value !== null && !isStopped(sport, recording, step),
   );
   const steps = [];
   values.forEach((value, step) => {
     if (!isMoving[step] || isMoving[step - 1] === false || isMoving[step + 1] === false) return;
-    steps.push({ startS: step * stepS, endS: (step + 1) * stepS, durationS: stepS, value });
+    steps.push({
+      startS: step * stepS,
+      endS: (step + 1) * stepS,
+      durationS: stepS,
+      distanceM: stepS * (speedMps?.[step] ?? 0),
+      value,
+    });
   });
   return steps;
 }

@@ -30,15 +30,14 @@ export function aWorkout(title, minutes, step = 2) {
   return buildWorkout(WORKOUTS[title], minutes * MINUTE_S, recipe);
 }
 
-const WITH_TARGETS = Object.values(WORKOUTS).filter(
-  ({ sport, kind }) => MINUTES[sport] && kind !== 'test' && kind !== 'learn',
+export const WITH_TARGETS = Object.values(WORKOUTS).filter(
+  ({ sport, kind }) => MINUTES[sport] && !['test', 'learn', 'regular'].includes(kind),
 );
 
-function anyWorkout(random, onlySport) {
-  const choice = WITH_TARGETS.filter(workout => workout.sport === (onlySport ?? workout.sport));
-  const { title, sport, lastStep } = random.oneOf(choice);
+export function atAnySize(workout, random) {
+  const { title, sport, lastStep } = workout;
   const step = Math.floor(random.between(0, lastStep + 1));
-  return aWorkout(title, random.oneOf(MINUTES[sport]), step) ?? anyWorkout(random, onlySport);
+  return aWorkout(title, random.oneOf(MINUTES[sport]), step) ?? atAnySize(workout, random);
 }
 
 function partsOf(block, outcome, { context, random, restsStanding }) {
@@ -84,8 +83,7 @@ function withStop(parts, random) {
 }
 
 /** `truth` holds each repeat's outcome. An attempt that is not `isFlawed` hits them all. */
-export function anAttempt(random, { lapping, isFlawed, hasPower, ...asked }) {
-  const workout = asked.workout ?? anyWorkout(random, asked.sport);
+export function anAttempt(random, { workout, lapping, isFlawed, hasPower }) {
   const { sport, blocks, title } = workout;
   const type = WORKOUTS[title].racePace === 'fast' ? 'sprint' : 'half';
   const context = targetContext(sport, { type });

@@ -165,6 +165,23 @@ test('minutes at threshold are not faulted on one reading a minute', () => {
   ]);
 });
 
+test('a run’s repeats by distance are found, whatever time the plan allowed for them', () => {
+  const workout = aWorkout('runKilometres', 50, 0);
+  const { repeat, recovery, distanceM } = workout.blocks.find(block => block.distanceM);
+  const once = [
+    part(distanceM / THRESHOLD / MINUTE_S, THRESHOLD),
+    part(recovery.durationS / MINUTE_S, 0),
+  ];
+  const outing = run([part(20, EASY), ...Array(repeat).fill(once), part(10, JOG)], {
+    lapping: 'pressed',
+  });
+  expect(debrief(workout, [outing])).toMatchObject({
+    verdict: 'onTarget',
+    hits: repeat,
+    basis: 'laps',
+  });
+});
+
 test('a brick is as good as its worse leg, and needs both', () => {
   const brick = aWorkout('brickEasy', 110);
   const ride = typed('bike', 90, { avgPowerW: 165 });
