@@ -1,4 +1,5 @@
 import * as athlete from './athlete.js';
+import * as debrief from './debrief.js';
 import * as live from './live.js';
 import { mishaps } from './mishaps.js';
 import * as newcomer from './newcomer.js';
@@ -9,4 +10,13 @@ import { season } from './season.js';
 export { guide } from './guide.js';
 
 /** Between them, these stop at every screen, every sheet and each kind of dialog. */
-export const TOURS = { ...newcomer, ...athlete, ...live, runner, season, mishaps, rescues };
+export const TOURS = {
+  ...newcomer,
+  ...athlete,
+  ...live,
+  ...debrief,
+  runner,
+  season,
+  mishaps,
+  rescues,
+};
