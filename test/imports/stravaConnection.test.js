@@ -1,10 +1,7 @@
 import { selectUser } from '../../app/src/store/account/selectors.js';
-import {
-  connect,
-  disconnect,
-  importActivities,
-  selectIsBackfilling,
-} from '../../app/src/store/imports/index.js';
+import { selectToday } from '../../app/src/store/device/selectors.js';
+import { connect, disconnect, importActivities } from '../../app/src/store/imports/index.js';
+import { selectUnreadSince } from '../../app/src/store/imports/selectors.js';
 import { beforeEachPhone } from './eachPhone.js';
 import { dailyRuns } from './stravaSamples.js';
 
@@ -72,7 +69,7 @@ test.each([
   phone.strava.outage = outage;
   await phone.connect('strava');
   expect(connection()).toMatchObject({ status: 'error', problem });
-  expect(phone.select(selectIsBackfilling)).toBe(false);
+  expect(phone.select(selectUnreadSince)).toBe(phone.select(selectToday));
   phone.strava.outage = null;
   await phone.sync();
   expect(connection().status).toBe('connected');

@@ -5,7 +5,6 @@ export {
   selectHasConnection,
   selectImportedCount,
   selectIsAtWork,
-  selectIsBackfilling,
   selectIsStalled,
   selectLastImportAt,
   selectSourcesFrom,

@@ -1,10 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { addDays, localDateOf } from '@tercet/core';
 import { groupBy } from 'es-toolkit';
 import { selectActivity } from '../activities/selectors.js';
+import { selectToday } from '../device/selectors.js';
 import { selectAll } from '../records/selectors.js';
 
 export const CONNECTIONS = ['health', 'strava'];
 
+const FIRST_IMPORT_DAYS = 14;
 const DISCONNECTED = { status: 'disconnected' };
 const NONE = [];
 
@@ -36,13 +39,17 @@ export const selectIsStalled = state =>
 
 export const selectIsAtWork = (state, stage, provider) => state.imports[stage][provider] > 0;
 
-/** Whether recent weeks are still arriving, so that nothing should be concluded from them yet. */
-export const selectIsBackfilling = state =>
-  CONNECTIONS.some(provider => {
-    const { status, lastSyncAt } = selectConnection(state, provider);
-    if (status === 'connected' && !lastSyncAt) return true;
-    return isOn({ status }) && selectIsAtWork(state, 'recent', provider);
-  });
+/** The date from which a connected provider may hold training that hasn't arrived. */
+export function selectUnreadSince(state) {
+  const today = selectToday(state);
+  const dates = CONNECTIONS.map(provider => selectConnection(state, provider))
+    .filter(isOn)
+    .map(({ status, lastSyncAt }) => {
+      if (lastSyncAt) return localDateOf(lastSyncAt);
+      return status === 'connected' ? addDays(today, -FIRST_IMPORT_DAYS) : today;
+    });
+  return [today, ...dates].sort()[0];
+}
 
 const selectSourcesByProvider = createSelector([selectAll('source')], sources =>
   groupBy(sources, source => source.provider),

@@ -8,14 +8,13 @@ import {
   countsAsTraining,
   daysToStore,
   isFollowedToRace,
-  localDateOf,
   onTheirActivitiesDays,
   pastOf,
 } from '@tercet/core';
 import { unionBy, uniq } from 'es-toolkit';
 import { selectActivitiesBetween } from '../activities/selectors.js';
 import { selectToday } from '../device/selectors.js';
-import { CONNECTIONS, isOn, selectConnection } from '../imports/selectors.js';
+import { selectUnreadSince } from '../imports/selectors.js';
 import { selectAll } from '../records/selectors.js';
 import {
   ofPlan,
@@ -29,7 +28,6 @@ import {
   stableSelector,
 } from './planSelectors.js';
 
-const FIRST_IMPORT_DAYS = 14;
 const NONE = [];
 const NO_REPLIES = {};
 
@@ -89,18 +87,6 @@ const selectEarlierRaces = byPlan(racesBefore);
 const selectPlanTimeOff = byPlan((state, { raceDate }) =>
   selectTimeOff(state).filter(record => record.startDate <= raceDate),
 );
-
-/** The date from which a connected provider may hold training that hasn't arrived. */
-function selectUnreadSince(state) {
-  const today = selectToday(state);
-  const dates = CONNECTIONS.map(provider => selectConnection(state, provider))
-    .filter(isOn)
-    .map(({ status, lastSyncAt }) => {
-      if (lastSyncAt) return localDateOf(lastSyncAt);
-      return status === 'connected' ? addDays(today, -FIRST_IMPORT_DAYS) : today;
-    });
-  return [today, ...dates].sort()[0];
-}
 
 export const selectStoredFacts = byPlan((state, plan) => {
   const isOver = selectToday(state) > plan.raceDate;
