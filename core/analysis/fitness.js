@@ -32,11 +32,11 @@ function recordStart(trainingDates, firstPlanStart) {
  * Load, fitness, fatigue and form at the end of each day up to today. Both averages set out from
  * the weekly hours of the athlete's first plan, so that nobody starts from nothing.
  */
-export function fitnessHistory({ efforts, firstPlan, today }) {
+export function fitnessHistory({ outings, firstPlan, today }) {
   const loads = sumByDate(
-    efforts,
-    effort => effort.localDate,
-    effort => effort.tss,
+    outings,
+    outing => outing.localDate,
+    outing => outing.tss,
   );
   const trainingDates = Object.keys(loads).sort();
   const start = firstPlan ? recordStart(trainingDates, firstPlan.startDate) : trainingDates[0];

@@ -2,7 +2,7 @@ import { addDays, datesBetween } from '../calendar/index.js';
 import { fitnessForecast, fitnessHistory, formState } from './fitness.js';
 
 const today = '2027-01-07';
-const effort = (offset, tss) => ({ localDate: addDays(today, offset), tss });
+const outing = (offset, tss) => ({ localDate: addDays(today, offset), tss });
 const planned = (offset, plannedTss) => ({
   date: addDays(today, offset),
   plannedTss,
@@ -12,48 +12,48 @@ const firstPlan = { startDate: today, weeklyHours: 6 };
 
 describe('history', () => {
   test('a steady load brings each average to 63% of it in its own time', () => {
-    const efforts = datesBetween(addDays(today, -41), today).map(localDate => ({
+    const outings = datesBetween(addDays(today, -41), today).map(localDate => ({
       localDate,
       tss: 100,
     }));
-    const days = fitnessHistory({ efforts, today });
+    const days = fitnessHistory({ outings, today });
     expect(days[6].fatigue).toBeCloseTo(63.21);
     expect(days[41].fitness).toBeCloseTo(63.21);
     expect(days[41].form).toBeCloseTo(-36.54);
   });
 
-  test('rest days count, and two efforts in a day add up', () => {
-    const days = fitnessHistory({ efforts: [effort(-7, 60), effort(-7, 40)], today });
+  test('rest days count, and two outings in a day add up', () => {
+    const days = fitnessHistory({ outings: [outing(-7, 60), outing(-7, 40)], today });
     expect(days.map(day => day.load)).toEqual([100, 0, 0, 0, 0, 0, 0, 0]);
     expect(days[7].fatigue).toBeCloseTo(days[0].fatigue / Math.E);
   });
 
   test('a new athlete sets out from their weekly hours, whatever they recorded years ago', () => {
-    const days = fitnessHistory({ efforts: [effort(-700, 80), effort(0, 42)], firstPlan, today });
+    const days = fitnessHistory({ outings: [outing(-700, 80), outing(0, 42)], firstPlan, today });
     expect(days).toEqual([{ date: today, load: 42, fitness: 42, fatigue: 42, form: 0 }]);
   });
 
   test('recorded training before the first plan outweighs the hours given', () => {
-    const efforts = [effort(-240, 10), effort(-160, 10), effort(-80, 10)];
-    const days = fitnessHistory({ efforts, firstPlan, today });
+    const outings = [outing(-240, 10), outing(-160, 10), outing(-80, 10)];
+    const days = fitnessHistory({ outings, firstPlan, today });
     expect(days).toHaveLength(241);
     expect(days.at(-1).fitness).toBeLessThan(1);
   });
 
   test('today is there with no training, and after flying back across the date line', () => {
-    expect(fitnessHistory({ efforts: [], today })).toMatchObject([{ date: today, fitness: 0 }]);
-    expect(fitnessHistory({ efforts: [], firstPlan, today: '2027-01-06' })).toHaveLength(1);
+    expect(fitnessHistory({ outings: [], today })).toMatchObject([{ date: today, fitness: 0 }]);
+    expect(fitnessHistory({ outings: [], firstPlan, today: '2027-01-06' })).toHaveLength(1);
   });
 });
 
 describe('forecast', () => {
-  const [current] = fitnessHistory({ efforts: [effort(0, 30)], firstPlan, today });
+  const [current] = fitnessHistory({ outings: [outing(0, 30)], firstPlan, today });
   const raceDate = addDays(today, 5);
 
   test('it comes true for an athlete who does what is planned, the rest of today included', () => {
     const sessions = [planned(0, 50), planned(2, 90), planned(4, 20)];
-    const efforts = [effort(0, 30), effort(0, 50), effort(2, 90), effort(4, 20)];
-    const eve = fitnessHistory({ efforts, firstPlan, today: addDays(raceDate, -1) }).at(-1);
+    const outings = [outing(0, 30), outing(0, 50), outing(2, 90), outing(4, 20)];
+    const eve = fitnessHistory({ outings, firstPlan, today: addDays(raceDate, -1) }).at(-1);
 
     const days = fitnessForecast({ current, sessions, raceDate });
 

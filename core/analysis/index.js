@@ -1,5 +1,5 @@
 export { consistencyBreakdown, consistencyTally } from './consistency.js';
-export { effortsOf } from './efforts.js';
+export { outingsOf } from './outings.js';
 export { fitnessForecast, fitnessHistory, FORM_RANGES, formState, roundedForm } from './fitness.js';
 export { HABIT_DAYS, habitsOf } from './habits.js';
 export { loadTrend } from './loadTrend.js';

@@ -68,27 +68,27 @@ function plannedSeconds({ blocks }, sport) {
 }
 
 /**
- * An effort's time as `{easy, moderate, hard}`: by its recording, else by its averages, and by the
+ * An outing's time as `{easy, moderate, hard}`: by its recording, else by its averages, and by the
  * plan where it was only marked Done. What nothing measured, such as a swimmer's rests, is easy.
  */
-export function timeByIntensity(effort, recording, zones) {
-  const measured = each => each && timeInZones(effort, each, zones)[0]?.seconds;
-  const seconds = effort.session
-    ? sharedOut(effort.durationS, plannedSeconds(effort.session, effort.sport))
-    : (measured(recording) ?? measured(asOneStep(effort)) ?? []);
+export function timeByIntensity(outing, recording, zones) {
+  const measured = each => each && timeInZones(outing, each, zones)[0]?.seconds;
+  const seconds = outing.session
+    ? sharedOut(outing.durationS, plannedSeconds(outing.session, outing.sport))
+    : (measured(recording) ?? measured(asOneStep(outing)) ?? []);
   const at = intensity => sum(seconds.filter((_, zone) => INTENSITY_OF_ZONE[zone] === intensity));
   const [moderate, hard] = [at('moderate'), at('hard')];
-  return { easy: Math.max(0, effort.durationS - moderate - hard), moderate, hard };
+  return { easy: Math.max(0, outing.durationS - moderate - hard), moderate, hard };
 }
 
 export const intensityMondays = today =>
   range(CHART_WEEKS).map(week => addDays(mondayOf(today), 7 * (week + 1 - CHART_WEEKS)));
 
 /** The latest weeks, oldest first, from `[{localDate, easy, moderate, hard}]`. */
-export const weeklyIntensity = (efforts, today) =>
+export const weeklyIntensity = (outings, today) =>
   intensityMondays(today).map(monday => {
     const next = addDays(monday, 7);
-    const own = efforts.filter(({ localDate }) => localDate >= monday && localDate < next);
-    const total = intensity => sum(own.map(effort => effort[intensity]));
+    const own = outings.filter(({ localDate }) => localDate >= monday && localDate < next);
+    const total = intensity => sum(own.map(outing => outing[intensity]));
     return { monday, easy: total('easy'), moderate: total('moderate'), hard: total('hard') };
   });

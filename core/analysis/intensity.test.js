@@ -41,19 +41,19 @@ test.each([
   ['its average', RIDE, null, [0, 3600, 0]],
   ['the plan', { sport: 'bike', durationS: 1800, session: { blocks } }, null, [1080, 0, 720]],
   ['nothing', { sport: 'run', durationS: 900 }, null, [900, 0, 0]],
-])('an effort is shared out by %s', (_, effort, recording, seconds) => {
+])('an outing is shared out by %s', (_, outing, recording, seconds) => {
   const [easy, moderate, hard] = seconds.map(about);
-  expect(timeByIntensity(effort, recording, zonesWith(FTP_200))).toEqual({ easy, moderate, hard });
+  expect(timeByIntensity(outing, recording, zonesWith(FTP_200))).toEqual({ easy, moderate, hard });
 });
 
 test('weeks run from Monday to Sunday', () => {
-  const efforts = ['2027-01-03', '2027-01-04', '2027-01-05'].map(localDate => ({
+  const outings = ['2027-01-03', '2027-01-04', '2027-01-05'].map(localDate => ({
     localDate,
     easy: 60,
     moderate: 0,
     hard: 10,
   }));
-  expect(weeklyIntensity(efforts, '2027-01-05').slice(-2)).toEqual([
+  expect(weeklyIntensity(outings, '2027-01-05').slice(-2)).toEqual([
     { monday: '2026-12-28', easy: 60, moderate: 0, hard: 10 },
     { monday: '2027-01-04', easy: 120, moderate: 0, hard: 20 },
   ]);

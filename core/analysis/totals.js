@@ -13,16 +13,16 @@ export const TOTAL_PERIODS = Object.keys(PERIOD_STARTS);
 
 export const periodStart = (period, today) => PERIOD_STARTS[period](today);
 
-const totalOf = efforts => ({
-  count: sumBy(efforts, effort => effort.count ?? 1),
-  durationS: sumBy(efforts, effort => effort.durationS),
-  distanceM: sumBy(efforts, effort => effort.distanceM ?? 0),
-  elevationM: sumBy(efforts, effort => effort.elevationM ?? 0),
+const totalOf = outings => ({
+  count: sumBy(outings, outing => outing.count ?? 1),
+  durationS: sumBy(outings, outing => outing.durationS),
+  distanceM: sumBy(outings, outing => outing.distanceM ?? 0),
+  elevationM: sumBy(outings, outing => outing.elevationM ?? 0),
 });
 
 /** Totals overall and by sport. Strength is listed only where there was some. */
-export function sportTotals(efforts) {
-  const bySport = groupBy(efforts, effort => effort.sport);
+export function sportTotals(outings) {
+  const bySport = groupBy(outings, outing => outing.sport);
   const listed = bySport.strength ? [...ENDURANCE_SPORTS, 'strength'] : ENDURANCE_SPORTS;
   const sports = listed.map(sport => ({ sport, ...totalOf(bySport[sport] ?? []) }));
   return { ...totalOf(sports), sports };

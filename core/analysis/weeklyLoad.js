@@ -4,7 +4,7 @@ import { ACTIVITY_SPORTS } from '../model/index.js';
 
 export const CHART_WEEKS = 12;
 
-const loadOf = efforts => sumBy(efforts, effort => effort.tss);
+const loadOf = outings => sumBy(outings, outing => outing.tss);
 
 /** A young history leaves room, which goes to the plan's coming weeks instead of to empty ones. */
 export function chartMondays(usedMondays, today, weeksAhead = 3) {
@@ -16,13 +16,13 @@ export function chartMondays(usedMondays, today, weeksAhead = 3) {
 }
 
 /** Twelve weeks around today: the load done in each sport, and the load that was planned. */
-export function weeklyLoad({ efforts, sessions, today }) {
-  const effortsByWeek = groupBy(efforts, effort => mondayOf(effort.localDate));
+export function weeklyLoad({ outings, sessions, today }) {
+  const outingsByWeek = groupBy(outings, outing => mondayOf(outing.localDate));
   const sessionsByWeek = groupBy(sessions, session => mondayOf(session.date));
 
-  return chartMondays(Object.keys({ ...effortsByWeek, ...sessionsByWeek }), today).map(monday => {
-    const done = effortsByWeek[monday] ?? [];
-    const bySport = groupBy(done, effort => effort.sport);
+  return chartMondays(Object.keys({ ...outingsByWeek, ...sessionsByWeek }), today).map(monday => {
+    const done = outingsByWeek[monday] ?? [];
+    const bySport = groupBy(done, outing => outing.sport);
     return {
       monday,
       load: loadOf(done),

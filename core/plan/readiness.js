@@ -14,9 +14,9 @@ function readinessIn(sport, { athlete, logbook, line, weeks }, thresholds) {
   const { plan, firstDay, raceDay } = athlete;
   const { today, openDay } = logbook;
   const { wantedS, enoughS } = longestNeeded(plan, sport, thresholds);
-  const efforts = logbook.facts.efforts.filter(effort => effort.sport === sport);
+  const outings = logbook.facts.outings.filter(outing => outing.sport === sport);
   const longestDoneS = (from, until) =>
-    efforts.reduce(
+    outings.reduce(
       (mostS, { day, durationS }) =>
         day >= from && day < until ? Math.max(mostS, durationS) : mostS,
       0,

@@ -71,14 +71,14 @@ test('a club swim needs no pool day of the athlete’s own, and keeps its hour i
 test('a cut leaves regular sessions alone', () => {
   const { plan, sessions } = planFor(HALF);
   const today = addDays(A_MONDAY, 13);
-  const efforts = sessions
+  const outings = sessions
     .filter(({ date, regular }) => date < today && regular)
     .map(({ date, sport, plannedDurationS }) => ({
       day: dayNumber(date),
       sport,
       durationS: plannedDurationS,
     }));
-  const next = planSeason(plan, { today, efforts }).weeks[2];
+  const next = planSeason(plan, { today, outings }).weeks[2];
   expect(next.adaptation.factor).toBe(0.9);
   expect(minutesOf(named(next.sessions, 'Club'))).toBe(60);
   expect(sportSeconds(named(next.sessions, 'Group')[0], 'bike')).toBe(GROUP.durationS);

@@ -5,7 +5,7 @@ import { dayNumber } from '../calendar/index.js';
 import { sportsOfSession } from '../model/index.js';
 import { dueDateOf } from '../plan/records.js';
 import { planSeason } from '../plan/season/planSeason.js';
-import { buildingOn, expectedEfforts } from './handover.js';
+import { buildingOn, expectedOutings } from './handover.js';
 import { doneSportS, isFinished, settleDay, shownSession } from './outcome.js';
 import { excuseFor } from './timeOff.js';
 
@@ -85,8 +85,8 @@ function settlerOf({ plan, marks, activities, timeOff, today }) {
 }
 
 /** All training up to today: every activity, and the sessions that were only marked Done. */
-function effortsOf({ activities, today }, lived) {
-  const efforts = [];
+function outingsOf({ activities, today }, lived) {
+  const outings = [];
   const sessionOf = new Map();
   const unlinked = new Set();
   for (const session of lived) {
@@ -96,7 +96,7 @@ function effortsOf({ activities, today }, lived) {
     if (status !== 'done' || activityId || date > today) continue;
     for (const sport of sportsOfSession(session)) {
       const durationS = doneSportS(session, sport);
-      efforts.push({
+      outings.push({
         day: dayNumber(date),
         sport,
         durationS,
@@ -108,7 +108,7 @@ function effortsOf({ activities, today }, lived) {
   for (const { id, localDate, sport, durationS, elapsedS, sources } of activities) {
     if (sport === 'other' || localDate > today) continue;
     const session = sessionOf.get(id);
-    efforts.push({
+    outings.push({
       day: dayNumber(localDate),
       sport,
       durationS,
@@ -118,7 +118,7 @@ function effortsOf({ activities, today }, lived) {
       isUnlinked: unlinked.size > 0 && sources.some(source => unlinked.has(source.id)),
     });
   }
-  return efforts;
+  return outings;
 }
 
 /** A phone that hadn't heard of a plan's end stores days for it, but none of them can be missed. */
@@ -149,8 +149,8 @@ function marksToPlanBy({ plan, marks }) {
 
 /** What `planSeason` takes, from what `calendarOf` does. */
 export function plannerFacts(facts, lived = livedSessions(facts, settlerOf(facts))) {
-  const efforts = [...effortsOf(facts, lived), ...expectedEfforts(facts.leadUp ?? NONE)];
-  return { ...facts, marks: marksToPlanBy(facts), efforts };
+  const outings = [...outingsOf(facts, lived), ...expectedOutings(facts.leadUp ?? NONE)];
+  return { ...facts, marks: marksToPlanBy(facts), outings };
 }
 
 /** Only what happened, which takes no planning. */
@@ -171,7 +171,7 @@ export function calendarOf(facts) {
   const settler = settlerOf(facts);
   const lived = livedSessions(facts, settler);
   const known = plannerFacts(facts, lived);
-  const season = planSeason(buildingOn(plan, known.efforts), known);
+  const season = planSeason(buildingOn(plan, known.outings), known);
   const dueOn = groupBy(season.sessions, session => dueDateOf(session, settler.markOf[session.id]));
   const isOwn = ({ planId }) => planId === plan.id;
   // A day already trained by another plan gets no second helping.

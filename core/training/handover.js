@@ -41,8 +41,8 @@ export function takingOverOn(plan, date) {
   return { ...plan, startDate, takesOverOn: date };
 }
 
-/** Sessions that the plan before has yet to give, as the efforts that they will be. */
-export const expectedEfforts = sessions =>
+/** Sessions that the plan before has yet to give, as the outings that they will be. */
+export const expectedOutings = sessions =>
   sessions.flatMap(session =>
     sportsOfSession(session).map(sport => ({
       day: dayNumber(session.date),
@@ -60,18 +60,18 @@ const withFitness = memoize(
 );
 
 /** A plan that takes over starts from the training before it, not from what was told months ago. */
-export function buildingOn(plan, efforts) {
+export function buildingOn(plan, outings) {
   if (!plan.takesOverOn) return plan;
   const eve = dayNumber(plan.startDate) - 1;
-  const before = efforts.filter(
+  const before = outings.filter(
     ({ day, sport }) =>
       day < eve && day >= eve - LOOKBACK_DAYS && sportsOfPlan(plan).includes(sport),
   );
   const longestS = sport =>
     roundToStepS(
-      Math.max(0, ...before.map(effort => (effort.sport === sport ? effort.durationS : 0))),
+      Math.max(0, ...before.map(outing => (outing.sport === sport ? outing.durationS : 0))),
     );
-  const trainedHours = (7 * sumBy(before, effort => effort.durationS)) / LOOKBACK_DAYS / HOUR_S;
+  const trainedHours = (7 * sumBy(before, outing => outing.durationS)) / LOOKBACK_DAYS / HOUR_S;
   const mostHours = Math.max(plan.weeklyHours, demandsOf(plan).peakS / HOUR_S);
   const hours = Math.max(Math.min(trainedHours, mostHours), plan.weeklyHours / 2);
   return withFitness(plan)({

@@ -41,7 +41,7 @@ function silentBreaks({ firstDay, sports }, timeOff, logbook) {
     sports.every(sport =>
       timeOff.some(off => off.from <= day && day <= off.to && blocksSport(off, sport)),
     );
-  const trainedDays = uniq(logbook.facts.efforts.map(({ day }) => day))
+  const trainedDays = uniq(logbook.facts.outings.map(({ day }) => day))
     .filter(day => day >= firstDay && day < logbook.readUntil)
     .sort((a, b) => a - b);
   return [...trainedDays, logbook.readUntil].flatMap((until, index) => {

@@ -8,7 +8,7 @@ import { HARD_GAP_DAYS } from '../limits.js';
 export function spaceHardSessions(sessions, logbook) {
   const { today, markOf, facts } = logbook;
   const isAccepted = id => markOf[id]?.accepted?.includes('hardTooClose');
-  const done = facts.efforts.filter(({ isHard, day }) => isHard && today - day < HARD_GAP_DAYS);
+  const done = facts.outings.filter(({ isHard, day }) => isHard && today - day < HARD_GAP_DAYS);
   const coming = sessions
     .filter(({ intensity, excused }) => intensity === 'hard' && !excused)
     .map(session => ({ session, sessionId: session.id, day: logbook.dayOf(session) }))

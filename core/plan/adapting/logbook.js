@@ -9,7 +9,7 @@ import { newestTestsFirst, thresholdsOn } from '../../zones/thresholds.js';
 import { SESSION_GROWTH, sessionLimitS, WORTHWHILE_SESSION_S } from '../limits.js';
 import { dueDateOf } from '../records.js';
 import { ByDay } from '../season/byDay.js';
-import { doneLengthS, effortFinder } from './efforts.js';
+import { doneLengthS, outingFinder } from './outings.js';
 
 export const ALL_SPORTS = ['swim', 'bike', 'run', 'strength'];
 
@@ -40,7 +40,7 @@ export class Logbook {
   mostStep = {};
   missedHardDays = [];
   #athlete;
-  #findEfforts;
+  #findOutings;
   #openingS = each(0);
   #missedTests = each(0);
   #testDays = {};
@@ -48,7 +48,7 @@ export class Logbook {
 
   constructor(athlete, facts) {
     this.#athlete = athlete;
-    this.#findEfforts = effortFinder(facts.efforts);
+    this.#findOutings = outingFinder(facts.outings);
     this.facts = facts;
     this.today = dayNumber(facts.today);
     const unreadDay = facts.didAll ? athlete.firstDay : dayNumber(facts.unreadSince ?? facts.today);
@@ -65,7 +65,7 @@ export class Logbook {
 
     // Of all training; and of the plan's sessions, what was due and what was done.
     [this.longest, this.trained, this.due, this.done] = range(4).map(() => new ByDay(athlete));
-    for (const { sport, day, durationS } of facts.efforts) this.#train(sport, day, durationS);
+    for (const { sport, day, durationS } of facts.outings) this.#train(sport, day, durationS);
     for (const { sport, toldS } of Object.values(athlete.disciplines)) {
       if (toldS) this.longest.raise(sport, athlete.firstDay - 1, toldS);
     }
@@ -128,7 +128,7 @@ export class Logbook {
 
   enterWeek({ week, sessions, abilities, isCarriedOver }) {
     const { monday, kind, number } = week;
-    const effortsOf = this.#findEfforts(sessions);
+    const outingsOf = this.#findOutings(sessions);
     let askedS = 0;
     let isInterrupted = monday in this.ownWeeksIn;
     for (const session of sessions) {
@@ -136,7 +136,7 @@ export class Logbook {
       isInterrupted ||= Boolean(session.excused) || session.adjustment === 'comeback';
       if (session.excused) continue;
       askedS += session.plannedDurationS;
-      if (this.isFollowedOn(day)) this.#enter(session, day, effortsOf(session, day), week);
+      if (this.isFollowedOn(day)) this.#enter(session, day, outingsOf(session, day), week);
     }
     for (const sport of this.#athlete.sports) {
       const isLost =
@@ -157,25 +157,25 @@ export class Logbook {
     this.trained.add(sport, day, seconds);
   }
 
-  #enter(session, day, efforts, week) {
-    const mark = this.markOf[efforts[0]?.sessionId ?? session.id];
+  #enter(session, day, outings, week) {
+    const mark = this.markOf[outings[0]?.sessionId ?? session.id];
     const dueShare = Math.min((mark?.shortenedToS ?? Infinity) / session.plannedDurationS, 1);
-    const isToCome = !efforts.length && day >= this.openDay && mark?.status !== 'skipped';
+    const isToCome = !outings.length && day >= this.openDay && mark?.status !== 'skipped';
     for (const sport of sportsOfSession(session)) {
       const askedS = sportSeconds(session, sport);
       const dueS = askedS * dueShare;
       if (week.opens && askedS > this.#openingS[sport]) this.#openingS[sport] = askedS;
       this.due.add(sport, day, dueS);
       if (isToCome) this.#train(sport, day, dueS);
-      for (const effort of efforts) {
-        if (session.sport === 'brick' && effort.sport !== sport) continue;
-        const { countedS, builtOnS } = doneLengthS(effort, dueS);
+      for (const outing of outings) {
+        if (session.sport === 'brick' && outing.sport !== sport) continue;
+        const { countedS, builtOnS } = doneLengthS(outing, dueS);
         this.done.add(sport, day, countedS);
-        this.longest.raise(effort.sport, effort.day, builtOnS);
-        this.trained.add(effort.sport, effort.day, countedS - effort.durationS);
+        this.longest.raise(outing.sport, outing.day, builtOnS);
+        this.trained.add(outing.sport, outing.day, countedS - outing.durationS);
       }
     }
-    const isDone = isToCome || efforts.length > 0;
+    const isDone = isToCome || outings.length > 0;
     if (isDone && !this.canSwim && session.sport === 'swim' && dueShare === 1) {
       this.unbrokenSwimM = Math.max(this.unbrokenSwimM, unbrokenM(session));
     }

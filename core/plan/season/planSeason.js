@@ -14,7 +14,7 @@ import { routinesOf } from './routines.js';
 import { growingVolume } from './volume.js';
 
 const NO_FACTS = {
-  efforts: [],
+  outings: [],
   marks: [],
   timeOff: [],
   ownWeeks: [],
@@ -39,7 +39,7 @@ const groundworkOf = memoize(
  * Plans every week of a plan. Whatever is due from `today` on is taken to get done.
  *
  * @param plan a goal with its `id`, `startDate` and any `changes`
- * @param known any of: `today`; the `periods` in which the plan was followed; the `efforts` done, as
+ * @param known any of: `today`; the `periods` in which the plan was followed; the `outings` done, as
  *   `{day, sport, durationS, sessionId?}`; the athlete's `marks`, `timeOff`, `ownWeeks`, `tests` and `replies`;
  *   `earlierRaces`; `unreadSince`, from when a provider's training may be missing; `didAll`, to take
  *   the past as done

@@ -24,7 +24,7 @@ export function previewPlan(state, goal, { tests = [], takesOverOn, ...options }
     ? takingOverOn(goal, takesOverOn)
     : { ...goal, startDate: selectToday(state) };
   const facts = plannerFacts(selectFactsForNew(state, plan));
-  return generatePlan(buildingOn(plan, facts.efforts), plan.startDate, {
+  return generatePlan(buildingOn(plan, facts.outings), plan.startDate, {
     ...options,
     facts: { ...facts, tests: [...facts.tests, ...tests] },
   });

@@ -2,18 +2,18 @@ import { createSelector } from '@reduxjs/toolkit';
 import { addDays, fitnessForecast, fitnessHistory, loadTrend } from '@tercet/core';
 import { selectToday } from '../device/selectors.js';
 import { selectFollowedPlan, selectPlans, selectSessionsBetween } from '../training/index.js';
-import { selectEffortsSince } from './volume.js';
+import { selectOutingsSince } from './volume.js';
 
 // A year is shown at most, and older training than this moves none of it by 0.01.
 const DAYS_THAT_COUNT = 800;
 
 export const selectFitnessHistory = createSelector(
   [
-    state => selectEffortsSince(state, addDays(selectToday(state), -DAYS_THAT_COUNT)),
+    state => selectOutingsSince(state, addDays(selectToday(state), -DAYS_THAT_COUNT)),
     state => selectPlans(state).at(-1),
     selectToday,
   ],
-  (efforts, firstPlan, today) => fitnessHistory({ efforts, firstPlan, today }),
+  (outings, firstPlan, today) => fitnessHistory({ outings, firstPlan, today }),
 );
 
 function selectRaceDate(state) {

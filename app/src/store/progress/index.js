@@ -5,4 +5,4 @@ export { selectLogWeeks } from './log.js';
 export { selectIntensityReader, selectPeaksReader } from './recordings.js';
 export { shareProgressImage } from './share.js';
 export { selectTotals, selectWeekTotal } from './totals.js';
-export { selectEfforts, selectHasProgress, selectWeeklyLoad } from './volume.js';
+export { selectOutings, selectHasProgress, selectWeeklyLoad } from './volume.js';

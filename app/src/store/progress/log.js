@@ -1,4 +1,4 @@
-import { addDays, effortsOf, mondayOf } from '@tercet/core';
+import { addDays, outingsOf, mondayOf } from '@tercet/core';
 import { groupBy, orderBy } from 'es-toolkit';
 import { selectLatestWeeks } from '../activities/index.js';
 import { selectToday } from '../device/selectors.js';
@@ -21,8 +21,8 @@ export function selectLogWeeks(state, sport, count) {
   let monday = addDays(mondayOf(today), 7);
   while (monday > (since ?? today) && marked.length < count) {
     monday = addDays(monday, -7);
-    const efforts = effortsOf([], selectSessionsBetween(state, monday, addDays(monday, 6)));
-    marked.push(...efforts.filter(effort => !sport || effort.sport === sport));
+    const outings = outingsOf([], selectSessionsBetween(state, monday, addDays(monday, 6)));
+    marked.push(...outings.filter(outing => !sport || outing.sport === sport));
   }
   const isInReach = ({ localDate }) => marked.length < count || localDate >= monday;
   const log = orderBy([...recorded.filter(isInReach), ...marked], ['localDate'], ['desc']);

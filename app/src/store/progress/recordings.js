@@ -15,7 +15,7 @@ import { readCurves, readRecording, selectActivitiesBetween } from '../activitie
 import { selectToday } from '../device/selectors.js';
 import { paced } from '../pacing.js';
 import { selectZonesAt } from '../zones/index.js';
-import { selectEffortsSince } from './volume.js';
+import { selectOutingsSince } from './volume.js';
 
 const READ_AT_ONCE = 10;
 
@@ -35,17 +35,17 @@ const selectDetails = state => state.records.sourceDetail;
 
 export const selectIntensityReader = createSelector(
   [
-    state => selectEffortsSince(state, intensityMondays(selectToday(state))[0]),
+    state => selectOutingsSince(state, intensityMondays(selectToday(state))[0]),
     selectZonesAt,
     selectToday,
     selectDetails,
   ],
-  (efforts, zonesAt, today) => async dispatch => {
-    const counted = efforts.filter(({ sport }) => ENDURANCE_SPORTS.includes(sport));
-    const shares = await mapPaced(counted, async effort => {
-      const { localDate, session } = effort;
-      const recording = session ? null : await dispatch(readRecording(effort));
-      return { localDate, ...timeByIntensity(effort, recording, zonesAt(localDate)) };
+  (outings, zonesAt, today) => async dispatch => {
+    const counted = outings.filter(({ sport }) => ENDURANCE_SPORTS.includes(sport));
+    const shares = await mapPaced(counted, async outing => {
+      const { localDate, session } = outing;
+      const recording = session ? null : await dispatch(readRecording(outing));
+      return { localDate, ...timeByIntensity(outing, recording, zonesAt(localDate)) };
     });
     return weeklyIntensity(shares, today);
   },

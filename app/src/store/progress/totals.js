@@ -2,12 +2,12 @@ import { createSelector } from '@reduxjs/toolkit';
 import { addDays, addTotals, MINUTE_S, periodStart, roundedParts, sportTotals } from '@tercet/core';
 import { selectToday } from '../device/selectors.js';
 import { selectWeek } from '../training/index.js';
-import { selectEfforts } from './volume.js';
+import { selectOutings } from './volume.js';
 
 // No plan under way reaches further back, so a tap leaves the totals before this as they are.
 const RECENT_DAYS = 400;
 
-const selectTotalsBetween = createSelector([selectEfforts], sportTotals);
+const selectTotalsBetween = createSelector([selectOutings], sportTotals);
 const selectDaysAgo = (state, days) => addDays(selectToday(state), -days);
 
 const selectAllTimeTotals = createSelector(

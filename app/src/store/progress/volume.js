@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { addDays, CHART_WEEKS, effortsOf, mondayOf, weeklyLoad } from '@tercet/core';
+import { addDays, CHART_WEEKS, outingsOf, mondayOf, weeklyLoad } from '@tercet/core';
 import { selectActivitiesBetween } from '../activities/index.js';
 import { selectToday } from '../device/selectors.js';
 import { selectAll } from '../records/selectors.js';
@@ -13,20 +13,20 @@ export const selectSessionsSince = (state, from) =>
 export const selectChartSessions = state =>
   selectSessionsBetween(state, selectMonday(state, -CHART_WEEKS), selectMonday(state, CHART_WEEKS));
 
-export const selectEfforts = createSelector(
+export const selectOutings = createSelector(
   [selectActivitiesBetween, selectSessionsBetween],
-  effortsOf,
+  outingsOf,
 );
 
-export const selectEffortsSince = (state, from) => selectEfforts(state, from, selectToday(state));
+export const selectOutingsSince = (state, from) => selectOutings(state, from, selectToday(state));
 
 export const selectWeeklyLoad = createSelector(
   [
-    state => selectEffortsSince(state, selectMonday(state, -CHART_WEEKS)),
+    state => selectOutingsSince(state, selectMonday(state, -CHART_WEEKS)),
     selectChartSessions,
     selectToday,
   ],
-  (efforts, sessions, today) => weeklyLoad({ efforts, sessions, today }),
+  (outings, sessions, today) => weeklyLoad({ outings, sessions, today }),
 );
 
 export const selectHasProgress = state =>

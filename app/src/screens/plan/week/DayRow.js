@@ -76,8 +76,8 @@ export const DayRow = memo(function Day({
           ),
         )}
         {isRaceDay && <RaceDay plan={plan} isFollowed={isFollowed} />}
-        {extras.map(effort => (
-          <ExtraTraining key={effort.id} effort={effort} />
+        {extras.map(outing => (
+          <ExtraTraining key={outing.id} outing={outing} />
         ))}
         {!isRaceDay && sessions.length + extras.length === 0 && <FreeDay plan={plan} date={date} />}
       </Stack>

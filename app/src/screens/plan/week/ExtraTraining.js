@@ -6,21 +6,21 @@ import { useTranslate } from '../../../hooks/useTranslate.js';
 import { RADIUS, themedStyles } from '../../../theme/index.js';
 
 /** Training that is none of this plan's sessions, on the day when it was done. */
-export function ExtraTraining({ effort }) {
+export function ExtraTraining({ outing }) {
   const t = useTranslate();
   const format = useFormat();
   const { navigate } = useNavigation();
   return (
     <Touchable
       testID="extra-training"
-      onPress={() => navigate(...activityRoute(effort))}
+      onPress={() => navigate(...activityRoute(outing))}
       style={useStyles().extra}
     >
-      <SportTile sport={effort.sport} size={28} />
+      <SportTile sport={outing.sport} size={28} />
       <Stack gap={1} grow>
-        <Text variant="rowTitle">{activityTitle(effort, t)}</Text>
+        <Text variant="rowTitle">{activityTitle(outing, t)}</Text>
         <Text variant="caption" tone="second">
-          {t('log.unplanned', { time: format.duration(effort.durationS).text })}
+          {t('log.unplanned', { time: format.duration(outing.durationS).text })}
         </Text>
       </Stack>
     </Touchable>

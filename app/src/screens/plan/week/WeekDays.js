@@ -3,22 +3,22 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Stack } from '../../../components/ui/index.js';
 import { selectToday } from '../../../store/device/selectors.js';
-import { selectEfforts } from '../../../store/progress/index.js';
+import { selectOutings } from '../../../store/progress/index.js';
 import { DayRow } from './DayRow.js';
 import { WeekStrip } from './WeekStrip.js';
 
 const NONE = [];
 
-const isPartOf = (sessions, effort) =>
+const isPartOf = (sessions, outing) =>
   sessions.some(
     ({ id, activities }) =>
-      id === effort.session?.id || activities.some(activity => activity.id === effort.id),
+      id === outing.session?.id || activities.some(activity => activity.id === outing.id),
   );
 
-const daysOf = (plan, monday, sessions, efforts, today) =>
+const daysOf = (plan, monday, sessions, outings, today) =>
   datesBetween(monday, addDays(monday, 6)).map(date => {
     const own = sessions.filter(session => session.date === date);
-    const extras = efforts.filter(each => each.localDate === date && !isPartOf(sessions, each));
+    const extras = outings.filter(each => each.localDate === date && !isPartOf(sessions, each));
     return {
       date,
       // Days and cards are keyed by position, so a change of week updates them instead of mounting.
@@ -35,17 +35,17 @@ const daysOf = (plan, monday, sessions, efforts, today) =>
 export function WeekDays({ plan, isFollowed, week, drag, dragged, hovered }) {
   const today = useSelector(selectToday);
   const { monday, sessions } = week;
-  const efforts = useSelector(state =>
+  const outings = useSelector(state =>
     isFollowed || plan.status === 'completed'
-      ? selectEfforts(state, monday, addDays(monday, 6))
+      ? selectOutings(state, monday, addDays(monday, 6))
       : NONE,
   );
-  const days = daysOf(plan, monday, sessions, efforts, today);
+  const days = daysOf(plan, monday, sessions, outings, today);
   // A dropped card lies on its new day while the move is confirmed and saved.
   const landed = session =>
     session.id === dragged.id ? { ...session, date: dragged.droppedOn } : session;
   const rows = dragged?.droppedOn
-    ? daysOf(plan, monday, sessions.map(landed), efforts, today)
+    ? daysOf(plan, monday, sessions.map(landed), outings, today)
     : days;
   const verdictOn = date => (dragged && date && date !== dragged.date ? dragged.judge(date) : null);
 

@@ -1,7 +1,7 @@
 import { ACTIVITY_SPORTS } from '../model/index.js';
 import { sportSeconds } from '../workouts/measures.js';
 
-const effortsOfSession = session =>
+const outingsOfSession = session =>
   ACTIVITY_SPORTS.filter(sport => sportSeconds(session, sport) > 0).map(sport => {
     const { date, doneS, plannedDurationS, plannedTss } = session;
     const durationS = (doneS * sportSeconds(session, sport)) / plannedDurationS;
@@ -15,5 +15,5 @@ const isDoneByHand = ({ status, activityId }) => status === 'done' && !activityI
  * All the training that was done, each in an activity's shape: the activities, and the sessions
  * marked Done that no activity has replaced yet. Only those have a `session`.
  */
-export const effortsOf = (activities, sessions) =>
-  activities.concat(sessions.filter(isDoneByHand).flatMap(effortsOfSession));
+export const outingsOf = (activities, sessions) =>
+  activities.concat(sessions.filter(isDoneByHand).flatMap(outingsOfSession));

@@ -1,4 +1,4 @@
-// An effort is training that was done: `{day, sport, durationS, elapsedS?, sessionId?, isHard?}`.
+// An outing is training that was done: `{day, sport, durationS, elapsedS?, sessionId?, isHard?}`.
 import { groupBy, minBy } from 'es-toolkit';
 import { sportsOfSession } from '../../model/vocabulary.js';
 
@@ -7,23 +7,23 @@ const WHOLE_SHARE = 0.95;
 const NONE = [];
 
 /**
- * For a week's sessions, the function that gives one's efforts: those that completed it, or else
+ * For a week's sessions, the function that gives one's outings: those that completed it, or else
  * its day's of the same sport. Late news can leave a past day planned otherwise than it was shown.
  */
-export function effortFinder(efforts) {
-  const byDay = groupBy(efforts, effort => effort.day);
+export function outingFinder(outings) {
+  const byDay = groupBy(outings, outing => outing.day);
   const taken = new Set();
   return sessions => (session, day) => {
     if (!byDay[day]) return NONE;
-    const own = byDay[day].filter(effort => effort.sessionId === session.id);
+    const own = byDay[day].filter(outing => outing.sessionId === session.id);
     if (own.length) return own;
     const free = byDay[day].filter(
-      effort => !taken.has(effort) && !sessions.some(({ id }) => id === effort.sessionId),
+      outing => !taken.has(outing) && !sessions.some(({ id }) => id === outing.sessionId),
     );
     return sportsOfSession(session).flatMap(sport => {
       const nearest = minBy(
-        free.filter(effort => effort.sport === sport && !effort.isUnlinked),
-        effort => Math.abs(effort.durationS - session.plannedDurationS),
+        free.filter(outing => outing.sport === sport && !outing.isUnlinked),
+        outing => Math.abs(outing.durationS - session.plannedDurationS),
       );
       taken.add(nearest);
       return nearest ?? NONE;
@@ -31,7 +31,7 @@ export function effortFinder(efforts) {
   };
 }
 
-/** The time that an effort counts for against `dueS`, and the length that later sessions build on. */
+/** The time that an outing counts for against `dueS`, and the length that later sessions build on. */
 export function doneLengthS({ sport, durationS, elapsedS = durationS }, dueS) {
   // A planned swim includes its rests at the wall, which a watch leaves out.
   const countedS = sport === 'swim' ? Math.max(durationS, Math.min(elapsedS, dueS)) : durationS;
