@@ -137,5 +137,5 @@ export const NEEDS = {
     info: ['UIViewControllerBasedStatusBarAppearance</key>\n\t<true/>'],
   },
   'react-native-share': { info: ['NSPhotoLibraryAddUsageDescription'] },
-  'react-native-worklets': { babel: ["'react-native-worklets/plugin']"] },
+  'react-native-worklets': { babel: ["'react-native-worklets/plugin',\n  ]"] },
 };
