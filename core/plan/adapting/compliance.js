@@ -34,7 +34,7 @@ export function complianceOn({ athlete, logbook, comebacks }, day) {
   // Unplanned training makes up for its own sport only: commuting never replaces swims.
   const doneS = Math.round(sumBy(bySport, s => Math.max(s.doneS, Math.min(s.trainedS, s.dueS))));
   const trainedS = Math.round(sumBy(bySport, sport => sport.trainedS));
-  const missedHard = logbook.missedHardDays.some(missed => from <= missed && missed < day);
+  const missedHard = logbook.hardWork.missedDays.some(missed => from <= missed && missed < day);
   const factor = Math.min(factorFor(doneS, plannedS), missedHard ? 1 : Infinity);
   return {
     ...nothing,

@@ -1,14 +1,13 @@
 import { groupBy, keyBy, range } from 'es-toolkit';
 import { dayNumber, MINUTE_S, mondayOfDay } from '../../calendar/index.js';
 import { sportsOfSession } from '../../model/vocabulary.js';
-import { WORKOUTS } from '../../workouts/library/index.js';
 import { floorToStepS, SAFE_SWIM_M } from '../../workouts/limits.js';
 import { sportSeconds } from '../../workouts/measures.js';
 import { unbrokenM } from '../../workouts/swimmer.js';
-import { newestTestsFirst, thresholdsOn } from '../../zones/thresholds.js';
 import { SESSION_GROWTH, sessionLimitS, WORTHWHILE_SESSION_S } from '../limits.js';
 import { dueDateOf } from '../records.js';
 import { ByDay } from '../season/byDay.js';
+import { forEachSport, HardWorkLog } from './hardWorkLog.js';
 import { doneLengthS, outingFinder } from './outings.js';
 
 export const ALL_SPORTS = ['swim', 'bike', 'run', 'strength'];
@@ -18,12 +17,6 @@ const MOST_UNREAD_DAYS = 14;
 const OPENING_DAYS = 30;
 const YOUNG_PLAN_DAYS = 14;
 const LEARNERS_LIMIT_S = 20 * MINUTE_S;
-const STAGE_GAIN = 0.25;
-// A result entered within so many days of a planned test is that test's.
-const RESULT_DAYS = 7;
-const DAYS_AFTER_TWO_MISSED_TESTS = 20;
-
-const each = value => ({ swim: value, bike: value, run: value, brick: value });
 
 /**
  * What the athlete did, and is taken to do from `openDay` on, as the coach needs it to plan the
@@ -32,19 +25,10 @@ const each = value => ({ swim: value, bike: value, run: value, brick: value });
 export class Logbook {
   /** The last loading week that was asked of the athlete. */
   levelS = Infinity;
-  latestHardDay = 0;
-  lastHardDay = each(0);
-  noTestUntil = each(0);
-  weeksWithout = each(0);
-  mostStage = each(Infinity);
-  mostStep = {};
-  missedHardDays = [];
+  weeksWithout = forEachSport(0);
   #athlete;
   #findOutings;
-  #openingS = each(0);
-  #missedTests = each(0);
-  #testDays = {};
-  #thresholds = [];
+  #openingS = forEachSport(0);
 
   constructor(athlete, facts) {
     this.#athlete = athlete;
@@ -59,9 +43,9 @@ export class Logbook {
     this.markOf = keyBy(facts.marks, mark => mark.id);
     this.marksIn = groupBy(facts.marks, mark => mondayOfDay(dayNumber(mark.session.date)));
     this.ownWeeksIn = groupBy(facts.ownWeeks, ({ id }) => mondayOfDay(dayNumber(id)));
-    this.swimTests = newestTestsFirst(facts.tests.filter(({ type }) => type === 'css'));
+    this.hardWork = new HardWorkLog(athlete, facts.tests);
     const { swimM = SAFE_SWIM_M } = athlete.plan.longestRecent ?? {};
-    this.unbrokenSwimM = this.swimTests.length ? SAFE_SWIM_M : swimM;
+    this.unbrokenSwimM = this.hardWork.swimTestBefore(Infinity) ? SAFE_SWIM_M : swimM;
 
     // Of all training; and of the plan's sessions, what was due and what was done.
     [this.longest, this.trained, this.due, this.done] = range(4).map(() => new ByDay(athlete));
@@ -103,27 +87,6 @@ export class Logbook {
       this.trained.total(sports, Math.max(monday, day - 28), Math.min(monday + 7, day)),
     );
     return Math.max(...weeksS, day - firstDay < YOUNG_PLAN_DAYS ? startS * share : 0);
-  }
-
-  /** By the tests that were known on a day, so that a later one changes no week that has begun. */
-  thresholdsBefore(day) {
-    const { plan, firstDay } = this.#athlete;
-    const known = this.facts.tests.filter(
-      ({ date }) => dayNumber(date) < Math.max(day, firstDay + 1),
-    );
-    return (this.#thresholds[known.length] ??= thresholdsOn(known, plan.raceDate, plan));
-  }
-
-  /** The day of the last such test before a day, whether planned or only entered; else 0. */
-  lastTestBefore(day, { test: type, sport }) {
-    let lastDay = this.#testDays[type] ?? 0;
-    for (const result of this.facts.tests) {
-      const resultDay = dayNumber(result.date);
-      const isKnown = resultDay < day || result.createdAt <= this.#athlete.plan.createdAt;
-      const isAlike = result.type === type && (result.sport ?? sport) === sport;
-      if (isAlike && isKnown && resultDay > lastDay + RESULT_DAYS) lastDay = resultDay;
-    }
-    return lastDay;
   }
 
   enterWeek({ week, sessions, abilities, isCarriedOver }) {
@@ -176,33 +139,10 @@ export class Logbook {
       }
     }
     const isDone = isToCome || outings.length > 0;
-    if (isDone && !this.canSwim && session.sport === 'swim' && dueShare === 1) {
+    const isWhole = isDone && dueShare === 1;
+    if (isWhole && !this.canSwim && session.sport === 'swim') {
       this.unbrokenSwimM = Math.max(this.unbrokenSwimM, unbrokenM(session));
     }
-    if (session.intensity !== 'hard') return;
-    this.latestHardDay = Math.max(this.latestHardDay, dayNumber(session.date));
-    if (!isDone && mark?.status !== 'skipped') this.missedHardDays.push(day);
-    const isWhole = isDone && dueShare === 1 && !mark?.eased;
-    if (session.test) this.#enterTest(session, isWhole);
-    else this.#enterHardWorkout(session, isWhole && !['tooHard', 'pain'].includes(mark?.feel));
-  }
-
-  #enterTest({ sport, test, date }, isDone) {
-    this.#missedTests[sport] = isDone ? 0 : this.#missedTests[sport] + 1;
-    if (isDone) this.#testDays[test] = this.lastHardDay[sport] = dayNumber(date);
-    // A test that is never done must not take the place of all other hard work.
-    if (this.#missedTests[sport] > 1) {
-      this.noTestUntil[sport] = dayNumber(date) + DAYS_AFTER_TWO_MISSED_TESTS;
-    }
-  }
-
-  #enterHardWorkout(session, wentWell) {
-    const { title, recipe, date, tuneUpId } = session;
-    this.lastHardDay[session.sport] = dayNumber(date);
-    if (tuneUpId || session.regular) return;
-    const [sport] = sportsOfSession(session);
-    const stage = recipe.step / (WORKOUTS[title].lastStep || 1);
-    this.mostStage[sport] = wentWell ? this.mostStage[sport] + STAGE_GAIN : stage;
-    this.mostStep[title] = wentWell ? (this.mostStep[title] ?? Infinity) + 1 : recipe.step;
+    if (session.intensity === 'hard') this.hardWork.enter(session, day, { isDone, isWhole, mark });
   }
 }

@@ -129,7 +129,7 @@ const strengthAbility = ({ level }, week) => ({
 export function abilitiesOf(season, week) {
   const { athlete, logbook } = season;
   const { swim, bike, run } = athlete.disciplines;
-  const longs = longsOf(athlete)(logbook.thresholdsBefore(week.monday));
+  const longs = longsOf(athlete)(logbook.hardWork.thresholdsBefore(week.monday));
   return {
     swim: swim && abilityOf(season, week, swim, longs.swim),
     bike: bike && abilityOf(season, week, bike, longs.bike),

@@ -30,7 +30,7 @@ export const racesOffTheBike = ({ raceZones }, { phase }) =>
 
 /** The long ride is too long for race pace, so it takes turns with the quality ride. */
 function brickRole({ athlete, logbook }, week) {
-  const isDue = !logbook.lastHardDay.brick || !isKeyLongTurn(athlete, 'bike', week);
+  const isDue = !logbook.hardWork.lastDay.brick || !isKeyLongTurn(athlete, 'bike', week);
   return racesOffTheBike(athlete, week) && isDue ? 'quality' : 'long';
 }
 

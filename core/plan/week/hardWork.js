@@ -68,7 +68,7 @@ export function candidatesOf(season, week, { slots }) {
     slots.some(slot => slot.runOff && slot.durationS <= HARD_SESSION_S.max);
   const lastHardWeek = slot => {
     if (isBrickHard && slot.sport === 'bike') return slot.runOff ? -Infinity : 0;
-    return Math.floor((logbook.lastHardDay[slot.sport] - week.monday) / 7);
+    return Math.floor((logbook.hardWork.lastDay[slot.sport] - week.monday) / 7);
   };
   return slots
     .filter(
@@ -117,7 +117,7 @@ export function suitsHardWork({ logbook }, week, slot, tiredDays) {
   if (isKeptForDistance(slot, week)) return false;
   if (slot.runOff) return true;
   if (slot.tires && tiredDays.includes(slot.index)) return false;
-  const daysSince = week.monday + slot.index - logbook.lastHardDay[slot.sport];
+  const daysSince = week.monday + slot.index - logbook.hardWork.lastDay[slot.sport];
   return (
     slot.durationS <= HARD_SESSION_S.max && (slot.isQuality || daysSince >= DAYS_BETWEEN_HARD_LONG)
   );

@@ -115,7 +115,7 @@ function rearranged(season, week, usual, current, own) {
     standing.map(({ date, durationS }) => ({ date, order: 0, plannedDurationS: durationS })),
   );
   const hardDays = standing.filter(each => each.isHard).map(({ date }) => dayNumber(date));
-  hardDays.push(season.logbook.latestHardDay);
+  hardDays.push(season.logbook.hardWork.latestDay);
   const fitting = { season, week, days, hardDays, placed: [...staying] };
   const mustMove = slot =>
     !days[slot.index].room ||

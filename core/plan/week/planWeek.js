@@ -34,7 +34,7 @@ export function draftWeek(season, week, volume, booked) {
   const { slots, days } = layoutOf(season, week, { rhythm, booked, volume, openS });
   for (const slot of slots) openSlot(slot, abilities[slot.sport]);
 
-  const hardDays = [season.logbook.latestHardDay];
+  const hardDays = [season.logbook.hardWork.latestDay];
   for (const each of booked)
     if (each.intensity === 'hard') hardDays.push(season.logbook.dayOf(each));
   const draft = { rhythm, booked, volume, openS, slots, days, abilities, hardDays, runOff: null };

@@ -32,6 +32,6 @@ export function stageOf({ athlete, logbook }, { sport, ability, durationS, effor
   if (kind === 'long' && sport === 'swim') {
     return clamp(durationS / LONGEST_SWIM_STEP_S - (ability.level === 'beginner' ? 0.2 : 0), 0, 1);
   }
-  if (kind === 'hard') return Math.min(ability.stage, logbook.mostStage[sport]);
+  if (kind === 'hard') return Math.min(ability.stage, logbook.hardWork.mostStage[sport]);
   return kind === 'sharpener' ? 1 : ability.stage;
 }

@@ -22,9 +22,9 @@ export function testWorkoutFor({ equipment }, sport) {
 export function isTestDue({ athlete, logbook }, week, { sport, index, durationS }) {
   const day = week.monday + index;
   const workout = testWorkoutFor(athlete.plan, sport);
-  if (!workout || day < logbook.noTestUntil[sport]) return false;
+  if (!workout || day < logbook.hardWork.noTestUntil[sport]) return false;
 
-  const lastDay = logbook.lastTestBefore(day, workout);
+  const lastDay = logbook.hardWork.lastTestBefore(day, workout);
   return (
     (durationS <= LONGEST_TEST_SESSION_S || (!lastDay && week.kind === 'recovery')) &&
     day - lastDay >= DAYS_BETWEEN_TESTS[week.kind] &&

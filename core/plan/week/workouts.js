@@ -1,6 +1,5 @@
 // Picks a slot's workout from the library, and the step of it that the athlete has reached.
 import { without } from 'es-toolkit';
-import { dayNumber } from '../../calendar/index.js';
 import { buildWorkout } from '../../workouts/buildWorkout.js';
 import { PLAIN_WORKOUTS, WORKOUTS } from '../../workouts/library/index.js';
 import { isNoHarder } from '../../workouts/measures.js';
@@ -58,7 +57,7 @@ function buildAnew(
 
 /** Swims keep their time, and cover the distance that the tested pace does in it. */
 function testedCssMps({ logbook }, { monday }) {
-  const test = logbook.swimTests.find(({ date }) => dayNumber(date) < monday + 7);
+  const test = logbook.hardWork.swimTestBefore(monday + 7);
   return test ? thresholdOfTest(test) : 0;
 }
 
@@ -68,7 +67,7 @@ export function workoutPicker(season, week, hardDays) {
   const period = periodOf(athlete, week);
   const menuOf = repertoire.menusOf(period);
   const cssMps = testedCssMps(season, week);
-  const { runSpeedMps, estimated } = logbook.thresholdsBefore(week.monday);
+  const { runSpeedMps, estimated } = logbook.hardWork.thresholdsBefore(week.monday);
   const speeds = { cssMps, runSpeedMps: estimated.pace ? 0 : runSpeedMps };
   const builds = (season.builds[`${athlete.plan.pool}/${cssMps}/${runSpeedMps}`] ??= {});
 
@@ -111,7 +110,7 @@ export function workoutPicker(season, week, hardDays) {
           build(
             slot,
             entry.workout,
-            kind === 'regular' ? step : Math.min(step, logbook.mostStep[title] ?? step),
+            kind === 'regular' ? step : Math.min(step, logbook.hardWork.mostStep[title] ?? step),
           );
         if (
           fields &&
