@@ -78,10 +78,14 @@ test.each([
       }
       return stepsOf(workout);
     });
-    const isSwim = session.sport === 'swim';
-    expect(sumBy(steps, ({ goal }) => (isSwim ? (goal.distance ?? 0) : goal.seconds))).toBe(
-      isSwim ? sessionDistanceM(session) : session.plannedDurationS,
+    const timedS = sumBy(
+      session.blocks,
+      ({ repeat, distanceM, durationS, recovery }) =>
+        repeat * ((distanceM ? 0 : durationS) + (recovery?.durationS ?? 0)),
     );
+    expect(sumBy(steps, ({ goal }) => goal.distance ?? 0)).toBe(sessionDistanceM(session));
+    if (session.sport !== 'swim')
+      expect(sumBy(steps, ({ goal }) => goal.seconds ?? 0)).toBe(timedS);
   }
 });
 

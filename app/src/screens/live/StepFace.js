@@ -13,10 +13,12 @@ export function StepFace({ session, steps, reading }) {
   const format = useFormat();
   const wording = { session, describe: useBlockTexts(session), t };
   const [step, next] = steps.slice(reading.index);
+  const lengthOf = ({ kind, waits, block, durationS }) =>
+    waits
+      ? kind === 'effort' && wording.describe({ ...block, repeat: 1 }).length
+      : format.clock(durationS);
   const upNext = next
-    ? compact([describeStep(next, wording).name, !next.waits && format.clock(next.durationS)]).join(
-        ' · ',
-      )
+    ? compact([describeStep(next, wording).name, lengthOf(next)]).join(' · ')
     : t('live.end');
 
   return (
