@@ -1,4 +1,4 @@
-import { addDays, sportSeconds } from '@tercet/core';
+import { addDays, sportSeconds, weekdayOf } from '@tercet/core';
 import { write } from '../../app/src/store/records/write.js';
 import * as training from '../../app/src/store/training/index.js';
 import { closePhones, newAthlete } from './newAthlete.js';
@@ -144,4 +144,18 @@ test('open water needs a swim in the last three weeks', async () => {
     session => session.sport !== 'swim' || session.date < addDays(date, -28),
   );
   expect(phone.between(date, date).map(({ title }) => title)).not.toContain('swimOpenWater');
+});
+
+test('a swimmer who only comes at weekends is still tested, and still swims hard', async () => {
+  const phone = await newAthlete({
+    type: 'swim',
+    raceDistanceM: 3800,
+    weeklyHours: 3,
+    sessionsPerWeek: 4,
+  });
+  await phone.trainUntil('2027-03-15', ({ date }) => [6, 0].includes(weekdayOf(date)));
+  const hard = phone
+    .sessions()
+    .filter(({ status, intensity }) => status === 'done' && intensity === 'hard');
+  expect(hard.map(({ test }) => Boolean(test))).toEqual(expect.arrayContaining([true, false]));
 });

@@ -80,6 +80,13 @@ export class Logbook {
     );
   }
 
+  /** In how many of the last three weeks a slot's sport was missed on its weekday. */
+  timesMissed({ sport, dueDay }) {
+    const isMissed = day =>
+      day < this.openDay && this.due.on(sport, day) > 0 && !this.done.on(sport, day);
+    return [7, 14, 21].filter(days => isMissed(dueDay - days)).length;
+  }
+
   /** The biggest week of some sports in the four before a day. They are `share` of all training. */
   usualWeekS(sports, day, share = 1) {
     const { firstDay, startS } = this.#athlete;

@@ -11,18 +11,12 @@ const USEFUL_S = 20 * MINUTE_S;
 
 const isLong = slot => slot.role === 'long';
 
-/** Missed on its weekday in two of the last three weeks. */
-function keepsBeingMissed({ due, done, openDay }, { sport, dueDay }) {
-  const isMissed = day => day < openDay && due.on(sport, day) > 0 && !done.on(sport, day);
-  return [7, 14, 21].filter(days => isMissed(dueDay - days)).length >= 2;
-}
-
 /** Which sessions give up time, in turn, and the share of its length that each then keeps. */
 const GIVING_WAY = [
   {
     keeps: 0.4,
     leastS: USEFUL_S,
-    who: (slot, logbook) => !isLong(slot) && keepsBeingMissed(logbook, slot),
+    who: (slot, logbook) => !isLong(slot) && logbook.timesMissed(slot) >= 2,
   },
   { keeps: 0.7, leastS: USEFUL_S, who: slot => !isLong(slot) && !slot.effort },
   { keeps: 0.6, leastS: USEFUL_S, who: slot => !isLong(slot) },

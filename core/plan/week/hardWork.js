@@ -57,6 +57,23 @@ const mayGoHard = (season, week, slot) =>
   !slot.ability.isSettling &&
   !((slot.sport === 'run' || slot.runOff) && isNewToRunning(season, week.monday + slot.index));
 
+/** Hard work on a day that is missed week after week goes to one of its sport that gets done. */
+function whereItGetsDone(season, week, slots, slot) {
+  const timesMissed = ({ sport, index }) =>
+    season.logbook.timesMissed({ sport, dueDay: week.monday + index });
+  if (timesMissed(slot) < 3) return slot;
+  const canStandIn = other =>
+    other.sport === slot.sport &&
+    ['easy', 'medium'].includes(other.role) &&
+    !other.regular &&
+    !other.runOff;
+  return (
+    slots.find(
+      other => canStandIn(other) && !timesMissed(other) && mayGoHard(season, week, other),
+    ) ?? slot
+  );
+}
+
 /**
  * The slots that could take hard work, the sport that has waited longest first. Before a short
  * triathlon, the brick comes first of all and is the week's hard ride, and a beginner's hard run.
@@ -78,6 +95,7 @@ export function candidatesOf(season, week, { slots }) {
         mayGoHard(season, week, slot) &&
         !slot.runOff?.ability.isSettling,
     )
+    .map(slot => whereItGetsDone(season, week, slots, slot))
     .sort((a, b) => lastHardWeek(a) - lastHardWeek(b) || b.tires - a.tires);
 }
 
