@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { Activity, useDeferredValue, useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import * as screens from '../screens/index.js';
 import { screenRequested } from '../store/device/deviceSlice.js';
@@ -19,11 +20,18 @@ const SCREENS = Object.keys(screens).map(name => (
 
 /** Every tab's stack knows every screen, so Back always returns to where the athlete came from. */
 function TabStack({ first }) {
+  const isOpen = useIsFocused();
+  // A closed tab's first screen rests, once it has heard of the blur and closed its sheet. Those
+  // above it go on, since they may be reading a file or guarding a form.
+  const mode = useDeferredValue(isOpen) || isOpen ? 'visible' : 'hidden';
+  const layout = props => (
+    <Activity mode={props.route.name === first ? mode : 'visible'}>{withHistory(props)}</Activity>
+  );
   return (
     <Screens.Navigator
       initialRouteName={first}
       screenOptions={SCREEN_OPTIONS}
-      screenLayout={withHistory}
+      screenLayout={layout}
     >
       {SCREENS}
     </Screens.Navigator>
