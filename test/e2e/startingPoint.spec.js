@@ -10,12 +10,33 @@ test.beforeEach(async ({ app }) => {
   await next(app);
 });
 
-test('history fills in the answers, for the athlete to correct', async ({ app }) => {
+async function connectAYear(app) {
   await app.inPanel(async panel => {
     await panel.getByRole('button', { name: 'Add a year' }).click();
     await expect(panel.getByText('Add a year: done')).toBeVisible();
   });
   await app.button('Connect Strava').click();
+}
+
+test('whoever skipped their history is offered it on Today, once', async ({ app }) => {
+  await app.finishOnboarding(2);
+  await app.button('Not now').click();
+  await connectAYear(app);
+  await app.button('Start my plan from this').click();
+  await expect(sensor(app, 'Power meter')).toBeChecked();
+  await app.finishOnboarding(2);
+  await expect(shown(app, 'history')).toBeHidden();
+  const [first, second] = await app.records('plan');
+  expect([first.status, second.status, second.raceDate]).toEqual([
+    'archived',
+    'active',
+    first.raceDate,
+  ]);
+  expect(second.weeklyHours).toBeGreaterThan(first.weeklyHours);
+});
+
+test('history fills in the answers, for the athlete to correct', async ({ app }) => {
+  await connectAYear(app);
   await app.button('Fill in my answers').click();
   await expect(sensor(app, 'Power meter')).toBeChecked();
   await expect(field(app, 'Threshold pace')).toHaveValue(/^[45]:\d\d$/);

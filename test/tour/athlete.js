@@ -43,6 +43,8 @@ export async function history({ app, page, signInSample, press, choose, visit, s
     await app.phone.getByTestId('show-laps').click();
     await stop(`Activity, ${sport}`);
   }
+  await press('common.edit');
+  await overlay('Correct activity sheet');
   await app.phone.getByTestId('linked-session').click();
   await stop('Session, done');
   await press('activities.unlink');

@@ -159,6 +159,7 @@ export default {
     likelyNumbers:
       'Dein Training legt diese Werte nahe. Korrigiere sie oder lösche einen, um ihn in den ersten Wochen zu testen.',
     useForPlan: 'Plan darauf aufbauen',
+    decline: 'Plan so lassen',
   },
   regulars: {
     title: 'Feste Termine',

@@ -158,6 +158,7 @@ export default {
     likelyNumbers:
       'Your training suggests these. Correct them, or clear one to have it tested in the first weeks.',
     useForPlan: 'Start my plan from this',
+    decline: 'Keep my plan as it is',
   },
   regulars: {
     title: 'Regular sessions',

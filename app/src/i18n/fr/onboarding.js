@@ -161,6 +161,7 @@ export default {
     likelyNumbers:
       'Votre entraînement suggère ces valeurs. Corrigez-les, ou effacez-en une pour la tester dès les premières semaines.',
     useForPlan: 'Repartir de ces données',
+    decline: 'Garder mon plan tel quel',
   },
   regulars: {
     title: 'Séances fixes',

@@ -71,7 +71,7 @@ export function readAnswers(answers, format, today) {
     sport => goal.longestRecent?.[LONGEST_FIELDS[sport]] === undefined,
   );
   return {
-    goal: { ...goal, targetTime, bodyWeightKg },
+    goal: { ...goal, targetTime, bodyWeightKg, skippedHistory: !answers.usedHabits },
     tests: numbers.results,
     numberRefusals: numbers.refusals,
     problems: compact([

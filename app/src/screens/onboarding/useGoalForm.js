@@ -1,5 +1,4 @@
-import { kindOfZoneSet } from '@tercet/core';
-import { mapValues, pick, pickBy } from 'es-toolkit';
+import { mapValues, pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
@@ -7,8 +6,8 @@ import { weightText } from '../../components/goal/ConditionFields.js';
 import { poolUnitOf } from '../../format/zoneFigures.js';
 import { thresholdField } from '../../format/zoneInput.js';
 import { selectFormat, selectToday, selectUnits } from '../../store/device/selectors.js';
+import { selectHabitAnswers } from '../../store/onboarding/index.js';
 import { selectCurrentHours, selectPlans } from '../../store/training/index.js';
-import { selectThresholds } from '../../store/zones/index.js';
 import { readAnswers } from './goalOfAnswers.js';
 
 // What a second plan takes over from the first.
@@ -62,15 +61,7 @@ export function useGoalForm(saved) {
   const answers = withLikelyNumbers(given, format);
   const onChange = changes => setGiven(last => ({ ...last, ...changes }));
 
-  function takeHabits({ goal, thresholds }) {
-    const { estimated } = selectThresholds(store.getState());
-    const untested = pickBy(thresholds, (_threshold, name) => estimated[kindOfZoneSet(name)]);
-    onChange({
-      ...goal,
-      longestRecent: { ...given.longestRecent, ...goal.longestRecent },
-      usedHabits: { goal, thresholds: untested },
-    });
-  }
+  const takeHabits = habits => onChange(selectHabitAnswers(store.getState(), habits, given));
 
   return { ...readAnswers(answers, format, today), given, answers, format, onChange, takeHabits };
 }

@@ -6,6 +6,7 @@ import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectEaseOffer, selectLingeringPain } from '../../store/debrief/index.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectLesson } from '../../store/lessons.js';
+import { selectPlanWithoutHistory } from '../../store/onboarding/index.js';
 import { selectHasAllRecords } from '../../store/records/selectors.js';
 import { selectShouldOfferReminders } from '../../store/reminders/index.js';
 import {
@@ -20,6 +21,7 @@ import {
 import { selectThresholdOffer } from '../../store/zones/index.js';
 import { CreditQuestion } from './CreditQuestion.js';
 import { EaseOffer } from './EaseOffer.js';
+import { HistoryOffer } from './HistoryOffer.js';
 import { LessonCard } from './LessonCard.js';
 import { PainQuestion } from './PainQuestion.js';
 import { MakeUpOffer, ReadinessAlert, WeekdayOffer } from './PlanOffers.js';
@@ -56,6 +58,7 @@ const REMARKS = [
   { select: onceRead(selectTestWithoutResult), card: test => <ResultReminder session={test} /> },
   { select: onceRead(selectThresholdOffer), card: () => <ThresholdOffer /> },
   { select: onceRead(selectShouldOfferReminders), card: () => <ReminderOffer /> },
+  { select: onceRead(selectPlanWithoutHistory), card: plan => <HistoryOffer plan={plan} /> },
   { select: onceRead(selectLesson), card: lesson => <LessonCard lesson={lesson} /> },
 ];
 
