@@ -1,5 +1,4 @@
 import { attempt } from 'es-toolkit';
-import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 const hasSameFacts = (a, b) => a.records === b.records && a.device === b.device;
@@ -10,5 +9,5 @@ export function usePreview(preview, wish) {
     whole => ({ state: whole }),
     (last, next) => hasSameFacts(last.state, next.state),
   );
-  return useMemo(() => (wish ? attempt(() => preview(state, wish)) : []), [preview, state, wish]);
+  return wish ? attempt(() => preview(state, wish)) : [];
 }

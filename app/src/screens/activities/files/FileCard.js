@@ -5,7 +5,6 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import FolderCheck from 'lucide-react-native/icons/folder-check';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { ActivityRow } from '../../../components/activities/ActivityRow.js';
@@ -45,7 +44,7 @@ function countsOf({ fileCount, counts }, t) {
 }
 
 /** One picked file: how its import went, and the activities that it gave. */
-export const FileCard = memo(function FileCard({ item, onSport }) {
+export function FileCard({ item, onSport }) {
   const t = useTranslate();
   const format = useFormat();
   const errorText = useErrorText();
@@ -89,4 +88,4 @@ export const FileCard = memo(function FileCard({ item, onSport }) {
       </Group>
     </View>
   );
-});
+}
