@@ -121,8 +121,8 @@ function outingsOf({ activities, today }, lived) {
   return outings;
 }
 
-/** A phone that hadn't heard of a plan's end stores days for it, but none of them can be missed. */
-function livedSessions({ days, periods = NONE, today }, { settled, finishedDates }) {
+/** Another phone may store a day after the plan's end, or one trained by another plan. Neither has a miss. */
+function livedSessions({ plan, days, periods = NONE, today }, { settled, finishedDates }) {
   const dayOf = keyBy(
     days.filter(({ id }) => id < today),
     day => day.id,
@@ -131,9 +131,8 @@ function livedSessions({ days, periods = NONE, today }, { settled, finishedDates
     .sort()
     .flatMap(date => {
       const sessions = settled(date, dayOf[date]);
-      return isWithin(periods, date)
-        ? sessions
-        : sessions.filter(({ status }) => status === 'done');
+      const canMiss = isWithin(periods, date) && sessions.every(({ planId }) => planId === plan.id);
+      return canMiss ? sessions : sessions.filter(({ status }) => status === 'done');
     });
 }
 

@@ -158,13 +158,18 @@ test('a phone in a drawer invents no miss for a plan that was archived meanwhile
   expect([phone, tablet].map(pastOn)).toEqual([lived, lived]);
 });
 
-test('a launch with the clock years behind leaves the day as it was shown', async () => {
-  await train(3, markDone);
-  await reschedule(phone, { restDay: 5 });
-  await openOn('2022-02-09', phone);
-  await openOn('2027-01-16', phone);
-  expect(phone.state().records.day['2027-01-15']).toMatchObject({
-    plannedOn: '2027-01-15',
-    sessions: [],
-  });
-});
+test.each(['2022-02-09', '2027-06-01'])(
+  'a launch with the clock at %s leaves the day as it was shown',
+  async wrongDate => {
+    await openOn('2027-04-06', phone);
+    await openOn(FIRST_DATE, phone);
+    await train(3, markDone);
+    await reschedule(phone, { restDay: 5 });
+    await openOn(wrongDate, phone);
+    await openOn('2027-01-16', phone);
+    expect(phone.state().records.day['2027-01-15']).toMatchObject({
+      plannedOn: '2027-01-15',
+      sessions: [],
+    });
+  },
+);

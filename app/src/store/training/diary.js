@@ -23,6 +23,7 @@ export function selectMarksToStore(state) {
 function diaryEntry(state) {
   const today = selectToday(state);
   const { openedOn } = state.local;
+  const clockFellFrom = today < openedOn ? openedOn : null;
   const ended = selectPlans(state)
     .flatMap(({ id }) => selectDaysToStore(state, id))
     .map(day =>
@@ -36,7 +37,7 @@ function diaryEntry(state) {
   );
   return {
     put: { following, day: [...trained, ...ended], mark: selectMarksToStore(state) },
-    local: { openedOn: today, ...(today < openedOn && { clockFellFrom: openedOn }) },
+    local: { openedOn: today, ...(today !== openedOn && { clockFellFrom }) },
   };
 }
 
