@@ -48,10 +48,8 @@ const endOf = id => ({
 });
 
 export async function makePlan(hand) {
-  const plan = await tap(
-    hand,
-    createPlan({ ...OLYMPIC_GOAL, type: 'sprint', raceDate: '2027-03-28' }),
-  );
+  const raceDate = [hand.world.raceDate, addDays(hand.world.date, 28)].sort().at(-1);
+  const plan = await tap(hand, createPlan({ ...OLYMPIC_GOAL, type: 'sprint', raceDate }));
   if (plan) hand.world.memory.said(hand.phone, aboutPlan(plan, 'type'), plan.type);
 }
 

@@ -8,8 +8,8 @@ import { FIRST_DATE, viewOf } from './screens.js';
 import { TRAINING_TAPS, importAll, trainToday } from './training.js';
 import { createWorld } from './world.js';
 
-const DAYS = 38;
-const DRAWER_DAYS = 30;
+const LONG = { days: 38, drawerDays: 30, raceDate: '2027-03-07' };
+const SHORT = { days: 14, drawerDays: 7, raceDate: '2027-02-21' };
 const TAPS = { ...TRAINING_TAPS, ...CHOICES };
 
 /** The athlete picks up a phone, which syncs unless it is out of reach. */
@@ -53,6 +53,10 @@ async function liveDay(world, dice, atHand) {
     await mishap(handOn(index));
     world.judge(world.phones[index]);
   }
+  const inHand = world.phones.filter(
+    phone => phone.inHandOn === world.date && phone.state().device.today === world.date,
+  );
+  inHand.filter(world.isUsable).forEach(world.remember);
 }
 
 /** Once all have synced, each phone shows all that was ever said, and the same as the others. */
@@ -69,14 +73,15 @@ async function checkEnd(world) {
   }
 }
 
-/** Five weeks of training on three phones, one of which spends a month in a drawer. */
+/** Weeks of training on three phones, one of which lies in a drawer: for a month, in every fifth seed. */
 export async function liveWeeks(server, seed) {
   // Neighbouring seeds would begin with the same numbers.
   const dice = createRandom(Math.imul(seed, 0x9e3779b1) + 2 ** 31);
+  const { days, drawerDays, raceDate } = seed % 5 ? SHORT : LONG;
   const story = [];
   const world = createWorld(server, line => story.push(line));
   const drawerFrom = dice.oneOf([1, 3, 6]);
-  world.shareRecorded = dice.oneOf([0, 0.5, 1]);
+  Object.assign(world, { raceDate, shareRecorded: dice.oneOf([0, 0.5, 1]) });
   try {
     await backup({ world });
     for (const index of range(3)) {
@@ -84,14 +89,14 @@ export async function liveWeeks(server, seed) {
       await world.sync(world.phones[index]);
       if (index === 0) await pickUp({ world, dice, phone: world.phones[0] }, 'makePlan');
     }
-    for (const day of range(DAYS)) {
+    for (const day of range(days)) {
       world.date = addDays(FIRST_DATE, day);
       const third = { world, dice, phone: world.phones[2] };
       if (day === drawerFrom) {
         third.phone.isOnline = false;
         await pickUp(third, dice.oneOf(Object.keys(TAPS)), 'changeSchedule');
       }
-      const isInDrawer = day >= drawerFrom && day < drawerFrom + DRAWER_DAYS;
+      const isInDrawer = day >= drawerFrom && day < drawerFrom + drawerDays;
       await liveDay(world, dice, isInDrawer ? [0, 1] : [0, 1, 2]);
     }
     await checkEnd(world);

@@ -46,9 +46,10 @@ export function createMemory() {
     tell: (place, news) => heardBy.set(place, new Set([...heard(place), ...news])),
     forget: place => heardBy.delete(place),
 
-    /** What the phone in the athlete's hand asked of them on a day. */
-    wasAsked(date, sessions) {
-      askedOn[date] = Math.max(askedOn[date] ?? 0, sessions.length);
+    /** What the phone in the athlete's hand asked of them on a day. With no plan, it speaks only for those it knows. */
+    wasAsked(date, sessions, { plan, plans }) {
+      const speaksFor = planId => Boolean(plan) || plans.some(({ id }) => id === planId);
+      (askedOn[date] ??= []).push({ count: sessions.length, speaksFor });
     },
 
     check(phone, view) {
@@ -65,8 +66,11 @@ export function createMemory() {
       for (const [date, sessions] of Object.entries(groupBy(view.sessions, each => each.date))) {
         // A phone learns how a day went from one that was in the athlete's hand on it.
         if (!heard(phone).has(date)) continue;
-        const count = status => sessions.filter(session => session.status === status).length;
-        const undone = Math.max(askedOn[date] - count('done'), 0);
+        const judged = sessions.filter(({ planId }) =>
+          askedOn[date].every(each => each.speaksFor(planId)),
+        );
+        const count = status => judged.filter(session => session.status === status).length;
+        const undone = Math.max(...askedOn[date].map(asked => asked.count - count('done')), 0);
         assert(count('missed') <= undone, `${phone.name} invents a miss on ${date}`);
       }
     },

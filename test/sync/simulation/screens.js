@@ -1,5 +1,6 @@
 // What a phone shows, and the topics that an athlete can say something about. A topic reads as
 // undefined where its subject is no longer in the plan.
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { addDays } from '@tercet/core';
 import { keyBy } from 'es-toolkit';
 import { selectDisplayName } from '../../../app/src/store/account/selectors.js';
@@ -28,18 +29,20 @@ export const aboutSession = (session, what, read) => ({
 
 export const outcomeOf = session => ({
   ...aboutSession(session, 'the outcome', markOf),
+  whenGone: 'open',
   isTraining: value => Boolean(value?.doneOn ?? value?.recordedOn),
   agrees: (shown, said) =>
     Boolean(shown?.recordedOn) || JSON.stringify(shown) === JSON.stringify(said),
 });
 
-export function viewOf(phone) {
-  const state = phone.state();
+function look(state) {
   const sessions = training.selectSessionsBetween(state, ...SEASON);
+  const plan = training.selectFollowedPlan(state);
   return {
     state,
     today: state.device.today,
-    plan: training.selectFollowedPlan(state),
+    plan,
+    season: plan ? training.selectPlanSessions(state, plan.id) : [],
     plans: training.selectPlans(state),
     sessions,
     sessionNamed: keyBy(sessions, nameOf),
@@ -56,3 +59,8 @@ export function viewOf(phone) {
     },
   };
 }
+
+// Selectors remember one phone at a time, and planning a season again is most of a seed's time.
+const lookOnce = weakMapMemoize((_records, _today, phone) => look(phone.state()));
+
+export const viewOf = phone => lookOnce(phone.state().records, phone.state().device.today, phone);

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { addDays } from '@tercet/core';
-import { noop } from 'es-toolkit';
-import { catchUp } from '../../../app/src/store/catchUp.js';
+import { addDays, idsOf } from '@tercet/core';
+import { noop, union, uniq } from 'es-toolkit';
+import { readDevice } from '../../../app/src/store/device/watchDevice.js';
 import { selectIsRestoring, selectSyncStatus } from '../../../app/src/store/sync/index.js';
-import { selectPlanSessions } from '../../../app/src/store/training/index.js';
+import { catchUp } from '../../../app/src/store/training/wiring.js';
 import { startOnlinePhone } from '../../support/onlinePhone.js';
 import { networkError } from '../wires.js';
 import { createFuse } from './crashes.js';
@@ -12,6 +12,12 @@ import { createMemory } from './memory.js';
 import { FIRST_DATE, viewOf } from './screens.js';
 
 const ROUTES = ['/sync', '/auth/session'];
+
+/** A launch, less the widget and the reminders. */
+function startDay(dispatch, getState) {
+  dispatch(readDevice());
+  return getState().account.user && dispatch(catchUp());
+}
 
 /** One athlete's phones. A phone is within reach of the server only during `online`. */
 export function createWorld(server, log) {
@@ -72,7 +78,7 @@ export function createWorld(server, log) {
     async open(phone) {
       seconds += 1;
       const date = addDays(world.date, phone.clock.errorDays);
-      if (phone.openedOn !== date) await phone.dispatch(catchUp());
+      if (phone.openedOn !== date) await phone.dispatch(startDay);
       phone.openedOn = date;
       const hasEndedADay = date === world.date && phone.inHandOn < date && world.isUsable(phone);
       if (hasEndedADay) memory.tell(phone, [phone.inHandOn]);
@@ -109,11 +115,11 @@ export function createWorld(server, log) {
 
     /** The athlete sees what today asks of them. */
     remember(phone) {
-      const { plans, state } = viewOf(phone);
-      const sessions = plans.flatMap(({ id }) => selectPlanSessions(state, id));
-      const isAsked = ({ date, followed }) => followed && date === world.date;
+      const view = viewOf(phone);
+      // Sessions that time off excuses are among them, since the time off may be taken back.
+      const sessions = union(view.season, view.sessions).filter(({ date }) => date === world.date);
       phone.inHandOn = world.date;
-      memory.wasAsked(world.date, sessions.filter(isAsked));
+      memory.wasAsked(world.date, uniq(idsOf(sessions)), view);
     },
 
     /** The athlete believes a phone that says "backed up". */
