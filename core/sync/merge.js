@@ -4,7 +4,7 @@
 import { memoize, union } from 'es-toolkit';
 import { recordSchemas } from '../model/index.js';
 import { mergeRuleOf } from './mergeRules.js';
-import { chosenParts, partsOf, recordOf } from './parts.js';
+import { chosenParts, editedParts, partsOf, recordOf } from './parts.js';
 
 const requiredFields = memoize(kind =>
   Object.entries(recordSchemas[kind].shape).flatMap(([field, schema]) =>
@@ -67,5 +67,7 @@ export function mergeCopies(kind, storedCopy, arrivingCopy) {
   for (const field of required) if (!parts.has(field)) parts.set(field, whole[field]);
   const merged = recordOf(kind, parts);
   const record = settle?.(merged, earlier.copy.record, later.copy.record) ?? merged;
+  const newest = Math.max(latestStamp(storedCopy.stamps), latestStamp(arrivingCopy.stamps));
+  for (const part of editedParts(kind, merged, record)) stamps.set(part, newest);
   return { record, stamps: shortened(kind, record, stamps) };
 }

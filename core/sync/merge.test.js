@@ -40,6 +40,13 @@ test.each([
   }
 });
 
+test('the time that a Done kept against a shortening returns after a restore', () => {
+  const [backedUp, offered] = history('mark', doneOn('a', { actualDurationS: null }), [
+    [OPEN, { ...OPEN, shortenedToS: 900 }],
+  ]);
+  expect(mergeCopies('mark', backedUp, offered).record.actualDurationS).toBe(1800);
+});
+
 test('a phone takes back the Done that it saw, and no other', () => {
   const slip = [
     [null, doneOn('b')],

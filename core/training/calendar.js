@@ -41,9 +41,12 @@ function settlerOf({ plan, marks, activities, timeOff, today }) {
         lived: ownWorkouts?.[coached.id],
         excused: excuseFor(coached, date, timeOff),
       });
+    // Any phone that imports a recording pins its own version of the workout. The day's is the one lived.
+    const asTrained = ({ id, status, session }) =>
+      (date < today && status !== 'done' && sessions.find(each => each.id === id)) || session;
     const all = [
       ...sessions.filter(({ id }) => !isFinished(markOf[id])).map(coached => shown(coached)),
-      ...finished.map(mark => shown(mark.session, mark.targets ?? undefined)),
+      ...finished.map(mark => shown(asTrained(mark), mark.targets ?? undefined)),
     ];
     const isDue = ({ id, coached }) =>
       sessions.some(each => each.id === id) && dueDateOf(coached, markOf[id]) === date;

@@ -1,5 +1,5 @@
 // What an athlete does about their sessions. `hand` is `{world, phone, dice}`.
-import { addDays } from '@tercet/core';
+import { addDays, sportsOfSession } from '@tercet/core';
 import { deleteActivity, saveSources } from '../../../app/src/store/activities/index.js';
 import * as training from '../../../app/src/store/training/index.js';
 import { aSource } from '../../support/sources.js';
@@ -27,7 +27,9 @@ const standingOf = ({ id, localDate, sport }) => ({
   name: `activity ${id}`,
   read({ activities, sessions }) {
     if (!activities.some(activity => activity.id === id)) return 'absent';
-    const own = sessions.filter(each => each.date === localDate && each.sport === sport);
+    const own = sessions.filter(
+      each => each.date === localDate && sportsOfSession(each).includes(sport),
+    );
     return own.some(each => !isOpen(each)) ? 'in the plan' : 'listed';
   },
   agrees: (shown, said) => shown === said || (said === 'listed' && shown !== 'absent'),
@@ -90,6 +92,14 @@ export const TRAINING_TAPS = {
     hand.world.log(`  ${nameOf(session)} to ${date}`);
     return tapOrSlip(hand, training.moveSession(session.id, date), shorteningOf(session));
   }),
+  sayHowItFelt: onSession(
+    ({ status }) => status === 'done',
+    (hand, session) => {
+      const feel = hand.dice.oneOf(['easy', 'right', 'tooHard']);
+      const topic = aboutSession(session, 'the feel', each => each.feel ?? 'unsaid');
+      return tap(hand, training.saveFeel(session.id, feel), topic);
+    },
+  ),
   importAll,
   deleteActivity(hand) {
     const activity = hand.dice.oneOf(viewOf(hand.phone).activities);
