@@ -1,10 +1,15 @@
 import { Refusal } from '@tercet/core';
-import { noop } from 'es-toolkit';
+import { memoize, noop } from 'es-toolkit';
 import { remembered } from './remembered.js';
 
 const PAGE_SIZE = 20;
 
 const workoutsOf = entries => entries.flatMap(({ workout }) => workout ?? []);
+
+const recordingsIn = memoize(
+  entries => new Map(entries.map(each => [each.workout?.workoutId, each.recordings])),
+  { cache: new WeakMap() },
+);
 
 /** Access is `granted`, `denied` as Android reports it, or `hidden`: iOS's refusal looks empty. */
 export async function createHealth(storage) {
@@ -33,9 +38,7 @@ export async function createHealth(storage) {
 
     findWorkout: async id => workoutsOf(await readLog()).filter(w => w.workoutId === id),
 
-    readRecordings: async ({ workoutId }) =>
-      (await readLog()).findLast(({ workout }) => workout?.workoutId === workoutId)?.recordings ??
-      {},
+    readRecordings: async ({ workoutId }) => recordingsIn(await readLog()).get(workoutId) ?? {},
 
     subscribe: log.subscribe,
 

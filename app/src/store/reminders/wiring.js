@@ -1,7 +1,10 @@
 import { addListener } from '@reduxjs/toolkit';
+import { addDays } from '@tercet/core';
 import { debounce } from 'es-toolkit';
 import { selectUser } from '../account/selectors.js';
 import { deviceChanged, screenRequested } from '../device/deviceSlice.js';
+import { selectToday } from '../device/selectors.js';
+import { selectIsHistoryArriving } from '../imports/index.js';
 import { selectIsRestoring } from '../sync/index.js';
 import { readNotificationId } from './notificationIds.js';
 import { phoneReducer } from './phoneSlice.js';
@@ -9,6 +12,19 @@ import { publishToPhone } from './publishToPhone.js';
 
 // Long enough for the screen to answer a tap first.
 const SETTLE_MS = 150;
+const RECENT_DAYS = 56;
+
+/** Ten years arrive in dozens of writes, and are worth publishing once, at the end. */
+function isOldHistory({ payload }, state) {
+  const sources = payload?.put?.source;
+  const isOld = ({ localDate }) => localDate < addDays(selectToday(state), -RECENT_DAYS);
+  return sources?.length > 1 && sources.every(isOld) && selectIsHistoryArriving(state);
+}
+
+const endsHistory = (state, previous) =>
+  state.local !== previous.local &&
+  selectIsHistoryArriving(previous) &&
+  !selectIsHistoryArriving(state);
 
 export const reducers = { phone: phoneReducer };
 
@@ -28,7 +44,8 @@ export const watch =
           predicate: (action, state, previous) =>
             // Back from the system's settings, a new permission must not wait for the server.
             deviceChanged.match(action) ||
-            state.records !== previous.records ||
+            (state.records !== previous.records && !isOldHistory(action, state)) ||
+            endsHistory(state, previous) ||
             selectIsRestoring(state) !== selectIsRestoring(previous),
           effect: debounce(() => dispatch(publishToPhone()), SETTLE_MS, { signal }),
         }),
