@@ -50,12 +50,13 @@ const REMARKS = [
   ...CAUTIONS,
   { select: selectCreditQuestion, card: question => <CreditQuestion question={question} /> },
   { select: selectSilence, card: silence => <SilenceCard silence={silence} /> },
+  // Every target waits for it, and the figures are soon forgotten.
+  { select: onceRead(selectTestWithoutResult), card: test => <ResultReminder session={test} /> },
   // Making up a long session calls off the change that missing it made.
   { select: selectMakeUpOffer, card: offer => <MakeUpOffer offer={offer} /> },
   { select: selectUnreadChange, card: change => <NewChange change={change} /> },
   { select: selectReadinessAlert, card: alert => <ReadinessAlert alert={alert} /> },
   { select: selectWeekdayOffer, card: offer => <WeekdayOffer offer={offer} /> },
-  { select: onceRead(selectTestWithoutResult), card: test => <ResultReminder session={test} /> },
   { select: onceRead(selectThresholdOffer), card: () => <ThresholdOffer /> },
   { select: onceRead(selectShouldOfferReminders), card: () => <ReminderOffer /> },
   { select: onceRead(selectPlanWithoutHistory), card: plan => <HistoryOffer plan={plan} /> },
