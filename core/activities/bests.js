@@ -1,10 +1,10 @@
 import { groupBy } from 'es-toolkit';
-import { RECORDS, beats, believableSpeedMps, isPossible } from './metrics.js';
+import { PERSONAL_RECORDS, beats, believableSpeedMps, isPossible } from './metrics.js';
 
 // The shares of a record's distance at which an average pace counts. 3.1 mi is 5 km, and a longer
 // run holds a stretch at least as fast as its average. A longer swim is made of sets and rests.
 const COUNTING_SHARES = { run: [0.9975, Infinity], swim: [1, 1.03] };
-const RECORDS_BY_SPORT = groupBy(RECORDS, record => record.sport);
+const RECORDS_BY_SPORT = groupBy(PERSONAL_RECORDS, record => record.sport);
 
 const timeOver = (record, { distanceM, elapsedS }) =>
   Math.round(elapsedS * Math.min(record.distanceM / distanceM, 1));

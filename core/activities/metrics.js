@@ -2,7 +2,7 @@
  * What each personal record measures. A record with a `distanceM` is a time, where less is better.
  * Each `limit` is about the world's best: anything beyond it is a car ride or a broken sensor.
  */
-export const RECORDS = [
+export const PERSONAL_RECORDS = [
   { metric: 'fastest5k', sport: 'run', distanceM: 5000, limit: 750 },
   { metric: 'fastest10k', sport: 'run', distanceM: 10000, limit: 1560 },
   { metric: 'longestRide', sport: 'bike', limit: Infinity },

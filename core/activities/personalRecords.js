@@ -1,4 +1,4 @@
-import { RECORDS, beats } from './metrics.js';
+import { PERSONAL_RECORDS, beats } from './metrics.js';
 
 function historyOf(record, activities) {
   const history = [];
@@ -18,7 +18,7 @@ function historyOf(record, activities) {
  * `history` holds each time that one fell, oldest first.
  */
 export const personalRecords = activities =>
-  RECORDS.flatMap(record => {
+  PERSONAL_RECORDS.flatMap(record => {
     const { metric, sport } = record;
     const history = historyOf(record, activities);
     return history.length ? [{ id: metric, metric, sport, ...history.at(-1), history }] : [];

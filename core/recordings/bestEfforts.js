@@ -1,5 +1,5 @@
 import { range, round } from 'es-toolkit';
-import { RECORDS, beats, isPossible } from '../activities/metrics.js';
+import { PERSONAL_RECORDS, beats, isPossible } from '../activities/metrics.js';
 import { growthBetween } from './series.js';
 
 // Sixteen lengths of 25 m must make 400 m, whatever floating point says.
@@ -49,7 +49,7 @@ function bestEffort({ distanceM, windowS }, { speedMps: distance, powerW: work }
 /** What counts toward personal records, on clock time. `totals` holds each channel's running total. */
 export function bestEfforts(sport, totals) {
   const bests = {};
-  for (const record of RECORDS.filter(each => each.sport === sport)) {
+  for (const record of PERSONAL_RECORDS.filter(each => each.sport === sport)) {
     const value = Math.round(bestEffort(record, totals));
     if (Number.isFinite(value) && isPossible(record, value)) bests[record.metric] = value;
   }
@@ -59,7 +59,7 @@ export function bestEfforts(sport, totals) {
 /** The better of two accounts of one recording's best efforts. */
 export function betterBests(some, others) {
   const bests = { ...others, ...some };
-  for (const record of RECORDS) {
+  for (const record of PERSONAL_RECORDS) {
     const other = others[record.metric];
     if (other && beats(record, other, bests[record.metric])) bests[record.metric] = other;
   }

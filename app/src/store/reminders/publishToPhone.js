@@ -3,7 +3,7 @@ import { limitAsync } from 'es-toolkit';
 import { selectFormat, selectLanguage } from '../device/selectors.js';
 import { publishWatch } from '../exports/publishWatch.js';
 import { selectIsRestoring } from '../sync/index.js';
-import { announceRecords } from './announceRecords.js';
+import { announcePersonalRecords } from './announcePersonalRecords.js';
 import { publishNotifications } from './publishNotifications.js';
 import { publishWidget } from './publishWidget.js';
 
@@ -15,7 +15,12 @@ export const publishToPhone =
   () =>
   (dispatch, getState, { i18n, signal, crashReports }) =>
     inTurn(async () => {
-      for (const publish of [publishWidget, publishNotifications, announceRecords, publishWatch]) {
+      for (const publish of [
+        publishWidget,
+        publishNotifications,
+        announcePersonalRecords,
+        publishWatch,
+      ]) {
         const state = getState();
         if (signal.aborted || selectIsRestoring(state)) return;
         // A month of days asks for the same few texts again and again.

@@ -22,7 +22,7 @@ function recordNews(records, { t, format }) {
 }
 
 /** Tells of each record that fell today or yesterday, once. A first effort beats nothing. */
-export const announceRecords =
+export const announcePersonalRecords =
   wording =>
   async (dispatch, getState, { clock }) => {
     const state = getState();
