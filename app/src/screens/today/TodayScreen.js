@@ -1,3 +1,4 @@
+import { isRaceDay } from '@tercet/core';
 import { useSelector } from 'react-redux';
 import { NoPlan } from '../../components/goal/NoPlan.js';
 import { ResultRow } from '../../components/race/ResultRow.js';
@@ -39,7 +40,7 @@ function DaySessions({ plan, today }) {
       </>
     );
   }
-  return !(timeOff && today < plan.raceDate) && <OpenDayHero plan={plan} today={today} />;
+  return (!timeOff || isRaceDay(plan, today)) && <OpenDayHero plan={plan} today={today} />;
 }
 
 const LatestResult = () => <ResultRow raceId={useSelector(selectRaceJustRun)?.id} />;
@@ -47,7 +48,7 @@ const LatestResult = () => <ResultRow raceId={useSelector(selectRaceJustRun)?.id
 function PlannedDay({ plan }) {
   const t = useTranslate();
   const today = useSelector(selectToday);
-  const isBeforeRace = today < plan.raceDate;
+  const isBeforeRace = !isRaceDay(plan, today);
   const { isTall } = useRoom();
   const coachLeads = useSelector(selectHasCaution) && isTall;
   const coach = isBeforeRace && <CoachCards />;
@@ -81,7 +82,7 @@ export function TodayScreen() {
       {!plan && <StalledImportRow />}
       {!plan && <LatestResult />}
       <RaceSummaryCard />
-      {lastPlan && !plan && (
+      {lastPlan && !lastPlan.noRace && !plan && (
         <UnplannedActivities date={lastPlan.raceDate} title={t('today.raceDay')} />
       )}
       {plan && <PlannedDay key={plan.id} plan={plan} />}
