@@ -18,7 +18,7 @@ beforeEach(async () => (phone = await startSharingPhone({ raceName: 'Lac d’Ann
 afterEach(() => phone.runtime.close());
 
 const sessions = () => selectPlanSessions(phone.store.getState(), phone.plan.id);
-const exported = async () => readCalendar((await phone.shared(shareCalendar(phone.plan.id))).bytes);
+const exported = async () => readCalendar((await phone.shared(shareCalendar())).bytes);
 const datesOf = items => items.map(({ date }) => date).sort();
 
 /** What a calendar holds after importing these files in turn. */

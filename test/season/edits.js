@@ -58,7 +58,7 @@ async function reschedule({ phone, random, confirmedWeeks }) {
     { sessionsPerWeek: random.oneOf([3, 4, 6, 9]) },
     { restDay: random.oneOf(WEEKDAYS) },
     { sportDays: { swim: [2, 4, 5, 6], bike: [0, 2, 3, 6], run: WEEKDAYS } },
-    { raceDate: addDays(plan.raceDate, random.oneOf([-7, 6])) },
+    plan.noRace ? { strength: true } : { raceDate: addDays(plan.raceDate, random.oneOf([-7, 6])) },
   ]);
   const preview = phone.dispatch(previewScheduleChange(changes, { lighter: true }));
   await phone.dispatch(applyScheduleChange(preview));

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
-import { addDays, calendarOf } from '@tercet/core';
+import { addDays, calendarOf, mondayOf } from '@tercet/core';
 import { countBy, isEqual, sortBy, sumBy } from 'es-toolkit';
 import { selectActivities } from '../../app/src/store/activities/index.js';
+import { createPlan } from '../../app/src/store/plans/index.js';
+import { statusRead } from '../../app/src/store/premium/premiumSlice.js';
 import {
   keepDiary,
+  selectFollowedPlan,
   selectPlan,
   selectPlanChanges,
   selectSeasonSummary,
@@ -74,29 +77,51 @@ function checkUnannouncedReturn({ phone }) {
   assert(backS <= 0.55 * usualS + 600, `back to a full week on ${phone.today()}`);
 }
 
-/** Takes one athlete from a new plan to the day after the race, and says how it went. */
+function planNextRace({ phone, random }, goal) {
+  const raceDate = addDays(goal.raceDate, random.oneOf([14, 35, 55]));
+  phone.dispatch(statusRead({ premium: true }));
+  return phone.dispatch(createPlan({ ...goal, raceDate }, { follow: false }));
+}
+
+/** Whether a plan is still followed. The next one is judged as its own, after all that was `earlier`. */
+function goesOn(day) {
+  const { phone } = day;
+  const followed = phone.select(selectFollowedPlan);
+  if (followed && followed.id !== phone.planId) {
+    Object.assign(day, { earlier: phone.sessions(), finished: {}, past: [] });
+    phone.planId = followed.id;
+  }
+  return Boolean(followed);
+}
+
+/** Takes one athlete from a new plan to the day after their last race, and says how it went. */
 export async function liveSeason(kind, seed) {
   const { live, isAway = () => false } = ATHLETES[kind];
   const random = createRandom((seed * 2_654_435_761) % 2 ** 32);
   // Every season crosses the clock changes of March and April.
   const start = addDays('2027-01-18', Math.floor(random.between(0, 28)));
-  const phone = await startTraining(randomGoal(random, start), start);
+  const races = [1, 1, 1, 2, 1, 1, 0][seed % 7];
+  const goal = randomGoal(random, start);
+  const noRace = { noRace: true, raceDate: addDays(mondayOf(goal.raceDate), 6) };
+  const phone = await startTraining(races ? goal : { ...goal, ...noRace }, start);
   const day = {
     phone,
     random,
     confirmed: new Set(),
     confirmedWeeks: new Set(),
     placed: new Set(),
+    earlier: [],
     finished: {},
     past: [],
   };
   const reasons = new Map();
 
   try {
+    const last = races > 1 ? await planNextRace(day, goal) : { id: phone.planId };
     for (let index = 0; ; index++) {
       if (isAway(index)) continue;
       await phone.openOn(addDays(start, index), random.oneOf(['00:01', '23:59']));
-      if (phone.select(selectPlan, phone.planId).status === 'completed') break;
+      if (!goesOn(day)) break;
       await check(day, 'waking');
       if (isAway(index - 1)) checkUnannouncedReturn(day);
       if (random.chance(0.35)) await check(day, await tryEdit(day));
@@ -105,6 +130,7 @@ export async function liveSeason(kind, seed) {
       await check(day, 'training');
       if (index % 5 === 0) checkMemory(day);
     }
+    assert.equal(phone.select(selectPlan, last.id).status, 'completed');
     assert.deepEqual(phone.services.crashReports.errors, []);
     const { doneS, plannedS, consistency } = phone.select(selectSeasonSummary, phone.planId);
     const changes = countBy([...reasons.values()], reason => reason);

@@ -34,7 +34,8 @@ export const RULES = {
   'the rest day and race day stay free': facts =>
     facts.coming.find(
       ({ id, date }) =>
-        (!minutesOn(facts, date) && !facts.placed.has(id)) || date >= facts.plan.raceDate,
+        (!minutesOn(facts, date) && !facts.placed.has(id)) ||
+        date >= addDays(facts.plan.raceDate, facts.plan.noRace ? 1 : 0),
     ),
 
   'nobody swims without a pool': facts =>
@@ -53,7 +54,7 @@ export const RULES = {
     const hard = sessions.filter(
       s => s.intensity === 'hard' && ['planned', 'done'].includes(s.status) && !confirmed.has(s.id),
     );
-    return windowed([...hard, { date: plan.raceDate }], 2).find(
+    return windowed(plan.noRace ? hard : [...hard, { date: plan.raceDate }], 2).find(
       ([a, b]) => b.date >= today && b.status !== 'done' && daysBetween(a.date, b.date) < 2,
     );
   },
@@ -127,6 +128,7 @@ export const RULES = {
   },
 
   'a week or more away is followed by easy weeks at 50% and 75%': ({
+    earlier,
     sessions,
     timeOff,
     confirmed,
@@ -137,7 +139,7 @@ export const RULES = {
       .flatMap(off => [0.5, 0.75].map((share, index) => ({ off, share, index })))
       .map(({ off, share, index }) => {
         const stoppedS = s => sumBy(off.blockedSports, sport => sportSeconds(s, sport));
-        const before = sessions.filter(s => s.date < addDays(off.startDate, 7));
+        const before = [...earlier, ...sessions].filter(s => s.date < addDays(off.startDate, 7));
         const weeksS = Object.values(groupBy(before, s => mondayOf(s.date))).map(week =>
           sumBy(week, stoppedS),
         );

@@ -42,7 +42,7 @@ export async function startTraining(goal, firstDate = '2027-01-11') {
     close: () => runtime.close(),
     today: () => store.getState().device.today,
     records: kind => store.getState().records[kind],
-    sessions: () => select(selectPlanSessions, planId),
+    sessions: () => select(selectPlanSessions, phone.planId),
 
     takeTimeOff: entry => store.dispatch(saveTimeOff(entry)),
     raceReadiness: () =>

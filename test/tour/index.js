@@ -3,6 +3,7 @@ import * as debrief from './debrief.js';
 import * as live from './live.js';
 import { mishaps } from './mishaps.js';
 import * as newcomer from './newcomer.js';
+import * as ownWeek from './ownWeek.js';
 import { rescues } from './rescues.js';
 import { runner } from './runner.js';
 import { season } from './season.js';
@@ -15,6 +16,7 @@ export const TOURS = {
   ...athlete,
   ...live,
   ...debrief,
+  ...ownWeek,
   runner,
   season,
   mishaps,
