@@ -1,7 +1,8 @@
 // Matching by itself stays within one day. Across days, only the athlete can say what was what.
-import { memoize, minBy, sumBy } from 'es-toolkit';
+import { groupBy, memoize, minBy, sumBy } from 'es-toolkit';
 import { isDoubtfulMatch, matchDay } from './match.js';
 import { daysBetween } from '../calendar/index.js';
+import { sportsOfSession } from '../model/index.js';
 
 export const CREDIT_DAYS = 2;
 
@@ -48,17 +49,31 @@ export function creditQuestion(sessions, unmatched, replies) {
   );
 }
 
-const doneOn = memoize(mark => memoize(trainedOn => ({ ...mark, trainedOn })), {
-  cache: new WeakMap(),
-});
+const memoizeByMark = derive => memoize(derive, { cache: new WeakMap() });
+const doneOn = memoizeByMark(mark => memoize(trainedOn => ({ ...mark, trainedOn })));
+const reopened = memoizeByMark(mark => ({ ...mark, trainedOn: null, linkedSourceIds: [] }));
 
-/** A linked session counts on its activity's day, and goes back to its own if that is deleted. */
+const mayHaveCompleted = ({ session, unlinkedSourceIds }, { sport, sources }) =>
+  sportsOfSession(session).includes(sport) &&
+  !sources.some(({ id }) => unlinkedSourceIds?.includes(id));
+
+/**
+ * A linked session counts on its activity's day. One that has lost its activity goes back to its
+ * own, and unless it is marked Done, back to the planner.
+ */
 export function onTheirActivitiesDays(marks, activities) {
   const dateOf = new Map(
     activities.flatMap(({ sources, localDate }) => sources.map(({ id }) => [id, localDate])),
   );
+  const activitiesOn = groupBy(activities, activity => activity.localDate);
   return marks.map(mark => {
-    const date = mark.linkedSourceIds?.map(id => dateOf.get(id)).find(Boolean);
-    return date && date !== mark.trainedOn ? doneOn(mark)(date) : mark;
+    const { status, trainedOn, linkedSourceIds } = mark;
+    const date = linkedSourceIds?.map(id => dateOf.get(id)).find(Boolean);
+    if (date) return date === trainedOn ? mark : doneOn(mark)(date);
+    const isLost =
+      status !== 'done' &&
+      (trainedOn || linkedSourceIds?.length > 0) &&
+      !activitiesOn[trainedOn]?.some(activity => mayHaveCompleted(mark, activity));
+    return isLost ? reopened(mark) : mark;
   });
 }

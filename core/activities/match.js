@@ -32,10 +32,10 @@ function brickOptions(activities) {
 
 /** Each set of activities that could be this session. */
 function optionsFor(session, activities) {
-  if (session.sport === 'brick') return brickOptions(activities);
-  return activities
-    .filter(activity => activity.sport === session.sport)
-    .map(activity => [activity]);
+  const alone = sport => activities.filter(each => each.sport === sport).map(each => [each]);
+  if (session.sport !== 'brick') return alone(session.sport);
+  // A run alone is no brick, unless the athlete says that they did the brick.
+  return brickOptions(activities).concat(session.status === 'done' ? alone('run') : []);
 }
 
 const bestFirst = (a, b) => b.taken.length - a.taken.length || a.misfit - b.misfit;

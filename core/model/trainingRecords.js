@@ -68,6 +68,13 @@ export const planChange = record({
   reason: name,
   figures: z.looseObject({ to: goal.partial().optional() }),
   lighter: z.boolean().optional(),
+  // The marked sessions that the new schedule was laid out around, as they then stood.
+  bookings: z.array(session.partial()).max(1500).optional(),
+  // The weeks that would have come to `plainS` on the new schedule, and keep their `weekS` instead.
+  keptWeeks: z
+    .array(z.looseObject({ weekStart: date, plainS: z.number(), weekS: z.number() }))
+    .max(110)
+    .optional(),
   // The rest of the week in which a released plan was upgraded.
   sessions: z.array(session).max(50).optional(),
 });

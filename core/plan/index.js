@@ -16,4 +16,4 @@ export { planWeeks } from './season/weeks.js';
 export { summarisePlan } from './summary.js';
 export { swapsFor } from './swaps.js';
 export { tuneUpChoices } from './tuneUps.js';
-export { rulesOutMove } from './week/marks.js';
+export { objectionsTo, rulesOut } from './week/marks.js';

@@ -3,6 +3,7 @@ import { dateOfDay } from '../calendar/index.js';
 import { MAX_SESSION_S, roundToStepS } from '../workouts/limits.js';
 import { thresholdsOn } from '../zones/thresholds.js';
 import { longestNeeded } from './goal/longestNeeded.js';
+import { planSeason } from './season/planSeason.js';
 
 const BEHIND_SHARE = 0.8;
 const RECENT_DAYS = 42;
@@ -65,6 +66,17 @@ function readinessIn(sport, { athlete, logbook, line, weeks }, thresholds) {
   return { ...figures, verdict: 'onTrack', cause: 'none', hasWorsened: false };
 }
 
+/** Time off with no end yet empties the calendar, and would put every race at risk from its first day. */
+function backTomorrow(season) {
+  const { facts } = season.logbook;
+  if (facts.timeOff.every(({ endDate }) => endDate)) return season;
+  const timeOff = facts.timeOff.map(off => ({
+    ...off,
+    endDate: off.endDate ?? (off.startDate > facts.today ? off.startDate : facts.today),
+  }));
+  return planSeason(season.plan, { ...facts, timeOff });
+}
+
 /**
  * For each sport of a planned season: the `verdict` and its `cause`, the `longestS` done lately, the
  * `reachS` with all that is left done, the `neededS` for the race, and each week's longest.
@@ -73,5 +85,6 @@ export function raceReadiness(season) {
   const { athlete, logbook } = season;
   if (athlete.plan.noRace) return [];
   const thresholds = thresholdsOn(logbook.facts.tests, logbook.facts.today, athlete.plan);
-  return athlete.sports.map(sport => readinessIn(sport, season, thresholds));
+  const atBest = backTomorrow(season);
+  return athlete.sports.map(sport => readinessIn(sport, atBest, thresholds));
 }

@@ -1,6 +1,6 @@
+import { outingsOf } from '../analysis/outings.js';
 import { addDays, HOUR_S } from '../calendar/index.js';
 import { roundToStepS } from '../workouts/limits.js';
-import { sportSeconds } from '../workouts/measures.js';
 
 const RECENT_DAYS = 42;
 // A long session that ends a few minutes early prepares as well.
@@ -23,14 +23,11 @@ export const recentTrainingStart = today => addDays(today, -RECENT_DAYS);
 export function longestRecentS({ plan, activities, sessions, thresholds }, today) {
   const told = (plan.startDate >= recentTrainingStart(today) && plan.longestRecent) || {};
   const toldS = { swim: (told.swimM ?? 0) / thresholds.cssMps, bike: told.bikeS, run: told.runS };
-  const doneByHand = sessions.filter(({ status, activityId }) => status === 'done' && !activityId);
+  const outings = outingsOf(activities, sessions);
   const longestIn = sport =>
     Math.max(
       toldS[sport] ?? 0,
-      ...activities.map(activity => (activity.sport === sport ? activity.durationS : 0)),
-      ...doneByHand.map(
-        session => (session.doneS * sportSeconds(session, sport)) / session.plannedDurationS,
-      ),
+      ...outings.map(each => (each.sport === sport ? each.durationS : 0)),
     );
   return { swim: longestIn('swim'), bike: longestIn('bike'), run: longestIn('run') };
 }

@@ -1,12 +1,12 @@
 // A plan as the athlete sees it: the days already lived as they were shown, and the rest as the
 // planner has them now.
 import { difference, groupBy, keyBy, memoize, partition, union } from 'es-toolkit';
+import { legsDoneByHand } from '../analysis/outings.js';
 import { dayNumber } from '../calendar/index.js';
-import { sportsOfSession } from '../model/index.js';
 import { dueDateOf } from '../plan/records.js';
 import { planSeason } from '../plan/season/planSeason.js';
-import { buildingOn, expectedOutings } from './handover.js';
-import { doneSportS, isFinished, settleDay, shownSession } from './outcome.js';
+import { expectedOutings } from './handover.js';
+import { isFinished, settleDay, shownSession } from './outcome.js';
 import { excuseFor } from './timeOff.js';
 
 const NONE = [];
@@ -62,7 +62,9 @@ function settlerOf({ plan, marks, activities, timeOff, today }) {
         recorded,
         outcomes.flatMap(session => session.activities),
       );
-      outcomes.push(...settleDay(spare, left, today));
+      const unlinked = own.flatMap(session => session.unlinkedSourceIds);
+      const free = left.filter(({ sources }) => !sources.some(({ id }) => unlinked.includes(id)));
+      outcomes.push(...settleDay(spare, free, today));
     }
     return outcomes.filter(session => session.status === 'done' || isDue(session));
   }
@@ -93,12 +95,11 @@ function outingsOf({ activities, today }, lived) {
   const sessionOf = new Map();
   const unlinked = new Set();
   for (const session of lived) {
-    const { id: sessionId, date, status, activityId, intensity } = session;
+    const { id: sessionId, date, intensity } = session;
     for (const { id } of session.activities) sessionOf.set(id, session);
     for (const id of session.unlinkedSourceIds) unlinked.add(id);
-    if (status !== 'done' || activityId || date > today) continue;
-    for (const sport of sportsOfSession(session)) {
-      const durationS = doneSportS(session, sport);
+    if (date > today) continue;
+    for (const { sport, durationS } of legsDoneByHand(session)) {
       outings.push({
         day: dayNumber(date),
         sport,
@@ -173,7 +174,7 @@ export function calendarOf(facts) {
   const settler = settlerOf(facts);
   const lived = livedSessions(facts, settler);
   const known = plannerFacts(facts, lived);
-  const season = planSeason(buildingOn(plan, known.outings), known);
+  const season = planSeason(plan, known);
   const dueOn = groupBy(season.sessions, session => dueDateOf(session, settler.markOf[session.id]));
   const isOwn = ({ planId }) => planId === plan.id;
   // A day already trained by another plan gets no second helping.

@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit';
+import { outingsOf } from '../analysis/outings.js';
 import { HOUR_S, daysBetween } from '../calendar/index.js';
 
 export const CURRENT_HOURS_DAYS = 28;
@@ -18,7 +19,6 @@ export function currentWeeklyHours(sessions, activities, today) {
   const days = first ? daysBetween(first, today) : 0;
   if (days < LEAST_DAYS) return null;
 
-  const byHandS = sumBy(sessions, session => (session.activityId ? 0 : session.doneS));
-  const weeklyS = ((byHandS + sumBy(training, activity => activity.durationS)) * 7) / days;
+  const weeklyS = (sumBy(outingsOf(training, sessions), outing => outing.durationS) * 7) / days;
   return Math.min(MOST_HOURS, Math.round((2 * weeklyS) / HOUR_S) / 2);
 }

@@ -1,10 +1,9 @@
 // A plan for a later race waits its turn, and takes over the day after the race before it.
-import { memoize, omit, sortBy, sumBy } from 'es-toolkit';
-import { addDays, dayNumber, HOUR_S } from '../calendar/index.js';
-import { sportsOfPlan, sportsOfSession } from '../model/index.js';
-import { demandsOf } from '../plan/goal/demands.js';
-import { LOOKBACK_DAYS, RACE_WEEKS_AHEAD } from '../plan/limits.js';
-import { roundToStepS, sportSeconds } from '../workouts/index.js';
+import { sortBy } from 'es-toolkit';
+import { addDays, dayNumber } from '../calendar/index.js';
+import { sportsOfSession } from '../model/index.js';
+import { RACE_WEEKS_AHEAD } from '../plan/limits.js';
+import { sportSeconds } from '../workouts/index.js';
 
 function handoversAfter(plan, plans) {
   if (plan?.status !== 'active') return [];
@@ -50,36 +49,3 @@ export const expectedOutings = sessions =>
       durationS: sportSeconds(session, sport),
     })),
   );
-
-// The same figures give the same plan, and so spare the planner its groundwork.
-const withFitness = memoize(
-  plan => memoize(fitness => ({ ...plan, ...fitness }), { getCacheKey: JSON.stringify }),
-  {
-    cache: new WeakMap(),
-  },
-);
-
-/** A plan that takes over starts from the training before it, not from what was told months ago. */
-export function buildingOn(plan, outings) {
-  if (!plan.takesOverOn) return plan;
-  const eve = dayNumber(plan.startDate) - 1;
-  const before = outings.filter(
-    ({ day, sport }) =>
-      day < eve && day >= eve - LOOKBACK_DAYS && sportsOfPlan(plan).includes(sport),
-  );
-  const longestS = sport =>
-    roundToStepS(
-      Math.max(0, ...before.map(outing => (outing.sport === sport ? outing.durationS : 0))),
-    );
-  const trainedHours = (7 * sumBy(before, outing => outing.durationS)) / LOOKBACK_DAYS / HOUR_S;
-  const mostHours = Math.max(plan.weeklyHours, demandsOf(plan).peakS / HOUR_S);
-  const hours = Math.max(Math.min(trainedHours, mostHours), plan.weeklyHours / 2);
-  return withFitness(plan)({
-    weeklyHours: Math.round(2 * hours) / 2,
-    longestRecent: {
-      ...omit(plan.longestRecent ?? {}, longestS('swim') ? ['swimM'] : []),
-      ...(longestS('bike') && { bikeS: longestS('bike') }),
-      ...(longestS('run') && { runS: longestS('run') }),
-    },
-  });
-}

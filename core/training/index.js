@@ -2,7 +2,7 @@ export { parseActualTime } from './actualTime.js';
 export { calendarOf, inSessionOrder, pastOf, plannerFacts } from './calendar.js';
 export { CURRENT_HOURS_DAYS, currentWeeklyHours } from './currentHours.js';
 export * from './following.js';
-export { buildingOn, takingOverOn, withHandovers } from './handover.js';
+export { takingOverOn, withHandovers } from './handover.js';
 export { daysNowTrained, daysToStore } from './livedDays.js';
 export { canMove, moveJudge, placingVerdict } from './moves.js';
 export { makeUpOffer, weekdayOffer } from './offers.js';

@@ -1,4 +1,4 @@
-import { memoize, sumBy, windowed } from 'es-toolkit';
+import { memoize, sumBy, union, windowed } from 'es-toolkit';
 import { dayNumber, daysBetween, mondayOf } from '../calendar/index.js';
 import { isRaceDay, sportsOfSession } from '../model/index.js';
 import { isComingBack } from '../plan/adapting/absences.js';
@@ -89,7 +89,10 @@ export function moveJudge(
   });
 }
 
-/** A move's verdict on a workout that is added on a date, or replaces the session with its id. */
+/**
+ * A move's verdict on a workout that is added on a date, or replaces the session with its id. What
+ * is then `accepted` includes a return that it is too gentle to be asked about.
+ */
 export function placingVerdict(workout, date, facts) {
   const replaced = facts.sessions.find(({ id }) => id === workout.id);
   const addedS = workout.plannedDurationS - (replaced?.plannedDurationS ?? 0);
@@ -101,11 +104,12 @@ export function placingVerdict(workout, date, facts) {
   const isTooLong = sport =>
     sportSeconds(workout, sport) > libraryOn(facts.season, date, sport).safeS;
   if (refusal) return { refusal, warnings };
+  const isBack = isComingBack(facts.season.comebacks, workout, dayNumber(date));
+  const asksMore = addedS > 0 || workout.intensity !== 'easy' || workout.sport !== replaced?.sport;
   const own = {
     pastGrowthLimit: () => sportsOfSession(workout).some(isTooLong),
-    comingBack: () =>
-      (addedS > 0 || workout.intensity !== 'easy') &&
-      isComingBack(facts.season.comebacks, workout, dayNumber(date)),
+    comingBack: () => isBack && asksMore,
   };
-  return { refusal, warnings: [...broken(own), ...warnings] };
+  const asked = [...broken(own), ...warnings];
+  return { refusal, warnings: asked, accepted: union(asked, isBack ? ['comingBack'] : []) };
 }

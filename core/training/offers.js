@@ -44,8 +44,13 @@ export function makeUpOffer(facts) {
 /** The schedule without a weekday, with as many of its sessions as the other days can take. */
 function scheduleWithout(plan, weekday, lostCount, today) {
   const sportDays = mapValues(plan.sportDays, days => without(days, weekday));
+  const fixedSessions = plan.fixedSessions?.filter(regular => regular.weekday !== weekday);
   return [plan.sessionsPerWeek - lostCount, plan.sessionsPerWeek]
-    .map(sessionsPerWeek => ({ sportDays, sessionsPerWeek }))
+    .map(sessionsPerWeek => ({
+      sportDays,
+      sessionsPerWeek,
+      ...(fixedSessions && { fixedSessions }),
+    }))
     .find(changes => !changeProblems(plan, changes, today).some(({ blocking }) => blocking));
 }
 

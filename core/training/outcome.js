@@ -1,8 +1,11 @@
 import { pick, sumBy } from 'es-toolkit';
 import { matchDay } from '../activities/index.js';
+import { sportsOfSession } from '../model/index.js';
 import { easeWorkout, shortenWorkout, sportSeconds } from '../workouts/index.js';
 
 const NONE = [];
+
+const timeOf = legs => sumBy(legs, leg => leg.durationS);
 
 /** Such a mark's copy of its session outlives any planning. */
 export const isFinished = mark =>
@@ -53,11 +56,23 @@ export const shownSession = (coached, mark = {}, { date, excused, targets, lived
   doneS: 0,
 });
 
+/** A brick that is marked Done keeps the leg that no watch recorded, as on a trainer. */
+function unrecordedLegsOf(session, activities) {
+  const { status, tuneUpId, actualDurationS, plannedDurationS } = session;
+  if (status !== 'done' || session.sport !== 'brick' || tuneUpId) return NONE;
+  const leftS = (actualDurationS ?? plannedDurationS) - timeOf(activities);
+  return sportsOfSession(session)
+    .filter(sport => leftS > 0 && activities.every(activity => activity.sport !== sport))
+    .slice(0, 1)
+    .map(sport => ({ sport, durationS: Math.min(sportSeconds(session, sport), leftS) }));
+}
+
 function withOutcome(session, activities, today) {
   if (activities) {
-    const doneS = sumBy(activities, activity => activity.durationS);
-    const activityId = activities[0].id;
-    return { ...session, status: 'done', excused: null, activities, activityId, doneS };
+    const unrecordedLegs = unrecordedLegsOf(session, activities);
+    const doneS = timeOf(activities) + timeOf(unrecordedLegs);
+    const outcome = { activities, activityId: activities[0].id, unrecordedLegs, doneS };
+    return { ...session, status: 'done', excused: null, ...outcome };
   }
   if (session.status === 'done') {
     return {
@@ -85,5 +100,5 @@ export function doneSportS(session, sport) {
   if (session.sport !== 'brick' || !activities.length) {
     return (doneS * sportSeconds(session, sport)) / plannedDurationS;
   }
-  return sumBy(activities, activity => (activity.sport === sport ? activity.durationS : 0));
+  return timeOf([...activities, ...session.unrecordedLegs].filter(leg => leg.sport === sport));
 }

@@ -1,73 +1,66 @@
 // Why a plan differs from what the athlete expected, in the figures that their calendar shows.
 import { sumBy } from 'es-toolkit';
-import { addDays, dateOfDay } from '../calendar/index.js';
+import { addDays, dateOfDay, dayNumber, mondayOf } from '../calendar/index.js';
 import { sportsOfSession } from '../model/index.js';
-import { factorFor } from '../plan/adapting/compliance.js';
+import { factorFor, isTooMuch } from '../plan/adapting/compliance.js';
+import { LONG_ABSENCE_DAYS } from '../plan/index.js';
+import { sportSeconds } from '../workouts/index.js';
 import { countsAsTraining, sessionsBetween, tallySessions } from './tally.js';
 
 const plannedBetween = (sessions, from, to) =>
   tallySessions(sessionsBetween(sessions, from, to).filter(countsAsTraining)).plannedS;
 
-/** After late news the planner's past can differ a little from the one that was shown. */
-function complianceFigures({ date, days, factor, doneS, plannedS }, sessions) {
-  const shownS = plannedBetween(sessions, addDays(date, -days), addDays(date, -1));
-  return {
-    doneS,
-    days,
-    plannedS: plannedS && factorFor(doneS, shownS) === factor ? shownS : plannedS,
-  };
-}
-
-function adaptedWeek({ adaptation }, sessions, { replies, today }) {
+function adaptedWeek({ adaptation, time }, sessions, { replies }) {
   if (!adaptation || adaptation.isUnread) return [];
-  const { id, date, weekStart, factor, keepOriginal, isTooMuch, trainedS } = adaptation;
+  const { id, date, days, weekStart, factor, keepOriginal, doneS, trainedS } = adaptation;
   // An athlete who was told of a change must also hear that it is off.
   const isWithdrawn =
     factor === 1 && replies[id]?.keepOriginal === false && replies[id].factor !== 1;
-  if (factor === 1 && !isWithdrawn && !isTooMuch) return [];
+  if (factor === 1 && !isWithdrawn && !isTooMuch(adaptation)) return [];
 
+  // After late news the planner's past can differ from the one that was shown.
+  const shownS = plannedBetween(sessions, addDays(date, -days), addDays(date, -1));
+  const isOverdone = isTooMuch(adaptation) && isTooMuch({ trainedS, plannedS: shownS });
+  const isAsShown =
+    adaptation.plannedS > 0 && (factor === 1 || factorFor(doneS, shownS) === factor);
+  const figures = { doneS, days, trainedS, plannedS: isAsShown ? shownS : adaptation.plannedS };
   const until = addDays(weekStart, 6);
-  const change = { id, date, factor, until };
-  const figures = { ...complianceFigures(adaptation, sessions), trainedS };
-  const week = sessionsBetween(
-    sessions,
-    keepOriginal && today > weekStart ? today : weekStart,
-    until,
+  const change = { id, date, factor, until, figures };
+  const tooMuch = { ...change, reason: 'tooMuch', figures: { ...figures, plannedS: shownS } };
+
+  const own = sessionsBetween(sessions, weekStart, until).filter(
+    session => countsAsTraining(session) && mondayOf(session.coached.date) === weekStart,
   );
-  const factorS = sumBy(week.filter(countsAsTraining), session => session.factorS ?? 0);
-  if (factor === 1 || !factorS) {
-    if (isTooMuch) return { ...change, reason: 'tooMuch', figures };
-    // A factor that the limits leave nothing of, such as a rise in the taper, is no change.
+  const appliedS = sumBy(own, session => session.factorS ?? 0);
+  const factorS = keepOriginal ? time.factorS - appliedS : appliedS;
+  // A factor that the limits leave nothing of, such as a rise in the taper, is no change.
+  if (!(factorS * (factor - 1) > 0)) {
+    if (isOverdone) return tooMuch;
     return isWithdrawn
       ? { ...change, reason: 'withdrawn', figures: { ...figures, weekStart } }
       : [];
   }
   const beforeS = plannedBetween(sessions, weekStart, until) - (keepOriginal ? 0 : factorS);
-  const rise = isTooMuch ? 'tooMuch' : 'raise';
-  const sizes = { beforeS, afterS: beforeS + factorS };
-  return {
-    ...change,
-    weekStart,
-    reason: factor < 1 ? 'cut' : rise,
-    figures: { ...figures, ...sizes },
-  };
+  const told =
+    factor > 1 && isOverdone ? tooMuch : { ...change, reason: factor < 1 ? 'cut' : 'raise' };
+  return { ...told, weekStart, figures: { ...told.figures, beforeS, afterS: beforeS + factorS } };
 }
 
-/** A long session that fell short holds back the next one of its sport. */
-function heldBack(sport, sessions, today) {
+/** A long session that fell short, or is skipped, holds back the next one of its sport. */
+function heldBack(sport, { sessions, season }, today) {
   const longs = sessions.filter(each => each.long && sportsOfSession(each)[0] === sport);
   return longs.slice(1).flatMap((next, index) => {
-    const { id, date, doneS, coached, excused } = longs[index];
-    const fellShort = date < today && doneS < coached.plannedDurationS && !excused;
-    if (!fellShort || next.coached.adjustment !== 'growth' || next.excused) return [];
+    if (next.coached.adjustment !== 'growth' || next.excused) return [];
+    const { id, date, coached, excused } = longs[index];
+    const builtOnS = season.logbook.longest.on(sport, dayNumber(date));
+    if (excused || builtOnS >= sportSeconds(coached, sport)) return [];
     const [beforeS, afterS] = [next.fullS, next.coached.plannedDurationS];
-    const figures = { sport, missedDate: date, nextDate: next.date, beforeS, afterS };
     return {
       id: `growth:${id}`,
-      date: addDays(date, 1),
+      date: date < today ? addDays(date, 1) : today,
       until: next.date,
       reason: 'growth',
-      figures,
+      figures: { sport, missedDate: date, nextDate: next.date, beforeS, afterS },
     };
   });
 }
@@ -85,8 +78,11 @@ function wayBack({ to, days, ramp, sports, reason }, { sessions, season }, today
   return stopped.length ? { id, date, until, reason: 'comeback', figures } : [];
 }
 
-function tuneUpOff({ id, tuneUpId, excused, date }, today) {
+function tuneUpOff({ id, tuneUpId, excused, date }, { timeOff, today }) {
   if (!tuneUpId || !excused || date < today) return [];
+  // Time off with no end yet says nothing of a race that is weeks away.
+  const isOpenEnded = timeOff.some(off => !off.endDate && off.startDate <= date);
+  if (isOpenEnded && date > addDays(today, LONG_ABSENCE_DAYS)) return [];
   const figures = { raceDate: date, cause: excused === 'comeback' ? 'comeback' : 'timeOff' };
   return { id: `off:${id}`, date: today, until: date, reason: 'tuneUpOff', figures };
 }
@@ -96,10 +92,10 @@ export function automaticChanges(facts, calendar) {
   const { replies, today } = facts;
   const { season, sessions } = calendar;
   return [
-    ...sessions.flatMap(session => tuneUpOff(session, today)),
+    ...sessions.flatMap(session => tuneUpOff(session, facts)),
     ...season.comebacks.flatMap(comeback => wayBack(comeback, calendar, today)),
     ...season.weeks.flatMap(week => adaptedWeek(week, sessions, facts)),
-    ...season.athlete.sports.flatMap(sport => heldBack(sport, sessions, today)),
+    ...season.athlete.sports.flatMap(sport => heldBack(sport, calendar, today)),
   ].map(change => {
     const reply = replies[change.id]?.factor === change.factor && replies[change.id];
     return { seen: false, keepOriginal: false, ...reply, ...change };

@@ -2,8 +2,7 @@
 // become lived days, exactly as it showed them.
 import { isEqual, pickBy } from 'es-toolkit';
 import { addDays, mondayOf } from '../calendar/index.js';
-import { withChanges } from '../plan/index.js';
-import { OBJECTIONS } from '../plan/week/marks.js';
+import { objectionsTo, withChanges } from '../plan/index.js';
 import { replacesDay } from '../training/dayVersions.js';
 import { dayRecord, pastDates } from '../training/livedDays.js';
 import { newestTestsFirst } from '../zones/index.js';
@@ -23,8 +22,7 @@ function inTodaysWords({ plan }, shown) {
 
 /** Whatever stands against a move now, the athlete accepted when they made it. */
 function acceptedMove({ plan }, mark) {
-  const move = { session: mark.session, date: mark.movedTo, plan };
-  const objections = Object.keys(OBJECTIONS).filter(code => OBJECTIONS[code](move));
+  const objections = objectionsTo(mark.session, mark.movedTo, plan);
   return { ...mark, accepted: ['hardTooClose', ...objections] };
 }
 

@@ -13,20 +13,25 @@ export function factorFor(doneS, plannedS) {
   return doneS > RAISE.above * plannedS ? RAISE.factor : 1;
 }
 
+export const isTooMuch = ({ trainedS, plannedS }) => trainedS > FAR_TOO_MUCH * plannedS;
+
 /** The time done and planned in the 14 days before a day, and the factor that they call for. */
 export function complianceOn({ athlete, logbook, comebacks }, day) {
-  const from = Math.max(day - WINDOW_DAYS, athlete.firstDay);
+  const followed = range(Math.max(day - WINDOW_DAYS, athlete.firstDay), day).filter(each =>
+    logbook.isFollowedOn(each),
+  );
+  const [from = day] = followed;
   const nothing = { date: dateOfDay(day), days: day - from, factor: 1, doneS: 0, plannedS: 0 };
   if (day > logbook.openDay) return { ...nothing, isUnread: true };
 
   const stops = comebacks.filter(({ sports }) => athlete.sports.every(s => sports.includes(s)));
-  const planDays = range(from, day).filter(
-    each => logbook.isFollowedOn(each) && !stops.some(stop => stop.from <= each && each <= stop.to),
+  const planDays = followed.filter(
+    each => !stops.some(stop => stop.from <= each && each <= stop.to),
   );
   const bySport = ALL_SPORTS.map(sport => ({
     dueS: logbook.due.total([sport], from, day),
     doneS: logbook.done.total([sport], from, day),
-    trainedS: logbook.trained.total([sport], planDays[0], day),
+    trainedS: sumBy(followed, each => logbook.trained.on(sport, each)),
   }));
   const plannedS = Math.round(sumBy(bySport, sport => sport.dueS));
   if (planDays.length < LEAST_PLAN_DAYS || !plannedS) return nothing;
@@ -35,15 +40,10 @@ export function complianceOn({ athlete, logbook, comebacks }, day) {
   const doneS = Math.round(sumBy(bySport, s => Math.max(s.doneS, Math.min(s.trainedS, s.dueS))));
   const trainedS = Math.round(sumBy(bySport, sport => sport.trainedS));
   const missedHard = logbook.hardWork.missedDays.some(missed => from <= missed && missed < day);
-  const factor = Math.min(factorFor(doneS, plannedS), missedHard ? 1 : Infinity);
-  return {
-    ...nothing,
-    factor,
-    doneS,
-    plannedS,
-    trainedS,
-    isTooMuch: trainedS > FAR_TOO_MUCH * plannedS,
-  };
+  // Doing more than a return asks earns no bigger week.
+  const wasAway = comebacks.some(away => away.days > 1 && away.from < day && away.to >= from - 1);
+  const factor = Math.min(factorFor(doneS, plannedS), missedHard || wasAway ? 1 : Infinity);
+  return { ...nothing, factor, doneS, plannedS, trainedS };
 }
 
 /** Next week is judged from today, and one that has begun as it was on its eve. Later ones aren't. */

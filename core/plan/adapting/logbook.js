@@ -8,7 +8,7 @@ import { SESSION_GROWTH, sessionLimitS, WORTHWHILE_SESSION_S } from '../limits.j
 import { dueDateOf } from '../records.js';
 import { ByDay } from '../season/byDay.js';
 import { forEachSport, HardWorkLog } from './hardWorkLog.js';
-import { doneLengthS, outingFinder } from './outings.js';
+import { lengthJudge, outingFinder } from './outings.js';
 
 export const ALL_SPORTS = ['swim', 'bike', 'run', 'strength'];
 
@@ -28,6 +28,7 @@ export class Logbook {
   weeksWithout = forEachSport(0);
   #athlete;
   #findOutings;
+  #judgeLength = lengthJudge();
   #openingS = forEachSport(0);
 
   constructor(athlete, facts) {
@@ -44,8 +45,8 @@ export class Logbook {
     this.marksIn = groupBy(facts.marks, mark => mondayOfDay(dayNumber(mark.session.date)));
     this.ownWeeksIn = groupBy(facts.ownWeeks, ({ id }) => mondayOfDay(dayNumber(id)));
     this.hardWork = new HardWorkLog(athlete, facts.tests);
-    const { swimM = SAFE_SWIM_M } = athlete.plan.longestRecent ?? {};
-    this.unbrokenSwimM = this.hardWork.swimTestBefore(Infinity) ? SAFE_SWIM_M : swimM;
+    this.unbrokenSwimM = athlete.plan.longestRecent?.swimM ?? SAFE_SWIM_M;
+    this.#readSwimTest(mondayOfDay(athlete.firstDay));
 
     // Of all training; and of the plan's sessions, what was due and what was done.
     [this.longest, this.trained, this.due, this.done] = range(4).map(() => new ByDay(athlete));
@@ -104,10 +105,13 @@ export class Logbook {
     for (const session of sessions) {
       const day = this.dayOf(session);
       isInterrupted ||= Boolean(session.excused) || session.adjustment === 'comeback';
-      if (session.excused) continue;
-      askedS += session.plannedDurationS;
-      if (this.isFollowedOn(day)) this.#enter(session, day, outingsOf(session, day), week);
+      if (!session.excused) askedS += session.plannedDurationS;
+      if (!this.isFollowedOn(day)) continue;
+      // One that was done in spite of time off was due after all, as the calendar shows it.
+      const outings = outingsOf(session, day);
+      if (!session.excused || outings.length) this.#enter(session, day, outings, week);
     }
+    this.#readSwimTest(monday + 7);
     for (const sport of this.#athlete.sports) {
       const isLost =
         abilities[sport].isSettling && !this.trained.total([sport], monday, monday + 7);
@@ -120,6 +124,11 @@ export class Logbook {
       const beforeS = this.levelS === Infinity ? this.#athlete.startS : this.levelS;
       this.levelS = isInterrupted ? Math.max(askedS, beforeS) : askedS;
     }
+  }
+
+  /** A swim test ends a learner's course from its own week, and leaves those before as they were. */
+  #readSwimTest(monday) {
+    if (!this.canSwim && this.hardWork.swimTestBefore(monday + 7)) this.unbrokenSwimM = SAFE_SWIM_M;
   }
 
   #train(sport, day, seconds) {
@@ -139,7 +148,7 @@ export class Logbook {
       if (isToCome) this.#train(sport, day, dueS);
       for (const outing of outings) {
         if (session.sport === 'brick' && outing.sport !== sport) continue;
-        const { countedS, builtOnS } = doneLengthS(outing, dueS);
+        const { countedS, builtOnS } = this.#judgeLength(outing, dueS);
         this.done.add(sport, day, countedS);
         this.longest.raise(outing.sport, outing.day, builtOnS);
         this.trained.add(outing.sport, outing.day, countedS - outing.durationS);

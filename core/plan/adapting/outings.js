@@ -1,9 +1,10 @@
 // An outing is training that was done: `{day, sport, durationS, elapsedS?, sessionId?, isHard?}`.
-import { groupBy, minBy } from 'es-toolkit';
+import { clamp, groupBy, minBy } from 'es-toolkit';
 import { sportsOfSession } from '../../model/vocabulary.js';
 
 // Nobody stops the watch on the minute.
 const WHOLE_SHARE = 0.95;
+const HABIT = { sessions: 3, leastShare: 0.85 };
 const NONE = [];
 
 /**
@@ -31,12 +32,19 @@ export function outingFinder(outings) {
   };
 }
 
-/** The time that an outing counts for against `dueS`, and the length that later sessions build on. */
-export function doneLengthS({ sport, durationS, elapsedS = durationS }, dueS) {
-  // A planned swim includes its rests at the wall, which a watch leaves out.
-  const countedS = sport === 'swim' ? Math.max(durationS, Math.min(elapsedS, dueS)) : durationS;
-  return {
-    countedS,
-    builtOnS: countedS >= WHOLE_SHARE * dueS ? Math.max(countedS, dueS) : countedS,
+/**
+ * For a season's outings in turn: the time that one counts for against `dueS`, and the length that
+ * later sessions build on. Whoever stops every session a little early has done it whole. What they
+ * do then grows as the limits allow, where asking for 10% more than nine tenths would shrink it.
+ */
+export function lengthJudge() {
+  const shares = {};
+  return ({ sport, durationS, elapsedS = durationS }, dueS) => {
+    // A planned swim includes its rests at the wall, which a watch leaves out.
+    const countedS = sport === 'swim' ? Math.max(durationS, Math.min(elapsedS, dueS)) : durationS;
+    shares[sport] = [...(shares[sport] ?? [1]), countedS / dueS].slice(-HABIT.sessions);
+    const usualShare = clamp(Math.max(...shares[sport]), HABIT.leastShare, 1);
+    const isWhole = countedS >= WHOLE_SHARE * usualShare * dueS;
+    return { countedS, builtOnS: isWhole ? Math.max(countedS, dueS) : countedS };
   };
 }

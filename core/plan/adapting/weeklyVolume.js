@@ -5,11 +5,15 @@ import { DURATION_STEP_S, floorToStepS, roundToStepS } from '../../workouts/limi
 import { weekLimitS } from '../limits.js';
 import { shortestS } from '../rhythm/slot.js';
 import { settle, timeOf } from '../week/lengths.js';
+import { regainTime, timeToKeepS } from './keptTime.js';
 
 const LEAST_OF_LINE = 0.81;
 const USEFUL_S = 20 * MINUTE_S;
 
 const isLong = slot => slot.role === 'long';
+
+/** The slots' time with no factor. The days before a change of schedule have had theirs. */
+const plainTimeOf = slots => timeOf(slots) - sumBy(slots, slot => slot.factorS);
 
 /** Which sessions give up time, in turn, and the share of its length that each then keeps. */
 const GIVING_WAY = [
@@ -55,32 +59,47 @@ function mostWeekS({ logbook: { levelS }, line }, { kind }, slots, lineS) {
   return slots.some(slot => slot.adjustment === 'comeback') ? Math.max(levelS, inStepS) : inStepS;
 }
 
+/** Returns the change in the week's time, also where the athlete declined it. */
 function applyFactor({ logbook, athlete }, week, slots, { factor, keepOriginal }, lineS) {
   const lengthsS = slots.map(slot => slot.durationS);
-  const beforeS = timeOf(slots);
+  const beforeS = plainTimeOf(slots);
   const wantedS = beforeS + roundToStepS(beforeS * (factor - 1));
   if (factor < 1) {
     takeTime(logbook, slots, Math.max(wantedS, -floorToStepS(-LEAST_OF_LINE * lineS)));
   } else if (week.kind !== 'taper') {
     giveTime(slots, Math.min(wantedS, weekLimitS(logbook.levelS), athlete.mostWeekS));
   }
+  const changeS = timeOf(slots) - beforeS;
   slots.forEach((slot, index) => {
-    slot.factorS = slot.durationS - lengthsS[index];
     if (keepOriginal) slot.durationS = lengthsS[index];
+    slot.factorS += slot.durationS - lengthsS[index];
   });
+  return changeS;
 }
 
+/**
+ * Gives the week's time before its `factorS`: `plainS` as the limits leave it, `wantedS` as a change of
+ * schedule would keep it, and `weekS` as it came out.
+ */
 export function fitWeeklyVolume(season, week, allSlots, adaptation) {
-  const isOnLine = season.logbook.levelS >= season.line.lastLoadingS;
-  const hasFactor = adaptation !== undefined && adaptation.factor !== 1;
-  if (isOnLine && !hasFactor) return;
+  const { logbook, line } = season;
   const slots = allSlots.filter(slot => !slot.excused);
   const lineS = sumBy(slots, slot => slot.fullS);
   for (const slot of slots) slot.idealS = slot.durationS;
-  if (!isOnLine) takeTime(season.logbook, slots, mostWeekS(season, week, slots, lineS));
-  if (hasFactor) applyFactor(season, week, slots, adaptation, lineS);
+  if (logbook.levelS < line.lastLoadingS) {
+    takeTime(logbook, slots, mostWeekS(season, week, slots, lineS));
+  }
+  const plainS = plainTimeOf(slots);
+  const wantedS = timeToKeepS(season, week, plainS);
+  if (wantedS > plainS) regainTime(season, slots, wantedS - plainS);
+  else if (plainS < lineS) takeTime(logbook, slots, timeOf(slots) + wantedS - plainS);
+  const weekS = plainTimeOf(slots);
+
+  const hasFactor = adaptation !== undefined && adaptation.factor !== 1;
+  const factorS = hasFactor ? applyFactor(season, week, slots, adaptation, lineS) : 0;
   for (const slot of slots) {
     if (slot.durationS < slot.idealS) slot.adjustment ??= 'lighter';
     if (slot.durationS > slot.idealS) slot.adjustment ??= 'longer';
   }
+  return { plainS, wantedS, weekS, factorS };
 }

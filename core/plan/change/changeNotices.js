@@ -35,19 +35,25 @@ const keptShare = ({ lineS, volume } = {}) => lineS / volume?.hadS || 1;
 /** Whether any week holds less of its time than it did. */
 export const hasShrunk = (before, after) =>
   weeksAhead(before, after).some(
-    each => each.isWhole && keptShare(each) < keptShare(each.was) * (1 - VOLUME_TOLERANCE),
+    each =>
+      each.isWhole &&
+      Math.min(keptShare(each) / keptShare(each.was), each.time.weekS / each.time.wantedS || 1) <
+        1 - VOLUME_TOLERANCE,
   );
 
 /** The session furthest past its sport's limit, unless that week asked as much before. */
 function jumpNotice({ code, sport, limit }, weeks, logbook) {
-  const jumps = weeks.map(({ sessions, abilities, was }) => {
+  const jumps = weeks.map(({ week, time, sessions, abilities, was }) => {
     const longS = longestS(
       ahead({ sessions, logbook }).filter(each => !each.tuneUpId && !each.regular),
       sport,
     );
     const hadS = was ? longestS(was.sessions, sport) : 0;
     const wasOver = limit === 'longS' || hadS > was?.abilities[sport]?.[limit];
-    return { longS, limitS: Math.max(abilities[sport]?.[limit] ?? 0, wasOver ? hadS : 0) };
+    const onLineS = Math.max(abilities[sport]?.[limit] ?? 0, wasOver ? hadS : 0);
+    const isBack = sessions.some(({ adjustment }) => adjustment === 'comeback');
+    const trainedForS = Math.max(hadS, isBack ? 0 : logbook.limitS(sport, week.monday, week));
+    return { longS, limitS: Math.min(onLineS, time.weekS > time.plainS ? trainedForS : Infinity) };
   });
   const worst = maxBy(jumps, ({ longS, limitS }) => longS - limitS);
   if (!(worst?.longS > worst?.limitS)) return undefined;
@@ -98,7 +104,9 @@ function hardWorkNotice(before, after) {
 }
 
 function movesNotice({ logbook }, before, after) {
-  const moved = before.filter(({ id }) => logbook.markOf[id]?.movedTo);
+  const moved = before.filter(
+    ({ id }) => logbook.markOf[id]?.movedTo || logbook.markOf[id]?.placed,
+  );
   const count = moved.filter(({ id }) => !after.some(session => session.id === id)).length;
   return count > 0 && notice('movesGivenUp', { count });
 }

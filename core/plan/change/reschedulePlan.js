@@ -1,5 +1,5 @@
-import { isEqual, pick, pickBy, range } from 'es-toolkit';
-import { withChanges } from '../goal/changes.js';
+import { isEqual, isSubset, pick, pickBy, range } from 'es-toolkit';
+import { SCHEDULE_FIELDS, withChanges } from '../goal/changes.js';
 import { isBlocked, refuseIfBlocked, refuseIfMalformed } from '../goal/problems.js';
 import { SESSIONS_PER_WEEK } from '../limits.js';
 import { ceilingNotice, notice, readinessNotice, shortfallsOf } from '../planNotices.js';
@@ -8,12 +8,13 @@ import { planSeason } from '../season/planSeason.js';
 import { refuseUnreadyTuneUps } from '../tuneUps.js';
 import { changeNotices, hasShrunk } from './changeNotices.js';
 import { changeProblems, tuneUpsOnlyIn } from './changeProblems.js';
+import { bookingsOf, weeksKept, weeksToKeep } from './whatStays.js';
 
 /** Lighter weeks, once chosen, last until the count of sessions changes again. */
 const staysLighter = (plan, to) =>
   !('sessionsPerWeek' in to) && Boolean(plan.changes?.at(-1)?.lighter);
 
-function withEdits(plan, edits, today, { id, at = `${today}T00:00:00.000Z`, lighter }) {
+function withEdits(plan, edits, today, { id, at = `${today}T00:00:00.000Z`, lighter, staying }) {
   const { changes = [] } = plan;
   const to = pickBy(edits, (value, field) => value !== undefined && !isEqual(value, plan[field]));
   const number = changes.length + 1;
@@ -26,6 +27,7 @@ function withEdits(plan, edits, today, { id, at = `${today}T00:00:00.000Z`, ligh
     reason: 'schedule',
     figures: { from: pick(plan, Object.keys(to)), to },
     lighter: lighter ?? staysLighter(plan, to),
+    ...(isSubset(SCHEDULE_FIELDS, Object.keys(to)) && staying),
   };
   return { change, plan: withChanges(plan, [...changes, change], today) };
 }
@@ -36,17 +38,24 @@ function withEdits(plan, edits, today, { id, at = `${today}T00:00:00.000Z`, ligh
  */
 export function planChange(current, edits, facts, options = {}) {
   const { today } = facts;
-  const { change, plan } = withEdits(current, edits, today, options);
-  refuseIfMalformed(plan, today);
-  refuseIfBlocked(changeProblems(current, change.figures.to, today));
+  const before = planSeason(current, facts);
+  const edited = (fields, keptWeeks = weeksToKeep(before)) =>
+    withEdits(current, fields, today, {
+      ...options,
+      staying: { keptWeeks, bookings: bookingsOf(before) },
+    });
+  const trial = edited(edits);
+  refuseIfMalformed(trial.plan, today);
+  refuseIfBlocked(changeProblems(current, trial.change.figures.to, today));
 
-  const [before, season] = [current, plan].map(each => planSeason(each, facts));
+  const season = planSeason(trial.plan, facts);
+  const { change, plan } = edited(edits, weeksKept(season));
   refuseUnreadyTuneUps(tuneUpsOnlyIn(plan, current), season);
 
   function replan(further) {
     const more = { ...edits, ...further };
     if (isBlocked(changeProblems(current, more, today))) return null;
-    return planSeason(withEdits(current, more, today, options).plan, facts);
+    return planSeason(edited(more).plan, facts);
   }
   function holdsWeeks(sessionsPerWeek) {
     const other = replan({ sessionsPerWeek });

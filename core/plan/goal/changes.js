@@ -47,9 +47,14 @@ export function schedulesOf(plan) {
   );
   for (const since of uniq(changes.map(change => change.date))) {
     const fields = scheduleOn(plan, since);
-    const { id: revision, lighter } = changes.findLast(change => change.date === since);
+    const {
+      id: revision,
+      lighter,
+      keptWeeks,
+      bookings,
+    } = changes.findLast(change => change.date === since);
     if (!isEqual(fields, schedules.at(-1).fields)) {
-      schedules.push({ since, revision, fields, lighter });
+      schedules.push({ since, revision, fields, lighter, keptWeeks, bookings });
     }
   }
   return schedules;

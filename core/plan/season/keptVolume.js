@@ -1,5 +1,6 @@
 // After a change of schedule each week keeps the time that the first schedule gave it, so no
 // number of changes makes it drift.
+import { maxBy } from 'es-toolkit';
 import { MINUTE_S } from '../../calendar/index.js';
 import { floorToStepS, roundToStepS } from '../../workouts/limits.js';
 import {
@@ -14,6 +15,9 @@ import { recoveryWeekS } from './volume.js';
 
 const LIGHT_WEEK_MEAN_S = 16 * MINUTE_S;
 const LONGEST_MEAN_MINUTES = { swim: 90, run: 120, other: 210 };
+const RECENT_WEEKS = 3;
+
+const isLoading = ({ week }) => week.kind === 'loading';
 
 const exactly = ({ lighter }, { kind }, weekS) => ({
   wantedS: weekS,
@@ -49,10 +53,11 @@ function trialLoadingWeek(season, week, hadS) {
 
 /** The volume of a week that `hadS`, after the weeks `planned` so far. */
 export function keptVolume(season, week, hadS, planned) {
+  // A schedule's first weeks build on the best of the last few, so one short week costs nothing.
   const loading =
-    planned.findLast(
-      ({ week: { kind, monday } }) => kind === 'loading' && monday >= season.sinceDay,
-    ) ?? trialLoadingWeek(season, week, hadS);
+    planned.findLast(each => isLoading(each) && each.week.monday >= season.sinceDay) ??
+    trialLoadingWeek(season, week, hadS) ??
+    maxBy(planned.slice(-RECENT_WEEKS).filter(isLoading), each => each.lineS);
   let weekS = hadS;
   if (loading && loading.lineS < loading.volume.hadS) {
     const { lineS } = loading;

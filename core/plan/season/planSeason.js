@@ -7,6 +7,7 @@ import { Logbook } from '../adapting/logbook.js';
 import { spaceHardSessions } from '../adapting/hardDays.js';
 import { onFirstSchedule } from '../goal/changes.js';
 import { planWeek } from '../week/planWeek.js';
+import { buildingOn } from './buildingOn.js';
 import { keptVolume } from './keptVolume.js';
 import { Line } from './line.js';
 import { Repertoire } from './repertoire.js';
@@ -46,7 +47,8 @@ const groundworkOf = memoize(
  */
 export function planSeason(plan, known) {
   const facts = { ...NO_FACTS, today: plan.startDate, ...known };
-  const { routineOn, partsOf, builds, firstScheduleWeeks } = groundworkOf(plan);
+  const goal = known ? buildingOn(plan, facts.outings) : plan;
+  const { routineOn, partsOf, builds, firstScheduleWeeks } = groundworkOf(goal);
   const { athlete } = routineOn(dayNumber(plan.raceDate));
   const logbook = new Logbook(athlete, facts);
   const line = new Line(athlete);
@@ -83,5 +85,5 @@ export function planSeason(plan, known) {
     weeks.flatMap(week => week.sessions),
     logbook,
   );
-  return { athlete, weeks, sessions, logbook, line, comebacks };
+  return { plan, athlete, weeks, sessions, logbook, line, comebacks };
 }

@@ -11,7 +11,7 @@ import { comfortablePeakS } from '../week/idealLengths.js';
 import { byWeek } from './totals.js';
 import { seasonWeeks } from './weeks.js';
 
-function routineOf(goal, { since, revision, lighter }) {
+function routineOf(goal, { since, fields, ...decided }) {
   const athlete = athleteOf(goal);
   const days = usualDays(goal);
   const rhythmOf = memoize(count => weeklyRhythm(athlete, days, count));
@@ -19,8 +19,7 @@ function routineOf(goal, { since, revision, lighter }) {
     athlete,
     days,
     rhythmOf,
-    revision,
-    lighter,
+    ...decided,
     sinceDay: dayNumber(since),
     peakS: Math.max(
       athlete.startS,
@@ -68,7 +67,9 @@ export function routinesOf(plan) {
     // A week that began as a taper is no loading week, though its race is then postponed.
     const beganLight = routineOn(first).weekOn[monday]?.kind === 'taper';
     return starts.map((day, index) => {
-      const [atFirst, atLast] = [routineOn(day), routineOn(day, monday + 6)];
+      const [atFirst, atLast] = [index || day === firstDay ? day : day - 1, monday + 6].map(asOf =>
+        routineOn(day, asOf),
+      );
       const routine = atFirst !== atLast && bearsOn({ monday }, atFirst, atLast) ? atLast : atFirst;
       const week = routine.weekOn[monday];
       return {

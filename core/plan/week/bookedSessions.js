@@ -1,9 +1,10 @@
 // Sessions that a week is planned around: tune-up races, and those of an earlier schedule that are
 // past, done, skipped or moved by hand.
-import { minBy, sortBy } from 'es-toolkit';
+import { minBy, pick, sortBy } from 'es-toolkit';
 import { dayNumber } from '../../calendar/index.js';
 import { sportsOfSession } from '../../model/vocabulary.js';
 import { sportSeconds } from '../../workouts/measures.js';
+import { dueDateOf } from '../records.js';
 import { newSlot } from '../rhythm/slot.js';
 
 const isLong = slot => slot.role === 'long';
@@ -13,23 +14,37 @@ function roleOf({ long, tuneUpId, intensity }) {
   return intensity === 'easy' ? 'easy' : 'quality';
 }
 
-/** The slot on the day that a session is due, which a move may have taken out of the week. */
-export const slotOfSession = ({ athlete, logbook }, session, week) =>
+const OUTLINE = ['id', 'order', 'sport', 'long', 'intensity', 'test', 'plannedDurationS', 'fullS'];
+
+/** All that laying out a week needs of a session, on the day that it is due. */
+export const bookingOf = (session, { markOf }) => ({
+  ...pick(session, OUTLINE),
+  date: dueDateOf(session, markOf[session.id]),
+});
+
+/** A booking's slot, which a move may have taken out of the week. */
+export const slotOfSession = ({ athlete }, session, week) =>
   newSlot(athlete, {
     sport: sportsOfSession(session)[0],
     role: roleOf(session),
-    index: logbook.dayOf(session) - week.monday,
+    index: dayNumber(session.date) - week.monday,
   });
 
-/** A slot for each leg of a session, at its length. Nothing resizes one that `isFixed`. */
+/** The id that a brick's run has once its ride is set aside. */
+export const runOffId = id => `${id}.run`;
+
+/**
+ * A slot for each leg of a session. Nothing resizes one that `isFixed`. Any other sheds the factor
+ * that it was copied with, and takes its week's present one.
+ */
 export function legsOf({ athlete, logbook }, week, abilities, session, isFixed) {
-  const { id, date, plannedDurationS, fullS = plannedDurationS } = session;
+  const { id, date, plannedDurationS, fullS = plannedDurationS, factorS = 0 } = session;
   const runOffS = session.sport === 'brick' ? sportSeconds(session, 'run') : 0;
   const legs = sportsOfSession(session).map((sport, isRunOff) => {
     const role = isRunOff ? 'runOff' : roleOf(session);
     const durationS = isRunOff ? runOffS : plannedDurationS - runOffS;
     return Object.assign(newSlot(athlete, { sport, role, index: dayNumber(date) - week.monday }), {
-      id,
+      id: isRunOff ? runOffId(id) : id,
       booked: session,
       isFixed,
       dueDay: logbook.dayOf(session),
@@ -38,6 +53,8 @@ export function legsOf({ athlete, logbook }, week, abilities, session, isFixed) 
       fullS: (durationS * fullS) / plannedDurationS,
     });
   });
+  if (isFixed) legs[0].factorS = factorS;
+  else legs[0].durationS -= factorS;
   legs[0].runOff = legs[1] ?? null;
   return legs;
 }

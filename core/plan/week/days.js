@@ -1,6 +1,6 @@
 // The days of one calendar week: the usual ones, less what races and booked sessions take.
 import { mapValues } from 'es-toolkit';
-import { MINUTE_S, weekdayOfDay } from '../../calendar/index.js';
+import { dayNumber, MINUTE_S, weekdayOfDay } from '../../calendar/index.js';
 import { floorToStepS } from '../../workouts/limits.js';
 import { hasQuietDays } from '../goal/athlete.js';
 import { newDay, sessionsWithin } from '../rhythm/availability.js';
@@ -60,7 +60,7 @@ export function daysOfWeek(season, { monday }, booked) {
     for (const day of days) easeForTuneUp(day, monday + day.index, tuneUp);
   }
   for (const session of booked) {
-    const day = days[season.logbook.dayOf(session) - monday];
+    const day = days[dayNumber(session.date) - monday];
     if (!day) continue;
     day.firstOrder = Math.max(day.firstOrder, session.order + 1);
     day.limitS = floorToStepS(day.limitS - session.plannedDurationS);

@@ -6,6 +6,7 @@ import { isRaceDay, sportsOfSession } from '../../model/vocabulary.js';
 import { isComingBack } from '../adapting/absences.js';
 import { goalOfDay, isRestDay } from '../goal/ownWeeks.js';
 import { dayLimitS, HARD_GAP_DAYS } from '../limits.js';
+import { dueDateOf } from '../records.js';
 
 /** What a goal has against a session on a date. The athlete may accept these when moving it. */
 export const OBJECTIONS = {
@@ -22,24 +23,31 @@ export const OBJECTIONS = {
     session.plannedDurationS + besideS > dayLimitS(plan, date),
 };
 
-/** A move stands until a later change of goal, or of that week, rules its day out. */
-export function rulesOutMove(plan, { session, movedTo: date, trainedOn, status, accepted }) {
-  if (!date || trainedOn || status) return false;
+const sessionOf = mark => mark.placed ?? mark.session;
+const isPlaced = mark => Boolean(mark.movedTo || mark.placed);
+const isSettled = mark => Boolean(mark.status || mark.trainedOn);
+
+export const objectionsTo = (session, date, plan) =>
+  Object.keys(OBJECTIONS).filter(code => OBJECTIONS[code]({ session, date, plan }));
+
+/** What the athlete moved or placed stands until a change of goal, or of that week, rules its day out. */
+export function rulesOut(plan, mark) {
+  if (!isPlaced(mark) || isSettled(mark)) return false;
+  const date = dueDateOf(sessionOf(mark), mark);
   return (
     isRestDay(plan, date) ||
     isRaceDay(plan, date) ||
     date > plan.raceDate ||
-    Object.entries(OBJECTIONS).some(
-      ([code, objects]) => !accepted?.includes(code) && objects({ session, date, plan }),
-    )
+    objectionsTo(sessionOf(mark), date, plan).some(code => !mark.accepted?.includes(code))
   );
 }
 
 export function isRuledOut({ logbook, routineOn }, { id }) {
   const mark = logbook.markOf[id];
-  if (!mark?.movedTo) return false;
-  const { plan } = routineOn(dayNumber(mark.movedTo)).athlete;
-  return rulesOutMove(goalOfDay(plan, logbook.facts.ownWeeks, mark.movedTo), mark);
+  if (!mark || !isPlaced(mark)) return false;
+  const date = dueDateOf(sessionOf(mark), mark);
+  const { plan } = routineOn(dayNumber(date)).athlete;
+  return rulesOut(goalOfDay(plan, logbook.facts.ownWeeks, date), mark);
 }
 
 /** What the athlete placed stands, unless an absence has come before it since. */
@@ -50,10 +58,6 @@ export function standsAsPlaced({ logbook, comebacks }, session) {
     (accepted?.includes('comingBack') || !isComingBack(comebacks, placed, logbook.dayOf(session)))
   );
 }
-
-const sessionOf = mark => mark.placed ?? mark.session;
-const isPlaced = mark => Boolean(mark.movedTo || mark.placed);
-const isSettled = mark => Boolean(mark.status || mark.trainedOn);
 
 /**
  * The sessions of a week's marks, beside those that it `has`. One from an earlier schedule is

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, difference } from 'es-toolkit';
 import { dateOfDay, dayNumber, mondayOfDay } from '../../calendar/index.js';
 import { MIN_SESSION_S } from '../../workouts/limits.js';
 import { easeForAbsences } from '../adapting/comeback.js';
@@ -9,7 +9,7 @@ import { fewestSessions } from '../goal/regulars.js';
 import { SESSIONS_PER_WEEK } from '../limits.js';
 import { openSlot } from '../rhythm/slot.js';
 import { abilitiesOf } from './ability.js';
-import { legsOf } from './bookedSessions.js';
+import { bookingOf, legsOf, runOffId } from './bookedSessions.js';
 import { runOffTheBike } from './bricks.js';
 import { setEfforts } from './efforts.js';
 import { setIdealLengths } from './idealLengths.js';
@@ -35,8 +35,7 @@ export function draftWeek(season, week, volume, booked) {
   for (const slot of slots) openSlot(slot, abilities[slot.sport]);
 
   const hardDays = [season.logbook.hardWork.latestDay];
-  for (const each of booked)
-    if (each.intensity === 'hard') hardDays.push(season.logbook.dayOf(each));
+  for (const each of booked) if (each.intensity === 'hard') hardDays.push(dayNumber(each.date));
   const draft = { rhythm, booked, volume, openS, slots, days, abilities, hardDays, runOff: null };
   draft.runOff = runOffTheBike(season, week, draft);
   if (draft.runOff) draft.slots = [...slots, draft.runOff];
@@ -57,7 +56,7 @@ function identify(season, week, { days, booked }) {
       while (taken.includes(slot.id)) slot.id += '+';
       taken.push(slot.id);
       slot.dueDay = logbook.dayOf({ id: slot.id, date });
-      if (slot.runOff) slot.runOff.dueDay = slot.dueDay;
+      Object.assign(slot.runOff ?? {}, { id: runOffId(slot.id), dueDay: slot.dueDay });
     }
   }
 }
@@ -66,6 +65,27 @@ function identify(season, week, { days, booked }) {
 function carriedOver({ athlete: { plan }, revision }, { monday }) {
   const last = plan.changes?.findLast(change => change.sessions || change.id === revision);
   return last?.sessions && mondayOfDay(dayNumber(last.date)) === monday ? last : undefined;
+}
+
+/** What the athlete placed takes its slot's place once the week is sized, and so changes no other. */
+function withPlaced(season, week, slots, placed, legs) {
+  const slotOf = session => slots.find(({ id }) => id === session.id);
+  const own = placed.filter(
+    session => season.logbook.markOf[session.id].placed || !slotOf(session),
+  );
+  if (!own.length) return slots;
+  const others = difference(
+    slots,
+    own.map(slotOf).flatMap(slot => [slot, slot?.runOff]),
+  );
+  const ownSlots = own.flatMap(legs);
+  fitToAthlete(season, week, [...others.map(slot => ({ ...slot, isFixed: true })), ...ownSlots]);
+  return [...others, ...ownSlots];
+}
+
+function fitToAthlete(season, week, slots) {
+  easeForAbsences(season, week, slots);
+  for (const slot of slots) limitTo(slot, slot.limitS, 'growth');
 }
 
 /**
@@ -78,7 +98,11 @@ export function planWeek(season, week, volume, earlier) {
   const races = season.tuneUpsIn(week.monday).filter(({ date }) => dayNumber(date) >= fromDay);
   const fixed = [...earlier.filter(session => !isRuledOut(season, session)), ...races];
   const { booked, placed } = markedSessions(season, week, fixed);
-  const draft = draftWeek(season, week, volume, [...fixed, ...booked]);
+  // As they stood when the schedule changed, so that a later move or swap shifts no other session.
+  const bookings = [...fixed, ...booked.map(session => bookingOf(session, logbook))].map(
+    booking => season.bookings?.find(({ id }) => id === booking.id) ?? booking,
+  );
+  const draft = draftWeek(season, week, volume, bookings);
   const { abilities } = draft;
   identify(season, week, draft);
   for (const slot of draft.slots) setLimit(season, week, slot);
@@ -94,7 +118,7 @@ export function planWeek(season, week, volume, earlier) {
     if (!mark?.placed) for (const slot of slots) if (slot.ability) setLimit(season, week, slot);
     return slots;
   };
-  const lineSlots = draft.slots.concat(draft.booked.flatMap(legs));
+  const lineSlots = draft.slots.concat([...fixed, ...booked].flatMap(legs));
   let slots = lineSlots;
   const carried = carriedOver(season, week);
   if (carried) {
@@ -104,17 +128,11 @@ export function planWeek(season, week, volume, earlier) {
     slots = [...kept, ...others.flatMap(legs)];
   }
   slots = fitToOwnWeek(season, week, slots);
-  for (const session of placed) {
-    const own = slots.find(({ id }) => id === session.id);
-    if (own && !logbook.markOf[session.id].placed) continue;
-    slots = [...slots.filter(slot => slot !== own && slot !== own?.runOff), ...legs(session)];
-  }
-
-  easeForAbsences(season, week, slots);
-  for (const slot of slots) limitTo(slot, slot.limitS, 'growth');
+  fitToAthlete(season, week, slots);
   const adaptation = adaptationOf(season, week);
-  fitWeeklyVolume(season, week, slots, adaptation);
+  const time = fitWeeklyVolume(season, week, slots, adaptation);
+  slots = withPlaced(season, week, slots, placed, legs);
   const sessions = sessionsOf(season, week, slots, draft.hardDays);
   const isCarriedOver = Boolean(carried);
-  return { athlete, week, volume, abilities, adaptation, sessions, lineSlots, isCarriedOver };
+  return { athlete, week, volume, time, abilities, adaptation, sessions, lineSlots, isCarriedOver };
 }

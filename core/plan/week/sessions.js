@@ -29,13 +29,14 @@ function splitBrick(ride) {
   }
   const durationS = Math.max(run.durationS, MIN_SESSION_S);
   const alone = { role: 'easy', booked: null, isEasy: true, adjustment: 'oneLeg' };
-  Object.assign(run, { ...alone, id: `${ride.id}.run`, durationS });
+  Object.assign(run, { ...alone, durationS });
 }
 
 /** A booked session keeps its workout, at the length that its slot now has. */
 function refitted({ booked, runOff, durationS, isEasy, isFixed }) {
-  const session = omit(booked, ['excused']);
-  if (isFixed) return session;
+  if (isFixed) return omit(booked, ['excused']);
+  const byFactor = ['lighter', 'longer'].includes(booked.adjustment) ? ['adjustment'] : [];
+  const session = omit(booked, ['excused', 'factorS', ...byFactor]);
   const eased = isEasy ? easeWorkout(session, 'easy') : session;
   return runOff
     ? shortenBrick(eased, durationS, runOff.durationS)

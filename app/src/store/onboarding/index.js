@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { addDays, daysBetween, HABIT_DAYS, habitsOf, kindOfZoneSet } from '@tercet/core';
+import { addDays, daysBetween, HABIT_DAYS, habitsOf, kindOfZoneSet, outingsOf } from '@tercet/core';
 import { pick, pickBy } from 'es-toolkit';
 import { selectActivitiesBetween } from '../activities/index.js';
 import { selectToday } from '../device/selectors.js';
@@ -24,10 +24,7 @@ export const selectHabits = createSelector(
   (activities, sessions, today) => {
     const recorded = habitsOf(activities, today);
     if (!recorded) return null;
-    const marked = sessions
-      .filter(({ status, activityId }) => status === 'done' && !activityId)
-      .map(({ sport, date, doneS }) => ({ sport, localDate: date, durationS: doneS }));
-    const { weeklyHours, longestRecent } = habitsOf([...activities, ...marked], today).goal;
+    const { weeklyHours, longestRecent } = habitsOf(outingsOf(activities, sessions), today).goal;
     return { ...recorded, goal: { ...recorded.goal, weeklyHours, longestRecent } };
   },
 );

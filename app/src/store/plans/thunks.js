@@ -1,4 +1,4 @@
-import { buildingOn, generatePlan, plannerFacts, Refusal, takingOverOn } from '@tercet/core';
+import { generatePlan, plannerFacts, Refusal, takingOverOn } from '@tercet/core';
 import { v4 as uuid } from 'uuid';
 import { selectToday } from '../device/selectors.js';
 import { write } from '../records/write.js';
@@ -24,7 +24,7 @@ export function previewPlan(state, goal, { tests = [], takesOverOn, ...options }
     ? takingOverOn(goal, takesOverOn)
     : { ...goal, startDate: selectToday(state) };
   const facts = plannerFacts(selectFactsForNew(state, plan));
-  return generatePlan(buildingOn(plan, facts.outings), plan.startDate, {
+  return generatePlan(plan, plan.startDate, {
     ...options,
     facts: { ...facts, tests: [...facts.tests, ...tests] },
   });

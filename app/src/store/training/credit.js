@@ -1,7 +1,15 @@
-import { CREDIT_DAYS, addDays, canCredit, canMatch, creditQuestion, idsOf } from '@tercet/core';
+import {
+  CREDIT_DAYS,
+  addDays,
+  canCredit,
+  canMatch,
+  creditQuestion,
+  idsOf,
+  isRaceDay,
+} from '@tercet/core';
 import { selectActivitiesBetween } from '../activities/selectors.js';
 import { selectToday } from '../device/selectors.js';
-import { stableSelector } from './planSelectors.js';
+import { selectFollowedPlan, selectPeriods, selectPlan, stableSelector } from './planSelectors.js';
 import { selectSessionOfActivity, selectSessionsBetween } from './sessionSelectors.js';
 
 const around = date => [addDays(date, -CREDIT_DAYS), addDays(date, CREDIT_DAYS)];
@@ -11,15 +19,26 @@ export const selectUnmatchedAround = (state, date) =>
     activity => canMatch(activity) && !selectSessionOfActivity(state, activity),
   );
 
-const canLink = (session, activity) =>
-  session.date === activity.localDate || canCredit(session, activity);
+/** A race is no session, and a plan has none from before it was taken up. */
+const isTrainingOf = (plan, periods, { localDate }) =>
+  periods.some(({ from, to }) => from <= localDate && localDate <= to) &&
+  !isRaceDay(plan, localDate);
+
+const canLink = (state, session, activity) =>
+  session.date === activity.localDate ||
+  (canCredit(session, activity) &&
+    isTrainingOf(
+      selectPlan(state, session.planId),
+      selectPeriods(state, session.planId),
+      activity,
+    ));
 
 export const selectLinkableActivities = (state, session) =>
-  selectUnmatchedAround(state, session.date).filter(activity => canLink(session, activity));
+  selectUnmatchedAround(state, session.date).filter(activity => canLink(state, session, activity));
 
 export const selectLinkableSessions = (state, activity) =>
   selectSessionsBetween(state, ...around(activity.localDate)).filter(
-    session => canMatch(activity) && canLink(session, activity),
+    session => canMatch(activity) && canLink(state, session, activity),
   );
 
 /** "Was this Sunday's long run?", about an activity of the last two days. */
@@ -32,13 +51,15 @@ export const selectCreditQuestion = stableSelector(
         around(selectToday(state))[1],
       ),
     state => selectActivitiesBetween(state, ...around(selectToday(state))),
+    selectFollowedPlan,
+    state => selectPeriods(state, selectFollowedPlan(state)?.id),
     state => state.records.changeReply,
   ],
-  (sessions, activities, replies) => {
+  (sessions, activities, plan, periods, replies) => {
     const matchedIds = idsOf(sessions.flatMap(session => session.activities));
     return creditQuestion(
-      sessions,
-      activities.filter(({ id }) => !matchedIds.includes(id)),
+      sessions.filter(({ planId }) => planId === plan?.id),
+      activities.filter(each => !matchedIds.includes(each.id) && isTrainingOf(plan, periods, each)),
       replies,
     );
   },

@@ -20,6 +20,15 @@ export function selectMarksToStore(state) {
     .map(session => ({ ...state.records.mark[session.id], ...trainedMark(state, session) }));
 }
 
+const handoversDue = state => ({
+  put: {
+    following: selectChoices(state).filter(
+      ({ id, planId, after }) =>
+        after && id <= selectToday(state) && state.records.following[id]?.planId !== planId,
+    ),
+  },
+});
+
 function diaryEntry(state) {
   const today = selectToday(state);
   const { openedOn } = state.local;
@@ -31,12 +40,8 @@ function diaryEntry(state) {
     );
   const past = selectPast(state, selectFollowedPlan(state)?.id) ?? [];
   const trained = daysNowTrained({ dayOf: state.records.day, today }, past);
-  const following = selectChoices(state).filter(
-    ({ id, planId, after }) =>
-      after && id <= today && state.records.following[id]?.planId !== planId,
-  );
   return {
-    put: { following, day: [...trained, ...ended], mark: selectMarksToStore(state) },
+    put: { day: [...trained, ...ended], mark: selectMarksToStore(state) },
     local: { openedOn: today, ...(today !== openedOn && { clockFellFrom }) },
   };
 }
@@ -44,6 +49,8 @@ function diaryEntry(state) {
 /** Running it again changes nothing. */
 export const keepDiary = () => async (dispatch, getState) => {
   if (selectHasReleasedPlans(getState())) await dispatch(upgradePlans());
+  // First, since the plan that is followed gives a day its estimated targets.
+  if (touchesRecords(handoversDue(getState()))) await dispatch(writeFrom(handoversDue));
   const state = getState();
   const isNewDay = state.local.openedOn !== selectToday(state);
   if (isNewDay || touchesRecords(diaryEntry(state))) await dispatch(writeFrom(diaryEntry));

@@ -6,13 +6,19 @@ import { selectUnmatchedAround } from './credit.js';
 import { selectMoveJudge, selectSession } from './sessionSelectors.js';
 import { trainedMark } from './targets.js';
 
-const UNTRAINED = { trainedOn: null, targets: null };
+export const UNTRAINED = { trainedOn: null, targets: null };
+
+/** A session's mark, with a fresh copy of what the coach asked for unless it has been swapped. */
+export function markFor(state, { id, coached }) {
+  const mark = state.records.mark[id];
+  return { ...mark, id, session: mark?.placed ? mark.session : coached };
+}
 
 /** A session's mark, changed by what `fieldsFor(session, state)` gives. */
 function markOf(state, id, fieldsFor) {
   const session = selectSession(state, id);
   if (!session) throw new Refusal('sessionGone');
-  return { ...state.records.mark[id], id, session: session.coached, ...fieldsFor(session, state) };
+  return { ...markFor(state, session), ...fieldsFor(session, state) };
 }
 
 /** Resolves to `{undo}`. */

@@ -3,9 +3,11 @@ import {
   Refusal,
   addDays,
   calendarOf,
+  goalOfDay,
   hindranceOn,
   libraryOn,
   mondayOf,
+  objectionsTo,
   placingVerdict,
   sessionsBetween,
   swapsFor,
@@ -13,6 +15,7 @@ import {
 import { omit, unionBy } from 'es-toolkit';
 import { writeUndoable } from '../records/write.js';
 import { selectCalendar, selectFacts } from './facts.js';
+import { UNTRAINED, markFor } from './marks.js';
 import { selectSession } from './sessionSelectors.js';
 
 // An added session comes after those that the coach gave its day.
@@ -51,18 +54,17 @@ function tryPlacing(state, { date, workout, way }) {
   if (replaced ? replaced.status !== 'planned' || replaced.date !== date : !workout.added) {
     throw new Refusal('sessionGone');
   }
-  const { refusal, warnings } = placingVerdict(workout, date, {
+  const { refusal, warnings, accepted } = placingVerdict(workout, date, {
     ...facts,
     ...selectCalendar(state, planId),
   });
   if (refusal) throw new Refusal(refusal);
   const placed = { ...omit(workout, ['fullS', 'factorS', 'downgraded']), adjustment: way };
   const mark = {
-    ...state.records.mark[id],
-    id,
-    session: replaced?.coached ?? placed,
+    ...markFor(state, replaced ?? { id, coached: placed }),
+    ...UNTRAINED,
     placed,
-    accepted: warnings,
+    accepted,
     shortenedToS: null,
     eased: null,
   };
@@ -83,12 +85,13 @@ export function previewPlacing(state, placing) {
 export const placeSession = placing => async (dispatch, getState) =>
   dispatch(writeUndoable({ put: { mark: [tryPlacing(getState(), placing).mark] } }));
 
-/** Gives back the coach's session, or removes one that was added. */
+/** Gives back the coach's session, on the day that it was moved to; or removes one that was added. */
 export const unplaceSession = id => async (dispatch, getState) => {
   const mark = getState().records.mark[id];
   if (!mark?.placed) throw new Refusal('sessionGone');
-  const change = mark.placed.added
-    ? { remove: { mark: [id] } }
-    : { put: { mark: [{ ...mark, placed: null }] } };
-  return dispatch(writeUndoable(change));
+  if (mark.placed.added) return dispatch(writeUndoable({ remove: { mark: [id] } }));
+  const { session, movedTo } = mark;
+  const { plan, ownWeeks } = selectFacts(getState(), session.planId);
+  const accepted = movedTo && objectionsTo(session, movedTo, goalOfDay(plan, ownWeeks, movedTo));
+  return dispatch(writeUndoable({ put: { mark: [{ ...mark, placed: null, accepted }] } }));
 };

@@ -9,9 +9,9 @@ import {
   isRaceDay,
   isRestDay,
   ownWeekOn,
-  rulesOutMove,
+  rulesOut,
 } from '@tercet/core';
-import { isEqual, partition, sortBy, unionBy } from 'es-toolkit';
+import { isEqual, keyBy, partition, sortBy, unionBy } from 'es-toolkit';
 import { selectToday } from '../device/selectors.js';
 import { writeUndoable } from '../records/write.js';
 import { selectFacts } from './facts.js';
@@ -33,22 +33,23 @@ export function selectOwnWeek(state, monday) {
   return own?.minutes ? own : undefined;
 }
 
-/** A move that the new days rule out is taken back. All else that the athlete did or said stays. */
+/**
+ * A move or a swap that the new days rule out is taken back. Where that leaves no session of the
+ * coach's still to come, the planner leaves it out. All else that the athlete did or said stays.
+ */
 function changeOfWeek(state, plan, monday, days) {
   const today = selectToday(state);
   const id = monday > today ? monday : today;
   const hasEarlier = Boolean(ownWeekOn(selectOwnWeeks(state), addDays(id, -1))) && id > monday;
-  const [freed, marked] = partition(
-    selectSessionsBetween(state, monday, addDays(monday, 6)).filter(
-      each => state.records.mark[each.id],
-    ),
-    session =>
-      session.date >= id &&
-      rulesOutMove(goalWithin(plan, days ?? {}), { ...state.records.mark[session.id], session }),
+  const markOf = keyBy(selectFacts(state, plan.id).marks, mark => mark.id);
+  const [ruledOut, marked] = partition(
+    selectSessionsBetween(state, monday, addDays(monday, 6)).filter(each => markOf[each.id]),
+    each => each.date >= id && rulesOut(goalWithin(plan, days ?? {}), markOf[each.id]),
   );
+  const freed = ruledOut.filter(({ added, coached }) => !added && coached.date >= today);
   const kept = marked
     .filter(({ id: markId, status }) => {
-      const { movedTo, placed } = state.records.mark[markId];
+      const { movedTo, placed } = markOf[markId];
       return movedTo || placed || status === 'done' || status === 'skipped';
     })
     .map(session => ({
@@ -60,7 +61,11 @@ function changeOfWeek(state, plan, monday, days) {
   return {
     id,
     record: (days || hasEarlier) && { id, minutes: null, poolDays: null, ...days, kept },
-    marks: freed.map(session => ({ ...state.records.mark[session.id], movedTo: null })),
+    marks: freed.map(session => ({
+      ...state.records.mark[session.id],
+      movedTo: null,
+      placed: null,
+    })),
   };
 }
 

@@ -1,0 +1,28 @@
+// What a change of schedule takes over from the season before it.
+import { dateOfDay, dayNumber, mondayOfDay } from '../../calendar/index.js';
+import { VOLUME_TOLERANCE } from '../limits.js';
+import { bookingOf } from '../week/bookedSessions.js';
+
+const weeksAhead = ({ weeks, logbook }) =>
+  weeks
+    .filter(({ week }) => week.monday + 6 >= logbook.today)
+    .map(each => ({ ...each, weekStart: dateOfDay(each.week.monday) }));
+
+/** What time off takes depends on the days, and a week that its schedule shrank may grow back. */
+export const weeksToKeep = season =>
+  weeksAhead(season)
+    .filter(({ sessions }) => sessions.every(({ excused }) => excused !== 'timeOff'))
+    .filter(({ lineS, volume }) => !(lineS < volume.hadS * (1 - VOLUME_TOLERANCE)))
+    .map(({ weekStart, time: { weekS } }) => ({ weekStart, weekS }));
+
+/** Those that the new schedule would not have kept by itself. */
+export const weeksKept = season =>
+  weeksAhead(season)
+    .filter(({ time }) => time.weekS !== time.plainS)
+    .map(({ weekStart, time }) => ({ weekStart, plainS: time.plainS, weekS: time.wantedS }));
+
+export const bookingsOf = ({ sessions, logbook }) =>
+  sessions
+    .filter(({ id, date }) => logbook.markOf[id] && dayNumber(date) >= mondayOfDay(logbook.today))
+    .filter(({ tuneUpId }) => !tuneUpId)
+    .map(session => bookingOf(session, logbook));

@@ -1,0 +1,156 @@
+// Where two features meet.
+import { addDays, datesBetween, sportSeconds } from '@tercet/core';
+import { deleteActivity, selectActivities } from '../../app/src/store/activities/index.js';
+import { selectWeekTotal } from '../../app/src/store/progress/index.js';
+import * as training from '../../app/src/store/training/index.js';
+import { addTest } from '../../app/src/store/zones/index.js';
+import { closePhones, newAthlete } from './newAthlete.js';
+
+const MARATHON = { type: 'run', raceDistanceM: 42_195, weeklyHours: 4, sessionsPerWeek: 5 };
+const FRIDAY_OFF = { minutes: [null, 0, null, null, null, 0, null], poolDays: [0, 2, 3, 4, 6] };
+
+const sessionOf = (phone, { id }) => phone.select(training.selectSession, id);
+const reasonsOf = phone => phone.reasons().map(({ reason }) => reason);
+const swap = (phone, session, wanted) =>
+  phone.dispatch(
+    training.placeSession(
+      phone
+        .select(training.selectSwaps, sessionOf(phone, session))
+        .find(({ way }) => way === wanted),
+    ),
+  );
+
+async function trainShares(phone, lastDate, shareOf) {
+  for (const date of datesBetween(phone.today(), lastDate)) {
+    await phone.openOn(date);
+    for (const each of phone.between(date, date))
+      await phone.dispatch(training.markDone(each.id, shareOf(each) * each.plannedDurationS));
+  }
+}
+
+afterEach(closePhones);
+
+test('a marathoner who does nine tenths of every session arrives ready, by steps of 10%', async () => {
+  const phone = await newAthlete(MARATHON);
+  await trainShares(phone, '2027-04-25', () => 0.9);
+  const ranS = phone
+    .between('2027-01-18', '2027-04-25')
+    .flatMap(each => (each.long ? each.doneS : []));
+  const steps = ranS.slice(1).map((runS, at) => runS / Math.max(...ranS.slice(0, at + 1)));
+  expect(phone.raceReadiness()).toEqual({ run: 'onTrack' });
+  expect(Math.max(...ranS)).toBeGreaterThanOrEqual(2.5 * 3600);
+  expect(Math.max(...steps)).toBeLessThan(1.101);
+});
+
+test('one long run cut to nine tenths still holds back the next', async () => {
+  const phone = await newAthlete(MARATHON);
+  await trainShares(phone, '2027-02-22', ({ date }) => (date === '2027-02-21' ? 0.9 : 1));
+  expect(phone.reasons()).toMatchObject([
+    { reason: 'growth', figures: { missedDate: '2027-02-21' } },
+  ]);
+});
+
+test('the first day of an illness with no end puts no race at risk, and calls none off', async () => {
+  const tuneUp = { id: '5k', type: 'run', raceDistanceM: 5000, date: '2027-03-28' };
+  const phone = await newAthlete({ tuneUps: [tuneUp] });
+  await phone.trainUntil('2027-01-27');
+  await phone.takeTimeOff({ reason: 'illness', startDate: '2027-01-27' });
+  expect([phone.select(training.selectReadinessAlert), phone.reasons()]).toEqual([undefined, []]);
+  await phone.openOn('2027-03-22');
+  expect(reasonsOf(phone)).toEqual(['tuneUpOff']);
+});
+
+test('doing what was shown before a backdated illness earns neither a rise nor a warning', async () => {
+  const phone = await newAthlete();
+  await phone.trainUntil('2027-03-07', ({ date }) => date < '2027-02-23' || date > '2027-02-28');
+  await phone.takeTimeOff({ reason: 'illness', startDate: '2027-02-23', endDate: '2027-02-28' });
+  expect(phone.reasons().filter(({ factor }) => factor)).toEqual([]);
+});
+
+test('a swim test after a learner’s course changes no week', async () => {
+  const phone = await newAthlete({
+    type: 'sprint',
+    level: 'beginner',
+    weeklyHours: 2.5,
+    longestRecent: { swimM: 50, runS: 1200 },
+  });
+  await phone.trainUntil('2027-04-05');
+  const lengths = () => phone.sessions().map(({ id, plannedDurationS }) => [id, plannedDurationS]);
+  const before = lengths();
+  await phone.dispatch(
+    addTest({ type: 'css', date: '2027-04-05', values: { t400: 520, t200: 250 } }),
+  );
+  expect(lengths()).toEqual(before);
+});
+
+test.each(['bike', 'run'])(
+  'a brick marked Done counts once with only its %s recorded',
+  async leg => {
+    const phone = await newAthlete();
+    const brick = phone.sessions().find(({ sport }) => sport === 'brick');
+    await phone.trainUntil(addDays(brick.date, 1));
+    const weekS = () => phone.select(selectWeekTotal, '2027-02-01').doneS;
+    const beforeS = weekS();
+    await phone.record(leg, sportSeconds(brick, leg), { date: brick.date });
+    expect([sessionOf(phone, brick).activities.length, weekS()]).toEqual([1, beforeS]);
+  },
+);
+
+test('a race is never offered as the session before it', async () => {
+  const phone = await newAthlete({ type: 'run', raceDistanceM: 5000, raceDate: '2027-02-14' });
+  await phone.trainUntil('2027-02-14');
+  await phone.record('run', 1400);
+  expect(phone.select(training.selectCreditQuestion)).toBeUndefined();
+});
+
+test('a session whose recording is deleted can be swapped', async () => {
+  const phone = await newAthlete();
+  const [first] = phone.sessions();
+  await phone.recordAll([first]);
+  await phone.dispatch(training.keepDiary());
+  await phone.dispatch(deleteActivity(phone.select(selectActivities)[0]));
+  await swap(phone, first, 'otherSport');
+  expect(sessionOf(phone, first)).toMatchObject({ status: 'planned', adjustment: 'otherSport' });
+});
+
+test('a swim moved to a day without a pool can be swapped, and swapped back', async () => {
+  const phone = await newAthlete({ sportDays: { swim: [3, 5] } });
+  const swim = phone.between('2027-01-18', '2027-01-24').find(({ sport }) => sport === 'swim');
+  await phone.dispatch(training.moveSession(swim.id, '2027-01-21'));
+  await swap(phone, swim, 'otherSport');
+  expect(sessionOf(phone, swim)).toMatchObject({ date: '2027-01-21', sport: 'bike' });
+  await phone.dispatch(training.unplaceSession(swim.id));
+  expect(sessionOf(phone, swim)).toMatchObject({ date: '2027-01-21', sport: 'swim' });
+});
+
+test('a swapped session leaves what becomes the rest day, and the preview says so', async () => {
+  const phone = await newAthlete();
+  const weekS = phone.weekS('2027-01-18');
+  await swap(phone, phone.between('2027-01-21', '2027-01-21')[0], 'otherSport');
+  expect(phone.preview({ restDay: 4 }).notices).toMatchObject([{ code: 'movesGivenUp' }]);
+  await phone.change({ restDay: 4 });
+  expect([phone.between('2027-01-21', '2027-01-21'), phone.weekS('2027-01-18')]).toEqual([
+    [],
+    weekS,
+  ]);
+});
+
+test('a missed session moved to a day that its week then takes off is not missed again', async () => {
+  const phone = await newAthlete();
+  await phone.openOn('2027-01-13');
+  await phone.dispatch(training.moveSession(phone.sessions()[0].id, '2027-01-15'));
+  await phone.dispatch(
+    training.changeWeeks({ planId: phone.planId, mondays: ['2027-01-11'], days: FRIDAY_OFF }),
+  );
+  expect(phone.sessions().filter(({ status }) => status === 'missed')).toEqual([]);
+});
+
+test('after a change of schedule, moving an earlier session shifts no other', async () => {
+  const phone = await newAthlete({ weeklyHours: 9, sessionsPerWeek: 9 });
+  await phone.trainUntil('2027-01-20', ({ date }) => date !== '2027-01-19');
+  await phone.change({ sessionsPerWeek: 12 });
+  const rest = () => phone.between('2027-01-20', '2027-01-24').map(({ id }) => id);
+  const [before, [missed]] = [rest(), phone.between('2027-01-19', '2027-01-19')];
+  await phone.dispatch(training.moveSession(missed.id, '2027-01-21'));
+  expect(rest().sort()).toEqual([...before, missed.id].sort());
+});
