@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync, readFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
-import { gunzipSync } from 'node:zlib';
 import { RELEASED_KINDS, addDays, mondayOf } from '@tercet/core';
-import { groupBy, mapValues, pick, snakeCase, sortBy } from 'es-toolkit';
-import initSqlJs from 'sql.js';
+import { pick, snakeCase, sortBy } from 'es-toolkit';
 import { createRuntime } from '../../app/src/runtime.js';
 import { rememberUser } from '../../app/src/store/account/rememberedUser.js';
 import {
@@ -15,25 +11,12 @@ import {
 import { startOnlinePhone } from '../support/onlinePhone.js';
 import { phoneServices } from '../support/phone.js';
 import { startTestServer } from '../support/server.js';
+import { RELEASED_PHONES, releasedPhone } from './releasedPhones.js';
 import { shownBy } from './shown.js';
 
-const FOLDER = process.env.RELEASED_PHONES ?? fileURLToPath(new URL('phones', import.meta.url));
 const GOAL_FIELDS = ['raceDate', 'sessionsPerWeek', 'restDay', 'sportDays', 'tuneUps'];
 
 const inOrder = sessions => sortBy(sessions, ['date', 'id']);
-
-async function releasedPhone(name) {
-  const { database, ...shown } = JSON.parse(gunzipSync(readFileSync(`${FOLDER}/${name}`)));
-  const file = Buffer.from(database, 'latin1');
-  const [{ values }] = new (await initSqlJs()).Database(file).exec(
-    'SELECT kind, body FROM records',
-  );
-  const records = mapValues(
-    groupBy(values, ([kind]) => kind),
-    rows => rows.map(([, body]) => JSON.parse(body)),
-  );
-  return { ...shown, file, records };
-}
 
 function expectKept(state, { today, sessions: before, records }) {
   const plan = selectFollowedPlan(state);
@@ -56,7 +39,7 @@ function expectKept(state, { today, sessions: before, records }) {
   expect(RELEASED_KINDS.flatMap(kind => Object.keys(state.records[kind]))).toEqual([]);
 }
 
-describe.each(readdirSync(FOLDER))('an athlete in mid-plan on release 1.0 (%s)', name => {
+describe.each(RELEASED_PHONES)('an athlete in mid-plan on release 1.0 (%s)', name => {
   test('keeps their past, this week and all their marks when their phone updates', async () => {
     const released = await releasedPhone(name);
     const services = await phoneServices({ now: `${released.today}T20:00` });

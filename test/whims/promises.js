@@ -1,0 +1,166 @@
+// What holds whatever an athlete does. Each promise compares the view `before` a `step` with the
+// one `after` it, and gives its first breach, or nothing.
+import {
+  addDays,
+  calendarOf,
+  countsAsTraining,
+  mondayOf,
+  sessionsBetween,
+  sportsOfSession,
+} from '@tercet/core';
+import { groupBy, isEqual, sumBy } from 'es-toolkit';
+import { selectActivities } from '../../app/src/store/activities/index.js';
+import { selectOutings } from '../../app/src/store/progress/index.js';
+import { selectFacts } from '../../app/src/store/training/facts.js';
+import * as training from '../../app/src/store/training/index.js';
+import { selectTargetContext } from '../../app/src/store/zones/index.js';
+import { disagreement } from './totals.js';
+
+/** Every session of the days on which its plan was followed, with the zones of its targets. */
+export function viewOf(state) {
+  const sessions = training
+    .selectPlans(state)
+    .flatMap(({ id }) => training.selectPlanSessions(state, id))
+    .filter(({ followed }) => followed)
+    .map(session => ({ ...session, zones: selectTargetContext(state, session).zones }));
+  const byId = new Map(sessions.map(session => [session.id, session]));
+  return { state, today: state.device.today, sessions, byId };
+}
+
+const twice = (items, keyOf) => Object.values(groupBy(items, keyOf)).find(same => same.length > 1);
+const agree = (a, b, fields) => a && b && fields.every(field => isEqual(a[field], b[field]));
+
+/** A session that the step left alone, which `matters` in one view and differs in the other. */
+const changed = ({ before, after, step }, matters, fields) =>
+  [...before.sessions, ...after.sessions]
+    .filter(session => matters(session) && !step.touches?.includes(session.id))
+    .map(({ id }) => [before.byId.get(id), after.byId.get(id)])
+    // A recording can complete a session on the day that it was moved away from.
+    .filter(
+      ([was, is]) => was?.date === is?.date || Boolean(was?.activityId) === Boolean(is?.activityId),
+    )
+    .map(([was, is]) => ({ field: fields.find(field => !agree(was, is, [field])), was, is }))
+    .find(({ field }) => field);
+
+const FIGURES_HOLD = {
+  growth: ({ nextDate, afterS }, { sessions }) =>
+    sessions.some(each => each.date === nextDate && each.coached.plannedDurationS === afterS),
+  tuneUpOff: ({ raceDate }, { sessions }) =>
+    sessions.some(each => each.date === raceDate && each.tuneUpId && each.excused),
+  tooMuch({ trainedS, plannedS, days }, { state }, { date }) {
+    const sessions = training.selectPlanSessions(state, training.selectFollowedPlan(state).id);
+    const span = [addDays(date, -days), addDays(date, -1)];
+    const shown = sessionsBetween(sessions, ...span).filter(countsAsTraining);
+    return (
+      plannedS === sumBy(shown, each => each.plannedDurationS) &&
+      trainedS <= sumBy(selectOutings(state, ...span), each => each.durationS) + 1
+    );
+  },
+};
+
+export const PROMISES = {
+  'every screen gives one total': ({ after }) => disagreement(after.state),
+
+  'no session or recording is there twice': ({ after: { state, sessions } }) =>
+    [
+      sessions,
+      sessions.flatMap(session => session.activities),
+      selectActivities(state).flatMap(activity => activity.sources),
+    ]
+      .map(items => twice(items, ({ id }) => id))
+      .find(Boolean),
+
+  'Done and its recording count once'({ after: { state, sessions, today } }) {
+    const unlinked = sessions.flatMap(session => session.unlinkedSourceIds);
+    const outings = selectOutings(state, addDays(today, -14), today);
+    const loose = outings.filter(
+      each =>
+        each.sources?.every(({ id }) => !unlinked.includes(id)) &&
+        !training.selectSessionOfActivity(state, each),
+    );
+    return sessions.find(
+      session =>
+        session.status === 'done' &&
+        !session.activityId &&
+        loose.some(
+          each => each.localDate === session.date && sportsOfSession(session).includes(each.sport),
+        ),
+    );
+  },
+
+  'the past stays as it was shown': change =>
+    changed(change, ({ date }) => date < change.after.today, ['date', 'blocks', 'zones']),
+
+  'a session that is done stays as it was': change =>
+    changed(
+      change,
+      ({ id }) => [change.before, change.after].every(view => view.byId.get(id)?.status === 'done'),
+      ['date', 'blocks', 'zones'],
+    ),
+
+  'a week under way keeps its days and sports': change =>
+    !change.step.rearranges &&
+    changed(
+      change,
+      ({ date }) => date >= change.after.today && mondayOf(date) === mondayOf(change.before.today),
+      ['date', 'sport'],
+    ),
+
+  'a session becomes what the athlete made it'({ after, step: { touches, becomes } }) {
+    const session = becomes && after.byId.get(touches[0]);
+    return becomes && !agree(session, becomes, Object.keys(becomes)) && [becomes, session];
+  },
+
+  'a preview is its result': ({ after, step }) =>
+    step.preview
+      ?.filter(countsAsTraining)
+      .map(session => [session, after.byId.get(session.id)])
+      .find(([shown, is]) => !agree(shown, is, ['date', 'blocks', 'status'])),
+
+  'Undo gives back what was there': ({ after, step }) =>
+    step.restores &&
+    changed({ before: step.restores, after, step: {} }, () => true, ['date', 'blocks', 'status']),
+
+  'no change makes a miss of what was not one': ({ before, after, step }) =>
+    step.rearranges &&
+    before.today === after.today &&
+    after.sessions.find(
+      ({ id, status }) => status === 'missed' && before.byId.get(id)?.status === 'planned',
+    ),
+
+  'the rest day stays free': ({ after: { state, sessions } }) =>
+    sessions.find(
+      ({ planId, date, status, tuneUpId }) =>
+        status === 'planned' &&
+        !tuneUpId &&
+        training.selectIsRestDay(state, training.selectPlan(state, planId), date),
+    ),
+
+  'a reason’s figures are the plan’s': ({ after }) =>
+    training
+      .selectPlanChanges(after.state)
+      .filter(({ until }) => until >= after.today)
+      .find(change => {
+        const { reason, figures, weekStart, keepOriginal, factor } = change;
+        if (FIGURES_HOLD[reason]?.(figures, after, change) === false) return true;
+        if (!weekStart) return false;
+        const { beforeS, afterS } = figures;
+        const weeks = training.selectSeasonWeeks(
+          after.state,
+          training.selectFollowedPlan(after.state).id,
+        );
+        return (
+          weeks.find(({ monday }) => monday === weekStart).plannedS !==
+            (keepOriginal ? beforeS : afterS) || afterS < beforeS !== factor < 1
+        );
+      }),
+
+  'nothing that is remembered is stale'({ after: { state }, step }) {
+    const plan = training.selectFollowedPlan(state);
+    if (!plan || !step.rearranges) return undefined;
+    const afresh = calendarOf({ ...selectFacts(state, plan.id), plan: { ...plan } }).sessions;
+    const shown = training.selectPlanSessions(state, plan.id);
+    const fields = ['id', 'date', 'title', 'plannedDurationS', 'status', 'doneS'];
+    return afresh.map((each, at) => [each, shown[at]]).find(([a, b]) => !agree(a, b, fields));
+  },
+};
