@@ -51,13 +51,18 @@ function trialLoadingWeek(season, week, hadS) {
   return { lineS: heldS(season, week, loadingS), volume: { hadS: loadingS } };
 }
 
+/** A schedule builds on the best of the last few weeks before it, so one short week costs nothing. */
+function bestWeekBefore({ sinceDay }, planned) {
+  const recent = planned.filter(({ week }) => week.monday + 7 <= sinceDay).slice(-RECENT_WEEKS);
+  return maxBy(recent.filter(isLoading), ({ lineS }) => lineS);
+}
+
 /** The volume of a week that `hadS`, after the weeks `planned` so far. */
 export function keptVolume(season, week, hadS, planned) {
-  // A schedule's first weeks build on the best of the last few, so one short week costs nothing.
   const loading =
     planned.findLast(each => isLoading(each) && each.week.monday >= season.sinceDay) ??
     trialLoadingWeek(season, week, hadS) ??
-    maxBy(planned.slice(-RECENT_WEEKS).filter(isLoading), each => each.lineS);
+    bestWeekBefore(season, planned);
   let weekS = hadS;
   if (loading && loading.lineS < loading.volume.hadS) {
     const { lineS } = loading;
