@@ -28,14 +28,16 @@ export function dayRecord({ plan, today }, date, plannedOn, sessions) {
   };
 }
 
-/**
- * The days that have ended since the app was last open, on `openedOn`, and any others that `dayOf`
- * lacks. Each is planned as the phone last could have shown it.
- */
+/** The dates that have ended since the app was last open, on `openedOn`, and any that `dayOf` lacks. */
+export const datesToStore = ({ dayOf, openedOn, ...facts }) =>
+  pastDates(facts).filter(
+    date => !dayOf[date] || (date >= openedOn && dayOf[date].plannedOn <= openedOn),
+  );
+
+/** Each is planned as the phone last could have shown it. */
 export function daysToStore(facts) {
   const { dayOf, openedOn } = facts;
-  const isDue = date => !dayOf[date] || (date >= openedOn && dayOf[date].plannedOn <= openedOn);
-  const dates = pastDates(facts).filter(isDue);
+  const dates = datesToStore(facts);
   const byLastPlanning = groupBy(dates, date => (date >= openedOn ? openedOn : dates[0]));
   return Object.entries(byLastPlanning).flatMap(([plannedOn, own]) => {
     const { sessions } = calendarOf({ ...facts, today: plannedOn });

@@ -6,6 +6,7 @@ import {
   addDays,
   calendarOf,
   countsAsTraining,
+  datesToStore,
   daysToStore,
   isFollowedToRace,
   onTheirActivitiesDays,
@@ -128,9 +129,20 @@ function selectLastOpenedOn(state) {
   return openedOn < clockFellFrom && clockFellFrom <= selectToday(state) ? clockFellFrom : openedOn;
 }
 
+const DIARY = [state => state.records.day, selectLastOpenedOn];
+
+// Asked first, so that a launch merges no finished season's activities.
+const selectLacksDays = selectorByKey(planId =>
+  stableSelector(
+    [state => selectPeriods(state, planId), selectToday, ...DIARY],
+    (periods, today, dayOf, openedOn) =>
+      datesToStore({ periods, today, dayOf, openedOn }).length > 0,
+  ),
+);
+
 export const selectDaysToStore = selectorByKey(planId =>
   stableSelector(
-    [state => selectStoredFacts(state, planId), state => state.records.day, selectLastOpenedOn],
+    [state => selectLacksDays(state, planId) && selectStoredFacts(state, planId), ...DIARY],
     (facts, dayOf, openedOn) => (facts ? daysToStore({ ...facts, dayOf, openedOn }) : NONE),
   ),
 );
