@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { addDays, datesBetween, mondayOf } from '@tercet/core';
 import { profileBars } from '../format/profileBars.js';
 import { sessionLine } from '../format/sessionLine.js';
@@ -20,7 +21,7 @@ const message = (t, name) => ({
 });
 
 /** The next session to do; with none left, the last one done. */
-function sessionFace(sessions, { t, format }) {
+const sessionFace = weakMapMemoize((sessions, { t, format }) => {
   const toDo = sessions.filter(({ status }) => status === 'planned');
   const session = toDo[0] ?? sessions.findLast(({ status }) => status === 'done') ?? sessions[0];
   const { status, sport, blocks } = session;
@@ -36,7 +37,7 @@ function sessionFace(sessions, { t, format }) {
       color: colors.zone[zone],
     })),
   };
-}
+});
 
 function dayFace(date, { plans, kindOfDay, sessionsOn, isTimeOff }, wording) {
   const { t, format } = wording;
@@ -52,7 +53,8 @@ function dayFace(date, { plans, kindOfDay, sessionsOn, isTimeOff }, wording) {
   return { ...message(t, isTimeOff(date) ? 'timeOff' : kind), label };
 }
 
-function weekOf({ doneCount: done, plannedCount: planned, doneS }, { t, format }) {
+const weekOf = weakMapMemoize((total, { t, format }) => {
+  const { doneCount: done, plannedCount: planned, doneS } = total;
   if (planned === 0) return null;
   const time = format.duration(doneS).text;
   return {
@@ -62,7 +64,7 @@ function weekOf({ doneCount: done, plannedCount: planned, doneS }, { t, format }
     caption: doneS ? time : t('widget.thisWeek'),
     spoken: t('widget.weekSpoken', { done, planned, time }),
   };
-}
+});
 
 export const signedOutTimeline = t => ({ days: {}, otherwise: message(t, 'signedOut') });
 

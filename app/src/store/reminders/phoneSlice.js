@@ -1,4 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
+import { isEqual } from 'es-toolkit';
 import { selectUser } from '../account/selectors.js';
 import { selectReminderSettings } from '../settings/index.js';
 
@@ -14,8 +15,10 @@ const UNKNOWN = {
 
 export const phoneChanged = createAction('phone/changed');
 
-export const phoneReducer = (state = UNKNOWN, action) =>
-  phoneChanged.match(action) ? { ...state, ...action.payload } : state;
+export function phoneReducer(state = UNKNOWN, action) {
+  const next = phoneChanged.match(action) ? { ...state, ...action.payload } : state;
+  return isEqual(next, state) ? state : next;
+}
 
 /** `granted`, `denied` or `unasked`; null until the phone has answered. */
 export const selectPermission = state => state.phone.permission;

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { addDays, datesBetween, mondayOf } from '@tercet/core';
 import dayjs from 'dayjs';
 import { sessionLine } from '../../format/sessionLine.js';
@@ -27,19 +28,24 @@ function notification(kind, date, time, { subject, ...texts }) {
   return { id: notificationId(kind, at, subject), ...texts };
 }
 
-function sessionReminders(state, wording) {
+const reminderOf = weakMapMemoize((ofDay, wording) => {
   const { t } = wording;
+  const sessions = ofDay.filter(({ status }) => status === 'planned');
+  if (sessions.length === 0) return null;
+  const titles = sessions.map(session => sessionTitle(session, t)).join(' + ');
+  return {
+    subject: sessions[0].id,
+    title: t('notifications.session', { titles }),
+    body: sessions.map(session => sessionLine(session, wording)).join(', '),
+  };
+});
+
+function sessionReminders(state, wording) {
   const today = selectToday(state);
   const { dailyTime } = selectReminderSettings(state);
   return datesBetween(today, addDays(today, DAYS_AHEAD)).flatMap(date => {
-    const sessions = selectSessionsOn(state, date).filter(({ status }) => status === 'planned');
-    if (sessions.length === 0) return [];
-    const titles = sessions.map(session => sessionTitle(session, t)).join(' + ');
-    return notification('session', date, dailyTime, {
-      subject: sessions[0].id,
-      title: t('notifications.session', { titles }),
-      body: sessions.map(session => sessionLine(session, wording)).join(', '),
-    });
+    const reminder = reminderOf(selectSessionsOn(state, date), wording);
+    return reminder ? notification('session', date, dailyTime, reminder) : [];
   });
 }
 

@@ -10,6 +10,12 @@ import { publishWidget } from './publishWidget.js';
 // Shared by all stores, so that what one account began can't land after the next has cleared up.
 const inTurn = limitAsync(work => work(), 1);
 
+// It lasts from change to change, so that only the days that changed are put into words again.
+const wordingOf = weakMapMemoize((i18n, format, language) => ({
+  t: weakMapMemoize(i18n.getFixedT(language)),
+  format,
+}));
+
 /** Brings the widget, the notifications and the watch up to date. Never rejects. */
 export const publishToPhone =
   () =>
@@ -23,10 +29,7 @@ export const publishToPhone =
       ]) {
         const state = getState();
         if (signal.aborted || selectIsRestoring(state)) return;
-        // A month of days asks for the same few texts again and again.
-        const t = weakMapMemoize(i18n.getFixedT(selectLanguage(state)));
-        await dispatch(publish({ t, format: selectFormat(state, i18n) })).catch(
-          crashReports.record,
-        );
+        const wording = wordingOf(i18n, selectFormat(state, i18n), selectLanguage(state));
+        await dispatch(publish(wording)).catch(crashReports.record);
       }
     });
