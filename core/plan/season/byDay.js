@@ -3,32 +3,30 @@ const DAYS_BEFORE = 70;
 
 /** Seconds for each sport and day of a season. A span is `from` a day `until`, not on, another. */
 export class ByDay {
-  #firstDay;
-  #seconds;
-
+  // No private fields: the phone's bundle makes a call of each use, and a season has thousands.
   constructor({ firstDay, lastDay }) {
     const none = () => new Float64Array(lastDay - firstDay + DAYS_BEFORE + 1);
-    this.#firstDay = firstDay - DAYS_BEFORE;
-    this.#seconds = { swim: none(), bike: none(), run: none(), strength: none() };
+    this.firstDay = firstDay - DAYS_BEFORE;
+    this.seconds = { swim: none(), bike: none(), run: none(), strength: none() };
   }
 
   add(sport, day, seconds) {
-    this.#seconds[sport][day - this.#firstDay] += seconds;
+    this.seconds[sport][day - this.firstDay] += seconds;
   }
 
   raise(sport, day, seconds) {
-    const at = day - this.#firstDay;
-    if (seconds > this.#seconds[sport][at]) this.#seconds[sport][at] = seconds;
+    const at = day - this.firstDay;
+    if (seconds > this.seconds[sport][at]) this.seconds[sport][at] = seconds;
   }
 
   on(sport, day) {
-    return this.#seconds[sport][day - this.#firstDay] ?? 0;
+    return this.seconds[sport][day - this.firstDay] ?? 0;
   }
 
   most(sport, from, until) {
-    const days = this.#seconds[sport];
+    const days = this.seconds[sport];
     let mostS = 0;
-    for (let at = from - this.#firstDay, end = until - this.#firstDay; at < end; at += 1) {
+    for (let at = from - this.firstDay, end = until - this.firstDay; at < end; at += 1) {
       if (days[at] > mostS) mostS = days[at];
     }
     return mostS;
@@ -37,8 +35,8 @@ export class ByDay {
   total(sports, from, until) {
     let totalS = 0;
     for (const sport of sports) {
-      const days = this.#seconds[sport];
-      for (let at = from - this.#firstDay, end = until - this.#firstDay; at < end; at += 1) {
+      const days = this.seconds[sport];
+      for (let at = from - this.firstDay, end = until - this.firstDay; at < end; at += 1) {
         totalS += days[at] ?? 0;
       }
     }
