@@ -41,20 +41,22 @@ function settlerOf({ plan, marks, activities, timeOff, today }) {
         lived: ownWorkouts?.[coached.id],
         excused: excuseFor(coached, date, timeOff),
       });
-    // Any phone that imports a recording pins its own version of the workout. The day's is the one lived.
+    // Any phone that imports a recording pins its own version of the workout, but the stored day's
+    // was lived, and goes first. Where two plans' were pinned, both calendars must choose alike.
+    const hasOtherPlan = finished.some(({ session }) => session.planId !== plan.id);
+    const goesByDay = date < today && !hasOtherPlan;
     const asTrained = ({ id, status, session }) =>
-      (date < today && status !== 'done' && sessions.find(each => each.id === id)) || session;
+      (goesByDay && status !== 'done' && sessions.find(each => each.id === id)) || session;
     const all = [
       ...sessions.filter(({ id }) => !isFinished(markOf[id])).map(coached => shown(coached)),
       ...finished.map(mark => shown(asTrained(mark), mark.targets ?? undefined)),
     ];
     const isDue = ({ id, coached }) =>
       sessions.some(each => each.id === id) && dueDateOf(coached, markOf[id]) === date;
-    // Another phone's version of a past day takes only the recordings that this one leaves.
     const isSpare = session =>
-      date < today &&
-      session.planId === plan.id &&
-      !(isDue(session) || session.status === 'done' || session.linkedSourceIds.length);
+      goesByDay
+        ? !(isDue(session) || session.status === 'done' || session.linkedSourceIds.length)
+        : hasOtherPlan && !isFinished(markOf[session.id]);
     const [spare, own] = partition(all.sort(inSessionOrder), isSpare);
     const outcomes = settleDay(own, recorded, today);
     if (spare.length) {
@@ -125,8 +127,14 @@ function outingsOf({ activities, today }, lived) {
   return outings;
 }
 
-/** Another phone may store a day after the plan's end, or one trained by another plan. Neither has a miss. */
-function livedSessions({ plan, days, periods = NONE, today }, { settled, finishedDates }) {
+const isOfAnotherVersion = ({ id, planId, date, coached }, day) =>
+  planId !== day.planId || (coached.date === date && !day.sessions.some(each => each.id === id));
+
+/**
+ * A phone that was apart may have stored a day after the plan's end, or other than the athlete
+ * trained it. Neither has a miss.
+ */
+function livedSessions({ days, periods = NONE, today }, { settled, finishedDates }) {
   const dayOf = keyBy(
     days.filter(({ id }) => id < today),
     day => day.id,
@@ -134,8 +142,10 @@ function livedSessions({ plan, days, periods = NONE, today }, { settled, finishe
   return union(Object.keys(dayOf), finishedDates)
     .sort()
     .flatMap(date => {
-      const sessions = settled(date, dayOf[date]);
-      const canMiss = isWithin(periods, date) && sessions.every(({ planId }) => planId === plan.id);
+      const day = dayOf[date];
+      const sessions = settled(date, day);
+      const canMiss =
+        day && isWithin(periods, date) && !sessions.some(each => isOfAnotherVersion(each, day));
       return canMiss ? sessions : sessions.filter(({ status }) => status === 'done');
     });
 }

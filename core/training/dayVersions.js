@@ -3,19 +3,21 @@ import { daysBetween } from '../calendar/index.js';
 
 const FRESH_DAYS = 7;
 
-/** Signs that a version comes from the phone that the athlete was living by. */
-const SIGNS = [
-  day => day.plannedOn,
-  day => day.lastTrained ?? '',
-  // Not so from a phone in a drawer, or from one whose clock had jumped.
-  day => daysBetween(day.plannedOn, day.storedOn) <= FRESH_DAYS,
-];
+// Not so from a phone in a drawer, or from one whose clock had jumped.
+const isFresh = day => daysBetween(day.plannedOn, day.storedOn) <= FRESH_DAYS;
 
-const leads = (day, other) => SIGNS.some(sign => sign(day) > sign(other));
+const isPlannedLater = (day, other) =>
+  day.plannedOn === other.plannedOn
+    ? isFresh(day) && !isFresh(other)
+    : day.plannedOn > other.plannedOn;
 
-/** Above 0 if the athlete trained by `day` rather than `other`, or else if all signs point to it. */
+const isBetterInformed = (day, other) =>
+  isPlannedLater(day, other) && (day.lastTrained ?? '') >= (other.lastTrained ?? '');
+
+/** Above 0 if the athlete trained by `day` rather than `other`, or else if it is better informed. */
 const leadOf = (day, other) =>
-  day.doneCount - other.doneCount || Number(leads(day, other)) - Number(leads(other, day));
+  day.doneCount - other.doneCount ||
+  Number(isBetterInformed(day, other)) - Number(isBetterInformed(other, day));
 
 /** In doubt the version that asks less stands, so that no miss is invented. */
 export const outranksDay = (day, other) =>

@@ -5,12 +5,13 @@ import { createRandom } from '../../../dev/athletes/random.js';
 import { CHOICES, makePlan } from './choices.js';
 import { MISHAPS, backup } from './mishaps.js';
 import { FIRST_DATE, viewOf } from './screens.js';
+import { SEASON_TAPS } from './season.js';
 import { TRAINING_TAPS, importAll, trainToday } from './training.js';
 import { createWorld } from './world.js';
 
 const LONG = { days: 38, drawerDays: 30, raceDate: '2027-03-07' };
 const SHORT = { days: 14, drawerDays: 7, raceDate: '2027-02-21' };
-const TAPS = { ...TRAINING_TAPS, ...CHOICES };
+const TAPS = { ...TRAINING_TAPS, ...CHOICES, ...SEASON_TAPS };
 
 /** The athlete picks up a phone, which syncs unless it is out of reach. */
 async function pickUp(hand, ...tapNames) {

@@ -3,6 +3,16 @@
 import assert from 'node:assert/strict';
 import { groupBy, isEqual } from 'es-toolkit';
 
+/** A miss that the athlete was never asked for, on a day with more misses than they left undone. */
+function hasInventedMiss(sessions, asked) {
+  const judged = sessions.filter(({ planId }) => asked.every(each => each.speaksFor(planId)));
+  const { missed = [], done = [] } = groupBy(judged, session => session.status);
+  return (
+    missed.some(({ id }) => asked.every(({ ids }) => !ids.includes(id))) &&
+    asked.every(({ ids }) => missed.length > ids.length - done.length)
+  );
+}
+
 export function createMemory() {
   const sayings = [];
   const heardBy = new Map();
@@ -47,9 +57,9 @@ export function createMemory() {
     forget: place => heardBy.delete(place),
 
     /** What the phone in the athlete's hand asked of them on a day. With no plan, it speaks only for those it knows. */
-    wasAsked(date, sessions, { plan, plans }) {
+    wasAsked(date, ids, { plan, plans }) {
       const speaksFor = planId => Boolean(plan) || plans.some(({ id }) => id === planId);
-      (askedOn[date] ??= []).push({ count: sessions.length, speaksFor });
+      (askedOn[date] ??= []).push({ ids, speaksFor });
     },
 
     check(phone, view) {
@@ -65,13 +75,8 @@ export function createMemory() {
       }
       for (const [date, sessions] of Object.entries(groupBy(view.sessions, each => each.date))) {
         // A phone learns how a day went from one that was in the athlete's hand on it.
-        if (!heard(phone).has(date)) continue;
-        const judged = sessions.filter(({ planId }) =>
-          askedOn[date].every(each => each.speaksFor(planId)),
-        );
-        const count = status => judged.filter(session => session.status === status).length;
-        const undone = Math.max(...askedOn[date].map(asked => asked.count - count('done')), 0);
-        assert(count('missed') <= undone, `${phone.name} invents a miss on ${date}`);
+        const isInvented = heard(phone).has(date) && hasInventedMiss(sessions, askedOn[date]);
+        assert(!isInvented, `${phone.name} invents a miss on ${date}`);
       }
     },
   };

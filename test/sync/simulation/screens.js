@@ -1,7 +1,7 @@
 // What a phone shows, and the topics that an athlete can say something about. A topic reads as
 // undefined where its subject is no longer in the plan.
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { addDays } from '@tercet/core';
+import { addDays, sportsOfSession } from '@tercet/core';
 import { keyBy } from 'es-toolkit';
 import { selectDisplayName } from '../../../app/src/store/account/selectors.js';
 import { selectActivitiesBetween } from '../../../app/src/store/activities/index.js';
@@ -13,8 +13,8 @@ export const FIRST_DATE = '2027-01-11';
 const SEASON = [addDays(FIRST_DATE, -7), addDays(FIRST_DATE, 100)];
 
 /** With the sport and the day that it was planned for, in case an id passes to another session. */
-export const nameOf = ({ id, coached, sport }) =>
-  `the ${sport} of ${coached.date} (${id.slice(0, 4)}…${id.slice(-6)})`;
+export const nameOf = ({ id, coached }) =>
+  `the ${sportsOfSession(coached)[0]} of ${coached.date} (${id.slice(0, 4)}…${id.slice(-6)})`;
 
 function markOf({ status, date, doneS, activityId }) {
   if (activityId) return { recordedOn: date };

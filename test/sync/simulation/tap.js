@@ -1,5 +1,5 @@
 import { Refusal } from '@tercet/core';
-import { isEqual, isNil } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { viewOf } from './screens.js';
 
 /** Runs a thunk. The athlete remembers each of these topics that it changed on the screen. */
@@ -12,8 +12,8 @@ export async function tap({ world, phone }, thunk, ...topics) {
     });
   const after = viewOf(phone);
   for (const topic of topics) {
-    const [was, is] = [before, after].map(view => topic.read(view) ?? topic.whenGone);
-    if (isNil(is) || isEqual(was, is)) continue;
+    const [was = topic.whenGone, is = topic.whenGone] = [before, after].map(topic.read);
+    if (is === undefined || isEqual(was, is)) continue;
     world.log(`  ${topic.name} is ${JSON.stringify(is)}`);
     world.memory.said(phone, topic, is, was);
   }

@@ -1,5 +1,5 @@
 // What an athlete does about their sessions. `hand` is `{world, phone, dice}`.
-import { addDays, sportsOfSession } from '@tercet/core';
+import { CREDIT_DAYS, addDays, daysBetween, sportsOfSession } from '@tercet/core';
 import { deleteActivity, saveSources } from '../../../app/src/store/activities/index.js';
 import * as training from '../../../app/src/store/training/index.js';
 import { aSource } from '../../support/sources.js';
@@ -23,19 +23,21 @@ const shorteningOf = session => ({
   agrees: (isShort, wasShortened) => isShort || !wasShortened,
 });
 
-const standingOf = ({ id, localDate, sport }) => ({
+export const standingOf = ({ id, localDate, sport }) => ({
   name: `activity ${id}`,
   read({ activities, sessions }) {
     if (!activities.some(activity => activity.id === id)) return 'absent';
-    const own = sessions.filter(
-      each => each.date === localDate && sportsOfSession(each).includes(sport),
-    );
+    // Another phone may have credited its session to an activity of a nearby day.
+    const isItsOwn = ({ date, linkedSourceIds }) =>
+      date === localDate ||
+      (linkedSourceIds.length > 0 && Math.abs(daysBetween(date, localDate)) <= CREDIT_DAYS);
+    const own = sessions.filter(each => sportsOfSession(each).includes(sport) && isItsOwn(each));
     return own.some(each => !isOpen(each)) ? 'in the plan' : 'listed';
   },
   agrees: (shown, said) => shown === said || (said === 'listed' && shown !== 'absent'),
 });
 
-async function record(hand, { date, sport, plannedDurationS }) {
+export async function record(hand, { date, sport, plannedDurationS }) {
   const { world, dice } = hand;
   const at = `${10 + (world.recordings.length % 8)}:00:00`;
   const source = aSource(`strava:${world.recordings.length}`, {
@@ -46,6 +48,7 @@ async function record(hand, { date, sport, plannedDurationS }) {
   });
   world.recordings.push(source);
   await tap(hand, saveSources([{ source }]), standingOf(source));
+  return source;
 }
 
 /** Every phone of an account reads the same Strava. */
