@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit';
 import { PERSONAL_RECORDS, beats } from './metrics.js';
 
 function historyOf(record, activities) {
@@ -17,9 +18,11 @@ function historyOf(record, activities) {
  * The records that have been set in `activities`, which come newest first.
  * `history` holds each time that one fell, oldest first.
  */
-export const personalRecords = activities =>
-  PERSONAL_RECORDS.flatMap(record => {
+export function personalRecords(activities) {
+  const bySport = groupBy(activities, activity => activity.sport);
+  return PERSONAL_RECORDS.flatMap(record => {
     const { metric, sport } = record;
-    const history = historyOf(record, activities);
+    const history = historyOf(record, bySport[sport] ?? []);
     return history.length ? [{ id: metric, metric, sport, ...history.at(-1), history }] : [];
   });
+}

@@ -15,8 +15,8 @@ export function indexByWeek(sources) {
 }
 
 function deriveWeek(week, sources, facts, previous) {
-  return mergeWeek(week, sources, facts).map(merged => {
-    const activity = { ...merged, tss: activityLoad(merged, facts.thresholdsAt(merged.localDate)) };
+  return mergeWeek(week, sources, facts).map(activity => {
+    activity.tss = activityLoad(activity, facts.thresholdsAt(activity.localDate));
     return previous?.find(old => old.id === activity.id && isEqual(old, activity)) ?? activity;
   });
 }
