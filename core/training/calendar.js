@@ -1,6 +1,6 @@
 // A plan as the athlete sees it: the days already lived as they were shown, and the rest as the
 // planner has them now.
-import { difference, groupBy, keyBy, memoize, partition, union } from 'es-toolkit';
+import { difference, groupBy, isEqual, keyBy, memoize, partition, union } from 'es-toolkit';
 import { legsDoneByHand } from '../analysis/outings.js';
 import { dayNumber } from '../calendar/index.js';
 import { dueDateOf } from '../plan/records.js';
@@ -23,7 +23,7 @@ function isAlike(a, b) {
   return true;
 }
 
-// A day that comes out the same keeps its sessions, so that their cards aren't drawn again.
+// A session that comes out the same keeps its identity, so that its card isn't drawn again.
 const settledDaysOf = memoize(_plan => new Map(), { cache: new WeakMap() });
 
 /** The function that settles a date's sessions, together with any plan's that were finished then. */
@@ -84,7 +84,9 @@ function settlerOf({ plan, marks, activities, timeOff, today }) {
       last?.inputs.length !== inputs.length ||
       !inputs.every((x, at) => isAlike(x, last.inputs[at]))
     ) {
-      known.set(key, { inputs, sessions: settle(date, { ...day, sessions }, finished, recorded) });
+      const outcomes = settle(date, { ...day, sessions }, finished, recorded);
+      const kept = each => last?.sessions.find(old => isEqual(old, each)) ?? each;
+      known.set(key, { inputs, sessions: outcomes.map(kept) });
     }
     return known.get(key).sessions;
   }
