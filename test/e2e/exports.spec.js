@@ -36,7 +36,7 @@ test('the plan leaves as a calendar whose events keep their ids', async ({ app }
     return readCalendar(await sharedBy(app, /Export to calendar/, /\.ics$/)).map(({ uid }) => uid);
   };
   const ids = await exportIds();
-  expect(new Set(ids).size).toBe((await app.records('session')).length + 1);
+  expect(new Set(ids).size).toBe((await app.sessions()).length + 1);
   await app.reload();
   expect(await exportIds()).toEqual(ids);
 });

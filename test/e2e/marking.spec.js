@@ -66,7 +66,7 @@ test('Short on time shortens today’s session, and can give its length back', a
 });
 
 test('finishing a test asks for its result', async ({ app }) => {
-  const [date] = (await app.records('session'))
+  const [date] = (await app.sessions())
     .filter(session => session.test)
     .map(session => session.date)
     .sort();

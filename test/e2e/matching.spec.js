@@ -4,7 +4,7 @@ import { expect, test } from './fixtures.js';
 
 async function goToFirstRide(app) {
   await app.startWithPlan();
-  const ride = sortBy(await app.records('session'), ['date']).find(({ sport }) => sport === 'bike');
+  const ride = sortBy(await app.sessions(), ['date']).find(({ sport }) => sport === 'bike');
   await app.setClock(`${ride.date}T12:00`);
   return ride;
 }

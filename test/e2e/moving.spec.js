@@ -77,7 +77,7 @@ test('a drag that breaks the 48 hours asks first', async ({ app, page }) => {
   await app.tab('Plan');
   const plan = planDriver(app, page);
   const hard = app.phone.getByRole('button', { name: /Hard, Planned$/ });
-  const dates = (await app.records('session'))
+  const dates = (await app.sessions())
     .filter(session => session.intensity === 'hard' && session.date >= '2027-01-12')
     .map(session => session.date)
     .sort();

@@ -23,9 +23,9 @@ test('check 1: a new user gets an Olympic plan in four phases, with Mondays free
   expect(await app.records('plan')).toMatchObject([
     { type: 'olympic', sessionsPerWeek: 6, restDay: 1 },
   ]);
-  const phases = sortBy(await app.records('phase'), ['startDate']);
+  const phases = sortBy(await app.select('selectPhases'), ['startDate']);
   expect(phases.map(phase => phase.name)).toEqual(['base', 'build', 'peak', 'taper']);
-  const sessions = sortBy(await app.records('session'), ['date']);
+  const sessions = sortBy(await app.sessions(), ['date']);
   expect(sessions.filter(session => weekdayOf(session.date) === 1)).toEqual([]);
   const hard = sessions.filter(session => session.intensity === 'hard');
   const gaps = windowed(hard, 2).map(([first, second]) => daysBetween(first.date, second.date));
@@ -49,9 +49,7 @@ for (const [type, sportCount] of Object.entries(SPORT_COUNTS)) {
     await choose(app, new RegExp(`^${type}`));
     await app.finishOnboarding(4);
     await expect(app.phone.getByTestId('today-session').first()).toBeVisible();
-    expect(uniq((await app.records('session')).map(session => session.sport))).toHaveLength(
-      sportCount,
-    );
+    expect(uniq((await app.sessions()).map(session => session.sport))).toHaveLength(sportCount);
   });
 }
 
@@ -75,7 +73,7 @@ test('what cannot work is refused in the form, and the other answers stay', asyn
   await swimDays.getByRole('checkbox', { name: 'Tuesday' }).click();
   await app.finishOnboarding(1);
   expect(await app.records('plan')).toMatchObject([{ targetTime: 9900 }]);
-  const swims = (await app.records('session')).filter(session => session.sport === 'swim');
+  const swims = (await app.sessions()).filter(session => session.sport === 'swim');
   expect(uniq(swims.map(swim => weekdayOf(swim.date))).sort()).toEqual([2, 4]);
 });
 

@@ -8,7 +8,7 @@ test('check 7: on Progress, Done counts without a watch and a missed session low
 }) => {
   await app.startWithPlan();
   const consistency = app.phone.getByTestId('progress-consistency');
-  const sessions = await app.records('session');
+  const sessions = await app.sessions();
   const { sport, plannedTss } = sessions.find(session => session.date === '2027-01-12');
   await app.tab('Progress');
   await expect(consistency).toContainText('–');

@@ -98,7 +98,7 @@ test('a tune-up race is hard, eases the days around it, and can be removed', asy
   await expect(shown(app, 'block').filter({ hasText: 'Race pace' })).toContainText(
     /10\skm.*4:[23]\d–4:[34]\d/,
   );
-  const around = (await app.records('session')).filter(
+  const around = (await app.sessions()).filter(
     session => Math.abs(daysBetween(session.date, race.date)) === 1,
   );
   expect([...new Set(around.map(({ intensity }) => intensity))]).toEqual(['easy']);
@@ -115,5 +115,5 @@ test('a tune-up race is hard, eases the days around it, and can be removed', asy
   await app.button('Remove Harbour 10').click();
   await app.button('Remove').click();
   await expect(app.text('Rehearse before the big day')).toBeVisible();
-  expect((await app.records('session')).filter(({ tuneUpId }) => tuneUpId)).toEqual([]);
+  expect((await app.sessions()).filter(({ tuneUpId }) => tuneUpId)).toEqual([]);
 });

@@ -4,7 +4,7 @@ import { expect, test } from './fixtures.js';
 const { t } = createI18n();
 
 async function titleOn(app, date) {
-  const session = (await app.records('session')).find(each => each.date === date);
+  const session = (await app.sessions()).find(each => each.date === date);
   return t(`workouts.${session.title}.title`);
 }
 
@@ -40,7 +40,7 @@ test('check 12: the widget shows today’s session and the week, and follows Don
   app,
 }) => {
   await app.startWithPlan();
-  const planned = (await app.records('session')).filter(({ date }) => date <= '2027-01-17').length;
+  const planned = (await app.sessions()).filter(({ date }) => date <= '2027-01-17').length;
   const widgetShows = text =>
     app.inPanel(panel => expect(panel.getByTestId('widget-small')).toContainText(text));
 

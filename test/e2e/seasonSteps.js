@@ -30,7 +30,7 @@ export async function wakeOn(app, date) {
 }
 
 export const prescribed = async (app, isWanted) =>
-  sortBy(await app.records('session'), ['date']).filter(isWanted);
+  sortBy(await app.sessions(), ['date']).filter(isWanted);
 
 /** The watch saves `[{date, sport, durationS}]` to the health store; those of one day in order. */
 export async function record(app, workouts) {

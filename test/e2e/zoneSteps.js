@@ -18,7 +18,7 @@ export async function addTest(app, kind, results) {
 
 /** Opens the first session that `isWanted`, and resolves to it. */
 export async function openSession(app, isWanted) {
-  const session = (await app.records('session')).find(isWanted);
+  const session = (await app.sessions()).find(isWanted);
   await app.show('Plan', 'Session', { sessionId: session.id });
   return session;
 }

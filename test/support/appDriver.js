@@ -85,14 +85,10 @@ export function appDriver(page, url) {
     sessions: async () => app.select('selectPlanSessions', (await app.plan()).id),
 
     records: kind =>
-      kind === 'session'
-        ? app.sessions()
-        : kind === 'phase'
-          ? app.select('selectPhases')
-          : page.evaluate(
-              name => Object.values(window.tercet.runtime.getStore().getState().records[name]),
-              kind,
-            ),
+      page.evaluate(
+        name => Object.values(window.tercet.runtime.getStore().getState().records[name]),
+        kind,
+      ),
 
     async inPanel(act) {
       await page.keyboard.press('F2');

@@ -5,7 +5,7 @@ export async function planning({ app, signInSample, press, choose, visit, stop, 
   await signInSample();
   await stop('Today');
   await visit('Plan', 'Plan');
-  const sessions = await app.records('session');
+  const sessions = await app.sessions();
   for (const sport of ['swim', 'brick']) {
     const { id } = sessions.findLast(session => session.sport === sport);
     await visit(`Session, ${sport}`, 'Plan', 'Session', { sessionId: id });

@@ -19,7 +19,7 @@ async function showcase({ app, signInSample, choose, visit, stop }) {
   await signInSample();
   await stop('Today');
   await visit('Plan', 'Plan');
-  const sessions = await app.records('session');
+  const sessions = await app.sessions();
   const { id } = sessions.find(
     ({ date, sport, intensity }) => date > A_FRIDAY && sport === 'bike' && intensity === 'hard',
   );

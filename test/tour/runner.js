@@ -11,7 +11,7 @@ export async function runner({ app, page, press, choose, visit, stop }) {
   await press('goal.strength', 'switch');
   await app.finishOnboarding(1);
 
-  const sessions = await app.records('session');
+  const sessions = await app.sessions();
   const hard = sessions.find(({ intensity, test }) => intensity === 'hard' && !test);
   const strength = sessions.find(({ sport }) => sport === 'strength');
   await visit('Session, strength', 'Plan', 'Session', { sessionId: strength.id });
