@@ -1,12 +1,11 @@
 // What feel and recovery have to say before today's training. They only ever offer.
-import { intersection, maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 import { addDays } from '../calendar/index.js';
-import { sportsOfSession } from '../model/index.js';
+import { shareASport } from '../model/index.js';
 import { easeWorkout, shortenWorkout } from '../workouts/index.js';
 
 export const PAIN_LINGERS_DAYS = 7;
 
-const shareASport = (a, b) => intersection(sportsOfSession(a), sportsOfSession(b)).length > 0;
 const isOpenOn = (session, today) => session.date === today && session.status === 'planned';
 
 /** A session made easy, and a third shorter unless the athlete has already cut it further. */

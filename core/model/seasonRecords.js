@@ -10,6 +10,11 @@ export const ownWeek = record({
   poolDays: z.array(weekday).max(7).nullable(),
   // The sessions that were done, skipped or placed by then, which the others are fitted around.
   kept: z.array(z.looseObject({ id, date, durationS: seconds, isHard: z.boolean() })).max(200),
+  // Where the preview put the week's sessions, so that late news moves none of them.
+  shown: z
+    .array(z.looseObject({ id, date, revision: id.optional() }))
+    .max(200)
+    .optional(),
 });
 
 /** How the race of the plan, or the tune-up, with the same id went. A part may be unknown. */

@@ -54,4 +54,7 @@ export const raceLegsM = ({ type, raceDistanceM }) =>
 export const sportsOfPlan = ({ type }) => (isTriathlon(type) ? ENDURANCE_SPORTS : [type]);
 export const sportsOfSession = ({ sport }) => (sport === 'brick' ? ['bike', 'run'] : [sport]);
 
+export const shareASport = (a, b) =>
+  sportsOfSession(a).some(sport => sportsOfSession(b).includes(sport));
+
 export const isRaceDay = ({ raceDate, noRace }, date) => date === raceDate && !noRace;

@@ -5,6 +5,7 @@ import { legsDoneByHand } from '../analysis/outings.js';
 import { dayNumber } from '../calendar/index.js';
 import { dueDateOf } from '../plan/records.js';
 import { planSeason } from '../plan/season/planSeason.js';
+import { isFollowedOn } from './following.js';
 import { expectedOutings } from './handover.js';
 import { isFinished, settleDay, shownSession } from './outcome.js';
 import { excuseFor } from './timeOff.js';
@@ -13,8 +14,6 @@ const NONE = [];
 
 export const inSessionOrder = (a, b) =>
   dayNumber(a.date) - dayNumber(b.date) || a.order - b.order || (a.id < b.id ? -1 : 1);
-
-const isWithin = (periods, date) => periods.some(({ from, to }) => from <= date && date <= to);
 
 function isAlike(a, b) {
   if (a === b || !a || !b || typeof a !== 'object') return a === b;
@@ -147,7 +146,7 @@ function livedSessions({ days, periods = NONE, today }, { settled, finishedDates
       const day = dayOf[date];
       const sessions = settled(date, day);
       const canMiss =
-        day && isWithin(periods, date) && !sessions.some(each => isOfAnotherVersion(each, day));
+        day && isFollowedOn(periods, date) && !sessions.some(each => isOfAnotherVersion(each, day));
       return canMiss ? sessions : sessions.filter(({ status }) => status === 'done');
     });
 }
@@ -198,7 +197,7 @@ export function calendarOf(facts) {
     .sort()
     .flatMap(date => {
       const sessions = dueOn[date] ?? NONE;
-      if (isWithin(periods, date)) return settler.settled(date, { sessions });
+      if (isFollowedOn(periods, date)) return settler.settled(date, { sessions });
       const open = sessions.filter(({ id }) => !isFinished(settler.markOf[id]));
       const toRead = open.map(coached => ({
         ...shownSession(coached, {}, { date }),
@@ -210,11 +209,14 @@ export function calendarOf(facts) {
   return { season, sessions: withoutTwins(sessions) };
 }
 
-/** A late import can complete a session on the day that it was moved away from. */
+/**
+ * A late import can complete a session on the day that it was moved away from, and late news can
+ * plan one anew that has had its day. The one that is done stands, or else the first.
+ */
 function withoutTwins(sessions) {
-  const done = keyBy(
-    sessions.filter(({ status }) => status === 'done'),
-    session => session.id,
-  );
-  return sessions.filter(session => (done[session.id] ?? session) === session);
+  const standing = new Map();
+  for (const session of sessions) {
+    if (session.status === 'done' || !standing.has(session.id)) standing.set(session.id, session);
+  }
+  return sessions.filter(session => standing.get(session.id) === session);
 }

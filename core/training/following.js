@@ -21,6 +21,9 @@ export function followedPeriods(plan, choices) {
   });
 }
 
+export const isFollowedOn = (periods, date) =>
+  periods.some(({ from, to }) => from <= date && date <= to);
+
 /** To its eve at least, since the next plan may be made on the evening of the race. */
 export const isFollowedToRace = (plan, choices) =>
   followedPeriods(plan, choices).at(-1)?.to >= addDays(plan.raceDate, -1);

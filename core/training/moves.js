@@ -6,6 +6,7 @@ import { goalOfDay, isRestDay, libraryOn } from '../plan/index.js';
 import { HARD_GAP_DAYS, MAX_SESSIONS_PER_DAY, MAX_WEEKLY_GROWTH } from '../plan/limits.js';
 import { OBJECTIONS } from '../plan/week/marks.js';
 import { sportSeconds } from '../workouts/index.js';
+import { isFollowedOn } from './following.js';
 import { talliedWeeks } from './seasonSummary.js';
 import { hindranceOn } from './timeOff.js';
 
@@ -21,6 +22,7 @@ const REFUSALS = {
   moveIntoPast: ({ date, today }) => date < today,
   moveOntoRaceDay: ({ date, plan }) => isRaceDay(plan, date),
   movePastRace: ({ date, plan }) => date > plan.raceDate,
+  moveOutsidePlan: ({ date, periods }) => periods && !isFollowedOn(periods, date),
   moveOntoRestDay: ({ date, plan }) => isRestDay(plan, date),
   moveIntoTimeOff: ({ date, session, timeOff }) => hindranceOn(date, session, timeOff),
 };
@@ -57,7 +59,7 @@ const broken = (rules, move) => Object.keys(rules).filter(code => rules[code](mo
  */
 export function moveJudge(
   session,
-  { plan: usual, sessions, timeOff, ownWeeks = [], today },
+  { plan: usual, periods, sessions, timeOff, ownWeeks = [], today },
   addedS,
 ) {
   // Time off can end early, and its sessions are then due again.
@@ -69,7 +71,17 @@ export function moveJudge(
 
   return memoize(date => {
     const plan = goalOfDay(usual, ownWeeks, date);
-    const move = { session: session.coached, date, plan, timeOff, today, others, isHard, weeks };
+    const move = {
+      session: session.coached,
+      date,
+      plan,
+      periods,
+      timeOff,
+      today,
+      others,
+      isHard,
+      weeks,
+    };
     const [refusal = null] = broken(REFUSALS, move);
     if (refusal) return { refusal, warnings: [] };
     const [origin, target] = [session.date, date].map(each =>

@@ -1,7 +1,8 @@
 // What the coach suggests after misses. Nothing changes until the athlete accepts.
 import { mapValues, without } from 'es-toolkit';
-import { addDays, datesBetween, weekdayOf } from '../calendar/index.js';
-import { sportsOfSession } from '../model/index.js';
+import { addDays, dateOfDay, datesBetween, weekdayOf } from '../calendar/index.js';
+import { shareASport } from '../model/index.js';
+import { openDayOf } from '../plan/adapting/logbook.js';
 import { changeProblems } from '../plan/index.js';
 import { moveJudge } from './moves.js';
 import { sessionsBetween } from './tally.js';
@@ -11,12 +12,12 @@ const WEEKS_RUNNING = 3;
 // The week before is short of this session, so the fortnight grows no steeper than was planned.
 const HARMLESS = ['steepWeek', 'addsToRecovery'];
 
-const sharesSport = (a, b) => sportsOfSession(a).some(sport => sportsOfSession(b).includes(sport));
+const lastJudgedDate = facts => dateOfDay(openDayOf(facts) - 1);
 
 /** A day's hard session, and one of the same sport, make way for it. A long one or a test doesn't. */
 function makeUpOn(date, session, facts) {
   const there = facts.sessions.filter(each => each.date === date && each.status !== 'skipped');
-  const replaced = there.filter(each => sharesSport(each, session) || each.intensity === 'hard');
+  const replaced = there.filter(each => shareASport(each, session) || each.intensity === 'hard');
   const isInTheWay = each =>
     each.long || each.test || each.tuneUpId || (replaced.includes(each) && each.status === 'done');
   if (there.some(isInTheWay)) return undefined;
@@ -28,8 +29,8 @@ function makeUpOn(date, session, facts) {
 
 /** `{id, session, date, replaced}`: a long session missed lately, and the nearest day that holds it. */
 export function makeUpOffer(facts) {
-  const { sessions, replies, today, unreadSince = today } = facts;
-  const missed = sessionsBetween(sessions, addDays(today, -MAKE_UP_DAYS), addDays(unreadSince, -1))
+  const { sessions, replies, today } = facts;
+  const missed = sessionsBetween(sessions, addDays(today, -MAKE_UP_DAYS), lastJudgedDate(facts))
     .filter(({ id, long, status }) => long && status === 'missed' && !replies[`makeUp:${id}`])
     .sort((a, b) => b.plannedDurationS - a.plannedDurationS);
   for (const session of missed) {
@@ -55,12 +56,13 @@ function scheduleWithout(plan, weekday, lostCount, today) {
 }
 
 /** `{id, weekday, changes}`: a weekday missed three weeks running, and a week without it. */
-export function weekdayOffer({ plan, sessions, replies, today, unreadSince = today }) {
+export function weekdayOffer(facts) {
+  const { plan, sessions, replies, today } = facts;
   const lately = sessionsBetween(sessions, addDays(today, -7 * WEEKS_RUNNING), addDays(today, 6));
   const on = date => sessionsBetween(lately, date, date).filter(({ excused }) => !excused);
   const wasMissed = date =>
     on(date).length > 0 && on(date).every(({ status }) => status !== 'done');
-  for (const date of datesBetween(addDays(today, -7), addDays(unreadSince, -1)).reverse()) {
+  for (const date of datesBetween(addDays(today, -7), lastJudgedDate(facts)).reverse()) {
     const weekday = weekdayOf(date);
     const id = `weekday:${plan.id}:${weekday}`;
     const next = on(addDays(date, 7));

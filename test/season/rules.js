@@ -33,9 +33,8 @@ function minutesOn(facts, date) {
 export const RULES = {
   'the rest day and race day stay free': facts =>
     facts.coming.find(
-      ({ id, date }) =>
-        (!minutesOn(facts, date) && !facts.placed.has(id)) ||
-        date >= addDays(facts.plan.raceDate, facts.plan.noRace ? 1 : 0),
+      ({ date }) =>
+        !minutesOn(facts, date) || date >= addDays(facts.plan.raceDate, facts.plan.noRace ? 1 : 0),
     ),
 
   'nobody swims without a pool': facts =>

@@ -28,7 +28,11 @@ function unlessRefused(error) {
 /** Runs a step's thunk, which the app is free to refuse, and holds the app to every promise. */
 async function take(life, name, step) {
   const { phone, view: before } = life;
-  life.log.push({ date: phone.today(), name, ...omit(step, ['thunk', 'preview', 'restores']) });
+  life.log.push({
+    date: phone.today(),
+    name,
+    ...omit(step, ['thunk', 'preview', 'weeks', 'restores']),
+  });
   const result = await phone.dispatch(step.thunk);
   await phone.dispatch(keepDiary());
   life.view = phone.select(viewOf);
@@ -43,7 +47,7 @@ async function followWhim(life, name) {
   const { phone, random, view } = life;
   const whim = phone.select(WHIMS[name], random, phone.dispatch);
   if (!whim?.thunk) return;
-  const rearranges = name in PLAN_WHIMS;
+  const rearranges = whim.rearranges ?? name in PLAN_WHIMS;
   const { undo } = (await take(life, name, { ...whim, rearranges })) ?? {};
   if (!undo || random.chance(0.85)) return;
   await take(life, 'undo', { thunk: undo, touches: whim.touches, rearranges, restores: view });
@@ -102,7 +106,13 @@ export async function liveOnWhims(seed) {
   }
 }
 
-function sleep(life) {
-  const date = addDays(life.phone.today(), life.random.chance(0.07) ? 3 : 1);
-  return take(life, 'wake', { thunk: () => life.phone.openOn(date) });
+async function sleep(life) {
+  const { phone, random, view } = life;
+  if (random.chance(0.06)) {
+    const wrongDate = addDays(view.today, random.oneOf([-400, -20, -1, 1, 2, 60]));
+    const thunk = () => phone.openOn(wrongDate).then(() => phone.openOn(view.today));
+    await take(life, 'wrongClock', { thunk, wrongDate, restores: view });
+  }
+  const date = addDays(view.today, random.chance(0.07) ? 3 : 1);
+  return take(life, 'wake', { thunk: () => phone.openOn(date) });
 }

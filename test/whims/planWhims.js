@@ -15,6 +15,8 @@ function rescheduling(dispatch, changes, options) {
   return {
     thunk: training.applyScheduleChange(preview),
     preview: preview.result.sessions,
+    weeks: preview.weeks,
+    notices: preview.notices.map(({ code }) => code),
     changes,
   };
 }

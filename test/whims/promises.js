@@ -8,7 +8,7 @@ import {
   sessionsBetween,
   sportsOfSession,
 } from '@tercet/core';
-import { groupBy, isEqual, sumBy } from 'es-toolkit';
+import { groupBy, isEqual, pick, sortBy, sumBy, windowed } from 'es-toolkit';
 import { selectActivities } from '../../app/src/store/activities/index.js';
 import { selectOutings } from '../../app/src/store/progress/index.js';
 import { selectFacts } from '../../app/src/store/training/facts.js';
@@ -117,7 +117,7 @@ export const PROMISES = {
       .map(session => [session, after.byId.get(session.id)])
       .find(([shown, is]) => !agree(shown, is, ['date', 'blocks', 'status'])),
 
-  'Undo gives back what was there': ({ after, step }) =>
+  'Undo, and a clock put right, give back what was there': ({ after, step }) =>
     step.restores &&
     changed({ before: step.restores, after, step: {} }, () => true, ['date', 'blocks', 'status']),
 
@@ -127,6 +127,31 @@ export const PROMISES = {
     after.sessions.find(
       ({ id, status }) => status === 'missed' && before.byId.get(id)?.status === 'planned',
     ),
+
+  'a new count of sessions keeps each coming week’s time, or says that it can’t'({ after, step }) {
+    const { changes, notices, weeks } = step;
+    if (!(changes?.sessionsPerWeek || changes?.restDay)) return undefined;
+    const isOwn = ({ monday }) =>
+      training.selectOwnWeek(after.state, monday) ||
+      sessionsBetween(after.sessions, monday, addDays(monday, 6)).some(
+        ({ id, excused }) => after.state.records.mark[id] || (excused && excused !== 'comeback'),
+      );
+    return weeks
+      .filter(week => week.monday >= after.today && week.afterS < 0.95 * week.beforeS - 300)
+      .filter(week => !isOwn(week) && !notices.some(code => /^weeks|GivenUp/.test(code)))
+      .map(week => pick(week, ['monday', 'beforeS', 'afterS']))[0];
+  },
+
+  'hard sessions keep 48 hours apart, unless the athlete said otherwise'({ after }) {
+    const hard = after.sessions
+      .filter(
+        ({ intensity, status }) => intensity === 'hard' && ['planned', 'done'].includes(status),
+      )
+      .filter(({ id }) => !after.state.records.mark[id]?.accepted?.includes('hardTooClose'));
+    return windowed(sortBy(hard, ['date']), 2).find(
+      ([a, b]) => b.status === 'planned' && !b.tuneUpId && b.date <= addDays(a.date, 1),
+    );
+  },
 
   'the rest day stays free': ({ after: { state, sessions } }) =>
     sessions.find(

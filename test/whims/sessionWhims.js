@@ -19,6 +19,14 @@ const onSession = (suits, act) => (state, random) => {
 
 const isOpen = ({ status, tuneUpId }) => status === 'planned' && !tuneUpId;
 
+/** A session that only its mark kept through a change of schedule makes way for the new one's. */
+const givingBack =
+  action =>
+  ({ id, planId }, _random, state) => ({
+    thunk: action(id),
+    rearranges: training.selectPlan(state, planId).changes.length > 0,
+  });
+
 export const SESSION_WHIMS = {
   done: onSession(
     ({ date, status, activityId }, today) => date <= today && status !== 'skipped' && !activityId,
@@ -29,7 +37,7 @@ export const SESSION_WHIMS = {
   ),
   notDone: onSession(
     ({ status, activityId }) => status === 'done' && !activityId,
-    ({ id }) => ({ thunk: training.reopenSession(id) }),
+    givingBack(training.reopenSession),
   ),
   skip: onSession(
     ({ status }) => ['planned', 'missed'].includes(status),
@@ -61,7 +69,7 @@ export const SESSION_WHIMS = {
   ),
   unplace: onSession(
     session => isOpen(session) && PLACINGS.includes(session.coached.adjustment),
-    ({ id }) => ({ thunk: training.unplaceSession(id) }),
+    givingBack(training.unplaceSession),
   ),
   feel: onSession(
     ({ status }) => status === 'done',

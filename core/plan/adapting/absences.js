@@ -35,7 +35,10 @@ const comeback = (absence, days = absence.to - absence.from + 1) => ({
   mustRecover: ['illness', 'injury', 'race'].includes(absence.reason),
 });
 
-/** Days of time off from every sport are explained, and so don't count toward a silent break. */
+/**
+ * Days of time off from every sport are explained, and so don't count toward a silent break. A week
+ * with the plan put away is one already, since Today never asked about it.
+ */
 function silentBreaks({ firstDay, sports }, timeOff, logbook) {
   const isExplained = day =>
     sports.every(sport =>
@@ -46,8 +49,10 @@ function silentBreaks({ firstDay, sports }, timeOff, logbook) {
     .sort((a, b) => a - b);
   return [...trainedDays, logbook.readUntil].flatMap((until, index) => {
     const from = index ? trainedDays[index - 1] + 1 : firstDay;
-    if (until - from < SILENT_BREAK_DAYS) return [];
-    if (range(from, until).filter(day => !isExplained(day)).length < SILENT_BREAK_DAYS) return [];
+    if (until - from < LONG_ABSENCE_DAYS) return [];
+    const silent = range(from, until).filter(day => !isExplained(day));
+    const planless = silent.filter(day => !logbook.isFollowedOn(day));
+    if (silent.length < SILENT_BREAK_DAYS && planless.length < LONG_ABSENCE_DAYS) return [];
     return { reason: 'silence', from, to: until - 1, blockedSports: ENDURANCE_SPORTS };
   });
 }

@@ -3,7 +3,7 @@ import { difference, groupBy, partition, range, sortBy, sumBy } from 'es-toolkit
 import { MINUTE_S } from '../../calendar/index.js';
 import { DURATION_STEP_S, floorToStepS, roundToStepS } from '../../workouts/limits.js';
 import { SESSION_GROWTH, SESSIONS_PER_WEEK } from '../limits.js';
-import { shortestS } from '../rhythm/slot.js';
+import { isLong, shortestS } from '../rhythm/slot.js';
 import { shareTime, timeOf } from '../week/lengths.js';
 import { SILENT_BREAK_DAYS } from './absences.js';
 import { besideLongestS, limitTo } from './growth.js';
@@ -14,6 +14,8 @@ const CLIMBS = {
   usual: { start: 0.6, gain: 0.2, weeks: 3, easyWeeks: 2, toStepS: roundToStepS },
   careful: { start: 1 / 3, gain: 0.15, weeks: 5, easyWeeks: 3, toStepS: floorToStepS },
 };
+// In the week after four to six days' illness.
+const LONGEST_AFTER_ILLNESS = 0.8;
 const RELAPSE_DAYS = 28;
 const LEAST_USUAL_SESSION_S = 20 * MINUTE_S;
 const FIRST_TO_REST = ['runOff', 'recovery', 'easy', 'medium', 'quality'];
@@ -35,11 +37,14 @@ function keepEasy(slot) {
   else if (!slot.isFixed) Object.assign(slot, { isEasy: true, adjustment: 'comeback' });
 }
 
+const longestBeforeS = ({ longest }, sport, day) =>
+  longest.most(sport, day - SESSION_GROWTH[sport].days, day);
+
 /** The longest that a sport's sessions may be, so many steps of seven days back. */
 function longestBackS({ logbook }, comeback, before, { sport, fullS }, step) {
   const { start, gain, weeks, toStepS } = climbOf(comeback);
   if (step >= weeks || sport === 'strength') return Infinity;
-  const formerS = logbook.longest.most(sport, before - SESSION_GROWTH[sport].days, before);
+  const formerS = longestBeforeS(logbook, sport, before);
   return toStepS(
     (formerS || Math.min(fullS, SESSION_GROWTH[sport].alwaysS)) * (start + gain * step),
   );
@@ -47,8 +52,6 @@ function longestBackS({ logbook }, comeback, before, { sport, fullS }, step) {
 
 const hasMissedStep = ({ due, longest, openDay }, { to }, { sport, dueDay }) =>
   due.most(sport, to + 1, Math.min(dueDay, openDay)) > longest.most(sport, to + 1, dueDay);
-
-const isLong = slot => slot.role === 'long';
 
 /** Fits slots into a time, the long ones last. Any that it can't hold at their shortest become rest. */
 function fitInto(slots, mostS, fewest) {
@@ -141,12 +144,8 @@ function returnByDays({ logbook }, comeback, { back }) {
     if (share || (mustRecover && slot.dueDay - to <= days)) keepEasy(slot);
     if (share) limitTo(slot, roundToStepS(Math.min(slot.fullS, slot.limitS) * share), 'comeback');
     if (reason === 'illness' && ramp.name === 'days' && slot.sport !== 'strength') {
-      const longestS = logbook.longest.most(
-        slot.sport,
-        from - SESSION_GROWTH[slot.sport].days,
-        from,
-      );
-      limitTo(slot, floorToStepS(longestS || slot.fullS * ramp.shares.at(-1)), 'comeback');
+      const longestS = longestBeforeS(logbook, slot.sport, from);
+      limitTo(slot, floorToStepS(LONGEST_AFTER_ILLNESS * (longestS || slot.fullS)), 'comeback');
     }
   }
 }

@@ -1,5 +1,5 @@
 import { groupBy, keyBy, range } from 'es-toolkit';
-import { dayNumber, MINUTE_S, mondayOfDay } from '../../calendar/index.js';
+import { dayNumber, daysBetween, MINUTE_S, mondayOfDay } from '../../calendar/index.js';
 import { sportsOfSession } from '../../model/vocabulary.js';
 import { floorToStepS, SAFE_SWIM_M } from '../../workouts/limits.js';
 import { sportSeconds } from '../../workouts/measures.js';
@@ -17,6 +17,14 @@ const MOST_UNREAD_DAYS = 14;
 const OPENING_DAYS = 30;
 const YOUNG_PLAN_DAYS = 14;
 const LEARNERS_LIMIT_S = 20 * MINUTE_S;
+// With less of its time, a test or a hard workout was broken off, and comes again.
+const BROKEN_OFF_SHARE = 0.5;
+
+/** The first day that can't be judged yet: today, unless a provider has lately gone unread. */
+export function openDayOf({ today, unreadSince = today }) {
+  const unreadDays = Math.max(daysBetween(unreadSince, today), 0);
+  return dayNumber(today) - (unreadDays <= MOST_UNREAD_DAYS ? unreadDays : 0);
+}
 
 /**
  * What the athlete did, and is taken to do from `openDay` on, as the coach needs it to plan the
@@ -36,10 +44,8 @@ export class Logbook {
     this.#findOutings = outingFinder(facts.outings);
     this.facts = facts;
     this.today = dayNumber(facts.today);
-    const unreadDay = facts.didAll ? athlete.firstDay : dayNumber(facts.unreadSince ?? facts.today);
-    this.readUntil = Math.min(this.today, unreadDay);
-    const waits = facts.didAll || this.today - this.readUntil <= MOST_UNREAD_DAYS;
-    this.openDay = waits ? this.readUntil : this.today;
+    this.openDay = facts.didAll ? Math.min(athlete.firstDay, this.today) : openDayOf(facts);
+    this.readUntil = Math.min(this.openDay, dayNumber(facts.unreadSince ?? facts.today));
     this.periods = facts.periods?.map(({ from, to }) => [dayNumber(from), dayNumber(to)]);
     this.markOf = keyBy(facts.marks, mark => mark.id);
     this.marksIn = groupBy(facts.marks, mark => mondayOfDay(dayNumber(mark.session.date)));
@@ -140,6 +146,7 @@ export class Logbook {
     const mark = this.markOf[outings[0]?.sessionId ?? session.id];
     const dueShare = Math.min((mark?.shortenedToS ?? Infinity) / session.plannedDurationS, 1);
     const isToCome = !outings.length && day >= this.openDay && mark?.status !== 'skipped';
+    let doneS = 0;
     for (const sport of sportsOfSession(session)) {
       const askedS = sportSeconds(session, sport);
       const dueS = askedS * dueShare;
@@ -149,13 +156,15 @@ export class Logbook {
       for (const outing of outings) {
         if (session.sport === 'brick' && outing.sport !== sport) continue;
         const { countedS, builtOnS } = this.#judgeLength(outing, dueS);
+        doneS += countedS;
         this.done.add(sport, day, countedS);
         this.longest.raise(outing.sport, outing.day, builtOnS);
         this.trained.add(outing.sport, outing.day, countedS - outing.durationS);
       }
     }
     const isDone = isToCome || outings.length > 0;
-    const isWhole = isDone && dueShare === 1;
+    const isWhole =
+      dueShare === 1 && (isToCome || doneS >= BROKEN_OFF_SHARE * session.plannedDurationS);
     if (isWhole && !this.canSwim && session.sport === 'swim') {
       this.unbrokenSwimM = Math.max(this.unbrokenSwimM, unbrokenM(session));
     }

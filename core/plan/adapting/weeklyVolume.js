@@ -3,14 +3,12 @@ import { sumBy } from 'es-toolkit';
 import { MINUTE_S } from '../../calendar/index.js';
 import { DURATION_STEP_S, floorToStepS, roundToStepS } from '../../workouts/limits.js';
 import { weekLimitS } from '../limits.js';
-import { shortestS } from '../rhythm/slot.js';
+import { isLong, shortestS } from '../rhythm/slot.js';
 import { settle, timeOf } from '../week/lengths.js';
 import { regainTime, timeToKeepS } from './keptTime.js';
 
 const LEAST_OF_LINE = 0.81;
 const USEFUL_S = 20 * MINUTE_S;
-
-const isLong = slot => slot.role === 'long';
 
 /** The slots' time with no factor. The days before a change of schedule have had theirs. */
 const plainTimeOf = slots => timeOf(slots) - sumBy(slots, slot => slot.factorS);

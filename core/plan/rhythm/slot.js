@@ -1,5 +1,6 @@
 import { MINUTE_S } from '../../calendar/index.js';
 import { MIN_SESSION_S } from '../../workouts/limits.js';
+import { HARD_GAP_DAYS } from '../limits.js';
 import { JOBS } from './jobs.js';
 
 const SHORTEST_RUN_OFF_THE_BIKE_S = 10 * MINUTE_S;
@@ -54,6 +55,12 @@ export function newSlot(
     excused: null,
   };
 }
+
+export const isLong = slot => slot.role === 'long';
+
+/** Whether a slot, or a day, of a week keeps 48 hours from all of some days. */
+export const isRested = (hardDays, { monday }, { index }) =>
+  hardDays.every(day => Math.abs(monday + index - day) >= HARD_GAP_DAYS);
 
 export const shortestS = ({ role }) =>
   role === 'runOff' ? SHORTEST_RUN_OFF_THE_BIKE_S : MIN_SESSION_S;

@@ -5,9 +5,7 @@ import { dayNumber } from '../../calendar/index.js';
 import { sportsOfSession } from '../../model/vocabulary.js';
 import { sportSeconds } from '../../workouts/measures.js';
 import { dueDateOf } from '../records.js';
-import { newSlot } from '../rhythm/slot.js';
-
-const isLong = slot => slot.role === 'long';
+import { isLong, newSlot } from '../rhythm/slot.js';
 
 function roleOf({ long, tuneUpId, intensity }) {
   if (long || tuneUpId) return 'long';

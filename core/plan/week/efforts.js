@@ -1,6 +1,6 @@
 // Which of a week's sessions are tests, which are hard, and which steady.
 import { isGentle } from '../goal/athlete.js';
-import { HARD_GAP_DAYS } from '../limits.js';
+import { isRested } from '../rhythm/slot.js';
 import {
   candidatesOf,
   demandingShare,
@@ -23,12 +23,9 @@ const QUALITY_SESSIONS = {
 };
 const MOST_TESTS = { beginner: 1, intermediate: 2, advanced: 2 };
 
-const isRested = ({ hardDays }, week, slot) =>
-  hardDays.every(day => Math.abs(week.monday + slot.index - day) >= HARD_GAP_DAYS);
-
 /** Gives a slot a hard effort if it is rested and can get the time. Says whether it did. */
 function harden(week, draft, slot, effort, neededS) {
-  if (neededS > slot.limitS || !isRested(draft, week, slot)) return false;
+  if (neededS > slot.limitS || !isRested(draft.hardDays, week, slot)) return false;
   if (!borrowTime(slot, neededS, draft.slots)) return false;
   slot.effort = effort;
   slot.leastS = neededS;
@@ -63,7 +60,7 @@ function setHardWork(season, week, draft, candidates, most) {
     if (count === most) return count;
   }
   const crowdedOut = passedOver
-    .filter(slot => slot.isQuality && !isRested(draft, week, slot))
+    .filter(slot => slot.isQuality && !isRested(draft.hardDays, week, slot))
     .slice(0, most - count);
   for (const slot of crowdedOut) slot.effort = 'downgraded';
   return count + crowdedOut.length;

@@ -1,15 +1,15 @@
 // Fits a week's slots to the days that the athlete gave it. The season's line keeps the usual ones.
-import { clamp, maxBy, sortBy, sumBy } from 'es-toolkit';
+import { clamp, keyBy, maxBy, sortBy, sumBy } from 'es-toolkit';
 import { dateOfDay, dayNumber, MINUTE_S } from '../../calendar/index.js';
 import { floorToStepS } from '../../workouts/limits.js';
 import { limitTo } from '../adapting/growth.js';
 import { goalWithin } from '../goal/ownWeeks.js';
 import { WORTHWHILE_SESSION_S } from '../limits.js';
 import { allows, sessionsWithin, usualDays } from '../rhythm/availability.js';
-import { newSlot, shortestS } from '../rhythm/slot.js';
+import { isRested, newSlot, shortestS } from '../rhythm/slot.js';
 import { daysOfWeek } from './days.js';
 import { settle } from './lengths.js';
-import { dayFor, heldS, isHard, isRested, lengthS } from './ownWeekDays.js';
+import { dayFor, heldS, isHard, lengthS } from './ownWeekDays.js';
 
 const SHORTEST_BRICK_S = 45 * MINUTE_S;
 const STAND_IN = '~';
@@ -116,7 +116,11 @@ function rearranged(season, week, usual, current, own) {
   );
   const hardDays = standing.filter(each => each.isHard).map(({ date }) => dayNumber(date));
   hardDays.push(season.logbook.hardWork.latestDay);
-  const fitting = { season, week, days, hardDays, placed: [...staying] };
+  const shown = keyBy(
+    own.shown?.filter(({ revision }) => revision === season.revision) ?? [],
+    ({ id }) => id,
+  );
+  const fitting = { season, week, days, hardDays, shown, placed: [...staying] };
   const mustMove = slot =>
     !days[slot.index].room ||
     !allows(days[slot.index], slot.sport) ||

@@ -1,7 +1,8 @@
 // Which of an own week's days a slot takes.
-import { HARD_GAP_DAYS } from '../limits.js';
+import { dateOfDay } from '../../calendar/index.js';
 import { allows } from '../rhythm/availability.js';
 import { bestDayFor } from '../rhythm/placement.js';
+import { isRested } from '../rhythm/slot.js';
 
 // A session stays where it gets this much of the most that any day would give it.
 const ENOUGH = { long: 0.9, other: 0.6 };
@@ -11,9 +12,6 @@ export const lengthS = ({ durationS, runOff }) => durationS + (runOff?.durationS
 
 export const isHard = ({ effort, booked }) =>
   effort === 'hard' || effort === 'test' || booked?.intensity === 'hard';
-
-export const isRested = (hardDays, { monday }, { index }) =>
-  hardDays.every(day => Math.abs(monday + index - day) >= HARD_GAP_DAYS);
 
 export function heldS(day, slot) {
   const easedS = day.capsS && day.index !== slot.index ? day.capsS[slot.sport] : Infinity;
@@ -27,14 +25,23 @@ function followsLongRun({ logbook }, { monday }, day, slot) {
   return slot.isBig && slot.sport === 'run' && lastS >= ENOUGH.other * slot.durationS;
 }
 
-/** Its usual day if that will do, else the best one among the `placed` slots and those `waiting`. */
-export function dayFor(slot, { season, week, days, open = days, hardDays, placed }, waiting) {
+/**
+ * The day that the athlete was `shown`, or its usual one, if that will do. Else the best one among
+ * the `placed` slots and those `waiting`.
+ */
+export function dayFor(
+  slot,
+  { season, week, days, open = days, hardDays, placed, shown },
+  waiting,
+) {
   const isDemanding = slot.isBig || isHard(slot);
   const isUsual = day => day.index === slot.index;
   let best = open.filter(
     day =>
       day.room > 0 && allows(day, slot.sport) && (isUsual(day) || !day.isQuiet || !isDemanding),
   );
+  const shownDay = best.find(day => dateOfDay(week.monday + day.index) === shown[slot.id]?.date);
+  if (shownDay) return shownDay;
   best = preferring(best, day => !followsLongRun(season, week, day, slot));
   if (isHard(slot) && !slot.isBig) {
     best = preferring(

@@ -1,8 +1,8 @@
 // What a week asks of the athlete's regular sessions.
 import { clamp, partition } from 'es-toolkit';
 import { floorToStepS, MIN_SESSION_S } from '../../workouts/limits.js';
-import { HARD_GAP_DAYS, RECOVERY_WEEK_SHARE } from '../limits.js';
-import { plusLeast } from '../rhythm/slot.js';
+import { RECOVERY_WEEK_SHARE } from '../limits.js';
+import { isRested, plusLeast } from '../rhythm/slot.js';
 
 const isLight = ({ kind }) => kind === 'recovery' || kind === 'taper';
 
@@ -34,11 +34,10 @@ export function setRegularEfforts({ athlete }, week, { slots, hardDays }) {
   let count = 0;
   for (const slot of slots.filter(({ regular }) => regular && regular.intensity !== 'easy')) {
     if (week.kind === 'recovery' || slot.day.isQuiet || slot.ability.staysEasy) continue;
-    const day = week.monday + slot.index;
-    const isRested = hardDays.every(other => Math.abs(day - other) >= HARD_GAP_DAYS);
-    slot.effort = slot.regular.intensity === 'hard' && isRested ? 'hard' : 'steady';
+    slot.effort =
+      slot.regular.intensity === 'hard' && isRested(hardDays, week, slot) ? 'hard' : 'steady';
     if (slot.effort === 'steady') continue;
-    hardDays.push(day);
+    hardDays.push(week.monday + slot.index);
     count += Number(slot.tires);
   }
   for (const { intensity, index } of athlete.regulars) {

@@ -68,6 +68,7 @@ export default {
       blocked: {
         moveIntoPast: 'Schon vorbei',
         moveOntoRaceDay: 'Wettkampftag',
+        moveOutsidePlan: 'Außerhalb des Plans',
         movePastRace: 'Nach dem Wettkampf',
         moveOntoRestDay: 'Ruhetag',
         moveIntoTimeOff: 'Auszeit',
@@ -309,6 +310,7 @@ export default {
   refusals: {
     moveIntoPast: 'Eine Einheit lässt sich nicht in die Vergangenheit verschieben.',
     moveOntoRaceDay: 'Dieser Tag gehört dem Wettkampf. Wähle einen früheren Tag.',
+    moveOutsidePlan: 'An diesem Tag folgst du diesem Plan nicht.',
     movePastRace: 'Dein Plan endet am Wettkampftag. Wähle einen früheren Tag.',
     moveOntoRestDay: 'Das ist dein Ruhetag, er bleibt frei. Wähle einen anderen Tag.',
     moveIntoTimeOff: 'Dieser Tag gehört zu deiner Auszeit. Wähle einen anderen Tag.',

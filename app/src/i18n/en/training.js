@@ -68,6 +68,7 @@ export default {
       blocked: {
         moveIntoPast: 'In the past',
         moveOntoRaceDay: 'Race day',
+        moveOutsidePlan: 'Outside this plan',
         movePastRace: 'After the race',
         moveOntoRestDay: 'Rest day',
         moveIntoTimeOff: 'Time off',
@@ -307,6 +308,7 @@ export default {
   refusals: {
     moveIntoPast: 'A session can’t move into the past.',
     moveOntoRaceDay: 'Race day is for the race alone. Choose an earlier day.',
+    moveOutsidePlan: 'You don’t follow this plan on that day.',
     movePastRace: 'Your plan ends on race day. Choose an earlier day.',
     moveOntoRestDay: 'That is your rest day, so it stays free. Choose another day.',
     moveIntoTimeOff: 'That day is part of your time off. Choose another day.',

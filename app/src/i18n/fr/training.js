@@ -69,6 +69,7 @@ export default {
       blocked: {
         moveIntoPast: 'Déjà passé',
         moveOntoRaceDay: 'Jour de course',
+        moveOutsidePlan: 'Hors de ce plan',
         movePastRace: 'Après la course',
         moveOntoRestDay: 'Jour de repos',
         moveIntoTimeOff: 'En pause',
@@ -311,6 +312,7 @@ export default {
   refusals: {
     moveIntoPast: 'Une séance ne peut pas être déplacée dans le passé.',
     moveOntoRaceDay: 'Ce jour est réservé à la course. Choisissez un jour plus tôt.',
+    moveOutsidePlan: 'Vous ne suivez pas ce plan ce jour-là.',
     movePastRace: 'Votre plan s’arrête le jour de la course. Choisissez un jour plus tôt.',
     moveOntoRestDay: 'C’est votre jour de repos\u00a0: il reste libre. Choisissez un autre jour.',
     moveIntoTimeOff: 'Ce jour fait partie de votre pause. Choisissez un autre jour.',

@@ -5,6 +5,7 @@ import {
   canMatch,
   creditQuestion,
   idsOf,
+  isFollowedOn,
   isRaceDay,
 } from '@tercet/core';
 import { selectActivitiesBetween } from '../activities/selectors.js';
@@ -21,8 +22,7 @@ export const selectUnmatchedAround = (state, date) =>
 
 /** A race is no session, and a plan has none from before it was taken up. */
 const isTrainingOf = (plan, periods, { localDate }) =>
-  periods.some(({ from, to }) => from <= localDate && localDate <= to) &&
-  !isRaceDay(plan, localDate);
+  isFollowedOn(periods, localDate) && !isRaceDay(plan, localDate);
 
 const canLink = (state, session, activity) =>
   session.date === activity.localDate ||

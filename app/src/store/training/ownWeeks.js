@@ -8,10 +8,12 @@ import {
   idsOf,
   isRaceDay,
   isRestDay,
+  mondayOf,
   ownWeekOn,
   rulesOut,
+  sessionsBetween,
 } from '@tercet/core';
-import { isEqual, keyBy, partition, sortBy, unionBy } from 'es-toolkit';
+import { isEqual, keyBy, partition, pick, sortBy, unionBy } from 'es-toolkit';
 import { selectToday } from '../device/selectors.js';
 import { writeUndoable } from '../records/write.js';
 import { selectFacts } from './facts.js';
@@ -98,5 +100,14 @@ export function previewOwnWeeks(state, wish) {
     .sessions;
 }
 
-export const changeWeeks = wish => async (dispatch, getState) =>
-  dispatch(writeUndoable(changeOfWeeks(getState(), wish)));
+export const changeWeeks = wish => async (dispatch, getState) => {
+  const { put, remove } = changeOfWeeks(getState(), wish);
+  const places = previewOwnWeeks(getState(), wish).map(({ coached }) =>
+    pick(coached, ['id', 'date', 'revision']),
+  );
+  const ownWeek = put.ownWeek.map(own => ({
+    ...own,
+    shown: sessionsBetween(places, own.id, addDays(mondayOf(own.id), 6)),
+  }));
+  return dispatch(writeUndoable({ put: { ...put, ownWeek }, remove }));
+};
