@@ -12,6 +12,10 @@ export function MergeQuestion({ doubt }) {
   const run = useRun();
   const { kind, activities } = doubt;
   const other = activities[1]?.sources[0] ?? activities[0].sources.at(-1);
+  const answers = [
+    { label: t('merging.merge'), thunk: mergeActivities(activities), done: t('merging.merged') },
+    { label: t('merging.keepBoth'), thunk: keepApart(doubt), done: t('merging.keptBoth') },
+  ];
   return (
     <Notice
       tone="warning"
@@ -24,20 +28,16 @@ export function MergeQuestion({ doubt }) {
       })}
     >
       <Stack row wrap gap={8}>
-        <Button
-          small
-          grow
-          variant="secondary"
-          label={t('merging.merge')}
-          onPress={() => run(mergeActivities(activities), t('merging.merged'))}
-        />
-        <Button
-          small
-          grow
-          variant="secondary"
-          label={t('merging.keepBoth')}
-          onPress={() => run(keepApart(doubt), t('merging.keptBoth'))}
-        />
+        {answers.map(({ label, thunk, done }) => (
+          <Button
+            key={label}
+            small
+            grow
+            variant="secondary"
+            label={label}
+            onPress={() => run(thunk, done)}
+          />
+        ))}
       </Stack>
     </Notice>
   );
