@@ -1,14 +1,19 @@
 import { matchDay, personalRecords, RECORD_METRICS, recordSchemas } from '@tercet/core';
 import { groupBy, sum, sumBy } from 'es-toolkit';
 import { activitiesOf } from '../../test/support/sources.js';
+import { CHARACTERS } from './characters.js';
 import { sampleAthlete } from './index.js';
 
 const today = '2027-01-12';
 
-test('a seed always gives the same athlete, in valid records', () => {
+test('a seed always gives the same athlete', () => {
   const athlete = sampleAthlete({ today });
   expect(JSON.stringify(sampleAthlete({ today }))).toBe(JSON.stringify(athlete));
   expect(sampleAthlete({ today, seed: 2 }).source[0]).not.toEqual(athlete.source[0]);
+});
+
+test.each(Object.keys(CHARACTERS))('the records of the %s are valid', who => {
+  const athlete = sampleAthlete({ today, who, activityCount: 150 });
   for (const [kind, records] of Object.entries(athlete)) {
     expect(records.flatMap(record => recordSchemas[kind].safeParse(record).error ?? [])).toEqual(
       [],

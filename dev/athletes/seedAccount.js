@@ -5,7 +5,7 @@ import { sampleAthlete } from './index.js';
 
 const RECORDS_PER_ENTRY = 500;
 
-/** Gives a login's new account its sample athlete, as that athlete's previous phone would have. */
+/** Gives a new account its sample athlete, as their previous phone would have. Says if it was new. */
 export async function seedAccount(
   { http, addresses, clock },
   { provider = 'apple', subject, name, sample },
@@ -15,7 +15,7 @@ export async function seedAccount(
   const post = async (path, body) => (await api.post(path, body)).data;
   const identity = await post('/dev/identity', { provider, subject, name });
   const { token, isNew } = await post('/auth/session', identity);
-  if (!isNew) return;
+  if (!isNew) return false;
   api.defaults.headers.Authorization = `Bearer ${token}`;
 
   for (const [kind, records] of Object.entries(invent())) {
@@ -25,4 +25,5 @@ export async function seedAccount(
       if (refused.length) throw new Error(`Sample data refused: ${JSON.stringify(refused)}`);
     }
   }
+  return true;
 }

@@ -3,15 +3,19 @@ import { recordingRecords, sourceId, summariseRecording } from '@tercet/core';
 const TWIN_SHARE = 0.25;
 const STRAVA_DEVICES = { bike: 'Garmin Edge 540', run: 'Garmin Forerunner 265' };
 
-function providersOf(sport, random) {
-  if (!STRAVA_DEVICES[sport]) return ['health'];
+function providersOf(sport, recordsWith, random) {
+  if (!STRAVA_DEVICES[sport] || !recordsWith.includes('strava')) return ['health'];
   return random.chance(TWIN_SHARE) ? ['strava', 'health'] : ['strava'];
 }
 
 /** The records that importing one effort leaves: some arrive from two providers. */
-export function uploadsOf({ recording, calories, ...effort }, { number, name, start }, random) {
+export function uploadsOf(
+  { recording, calories, ...effort },
+  { number, name, start, recordsWith },
+  random,
+) {
   const { curve, bests } = summariseRecording({ sport: effort.sport, ...recording });
-  return providersOf(effort.sport, random).map((provider, copy) => {
+  return providersOf(effort.sport, recordsWith, random).map((provider, copy) => {
     const externalId = `sample-${number}`;
     const id = sourceId(provider, externalId);
     return {
