@@ -107,6 +107,17 @@ test('a change is shown until it is read, and the original week can be kept', as
   expect(volumeS(3)).toBe(originalS);
 });
 
+test('of two lighter weeks in a row, the second is told at the weekend before it', async () => {
+  const unread = () => phone.select(training.selectUnreadChange);
+  await phone.trainUntil(week(5), isLong);
+  expect(unread()).toMatchObject({ reason: 'cut', weekStart: week(5) });
+  await phone.dispatch(training.acknowledgeChange(unread()));
+  expect(unread()).toBeUndefined();
+
+  await phone.trainUntil(addDays(week(5), 5), isLong);
+  expect(unread()).toMatchObject({ reason: 'cut', weekStart: week(6) });
+});
+
 test('a cut that was read is called off in so many words, and told anew if it returns', async () => {
   const readChange = async () => {
     const unread = phone.select(training.selectUnreadChange);

@@ -1,8 +1,10 @@
 // What the coach has to say about the plan that is followed.
 import { createSelector } from '@reduxjs/toolkit';
 import {
+  addDays,
   automaticChanges,
   makeUpOffer,
+  mondayOf,
   raceReadiness,
   unexplainedSilence,
   weekdayOffer,
@@ -42,9 +44,21 @@ export const selectPlanChanges = stableSelector(
   isEqual,
 );
 
-/** The newest change that the athlete has yet to read, while it still bears on their training. */
-export const selectUnreadChange = state =>
-  selectPlanChanges(state).find(change => !change.seen && change.until >= selectToday(state));
+const WEEKEND_DAYS = 2;
+
+/**
+ * The newest change that the athlete has yet to read, while it still bears on their training. Of
+ * two weeks changed for one reason, that is this week's until Friday, and then next week's.
+ */
+export const selectUnreadChange = createSelector(
+  [selectPlanChanges, selectToday],
+  (changes, today) => {
+    const weekInView = mondayOf(addDays(today, WEEKEND_DAYS));
+    const told = changes.find(({ weekStart }) => weekStart === weekInView);
+    const repeats = change => change !== told && change.weekStart && change.reason === told?.reason;
+    return changes.find(change => !change.seen && change.until >= today && !repeats(change));
+  },
+);
 
 export const SILENCE_REPLY_ID = 'silence';
 
