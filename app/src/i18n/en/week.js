@@ -34,6 +34,7 @@ export default {
     apply: 'Apply',
     applied_one: 'Week changed.',
     applied_other: '{{count}} weeks changed.',
+    lost: '“{{title}}”, which you chose for this day, no longer fits and is taken out.',
     nextWeek: 'So that it builds on this week, {{week}} will have {{to}} instead of {{from}}.',
     offer: 'Change week',
   },

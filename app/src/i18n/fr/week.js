@@ -35,6 +35,7 @@ export default {
     apply: 'Appliquer',
     applied_one: 'Semaine modifiée.',
     applied_other: '{{count}} semaines modifiées.',
+    lost: 'La séance « {{title}} », choisie pour ce jour, ne tient plus et sera retirée.',
     nextWeek:
       'Pour s’appuyer sur cette semaine, celle du {{week}} comptera {{to}} au lieu de {{from}}.',
     offer: 'Modifier',

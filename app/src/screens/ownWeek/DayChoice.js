@@ -2,7 +2,7 @@ import { WEEKDAYS, weekdayOf } from '@tercet/core';
 import { minBy } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Chips, Stack, Text } from '../../components/ui/index.js';
+import { Chips, Notice, Stack, Text } from '../../components/ui/index.js';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -16,8 +16,8 @@ function stepsWith(usual) {
   return STEPS.map(step => (step === nearest ? usual : step));
 }
 
-/** One day's time and pool, under the sessions that it would get. */
-export function DayChoice({ date, plan, days, asksPool, sessions, onChange }) {
+/** One day's time and pool, under the sessions that it would get. It names the athlete's own that are `lost`. */
+export function DayChoice({ date, plan, days, asksPool, sessions, lost, onChange }) {
   const t = useTranslate();
   const format = useFormat();
   const isOpen = useSelector(selectToday) <= date && date <= plan.raceDate;
@@ -68,6 +68,13 @@ export function DayChoice({ date, plan, days, asksPool, sessions, onChange }) {
         )}
       </Stack>
       {isOpen && <Chips fill label={day} options={options} value={minutes} onChange={setMinutes} />}
+      {lost.map(session => (
+        <Notice
+          key={session.id}
+          tone="warning"
+          message={t('ownWeek.lost', { title: sessionTitle(session, t) })}
+        />
+      ))}
     </Stack>
   );
 }

@@ -1,5 +1,5 @@
 import { addDays, asOwnWeek, datesBetween, sessionsBetween, sportsOfPlan } from '@tercet/core';
-import { isEqual, pick } from 'es-toolkit';
+import { differenceBy, isEqual, pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { NoPlan } from '../../components/goal/NoPlan.js';
@@ -13,6 +13,7 @@ import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import {
   changeWeeks,
+  isOwnWorkout,
   previewOwnWeeks,
   selectOwnWeek,
   selectPlan,
@@ -40,6 +41,11 @@ function OwnWeekForm({ plan, monday, navigation }) {
   const [refusal, preview] = usePreview(previewOwnWeeks, isChanged && wish);
   const sessions = preview || current;
   const inWeek = all => sessionsBetween(all, monday, addDays(monday, 6));
+  const lost = differenceBy(
+    inWeek(current).filter(isOwnWorkout),
+    inWeek(sessions).filter(isOwnWorkout),
+    ({ id }) => id,
+  );
 
   async function apply() {
     const message = t('ownWeek.applied', { count: wish.mondays.length });
@@ -73,6 +79,7 @@ function OwnWeekForm({ plan, monday, navigation }) {
             days={days}
             asksPool={sportsOfPlan(plan).includes('swim')}
             sessions={sessionsBetween(sessions, date, date)}
+            lost={sessionsBetween(lost, date, date)}
             onChange={setDays}
           />
         ))}

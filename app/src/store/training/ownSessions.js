@@ -21,6 +21,10 @@ import { selectSession } from './sessionSelectors.js';
 // An added session comes after those that the coach gave its day.
 const LAST_OF_ITS_DAY = 9;
 
+const WAYS = ['indoors', 'otherSport', 'easier', 'lengthened', 'added'];
+
+export const isOwnWorkout = ({ coached }) => WAYS.includes(coached.adjustment);
+
 export const selectLibrary = (state, planId, date, sport) =>
   libraryOn(selectCalendar(state, planId).season, date, sport);
 
