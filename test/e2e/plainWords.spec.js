@@ -30,6 +30,12 @@ test('a first-timer gets one lesson a week', async ({ app }) => {
 
 const STATUS_BAR = 20;
 
+async function expectStartInView(app) {
+  const start = await app.button('Start').first().boundingBox();
+  const tabs = await app.phone.getByRole('tab').first().boundingBox();
+  expect(start.y + start.height + STATUS_BAR).toBeLessThanOrEqual(tabs.y);
+}
+
 for (const [width, height] of [
   [320, 568],
   [360, 640],
@@ -38,16 +44,18 @@ for (const [width, height] of [
   test.describe(`at ${width} by ${height}, in German`, () => {
     test.use({ locale: 'de-DE', viewport: { width, height } });
 
-    test('each day’s session and its Start are in view without scrolling', async ({ app }) => {
+    test('each day’s Start is in view without scrolling, on Today and Session', async ({ app }) => {
       let days = 0;
       await trainUntil(app, { weeks: 8 }, async () => {
         await app.phone
           .getByRole('heading')
           .first()
           .evaluate(greeting => greeting.scrollIntoView({ block: 'end' }));
-        const start = await app.button('Start').first().boundingBox();
-        const tabs = await app.phone.getByRole('tab').first().boundingBox();
-        expect(start.y + start.height + STATUS_BAR).toBeLessThanOrEqual(tabs.y);
+        await expectStartInView(app);
+        await shown(app, 'open-session').first().click();
+        await app.button('Zurück').waitFor();
+        await expectStartInView(app);
+        await app.button('Zurück').click();
         return ++days === 20;
       });
     });

@@ -17,6 +17,8 @@ test('race day’s recordings become a result, which is corrected and shared', a
     ['run', '2027-03-14T09:48:00', 3000, 10_000],
   );
 
+  await expect(app.text('Across the line')).toBeVisible();
+  await expect(app.text('Start easier than feels right')).toBeHidden();
   await app.text('Did you finish in 2:38:00?').click();
   await expect(shown(app, 'result-part')).toContainText([
     '28:00',

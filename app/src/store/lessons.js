@@ -26,6 +26,9 @@ export function selectLesson(state) {
     : undefined;
 }
 
+/** Unlike the others, this one can't wait: the swim that it is about may be today. */
+export const selectSafetyLesson = state => selectLesson(state) === 'openWater' && 'openWater';
+
 export const dismissLesson = name => (dispatch, getState) => {
   const lessonsRead = [...(selectProfile(getState())?.lessonsRead ?? []), name];
   return dispatch(changeProfile({ lessonsRead, lessonReadOn: selectToday(getState()) }));

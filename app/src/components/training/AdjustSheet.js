@@ -1,5 +1,6 @@
 import { MIN_SESSION_S, canEase, sessionCapS } from '@tercet/core';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
@@ -8,7 +9,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { reopenSession, restoreSession, unplaceSession } from '../../store/training/index.js';
+import {
+  isOwnWorkout,
+  reopenSession,
+  restoreSession,
+  unplaceSession,
+} from '../../store/training/index.js';
 import { Group, Row, Sheet } from '../ui/index.js';
 import { ActualTimeSheet } from './ActualTimeSheet.js';
 import { LengthenSheet } from './LengthenSheet.js';
@@ -16,14 +22,12 @@ import { ShortenSheet } from './ShortenSheet.js';
 import { SwapSheet } from './SwapSheet.js';
 import { TiredSheet } from './TiredSheet.js';
 
-const OWN_CHANGES = ['indoors', 'otherSport', 'easier', 'lengthened'];
-
 const isOpen = ({ status, tuneUpId }) => status === 'planned' && !tuneUpId;
 const isOnlyMarkedDone = ({ status, activityId }) => status === 'done' && !activityId;
 
 /**
- * Each opens its `Sheet`, or else runs its `thunk` on the session's id and shows its `toast`.
- * Texts are named by their keys.
+ * Each opens its `Sheet` or `screen`, or else runs its `thunk` on the session's id and shows its
+ * `toast`. Texts are named by their keys.
  */
 const ADJUSTMENTS = [
   {
@@ -67,8 +71,7 @@ const ADJUSTMENTS = [
     icon: Undo2,
     thunk: unplaceSession,
     toast: 'swap.backDone',
-    suits: session =>
-      isOpen(session) && OWN_CHANGES.includes(session.coached.adjustment) && !session.added,
+    suits: session => isOpen(session) && isOwnWorkout(session) && !session.added,
   },
   {
     title: 'addSession.remove',
@@ -77,6 +80,13 @@ const ADJUSTMENTS = [
     thunk: unplaceSession,
     toast: 'addSession.removed',
     suits: session => isOpen(session) && session.added,
+  },
+  {
+    title: 'training.links.TimeOff.title',
+    detail: 'training.links.TimeOff.detail',
+    icon: CirclePause,
+    screen: 'TimeOff',
+    suits: ({ status, date }, today) => status === 'planned' && date === today,
   },
   {
     title: 'training.actions.editTime',

@@ -12,8 +12,8 @@ import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { acknowledgeChange, describeChange, keepOriginalWeek } from '../../store/training/index.js';
-import { useColors } from '../../theme/index.js';
-import { Button, Card, CardHeader, Figure, Pill, Stack, Text } from '../ui/index.js';
+import { Figure, Pill, Stack } from '../ui/index.js';
+import { CoachCard } from './CoachCard.js';
 
 const ICONS = {
   cut: TrendingDown,
@@ -30,7 +30,6 @@ const ICONS = {
 export function ChangeCard({ change, label }) {
   const t = useTranslate();
   const format = useFormat();
-  const colors = useColors();
   const run = useRun();
   const today = useSelector(selectToday);
   const { reason, weekStart, figures, seen, keepOriginal } = change;
@@ -39,14 +38,26 @@ export function ChangeCard({ change, label }) {
   const choice = keepOriginal ? 'adapt' : 'keep';
 
   return (
-    <Card testID="plan-change" tint={seen ? undefined : colors.accent}>
-      <CardHeader icon={ICONS[reason]} label={label}>
-        {keepOriginal && <Pill label={t('training.change.kept')} />}
-      </CardHeader>
-      <Stack gap={4}>
-        <Text variant="section">{title}</Text>
-        <Text tone="second">{message}</Text>
-      </Stack>
+    <CoachCard
+      testID="plan-change"
+      glow={seen ? 0 : undefined}
+      icon={ICONS[reason]}
+      label={label}
+      badge={keepOriginal && <Pill label={t('training.change.kept')} />}
+      title={title}
+      message={message}
+      answers={[
+        !seen && {
+          label: t('training.change.accept'),
+          onPress: () => run(acknowledgeChange(change)),
+        },
+        canChoose && {
+          label: t(`training.change.${choice}`),
+          onPress: () =>
+            run(keepOriginalWeek(change, !keepOriginal), t(`training.change.${choice}Toast`)),
+        },
+      ]}
+    >
       {weekStart && (
         <Stack row wrap gap={24}>
           <Figure
@@ -63,30 +74,6 @@ export function ChangeCard({ change, label }) {
           />
         </Stack>
       )}
-      {(canChoose || !seen) && (
-        <Stack row wrap gap={8}>
-          {!seen && (
-            <Button
-              small
-              grow
-              variant="inverse"
-              label={t('training.change.accept')}
-              onPress={() => run(acknowledgeChange(change))}
-            />
-          )}
-          {canChoose && (
-            <Button
-              small
-              grow
-              variant="secondary"
-              label={t(`training.change.${choice}`)}
-              onPress={() =>
-                run(keepOriginalWeek(change, !keepOriginal), t(`training.change.${choice}Toast`))
-              }
-            />
-          )}
-        </Stack>
-      )}
-    </Card>
+    </CoachCard>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { canMove } from '@tercet/core';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
@@ -31,6 +32,7 @@ const ADJUST = { title: 'session.adjust.title', Sheet: AdjustSheet };
 export function SessionActions({ session }) {
   const t = useTranslate();
   const run = useRun();
+  const { navigate } = useNavigation();
   const move = useMove();
   const today = useSelector(selectToday);
   const raceDate = useSelector(state => selectPlan(state, session.planId).raceDate);
@@ -52,6 +54,7 @@ export function SessionActions({ session }) {
 
   function take(action) {
     setOpen(action.Sheet ? action : null);
+    if (action.screen) return navigate(action.screen);
     // The week may have changed since a session was skipped, so it returns under a move's rules.
     if (action === PUT_BACK && date >= today && canMove(session)) return move(session, date);
     return action.thunk && run(action.thunk(id), t(action.toast));

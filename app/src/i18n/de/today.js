@@ -12,6 +12,9 @@ export default {
     raceMessage:
       'Die Arbeit ist getan. Starte lockerer, als es sich richtig anfühlt, iss und trink früh, und genieß es.',
     racePlan: 'Rennplan öffnen',
+    finishedDay: 'Im Ziel',
+    finishedMessage:
+      'Glückwunsch. Jetzt iss, trink und halte dich warm. Die nächsten Tage gehören der Erholung.',
     restDay: 'Ruhetag',
     restMessage:
       'Training wirkt erst, wenn du dich davon erholst. Schlaf, iss gut und leg die Beine hoch.',

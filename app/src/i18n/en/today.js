@@ -12,6 +12,9 @@ export default {
     raceMessage:
       'The work is done. Start easier than feels right, eat and drink early, and enjoy it.',
     racePlan: 'Open the race plan',
+    finishedDay: 'Across the line',
+    finishedMessage:
+      'Congratulations. Now eat, drink and keep warm. The next days are for recovering.',
     restDay: 'Rest day',
     restMessage:
       'Training only counts once you recover from it. Sleep, eat well and put your feet up.',

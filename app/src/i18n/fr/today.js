@@ -12,6 +12,9 @@ export default {
     raceMessage:
       'Le travail est fait. Partez plus doucement que vous n’en avez envie, mangez et buvez tôt, et profitez.',
     racePlan: 'Ouvrir le plan de course',
+    finishedDay: 'Ligne franchie',
+    finishedMessage:
+      'Félicitations. Mangez, buvez et restez au chaud. Les prochains jours servent à récupérer.',
     restDay: 'Jour de repos',
     restMessage:
       'L’entraînement ne paie qu’une fois assimilé. Dormez, mangez bien et levez le pied.',

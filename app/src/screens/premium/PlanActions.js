@@ -9,7 +9,7 @@ import { useTranslate } from '../../hooks/useTranslate.js';
 import { archivePlans, deletePlan, selectCanFollowPlan } from '../../store/plans/index.js';
 import { usePlanSwitch } from './usePlanSwitch.js';
 
-export function PlanActions({ plan, canTakeOver }) {
+export function PlanActions({ plan, canTakeOver, isWaiting }) {
   const t = useTranslate();
   const format = useFormat();
   const navigation = useNavigation();
@@ -45,7 +45,7 @@ export function PlanActions({ plan, canTakeOver }) {
         <Button
           small
           grow
-          variant={isActive ? 'inverse' : 'secondary'}
+          variant={isActive && !isWaiting ? 'inverse' : 'secondary'}
           label={isActive ? t('plans.follow') : t('plans.reactivate')}
           onPress={follow}
         />

@@ -88,7 +88,11 @@ export const PlanCard = memo(function PlanCard({ plan, standing }) {
       <PlanLink plan={plan} />
       {isFollowed && <PhaseStrip />}
       {waitingText && <Text tone="second">{waitingText}</Text>}
-      <PlanActions plan={plan} canTakeOver={!isFollowed && daysLeft > 0} />
+      <PlanActions
+        plan={plan}
+        canTakeOver={!isFollowed && daysLeft > 0}
+        isWaiting={standing === 'waiting'}
+      />
     </Surface>
   );
 }, isEqual);

@@ -17,6 +17,7 @@ import {
 import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/workout/index.js';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectSession } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
@@ -31,6 +32,7 @@ export function SessionScreen({ navigation, route }) {
   const t = useTranslate();
   const format = useFormat();
   const colors = useColors();
+  const { isTall, fitsProfile } = useRoom();
   const session = useSelector(state => selectSession(state, route.params.sessionId));
 
   if (!session) {
@@ -49,9 +51,11 @@ export function SessionScreen({ navigation, route }) {
 
   const { sport, title, intensity, excused } = session;
   const tint = colors.sport[sport];
+  const purpose = <Text tone="second">{t(`workouts.${title}.purpose`)}</Text>;
+  const profile = <WorkoutProfile blocks={session.blocks} height={isTall ? 88 : 48} />;
   return (
     <Screen label={format.date(session.date, 'long')} title={sessionTitle(session, t)}>
-      <Text tone="second">{t(`workouts.${title}.purpose`)}</Text>
+      {isTall && purpose}
       <HeroCard tint={tint}>
         <CardHeader
           icon={SPORT_ICONS[sport]}
@@ -63,10 +67,12 @@ export function SessionScreen({ navigation, route }) {
             label={t(excused ? `training.excused.${excused}` : `statuses.${session.status}`)}
           />
         </CardHeader>
-        <WorkoutProfile blocks={session.blocks} height={88} />
+        {fitsProfile && profile}
         <KeyTargets session={session} />
       </HeroCard>
       <SessionActions session={session} />
+      {!isTall && purpose}
+      {!fitsProfile && profile}
       {session.tuneUpId && <ResultRow raceId={session.tuneUpId} />}
       <PlannedVsActual session={session} />
       <WorkoutBlocks session={session} />

@@ -5,7 +5,7 @@ import { ThresholdOffer } from '../../components/zones/ThresholdOffer.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectEaseOffer, selectLingeringPain } from '../../store/debrief/index.js';
 import { selectToday } from '../../store/device/selectors.js';
-import { selectLesson } from '../../store/lessons.js';
+import { selectLesson, selectSafetyLesson } from '../../store/lessons.js';
 import { selectPlanWithoutHistory } from '../../store/onboarding/index.js';
 import { selectHasAllRecords } from '../../store/records/selectors.js';
 import { selectShouldOfferReminders } from '../../store/reminders/index.js';
@@ -48,6 +48,7 @@ export const selectHasCaution = state => CAUTIONS.some(({ select }) => select(st
 /** Safety first; then a question, since its answer changes the plan; then a change, an offer, a lesson. */
 const REMARKS = [
   ...CAUTIONS,
+  { select: onceRead(selectSafetyLesson), card: lesson => <LessonCard lesson={lesson} /> },
   { select: selectCreditQuestion, card: question => <CreditQuestion question={question} /> },
   { select: selectSilence, card: silence => <SilenceCard silence={silence} /> },
   // Every target waits for it, and the figures are soon forgotten.

@@ -3,8 +3,8 @@ import BatteryLow from 'lucide-react-native/icons/battery-low';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { RecoveryReadings } from '../../components/debrief/RecoveryReadings.js';
+import { Answers } from '../../components/training/CoachCard.js';
 import { MoveSheet } from '../../components/training/MoveSheet.js';
-import { Button, Stack } from '../../components/ui/index.js';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
@@ -34,29 +34,16 @@ export function EaseOffer({ offer: { reason, session, hardS } }) {
       message={t(`ease.offers.${reason}.message`, figures)}
     >
       {reason === 'strained' && <RecoveryReadings readings={readings} />}
-      <Button
-        small
-        label={t('ease.accept', { duration })}
-        onPress={() => run(easeSession(session.id), t('ease.eased'))}
+      <Answers
+        answers={[
+          {
+            label: t('ease.accept', { duration }),
+            onPress: () => run(easeSession(session.id), t('ease.eased')),
+          },
+          canMove(session) && { label: t('ease.move'), onPress: () => setIsMoving(true) },
+          { label: t('ease.keep'), onPress: () => run(declineEasing()) },
+        ]}
       />
-      <Stack row wrap gap={8}>
-        {canMove(session) && (
-          <Button
-            small
-            grow
-            variant="secondary"
-            label={t('ease.move')}
-            onPress={() => setIsMoving(true)}
-          />
-        )}
-        <Button
-          small
-          grow
-          variant="secondary"
-          label={t('ease.keep')}
-          onPress={() => run(declineEasing())}
-        />
-      </Stack>
       {isMoving && <MoveSheet session={session} onClose={() => setIsMoving(false)} />}
     </Caution>
   );

@@ -1,10 +1,10 @@
 import { useSelector } from 'react-redux';
 import { Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectDisplayName } from '../../store/account/selectors.js';
 import { selectHour, selectToday } from '../../store/device/selectors.js';
-import { useRoom } from './useRoom.js';
 
 function partOfDay(hour) {
   if (hour < 12) return 'morning';

@@ -1,12 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
+import { isRaceDay } from '@tercet/core';
 import Flag from 'lucide-react-native/icons/flag';
+import Medal from 'lucide-react-native/icons/medal';
 import Moon from 'lucide-react-native/icons/moon';
 import { useSelector } from 'react-redux';
 import { Button, CardHeader, HeroCard, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
+import { selectRace, selectRaceResult } from '../../store/race/index.js';
 import { selectKindOfOpenDay } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
+
+const ICONS = { rest: Moon, free: Moon, race: Flag, finished: Medal };
+
+function selectKind(state, plan, today) {
+  const kind = selectKindOfOpenDay(state, plan, today);
+  const hasFinished =
+    kind === 'race' && selectRaceResult(state, selectRace(state, plan.id)).finishS;
+  return hasFinished ? 'finished' : kind;
+}
 
 /** A day with no session: the rest day, a day that the week leaves free, or the race itself. */
 export function OpenDayHero({ plan, today }) {
@@ -14,19 +26,20 @@ export function OpenDayHero({ plan, today }) {
   const format = useFormat();
   const colors = useColors();
   const navigation = useNavigation();
-  const kind = useSelector(state => selectKindOfOpenDay(state, plan, today));
-  const isRace = kind === 'race';
+  const kind = useSelector(state => selectKind(state, plan, today));
   return (
     <HeroCard tint={colors.accent} glow={0.5}>
       <CardHeader
-        icon={isRace ? Flag : Moon}
-        label={isRace ? format.raceName(plan) : t('today.recovery')}
+        icon={ICONS[kind]}
+        label={isRaceDay(plan, today) ? format.raceName(plan) : t('today.recovery')}
       />
       <Stack gap={4}>
         <Text variant="sheetTitle">{t(`today.${kind}Day`)}</Text>
         <Text tone="second">{t(`today.${kind}Message`)}</Text>
       </Stack>
-      {isRace && <Button label={t('today.racePlan')} onPress={() => navigation.navigate('Race')} />}
+      {kind === 'race' && (
+        <Button label={t('today.racePlan')} onPress={() => navigation.navigate('Race')} />
+      )}
     </HeroCard>
   );
 }

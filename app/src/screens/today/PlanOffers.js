@@ -5,46 +5,27 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Flag from 'lucide-react-native/icons/flag';
 import { VERDICT_TONES, readinessTexts } from '../../components/race/readinessTexts.js';
-import { Button, Card, CardHeader, Stack, Text } from '../../components/ui/index.js';
+import { CoachCard } from '../../components/training/CoachCard.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { acknowledgeChange, makeUpSession } from '../../store/training/index.js';
-import { useColors } from '../../theme/index.js';
 
-function Offer({
-  subject,
-  icon,
-  tone = 'accent',
-  label,
-  title,
-  message,
-  accept,
-  onAccept,
-  decline,
-  testID,
-}) {
+function Offer({ subject, accept, onAccept, decline, ...card }) {
   const t = useTranslate();
   const run = useRun();
-  const tint = useColors()[tone];
   return (
-    <Card testID={testID} tint={tint}>
-      <CardHeader icon={icon} tint={tint} label={label ?? t('training.offers.label')} />
-      <Stack gap={4}>
-        <Text variant="section">{title}</Text>
-        <Text tone="second">{message}</Text>
-      </Stack>
-      <Stack row wrap gap={8}>
-        <Button small grow variant="inverse" label={accept} onPress={onAccept} />
-        <Button
-          small
-          grow
-          variant="secondary"
-          label={decline ?? t('training.offers.decline')}
-          onPress={() => run(acknowledgeChange(subject))}
-        />
-      </Stack>
-    </Card>
+    <CoachCard
+      label={t('training.offers.label')}
+      {...card}
+      answers={[
+        { label: accept, onPress: onAccept },
+        {
+          label: decline ?? t('training.offers.decline'),
+          onPress: () => run(acknowledgeChange(subject)),
+        },
+      ]}
+    />
   );
 }
 

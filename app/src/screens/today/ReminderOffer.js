@@ -1,26 +1,20 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useSelector } from 'react-redux';
-import { Button, Card, CardHeader, Stack, Text, useConfirm } from '../../components/ui/index.js';
+import { CoachCard } from '../../components/training/CoachCard.js';
+import { useConfirm } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import {
-  askPermission,
-  declineReminders,
-  selectShouldOfferReminders,
-} from '../../store/reminders/index.js';
+import { askPermission, declineReminders } from '../../store/reminders/index.js';
 import { selectReminderSettings } from '../../store/settings/index.js';
-import { useColors } from '../../theme/index.js';
 
 export function ReminderOffer() {
   const t = useTranslate();
   const run = useRun();
   const confirm = useConfirm();
-  const colors = useColors();
   const { notifier } = useServices();
   const time = useFormat().time(useSelector(selectReminderSettings).dailyTime);
-  if (!useSelector(selectShouldOfferReminders)) return null;
 
   async function accept() {
     const { result: permission } = await run(askPermission());
@@ -35,19 +29,17 @@ export function ReminderOffer() {
   }
 
   return (
-    <Card tint={colors.accent}>
-      <CardHeader icon={BellRing} label={t('reminderOffer.label')} />
-      <Text>{t('reminderOffer.message', { time })}</Text>
-      <Stack row wrap gap={8}>
-        <Button small grow label={t('reminderOffer.accept')} onPress={accept} />
-        <Button
-          small
-          grow
-          variant="secondary"
-          label={t('reminderOffer.decline')}
-          onPress={() => run(declineReminders(), t('reminderOffer.declined'))}
-        />
-      </Stack>
-    </Card>
+    <CoachCard
+      icon={BellRing}
+      label={t('reminderOffer.label')}
+      message={t('reminderOffer.message', { time })}
+      answers={[
+        { label: t('reminderOffer.accept'), onPress: accept },
+        {
+          label: t('reminderOffer.decline'),
+          onPress: () => run(declineReminders(), t('reminderOffer.declined')),
+        },
+      ]}
+    />
   );
 }

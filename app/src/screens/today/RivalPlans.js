@@ -1,6 +1,7 @@
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import { useSelector } from 'react-redux';
-import { Button, Card, CardHeader, Stack, Text } from '../../components/ui/index.js';
+import { CoachCard } from '../../components/training/CoachCard.js';
+import { Button, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -8,7 +9,6 @@ import { chooseAmongRivals, selectRivalPlans } from '../../store/plans/rivals.js
 import { selectIsPremium } from '../../store/premium/index.js';
 import { selectHasAllRecords } from '../../store/records/selectors.js';
 import { selectPlanSessions } from '../../store/training/index.js';
-import { useColors } from '../../theme/index.js';
 
 const selectDoneCount = (state, planId) =>
   selectPlanSessions(state, planId).filter(({ status }) => status === 'done').length;
@@ -42,17 +42,18 @@ function Rival({ plan }) {
 
 export function RivalPlans() {
   const t = useTranslate();
-  const tint = useColors().accent;
   const isPremium = useSelector(selectIsPremium);
   const plans = useSelector(state => selectHasAllRecords(state) && selectRivalPlans(state));
   if (!plans) return null;
   return (
-    <Card tint={tint}>
-      <CardHeader icon={TabletSmartphone} label={t('account.rivals.label')} />
-      <Text>{t(isPremium ? 'account.rivals.kept' : 'account.rivals.archived')}</Text>
+    <CoachCard
+      icon={TabletSmartphone}
+      label={t('account.rivals.label')}
+      message={t(isPremium ? 'account.rivals.kept' : 'account.rivals.archived')}
+    >
       {plans.map(plan => (
         <Rival key={plan.id} plan={plan} />
       ))}
-    </Card>
+    </CoachCard>
   );
 }

@@ -22,9 +22,9 @@ import {
 } from '../../components/ui/index.js';
 import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/workout/index.js';
 import { sessionTitle } from '../../format/sessionTitle.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { PALETTES, TOUCH_SIZE, useIsTextLarge } from '../../theme/index.js';
-import { useRoom } from './useRoom.js';
 
 const colors = PALETTES.dark;
 const TONES = { easy: 'success', moderate: 'warning', hard: 'danger' };

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { TIME_OFF_REASONS } from '@tercet/core';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { StyleSheet } from 'react-native';
+import { CoachCard } from '../../components/training/CoachCard.js';
 import { TIME_OFF_ICONS } from '../../components/training/timeOffLook.js';
-import { Button, Card, CardHeader, Stack, Text } from '../../components/ui/index.js';
+import { Button, Stack } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { dismissSilence } from '../../store/training/index.js';
-import { useColors } from '../../theme/index.js';
 
 export function SilenceCard({ silence: { days, ...dates } }) {
   const t = useTranslate();
@@ -15,12 +15,13 @@ export function SilenceCard({ silence: { days, ...dates } }) {
   const run = useRun();
 
   return (
-    <Card testID="silence" tint={useColors().accent}>
-      <CardHeader icon={MessageCircle} label={t('training.silence.label')} />
-      <Stack gap={4}>
-        <Text variant="section">{t('training.silence.title')}</Text>
-        <Text tone="second">{t('training.silence.message', { days })}</Text>
-      </Stack>
+    <CoachCard
+      testID="silence"
+      icon={MessageCircle}
+      label={t('training.silence.label')}
+      title={t('training.silence.title')}
+      message={t('training.silence.message', { days })}
+    >
       <Stack row wrap gap={8}>
         {TIME_OFF_REASONS.map(reason => (
           <Button
@@ -41,7 +42,7 @@ export function SilenceCard({ silence: { days, ...dates } }) {
         label={t('training.silence.trained')}
         onPress={() => run(dismissSilence(), t('training.silence.dismissed'))}
       />
-    </Card>
+    </CoachCard>
   );
 }
 

@@ -4,6 +4,7 @@ import { NoPlan } from '../../components/goal/NoPlan.js';
 import { ResultRow } from '../../components/race/ResultRow.js';
 import { RaceSummaryCard } from '../../components/training/RaceSummaryCard.js';
 import { PageGlow, Screen } from '../../components/ui/index.js';
+import { useRoom } from '../../hooks/useRoom.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectRaceJustRun } from '../../store/race/index.js';
@@ -25,7 +26,6 @@ import { StalledImportRow } from './StalledImportRow.js';
 import { Tomorrow } from './Tomorrow.js';
 import { UnfinishedSession } from './UnfinishedSession.js';
 import { UnplannedActivities } from './UnplannedActivities.js';
-import { useRoom } from './useRoom.js';
 import { WeekCard } from './WeekCard.js';
 
 function DaySessions({ plan, today }) {

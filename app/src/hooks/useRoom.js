@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 /**
- * How much Today can show and still have the session's main button in view: on a tall screen all,
+ * How much a screen can show and still have the session's main button in view: on a tall screen all,
  * on a short one the session with its profile, and on the shortest only its title and targets.
  */
 export function useRoom() {
