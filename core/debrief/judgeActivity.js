@@ -48,20 +48,20 @@ function judgeSteady(leg, whole, context) {
 }
 
 function judgeIntervals({ blocks, activity, recording }, whole, guides) {
-  const searches = guides.flatMap(guide => {
+  const [best, second] = guides.flatMap(guide => {
     const search = recording && findRepeats(blocks, activity, recording, guide);
     return search ? { ...search, guide } : [];
   });
-  const sure = searches.find(search => search.isSure);
-  if (sure) {
-    const judged = judgeRepeats(sure, sure.guide);
+  if (best?.isSure) {
+    const judged = judgeRepeats(best, best.guide);
     const wasRestTooHard = judged.verdict === 'onTarget' && isOver(whole) && !whole.isEstimated;
     return wasRestTooHard ? { ...judged, verdict: 'hardBetween' } : judged;
   }
   if (GRADES[whole.verdict] !== 'right') return { ...whole, basis: 'whole' };
-  const showsNone = searches[0]?.repeats.every(({ outcome }) => SHORT_OF_IT.includes(outcome));
-  // In open water, or with rests too short to see, a swimmer's repeats don't show.
-  const isTelling = showsNone && activity.sport !== 'swim';
+  const showsNone = best?.repeats.every(({ outcome }) => SHORT_OF_IT.includes(outcome));
+  // In open water, or with rests too short to see, a swimmer's repeats don't show. On a trail only
+  // the pulse shows them, which is enough for doubt, though not for praise.
+  const isTelling = showsNone && activity.sport !== 'swim' && !second?.isSure;
   return { ...whole, basis: 'whole', verdict: isTelling ? 'noRepeats' : 'unsure' };
 }
 

@@ -124,6 +124,11 @@ describe('four times four minutes at threshold', () => {
     expect(cruise(run(waves))).toMatchObject({ verdict: 'unsure', grade: 'open' });
   });
 
+  test('is not praised for a pulse that wanders while the pace stays easy', () => {
+    const waves = Array(4).fill([part(4, EASY, { hr: 162 }), part(1, EASY, { hr: 135 })]);
+    expect(cruise(framed(waves)).verdict).toBe('unsure');
+  });
+
   test('is neither praised nor faulted without a recording', () => {
     expect(cruise(typed('run', 45, { speedMps: perKm(5, 0) }))).toMatchObject({
       verdict: 'unsure',
