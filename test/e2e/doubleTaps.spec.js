@@ -56,3 +56,22 @@ test('quick taps page through the weeks', async ({ app }) => {
   await tapTwice(app.button('Next week'), { answer: app.text('18 Jan – 24 Jan') });
   await expect(app.text('25 Jan – 31 Jan')).toBeVisible();
 });
+
+test('a sheet that is closed before it has risen does not stay on the screen', async ({ app }) => {
+  await app.startWithPlan();
+  const closed = app.phone.evaluate(
+    phone =>
+      new Promise(resolve => {
+        const observer = new window.MutationObserver(() => {
+          const close = phone.querySelector('[role=dialog] [aria-label=Close]');
+          if (!close) return;
+          observer.disconnect();
+          resolve(close.click());
+        });
+        observer.observe(phone, { childList: true, subtree: true });
+      }),
+  );
+  await app.button('Adjust').click();
+  await closed;
+  await expect(app.phone.getByRole('dialog')).toHaveCount(0);
+});

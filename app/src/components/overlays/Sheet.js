@@ -61,7 +61,7 @@ function Content({ title, label, onClose, children }) {
 export function Sheet({ dark, ...props }) {
   const Theme = dark ? DarkTheme : Fragment;
   const sheet = useRef(null);
-  const isMounted = useRef(false);
+  const leaving = useRef(null);
   const navigation = useContext(NavigationContext);
   const { top } = useSafeAreaInsets();
   useModal(props.onClose);
@@ -69,10 +69,11 @@ export function Sheet({ dark, ...props }) {
   useEffect(() => navigation?.addListener('blur', props.onClose), [navigation, props.onClose]);
 
   useEffect(() => {
-    isMounted.current = true;
-    sheet.current.present();
+    const presented = sheet.current;
+    leaving.current = null;
+    presented.present();
     return () => {
-      isMounted.current = false;
+      leaving.current = presented;
     };
   }, []);
 
@@ -81,7 +82,9 @@ export function Sheet({ dark, ...props }) {
       ref={sheet}
       {...UNLABELLED}
       // A sheet that is sliding away must not close the one that follows it.
-      onDismiss={() => isMounted.current && props.onClose()}
+      onDismiss={() => !leaving.current && props.onClose()}
+      // The library ignores a close that comes before the sheet is laid out, and raises it anyway.
+      onChange={index => index >= 0 && leaving.current?.dismiss()}
       stackBehavior="push"
       topInset={top + GUTTER}
       animationConfigs={MOTION}
