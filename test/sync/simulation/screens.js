@@ -12,9 +12,9 @@ import * as training from '../../../app/src/store/training/index.js';
 export const FIRST_DATE = '2027-01-11';
 const SEASON = [addDays(FIRST_DATE, -7), addDays(FIRST_DATE, 100)];
 
-/** With the sport and the day that it was planned for, in case an id passes to another session. */
-export const nameOf = ({ id, coached }) =>
-  `the ${sportsOfSession(coached)[0]} of ${coached.date} (${id.slice(0, 4)}…${id.slice(-6)})`;
+/** With its sport, in case an id passes to another session. */
+export const nameOf = ({ id, planId, coached }) =>
+  `the ${sportsOfSession(coached)[0]} ${id.replace(planId, planId.slice(0, 4))}`;
 
 function markOf({ status, date, doneS, activityId }) {
   if (activityId) return { recordedOn: date };

@@ -45,7 +45,11 @@ const onPlan = act => hand => {
 export const SEASON_TAPS = {
   changeWeek: onPlan((hand, { state }) => {
     const wish = anyOwnWeeks(state, hand.dice);
-    return tapOrSlip(hand, training.changeWeeks(wish), ...wish.mondays.map(daysOf));
+    // Its preview says which placed workouts the new week gives up.
+    const placings = Object.values(state.records.mark)
+      .filter(mark => mark.placed)
+      .map(placingOf);
+    return tapOrSlip(hand, training.changeWeeks(wish), ...wish.mondays.map(daysOf), ...placings);
   }),
   place: onPlan((hand, { state }) => {
     const placing = anyPlacing(state, hand.dice);
@@ -66,12 +70,13 @@ export const SEASON_TAPS = {
       .find(({ id }) => id === source.id);
     if (activity) await tap(hand, training.linkActivity(session.id, activity), standingOf(source));
   },
-  changeResult: onPlan((hand, { plan }) => {
+  changeResult: onPlan((hand, { plan, state }) => {
     const swim = 700 + hand.world.nextNumber();
     const partsS = hand.dice.oneOf([{}, { swim, t1: 120, bike: 2400, t2: 60, run: 1500 }]);
-    const change = hand.dice.chance(0.8)
-      ? saveRaceResult(plan.id, { finishS: swim + 4080, partsS })
-      : removeRaceResult(plan.id);
+    const change =
+      hand.dice.chance(0.8) || !state.records.raceResult[plan.id]
+        ? saveRaceResult(plan.id, { finishS: swim + 4080, partsS })
+        : removeRaceResult(plan.id);
     return tapOrSlip(hand, change, resultOf(plan));
   }),
   planNextRace: onPlan(async (hand, { state }) => {

@@ -93,7 +93,9 @@ export const TRAINING_TAPS = {
   move: onSession(isOpen, (hand, session) => {
     const date = addDays(hand.world.date, hand.dice.oneOf([0, 1, 2]));
     hand.world.log(`  ${nameOf(session)} to ${date}`);
-    return tapOrSlip(hand, training.moveSession(session.id, date), shorteningOf(session));
+    // A move gives a shortened session its length back.
+    const topics = session.adjustment === 'shortened' ? [shorteningOf(session)] : [];
+    return tapOrSlip(hand, training.moveSession(session.id, date), ...topics);
   }),
   sayHowItFelt: onSession(
     ({ status }) => status === 'done',
