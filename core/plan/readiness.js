@@ -37,6 +37,7 @@ function readinessIn(sport, { athlete, logbook, line, weeks }, thresholds) {
     weeks: weeks.map(({ week: { monday } }) => ({
       monday: dateOfDay(monday),
       doneS: longestDoneS(monday, monday + 7),
+      onTrackS: BEHIND_SHARE * line.longest.most(sport, monday - RECENT_DAYS, monday + 7),
       plannedS: logbook.longest.most(sport, Math.max(monday, today), monday + 7),
     })),
   };

@@ -24,6 +24,7 @@ function adaptedWeek({ adaptation, time }, sessions, { replies }) {
   const isAsShown =
     adaptation.plannedS > 0 && (factor === 1 || factorFor(doneS, shownS) === factor);
   const figures = { doneS, days, trainedS, plannedS: isAsShown ? shownS : adaptation.plannedS };
+  if (!isAsShown && factor !== 1) figures.isRecounted = true;
   const until = addDays(weekStart, 6);
   const change = { id, date, factor, until, figures };
   const tooMuch = { ...change, reason: 'tooMuch', figures: { ...figures, plannedS: shownS } };

@@ -181,3 +181,26 @@ test('a session of a plan that was left can’t be moved to a later day', async 
   const move = phone.dispatch(training.moveSession(phone.sessions()[0].id, '2027-01-15'));
   await expect(move).rejects.toThrow('moveOutsidePlan');
 });
+
+test('an athlete who catches up, and later falls behind again, hears of it again', async () => {
+  const phone = await newAthlete();
+  const alert = () => phone.select(training.selectReadinessAlert);
+  const isDry = ({ sport }) => sport !== 'swim';
+  await phone.trainUntil('2027-02-01', isDry);
+  await phone.dispatch(training.acknowledgeChange(alert()));
+  await phone.trainUntil('2027-03-15');
+  expect(phone.raceReadiness().swim).toBe('onTrack');
+  await phone.trainUntil('2027-04-05', isDry);
+  expect(alert()).toMatchObject({ sport: 'swim', verdict: 'behind' });
+});
+
+test('a cut for days that were shown lighter than they now count says so', async () => {
+  const phone = await newAthlete();
+  await phone.trainUntil('2027-02-15');
+  await phone.trainUntil('2027-03-01', () => false);
+  await phone.trainUntil('2027-03-12');
+  for (const { id, date } of phone.between('2027-02-15', '2027-02-28'))
+    if (date !== '2027-02-27') await phone.dispatch(training.markDone(id));
+  const cut = phone.reasons().find(({ weekStart }) => weekStart === '2027-03-15');
+  expect(cut).toMatchObject({ reason: 'cut', figures: { isRecounted: true } });
+});

@@ -47,6 +47,7 @@ const onActivity = act => (state, random) => {
   const sameDay = activities.selectActivitiesBetween(state, localDate, localDate);
   return {
     thunk: act(activity, random, sameDay),
+    takesBack: true,
     touches: sameDay.flatMap(each => selectSessionOfActivity(state, each)?.id ?? []),
   };
 };

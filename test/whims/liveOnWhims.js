@@ -1,5 +1,5 @@
 import { Refusal, addDays } from '@tercet/core';
-import { omit } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 import { deletePlan } from '../../app/src/store/plans/index.js';
 import { statusRead } from '../../app/src/store/premium/premiumSlice.js';
 import { write } from '../../app/src/store/records/write.js';
@@ -47,10 +47,15 @@ async function followWhim(life, name) {
   const { phone, random, view } = life;
   const whim = phone.select(WHIMS[name], random, phone.dispatch);
   if (!whim?.thunk) return;
-  const rearranges = whim.rearranges ?? name in PLAN_WHIMS;
+  const rearranges = name in PLAN_WHIMS;
   const { undo } = (await take(life, name, { ...whim, rearranges })) ?? {};
   if (!undo || random.chance(0.85)) return;
-  await take(life, 'undo', { thunk: undo, touches: whim.touches, rearranges, restores: view });
+  await take(life, 'undo', {
+    thunk: undo,
+    ...pick(whim, ['touches', 'takesBack']),
+    rearranges,
+    restores: view,
+  });
 }
 
 async function train(life) {

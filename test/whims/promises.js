@@ -42,21 +42,32 @@ const changed = ({ before, after, step }, matters, fields) =>
     .map(([was, is]) => ({ field: fields.find(field => !agree(was, is, [field])), was, is }))
     .find(({ field }) => field);
 
+/** A session that only its mark kept through a change of schedule makes way for the new one's. */
+const freesABooking = ({ after, step }) =>
+  step.takesBack &&
+  Object.values(after.state.records.planChange).some(({ bookings }) =>
+    bookings?.some(({ id }) => step.touches.includes(id)),
+  );
+
 const FIGURES_HOLD = {
   growth: ({ nextDate, afterS }, { sessions }) =>
     sessions.some(each => each.date === nextDate && each.coached.plannedDurationS === afterS),
   tuneUpOff: ({ raceDate }, { sessions }) =>
     sessions.some(each => each.date === raceDate && each.tuneUpId && each.excused),
-  tooMuch({ trainedS, plannedS, days }, { state }, { date }) {
-    const sessions = training.selectPlanSessions(state, training.selectFollowedPlan(state).id);
-    const span = [addDays(date, -days), addDays(date, -1)];
-    const shown = sessionsBetween(sessions, ...span).filter(countsAsTraining);
-    return (
-      plannedS === sumBy(shown, each => each.plannedDurationS) &&
-      trainedS <= sumBy(selectOutings(state, ...span), each => each.durationS) + 1
-    );
-  },
+  tooMuch: quotesThePast,
+  cut: quotesThePast,
+  raise: quotesThePast,
 };
+
+function quotesThePast({ trainedS, plannedS, days, isRecounted }, { state }, { date }) {
+  const sessions = training.selectPlanSessions(state, training.selectFollowedPlan(state).id);
+  const span = [addDays(date, -days), addDays(date, -1)];
+  const shown = sessionsBetween(sessions, ...span).filter(countsAsTraining);
+  return (
+    (isRecounted || plannedS === sumBy(shown, each => each.plannedDurationS)) &&
+    trainedS <= sumBy(selectOutings(state, ...span), each => each.durationS) + 1
+  );
+}
 
 export const PROMISES = {
   'every screen gives one total': ({ after }) => disagreement(after.state),
@@ -100,6 +111,7 @@ export const PROMISES = {
 
   'a week under way keeps its days and sports': change =>
     !change.step.rearranges &&
+    !freesABooking(change) &&
     changed(
       change,
       ({ date }) => date >= change.after.today && mondayOf(date) === mondayOf(change.before.today),

@@ -19,14 +19,6 @@ const onSession = (suits, act) => (state, random) => {
 
 const isOpen = ({ status, tuneUpId }) => status === 'planned' && !tuneUpId;
 
-/** A session that only its mark kept through a change of schedule makes way for the new one's. */
-const givingBack =
-  action =>
-  ({ id, planId }, _random, state) => ({
-    thunk: action(id),
-    rearranges: training.selectPlan(state, planId).changes.length > 0,
-  });
-
 export const SESSION_WHIMS = {
   done: onSession(
     ({ date, status, activityId }, today) => date <= today && status !== 'skipped' && !activityId,
@@ -37,7 +29,7 @@ export const SESSION_WHIMS = {
   ),
   notDone: onSession(
     ({ status, activityId }) => status === 'done' && !activityId,
-    givingBack(training.reopenSession),
+    ({ id }) => ({ thunk: training.reopenSession(id), takesBack: true }),
   ),
   skip: onSession(
     ({ status }) => ['planned', 'missed'].includes(status),
@@ -69,7 +61,7 @@ export const SESSION_WHIMS = {
   ),
   unplace: onSession(
     session => isOpen(session) && PLACINGS.includes(session.coached.adjustment),
-    givingBack(training.unplaceSession),
+    ({ id }) => ({ thunk: training.unplaceSession(id), takesBack: true }),
   ),
   feel: onSession(
     ({ status }) => status === 'done',
@@ -87,7 +79,7 @@ export const SESSION_WHIMS = {
   ),
   unlink: onSession(
     ({ activityId }) => activityId,
-    ({ id }) => ({ thunk: training.unlinkActivity(id) }),
+    ({ id }) => ({ thunk: training.unlinkActivity(id), takesBack: true }),
   ),
   start: onSession(canStart, session => ({ thunk: startSession(session) })),
 

@@ -207,6 +207,8 @@ export default {
       adaptToast: 'Die Woche ist wieder angepasst.',
       cut: {
         title: 'Eine leichtere Woche',
+        recounted:
+          'Mit deinen nachträglichen Einträgen wären in {{days}} Tagen {{planned}} geplant gewesen. Du hast {{done}} trainiert, deshalb ist die Woche ab {{week}} um {{percent}} leichter.',
         next: 'Du hast in den letzten {{days}} Tagen {{done}} von {{planned}} trainiert, deshalb ist die nächste Woche {{percent}} leichter.',
         current:
           'Du hast in den {{days}} Tagen vor dem {{date}} {{done}} von {{planned}} trainiert, deshalb ist diese Woche {{percent}} leichter.',
@@ -214,6 +216,8 @@ export default {
       },
       raise: {
         title: 'Eine größere Woche',
+        recounted:
+          'Mit deinen nachträglichen Einträgen wären in {{days}} Tagen {{planned}} geplant gewesen. Du hast {{done}} trainiert, deshalb ist die Woche ab {{week}} um {{percent}} größer.',
         next: 'Du hast in den letzten {{days}} Tagen {{done}} statt {{planned}} trainiert und keine harte Einheit verpasst, deshalb wächst die nächste Woche um {{percent}}.',
         current:
           'Du hast in den {{days}} Tagen vor dem {{date}} {{done}} statt {{planned}} trainiert und keine harte Einheit verpasst, deshalb wächst diese Woche um {{percent}}.',

@@ -206,6 +206,8 @@ export default {
       adaptToast: 'That week is adapted again.',
       cut: {
         title: 'A lighter week',
+        recounted:
+          'With what you have added or removed since, {{days}} days would have asked for {{planned}}. You did {{done}}, so the week of {{week}} is {{percent}} lighter.',
         next: 'You did {{done}} of {{planned}} in the last {{days}} days, so next week is {{percent}} lighter.',
         current:
           'You did {{done}} of {{planned}} in the {{days}} days before {{date}}, so this week is {{percent}} lighter.',
@@ -213,6 +215,8 @@ export default {
       },
       raise: {
         title: 'A bigger week',
+        recounted:
+          'With what you have added or removed since, {{days}} days would have asked for {{planned}}. You did {{done}}, so the week of {{week}} is {{percent}} bigger.',
         next: 'You did {{done}} of {{planned}} in the last {{days}} days and missed no hard session, so next week grows by {{percent}}.',
         current:
           'You did {{done}} of {{planned}} in the {{days}} days before {{date}} and missed no hard session, so this week grows by {{percent}}.',

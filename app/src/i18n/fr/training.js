@@ -207,6 +207,8 @@ export default {
       adaptToast: 'Cette semaine est de nouveau adaptée.',
       cut: {
         title: 'Une semaine plus légère',
+        recounted:
+          'Avec ce que vous avez ajouté ou retiré depuis, {{days}} jours auraient demandé {{planned}}. Vous avez fait {{done}}\u00a0: la semaine du {{week}} est allégée de {{percent}}.',
         next: 'Vous avez fait {{done}} sur {{planned}} ces {{days}} derniers jours\u00a0: la semaine prochaine est allégée de {{percent}}.',
         current:
           'Vous avez fait {{done}} sur {{planned}} dans les {{days}} jours avant le {{date}}\u00a0: cette semaine est allégée de {{percent}}.',
@@ -214,6 +216,8 @@ export default {
       },
       raise: {
         title: 'Une semaine plus chargée',
+        recounted:
+          'Avec ce que vous avez ajouté ou retiré depuis, {{days}} jours auraient demandé {{planned}}. Vous avez fait {{done}}\u00a0: la semaine du {{week}} augmente de {{percent}}.',
         next: 'Vous avez fait {{done}} pour {{planned}} prévues ces {{days}} derniers jours, sans manquer de séance dure\u00a0: la semaine prochaine augmente de {{percent}}.',
         current:
           'Vous avez fait {{done}} pour {{planned}} prévues dans les {{days}} jours avant le {{date}}, sans manquer de séance dure\u00a0: cette semaine augmente de {{percent}}.',

@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import {
   addDays,
   automaticChanges,
+  daysBetween,
   makeUpOffer,
   mondayOf,
   raceReadiness,
@@ -81,15 +82,26 @@ export const selectReadiness = selectorByKey(planId =>
   ),
 );
 
+const ALERT_AGAIN_DAYS = 42;
+
+const hasRelapsed = ({ weeks }, { date }, today) =>
+  weeks.some(({ monday, doneS, onTrackS }) => monday > date && doneS >= onTrackS) &&
+  daysBetween(date, today) > ALERT_AGAIN_DAYS;
+
 /** A sport that is behind or at risk, until the athlete has read that. */
 export const selectReadinessAlert = stableSelector(
-  [selectFollowedPlan, ofFollowedPlan(selectReadiness), state => state.records.changeReply],
-  (plan, sports, replies) =>
+  [
+    selectFollowedPlan,
+    ofFollowedPlan(selectReadiness),
+    state => state.records.changeReply,
+    selectToday,
+  ],
+  (plan, sports, replies, today) =>
     sports
       .filter(({ hasWorsened }) => hasWorsened)
       .map(each => ({
         ...each,
         id: `ready:${plan.id}:${plan.raceDate}:${each.sport}:${each.verdict}`,
       }))
-      .find(({ id }) => !replies[id]),
+      .find(alert => !replies[alert.id] || hasRelapsed(alert, replies[alert.id], today)),
 );

@@ -6,7 +6,7 @@ function adaptedWeek({ reason, date, weekStart, factor, figures }, { t, format, 
   // Rounding to five minutes doesn't make 10% into 9%, but a limit that held the change back does.
   const isInFull = Math.abs(afterS - factor * beforeS) <= DURATION_STEP_S;
   const tense = weekStart > today ? 'next' : weekStart === mondayOf(today) ? 'current' : 'past';
-  return t(`training.change.${reason}.${tense}`, {
+  return t(`training.change.${reason}.${figures.isRecounted ? 'recounted' : tense}`, {
     done: format.hours(doneS).value,
     planned: format.hours(plannedS).text,
     days,

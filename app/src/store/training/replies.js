@@ -1,11 +1,13 @@
 import { selectToday } from '../device/selectors.js';
-import { write, writeUndoable } from '../records/write.js';
+import { writeFrom, writeUndoable } from '../records/write.js';
 import { SILENCE_REPLY_ID } from './changeSelectors.js';
 
 const reply = ({ id, factor }, keepOriginal = false) => ({ id, factor, seen: true, keepOriginal });
 
 export const acknowledgeChange = change =>
-  write({ put: { changeReply: [reply(change, change.keepOriginal)] } });
+  writeFrom(state => ({
+    put: { changeReply: [{ ...reply(change, change.keepOriginal), date: selectToday(state) }] },
+  }));
 
 export const keepOriginalWeek = (change, keepOriginal) =>
   writeUndoable({ put: { changeReply: [reply(change, keepOriginal)] } });
