@@ -48,6 +48,8 @@ function look(state) {
     sessionNamed: keyBy(sessions, nameOf),
     marks: sessions
       .filter(({ status, activityId }) => ['done', 'skipped'].includes(status) && !activityId)
+      // A session that the athlete gave another sport is still the one that they marked.
+      .filter(({ coached }) => coached.adjustment !== 'otherSport')
       .map(session => ({ name: outcomeOf(session).name, value: markOf(session) })),
     activities: selectActivitiesBetween(state, ...SEASON),
     timeOff: training.selectTimeOff(state),

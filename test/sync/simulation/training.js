@@ -23,13 +23,14 @@ const shorteningOf = session => ({
   agrees: (isShort, wasShortened) => isShort || !wasShortened,
 });
 
-export const standingOf = ({ id, localDate, sport }) => ({
+export const standingOf = ({ id, name: sessionId, localDate, sport }) => ({
   name: `activity ${id}`,
   read({ activities, sessions }) {
     if (!activities.some(activity => activity.id === id)) return 'absent';
-    // Another phone may have credited its session to an activity of a nearby day.
-    const isItsOwn = ({ date, linkedSourceIds }) =>
+    // Another phone may have had its session done on another day, or credited to a nearby activity.
+    const isItsOwn = ({ id: ownId, date, linkedSourceIds }) =>
       date === localDate ||
+      ownId === sessionId ||
       (linkedSourceIds.length > 0 && Math.abs(daysBetween(date, localDate)) <= CREDIT_DAYS);
     const own = sessions.filter(each => sportsOfSession(each).includes(sport) && isItsOwn(each));
     return own.some(each => !isOpen(each)) ? 'in the plan' : 'listed';
@@ -37,10 +38,11 @@ export const standingOf = ({ id, localDate, sport }) => ({
   agrees: (shown, said) => shown === said || (said === 'listed' && shown !== 'absent'),
 });
 
-export async function record(hand, { date, sport, plannedDurationS }) {
+export async function record(hand, { id, date, sport, plannedDurationS }) {
   const { world, dice } = hand;
   const at = `${10 + (world.recordings.length % 8)}:00:00`;
   const source = aSource(`strava:${world.recordings.length}`, {
+    name: id,
     sport,
     localDate: date,
     at,
