@@ -23,6 +23,11 @@ const leadOf = (day, other) =>
 export const outranksDay = (day, other) =>
   (leadOf(day, other) || other.sessions.length - day.sessions.length) > 0;
 
+/** A clock that ran ahead stored the day before it came, for a plan that was then left. */
+const isOfLeftPlan = (stored, day) => stored.planId !== day.planId && !stored.doneCount;
+
 /** On one phone, an older plan that happens to match the day's activities was not trained by. */
 export const replacesDay = (day, stored) =>
-  !stored || (day.plannedOn >= stored.plannedOn && leadOf(day, stored) > 0);
+  !stored ||
+  isOfLeftPlan(stored, day) ||
+  (day.plannedOn >= stored.plannedOn && leadOf(day, stored) > 0);

@@ -1,3 +1,4 @@
+import { addDays } from '@tercet/core';
 import { deleteActivity } from '../../app/src/store/activities/index.js';
 import { readDevice } from '../../app/src/store/device/watchDevice.js';
 import { disconnect } from '../../app/src/store/imports/index.js';
@@ -14,8 +15,13 @@ beforeEachPhone(given => (phone = given));
 const TUESDAY = '2027-01-05T18:00:00.000Z';
 
 function plan(sport, dates) {
+  const leftOn = addDays(dates.at(-1), 1);
   const put = {
     plan: [sampleRecord('plan', { id: 'plan' })],
+    following: [
+      { id: dates[0], startDate: dates[0], planId: 'plan' },
+      { id: leftOn, startDate: leftOn, planId: null },
+    ],
     day: dates.map(date =>
       sampleRecord('day', {
         id: date,

@@ -145,6 +145,16 @@ test('one launch with the clock two months ahead leaves no trace', async () => {
   expect(outline(phone.sessions())).toEqual(outline(other.sessions()));
 });
 
+test('days stored by a clock that ran ahead make way for those of the next plan', async () => {
+  const phone = await newAthlete();
+  await phone.trainUntil('2027-01-20');
+  for (const date of ['2027-03-20', '2027-01-20']) await phone.openOn(date);
+  await phone.dispatch(createPlan(SPRINT, { replacing: [phone.planId] }));
+  const [{ id, date }] = phone.between('2027-01-20', '2027-01-20');
+  await phone.openOn('2027-01-21');
+  expect(phone.between(date, date)).toMatchObject([{ id, status: 'missed' }]);
+});
+
 test('a clock set back deletes no day', async () => {
   const phone = await newAthlete();
   await phone.trainUntil('2027-02-24', ({ long }) => long);

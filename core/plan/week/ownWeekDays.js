@@ -40,8 +40,10 @@ export function dayFor(
     day =>
       day.room > 0 && allows(day, slot.sport) && (isUsual(day) || !day.isQuiet || !isDemanding),
   );
-  const shownDay = best.find(day => dateOfDay(week.monday + day.index) === shown[slot.id]?.date);
+  const wasShown = ({ id }, { index }) => shown[id]?.date === dateOfDay(week.monday + index);
+  const shownDay = best.find(day => wasShown(slot, day));
   if (shownDay) return shownDay;
+  best = best.filter(day => !waiting.some(other => wasShown(other, day)));
   best = preferring(best, day => !followsLongRun(season, week, day, slot));
   if (isHard(slot) && !slot.isBig) {
     best = preferring(
