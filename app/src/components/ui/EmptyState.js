@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { faded, RADIUS, themedStyles, useColors } from '../../theme/index.js';
+import { faded, RADIUS, themedStyles, useColors, useIsTextLarge } from '../../theme/index.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';
 
@@ -7,15 +7,18 @@ import { Text } from './Text.js';
 export function EmptyState({ icon: Icon, title, message, children }) {
   const styles = useStyles();
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   return (
-    <Stack gap={20} style={styles.empty}>
-      <View aria-hidden style={styles.halo}>
-        <View style={styles.halo}>
-          <View style={styles.disc}>
-            <Icon size={30} strokeWidth={2.25} color={colors.onAccent} />
+    <Stack gap={20} style={!isTextLarge && styles.empty}>
+      {!isTextLarge && (
+        <View aria-hidden style={styles.halo}>
+          <View style={styles.halo}>
+            <View style={styles.disc}>
+              <Icon size={30} strokeWidth={2.25} color={colors.onAccent} />
+            </View>
           </View>
         </View>
-      </View>
+      )}
       <Stack gap={6}>
         <Text variant="figureSmall" role="heading" center>
           {title}

@@ -9,6 +9,7 @@ import { Button, IconButton, Stack } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { pressTimer } from '../../store/live/index.js';
+import { useIsTextLarge } from '../../theme/index.js';
 import { FinishButton } from './FinishButton.js';
 
 export function Controls({ session, reading, onLeave }) {
@@ -16,6 +17,7 @@ export function Controls({ session, reading, onLeave }) {
   const run = useRun();
   const { bottom } = useSafeAreaInsets();
   const { isPaused, isOver } = reading;
+  const isTextLarge = useIsTextLarge();
   const isSwim = session.sport === 'swim';
 
   const press = change => run(pressTimer(change));
@@ -29,11 +31,11 @@ export function Controls({ session, reading, onLeave }) {
       onPress={() => press(isPaused ? resumeTimer : pauseTimer)}
     />
   );
+  const finish = <FinishButton session={session} reading={reading} onLeave={onLeave} />;
   return (
     <Stack row={isSwim} wrap={isSwim} gap={8} style={{ paddingBottom: bottom }}>
-      {isSwim ? (
-        pause
-      ) : (
+      {(isSwim || isTextLarge) && pause}
+      {!isSwim && (
         <Stack row gap={8}>
           <IconButton
             repeats
@@ -42,7 +44,7 @@ export function Controls({ session, reading, onLeave }) {
             style={styles.round}
             onPress={() => press(stepBack)}
           />
-          {pause}
+          {isTextLarge ? <Stack grow>{finish}</Stack> : pause}
           <IconButton
             repeats
             icon={SkipForward}
@@ -53,7 +55,7 @@ export function Controls({ session, reading, onLeave }) {
           />
         </Stack>
       )}
-      <FinishButton session={session} reading={reading} onLeave={onLeave} />
+      {(isSwim || !isTextLarge) && finish}
     </Stack>
   );
 }

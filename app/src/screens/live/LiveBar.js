@@ -45,7 +45,11 @@ export function LiveBar({ session, reading, onLeave }) {
         <Text variant="figureSmall" testID="elapsed">
           {format.clock(Math.floor(reading.elapsedMs / 1000))}
         </Text>
-        <Text variant="caption" tone={reading.isPaused ? 'warning' : 'second'}>
+        <Text
+          variant="caption"
+          tone={reading.isPaused ? 'warning' : 'second'}
+          maxFontSizeMultiplier={1.5}
+        >
           {reading.isPaused
             ? t('live.paused')
             : t('live.ofPlanned', { time: format.clock(session.plannedDurationS) })}

@@ -29,7 +29,7 @@ function RaceResult({ race }) {
 
   const footer = hasFinish && (
     <Stack row wrap gap={8}>
-      <Button variant="secondary" label={t('result.correct')} onPress={type} />
+      <Button grow variant="secondary" label={t('result.correct')} onPress={type} />
       {isConfirmed ? (
         <Button
           grow

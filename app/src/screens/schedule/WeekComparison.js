@@ -4,7 +4,7 @@ import { Figure, Stack, Text } from '../../components/ui/index.js';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { RADIUS, useColors } from '../../theme/index.js';
+import { RADIUS, useColors, useIsTextLarge } from '../../theme/index.js';
 
 // Two columns side by side leave little room to grow.
 const TABLE_SCALE = 1.2;
@@ -42,10 +42,11 @@ function DaySessions({ sessions }) {
 export function WeekComparison({ monday, before, after, beforeS, afterS }) {
   const t = useTranslate();
   const format = useFormat();
+  const isTextLarge = useIsTextLarge();
   return (
     <Stack gap={6}>
       <Stack row gap={6}>
-        <View style={styles.weekday} />
+        {!isTextLarge && <View style={styles.weekday} />}
         <Stack grow>
           <Figure size="small" label={t('schedule.before')} {...format.hours(beforeS)} />
         </Stack>
@@ -59,12 +60,12 @@ export function WeekComparison({ monday, before, after, beforeS, afterS }) {
         </Stack>
       </Stack>
       {datesBetween(monday, addDays(monday, 6)).map(date => (
-        <Stack key={date} row gap={6} align="stretch">
+        <Stack key={date} row wrap={isTextLarge} gap={6} align="stretch">
           <Text
             variant="label"
             tone="second"
             maxFontSizeMultiplier={TABLE_SCALE}
-            style={styles.weekday}
+            style={isTextLarge ? styles.weekdayAbove : styles.weekday}
           >
             {format.date(date, 'weekdayShort')}
           </Text>
@@ -78,6 +79,7 @@ export function WeekComparison({ monday, before, after, beforeS, afterS }) {
 
 const styles = StyleSheet.create({
   weekday: { width: 36, alignSelf: 'center' },
+  weekdayAbove: { width: '100%' },
   day: {
     minHeight: 28,
     justifyContent: 'center',

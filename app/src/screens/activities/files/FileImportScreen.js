@@ -71,6 +71,7 @@ export function FileImportScreen() {
             message={t('activities.files.intro')}
           />
         }
+        tabIndex={0}
         windowSize={5}
         contentContainerStyle={styles.content}
       />
