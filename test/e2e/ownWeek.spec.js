@@ -54,7 +54,7 @@ test('a move onto the rest day is refused, and leads to changing that week', asy
   await app.button('Next week').click();
   await app.phone.getByTestId('move-to-2027-01-18').click();
   await app.button('Change week').click();
-  await setDay(app, 'Monday', 'Free');
+  await setDay(app, 'Monday', 'Any');
   await expect(app.text('Keep at least one day off')).toBeVisible();
   await setDay(app, 'Tuesday', 'Off');
   await expect(shown(app, 'own-2027-01-18')).toContainText(/\d\s(min|h)/);
@@ -74,6 +74,19 @@ test('a session is swapped for another sport, brought back and lengthened', asyn
   await app.phone.getByRole('button', { name: /^Lengthen to/ }).click();
   await app.reload();
   await expect(today).toContainText('You made this session longer');
+});
+
+test('a day taken off says that its swapped session goes', async ({ app }) => {
+  await app.adjust('Swap');
+  await app.phone.getByRole('radio', { name: /^Another sport/ }).click();
+  await app.button('Swap session').click();
+  await app.tab('Plan');
+  await app.button('Change this week').click();
+  await setDay(app, 'Tuesday', 'Off');
+  await expect(shown(app, 'own-2027-01-12')).toContainText('no longer fits, and is taken back');
+  await app.button('Apply').click();
+  await app.tab('Today');
+  await expect(app.phone.getByRole('heading', { name: 'Rest day' })).toBeVisible();
 });
 
 test('a session from the library is added under a move’s warnings, and removed', async ({

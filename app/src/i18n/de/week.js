@@ -34,7 +34,8 @@ export default {
     apply: 'Übernehmen',
     applied_one: 'Woche geändert.',
     applied_other: '{{count}} Wochen geändert.',
-    lost: '„{{title}}“ hattest du für diesen Tag gewählt. Die Einheit passt nicht mehr und entfällt.',
+    lost: 'Deine Änderung an der Einheit dieses Tages passt nicht mehr und wird zurückgenommen.',
+    lost_added: '„{{title}}“ hattest du hinzugefügt. Die Einheit passt nicht mehr und entfällt.',
     nextWeek:
       'Damit sie auf dieser Woche aufbaut, hat die Woche {{week}} dann {{to}} statt {{from}}.',
     offer: 'Woche ändern',

@@ -35,7 +35,8 @@ export default {
     apply: 'Appliquer',
     applied_one: 'Semaine modifiée.',
     applied_other: '{{count}} semaines modifiées.',
-    lost: 'La séance « {{title}} », choisie pour ce jour, ne tient plus et sera retirée.',
+    lost: 'Votre modification de la séance de ce jour ne tient plus et sera annulée.',
+    lost_added: 'La séance « {{title}} », que vous aviez ajoutée, ne tient plus et sera retirée.',
     nextWeek:
       'Pour s’appuyer sur cette semaine, celle du {{week}} comptera {{to}} au lieu de {{from}}.',
     offer: 'Modifier',

@@ -1,12 +1,15 @@
-import { WEEKDAYS, weekdayOf } from '@tercet/core';
-import { minBy } from 'es-toolkit';
+import { weekdayOf } from '@tercet/core';
+import { minBy, xor } from 'es-toolkit';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Chips, Notice, Stack, Text } from '../../components/ui/index.js';
+import { Chips, Notice, Stack, Text, Touchable } from '../../components/ui/index.js';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
+import { TOUCH_SIZE, useColors } from '../../theme/index.js';
 
 const STEPS = [30, 60, 90];
 
@@ -14,6 +17,28 @@ const STEPS = [30, 60, 90];
 function stepsWith(usual) {
   const nearest = usual && minBy(STEPS, step => Math.abs(step - usual));
   return STEPS.map(step => (step === nearest ? usual : step));
+}
+
+function PoolTick({ day, isOff, hasPool, onPress }) {
+  const t = useTranslate();
+  const colors = useColors();
+  const isTicked = hasPool && !isOff;
+  const Box = isTicked ? SquareCheck : Square;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isTicked}
+      aria-label={t('ownWeek.poolOn', { day })}
+      disabled={isOff}
+      style={styles.pool}
+      onPress={onPress}
+    >
+      <Text variant="rowTitle" tone={isTicked ? 'main' : 'second'}>
+        {t('ownWeek.pool')}
+      </Text>
+      <Box aria-hidden size={22} color={isTicked ? colors.accentText : colors.secondText} />
+    </Touchable>
+  );
 }
 
 /** One day's time and pool, under the sessions that it would get. It names the athlete's own that are `lost`. */
@@ -43,8 +68,7 @@ export function DayChoice({ date, plan, days, asksPool, sessions, lost, onChange
 
   const setMinutes = chosen =>
     onChange({ ...days, minutes: days.minutes.map((old, at) => (at === weekday ? chosen : old)) });
-  const setPoolDays = chosen =>
-    onChange({ ...days, poolDays: WEEKDAYS.filter(each => chosen.includes(each)) });
+  const switchPool = () => onChange({ ...days, poolDays: xor(days.poolDays, [weekday]).sort() });
 
   return (
     <Stack gap={6} testID={`own-${date}`} style={styles.day}>
@@ -59,11 +83,11 @@ export function DayChoice({ date, plan, days, asksPool, sessions, lost, onChange
           </Text>
         </Stack>
         {isOpen && asksPool && (
-          <Chips
-            label={t('ownWeek.poolOn', { day })}
-            options={[{ value: weekday, label: t('ownWeek.pool'), disabled: minutes === 0 }]}
-            value={days.poolDays}
-            onChange={setPoolDays}
+          <PoolTick
+            day={day}
+            isOff={minutes === 0}
+            hasPool={days.poolDays.includes(weekday)}
+            onPress={switchPool}
           />
         )}
       </Stack>
@@ -72,7 +96,10 @@ export function DayChoice({ date, plan, days, asksPool, sessions, lost, onChange
         <Notice
           key={session.id}
           tone="warning"
-          message={t('ownWeek.lost', { title: sessionTitle(session, t) })}
+          message={t('ownWeek.lost', {
+            context: session.added && 'added',
+            title: sessionTitle(session, t),
+          })}
         />
       ))}
     </Stack>
@@ -81,5 +108,6 @@ export function DayChoice({ date, plan, days, asksPool, sessions, lost, onChange
 
 const styles = StyleSheet.create({
   day: { padding: 12 },
+  pool: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: TOUCH_SIZE },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
 });

@@ -96,7 +96,9 @@ function OwnWeekForm({ plan, monday, navigation }) {
 export function OwnWeekScreen({ navigation, route: { params } }) {
   const plan = useSelector(state => selectPlan(state, params.planId));
   if (plan?.status === 'active')
-    return <OwnWeekForm plan={plan} monday={params.monday} navigation={navigation} />;
+    return (
+      <OwnWeekForm key={params.monday} plan={plan} monday={params.monday} navigation={navigation} />
+    );
   return (
     <Screen>
       <NoPlan />
