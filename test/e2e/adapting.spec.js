@@ -1,6 +1,7 @@
 import { addDays, mondayOf, weekdayOf } from '@tercet/core';
 import { planDriver } from '../support/planDriver.js';
 import { shown } from './activitySteps.js';
+import { unfold } from './debriefSteps.js';
 import { expect, test } from './fixtures.js';
 
 /** A week at a time: marks the sessions before a date that `isDone` picks. */
@@ -30,10 +31,11 @@ const open = async (app, name) => {
 async function readOnTo(app, testId) {
   const card = app.phone.getByTestId(testId);
   const answer = app.phone
-    .getByTestId(/plan-change|make-up-offer/)
+    .getByTestId(/plan-change|make-up-offer|readiness-alert/)
     .getByRole('button', { name: /^(Got it|No, thanks)$/ });
   await expect(async () => {
-    if (await answer.isVisible()) await answer.click({ timeout: 1000 });
+    if ((await answer.isVisible()) && (await card.isHidden()))
+      await answer.click({ timeout: 1000 });
     await expect(card).toBeVisible({ timeout: 1000 });
   }).toPass();
   return card;
@@ -44,6 +46,7 @@ test('a lighter week explains itself once, and the athlete can keep the original
 }) => {
   await app.button('Done').click();
   await app.setClock('2027-01-20T08:00');
+  await unfold({ app }, 'silence');
   await app.button('I trained, but didn’t log it').click();
   const cut = app.phone
     .getByTestId('plan-change')
@@ -83,6 +86,8 @@ test('after a week without training Today asks what happened, and backdates the 
 }) => {
   await app.button('Done').click();
   await app.setClock('2027-01-21T08:00');
+  await expect(app.text('8 days without training')).toBeInViewport();
+  await unfold({ app }, 'silence');
   await expect(app.phone.getByTestId('silence')).toContainText('no training for 8 days');
   await app.button('Travel').click();
   await app.button('Save time off').click();

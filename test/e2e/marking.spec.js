@@ -27,6 +27,24 @@ test('check 7: a session left unmarked past midnight is missed, and consistency 
   await expect(consistency).toContainText('100%');
 });
 
+test('a new day opens at its session, and yesterday’s forgotten Done takes one tap', async ({
+  app,
+}) => {
+  await app.text('Tomorrow').scrollIntoViewIfNeeded();
+  await app.setClock('2027-01-13T08:00');
+  await expect(app.text('Good morning')).toBeInViewport();
+
+  await app.button('I did it').click();
+  await expect(app.phone.getByTestId('consistency')).toContainText('100%');
+  await expect(app.phone.getByTestId('yesterday')).toBeHidden();
+});
+
+test('falling ill is one step from today’s session', async ({ app }) => {
+  await app.adjust('Time off');
+  await app.button('Save time off').click();
+  await expect(app.text('Get well first')).toBeVisible();
+});
+
 test('Done takes the actual time, and refuses one that makes no sense', async ({ app }) => {
   await app.button('Done').click();
   await app.adjust('Edit time');

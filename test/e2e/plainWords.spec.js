@@ -1,5 +1,7 @@
+import { aGoal } from '../support/goals.js';
 import { NEW_RUNNER, trainUntil } from '../support/liveDriver.js';
 import { shown } from './activitySteps.js';
+import { unfold } from './debriefSteps.js';
 import { expect, test } from './fixtures.js';
 
 test('a beginner can read every target as effort, and open each step and term', async ({ app }) => {
@@ -26,6 +28,18 @@ test('a first-timer gets one lesson a week', async ({ app }) => {
   }
   await app.setClock('2027-01-18T08:00');
   await expect(shown(app, 'lesson')).toContainText('Easy means easy');
+});
+
+test('open-water safety stands above the session, and waits for no offer', async ({ app }) => {
+  const learner = { type: 'sprint', level: 'beginner', longestRecent: { swimM: 100 } };
+  await app.signIn({ goal: aGoal({ ...learner, raceDate: '2027-02-09' }) });
+  await app.show('Today');
+  await app.button('Done').first().click();
+  await app.setClock('2027-01-18T08:00');
+  await expect(app.text('Open water, safely')).toBeInViewport();
+  await unfold({ app }, 'lesson');
+  await app.button('Thanks, noted').click();
+  await expect(shown(app, 'lesson')).toBeHidden();
 });
 
 const STATUS_BAR = 20;

@@ -2,6 +2,7 @@ import { gzipSync } from 'node:zlib';
 import { addDays, weekdayOf } from '@tercet/core';
 import { fitBytes, steadyPoints } from '../support/activityFiles.js';
 import { importFiles, shown } from './activitySteps.js';
+import { unfold } from './debriefSteps.js';
 import { expect, test } from './fixtures.js';
 import { addTuneUp, prescribed, race, signUp, train, wakeOn } from './seasonSteps.js';
 import { choose, field, press } from './zoneSteps.js';
@@ -39,6 +40,7 @@ test('a beginner’s sprint, with a slack start, a test, the flu and a tune-up',
   await test.step('nine silent days turn out to be the flu', async () => {
     await train(app, addDays(testDate, 1), '2027-03-01');
     await wakeOn(app, '2027-03-10');
+    await unfold({ app }, 'silence');
     await app.button('Illness').click();
     await app.button('Save time off').click();
     await readCoach(app, 'an easy week at 50%');

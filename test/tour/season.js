@@ -1,5 +1,6 @@
 import { addDays } from '@tercet/core';
 import { groupBy } from 'es-toolkit';
+import { unfold } from '../e2e/debriefSteps.js';
 
 export async function season({ app, signInSample, press, choose, visit, stop }) {
   await signInSample();
@@ -15,6 +16,8 @@ export async function season({ app, signInSample, press, choose, visit, stop }) 
   await wake(double.date, 'Today, two sessions');
   await wake('2027-01-18', 'Today, rest day');
   await wake('2027-01-21', 'Today, after a silence');
+  await unfold({ app }, 'silence');
+  await stop('Today, what happened');
   await press('training.timeOff.reasons.injury');
   await stop('Time off');
   await choose('training.timeOff.reasons.illness');

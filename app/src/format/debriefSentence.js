@@ -1,10 +1,13 @@
+import { upperFirst } from 'es-toolkit';
 import { poolUnitOf, targetFigure, zoneFigure } from './zoneFigures.js';
 
 function figuresOf(session, debrief, { t, format }) {
   const { verdict, value, target, repeats, hits } = debrief;
   if (!target) {
     const [done, planned] = [session.doneS, session.plannedDurationS].map(format.duration);
-    return t('debrief.against', { value: done.text, target: planned.text });
+    return (
+      done.text !== planned.text && t('debrief.against', { value: done.text, target: planned.text })
+    );
   }
   // Hits and misses average out, so an average is quoted only where none was hit.
   if (repeats?.length > 1 && (hits > 0 || verdict === 'incomplete')) {
@@ -27,12 +30,12 @@ export function debriefSentence(session, debrief, { t, format }) {
   const { verdict, sport, hardS, repeats } = debrief;
   const figures = figuresOf(session, debrief, { t, format });
   const leg = session.sport === 'brick' && sport && t(`sports.${sport}`);
-  const inLeg = verdict === 'legMissing' ? leg : t('debrief.inLeg', { sport: leg, figures });
-  return t('debrief.sentence', {
-    figures: leg ? inLeg : figures,
-    verdict: t(`debrief.verdicts.${isOnlyNear(debrief) ? 'nearTarget' : verdict}`, {
-      hard: hardS && format.duration(hardS).text,
-      found: repeats?.filter(repeat => repeat.value).length,
-    }),
+  const inLeg =
+    verdict === 'legMissing' || !figures ? leg : t('debrief.inLeg', { sport: leg, figures });
+  const words = t(`debrief.verdicts.${isOnlyNear(debrief) ? 'nearTarget' : verdict}`, {
+    hard: hardS && format.duration(hardS).text,
+    found: repeats?.filter(repeat => repeat.value).length,
   });
+  if (!leg && !figures) return `${upperFirst(words)}.`;
+  return t('debrief.sentence', { figures: leg ? inLeg : figures, verdict: words });
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { HOUR_S, mondayOf } from '@tercet/core';
+import { HOUR_S, MINUTE_S, mondayOf } from '@tercet/core';
 import { maxBy } from 'es-toolkit';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
@@ -45,6 +45,10 @@ function LongSessions({ readiness: { sport, weeks, neededS } }) {
   );
   const { doneS, plannedS } = weeks[selected];
   const length = seconds => (seconds ? format.duration(seconds).text : undefined);
+  // So that the axis has round figures.
+  const unitS = weeks.some(week => Math.max(week.doneS, week.plannedS, neededS) > 1.25 * HOUR_S)
+    ? HOUR_S
+    : MINUTE_S;
   const weekName = t('readiness.week', { date: format.date(weeks[selected].monday, 'short') });
   return (
     <>
@@ -56,11 +60,11 @@ function LongSessions({ readiness: { sport, weeks, neededS } }) {
         describe={() => `${weekName}: ${format.duration(Math.max(doneS, plannedS)).text}`}
         height={150}
         bars={weeks}
-        parts={[{ key: sport, y: week => week.doneS / HOUR_S, color: colors.sport[sport] }]}
-        target={week => week.plannedS / HOUR_S}
-        goal={neededS / HOUR_S}
+        parts={[{ key: sport, y: week => week.doneS / unitS, color: colors.sport[sport] }]}
+        target={week => week.plannedS / unitS}
+        goal={neededS / unitS}
         formatX={week => format.date(week.monday, 'short')}
-        formatY={hours => format.hours(hours * HOUR_S).value}
+        formatY={units => format.hours(units * unitS).value}
         selected={selected}
         onSelect={index => setMonday(weeks[index].monday)}
       />

@@ -63,7 +63,7 @@ export function SessionActions({ session }) {
   return (
     <Stack gap={8}>
       <MainActions session={session} />
-      <SessionNote session={session} />
+      {status !== 'planned' && <SessionNote session={session} />}
       <Stack row wrap gap={8}>
         {lesserActions.map((action, place) => (
           <Button
@@ -76,6 +76,7 @@ export function SessionActions({ session }) {
           />
         ))}
       </Stack>
+      {status === 'planned' && <SessionNote session={session} />}
       {open && (
         <open.Sheet
           session={session}

@@ -84,7 +84,7 @@ export default {
       'Kein Lauf in den letzten sechs Wochen; dieser Wettkampf verlangt etwa {{needed}}.',
     steps: {
       none: 'Bleib bei deinen langen Einheiten: Sie bringen dich auf {{reach}}.',
-      reached: 'Deine längste Einheit liegt hinter dir.',
+      reached: 'Diese Länge reicht dafür schon.',
       longest:
         'Der Plan wäre jetzt bei {{line}}. Mach jede Woche wenigstens die lange Einheit, dann kommst du noch auf {{reach}}.',
       volume:

@@ -28,8 +28,8 @@ export default {
     consistency: 'Beständigkeit',
     recorded: 'Heute aufgezeichnet',
     yesterday: 'Gestern',
-    missedHint:
-      'Doch trainiert? Öffne die Einheit und hake sie ab. Sonst musst du nichts nachholen.',
+    didIt: 'Habe ich gemacht',
+    missedHint: 'Falls nicht, musst du nichts nachholen.',
     tomorrow: 'Morgen',
   },
 };

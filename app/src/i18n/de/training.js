@@ -120,6 +120,7 @@ export default {
         taper: 'Weniger Umfang, frische Beine',
         recovery: 'Erholungswoche: Das Training wirkt nach',
         tuneUp: 'Leichtere Woche für deinen Testwettkampf',
+        comeback: 'Eine lockere Woche für den Wiedereinstieg',
         race: 'Wettkampfwoche: spritzig bleiben, gut ausruhen',
       },
     },
@@ -186,6 +187,7 @@ export default {
         'Du beginnst mit einer lockeren Woche zu 50\u00a0% deines üblichen Umfangs und einer zu 75\u00a0%, ohne Tests, dann folgt eine zu höchstens 90\u00a0%.',
     },
     silence: {
+      days: '{{days}} Tage ohne Training',
       label: 'Kurz gefragt',
       title: 'Was war los?',
       message:
@@ -288,9 +290,12 @@ export default {
         title_bike: 'Die lange Ausfahrt nachholen?',
         title_run: 'Den langen Lauf nachholen?',
         message:
-          'Du hast am {{missed}} {{duration}} verpasst, und lange Einheiten zählen im Wettkampf am meisten. Am {{date}} ist Platz dafür.',
+          'Du hast am {{missed}} {{duration}} verpasst, und lange Einheiten zählen im Wettkampf am meisten.',
+        fits: 'Am {{date}} ist Platz dafür.',
+        fits_today: 'Heute ist Platz dafür.',
         replaces: 'Dafür entfällt „{{title}}“.',
         accept: 'Auf {{day}} legen',
+        accept_today: 'Heute nachholen',
       },
       weekday: {
         title: 'Eine Woche ohne {{day}}?',

@@ -80,7 +80,7 @@ export default {
     nothingYet_run: 'No run in the last six weeks; this race asks for about {{needed}}.',
     steps: {
       none: 'Keep to your long sessions: they take you to {{reach}}.',
-      reached: 'Your longest session is behind you.',
+      reached: 'You have already gone far enough for it.',
       longest:
         'By now the plan would have reached {{line}}. Do the long session every week, even if nothing else, and you still get to {{reach}}.',
       volume:

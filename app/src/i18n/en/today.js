@@ -28,7 +28,8 @@ export default {
     consistency: 'Consistency',
     recorded: 'Recorded today',
     yesterday: 'Yesterday',
-    missedHint: 'Did it after all? Open it and tap Done. If not, there is nothing to make up.',
+    didIt: 'I did it',
+    missedHint: 'If not, there is nothing to make up.',
     tomorrow: 'Tomorrow',
   },
 };

@@ -119,6 +119,7 @@ export default {
         taper: 'Less volume, fresh legs',
         recovery: 'A recovery week, to absorb the work',
         tuneUp: 'A lighter week, for your tune-up race',
+        comeback: 'An easy week, to build back up',
         race: 'Race week: stay sharp and rest well',
       },
     },
@@ -185,6 +186,7 @@ export default {
         'You return with an easy week at 50% of your usual time and one at 75%, without tests, then one at 90% at most.',
     },
     silence: {
+      days: '{{days}} days without training',
       label: 'Checking in',
       title: 'What happened?',
       message:
@@ -285,10 +287,12 @@ export default {
         title_swim: 'Make up your long swim?',
         title_bike: 'Make up your long ride?',
         title_run: 'Make up your long run?',
-        message:
-          'You missed {{duration}} on {{missed}}, and long sessions count most on race day. It fits on {{date}}.',
+        message: 'You missed {{duration}} on {{missed}}, and long sessions count most on race day.',
+        fits: 'It fits on {{date}}.',
+        fits_today: 'It fits today.',
         replaces: 'It takes the place of “{{title}}”.',
         accept: 'Move to {{day}}',
+        accept_today: 'Do it today',
       },
       weekday: {
         title: 'A week without {{day}}?',

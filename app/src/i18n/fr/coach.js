@@ -90,7 +90,7 @@ export default {
       'Pas de course à pied depuis six semaines\u00a0; cette course demande environ {{needed}}.',
     steps: {
       none: 'Tenez vos séances longues\u00a0: elles vous mènent à {{reach}}.',
-      reached: 'Votre plus longue séance est derrière vous.',
+      reached: 'Cette durée suffit déjà.',
       longest:
         'Le plan en serait déjà à {{line}}. Faites la séance longue chaque semaine, même seule, et vous atteindrez encore {{reach}}.',
       volume:

@@ -28,8 +28,8 @@ export default {
     consistency: 'Régularité',
     recorded: 'Enregistré aujourd’hui',
     yesterday: 'Hier',
-    missedHint:
-      'Vous l’avez faite\u00a0? Ouvrez-la pour la valider. Sinon, il n’y a rien à rattraper.',
+    didIt: 'Je l’ai faite',
+    missedHint: 'Sinon, il n’y a rien à rattraper.',
     tomorrow: 'Demain',
   },
 };

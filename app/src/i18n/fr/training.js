@@ -120,6 +120,7 @@ export default {
         taper: 'Moins de volume, des jambes fraîches',
         recovery: 'Semaine de récupération, pour assimiler',
         tuneUp: 'Semaine allégée pour votre course de préparation',
+        comeback: 'Une semaine facile, pour reprendre',
         race: 'Semaine de course\u00a0: du tonus et du repos',
       },
     },
@@ -186,6 +187,7 @@ export default {
         'Vous reprenez par une semaine facile à 50\u00a0% de votre volume habituel et une à 75\u00a0%, sans tests, puis une à 90\u00a0% au plus.',
     },
     silence: {
+      days: '{{days}} jours sans entraînement',
       label: 'Des nouvelles',
       title: 'Que s’est-il passé\u00a0?',
       message:
@@ -289,9 +291,12 @@ export default {
         title_bike: 'Rattraper votre sortie longue à vélo\u00a0?',
         title_run: 'Rattraper votre sortie longue à pied\u00a0?',
         message:
-          'Vous avez manqué {{duration}} le {{missed}}, et les séances longues comptent le plus le jour de la course. Elle a sa place le {{date}}.',
+          'Vous avez manqué {{duration}} le {{missed}}, et les séances longues comptent le plus le jour de la course.',
+        fits: 'Elle a sa place le {{date}}.',
+        fits_today: 'Elle a sa place aujourd’hui.',
         replaces: 'Elle remplace «\u00a0{{title}}\u00a0».',
         accept: 'Déplacer à {{day}}',
+        accept_today: 'La faire aujourd’hui',
       },
       weekday: {
         title: 'Une semaine sans le {{day}}\u00a0?',

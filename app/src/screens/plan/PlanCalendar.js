@@ -89,7 +89,7 @@ export function PlanCalendar({ plan }) {
             monday={week.monday}
             first={weeks[0].monday}
             last={weeks.at(-1).monday}
-            detail={volume}
+            detail={doneS + plannedS > 0 ? volume : t('training.week.noSession')}
             onChange={setChosenMonday}
           />
           {isFollowed && week.monday >= current.monday && (

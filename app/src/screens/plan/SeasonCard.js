@@ -1,6 +1,7 @@
 import { HeroCard, Pill, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
+import { isWeekOfReturn } from '../../store/plans/index.js';
 import { useColors } from '../../theme/index.js';
 import { SeasonBars } from './SeasonBars.js';
 
@@ -14,7 +15,10 @@ export function SeasonCard({ plan, weeks, week, onChange }) {
     ? t('training.week.number', { number: week.number, total: last.number })
     : t('training.week.leadIn');
   const isLight = week.kind === 'recovery' || week.kind === 'tuneUp';
-  const theme = week === last && !plan.noRace ? 'race' : isLight ? week.kind : week.phase;
+  const theme =
+    (week === last && !plan.noRace && 'race') ||
+    (isWeekOfReturn(week) && 'comeback') ||
+    (isLight ? week.kind : week.phase);
 
   return (
     <HeroCard tint={tint}>

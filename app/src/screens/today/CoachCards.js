@@ -15,6 +15,7 @@ import {
   selectReadinessAlert,
   selectSilence,
   selectTimeOff,
+  selectTimeOffOn,
   selectUnreadChange,
   selectWeekdayOffer,
 } from '../../store/training/index.js';
@@ -38,9 +39,19 @@ function NewChange({ change }) {
 /** Taking an offer sets off work on the whole history, so it waits until that is read. */
 const onceRead = select => state => selectHasAllRecords(state) && select(state);
 
+/** Time off has a card of its own, so what can wait does. */
+const whenTraining = select =>
+  onceRead(state => !selectTimeOffOn(state, selectToday(state)) && select(state));
+
 const CAUTIONS = [
   { select: selectLingeringPain, card: session => <PainQuestion session={session} /> },
   { select: selectEaseOffer, card: offer => <EaseOffer offer={offer} /> },
+  // An illness that the coach hasn't heard of would make today's session too much.
+  { select: selectSilence, card: silence => <SilenceCard silence={silence} /> },
+  {
+    select: onceRead(selectSafetyLesson),
+    card: lesson => <LessonCard lesson={lesson} isAboutSafety />,
+  },
 ];
 
 export const selectHasCaution = state => CAUTIONS.some(({ select }) => select(state));
@@ -48,9 +59,7 @@ export const selectHasCaution = state => CAUTIONS.some(({ select }) => select(st
 /** Safety first; then a question, since its answer changes the plan; then a change, an offer, a lesson. */
 const REMARKS = [
   ...CAUTIONS,
-  { select: onceRead(selectSafetyLesson), card: lesson => <LessonCard lesson={lesson} /> },
   { select: selectCreditQuestion, card: question => <CreditQuestion question={question} /> },
-  { select: selectSilence, card: silence => <SilenceCard silence={silence} /> },
   // Every target waits for it, and the figures are soon forgotten.
   { select: onceRead(selectTestWithoutResult), card: test => <ResultReminder session={test} /> },
   // Making up a long session calls off the change that missing it made.
@@ -59,9 +68,9 @@ const REMARKS = [
   { select: selectReadinessAlert, card: alert => <ReadinessAlert alert={alert} /> },
   { select: selectWeekdayOffer, card: offer => <WeekdayOffer offer={offer} /> },
   { select: onceRead(selectThresholdOffer), card: () => <ThresholdOffer /> },
-  { select: onceRead(selectShouldOfferReminders), card: () => <ReminderOffer /> },
-  { select: onceRead(selectPlanWithoutHistory), card: plan => <HistoryOffer plan={plan} /> },
-  { select: onceRead(selectLesson), card: lesson => <LessonCard lesson={lesson} /> },
+  { select: whenTraining(selectShouldOfferReminders), card: () => <ReminderOffer /> },
+  { select: whenTraining(selectPlanWithoutHistory), card: plan => <HistoryOffer plan={plan} /> },
+  { select: whenTraining(selectLesson), card: lesson => <LessonCard lesson={lesson} /> },
 ];
 
 /** The coach says one thing at a time, and the others wait. */

@@ -1,26 +1,28 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import { CoachCard } from '../../components/training/CoachCard.js';
+import { Answers, CoachCard } from '../../components/training/CoachCard.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { dismissLesson } from '../../store/lessons.js';
+import { useColors } from '../../theme/index.js';
+import { Caution } from './Caution.js';
 
-export function LessonCard({ lesson }) {
+export function LessonCard({ lesson, isAboutSafety }) {
   const t = useTranslate();
   const run = useRun();
+  const { warning } = useColors();
+  const card = {
+    testID: 'lesson',
+    icon: GraduationCap,
+    title: t(`lessons.${lesson}.title`),
+    message: t(`lessons.${lesson}.text`),
+  };
+  const answers = [
+    { variant: 'secondary', label: t('lesson.dismiss'), onPress: () => run(dismissLesson(lesson)) },
+  ];
+  if (!isAboutSafety) return <CoachCard {...card} label={t('lesson.label')} answers={answers} />;
   return (
-    <CoachCard
-      testID="lesson"
-      icon={GraduationCap}
-      label={t('lesson.label')}
-      title={t(`lessons.${lesson}.title`)}
-      message={t(`lessons.${lesson}.text`)}
-      answers={[
-        {
-          variant: 'secondary',
-          label: t('lesson.dismiss'),
-          onPress: () => run(dismissLesson(lesson)),
-        },
-      ]}
-    />
+    <Caution {...card} tint={warning} detail={t('lesson.label')}>
+      <Answers answers={answers} />
+    </Caution>
   );
 }

@@ -8,16 +8,17 @@ import { Button, CardHeader, HeroCard, Stack, Text } from '../../components/ui/i
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectRace, selectRaceResult } from '../../store/race/index.js';
-import { selectKindOfOpenDay } from '../../store/training/index.js';
+import { selectKindOfOpenDay, selectPlanSessions } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
 
 const ICONS = { rest: Moon, free: Moon, race: Flag, finished: Medal };
 
 function selectKind(state, plan, today) {
   const kind = selectKindOfOpenDay(state, plan, today);
-  const hasFinished =
-    kind === 'race' && selectRaceResult(state, selectRace(state, plan.id)).finishS;
-  return hasFinished ? 'finished' : kind;
+  if (kind === 'race')
+    return selectRaceResult(state, selectRace(state, plan.id)).finishS ? 'finished' : kind;
+  const isSetAside = ({ date, excused }) => date === today && excused === 'comeback';
+  return selectPlanSessions(state, plan.id).some(isSetAside) ? 'rest' : kind;
 }
 
 /** A day with no session: the rest day, a day that the week leaves free, or the race itself. */

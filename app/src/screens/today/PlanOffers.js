@@ -4,11 +4,13 @@ import { sportsOfSession, weekdayOf } from '@tercet/core';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Flag from 'lucide-react-native/icons/flag';
+import { useSelector } from 'react-redux';
 import { VERDICT_TONES, readinessTexts } from '../../components/race/readinessTexts.js';
 import { CoachCard } from '../../components/training/CoachCard.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
+import { selectToday } from '../../store/device/selectors.js';
 import { acknowledgeChange, makeUpSession } from '../../store/training/index.js';
 
 function Offer({ subject, accept, onAccept, decline, ...card }) {
@@ -34,11 +36,12 @@ export function MakeUpOffer({ offer }) {
   const format = useFormat();
   const run = useRun();
   const { session, date, replaced } = offer;
+  const context = useSelector(selectToday) === date ? 'today' : undefined;
   const message = t('training.offers.makeUp.message', {
     duration: format.duration(session.plannedDurationS).text,
     missed: format.date(session.date),
-    date: format.date(date),
   });
+  const fits = t('training.offers.makeUp.fits', { context, date: format.date(date) });
   const places = replaced.map(({ title }) =>
     t('training.offers.makeUp.replaces', { title: t(`workouts.${title}.title`) }),
   );
@@ -48,8 +51,8 @@ export function MakeUpOffer({ offer }) {
       subject={offer}
       icon={CalendarPlus}
       title={t('training.offers.makeUp.title', { context: sportsOfSession(session)[0] })}
-      message={[message, ...places].join(' ')}
-      accept={t('training.offers.makeUp.accept', { day: format.weekday(weekdayOf(date)) })}
+      message={[message, fits, ...places].join(' ')}
+      accept={t('training.offers.makeUp.accept', { context, day: format.weekday(weekdayOf(date)) })}
       onAccept={() =>
         run(makeUpSession(offer), t('training.toasts.moved', { date: format.date(date) }))
       }

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { TIME_OFF_REASONS } from '@tercet/core';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { StyleSheet } from 'react-native';
-import { CoachCard } from '../../components/training/CoachCard.js';
 import { TIME_OFF_ICONS } from '../../components/training/timeOffLook.js';
 import { Button, Stack } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { dismissSilence } from '../../store/training/index.js';
+import { useColors } from '../../theme/index.js';
+import { Caution } from './Caution.js';
 
 export function SilenceCard({ silence: { days, ...dates } }) {
   const t = useTranslate();
@@ -15,11 +16,12 @@ export function SilenceCard({ silence: { days, ...dates } }) {
   const run = useRun();
 
   return (
-    <CoachCard
+    <Caution
       testID="silence"
       icon={MessageCircle}
-      label={t('training.silence.label')}
+      tint={useColors().warning}
       title={t('training.silence.title')}
+      detail={t('training.silence.days', { days })}
       message={t('training.silence.message', { days })}
     >
       <Stack row wrap gap={8}>
@@ -42,7 +44,7 @@ export function SilenceCard({ silence: { days, ...dates } }) {
         label={t('training.silence.trained')}
         onPress={() => run(dismissSilence(), t('training.silence.dismissed'))}
       />
-    </CoachCard>
+    </Caution>
   );
 }
 

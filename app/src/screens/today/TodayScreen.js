@@ -1,8 +1,10 @@
 import { isRaceDay } from '@tercet/core';
+import { useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { NoPlan } from '../../components/goal/NoPlan.js';
 import { ResultRow } from '../../components/race/ResultRow.js';
 import { RaceSummaryCard } from '../../components/training/RaceSummaryCard.js';
+import { SessionCard } from '../../components/training/SessionCard.js';
 import { PageGlow, Screen } from '../../components/ui/index.js';
 import { useRoom } from '../../hooks/useRoom.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -28,17 +30,17 @@ import { UnfinishedSession } from './UnfinishedSession.js';
 import { UnplannedActivities } from './UnplannedActivities.js';
 import { WeekCard } from './WeekCard.js';
 
+const isSkipped = ({ status }) => status === 'skipped';
+
 function DaySessions({ plan, today }) {
   const sessions = useSelector(state => selectSessionsOn(state, today));
   const timeOff = useSelector(state => selectTimeOffOn(state, today));
   if (sessions.length > 0) {
-    return (
-      <>
-        {sessions.map(each => (
-          <SessionHero key={each.id} session={each} />
-        ))}
-      </>
-    );
+    const hasOneLeft = !sessions.every(isSkipped);
+    return sessions.map(session => {
+      const Shown = hasOneLeft && isSkipped(session) ? SessionCard : SessionHero;
+      return <Shown key={session.id} session={session} />;
+    });
   }
   return (!timeOff || isRaceDay(plan, today)) && <OpenDayHero plan={plan} today={today} />;
 }
@@ -50,7 +52,7 @@ function PlannedDay({ plan }) {
   const today = useSelector(selectToday);
   const isBeforeRace = !isRaceDay(plan, today);
   const { isTall } = useRoom();
-  const coachLeads = useSelector(selectHasCaution) && isTall;
+  const coachLeads = useSelector(selectHasCaution);
   const coach = isBeforeRace && <CoachCards />;
   const countdown = isBeforeRace && <RaceCountdown plan={plan} today={today} />;
   return (
@@ -69,13 +71,29 @@ function PlannedDay({ plan }) {
   );
 }
 
+/** A new day opens at its session, wherever the last one was left. */
+function useScrollerOfDay() {
+  const today = useSelector(selectToday);
+  const scroller = useRef(null);
+  const shownDay = useRef(today);
+  useEffect(() => {
+    if (shownDay.current !== today) scroller.current.scrollTo({ y: 0, animated: false });
+    shownDay.current = today;
+  }, [today]);
+  return scroller;
+}
+
 export function TodayScreen() {
   const t = useTranslate();
   const plan = useSelector(selectFollowedPlan);
   const lastPlan = useSelector(selectLastPlan);
+  const scroller = useScrollerOfDay();
+  const { isTall } = useRoom();
+  // A short phone has room above Start for the greeting or a caution, not both.
+  const greets = useSelector(state => isTall || !plan || !selectHasCaution(state));
   return (
-    <Screen backdrop={<PageGlow />}>
-      <Greeting />
+    <Screen ref={scroller} backdrop={<PageGlow />}>
+      {greets && <Greeting />}
       <RescueNotice />
       <RivalPlans />
       <UnfinishedSession />

@@ -17,7 +17,7 @@ export function WeekCard({ today }) {
   const consistency = useSelector(selectConsistency);
   const { doneCount, plannedCount, doneS, plannedS } = week;
   return (
-    <Card tint={colors.success}>
+    <Card tint={doneCount > 0 && colors.success}>
       <Stack row={!isTextLarge} gap={16}>
         <Stack
           accessible

@@ -1,4 +1,4 @@
 export * from './putAway.js';
-export { selectSeasonChart } from './seasonChart.js';
+export { isWeekOfReturn, selectSeasonChart } from './seasonChart.js';
 export * from './selectors.js';
 export * from './thunks.js';

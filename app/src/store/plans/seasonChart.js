@@ -2,7 +2,10 @@ import { addDays, mondayOf, planWeeks } from '@tercet/core';
 import { selectWeek } from '../training/index.js';
 import { selectSeasonPlans } from './selectors.js';
 
-const isEased = ({ adjustment }) => adjustment === 'comeback';
+/** Most of the week is eased, after time off or a race. */
+export const isWeekOfReturn = ({ sessions }) =>
+  sessions.filter(each => [each.adjustment, each.excused].includes('comeback')).length >
+  sessions.length / 2;
 
 /** Every week from the followed plan's first to the last race: its time, its `theme` and its races. */
 export function selectSeasonChart(state) {
@@ -17,8 +20,7 @@ export function selectSeasonChart(state) {
       .filter(({ monday }) => monday >= from)
       .map(({ monday, phase, kind }) => {
         const { plannedS, sessions } = selectWeek(state, monday);
-        const isRecovery =
-          kind === 'recovery' || sessions.filter(isEased).length > sessions.length / 2;
+        const isRecovery = kind === 'recovery' || isWeekOfReturn({ sessions });
         return {
           monday,
           plannedS,
