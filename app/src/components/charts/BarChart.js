@@ -1,38 +1,34 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy, unzip } from 'es-toolkit';
 import { Path, Rect } from 'react-native-svg';
 import { RADIUS, useColors } from '../../theme/index.js';
+import { Bars } from './Bars.js';
 import { ChartFrame } from './ChartFrame.js';
 import { usePlot } from './usePlot.js';
 
 const BAR_SHARE = 0.62;
 const LABEL_ROOM = 64;
 
-function Bar({ plot, bar, parts, target, ...across }) {
-  const colors = useColors();
-  const span = (from, to) => ({
+/** A bar's grey target, its stacked parts and its tick, as layers of shapes. */
+function layersOf(bar, across, { plot, parts, target, colors }) {
+  const span = (from, to, color) => ({
+    ...across,
     y: plot.y(to),
     height: Math.max(1, plot.y(from) - plot.y(to) - 1),
+    color,
   });
   const filled = parts.filter(part => part.y(bar) > 0);
   const topOf = count => sumBy(filled.slice(0, count), part => part.y(bar));
-  return (
-    <>
-      {target(bar) > 0 && <Rect {...across} {...span(0, target(bar))} rx={3} fill={colors.track} />}
-      {filled.map(({ key, color }, index) => (
-        <Rect key={key} {...across} {...span(topOf(index), topOf(index + 1))} rx={3} fill={color} />
-      ))}
-      {target(bar) > 0 && topOf(filled.length) > target(bar) && (
-        <Rect
-          x={across.x - 2}
-          width={across.width + 4}
-          y={plot.y(target(bar)) - 1}
-          height={2}
-          rx={1}
-          fill={colors.text}
-        />
-      )}
-    </>
-  );
+  const stack = filled.map(({ color }, index) => span(topOf(index), topOf(index + 1), color));
+  if (!(target(bar) > 0)) return [[], stack, []];
+  const grey = span(0, target(bar), colors.track);
+  const tick = {
+    x: grey.x - 2,
+    y: grey.y - 1,
+    width: grey.width + 4,
+    height: 2,
+    color: colors.text,
+  };
+  return [[grey], stack, topOf(filled.length) > target(bar) ? [tick] : []];
 }
 
 /**
@@ -60,6 +56,9 @@ export function BarChart({
     x: plot.left + step * (index + (1 - share) / 2),
     width: step * share,
   });
+  const layered = bars.map((bar, index) =>
+    layersOf(bar, across(index, BAR_SHARE), { plot, parts, target, colors }),
+  );
   const xTicks = bars.flatMap((bar, index) =>
     index % Math.ceil(LABEL_ROOM / step) ? [] : { at: across(index, 0).x, text: formatX(bar) },
   );
@@ -82,16 +81,7 @@ export function BarChart({
         fill={colors.accentText}
         opacity={colors.isDark ? 0.14 : 0.08}
       />
-      {bars.map((bar, index) => (
-        <Bar
-          key={index}
-          plot={plot}
-          bar={bar}
-          parts={parts}
-          target={target}
-          {...across(index, BAR_SHARE)}
-        />
-      ))}
+      <Bars bars={unzip(layered).flat(2)} />
       {goal > 0 && (
         <Path
           d={`M${plot.left} ${plot.y(goal)}H${plot.right}`}
