@@ -59,13 +59,14 @@ export const renewVersions = (db, userId, kind, copies) =>
   );
 
 export async function readVersionsAfter(db, userId, cursor, { maxRecords, maxBytes }) {
-  const { rows } = await db.query(
-    `SELECT kind, id, version, ${STAMPS} AS stamps FROM (
-       SELECT *, sum(bytes) OVER (ORDER BY version) AS bytes_so_far
-       FROM record_versions WHERE user_id = $1 AND version > $2 ORDER BY version LIMIT $3
-     ) AS next
-     WHERE bytes_so_far <= coalesce($4, bytes_so_far) ORDER BY version`,
-    [userId, cursor, maxRecords, maxBytes],
-  );
+  const { rows } = await db.query({
+    name: 'readVersionsAfter',
+    text: `SELECT kind, id, version, ${STAMPS} AS stamps FROM (
+             SELECT *, sum(bytes) OVER (ORDER BY version) AS bytes_so_far
+             FROM record_versions WHERE user_id = $1 AND version > $2 ORDER BY version LIMIT $3
+           ) AS next
+           WHERE bytes_so_far <= coalesce($4, bytes_so_far) ORDER BY version`,
+    values: [userId, cursor, maxRecords, maxBytes],
+  });
   return rows;
 }
