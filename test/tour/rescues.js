@@ -4,6 +4,8 @@ export async function rescues({ app, page, press, stop }) {
   await app.startWithPlan();
   await page.evaluate(damageFile);
   await app.setOnline(false);
+  // The damage is reported as a crash, as it should be.
+  page.removeAllListeners('console');
   await app.reload();
   await app.phone.getByRole('progressbar').waitFor();
   await stop('Repairing a damaged file, offline');

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER, useIsTextLarge } from '../../theme/index.js';
+import { GUTTER, TOUCH_SIZE, useIsTextLarge } from '../../theme/index.js';
 import { Stack, Text } from '../ui/index.js';
 
 const FIRST_LINE = { variant: 'rowTitle' };
@@ -58,7 +58,7 @@ export function PairedLines({ leading, lines, padded, testID }) {
 }
 
 const styles = StyleSheet.create({
-  padded: { paddingHorizontal: GUTTER, paddingVertical: 10 },
+  padded: { minHeight: TOUCH_SIZE, paddingHorizontal: GUTTER, paddingVertical: 10 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   figure: { flexGrow: 1, textAlign: 'right' },
 });

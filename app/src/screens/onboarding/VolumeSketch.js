@@ -20,7 +20,7 @@ export function VolumeSketch({ weeks, peakS }) {
           />
         ))}
       </Stack>
-      <PhaseLegend />
+      <PhaseLegend weeks={weeks} />
     </Stack>
   );
 }

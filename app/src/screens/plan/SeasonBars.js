@@ -48,7 +48,7 @@ export function SeasonBars({ weeks, week, position, onChange }) {
           <Bars bars={bars} />
         </Svg>
       </Scrubber>
-      <PhaseLegend />
+      <PhaseLegend weeks={weeks} />
     </Stack>
   );
 }

@@ -78,7 +78,7 @@ export const PlanCard = memo(function PlanCard({ plan, standing }) {
             <SportTile key={sport} sport={sport} />
           ))}
         </Stack>
-        {daysLeft > 0 && (
+        {daysLeft > 0 && !plan.noRace && (
           <Pill
             tone={isFollowed ? 'accent' : 'second'}
             label={t('plans.daysLeft', { count: daysLeft })}

@@ -27,6 +27,7 @@ export function SeasonChart() {
   if (plans.length === 0) return null;
 
   const inks = { ...colors.phase, recovery: colors.zone.Z1 };
+  const themes = [...PHASES, 'recovery'].filter(theme => weeks.some(week => week.theme === theme));
   const mostS = Math.max(1, ...weeks.map(week => week.plannedS));
   const step = (width - FLAG) / weeks.length;
   const middleOf = index => step * (index + 0.5);
@@ -79,7 +80,7 @@ export function SeasonChart() {
         </Stack>
       </Stack>
       <Legend
-        items={[...PHASES, 'recovery'].map(theme => ({
+        items={themes.map(theme => ({
           color: inks[theme],
           label: t(theme === 'recovery' ? 'today.recovery' : `phases.${theme}`),
         }))}
