@@ -8,7 +8,7 @@ import { OLYMPIC_GOAL } from '../../support/training.js';
 import { aboutPlan } from './choices.js';
 import { viewOf } from './screens.js';
 import { tap, tapOrSlip } from './tap.js';
-import { nearbySession, record, standingOf } from './training.js';
+import { nearbySession, record, shorteningOf, standingOf } from './training.js';
 
 const daysOf = monday => ({
   name: `the days of the week of ${monday}`,
@@ -54,7 +54,9 @@ export const SEASON_TAPS = {
   place: onPlan((hand, { state }) => {
     const placing = anyPlacing(state, hand.dice);
     if (!placing) return undefined;
-    return tapOrSlip(hand, training.placeSession(placing), placingOf(placing.workout));
+    const replaced = training.selectSession(state, placing.workout.id);
+    const undone = replaced?.adjustment === 'shortened' ? [shorteningOf(replaced)] : [];
+    return tapOrSlip(hand, training.placeSession(placing), placingOf(placing.workout), ...undone);
   }),
   async trainOnAnotherDay(hand) {
     const { world } = hand;

@@ -17,7 +17,7 @@ export function nearbySession({ phone, dice }, isWanted) {
 
 const isOpen = ({ status }) => status === 'planned' || status === 'missed';
 
-const shorteningOf = session => ({
+export const shorteningOf = session => ({
   ...aboutSession(session, 'the shortening', each => each.plannedDurationS <= SHORT_S + 300),
   // A session may be short for other reasons too.
   agrees: (isShort, wasShortened) => isShort || !wasShortened,
