@@ -1,11 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Activity, useDeferredValue, useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import * as screens from '../screens/index.js';
 import { screenRequested } from '../store/device/deviceSlice.js';
 import { selectRequestedScreen } from '../store/device/selectors.js';
+import { Resting } from './Resting.js';
 import { TabBar } from './TabBar.js';
 import { withHistory } from './withHistory.js';
 
@@ -23,9 +24,9 @@ function TabStack({ first }) {
   const isOpen = useIsFocused();
   // A closed tab's first screen rests, once it has heard of the blur and closed its sheet. Those
   // above it go on, since they may be reading a file or guarding a form.
-  const mode = useDeferredValue(isOpen) || isOpen ? 'visible' : 'hidden';
+  const isClosed = !useDeferredValue(isOpen) && !isOpen;
   const layout = props => (
-    <Activity mode={props.route.name === first ? mode : 'visible'}>{withHistory(props)}</Activity>
+    <Resting isResting={isClosed && props.route.name === first}>{withHistory(props)}</Resting>
   );
   return (
     <Screens.Navigator

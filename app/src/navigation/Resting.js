@@ -1,0 +1,24 @@
+import { Activity, useState } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
+import { useFormat } from '../hooks/useFormat.js';
+import { selectAll } from '../store/records/selectors.js';
+import { useColors, useIsTextLarge } from '../theme/index.js';
+
+const selectPlanCount = state => selectAll('plan')(state).length;
+
+/**
+ * A screen that rests hears nothing from the store, so its parts may hold a plan or a session that
+ * is gone. What would draw them again drops the screen instead, until it is next opened.
+ */
+export function Resting({ isResting, children }) {
+  const basis = [useFormat(), useColors(), useIsTextLarge(), useSelector(selectPlanCount)];
+  const [drawnOn, setDrawnOn] = useState(basis);
+  const isStale = !shallowEqual(drawnOn, basis);
+  if (isStale && !isResting) setDrawnOn(basis);
+  if (isStale && isResting && drawnOn) setDrawnOn(null);
+  return (
+    <Activity mode={isResting ? 'hidden' : 'visible'}>
+      {!(isStale && isResting) && children}
+    </Activity>
+  );
+}
