@@ -148,7 +148,7 @@ test('a rider who stopped riding hears it on Today, and Race and Progress agree'
   await expect(alert).toContainText('Bike: you have fallen behind');
   await app.button('See where you stand').click();
 
-  const verdict = /Behind.*No ride in the last six weeks; this race asks for about 2:00\sh/;
+  const verdict = /Behind.*No ride logged in the last six weeks; this race asks for about 2:00\sh/;
   await expect(shown(app, 'readiness-bike')).toHaveText(verdict);
   await expect(shown(app, 'readiness-run')).toContainText('On track');
   await app.tab('Progress');

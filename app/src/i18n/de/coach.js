@@ -77,11 +77,11 @@ export default {
     figures_bike: 'Längste Ausfahrt {{longest}}; dieser Wettkampf verlangt etwa {{needed}}.',
     figures_run: 'Längster Lauf {{longest}}; dieser Wettkampf verlangt etwa {{needed}}.',
     nothingYet_swim:
-      'Kein Schwimmen in den letzten sechs Wochen; dieser Wettkampf verlangt etwa {{needed}}.',
+      'Kein Schwimmen in den letzten sechs Wochen erfasst; dieser Wettkampf verlangt etwa {{needed}}.',
     nothingYet_bike:
-      'Keine Ausfahrt in den letzten sechs Wochen; dieser Wettkampf verlangt etwa {{needed}}.',
+      'Keine Ausfahrt in den letzten sechs Wochen erfasst; dieser Wettkampf verlangt etwa {{needed}}.',
     nothingYet_run:
-      'Kein Lauf in den letzten sechs Wochen; dieser Wettkampf verlangt etwa {{needed}}.',
+      'Kein Lauf in den letzten sechs Wochen erfasst; dieser Wettkampf verlangt etwa {{needed}}.',
     steps: {
       none: 'Bleib bei deinen langen Einheiten: Sie bringen dich auf {{reach}}.',
       reached: 'Diese Länge reicht dafür schon.',

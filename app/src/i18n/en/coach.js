@@ -75,9 +75,9 @@ export default {
     figures_swim: 'Longest swim {{longest}}; this race asks for about {{needed}}.',
     figures_bike: 'Longest ride {{longest}}; this race asks for about {{needed}}.',
     figures_run: 'Longest run {{longest}}; this race asks for about {{needed}}.',
-    nothingYet_swim: 'No swim in the last six weeks; this race asks for about {{needed}}.',
-    nothingYet_bike: 'No ride in the last six weeks; this race asks for about {{needed}}.',
-    nothingYet_run: 'No run in the last six weeks; this race asks for about {{needed}}.',
+    nothingYet_swim: 'No swim logged in the last six weeks; this race asks for about {{needed}}.',
+    nothingYet_bike: 'No ride logged in the last six weeks; this race asks for about {{needed}}.',
+    nothingYet_run: 'No run logged in the last six weeks; this race asks for about {{needed}}.',
     steps: {
       none: 'Keep to your long sessions: they take you to {{reach}}.',
       reached: 'You have already gone far enough for it.',

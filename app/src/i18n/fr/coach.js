@@ -83,11 +83,11 @@ export default {
     figures_run:
       'Plus longue sortie à pied\u00a0: {{longest}}\u00a0; cette course demande environ {{needed}}.',
     nothingYet_swim:
-      'Pas de natation depuis six semaines\u00a0; cette course demande environ {{needed}}.',
+      'Pas de natation enregistrée depuis six semaines\u00a0; cette course demande environ {{needed}}.',
     nothingYet_bike:
-      'Pas de vélo depuis six semaines\u00a0; cette course demande environ {{needed}}.',
+      'Pas de vélo enregistré depuis six semaines\u00a0; cette course demande environ {{needed}}.',
     nothingYet_run:
-      'Pas de course à pied depuis six semaines\u00a0; cette course demande environ {{needed}}.',
+      'Pas de course à pied enregistrée depuis six semaines\u00a0; cette course demande environ {{needed}}.',
     steps: {
       none: 'Tenez vos séances longues\u00a0: elles vous mènent à {{reach}}.',
       reached: 'Cette durée suffit déjà.',
