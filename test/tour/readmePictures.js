@@ -27,7 +27,7 @@ async function showcase({ app, signInSample, choose, visit, stop }) {
   await app.show('Activities');
   await choose('sports.run');
   await app.phone.getByRole('button', { name: 'Sunday miles' }).first().click();
-  await app.text('Fastest stretch').waitFor();
+  await app.phone.getByTestId('show-laps').waitFor();
   await stop('Activity');
   await visit('Progress', 'Progress');
 }
