@@ -53,20 +53,24 @@ export function SessionScreen({ navigation, route }) {
   const tint = colors.sport[sport];
   const purpose = <Text tone="second">{t(`workouts.${title}.purpose`)}</Text>;
   const profile = <WorkoutProfile blocks={session.blocks} height={isTall ? 88 : 48} />;
+  const kind = `${t(`sports.${sport}`)} · ${t(`intensities.${intensity}`)}`;
+  // On the shortest phones the card's header gives its room to Start.
+  const hasHeader = fitsProfile || session.status !== 'planned' || Boolean(excused);
+  const label = hasHeader
+    ? format.date(session.date, 'long')
+    : `${format.date(session.date)} · ${kind}`;
   return (
-    <Screen label={format.date(session.date, 'long')} title={sessionTitle(session, t)}>
+    <Screen label={label} title={sessionTitle(session, t)}>
       {isTall && purpose}
       <HeroCard tint={tint}>
-        <CardHeader
-          icon={SPORT_ICONS[sport]}
-          tint={tint}
-          label={`${t(`sports.${sport}`)} · ${t(`intensities.${intensity}`)}`}
-        >
-          <Pill
-            tone={STATUS_TONES[session.status]}
-            label={t(excused ? `training.excused.${excused}` : `statuses.${session.status}`)}
-          />
-        </CardHeader>
+        {hasHeader && (
+          <CardHeader icon={SPORT_ICONS[sport]} tint={tint} label={kind}>
+            <Pill
+              tone={STATUS_TONES[session.status]}
+              label={t(excused ? `training.excused.${excused}` : `statuses.${session.status}`)}
+            />
+          </CardHeader>
+        )}
         {fitsProfile && profile}
         <KeyTargets session={session} />
       </HeroCard>
