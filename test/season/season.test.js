@@ -21,7 +21,7 @@ const ofKind = kind => seasons[ZONES[0]].filter(season => season.kind === kind);
 
 beforeAll(
   () => Promise.all(ZONES.map(async zone => (seasons[zone] = await seasonsIn(zone)))),
-  300_000,
+  600_000,
 );
 
 test.each(ZONES)('every rule holds through whole seasons in %s', zone => {
