@@ -106,7 +106,7 @@ test('a tune-up race is hard, eases the days around it, and can be removed', asy
   await app.button('Back').click();
   for (let week = 0; week < 4; week += 1) await app.button('Next week').click();
   await expect(planDriver(app, page).cards(race.date)).toContainText('Harbour 10');
-  await app.setClock('2027-02-08T08:00');
+  await app.setClock('2027-01-18T08:00');
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(window.tercet.services.widget.timeline.get())))
     .toContain('Harbour 10');
