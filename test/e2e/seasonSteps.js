@@ -20,6 +20,7 @@ export async function signUp(app, { type, raceDate, level }) {
   await app.tab('Profile');
   await press(app, /^Connections/);
   await app.phone.getByRole('switch').first().click();
+  await app.button('Continue').click();
   await app.text('No workouts found').waitFor();
   await app.tab('Today');
 }

@@ -13,6 +13,7 @@ import { besideLongestS, limitTo } from './growth.js';
 const CLIMBS = {
   usual: { start: 0.6, gain: 0.2, weeks: 3, easyWeeks: 2, toStepS: roundToStepS },
   careful: { start: 1 / 3, gain: 0.15, weeks: 5, easyWeeks: 3, toStepS: floorToStepS },
+  raced: { start: 0.25, gain: 0.3, weeks: 3, easyWeeks: 2, toStepS: roundToStepS },
 };
 // In the week after four to six days' illness.
 const LONGEST_AFTER_ILLNESS = 0.8;
@@ -20,8 +21,10 @@ const RELAPSE_DAYS = 28;
 const LEAST_USUAL_SESSION_S = 20 * MINUTE_S;
 const FIRST_TO_REST = ['runOff', 'recovery', 'easy', 'medium', 'quality'];
 
-const climbOf = ({ reason, days }) =>
-  reason === 'injury' || days >= SILENT_BREAK_DAYS ? CLIMBS.careful : CLIMBS.usual;
+function climbOf({ reason, days }) {
+  if (reason === 'race') return CLIMBS.raced;
+  return reason === 'injury' || days >= SILENT_BREAK_DAYS ? CLIMBS.careful : CLIMBS.usual;
+}
 
 /** The day before which training counts as usual. A relapse keeps that of the first absence. */
 function usualUntil(comebacks, { from, sports }) {
@@ -108,7 +111,7 @@ function returnByWeeks(season, week, comeback, { own, back, weekS }) {
       if (step < climb.easyWeeks) keepEasy(slot);
       if (slot.isEasy && slot.role === 'runOff' && !slot.booked) slot.excused = 'comeback';
       const regains =
-        climb === CLIMBS.usual && step < climb.weeks && !hasMissedStep(logbook, comeback, slot);
+        climb !== CLIMBS.careful && step < climb.weeks && !hasMissedStep(logbook, comeback, slot);
       if (regains) slot.limitS = Math.max(slot.limitS, longestS(slot));
       limitTo(slot, besideLongestS(slot, longestS(slot)), 'comeback');
       limitTo(slot, slot.limitS, 'growth');

@@ -169,3 +169,20 @@ describe('no race yet', () => {
     ).toEqual([]);
   });
 });
+
+test('the week after a half has no long session, and the third has a long ride again', async () => {
+  const goal = { ...HALF, weeklyHours: 9, sessionsPerWeek: 7 };
+  phone = await startTraining({ ...goal, raceDate: FIRST_RACE });
+  const { id } = await addPlan(goal);
+  await phone.trainUntil(HANDOVER);
+  const minutesIn = (week, sport) => {
+    const monday = addDays(HANDOVER, 7 * week);
+    const sessions = phone.select(selectPlanSessions, id);
+    return sessionsBetween(sessions, monday, addDays(monday, 6)).map(
+      session => sportSeconds(session, sport) / 60,
+    );
+  };
+  expect(Math.max(...minutesIn(0, 'bike'))).toBeLessThanOrEqual(75);
+  expect(Math.max(...minutesIn(0, 'run'))).toBeLessThanOrEqual(35);
+  expect(Math.max(...minutesIn(2, 'bike'))).toBeGreaterThanOrEqual(150);
+});
