@@ -11,12 +11,19 @@ import { selectSessionsOn } from './sessionSelectors.js';
 import { selectTargetsOn, trainedMark } from './targets.js';
 import { selectHasReleasedPlans, upgradePlans } from './upgrade.js';
 
+/** A link to an activity that was deleted keeps nothing. */
+const isKept = ({ activities, linkedSourceIds }, mark) =>
+  isFinished({ ...mark, linkedSourceIds: [] }) ||
+  activities.some(({ sources }) => sources.some(({ id }) => linkedSourceIds.includes(id)));
+
 /** A session that a recording completed today stays as it is, whatever changes later in the day. */
 export function selectMarksToStore(state) {
   const today = selectToday(state);
   if (!selectActivitiesBetween(state, today, today).length) return [];
   return selectSessionsOn(state, today)
-    .filter(({ id, status }) => status === 'done' && !isFinished(state.records.mark[id]))
+    .filter(
+      session => session.status === 'done' && !isKept(session, state.records.mark[session.id]),
+    )
     .map(session => ({ ...state.records.mark[session.id], ...trainedMark(state, session) }));
 }
 
