@@ -1,3 +1,6 @@
+// It reads the clock each time that it is drawn.
+'use no memo';
+
 import dayjs from 'dayjs';
 import { Button, DateField, Group, Stack, SwitchRow } from '../../app/src/components/ui/index.js';
 import { useServices } from '../../app/src/hooks/useServices.js';

@@ -1,3 +1,6 @@
+// It reads the clock each time that it is drawn.
+'use no memo';
+
 import dayjs from 'dayjs';
 import { useEffect, useReducer } from 'react';
 import { Chips, Field, Group, Row, SwitchRow } from '../../app/src/components/ui/index.js';

@@ -3,6 +3,7 @@ import { planDriver } from '../support/planDriver.js';
 import { shown } from './activitySteps.js';
 import { unfold } from './debriefSteps.js';
 import { expect, test } from './fixtures.js';
+import { readOnTo } from './seasonSteps.js';
 
 /** A week at a time: marks the sessions before a date that `isDone` picks. */
 async function liveUntil(app, lastDate, isDone) {
@@ -26,20 +27,6 @@ const open = async (app, name) => {
   await app.tab('Plan');
   await app.phone.getByRole('button', { name }).click();
 };
-
-/** The coach says one thing at a time, so this answers whatever comes before a card. */
-async function readOnTo(app, testId) {
-  const card = app.phone.getByTestId(testId);
-  const answer = app.phone
-    .getByTestId(/plan-change|make-up-offer|readiness-alert/)
-    .getByRole('button', { name: /^(Got it|No, thanks)$/ });
-  await expect(async () => {
-    if ((await answer.isVisible()) && (await card.isHidden()))
-      await answer.click({ timeout: 1000 });
-    await expect(card).toBeVisible({ timeout: 1000 });
-  }).toPass();
-  return card;
-}
 
 test('a lighter week explains itself once, and the athlete can keep the original', async ({
   app,

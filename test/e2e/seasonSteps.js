@@ -30,6 +30,20 @@ export async function wakeOn(app, date) {
   await app.tab('Today');
 }
 
+/** The coach says one thing at a time, so this answers whatever comes before a card. */
+export async function readOnTo(app, testId) {
+  const card = app.phone.getByTestId(testId);
+  const answer = app.phone
+    .getByTestId(/plan-change|make-up-offer|readiness-alert/)
+    .getByRole('button', { name: /^(Got it|No, thanks)$/ });
+  await expect(async () => {
+    if ((await answer.isVisible()) && (await card.isHidden()))
+      await answer.click({ timeout: 1000 });
+    await expect(card).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  return card;
+}
+
 export const prescribed = async (app, isWanted) =>
   sortBy(await app.sessions(), ['date']).filter(isWanted);
 

@@ -2,6 +2,7 @@ import { addDays } from '@tercet/core';
 import { gpxText, steadyPoints } from '../support/activityFiles.js';
 import { importFiles } from './activitySteps.js';
 import { expect, test } from './fixtures.js';
+import { readOnTo } from './seasonSteps.js';
 import {
   addTest,
   choose,
@@ -172,6 +173,7 @@ test('a run test is filled in from its recording, and a blank result is asked fo
 
   await app.button('Back').click();
   await app.setClock(`${addDays(date, 1)}T08:00`);
+  await readOnTo(app, 'result-reminder');
   await press(app, /lacks a result.*Threshold heart rate, running/);
   await app.button('Save test').click();
   await expect(shown(app, 'threshold')).toContainText('Tested');

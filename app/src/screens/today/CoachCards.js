@@ -60,13 +60,13 @@ export const selectHasCaution = state => CAUTIONS.some(({ select }) => select(st
 const REMARKS = [
   ...CAUTIONS,
   { select: selectCreditQuestion, card: question => <CreditQuestion question={question} /> },
-  // Every target waits for it, and the figures are soon forgotten.
-  { select: onceRead(selectTestWithoutResult), card: test => <ResultReminder session={test} /> },
   // Making up a long session calls off the change that missing it made.
   { select: selectMakeUpOffer, card: offer => <MakeUpOffer offer={offer} /> },
   { select: selectUnreadChange, card: change => <NewChange change={change} /> },
   { select: selectReadinessAlert, card: alert => <ReadinessAlert alert={alert} /> },
   { select: selectWeekdayOffer, card: offer => <WeekdayOffer offer={offer} /> },
+  // It can't be dismissed, so it would hide the above for a week.
+  { select: onceRead(selectTestWithoutResult), card: test => <ResultReminder session={test} /> },
   { select: onceRead(selectThresholdOffer), card: () => <ThresholdOffer /> },
   { select: whenTraining(selectShouldOfferReminders), card: () => <ReminderOffer /> },
   { select: whenTraining(selectPlanWithoutHistory), card: plan => <HistoryOffer plan={plan} /> },

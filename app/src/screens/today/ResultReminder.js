@@ -27,6 +27,7 @@ export function ResultReminder({ session }) {
   return (
     <Group>
       <Row
+        testID="result-reminder"
         icon={Gauge}
         title={t('zones.resultMissing', { date: format.date(session.date) })}
         detail={missing.map(name => t(`zones.thresholds.${name}`)).join(' · ')}
