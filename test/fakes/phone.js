@@ -42,8 +42,8 @@ export async function openApp() {
 
 export const press = (name, role = 'button') =>
   settled(() => {
- fireEvent.press(screen.getByRole(role, { name }));
-});
+    fireEvent.press(screen.getByRole(role, { name }));
+  });
 
 export const flip = name =>
   settled(() => {
