@@ -12,14 +12,15 @@ const { fetch } = global;
 export async function startRealServer() {
   const child = fork(require.resolve('./serverProcess.js'), { execArgv: [] });
   const [{ url, settings }] = await once(child, 'message');
-  const pending = new Set();
+  const replies = [];
 
   function call(address, options) {
     if (!address.startsWith(`${url}/`)) throw new Error(`${address} is no local address`);
-    const reply = fetch(address, options)
-      .then(async response => ({ status: response.status, data: await response.text() }))
-      .finally(() => pending.delete(reply));
-    pending.add(reply);
+    const reply = fetch(address, options).then(async response => ({
+      status: response.status,
+      data: await response.text(),
+    }));
+    replies.push(reply);
     return reply;
   }
 
@@ -73,8 +74,8 @@ export async function startRealServer() {
 
     /** The phone's clock is ours to move, but the server answers in its own time. */
     async answerAll(phone) {
-      while (pending.size) {
-        await phone.act(() => Promise.allSettled(pending));
+      while (replies.length) {
+        await phone.act(() => Promise.allSettled(replies.splice(0)));
         await phone.settled(() => {});
       }
     },
