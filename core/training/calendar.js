@@ -44,8 +44,9 @@ function settlerOf({ plan, marks, activities, timeOff, today }) {
     // was lived, and goes first. Where two plans' were pinned, both calendars must choose alike.
     const hasOtherPlan = finished.some(({ session }) => session.planId !== plan.id);
     const goesByDay = date < today && !hasOtherPlan;
-    const asTrained = ({ id, status, session }) =>
-      (goesByDay && status !== 'done' && sessions.find(each => each.id === id)) || session;
+    const asTrained = ({ id, status, placed, session }) =>
+      (goesByDay && status !== 'done' && !placed && sessions.find(each => each.id === id)) ||
+      session;
     const all = [
       ...sessions.filter(({ id }) => !isFinished(markOf[id])).map(coached => shown(coached)),
       ...finished.map(mark => shown(asTrained(mark), mark.targets ?? undefined)),

@@ -19,18 +19,20 @@ const isOpen = ({ status }) => status === 'planned' || status === 'missed';
 
 export const shorteningOf = session => ({
   ...aboutSession(session, 'the shortening', each => each.plannedDurationS <= SHORT_S + 300),
+  whenGone: false,
   // A session may be short for other reasons too.
   agrees: (isShort, wasShortened) => isShort || !wasShortened,
 });
 
-export const standingOf = ({ id, name: sessionId, localDate, sport }) => ({
+export const standingOf = ({ id, localDate, sport }, completedIds = new Set()) => ({
   name: `activity ${id}`,
   read({ activities, sessions }) {
     if (!activities.some(activity => activity.id === id)) return 'absent';
+    for (const each of sessions) if (each.activityId === id) completedIds.add(each.id);
     // Another phone may have had its session done on another day, or credited to a nearby activity.
     const isItsOwn = ({ id: ownId, date, linkedSourceIds }) =>
       date === localDate ||
-      ownId === sessionId ||
+      completedIds.has(ownId) ||
       (linkedSourceIds.length > 0 && Math.abs(daysBetween(date, localDate)) <= CREDIT_DAYS);
     const own = sessions.filter(each => sportsOfSession(each).includes(sport) && isItsOwn(each));
     return own.some(each => !isOpen(each)) ? 'in the plan' : 'listed';
@@ -38,11 +40,10 @@ export const standingOf = ({ id, name: sessionId, localDate, sport }) => ({
   agrees: (shown, said) => shown === said || (said === 'listed' && shown !== 'absent'),
 });
 
-export async function record(hand, { id, date, sport, plannedDurationS }) {
+export async function record(hand, { date, sport, plannedDurationS }) {
   const { world, dice } = hand;
   const at = `${10 + (world.recordings.length % 8)}:00:00`;
   const source = aSource(`strava:${world.recordings.length}`, {
-    name: id,
     sport,
     localDate: date,
     at,
