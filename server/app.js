@@ -13,7 +13,7 @@ import { healthRoutes } from './routes/health.js';
 import { mediaRoutes } from './routes/media.js';
 import { signInRoutes } from './routes/signIn.js';
 import { stravaEventRoutes, stravaRoutes } from './routes/strava.js';
-import { syncRoutes } from './routes/sync.js';
+import { syncRoute } from './routes/sync.js';
 import { keepUpWithStrava } from './stravaGrants.js';
 
 function forbidCaching(_request, response, next) {
@@ -24,6 +24,7 @@ function forbidCaching(_request, response, next) {
 export function createApp({ settings, logger, pool, identity, strava, stores, clock }) {
   const cipher = createCipher(settings.ENCRYPTION_KEY);
   const deps = { settings, logger, pool, identity, strava, stores, clock, cipher };
+  const needsSession = [authenticate(deps), limitByAthlete(settings.REQUESTS_PER_MINUTE)];
   keepUpWithStrava(deps);
 
   return (
@@ -32,6 +33,8 @@ export function createApp({ settings, logger, pool, identity, strava, stores, cl
       .disable('etag')
       .use(pinoHttp({ logger, serializers: logSerializers, wrapSerializers: false }))
       .use(helmet(), forbidCaching, compression({ level: 1, threshold: '8kb' }))
+      // Nearly every request is a sync, so it passes no other route.
+      .post('/sync', needsSession, syncRoute(deps))
       .use(
         healthRoutes(deps),
         signInRoutes(deps),
@@ -39,8 +42,7 @@ export function createApp({ settings, logger, pool, identity, strava, stores, cl
         stravaEventRoutes(deps),
       )
       // Every route below needs a session.
-      .use(authenticate(deps), limitByAthlete(settings.REQUESTS_PER_MINUTE))
-      .use(syncRoutes(deps), mediaRoutes(deps))
+      .use(needsSession, mediaRoutes(deps))
       .use(express.json(), accountRoutes(deps), stravaRoutes(deps), billingRoutes(deps))
       .use(notFound, handleErrors)
   );

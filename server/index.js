@@ -3,6 +3,7 @@ import dotenv from 'dotenv';
 import { createApp } from './app.js';
 import { migrate } from './db/migrate.js';
 import { createPool } from './db/pool.js';
+import { createHttpServer } from './httpServer.js';
 import { createLogger } from './logger.js';
 import { createAppleSignIn } from './providers/appleSignIn.js';
 import { createGoogleSignIn } from './providers/googleSignIn.js';
@@ -18,7 +19,7 @@ async function serve(settings) {
   const clock = { now: () => new Date() };
   const logger = createLogger(settings.LOG_LEVEL);
   const pool = createPool(settings, logger);
-  const server = createApp({
+  const app = createApp({
     settings,
     logger,
     pool,
@@ -29,7 +30,8 @@ async function serve(settings) {
     },
     strava: createStrava(settings, clock),
     stores: createStores(settings, clock),
-  }).listen(settings.PORT, settings.HOST);
+  });
+  const server = createHttpServer(app).listen(settings.PORT, settings.HOST);
   await once(server, 'listening');
   logger.info({ port: server.address().port }, 'Listening');
 

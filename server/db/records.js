@@ -22,24 +22,17 @@ export const removeOthersOfPlan = (db, userId, kind, keptIds, planId) =>
     planId,
   ]);
 
-export async function readRecords(db, userId, kind, ids) {
-  const { rows } = await db.query(
-    `SELECT id, data::text AS json FROM ${TABLES[kind]} WHERE user_id = $1 AND id = ANY ($2)`,
-    [userId, ids],
-  );
-  return rows;
-}
-
 /** `{id, record, stamps, version, replaced}` for each of these that was ever stored. */
 export async function readCopies(db, userId, kind, ids) {
   const { rows } = await db.query({
     name: `read ${kind}`,
     text: `SELECT id, version, replaced, ${STAMPS} AS stamps,
              (SELECT data FROM ${TABLES[kind]} WHERE user_id = $1 AND id = known.id) AS record
-           FROM unnest($3::text[]) AS wanted, LATERAL (
+           FROM json_array_elements_text($3) AS wanted, LATERAL (
              SELECT * FROM record_versions WHERE (user_id, kind, id) = ($1, $2, wanted) LIMIT 1
            ) AS known`,
-    values: [userId, kind, ids],
+    // Given an array, PostgreSQL would plan the statement anew for each length.
+    values: [userId, kind, JSON.stringify(ids)],
   });
   return rows;
 }

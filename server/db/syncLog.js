@@ -1,39 +1,27 @@
 const BYTES_PER_ENTRY = 100;
+const PAGE = { maxRecords: 1000, maxBytes: 1_000_000 };
 
 export const STAMPS = "coalesce(stamps, jsonb_build_object('*', version))";
+const POSITION = 'latest, last_entry_id AS "lastEntryId", has_lost AS "hasLostHistory"';
 
-/** Where an account's changes have got to, and its size there: of its records, and in all. */
-export async function readPosition(db, userId) {
+/**
+ * Makes this athlete's syncs take turns. Gives the account's position and size, which of the
+ * entries it has `applied` before, and the `stamp` for the others.
+ */
+export async function takeTurn(db, userId, { cursor, lastEntryId }, entryIds) {
   const { rows } = await db.query({
-    name: 'readPosition',
-    text: `SELECT latest, last_entry_id AS "lastEntryId", record_bytes::float AS "recordBytes",
+    name: 'takeTurn',
+    text: `SELECT ${POSITION}, applied, stamp::float,
              record_bytes + entry_count::float * ${BYTES_PER_ENTRY} AS "usedBytes"
-           FROM users, latest_version(id) WHERE id = $1`,
-    values: [userId],
+           FROM take_turn($1, $2, $3, $4)`,
+    values: [userId, cursor, lastEntryId, JSON.stringify(entryIds)],
   });
   return rows[0];
 }
 
-/** Gives an entry its receipt and its stamp, but only the first time that it is asked. */
-export async function claimEntry(db, userId, entryId) {
-  const { rows } = await db.query({
-    name: 'claimEntry',
-    text: `WITH claimed AS (
-             INSERT INTO applied_entries VALUES ($1, $2) ON CONFLICT DO NOTHING RETURNING user_id
-           ), receipt AS (INSERT INTO receipts (user_id) TABLE claimed RETURNING id)
-           UPDATE users SET last_entry_id = receipt.id, entry_count = entry_count + 1
-           FROM receipt WHERE users.id = $1 RETURNING stamp_now()::float AS stamp`,
-    values: [userId, entryId],
-  });
-  return rows[0]?.stamp;
-}
-
-export async function knowsReceipt(db, userId, receipt) {
-  const { rowCount } = await db.query('SELECT FROM receipts WHERE user_id = $1 AND id = $2', [
-    userId,
-    receipt,
-  ]);
-  return rowCount > 0;
+export async function readRecordBytes(db, userId) {
+  const { rows } = await db.query('SELECT record_bytes::float FROM latest_version($1)', [userId]);
+  return rows[0].record_bytes;
 }
 
 const COPIES = 'jsonb_to_recordset($3) AS copy (id text, stamps jsonb, replaced jsonb)';
@@ -58,15 +46,44 @@ export const renewVersions = (db, userId, kind, copies) =>
     [userId, kind, stampsJson(copies)],
   );
 
-export async function readVersionsAfter(db, userId, cursor, { maxRecords, maxBytes }) {
+/** Notes entries as applied. Gives the new position, and the `changes` above `cursor`, if given. */
+export async function giveReceipt(db, userId, entryIds, cursor) {
   const { rows } = await db.query({
-    name: 'readVersionsAfter',
-    text: `SELECT kind, id, version, ${STAMPS} AS stamps FROM (
-             SELECT *, sum(bytes) OVER (ORDER BY version) AS bytes_so_far
-             FROM record_versions WHERE user_id = $1 AND version > $2 ORDER BY version LIMIT $3
-           ) AS next
-           WHERE bytes_so_far <= coalesce($4, bytes_so_far) ORDER BY version`,
-    values: [userId, cursor, maxRecords, maxBytes],
+    name: 'giveReceipt',
+    text: `WITH applied AS (INSERT INTO applied_entries SELECT $1, unnest($2::uuid[])),
+             receipt AS (INSERT INTO receipts (user_id) VALUES ($1) RETURNING id)
+           UPDATE users SET last_entry_id = (TABLE receipt), entry_count = entry_count + cardinality($2)
+           WHERE id = $1
+           RETURNING (latest_version($1)).latest, last_entry_id AS "lastEntryId", to_json(ARRAY(
+             SELECT json_build_object('kind', kind, 'id', id, 'stamps', ${STAMPS})
+             FROM record_versions WHERE user_id = $1 AND version > $3 ORDER BY version
+           )) AS changes`,
+    values: [userId, entryIds, cursor],
+  });
+  return rows[0];
+}
+
+/**
+ * A row for each kind among the oldest changes above the cursor, with the account's position. With
+ * no changes, one row has the position alone. One statement sees one moment, and so needs no lock.
+ */
+export async function readChanges(db, userId, { cursor, lastEntryId }) {
+  const { rows } = await db.query({
+    name: 'readChanges',
+    text: `WITH next AS (
+             SELECT kind, id, version, ${STAMPS} AS stamps, sum(bytes) OVER (ORDER BY version) AS bytes
+             FROM record_versions WHERE user_id = $1 AND version > $2
+             ORDER BY version LIMIT ${PAGE.maxRecords}
+           ), page AS (
+             SELECT kind, min(version) AS first, max(version) AS last, array_agg(id) AS changed,
+               json_agg(json_build_object('id', id, 'stamps', stamps)) AS stamps
+             FROM next WHERE bytes <= ${PAGE.maxBytes} GROUP BY kind
+           )
+           SELECT ${POSITION}, kind, last AS cursor, stamps, ids AS "storedIds", records
+           FROM account_position($1, $2, $3)
+             LEFT JOIN (page CROSS JOIN stored_records($1, kind, changed)) ON true
+           ORDER BY first`,
+    values: [userId, cursor, lastEntryId],
   });
   return rows;
 }

@@ -34,6 +34,16 @@ test('the later arrival wins, and a repeated entry changes nothing', async () =>
   expect(reply).toMatchObject({ latest: 2, put: { profile: [{ displayName: 'Late' }] } });
 });
 
+test('an entry that arrives many times at once, in either case, is applied once', async () => {
+  const entry = entryPutting('profile', { displayName: 'Ana' });
+  const edited = { profile: [{ id: 'profile', parts: ['displayName'] }] };
+  const entries = [entry.id.toUpperCase(), entry.id].map(id => ({ ...entry, edited, id }));
+  const replies = await Promise.all(range(5).map(() => sync(athlete, { entries })));
+
+  const { lastEntryId } = await sync(athlete);
+  for (const reply of replies) expect(reply).toMatchObject({ latest: 1, lastEntryId, refused: [] });
+});
+
 test('a phone that was up to date gets no echo, and one that was not gets what it missed', async () => {
   const first = await sync(athlete, { entries: [entryPutting('test')] });
   expect([first.cursor, first.put]).toEqual([1, {}]);
@@ -99,10 +109,38 @@ test('a reader misses nothing while many transactions overlap', async () => {
   expect(seen.sort()).toEqual(ids.sort());
 });
 
+test('a reader sees each entry whole, and each record with its own stamps', async () => {
+  const entryOf = n => ({
+    id: randomUUID(),
+    put: { test: [sampleRecord('test', { n })], mark: [sampleRecord('mark', { n })] },
+  });
+  const stampsByN = {};
+  async function writeInTurn() {
+    for (const n of range(40)) {
+      stampsByN[n] = (await sync(athlete, { cursor: 2 * n, entries: [entryOf(n)] })).stamps;
+    }
+  }
+  const pages = [];
+  async function readMeanwhile() {
+    while (!stampsByN[39]) pages.push(await sync(athlete));
+  }
+  await Promise.all([writeInTurn(), readMeanwhile(), readMeanwhile()]);
+
+  const filled = pages.filter(page => page.latest);
+  expect(filled.length).toBeGreaterThan(0);
+  for (const { put, stamps, cursor, latest } of filled) {
+    const [{ n }] = put.test;
+    expect([put.mark[0].n, stamps, cursor]).toEqual([n, stampsByN[n], latest]);
+  }
+});
+
 test.each([{ cursor: 5 }, { cursor: 0, lastEntryId: '0b9f3c52-7d0e-4b55-9d5c-2f6f1c1f6a11' }])(
   'a phone that has seen more than the database (%j) is told so',
   async position => {
-    const { status, body } = await athlete.api.post('/sync').send({ ...position, entries: [] });
-    expect([status, body]).toEqual([409, { error: 'history_lost' }]);
+    for (const entries of [[], [entryPutting('test')]]) {
+      const { status, body } = await athlete.api.post('/sync').send({ ...position, entries });
+      expect([status, body]).toEqual([409, { error: 'history_lost' }]);
+    }
+    expect((await sync(athlete)).latest).toBe(0);
   },
 );
