@@ -127,6 +127,45 @@ test('after a three-week injury a runner’s weeks and long runs come back by st
   });
 });
 
+const MARATHON = {
+  type: 'run',
+  raceDistanceM: 42_195,
+  raceDate: '2027-05-23',
+  weeklyHours: 4,
+  sessionsPerWeek: 5,
+};
+const minutesOf = sessions => sessions.map(each => each.plannedDurationS / 60);
+
+test('the long run builds on a midweek run as old fitness lapses, if that run gets done', async () => {
+  const phone = await newAthlete(MARATHON);
+  await phone.takeTimeOff(off('injury', '2027-03-15', '2027-04-04', ['run']));
+  await phone.trainUntil('2027-04-12');
+  const week = () => minutesOf(phone.between('2027-04-12', '2027-04-18'));
+  const planned = week();
+  expect(planned.at(-1)).toBe(Math.max(...planned.slice(0, -1)) + 5);
+
+  await phone.trainUntil('2027-04-18', () => false);
+  const [lastLong] = minutesOf(phone.between('2027-04-11', '2027-04-11'));
+  expect(week()).toEqual([...planned.slice(0, -1), lastLong + 5]);
+});
+
+test('after an illness a beginner’s long run grows in weeks too small for everything', async () => {
+  const sprint = { type: 'sprint', level: 'beginner', weeklyHours: 2, sessionsPerWeek: 4 };
+  const phone = await newAthlete({ ...sprint, raceDate: '2027-04-25' });
+  const peakS = longestS(phone.sessions(), 'run');
+  await phone.takeTimeOff(off('illness', '2027-02-07', '2027-02-14'));
+  expect(longestS(phone.between('2027-02-15', '2027-04-25'), 'run')).toBe(peakS);
+});
+
+test('a cut spares the next longest ride while the long one keeps being missed', async () => {
+  const phone = await newAthlete({ type: 'bike', raceDistanceM: 160_000, sessionsPerWeek: 4 });
+  const shortRides = () => phone.between('2027-02-22', '2027-02-28').filter(({ long }) => !long);
+  const beforeS = longestS(shortRides(), 'bike');
+  await phone.trainUntil('2027-02-22', ({ long, date }) => !long || date < '2027-02-08');
+  expect(reasonsOf(phone)).toContain('cut');
+  expect(longestS(shortRides(), 'bike')).toBe(beforeS);
+});
+
 test('a relapse goes by the weeks before the first illness, and the season still reaches its peak', async () => {
   const phone = await newAthlete({ raceDate: '2027-07-11' });
   const peakS = longestS(phone.sessions(), 'bike');

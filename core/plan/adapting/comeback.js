@@ -6,7 +6,7 @@ import { SESSION_GROWTH, SESSIONS_PER_WEEK } from '../limits.js';
 import { isLong, shortestS } from '../rhythm/slot.js';
 import { shareTime, timeOf } from '../week/lengths.js';
 import { SILENT_BREAK_DAYS } from './absences.js';
-import { besideLongestS, limitTo } from './growth.js';
+import { besideLongestS, limitGrowth, limitTo } from './growth.js';
 
 // The longest session in the first seven days back, and its gain in each seven after, as shares of
 // the longest before.
@@ -40,14 +40,11 @@ function keepEasy(slot) {
   else if (!slot.isFixed) Object.assign(slot, { isEasy: true, adjustment: 'comeback' });
 }
 
-const longestBeforeS = ({ longest }, sport, day) =>
-  longest.most(sport, day - SESSION_GROWTH[sport].days, day);
-
 /** The longest that a sport's sessions may be, so many steps of seven days back. */
 function longestBackS({ logbook }, comeback, before, { sport, fullS }, step) {
   const { start, gain, weeks, toStepS } = climbOf(comeback);
   if (step >= weeks || sport === 'strength') return Infinity;
-  const formerS = longestBeforeS(logbook, sport, before);
+  const formerS = logbook.longestS(sport, before);
   return toStepS(
     (formerS || Math.min(fullS, SESSION_GROWTH[sport].alwaysS)) * (start + gain * step),
   );
@@ -78,7 +75,7 @@ function fitInto(slots, mostS, fewest) {
     for (const slot of group) if (slot.durationS < slot.mostS) slot.adjustment = 'comeback';
   }
   fit(others, Math.max(mostS - timeOf(long), 0));
-  fit(long, mostS - timeOf(others));
+  fit(long, mostS - Math.max(timeOf(others) - DURATION_STEP_S, 0));
 }
 
 /** The part of `allowedS` to leave for next week's days, going by this week's same weekdays. */
@@ -114,7 +111,7 @@ function returnByWeeks(season, week, comeback, { own, back, weekS }) {
         climb !== CLIMBS.careful && step < climb.weeks && !hasMissedStep(logbook, comeback, slot);
       if (regains) slot.limitS = Math.max(slot.limitS, longestS(slot));
       limitTo(slot, besideLongestS(slot, longestS(slot)), 'comeback');
-      limitTo(slot, slot.limitS, 'growth');
+      limitGrowth(slot);
     }
     if (!ramp.shares[step]) continue;
 
@@ -127,7 +124,7 @@ function returnByWeeks(season, week, comeback, { own, back, weekS }) {
       slot => slot.isFixed,
     );
     fitInto(free, floorToStepS(allowedS - spentS - laterS - timeOf(fixed)), spentS ? 0 : 1);
-    if (athlete.sports.every(sport => sports.includes(sport))) {
+    if (step === 0 && athlete.sports.every(sport => sports.includes(sport))) {
       logbook.levelS = Math.min(logbook.levelS, floorToStepS(usualS));
     }
   }
@@ -147,7 +144,7 @@ function returnByDays({ logbook }, comeback, { back }) {
     if (share || (mustRecover && slot.dueDay - to <= days)) keepEasy(slot);
     if (share) limitTo(slot, roundToStepS(Math.min(slot.fullS, slot.limitS) * share), 'comeback');
     if (reason === 'illness' && ramp.name === 'days' && slot.sport !== 'strength') {
-      const longestS = longestBeforeS(logbook, slot.sport, from);
+      const longestS = logbook.longestS(slot.sport, from);
       limitTo(slot, floorToStepS(LONGEST_AFTER_ILLNESS * (longestS || slot.fullS)), 'comeback');
     }
   }

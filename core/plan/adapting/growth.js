@@ -26,3 +26,5 @@ export function limitTo(slot, mostS, adjustment) {
   slot.durationS = Math.min(slot.durationS, Math.max(mostS, shortestS(slot)));
   slot.adjustment ??= adjustment;
 }
+
+export const limitGrowth = slot => limitTo(slot, Math.max(slot.limitS, slot.steppedS), 'growth');

@@ -76,13 +76,17 @@ export class Logbook {
     );
   }
 
+  /** The longest that a session on a day can grow from, of those before `until`. */
+  longestS(sport, day, until = day) {
+    return this.longest.most(sport, day - SESSION_GROWTH[sport].days, Math.min(day, until));
+  }
+
   /** The longest session that is safe on a day of a week. A sport steps up once a week. */
   limitS(sport, day, { monday, opens }, isLearning) {
     if (opens || sport === 'strength') return Infinity;
-    const { days, alwaysS } = SESSION_GROWTH[sport];
     return Math.max(
-      sessionLimitS(sport, this.longest.most(sport, day - days, Math.min(day, monday))),
-      isLearning ? LEARNERS_LIMIT_S : alwaysS,
+      sessionLimitS(sport, this.longestS(sport, day, monday)),
+      isLearning ? LEARNERS_LIMIT_S : SESSION_GROWTH[sport].alwaysS,
       day - this.#athlete.firstDay <= OPENING_DAYS ? this.#openingS[sport] : 0,
     );
   }

@@ -3,7 +3,7 @@ import { clamp, groupBy, minBy } from 'es-toolkit';
 import { sportsOfSession } from '../../model/vocabulary.js';
 
 // Nobody stops the watch on the minute.
-const WHOLE_SHARE = 0.95;
+export const WHOLE_SHARE = 0.95;
 const HABIT = { sessions: 3, leastShare: 0.85 };
 const NONE = [];
 

@@ -1,47 +1,15 @@
 // A week's time: back to the season's line by 10% a week, then lighter or bigger by compliance.
 import { sumBy } from 'es-toolkit';
-import { MINUTE_S } from '../../calendar/index.js';
 import { DURATION_STEP_S, floorToStepS, roundToStepS } from '../../workouts/limits.js';
 import { weekLimitS } from '../limits.js';
-import { isLong, shortestS } from '../rhythm/slot.js';
 import { settle, timeOf } from '../week/lengths.js';
+import { takeTime } from './givingWay.js';
 import { regainTime, timeToKeepS } from './keptTime.js';
 
 const LEAST_OF_LINE = 0.81;
-const USEFUL_S = 20 * MINUTE_S;
 
 /** The slots' time with no factor. The days before a change of schedule have had theirs. */
 const plainTimeOf = slots => timeOf(slots) - sumBy(slots, slot => slot.factorS);
-
-/** Which sessions give up time, in turn, and the share of its length that each then keeps. */
-const GIVING_WAY = [
-  {
-    keeps: 0.4,
-    leastS: USEFUL_S,
-    who: (slot, logbook) => !isLong(slot) && logbook.timesMissed(slot) >= 2,
-  },
-  { keeps: 0.7, leastS: USEFUL_S, who: slot => !isLong(slot) && !slot.effort },
-  { keeps: 0.6, leastS: USEFUL_S, who: slot => !isLong(slot) },
-  { keeps: 0.5, who: slot => !isLong(slot) },
-  // A long run grows too slowly to win back what it loses.
-  { keeps: 0.9, who: slot => isLong(slot) && slot.sport !== 'run' },
-  { keeps: 0.5, who: () => true },
-  { keeps: 0, who: () => true },
-];
-
-function takeTime(logbook, slots, mostS) {
-  if (timeOf(slots) <= mostS) return;
-  const free = slots.filter(slot => !slot.isFixed);
-  for (const slot of free) slot.mostS = slot.durationS;
-  for (const { keeps, leastS = 0, who } of GIVING_WAY) {
-    const giving = free.filter(slot => who(slot, logbook));
-    for (const slot of giving) {
-      const keptS = keeps && Math.max(roundToStepS(keeps * slot.idealS), slot.effortS, leastS);
-      slot.leastS = Math.max(keptS, slot.regular?.durationS ?? shortestS(slot));
-    }
-    settle(giving, Math.min(floorToStepS(mostS - timeOf(slots)), 0));
-  }
-}
 
 function giveTime(slots, mostS) {
   const taking = slots.filter(slot => !slot.booked && slot.adjustment !== 'comeback');

@@ -48,6 +48,7 @@ export function newSlot(
     booked: null,
     isFixed: false,
     limitS: Infinity,
+    steppedS: 0,
     fullS: 0,
     factorS: 0,
     isEasy: false,
@@ -74,6 +75,7 @@ export function openSlot(slot, ability) {
   slot.effortS = 0;
   slot.booked = null;
   slot.isFixed = false;
+  slot.steppedS = 0;
   slot.factorS = 0;
   slot.isEasy = false;
   slot.adjustment = null;

@@ -3,7 +3,8 @@ import { dateOfDay, dayNumber, mondayOfDay } from '../../calendar/index.js';
 import { MIN_SESSION_S } from '../../workouts/limits.js';
 import { easeForAbsences } from '../adapting/comeback.js';
 import { adaptationOf } from '../adapting/compliance.js';
-import { limitTo, setLimit } from '../adapting/growth.js';
+import { limitGrowth, setLimit } from '../adapting/growth.js';
+import { allowMidweekSteps, takeBackUnearnedSteps } from '../adapting/midweekStep.js';
 import { fitWeeklyVolume } from '../adapting/weeklyVolume.js';
 import { fewestSessions } from '../goal/regulars.js';
 import { SESSIONS_PER_WEEK } from '../limits.js';
@@ -85,7 +86,7 @@ function withPlaced(season, week, slots, placed, legs) {
 
 function fitToAthlete(season, week, slots) {
   easeForAbsences(season, week, slots);
-  for (const slot of slots) limitTo(slot, slot.limitS, 'growth');
+  for (const slot of slots) limitGrowth(slot);
 }
 
 /**
@@ -128,10 +129,12 @@ export function planWeek(season, week, volume, earlier) {
     slots = [...kept, ...others.flatMap(legs)];
   }
   slots = fitToOwnWeek(season, week, slots);
+  allowMidweekSteps(season, week, slots);
   fitToAthlete(season, week, slots);
   const adaptation = adaptationOf(season, week);
   const time = fitWeeklyVolume(season, week, slots, adaptation);
   slots = withPlaced(season, week, slots, placed, legs);
+  takeBackUnearnedSteps(season, week, slots);
   const sessions = sessionsOf(season, week, slots, draft.hardDays);
   const isCarriedOver = Boolean(carried);
   return { athlete, week, volume, time, abilities, adaptation, sessions, lineSlots, isCarriedOver };
