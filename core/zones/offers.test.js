@@ -48,3 +48,8 @@ test('after a refusal only a clearly better effort is offered, for four weeks', 
   expect(offerFor([effort({ best20minPower: 290 })], declinedOn(TODAY)).to).toBe(275.5);
   expect(offerFor(lesser, declinedOn('2026-12-05')).to).toBe(266);
 });
+
+test('a refusal dated by a clock that ran ahead holds no offer back', () => {
+  const declined = { ftp20: { date: '2028-01-07', threshold: 266 } };
+  expect(offerFor([effort({ best20minPower: 280 })], { declined }).to).toBe(266);
+});

@@ -127,6 +127,13 @@ test('seven days without training raise the question, and an answer rests it for
   expect(phone.select(selectSilence)).toBeNull();
 });
 
+test('an answer given while the clock ran ahead explains no silence', async () => {
+  await phone.openOn(day(60));
+  await phone.dispatch(dismissSilence());
+  await phone.openOn(day(7));
+  expect(phone.select(selectSilence)).toEqual({ startDate: day(0), endDate: day(6), days: 7 });
+});
+
 test.each([
   ['olympic', 4, 'days'],
   ['half', 14, 'weeks'],
