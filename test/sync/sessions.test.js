@@ -86,8 +86,10 @@ test('deleting the account wipes each of its phones', async () => {
 test('a phone that learns of the deletion lets go of its health store', async () => {
   const [deleting, other] = [await world.newPhone(), await world.newPhone()];
   const disconnect = jest.spyOn(other.services.health, 'disconnect');
+  const called = new Promise(resolve => disconnect.mockImplementation(resolve));
   await deleting.dispatch(deleteAccount());
-  await other.sync();
+  // Another request of the phone's may hear of it first, and cut this one short.
+  await Promise.all([other.sync(), called]);
   expect(disconnect).toHaveBeenCalledTimes(1);
 });
 
