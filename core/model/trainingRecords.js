@@ -6,8 +6,7 @@ import { ENDURANCE_SPORTS, FEELS, LONGEST_NOTE } from './vocabulary.js';
 /** The thresholds, zones and equipment that gave a session its targets. */
 const targets = z.looseObject({});
 
-/** What the athlete said of the session with the same id. The copy outlives any planning. */
-export const mark = record({
+const singleMark = record({
   session,
   status: z.enum(['done', 'skipped']).nullish(),
   doneIds: z.array(id).optional(),
@@ -27,6 +26,9 @@ export const mark = record({
   unlinkedSourceIds: z.array(id).optional(),
 });
 
+/** What the athlete said of the session with the same id. The copy outlives any planning. */
+export const mark = singleMark.extend({ repeats: z.array(singleMark).optional() });
+
 /** From `startDate` until the next such record, the athlete follows this plan, or none. */
 export const following = record({
   planId: id.nullable(),
@@ -36,7 +38,7 @@ export const following = record({
   withdrawn: z.boolean().nullish(),
 });
 
-/** A day that is over, with its sessions as they were last planned, on `plannedOn`. */
+/** A day that is over, with its sessions as they were last planned. */
 export const day = record({
   id: date,
   planId: id,
@@ -45,10 +47,12 @@ export const day = record({
   ownWorkouts: z.record(id, session.partial()).optional(),
   targets: targets.nullish(),
   doneCount: z.int().nonnegative(),
-  // The latest day up to this one on which its phone knew of a session done.
-  lastTrained: date.nullish(),
-  plannedOn: date,
-  storedOn: date,
+  // The last date, up to this one, on which its phone had the app on screen.
+  seenOn: date.nullish(),
+  // The sessions that any phone showed on the day itself. Absent if the athlete didn't look.
+  seenIds: z.array(id).optional(),
+  // How many versions, stored before the day was over, this one follows.
+  retakes: z.int().positive().optional(),
 });
 
 export const timeOff = record({

@@ -1,29 +1,30 @@
 // Each tap on Done has an id of its own in the mark's `doneIds`. Another status takes away the ids
 // that its phone knew, so it can't take back a Done that it never saw.
 import { difference, isNil, maxBy, omit, pick } from 'es-toolkit';
-
-// The first release gave its Done no id.
-const UNNAMED = ['done'];
+import { dueDateOf } from '../plan/records.js';
 
 const AS_DONE = ['session', 'targets', 'eased', 'trainedOn', 'movedTo', 'actualDurationS'];
 
-function doneIdsOf(mark) {
+export function doneIdsOf(mark) {
   if (mark?.status !== 'done') return [];
-  return Array.isArray(mark.doneIds) && mark.doneIds.length ? mark.doneIds : UNNAMED;
+  // The first release gave its Done no id.
+  return mark.doneIds?.length ? mark.doneIds : [dueDateOf(mark.session, mark)];
 }
 
 export const withDoneIds = mark =>
   mark.status === 'done' ? { ...mark, doneIds: doneIdsOf(mark) } : omit(mark, ['doneIds']);
 
 /** The mark as a phone stores it in place of `stored`. */
-export const namingDone = (mark, stored, newId) =>
-  withDoneIds({ ...mark, doneIds: stored?.status === 'done' ? stored.doneIds : [newId()] });
+export function namingDone(mark, stored, newId) {
+  const doneIds = stored?.status === 'done' ? (mark.doneIds ?? stored.doneIds) : [newId()];
+  return withDoneIds({ ...mark, doneIds });
+}
 
 const lengthOf = mark => mark.shortenedToS ?? mark.session.plannedDurationS;
 const doneTimeOf = mark => mark.actualDurationS ?? lengthOf(mark);
 
 /** Of two taps on Done that crossed, typed minutes say more than the plan's. */
-function witnessOf(marks) {
+export function witnessOf(marks) {
   const timed = marks.filter(mark => !isNil(mark.actualDurationS));
   return maxBy(timed.length ? timed : marks, doneTimeOf);
 }

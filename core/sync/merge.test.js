@@ -1,7 +1,9 @@
+import { omit } from 'es-toolkit';
 import fc from 'fast-check';
 import { sampleRecord } from '../../test/support/sampleRecords.js';
 import { mergeCopies } from './merge.js';
 import { editedParts } from './parts.js';
+import { partedMarks } from './repeats.js';
 
 const OPEN = sampleRecord('mark', { status: null });
 const doneOn = (phone, fields) => ({ ...OPEN, status: 'done', doneIds: [phone], ...fields });
@@ -38,6 +40,40 @@ test.each([
     expect(mark).toMatchObject({ status: 'done', ...expected });
     expect(mark).not.toHaveProperty('movedTo');
   }
+});
+
+describe('Done on two days', () => {
+  const [first, moved] = [doneOn('a'), doneOn('b', { movedTo: '2027-01-06' })];
+  const crossed = [
+    [OPEN, first],
+    [OPEN, moved],
+  ];
+
+  test('keeps both, the earlier day first', () => {
+    for (const mark of inBothOrders('mark', OPEN, first, moved)) {
+      expect(partedMarks(mark)).toMatchObject([first, { status: 'done', trainedOn: '2027-01-06' }]);
+    }
+  });
+
+  test('keeps both of two phones of the first release', () => {
+    const unnamed = [first, moved].map(mark => omit(mark, ['doneIds']));
+    for (const mark of inBothOrders('mark', OPEN, ...unnamed)) {
+      expect(partedMarks(mark)).toMatchObject([{ status: 'done' }, { trainedOn: '2027-01-06' }]);
+    }
+  });
+
+  test('leaves the other when one is taken back', () => {
+    expect(after('mark', OPEN, [...crossed, [first, OPEN]])).toEqual(moved);
+    expect(after('mark', OPEN, [...crossed, [moved, OPEN]])).toEqual(first);
+  });
+
+  test('gives a phone’s later edit to its own day', () => {
+    const edited = { ...moved, actualDurationS: 600, feel: 'easy' };
+    expect(partedMarks(after('mark', OPEN, [...crossed, [moved, edited]]))).toEqual([
+      first,
+      expect.objectContaining({ actualDurationS: 600, feel: 'easy' }),
+    ]);
+  });
 });
 
 test('the time that a Done kept against a shortening returns after a restore', () => {

@@ -1,6 +1,7 @@
 // A kind that isn't named here merges field by field, and a removal takes the whole record.
-import { outranksDay } from '../training/dayVersions.js';
-import { keepingDone, withDoneIds } from './done.js';
+import { joinDays } from '../training/dayVersions.js';
+import { withDoneIds } from './done.js';
+import { keepingEveryDone } from './repeats.js';
 
 export const DEFAULT_REMINDERS = {
   id: 'reminders',
@@ -44,9 +45,9 @@ const RULES = {
     sets: ['doneIds', 'linkedSourceIds', 'unlinkedSourceIds'],
     gathers: true,
     prepare: withDoneIds,
-    settle: keepingDone,
+    settle: keepingEveryDone,
   },
-  day: { standsWhole: outranksDay },
+  day: { settle: (_merged, earlier, later) => joinDays(earlier, later) },
   planChange: {
     standsWhole: (later, earlier) => later.reason !== 'upgrade' || knewMore(later, earlier),
   },

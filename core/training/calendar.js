@@ -5,6 +5,7 @@ import { legsDoneByHand } from '../analysis/outings.js';
 import { dayNumber } from '../calendar/index.js';
 import { dueDateOf } from '../plan/records.js';
 import { planSeason } from '../plan/season/planSeason.js';
+import { wasAsked } from './dayVersions.js';
 import { isFollowedOn } from './following.js';
 import { expectedOutings } from './handover.js';
 import { isFinished, settleDay, shownSession } from './outcome.js';
@@ -148,7 +149,9 @@ function livedSessions({ days, periods = NONE, today }, { settled, finishedDates
       const sessions = settled(date, day);
       const canMiss =
         day && isFollowedOn(periods, date) && !sessions.some(each => isOfAnotherVersion(each, day));
-      return canMiss ? sessions : sessions.filter(({ status }) => status === 'done');
+      return sessions.filter(each =>
+        canMiss ? each.status !== 'missed' || wasAsked(each, day) : each.status === 'done',
+      );
     });
 }
 

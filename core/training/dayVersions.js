@@ -1,33 +1,21 @@
 // Phones that are apart each store their own version of a day. One of them stands, on all.
-import { daysBetween } from '../calendar/index.js';
+import { union } from 'es-toolkit';
 
-const FRESH_DAYS = 7;
+export const isSeenLater = (day, other) => (day.seenOn ?? '') > (other.seenOn ?? '');
 
-// Not so from a phone in a drawer, or from one whose clock had jumped.
-const isFresh = day => daysBetween(day.plannedOn, day.storedOn) <= FRESH_DAYS;
-
-const isPlannedLater = (day, other) =>
-  day.plannedOn === other.plannedOn
-    ? isFresh(day) && !isFresh(other)
-    : day.plannedOn > other.plannedOn;
-
-const isBetterInformed = (day, other) =>
-  isPlannedLater(day, other) && (day.lastTrained ?? '') >= (other.lastTrained ?? '');
-
-/** Above 0 if the athlete trained by `day` rather than `other`, or else if it is better informed. */
-const leadOf = (day, other) =>
+/** Above 0 if the athlete went by `day` rather than `other`: trained by it, or else saw it later. */
+export const leadOf = (day, other) =>
   day.doneCount - other.doneCount ||
-  Number(isBetterInformed(day, other)) - Number(isBetterInformed(other, day));
+  Number(isSeenLater(day, other)) - Number(isSeenLater(other, day)) ||
+  (day.retakes ?? 0) - (other.retakes ?? 0);
 
-/** In doubt the version that asks less stands, so that no miss is invented. */
-export const outranksDay = (day, other) =>
-  (leadOf(day, other) || other.sessions.length - day.sessions.length) > 0;
+/** In doubt the version that asks less stands. What either phone showed on the day was seen. */
+export function joinDays(first, second) {
+  const lead = leadOf(second, first) || first.sessions.length - second.sessions.length;
+  const day = lead > 0 ? second : first;
+  if (!first.seenIds && !second.seenIds) return day;
+  return { ...day, seenIds: union(first.seenIds ?? [], second.seenIds ?? []) };
+}
 
-/** A clock that ran ahead stored the day before it came, for a plan that was then left. */
-const isOfLeftPlan = (stored, day) => stored.planId !== day.planId && !stored.doneCount;
-
-/** On one phone, an older plan that happens to match the day's activities was not trained by. */
-export const replacesDay = (day, stored) =>
-  !stored ||
-  isOfLeftPlan(stored, day) ||
-  (day.plannedOn >= stored.plannedOn && leadOf(day, stored) > 0);
+/** A session that reached its day only after the athlete had last looked was never asked of them. */
+export const wasAsked = ({ id }, day) => day.seenIds?.includes(id) ?? true;

@@ -3,7 +3,7 @@
 import { isEqual, pickBy } from 'es-toolkit';
 import { addDays, mondayOf } from '../calendar/index.js';
 import { objectionsTo, withChanges } from '../plan/index.js';
-import { replacesDay } from '../training/dayVersions.js';
+import { isSeenLater, leadOf } from '../training/dayVersions.js';
 import { dayRecord, pastDates } from '../training/livedDays.js';
 import { newestTestsFirst } from '../zones/index.js';
 import { releasedSessions } from './releasedSessions.js';
@@ -44,6 +44,10 @@ function upgradeChange({ plan, changes, today }, sessions) {
   };
 }
 
+/** An older plan that happens to match a day's activities was not trained by. */
+const replacesDay = (day, stored) =>
+  !stored || (!isSeenLater(stored, day) && leadOf(day, stored) > 0);
+
 /**
  * The records that take the place of one plan's released ones.
  *
@@ -66,10 +70,10 @@ export function upgradePlan(facts) {
     .sort()
     .at(-1);
   const day = pastDates(facts)
-    .map(date => {
-      const plannedOn = date < lastOpened ? date : lastOpened;
-      return dayRecord(facts, date, plannedOn, sessions);
-    })
+    .map(date => ({
+      ...dayRecord(plan, date, sessions),
+      seenOn: date < lastOpened ? date : lastOpened,
+    }))
     // A released phone's late re-plan brings only part of a season.
     .filter(({ id }) => !dayOf[id] || facts.prescription.some(({ date }) => date <= id))
     .filter(record => replacesDay(record, dayOf[record.id]));

@@ -37,8 +37,7 @@ export const livedDays = ({ plan, sessions }, today) =>
     planId: plan.id,
     sessions: sessions.filter(session => session.date === date),
     doneCount: sessions.filter(session => session.date === date).length,
-    plannedOn: date,
-    storedOn: addDays(date, 1),
+    seenOn: date,
   }));
 
 /** Nobody stops the watch on the minute: unbroken easy blocks run a little long or short. */

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { TextInput } from 'react-native';
+import { foreground } from '../../app/src/native/foreground.js';
 import { AppleButton } from '../../app/src/screens/welcome/ProviderButtons.js';
 import { database } from './database.js';
 import { DatePicker } from './DatePicker.js';
@@ -45,6 +46,7 @@ export const browserServices = {
     open: async url => window.open(url, '_blank', 'noopener'),
     openSettings: async () => console.info('A phone opens its system settings here.'),
   },
+  foreground,
   keepScreenOn,
   sharing,
   captureView,

@@ -4,6 +4,7 @@ import initSqlJs from 'sql.js';
 import { createRuntime } from '../../app/src/runtime.js';
 import { rememberUser } from '../../app/src/store/account/rememberedUser.js';
 import { createStandIns } from '../../dev/standIns/index.js';
+import { remembered } from '../../dev/standIns/remembered.js';
 import { sqlJsConnection } from '../../dev/standIns/sqlJsConnection.js';
 import { START } from './appDriver.js';
 
@@ -54,6 +55,7 @@ export async function phoneServices({ apiUrl, now = START, ...overrides } = {}) 
   const standIns = await createStandIns({ storage, apiUrl });
   await standIns.clock.set(now);
   await standIns.network.online.set(Boolean(apiUrl));
+  const { get: isActive, ...foreground } = await remembered(storage, 'foreground', true);
   const errors = [];
   return {
     ...standIns,
@@ -65,6 +67,7 @@ export async function phoneServices({ apiUrl, now = START, ...overrides } = {}) 
       set: token => secrets.setItem('token', token),
       clear: () => secrets.removeItem('token'),
     },
+    foreground: { isActive, ...foreground },
     locale: () => ({ languageTag: 'en-GB', usesMetric: true, uses24HourClock: true }),
     haptics: { success: noop, select: noop },
     crashReports: { errors, record: error => errors.push(error) },

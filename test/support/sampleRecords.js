@@ -38,8 +38,7 @@ const SAMPLES = {
     planId: 'plan',
     sessions: [{ id: 'session', ...session }],
     doneCount: 0,
-    plannedOn: date,
-    storedOn: '2027-01-05',
+    seenOn: date,
   },
   following: { planId: 'plan', startDate: date },
   adaptation: {

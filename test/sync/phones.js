@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, beforeEach, expect } from '@jest/globals';
+import { catchUp } from '../../app/src/store/catchUp.js';
+import { applyScheduleChange, previewScheduleChange } from '../../app/src/store/training/index.js';
 import { startOnlinePhone } from '../support/onlinePhone.js';
 import { startTestServer } from '../support/server.js';
 import { networkError, statusError } from './wires.js';
@@ -18,6 +20,16 @@ export async function syncInTurn(...phones) {
     await phone.sync();
   }
 }
+
+export async function openOn(date, ...phones) {
+  for (const phone of phones) {
+    await phone.services.clock.set(`${date}T20:00`);
+    await phone.dispatch(catchUp());
+  }
+}
+
+export const reschedule = (phone, changes) =>
+  phone.dispatch(applyScheduleChange(phone.dispatch(previewScheduleChange(changes))));
 
 /** A server for the test file, and for each test a new athlete whose phones report no crash. */
 export function setUpPhones(serverOptions) {

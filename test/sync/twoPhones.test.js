@@ -1,12 +1,11 @@
 import { Refusal, addDays, datesBetween } from '@tercet/core';
 import { saveSources } from '../../app/src/store/activities/index.js';
-import { catchUp } from '../../app/src/store/catchUp.js';
 import { archivePlans, createPlan } from '../../app/src/store/plans/index.js';
 import { setTargetTime } from '../../app/src/store/race/index.js';
 import * as training from '../../app/src/store/training/index.js';
 import { aSource } from '../support/sources.js';
 import { OLYMPIC_GOAL } from '../support/training.js';
-import { cutOff, setUpPhones, syncInTurn } from './phones.js';
+import { cutOff, openOn, reschedule, setUpPhones, syncInTurn } from './phones.js';
 
 const FIRST_DATE = '2027-01-12';
 
@@ -19,18 +18,6 @@ const pastOn = each =>
   sessionsOn(each)
     .filter(({ date }) => date < each.state().device.today)
     .map(outline);
-
-function reschedule(each, changes) {
-  const preview = each.dispatch(training.previewScheduleChange(changes));
-  return each.dispatch(training.applyScheduleChange(preview));
-}
-
-async function openOn(date, ...phones) {
-  for (const each of phones) {
-    await each.services.clock.set(`${date}T20:00`);
-    await each.dispatch(catchUp());
-  }
-}
 
 const markDone = ({ id }) => training.markDone(id);
 const record = ({ date, sport, plannedDurationS: durationS }) =>
@@ -90,11 +77,51 @@ describe.each([
   });
 
   test('a tablet that runs at home on the old schedule invents no miss', async () => {
+    await tablet.services.foreground.set(false);
     await reschedule(phone, { restDay: 5, sessionsPerWeek: 4 });
     await train(8, markDone, tablet);
     const lived = pastOn(phone);
     await meet();
     expect([phone, tablet].map(pastOn)).toEqual([lived, lived]);
+  });
+
+  describe('a session that the tablet had moved, Done on both days,', () => {
+    const MOVED_TO = addDays(FIRST_DATE, 2);
+    const doneOn = each => sessionsOn(each).filter(({ status }) => status === 'done');
+    let both;
+
+    beforeEach(async () => {
+      const [{ id, sport }] = sessionsOn(phone);
+      await tablet.dispatch(training.moveSession(id, MOVED_TO));
+      await phone.dispatch(training.markDone(id, 1500));
+      await openOn(MOVED_TO, phone, tablet);
+      await tablet.dispatch(training.markDone(id, 2400));
+      await meet();
+      await openOn(addDays(MOVED_TO, 1), phone, tablet);
+      both = [
+        { sport, date: FIRST_DATE, doneS: 1500 },
+        { sport, date: MOVED_TO, doneS: 2400 },
+      ];
+    });
+
+    test('counts on both', () => {
+      expect([phone, tablet].map(doneOn)).toMatchObject([both, both]);
+      expect(training.selectWeek(phone.state(), '2027-01-11').doneS).toBe(3900);
+    });
+
+    test('can be taken back on the second, which leaves no miss', async () => {
+      const { id } = doneOn(phone)[1];
+      const others = sessionsOn(phone).filter(each => each.id !== id && each.date <= MOVED_TO);
+      await phone.dispatch(training.reopenSession(id));
+      await meet();
+      expect([phone, tablet].map(pastOn)).toEqual([others.map(outline), others.map(outline)]);
+    });
+
+    test('can be taken back on the first alone', async () => {
+      await phone.dispatch(training.reopenSession(doneOn(phone)[0].id));
+      await meet();
+      expect([phone, tablet].map(doneOn)).toMatchObject([[both[1]], [both[1]]]);
+    });
   });
 
   test('after two re-plans, a skip lands on no other session', async () => {
@@ -168,7 +195,7 @@ test.each(['2022-02-09', '2027-06-01'])(
     await openOn(wrongDate, phone);
     await openOn('2027-01-16', phone);
     expect(phone.state().records.day['2027-01-15']).toMatchObject({
-      plannedOn: '2027-01-15',
+      seenOn: '2027-01-15',
       sessions: [],
     });
   },

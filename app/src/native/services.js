@@ -13,6 +13,7 @@ import { createCues } from './cues';
 import { database } from './database.js';
 import { DatePicker } from './DatePicker';
 import { haptics, links, locale, network } from './device.js';
+import { foreground } from './foreground.js';
 import { health } from './health';
 import { keychain } from './keychain.js';
 import { createNotifier } from './notifier.js';
@@ -46,6 +47,7 @@ export const createServices = () => ({
   clock,
   createBilling,
   database,
+  foreground,
   haptics,
   health,
   keepScreenOn,

@@ -1,7 +1,7 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { watchForCatchUps } from './catchUp.js';
 import { deviceReducer } from './device/deviceSlice.js';
-import { readDevice, watchLanguage, watchNetwork } from './device/watchDevice.js';
+import { readDevice, watchForeground, watchLanguage, watchNetwork } from './device/watchDevice.js';
 import { FEATURES } from './features.js';
 import { recallPremium } from './premium/status.js';
 import { readOlderRecords, readRecentState } from './records/read.js';
@@ -21,6 +21,7 @@ const reducer = Object.assign(
 
 const WATCHERS = [
   watchNetwork,
+  watchForeground,
   watchForCatchUps,
   ...FEATURES.flatMap(feature => feature.watch ?? []),
 ];

@@ -18,17 +18,18 @@ async function pickUp(hand, ...tapNames) {
   const { world, phone, dice } = hand;
   const isInReach = () => phone.isOnline && dice.chance(0.7);
   world.log(`${phone.name} is picked up`);
-  await world.open(phone);
-  if (isInReach() || !world.isUsable(phone)) await world.sync(phone);
-  for (const name of tapNames) {
-    world.log(`${phone.name}: ${name}`);
+  await world.onScreen(phone, async () => {
+    if (isInReach() || !world.isUsable(phone)) await world.sync(phone);
+    for (const name of tapNames) {
+      world.log(`${phone.name}: ${name}`);
+      world.remember(phone);
+      await { ...TAPS, trainToday, makePlan }[name](hand);
+    }
     world.remember(phone);
-    await { ...TAPS, trainToday, makePlan }[name](hand);
-  }
-  world.remember(phone);
-  if (isInReach()) await world.sync(phone);
-  world.remember(phone);
-  world.judge(phone);
+    if (isInReach()) await world.sync(phone);
+    world.remember(phone);
+    world.judge(phone);
+  });
 }
 
 async function liveDay(world, dice, atHand) {
@@ -54,10 +55,6 @@ async function liveDay(world, dice, atHand) {
     await mishap(handOn(index));
     world.judge(world.phones[index]);
   }
-  const inHand = world.phones.filter(
-    phone => phone.inHandOn === world.date && phone.state().device.today === world.date,
-  );
-  inHand.filter(world.isUsable).forEach(world.remember);
 }
 
 /** Once all have synced, each phone shows all that was ever said, and the same as the others. */

@@ -2,15 +2,14 @@
 // which phones have shown "backed up" or finished a sync since. It knows nothing of how they merge.
 import assert from 'node:assert/strict';
 import { groupBy, isEqual } from 'es-toolkit';
+import { dayOf, sportOf } from './screens.js';
 
-/** A miss that the athlete was never asked for, on a day with more misses than they left undone. */
+/** All of a day's misses were asked for together, by a phone in the athlete's hand on that day. */
 function hasInventedMiss(sessions, asked) {
-  const judged = sessions.filter(({ planId }) => asked.every(each => each.speaksFor(planId)));
-  const { missed = [], done = [] } = groupBy(judged, session => session.status);
-  return (
-    missed.some(({ id }) => asked.every(({ ids }) => !ids.includes(id))) &&
-    asked.every(({ ids }) => missed.length > ids.length - done.length)
+  const missed = sessions.filter(
+    ({ status, planId }) => status === 'missed' && asked.every(each => each.speaksFor(planId)),
   );
+  return !asked.some(({ ids }) => missed.every(({ id }) => ids.includes(id)));
 }
 
 export function createMemory() {
@@ -43,6 +42,29 @@ export function createMemory() {
     );
   }
 
+  /** A Done stays on its day, unless the athlete changed it there, or named a recording as that session. */
+  function checkDone(saying, phone, { sessions }) {
+    const { topic, value } = saying;
+    const isChanged = sayings
+      .slice(sayings.indexOf(saying) + 1)
+      .some(later => later.topic.sport === topic.sport && dayOf(later.inPlaceOf) === value.doneOn);
+    const isShown = sessions
+      .filter(session => session.status === 'done' && sportOf(session) === topic.sport)
+      .some(
+        ({ id, date, linkedSourceIds }) =>
+          date === value.doneOn || (id === topic.id && linkedSourceIds.length > 0),
+      );
+    assert(isShown || isChanged, `${phone.name} has lost the ${topic.sport} of ${value.doneOn}`);
+  }
+
+  /** Two phones may have had one session in two sports, or done on two days. */
+  const wasSaid = ({ id, sport, value }) =>
+    sayings.some(
+      ({ topic, value: said }) =>
+        isEqual(said, value) &&
+        (value.doneOn ? topic.sport === sport && id.startsWith(topic.id) : topic.id === id),
+    );
+
   return {
     /** The athlete changed what a phone showed of a topic, from `inPlaceOf` to `value`. */
     said(phone, topic, value, inPlaceOf) {
@@ -66,11 +88,11 @@ export function createMemory() {
       const byTopic = groupBy(sayings, saying => saying.topic.name);
       for (const said of Object.values(byTopic)) checkTopic(said, phone, view);
 
-      for (const { name, value } of view.marks) {
-        const wasSaid = byTopic[name]?.some(saying => isEqual(saying.value, value));
+      for (const saying of heard(phone)) if (saying.value?.doneOn) checkDone(saying, phone, view);
+      for (const mark of view.marks) {
         assert(
-          wasSaid,
-          `${phone.name} shows ${JSON.stringify(value)} for ${name}, which nobody said`,
+          wasSaid(mark),
+          `${phone.name} shows ${JSON.stringify(mark.value)} for ${mark.name}, which nobody said`,
         );
       }
       for (const [date, sessions] of Object.entries(groupBy(view.sessions, each => each.date))) {

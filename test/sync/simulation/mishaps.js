@@ -45,12 +45,12 @@ async function crash({ world, phone, dice }) {
 
 async function wrongClock({ world, phone, dice }) {
   phone.clock.errorDays = dice.oneOf([-1800, -365, -20, 9, 60, 365]);
-  await world.open(phone);
-  await changeSetting({ world, phone, dice });
-  const isOnline = dice.chance(0.5);
-  if (isOnline) await world.sync(phone);
+  world.log(`  by ${phone.clock.errorDays} days`);
+  await world.onScreen(phone, async () => {
+    await changeSetting({ world, phone, dice });
+    if (dice.chance(0.5)) await world.sync(phone);
+  });
   phone.clock.errorDays = 0;
-  if (isOnline) await world.open(phone);
 }
 
 async function expiredSession({ world: { server }, phone }) {

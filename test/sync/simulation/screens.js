@@ -12,9 +12,13 @@ import * as training from '../../../app/src/store/training/index.js';
 export const FIRST_DATE = '2027-01-11';
 const SEASON = [addDays(FIRST_DATE, -7), addDays(FIRST_DATE, 100)];
 
+export const sportOf = ({ coached }) => sportsOfSession(coached)[0];
+
 /** With its sport, in case an id passes to another session. */
-export const nameOf = ({ id, planId, coached }) =>
-  `the ${sportsOfSession(coached)[0]} ${id.replace(planId, planId.slice(0, 4))}`;
+export const nameOf = session =>
+  `the ${sportOf(session)} ${session.id.replace(session.planId, session.planId.slice(0, 4))}`;
+
+export const dayOf = outcome => outcome?.doneOn ?? outcome?.recordedOn;
 
 function markOf({ status, date, doneS, activityId }) {
   if (activityId) return { recordedOn: date };
@@ -29,8 +33,10 @@ export const aboutSession = (session, what, read) => ({
 
 export const outcomeOf = session => ({
   ...aboutSession(session, 'the outcome', markOf),
+  id: session.id,
+  sport: sportOf(session),
   whenGone: 'open',
-  isTraining: value => Boolean(value?.doneOn ?? value?.recordedOn),
+  isTraining: value => Boolean(dayOf(value)),
   agrees: (shown, said) =>
     Boolean(shown?.recordedOn) || JSON.stringify(shown) === JSON.stringify(said),
 });
@@ -48,9 +54,7 @@ function look(state) {
     sessionNamed: keyBy(sessions, nameOf),
     marks: sessions
       .filter(({ status, activityId }) => ['done', 'skipped'].includes(status) && !activityId)
-      // A session that the athlete gave another sport is still the one that they marked.
-      .filter(({ coached }) => coached.adjustment !== 'otherSport')
-      .map(session => ({ name: outcomeOf(session).name, value: markOf(session) })),
+      .map(session => ({ ...outcomeOf(session), value: markOf(session) })),
     activities: selectActivitiesBetween(state, ...SEASON),
     timeOff: training.selectTimeOff(state),
     tests: Object.values(state.records.test),

@@ -49,6 +49,7 @@ export function createWorld(server, log) {
         ...fuse.adaptServices(services),
         clock,
       }));
+      phone.services.foreground.set(false);
       phone.wire = async (request, send) => {
         if (request.url.endsWith('/dev/identity')) return send(request);
         if (!phone.carry || !ROUTES.includes(request.url)) throw networkError(request);
@@ -82,6 +83,18 @@ export function createWorld(server, log) {
       phone.openedOn = date;
       const hasEndedADay = date === world.date && phone.inHandOn < date && world.isUsable(phone);
       if (hasEndedADay) memory.tell(phone, [phone.inHandOn]);
+    },
+
+    /** At all other times the app runs unseen. */
+    async onScreen(phone, work) {
+      const show = async isShown => {
+        phone.services.foreground.set(isShown);
+        await phone.dispatch(startDay);
+      };
+      await show(true);
+      await world.open(phone);
+      await work();
+      await show(false);
     },
 
     async online(phone, work, carry = (_request, arrive) => arrive()) {

@@ -5,14 +5,20 @@ import { selectLanguage } from './selectors.js';
 
 export const readDevice =
   () =>
-  (dispatch, _getState, { clock, locale }) =>
+  (dispatch, _getState, { clock, foreground, locale }) =>
     dispatch(
       deviceChanged({
         today: localDateOf(clock.now()),
         hour: clock.now().getHours(),
+        isOnScreen: foreground.isActive(),
         locale: locale(),
       }),
     );
+
+export const watchForeground =
+  () =>
+  (dispatch, _getState, { foreground }) =>
+    foreground.subscribe(() => dispatch(readDevice()));
 
 export const watchNetwork =
   () =>

@@ -1,15 +1,24 @@
 // Keeps what has been lived: days that are over, and today's sessions once they are trained.
 import { addListener } from '@reduxjs/toolkit';
-import { Refusal, daysNowTrained, isFinished, touchesRecords } from '@tercet/core';
+import {
+  Refusal,
+  daysNowTrained,
+  idsOf,
+  isFinished,
+  partedMarks,
+  touchesRecords,
+} from '@tercet/core';
 import { noop } from 'es-toolkit';
 import { selectActivitiesBetween } from '../activities/selectors.js';
 import { selectToday } from '../device/selectors.js';
+import { selectAll } from '../records/selectors.js';
 import { writeFrom } from '../records/write.js';
 import { selectDaysToStore, selectPast } from './facts.js';
 import { selectChoices, selectFollowedPlan, selectPlans } from './planSelectors.js';
-import { selectSessionsOn } from './sessionSelectors.js';
+import { selectPlanSessions, selectSessionsOn } from './sessionSelectors.js';
 import { selectTargetsOn, trainedMark } from './targets.js';
 import { selectHasReleasedPlans, upgradePlans } from './upgrade.js';
+import { selectIsLooking, visitsToStore } from './visits.js';
 
 /** A link to an activity that was deleted keeps nothing. */
 const isKept = ({ activities, linkedSourceIds }, mark) =>
@@ -36,10 +45,29 @@ const handoversDue = state => ({
   },
 });
 
+/** One that another phone has parted already stays as the athlete has it now. */
+const repeatsDue = state => ({
+  put: {
+    mark: selectAll('mark')(state)
+      .filter(({ status, repeats }) => status === 'done' && repeats)
+      .map(partedMarks)
+      .flatMap(([own, ...repeats]) => [
+        own,
+        ...repeats.filter(({ id }) => !state.records.mark[id]),
+      ]),
+  },
+});
+
+/** Those that time off excuses are among them, since it may be taken back. */
+const idsDueToday = state =>
+  idsOf(
+    selectPlanSessions(state, selectFollowedPlan(state)?.id).filter(
+      ({ date }) => date === selectToday(state),
+    ),
+  );
+
 function diaryEntry(state) {
   const today = selectToday(state);
-  const { openedOn } = state.local;
-  const clockFellFrom = today < openedOn ? openedOn : null;
   const ended = selectPlans(state)
     .flatMap(({ id }) => selectDaysToStore(state, id))
     .map(day =>
@@ -49,7 +77,7 @@ function diaryEntry(state) {
   const trained = daysNowTrained({ dayOf: state.records.day, today }, past);
   return {
     put: { day: [...trained, ...ended], mark: selectMarksToStore(state) },
-    local: { openedOn: today, ...(today !== openedOn && { clockFellFrom }) },
+    local: visitsToStore(state, () => idsDueToday(state)),
   };
 }
 
@@ -58,9 +86,9 @@ export const keepDiary = () => async (dispatch, getState) => {
   if (selectHasReleasedPlans(getState())) await dispatch(upgradePlans());
   // First, since the plan that is followed gives a day its estimated targets.
   if (touchesRecords(handoversDue(getState()))) await dispatch(writeFrom(handoversDue));
-  const state = getState();
-  const isNewDay = state.local.openedOn !== selectToday(state);
-  if (isNewDay || touchesRecords(diaryEntry(state))) await dispatch(writeFrom(diaryEntry));
+  if (touchesRecords(repeatsDue(getState()))) await dispatch(writeFrom(repeatsDue));
+  const entry = diaryEntry(getState());
+  if (entry.local || touchesRecords(entry)) await dispatch(writeFrom(diaryEntry));
 };
 
 const WATCHED_KINDS = ['source', 'session'];
@@ -74,6 +102,7 @@ export const watchDiary =
     await keep();
     const predicate = (_action, state, before) =>
       selectToday(state) !== selectToday(before) ||
+      selectIsLooking(state) !== selectIsLooking(before) ||
       WATCHED_KINDS.some(kind => state.records[kind] !== before.records[kind]);
     return dispatch(addListener({ predicate, effect: keep }));
   };

@@ -28,6 +28,7 @@ import {
   selectorByKey,
   stableSelector,
 } from './planSelectors.js';
+import { selectLastVisit } from './visits.js';
 
 const NONE = [];
 const NO_REPLIES = {};
@@ -123,27 +124,20 @@ export const selectFactsForNew = (state, plan) => ({
   today: selectToday(state),
 });
 
-/** Once a clock that fell back has caught up, the day that it fell from was the last real one. */
-function selectLastOpenedOn(state) {
-  const { openedOn, clockFellFrom } = state.local;
-  return openedOn < clockFellFrom && clockFellFrom <= selectToday(state) ? clockFellFrom : openedOn;
-}
-
-const DIARY = [state => state.records.day, selectLastOpenedOn];
+const DIARY = [state => state.records.day, selectLastVisit];
 
 // Asked first, so that a launch merges no finished season's activities.
 const selectLacksDays = selectorByKey(planId =>
   stableSelector(
     [state => selectPeriods(state, planId), selectToday, ...DIARY],
-    (periods, today, dayOf, openedOn) =>
-      datesToStore({ periods, today, dayOf, openedOn }).length > 0,
+    (periods, today, dayOf, visit) => datesToStore({ periods, today, dayOf, ...visit }).length > 0,
   ),
 );
 
 export const selectDaysToStore = selectorByKey(planId =>
   stableSelector(
     [state => selectLacksDays(state, planId) && selectStoredFacts(state, planId), ...DIARY],
-    (facts, dayOf, openedOn) => (facts ? daysToStore({ ...facts, dayOf, openedOn }) : NONE),
+    (facts, dayOf, visit) => (facts ? daysToStore({ ...facts, dayOf, ...visit }) : NONE),
   ),
 );
 
