@@ -3,6 +3,7 @@ import { dateOfDay } from '../calendar/index.js';
 import { MAX_SESSION_S, roundToStepS } from '../workouts/limits.js';
 import { thresholdsOn } from '../zones/thresholds.js';
 import { longestNeeded } from './goal/longestNeeded.js';
+import { ByDay } from './season/byDay.js';
 import { planSeason } from './season/planSeason.js';
 
 const BEHIND_SHARE = 0.8;
@@ -11,23 +12,16 @@ const VOLUME = { days: 28, leastShare: 0.5 };
 // A first missed session is no reason to be called behind.
 const FEWEST_DAYS_TO_JUDGE = 14;
 
-function readinessIn(sport, { athlete, logbook, line, weeks }, thresholds) {
+function readinessIn(sport, { athlete, logbook, line, weeks }, longestDone, thresholds) {
   const { plan, firstDay, raceDay } = athlete;
   const { today, openDay } = logbook;
   const { wantedS, enoughS } = longestNeeded(plan, sport, thresholds);
-  const outings = logbook.facts.outings.filter(outing => outing.sport === sport);
-  const longestDoneS = (from, until) =>
-    outings.reduce(
-      (mostS, { day, durationS }) =>
-        day >= from && day < until ? Math.max(mostS, durationS) : mostS,
-      0,
-    );
   const figures = {
     sport,
     enoughS,
     neededS: Math.min(roundToStepS(wantedS), MAX_SESSION_S[sport]),
     longestS: Math.max(
-      longestDoneS(today - RECENT_DAYS, today + 1),
+      longestDone.most(sport, today - RECENT_DAYS, today + 1),
       logbook.longest.most(sport, today - RECENT_DAYS, openDay),
     ),
     reachS: logbook.longest.most(sport, today - RECENT_DAYS, raceDay),
@@ -36,7 +30,7 @@ function readinessIn(sport, { athlete, logbook, line, weeks }, thresholds) {
     dueS: logbook.due.total([sport], openDay - VOLUME.days, openDay),
     weeks: weeks.map(({ week: { monday } }) => ({
       monday: dateOfDay(monday),
-      doneS: longestDoneS(monday, monday + 7),
+      doneS: longestDone.most(sport, monday, monday + 7),
       onTrackS: BEHIND_SHARE * line.longest.most(sport, monday - RECENT_DAYS, monday + 7),
       plannedS: logbook.longest.most(sport, Math.max(monday, today), monday + 7),
     })),
@@ -87,5 +81,8 @@ export function raceReadiness(season) {
   if (athlete.plan.noRace) return [];
   const thresholds = thresholdsOn(logbook.facts.tests, logbook.facts.today, athlete.plan);
   const atBest = backTomorrow(season);
-  return athlete.sports.map(sport => readinessIn(sport, atBest, thresholds));
+  const longestDone = new ByDay(athlete);
+  for (const { sport, day, durationS } of logbook.facts.outings)
+    longestDone.raise(sport, day, durationS);
+  return athlete.sports.map(sport => readinessIn(sport, atBest, longestDone, thresholds));
 }

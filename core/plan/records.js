@@ -20,3 +20,11 @@ export function newSession({ id, planId, revision, date, order }, workout) {
 
 /** The date on which a session is due: where it was trained, else moved, else planned. */
 export const dueDateOf = (session, mark) => mark?.trainedOn ?? mark?.movedTo ?? session.date;
+
+/** Field by field, and no deeper: a tap compares hundreds of records. */
+export function isAlike(a, b) {
+  if (a === b || !a || !b || typeof a !== 'object') return a === b;
+  for (const key in a) if (a[key] !== b[key]) return false;
+  for (const key in b) if (!(key in a)) return false;
+  return true;
+}

@@ -3,7 +3,7 @@
 import { difference, groupBy, isEqual, keyBy, memoize, partition, union } from 'es-toolkit';
 import { legsDoneByHand } from '../analysis/outings.js';
 import { dayNumber } from '../calendar/index.js';
-import { dueDateOf } from '../plan/records.js';
+import { dueDateOf, isAlike } from '../plan/records.js';
 import { planSeason } from '../plan/season/planSeason.js';
 import { wasAsked } from './dayVersions.js';
 import { isFollowedOn } from './following.js';
@@ -15,13 +15,6 @@ const NONE = [];
 
 export const inSessionOrder = (a, b) =>
   dayNumber(a.date) - dayNumber(b.date) || a.order - b.order || (a.id < b.id ? -1 : 1);
-
-function isAlike(a, b) {
-  if (a === b || !a || !b || typeof a !== 'object') return a === b;
-  for (const key in a) if (a[key] !== b[key]) return false;
-  for (const key in b) if (!(key in a)) return false;
-  return true;
-}
 
 // A session that comes out the same keeps its identity, so that its card isn't drawn again.
 const settledDaysOf = memoize(_plan => new Map(), { cache: new WeakMap() });

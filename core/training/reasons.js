@@ -10,7 +10,7 @@ import { countsAsTraining, sessionsBetween, tallySessions } from './tally.js';
 const plannedBetween = (sessions, from, to) =>
   tallySessions(sessionsBetween(sessions, from, to).filter(countsAsTraining)).plannedS;
 
-function adaptedWeek({ adaptation, time }, sessions, { replies }) {
+function adaptedWeek({ adaptation, time }, all, { replies }) {
   if (!adaptation || adaptation.isUnread) return [];
   const { id, date, days, weekStart, factor, keepOriginal, doneS, trainedS } = adaptation;
   // An athlete who was told of a change must also hear that it is off.
@@ -18,6 +18,8 @@ function adaptedWeek({ adaptation, time }, sessions, { replies }) {
     factor === 1 && replies[id]?.keepOriginal === false && replies[id].factor !== 1;
   if (factor === 1 && !isWithdrawn && !isTooMuch(adaptation)) return [];
 
+  const until = addDays(weekStart, 6);
+  const sessions = sessionsBetween(all, addDays(date, -days), until);
   // After late news the planner's past can differ from the one that was shown.
   const shownS = plannedBetween(sessions, addDays(date, -days), addDays(date, -1));
   const isOverdone = isTooMuch(adaptation) && isTooMuch({ trainedS, plannedS: shownS });
@@ -25,7 +27,6 @@ function adaptedWeek({ adaptation, time }, sessions, { replies }) {
     adaptation.plannedS > 0 && (factor === 1 || factorFor(doneS, shownS) === factor);
   const figures = { doneS, days, trainedS, plannedS: isAsShown ? shownS : adaptation.plannedS };
   if (!isAsShown && factor !== 1) figures.isRecounted = true;
-  const until = addDays(weekStart, 6);
   const change = { id, date, factor, until, figures };
   const tooMuch = { ...change, reason: 'tooMuch', figures: { ...figures, plannedS: shownS } };
 

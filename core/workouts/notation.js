@@ -5,6 +5,7 @@
 //   *x200 Z2 r20s          as many repeats as there is time for
 //   25% RP                 a quarter of the session at race pace
 //   20min MAX              a test's best effort
+import { memoize } from 'es-toolkit';
 import { MINUTE_S } from '../calendar/index.js';
 import { ZONES } from '../model/vocabulary.js';
 
@@ -47,7 +48,10 @@ function parseEffort(text) {
   };
 }
 
-export const parseSet = text => text.split(', ').map(parseEffort);
+// Most efforts come up many times, and the whole library is read at launch.
+const effortOf = memoize(parseEffort);
+
+export const parseSet = text => text.split(', ').map(effortOf);
 
 /** A set that goes through several efforts a number of times. */
 export const rounds = (count, set) => Array(count).fill(set).join(', ');

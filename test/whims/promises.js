@@ -192,9 +192,9 @@ export const PROMISES = {
         );
       }),
 
-  'nothing that is remembered is stale'({ after: { state }, step }) {
+  'nothing that is remembered is stale'({ after: { state } }) {
     const plan = training.selectFollowedPlan(state);
-    if (!plan || !step.rearranges) return undefined;
+    if (!plan) return undefined;
     const afresh = calendarOf({ ...selectFacts(state, plan.id), plan: { ...plan } }).sessions;
     const shown = training.selectPlanSessions(state, plan.id);
     const fields = ['id', 'date', 'title', 'plannedDurationS', 'status', 'doneS'];

@@ -130,9 +130,10 @@ function returnByWeeks(season, week, comeback, { own, back, weekS }) {
   }
 }
 
-function returnByDays({ logbook }, comeback, { back }) {
+function returnByDays({ logbook }, comeback, { own, back }) {
   const { sports, from, to, days, ramp, mustRecover, reason } = comeback;
-  if (!mustRecover && !comeback.tookSessions) return;
+  const isTaken = ({ sport, dueDay }) => from <= dueDay && dueDay <= to && sports.includes(sport);
+  if (!mustRecover && !own.some(isTaken) && !logbook.excused.some(isTaken)) return;
   const trainingDays = range(to + 1, to + ramp.easyDays + 1).filter(
     day => logbook.due.total(sports, day, day + 1) || back.some(slot => slot.dueDay === day),
   );
@@ -150,15 +151,16 @@ function returnByDays({ logbook }, comeback, { back }) {
   }
 }
 
+export const isOverBy = ({ to }, day) => to + 7 * CLIMBS.careful.weeks < day;
+
 /** Sets aside the slots that fall in an absence, and eases those that follow one. */
 export function easeForAbsences(season, week, slots) {
-  const near = season.comebacks.filter(({ to }) => to + 7 * CLIMBS.careful.weeks >= week.monday);
+  const near = season.comebacks.filter(comeback => !isOverBy(comeback, week.monday));
   const slotsOf = ({ sports }) => slots.filter(slot => sports.includes(slot.sport));
   for (const comeback of near) {
     for (const slot of slotsOf(comeback)) {
       if (slot.dueDay < comeback.from || slot.dueDay > comeback.to) continue;
       slot.excused = ['race', 'silence'].includes(comeback.reason) ? 'comeback' : 'timeOff';
-      comeback.tookSessions = true;
     }
   }
   for (const comeback of near) {
@@ -167,6 +169,6 @@ export function easeForAbsences(season, week, slots) {
     if (!back.length) continue;
     const weekS = sumBy(slots, slot => slot.fullS);
     if (comeback.ramp.name === 'weeks') returnByWeeks(season, week, comeback, { own, back, weekS });
-    else returnByDays(season, comeback, { back });
+    else returnByDays(season, comeback, { own, back });
   }
 }

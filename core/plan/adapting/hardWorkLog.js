@@ -48,6 +48,10 @@ export class HardWorkLog {
     this.#thresholdsBy = memoize(known => thresholdsOn(known, plan.raceDate, plan));
   }
 
+  get carriedForward() {
+    return [this, this.#missedTests, this.#testDays];
+  }
+
   /** By the tests that were known on a day, so that a later one changes no week that has begun. */
   thresholdsBefore(day) {
     return this.#thresholdsBy(this.#results.before(Math.max(day, this.#athlete.firstDay + 1)));

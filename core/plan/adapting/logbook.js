@@ -34,6 +34,7 @@ export class Logbook {
   /** The last loading week that was asked of the athlete. */
   levelS = Infinity;
   weeksWithout = forEachSport(0);
+  excused = [];
   #athlete;
   #findOutings;
   #judgeLength = lengthJudge();
@@ -64,6 +65,18 @@ export class Logbook {
 
   get canSwim() {
     return this.unbrokenSwimM >= SAFE_SWIM_M;
+  }
+
+  /** What the weeks so far hand on to the next, beside their days. */
+  get carriedForward() {
+    return [
+      this.levelS,
+      this.weeksWithout,
+      this.unbrokenSwimM,
+      this.excused,
+      this.#openingS,
+      this.hardWork.carriedForward,
+    ];
   }
 
   dayOf(session) {
@@ -107,7 +120,8 @@ export class Logbook {
     return Math.max(...weeksS, day - firstDay < YOUNG_PLAN_DAYS ? startS * share : 0);
   }
 
-  enterWeek({ week, sessions, abilities, isCarriedOver }) {
+  enterWeek({ week, sessions, abilities, isCarriedOver, levelS }) {
+    this.levelS = levelS;
     const { monday, kind, number } = week;
     const outingsOf = this.#findOutings(sessions);
     let askedS = 0;
@@ -116,6 +130,7 @@ export class Logbook {
       const day = this.dayOf(session);
       isInterrupted ||= Boolean(session.excused) || session.adjustment === 'comeback';
       if (!session.excused) askedS += session.plannedDurationS;
+      else this.excused.push(...sportsOfSession(session).map(sport => ({ sport, dueDay: day })));
       if (!this.isFollowedOn(day)) continue;
       // One that was done in spite of time off was due after all, as the calendar shows it.
       const outings = outingsOf(session, day);

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 // Nothing looks further back than this before a plan's first day.
 const DAYS_BEFORE = 70;
 
@@ -41,5 +43,20 @@ export class ByDay {
       }
     }
     return totalS;
+  }
+
+  equals(other, from, until) {
+    return this.agrees(from, until, (sport, day) => this.on(sport, day) === other.on(sport, day));
+  }
+
+  /** Whether the most since each day is the same. */
+  hasSamePeaks(other, from, until) {
+    const mostS = (days, sport, day) => days.most(sport, day, until);
+    return this.agrees(from, until, (...at) => mostS(this, ...at) === mostS(other, ...at));
+  }
+
+  agrees(from, until, isSame) {
+    const days = range(from, until);
+    return Object.keys(this.seconds).every(sport => days.every(day => isSame(sport, day)));
   }
 }

@@ -13,18 +13,12 @@ export class Line {
     this.longest = new ByDay(athlete);
   }
 
-  /** Takes a week's slots at their full lengths, and returns their total. */
-  add({ kind, monday }, slots, volume) {
-    let weekS = 0;
-    for (const { sport, index, fullS } of slots) {
-      this.longest.raise(sport, monday + index, fullS);
-      weekS += fullS;
-    }
+  add({ week: { kind, monday }, lengths, lineS, volume }) {
+    for (const { sport, index, fullS } of lengths) this.longest.raise(sport, monday + index, fullS);
     if (kind === 'loading') {
-      this.lastLoadingS = weekS;
-      this.biggestS = Math.max(this.biggestS, weekS);
+      this.lastLoadingS = lineS;
+      this.biggestS = Math.max(this.biggestS, lineS);
     }
     if (kind === 'loading' || kind === 'tuneUp') this.levelS = volume.levelS ?? this.lastLoadingS;
-    return weekS;
   }
 }

@@ -1,6 +1,6 @@
 // The one planner. It walks a season from its first day, and plans each week from the facts before
 // it. What was shown on past days is no input, so news gives the same plan whenever it arrives.
-import { keyBy, memoize, once } from 'es-toolkit';
+import { keyBy, mapValues, memoize, once } from 'es-toolkit';
 import { dayNumber, mondayOfDay } from '../../calendar/index.js';
 import { comebacksOf } from '../adapting/absences.js';
 import { Logbook } from '../adapting/logbook.js';
@@ -9,12 +9,17 @@ import { onFirstSchedule } from '../goal/changes.js';
 import { planWeek } from '../week/planWeek.js';
 import { buildingOn } from './buildingOn.js';
 import { keptVolume } from './keptVolume.js';
+import { legacyOf, standingWeeks } from './lastPlanning.js';
 import { Line } from './line.js';
 import { Repertoire } from './repertoire.js';
 import { routinesOf } from './routines.js';
 import { growingVolume } from './volume.js';
 
 const NO_FACTS = {
+  today: undefined,
+  periods: undefined,
+  unreadSince: undefined,
+  didAll: false,
   outings: [],
   marks: [],
   timeOff: [],
@@ -24,11 +29,12 @@ const NO_FACTS = {
   replies: {},
 };
 
-/** What depends on the goal alone, and so lasts from tap to tap. */
+/** What lasts from tap to tap. */
 const groundworkOf = memoize(
   plan => ({
     ...routinesOf(plan),
     builds: {},
+    lastPlanning: undefined,
     firstScheduleWeeks: once(() =>
       keyBy(planSeason(onFirstSchedule(plan)).weeks, ({ week }) => week.monday),
     ),
@@ -46,25 +52,21 @@ const groundworkOf = memoize(
  *   the past as done
  */
 export function planSeason(plan, known) {
-  const facts = { ...NO_FACTS, today: plan.startDate, ...known };
-  const goal = known ? buildingOn(plan, facts.outings) : plan;
-  const { routineOn, partsOf, builds, firstScheduleWeeks } = groundworkOf(goal);
+  const facts = mapValues(NO_FACTS, (none, name) => known?.[name] ?? none);
+  facts.today ??= plan.startDate;
+  const groundwork = groundworkOf(known ? buildingOn(plan, facts.outings) : plan);
+  const { routineOn, partsOf, builds, firstScheduleWeeks } = groundwork;
   const { athlete } = routineOn(dayNumber(plan.raceDate));
   const logbook = new Logbook(athlete, facts);
   const line = new Line(athlete);
+  const repertoire = new Repertoire(athlete);
   const comebacks = comebacksOf(athlete, facts, logbook);
-  const shared = {
-    logbook,
-    line,
-    comebacks,
-    builds,
-    routineOn,
-    repertoire: new Repertoire(athlete),
-  };
+  const shared = { logbook, line, repertoire, comebacks, builds, routineOn };
   const seasonOf = memoize(routine => ({ ...shared, ...routine, fromDay: 0, untilDay: 0 }));
-
+  const standingWeek = standingWeeks(shared, groundwork.lastPlanning);
   const weeks = [];
-  for (let monday = mondayOfDay(athlete.firstDay); monday <= athlete.lastDay; monday += 7) {
+
+  function planAnew(monday) {
     let planned;
     for (const { routine, week, fromDay, untilDay } of partsOf(monday)) {
       const season = Object.assign(seasonOf(routine), { fromDay, untilDay });
@@ -76,14 +78,23 @@ export function planSeason(plan, known) {
           : keptVolume(season, week, firstScheduleWeeks()[monday].lineS, weeks);
       planned = planWeek(season, week, volume, planned?.sessions ?? []);
     }
+    return planned && Object.assign(planned, { picks: repertoire.closeWeek() });
+  }
+
+  for (let monday = mondayOfDay(athlete.firstDay); monday <= athlete.lastDay; monday += 7) {
+    const standing = standingWeek(monday, weeks);
+    if (standing) repertoire.repeat(standing.picks);
+    const planned = standing ?? planAnew(monday);
     if (!planned) continue;
-    const { lineSlots, ...report } = planned;
-    logbook.enterWeek(report);
-    weeks.push({ ...report, lineS: line.add(report.week, lineSlots, report.volume) });
+    logbook.enterWeek(planned);
+    line.add(planned);
+    planned.legacy ??= legacyOf(shared, planned);
+    weeks.push(planned);
   }
   const sessions = spaceHardSessions(
     weeks.flatMap(week => week.sessions),
     logbook,
   );
-  return { plan, athlete, weeks, sessions, logbook, line, comebacks };
+  groundwork.lastPlanning = { plan, athlete, weeks, sessions, logbook, line, comebacks };
+  return groundwork.lastPlanning;
 }

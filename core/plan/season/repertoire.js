@@ -1,4 +1,4 @@
-import { WORKOUTS_BY_KIND } from '../../workouts/library/index.js';
+import { WORKOUTS, WORKOUTS_BY_KIND } from '../../workouts/library/index.js';
 
 /** The test for workouts that suit an athlete, their race, a period and a highest zone. */
 function suiting({ disciplines, raceZones }, period, sport, topZone) {
@@ -25,6 +25,7 @@ const noMenus = () => ({ swim: {}, bike: {}, run: {}, brick: {}, strength: {} })
 export class Repertoire {
   #athlete;
   #entries = {};
+  #picks = {};
   #menus = { base: noMenus(), build: noMenus(), peak: noMenus(), rehearsal: noMenus() };
 
   constructor(athlete) {
@@ -33,6 +34,21 @@ export class Repertoire {
 
   entryOf(workout) {
     return (this.#entries[workout.title] ??= { workout, lastDay: 0 });
+  }
+
+  pick(workout, day) {
+    this.entryOf(workout).lastDay = this.#picks[workout.title] = day;
+  }
+
+  /** The day of each workout that was picked since the last week closed. */
+  closeWeek() {
+    const picks = this.#picks;
+    this.#picks = {};
+    return picks;
+  }
+
+  repeat(picks) {
+    for (const title in picks) this.entryOf(WORKOUTS[title]).lastDay = picks[title];
   }
 
   /** For a period: the function that gives the entries of a sport and kind, up to a zone. */

@@ -136,6 +136,18 @@ export function planWeek(season, week, volume, earlier) {
   slots = withPlaced(season, week, slots, placed, legs);
   takeBackUnearnedSteps(season, week, slots);
   const sessions = sessionsOf(season, week, slots, draft.hardDays);
-  const isCarriedOver = Boolean(carried);
-  return { athlete, week, volume, time, abilities, adaptation, sessions, lineSlots, isCarriedOver };
+  return {
+    athlete,
+    week,
+    volume,
+    time,
+    abilities,
+    adaptation,
+    sessions,
+    isCarriedOver: Boolean(carried),
+    // A comeback can have lowered it.
+    levelS: logbook.levelS,
+    lengths: lineSlots.map(({ sport, index, fullS }) => ({ sport, index, fullS })),
+    lineS: lineSlots.reduce(plusFull, 0),
+  };
 }

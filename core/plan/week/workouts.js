@@ -85,7 +85,7 @@ export function workoutPicker(season, week, hardDays) {
   }
 
   function take(workout, slot, day) {
-    repertoire.entryOf(workout).lastDay = day;
+    repertoire.pick(workout, day);
     return build(slot, workout, 0);
   }
 
@@ -117,7 +117,7 @@ export function workoutPicker(season, week, hardDays) {
           ((slot.effort === 'hard' && (kind === 'hard' || kind === 'regular')) ||
             isNoHarder(fields.intensity, hardest))
         ) {
-          entry.lastDay = day;
+          repertoire.pick(entry.workout, day);
           return fields;
         }
         menu = without(menu, entry);
