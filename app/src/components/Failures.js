@@ -1,5 +1,3 @@
-import HardDrive from 'lucide-react-native/icons/hard-drive';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -7,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { ServicesContext, useServices } from '../hooks/useServices.js';
 import { useTranslate } from '../hooks/useTranslate.js';
 import { themedStyles } from '../theme/index.js';
+import { HardDrive, TriangleAlert } from './ui/icons.js';
 import { Button, EmptyState } from './ui/index.js';
 
 export function StartFailure({ onRetry }) {

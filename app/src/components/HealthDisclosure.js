@@ -1,9 +1,6 @@
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Moon from 'lucide-react-native/icons/moon';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslate } from '../hooks/useTranslate.js';
 import { useIsTextLarge } from '../theme/index.js';
+import { CloudUpload, HeartPulse, Moon, RefreshCw } from './ui/icons.js';
 import { IconTile, Stack, Text } from './ui/index.js';
 
 const POINTS = { reads: HeartPulse, background: RefreshCw, backup: CloudUpload, recovery: Moon };

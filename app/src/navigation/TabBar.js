@@ -1,9 +1,6 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
-import Route from 'lucide-react-native/icons/route';
-import Sun from 'lucide-react-native/icons/sun';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../components/account/Avatar.js';
+import { CalendarDays, ChartNoAxesColumn, Route, Sun } from '../components/ui/icons.js';
 import { Icon, Text, Touchable } from '../components/ui/index.js';
 import { useTranslate } from '../hooks/useTranslate.js';
 import { PALETTES } from '../theme/index.js';
@@ -14,7 +11,7 @@ const ICONS = {
   TodayTab: Sun,
   PlanTab: CalendarDays,
   ActivitiesTab: Route,
-  ProgressTab: ChartColumn,
+  ProgressTab: ChartNoAxesColumn,
 };
 
 function Tab({ name, routeKey, isOpen, navigation }) {

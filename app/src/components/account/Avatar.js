@@ -1,15 +1,15 @@
-import User from 'lucide-react-native/icons/user';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectDisplayName } from '../../store/account/selectors.js';
 import { selectAvatarUri } from '../../store/media/index.js';
 import { RADIUS, useColors } from '../../theme/index.js';
-import { Text } from '../ui/index.js';
+import { User } from '../ui/icons.js';
+import { Icon, Text } from '../ui/index.js';
 
 function Initial({ size }) {
   const [initial] = useSelector(selectDisplayName) ?? '';
   const colors = useColors();
-  if (!initial) return <User size={size * 0.55} color={colors.onAccent} />;
+  if (!initial) return <Icon of={User} size={size * 0.55} color={colors.onAccent} />;
   return (
     <Text
       variant="button"

@@ -1,10 +1,9 @@
-import LogOut from 'lucide-react-native/icons/log-out';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useSelector } from 'react-redux';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { deleteAccount, signOut } from '../../store/account/signOut.js';
 import { selectRefusedCount, selectUnsentCount } from '../../store/sync/index.js';
+import { LogOut, Trash } from '../ui/icons.js';
 import { Button, Stack, useConfirm } from '../ui/index.js';
 
 export function LeaveAccount() {
@@ -46,7 +45,7 @@ export function LeaveAccount() {
       />
       <Button
         variant="danger"
-        icon={Trash2}
+        icon={Trash}
         label={t('account.delete.action')}
         onPress={leaveForGood}
       />

@@ -1,7 +1,3 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useSelector } from 'react-redux';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import {
@@ -10,6 +6,7 @@ import {
   selectSyncStatus,
   selectUnsentCount,
 } from '../../store/sync/index.js';
+import { CloudAlert, CloudCheck, CloudOff, CloudUpload } from '../ui/icons.js';
 
 const ICONS = {
   synced: CloudCheck,

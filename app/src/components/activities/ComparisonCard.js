@@ -1,10 +1,10 @@
 import { sessionDistanceM } from '@tercet/core';
 import { sumBy } from 'es-toolkit';
-import Scale from 'lucide-react-native/icons/scale';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { RADIUS, themedStyles, useColors } from '../../theme/index.js';
+import { Scale } from '../ui/icons.js';
 import { Card, CardHeader, Figure, Meter, Pill, Stack, Text } from '../ui/index.js';
 
 /** A bar for what was done, with a mark where the plan was. */

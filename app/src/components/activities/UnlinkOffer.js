@@ -1,8 +1,8 @@
 import { isDoubtfulMatch } from '@tercet/core';
-import Unlink from 'lucide-react-native/icons/unlink';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { unlinkActivity } from '../../store/training/index.js';
+import { Unlink } from '../ui/icons.js';
 import { Button, Notice } from '../ui/index.js';
 
 /** Parts a session from one activity, or from all. It speaks up when the match looks wrong. */

@@ -1,12 +1,9 @@
 import { groupBy } from 'es-toolkit';
 import { Path } from 'react-native-svg';
+import { roundedRect } from '../ui/roundedRect.js';
 
-function outlineOf({ x, y, width, height }, radius) {
-  const r = Math.min(radius, width / 2, height / 2);
-  const turn = (dx, dy) => `a${r} ${r} 0 0 1 ${dx * r} ${dy * r}`;
-  const top = `M${x} ${y + r}${turn(1, -1)}H${x + width - r}${turn(1, 1)}`;
-  return `${top}V${y + height - r}${turn(-1, 1)}H${x + r}${turn(-1, -1)}z`;
-}
+const outlineOf = (bar, radius) =>
+  roundedRect(bar, Math.min(radius, bar.width / 2, bar.height / 2));
 
 /** Rounded `{x, y, width, height, color}`, as one path for each colour: a shape is a native view. */
 export const Bars = ({ bars, radius = 3 }) =>

@@ -1,10 +1,9 @@
-import Activity from 'lucide-react-native/icons/activity';
-import Heart from 'lucide-react-native/icons/heart';
 import { useSelector } from 'react-redux';
 import { useServices } from '../../hooks/useServices.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { isOn, selectConnection, selectIsAtWork } from '../../store/imports/index.js';
 import { useColors } from '../../theme/index.js';
+import { Activity, Heart } from '../ui/icons.js';
 
 /** A provider's connection, with its name and looks on this phone. */
 export function useProvider(id) {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { heartZoneSetOf } from '@tercet/core';
 import { uniq } from 'es-toolkit';
-import Target from 'lucide-react-native/icons/target';
 import { Fragment } from 'react';
 import { poolUnitOf, targetFigure, zoneFigure } from '../../format/zoneFigures.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors } from '../../theme/index.js';
+import { Target } from '../ui/icons.js';
 import { Button, Card, CardHeader, Stack, Text } from '../ui/index.js';
 import { useBlockTexts } from '../workout/useBlockTexts.js';
 import { RepeatRow } from './RepeatRow.js';

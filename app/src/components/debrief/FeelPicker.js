@@ -1,9 +1,9 @@
 import { FEELS } from '@tercet/core';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { saveFeel } from '../../store/training/index.js';
+import { Pencil } from '../ui/icons.js';
 import { Card, Chips, IconButton, Notice, Stack, Text } from '../ui/index.js';
 import { NoteSheet } from './NoteSheet.js';
 import { TimeOffButton } from './TimeOffButton.js';

@@ -1,5 +1,4 @@
 import { sportsOfPlan } from '@tercet/core';
-import History from 'lucide-react-native/icons/calendar-clock';
 import { useSelector } from 'react-redux';
 import { useConnect } from '../../hooks/useConnect.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -9,6 +8,7 @@ import { useColors } from '../../theme/index.js';
 import { ProblemNotice } from '../connections/ProblemNotice.js';
 import { useProvider } from '../connections/useProvider.js';
 import { Working } from '../connections/Working.js';
+import { CalendarClock } from '../ui/icons.js';
 import { Button, Card, CardHeader, Figure, FigureGrid, Stack, Text } from '../ui/index.js';
 import { LONGEST_FIELDS, longestFigure } from './longestFigure.js';
 
@@ -52,7 +52,7 @@ export function HistoryCard({ goal, children }) {
 
   return (
     <Card tint={accent} testID="history">
-      <CardHeader icon={History} label={t('history.title')} />
+      <CardHeader icon={CalendarClock} label={t('history.title')} />
       {habits ? (
         <>
           <Text tone="second">{t('history.found', { count: habits.count })}</Text>

@@ -1,5 +1,4 @@
 import { sortBy } from 'es-toolkit';
-import Flag from 'lucide-react-native/icons/flag';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useNewPlan } from '../../hooks/useNewPlan.js';
@@ -7,6 +6,7 @@ import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectActivePlans, switchToPlan } from '../../store/plans/index.js';
 import { selectFollowedPlan } from '../../store/training/index.js';
+import { Flag } from '../ui/icons.js';
 import { Button, EmptyState } from '../ui/index.js';
 
 /** A button for each plan that is ready, the nearest race first. */

@@ -1,9 +1,9 @@
 import { SESSIONS_PER_WEEK, WEEKDAYS } from '@tercet/core';
 import { compact, sortBy, without } from 'es-toolkit';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
+import { Plus } from '../ui/icons.js';
 import { Group, Row, SportTile } from '../ui/index.js';
 import { RegularSheet } from './RegularSheet.js';
 

@@ -1,8 +1,8 @@
 import { DAY_MINUTES, sportsOfPlan, WEEKDAYS } from '@tercet/core';
 import { omit, without } from 'es-toolkit';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
+import { SlidersHorizontal } from '../ui/icons.js';
 import { Card, Disclosure, Field, Group, SwitchRow } from '../ui/index.js';
 import { LadderStepper } from './LadderStepper.js';
 import { Problems } from './Problems.js';

@@ -1,6 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import X from 'lucide-react-native/icons/x';
 import { Fragment, useContext, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
@@ -9,6 +8,7 @@ import { useServices } from '../../hooks/useServices.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { DarkTheme, faded, GUTTER, PALETTES, RADIUS, themedStyles } from '../../theme/index.js';
 import { IconButton } from '../ui/IconButton.js';
+import { X } from '../ui/icons.js';
 import { Stack } from '../ui/Stack.js';
 import { Text } from '../ui/Text.js';
 import { InputContext } from '../ui/TextField.js';

@@ -1,10 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { createContext, useContext, useDeferredValue, useEffect, useState } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DarkTheme, GUTTER, PALETTES, RADIUS, useIsTextLarge } from '../../theme/index.js';
 import { Button } from '../ui/Button.js';
+import { Icon } from '../ui/Icon.js';
+import { CircleAlert, CircleCheck } from '../ui/icons.js';
 import { Text } from '../ui/Text.js';
 
 const SHOWN_MS = 6000;
@@ -23,7 +23,7 @@ function Toast({ toast, setToast, lift }) {
   const { message, isError, action } = toast;
   const { bottom } = useSafeAreaInsets();
   const isTextLarge = useIsTextLarge();
-  const Icon = isError ? CircleAlert : CircleCheck;
+  const icon = isError ? CircleAlert : CircleCheck;
 
   useEffect(() => {
     // The keyboard would cover the reason why a form wasn't saved.
@@ -51,7 +51,7 @@ function Toast({ toast, setToast, lift }) {
       ]}
     >
       <View style={styles.message}>
-        <Icon aria-hidden size={20} color={isError ? colors.dangerText : colors.successText} />
+        <Icon of={icon} size={20} color={isError ? colors.dangerText : colors.successText} />
         <Text grow>{message}</Text>
       </View>
       {action && <Button small variant="plain" label={action.label} onPress={act} />}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { HOUR_S, MINUTE_S, mondayOf } from '@tercet/core';
 import { maxBy } from 'es-toolkit';
-import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -11,6 +10,7 @@ import { selectToday } from '../../store/device/selectors.js';
 import { selectFollowedPlan, selectReadiness } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
 import { BarChart, Legend } from '../charts/index.js';
+import { Flag } from '../ui/icons.js';
 import { Button, Card, CardHeader, Pill, Segments, Stack, Text } from '../ui/index.js';
 import { VERDICT_TONES, readinessTexts } from './readinessTexts.js';
 

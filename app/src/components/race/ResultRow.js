@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectRace, selectRaceResult } from '../../store/race/index.js';
+import { Trophy } from '../ui/icons.js';
 import { Group, Row } from '../ui/index.js';
 
 /** Leads to a race's result, from its day on. */

@@ -1,12 +1,4 @@
 import { MIN_SESSION_S, canEase, sessionCapS } from '@tercet/core';
-import BatteryLow from 'lucide-react-native/icons/battery-low';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
-import ClockPlus from 'lucide-react-native/icons/clock-plus';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import Repeat2 from 'lucide-react-native/icons/repeat-2';
-import Timer from 'lucide-react-native/icons/timer';
-import Trash from 'lucide-react-native/icons/trash';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import {
@@ -15,6 +7,16 @@ import {
   restoreSession,
   unplaceSession,
 } from '../../store/training/index.js';
+import {
+  BatteryLow,
+  CirclePause,
+  ClockPlus,
+  Hourglass,
+  Repeat2,
+  Timer,
+  Trash,
+  Undo2,
+} from '../ui/icons.js';
 import { Group, Row, Sheet } from '../ui/index.js';
 import { ActualTimeSheet } from './ActualTimeSheet.js';
 import { LengthenSheet } from './LengthenSheet.js';

@@ -1,17 +1,19 @@
-import CalendarCog from 'lucide-react-native/icons/calendar-cog';
-import Footprints from 'lucide-react-native/icons/footprints';
-import Medal from 'lucide-react-native/icons/medal';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Sprout from 'lucide-react-native/icons/sprout';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { acknowledgeChange, describeChange, keepOriginalWeek } from '../../store/training/index.js';
+import {
+  CalendarCog,
+  Footprints,
+  Medal,
+  RotateCcw,
+  Sprout,
+  TrendingDown,
+  TrendingUp,
+  TriangleAlert,
+} from '../ui/icons.js';
 import { Figure, Pill, Stack } from '../ui/index.js';
 import { CoachCard } from './CoachCard.js';
 

@@ -1,8 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { canStart } from '@tercet/core';
-import Check from 'lucide-react-native/icons/check';
-import Play from 'lucide-react-native/icons/play';
-import Timer from 'lucide-react-native/icons/timer';
 import { useSelector } from 'react-redux';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -10,6 +7,7 @@ import { selectToday } from '../../store/device/selectors.js';
 import { selectLiveSession, startSession } from '../../store/live/index.js';
 import { markDone } from '../../store/training/index.js';
 import { selectMissingResults } from '../../store/zones/index.js';
+import { Check, Play, Timer } from '../ui/icons.js';
 import { Button, Stack, useToast } from '../ui/index.js';
 
 export function BackToLive({ sessionId }) {

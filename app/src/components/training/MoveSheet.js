@@ -1,5 +1,4 @@
 import { addDays, datesBetween, mondayOf } from '@tercet/core';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -7,6 +6,7 @@ import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { selectMoveJudge, selectPlan, selectSessionsOn } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
+import { MapPin } from '../ui/icons.js';
 import { Group, Row, Sheet } from '../ui/index.js';
 import { WeekPager } from './WeekPager.js';
 import { useMove } from './useMove.js';
@@ -21,7 +21,7 @@ function DayChoice({ session, date, onChoose }) {
   if (date === session.date)
     return <Row icon={MapPin} title={title} detail={t('training.move.here')} />;
 
-  const { tone, Icon, label } = verdictLook(verdict, t);
+  const { tone, icon, label } = verdictLook(verdict, t);
   const planned = others
     .filter(each => each.status !== 'skipped')
     .map(each => t(`workouts.${each.title}.title`));
@@ -29,7 +29,7 @@ function DayChoice({ session, date, onChoose }) {
   return (
     <Row
       testID={`move-to-${date}`}
-      icon={Icon}
+      icon={icon}
       tint={colors[`${tone}Text`]}
       title={title}
       tone={verdict.refusal ? 'second' : 'main'}

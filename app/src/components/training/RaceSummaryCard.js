@@ -1,4 +1,3 @@
-import Medal from 'lucide-react-native/icons/medal';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useNewPlan } from '../../hooks/useNewPlan.js';
@@ -7,6 +6,7 @@ import { selectActivePlans } from '../../store/plans/index.js';
 import { selectLastPlan, selectSeasonSummary } from '../../store/training/index.js';
 import { useColors, useIsTextLarge } from '../../theme/index.js';
 import { FollowOffers } from '../goal/NoPlan.js';
+import { Medal } from '../ui/icons.js';
 import {
   Button,
   CardHeader,

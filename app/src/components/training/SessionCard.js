@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { RADIUS, themedStyles, useColors, useIsTextLarge } from '../../theme/index.js';
+import { Check, ChevronRight } from '../ui/icons.js';
 import { Icon, Pill, Stack, Text, Touchable } from '../ui/index.js';
 
 function Outcome({ status, label }) {

@@ -1,8 +1,7 @@
 import { addDays } from '@tercet/core';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
+import { ChevronLeft, ChevronRight } from '../ui/icons.js';
 import { IconButton, Stack, Text } from '../ui/index.js';
 
 /** A week's dates between two arrows, which go as far as the Mondays `first` and `last`. */

@@ -1,8 +1,5 @@
-import Bandage from 'lucide-react-native/icons/bandage';
-import Coffee from 'lucide-react-native/icons/coffee';
-import Plane from 'lucide-react-native/icons/plane';
-import Thermometer from 'lucide-react-native/icons/thermometer';
 import { uniq } from 'es-toolkit';
+import { Bandage, Coffee, Plane, Thermometer } from '../ui/icons.js';
 
 export const TIME_OFF_ICONS = {
   illness: Thermometer,

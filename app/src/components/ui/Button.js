@@ -19,6 +19,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  Drawing = Icon,
   small,
   grow,
   disabled,
@@ -40,7 +41,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
-        icon && <Icon of={icon} size={small ? 16 : 20} strokeWidth={2.5} color={color} />
+        icon && <Drawing of={icon} size={small ? 16 : 20} strokeWidth={2.5} color={color} />
       )}
       <Text variant={small ? 'rowTitle' : 'button'} center style={{ color }}>
         {label}

@@ -1,9 +1,9 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Clock from 'lucide-react-native/icons/clock';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useColors } from '../../theme/index.js';
 import { Field, FieldBox } from './Field.js';
+import { Icon } from './Icon.js';
+import { CalendarDays, Clock } from './icons.js';
 import { Text } from './Text.js';
 
 /** Values are `YYYY-MM-DD`, or `HH:mm` with `mode="time"`. */
@@ -20,7 +20,7 @@ export function DateField({
   const { DatePicker } = useServices();
   const format = useFormat();
   const colors = useColors();
-  const Icon = mode === 'time' ? Clock : CalendarDays;
+  const icon = mode === 'time' ? Clock : CalendarDays;
   return (
     <Field label={label} hint={hint} error={error} grow={grow}>
       <DatePicker label={label} mode={mode} value={value} {...picker}>
@@ -28,7 +28,7 @@ export function DateField({
           <Text variant="button" grow>
             {mode === 'time' ? format.time(value) : format.date(value, dateStyle)}
           </Text>
-          <Icon aria-hidden size={20} color={colors.secondText} />
+          <Icon of={icon} size={20} color={colors.secondText} />
         </FieldBox>
       </DatePicker>
     </Field>

@@ -1,9 +1,8 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useColors } from '../../theme/index.js';
 import { Group } from './Group.js';
 import { Icon } from './Icon.js';
+import { ChevronDown, ChevronUp } from './icons.js';
 import { Row } from './Row.js';
 
 /** A row that unfolds its children. `demandsAttention` unfolds them, as for an error inside. */

@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 import { faded, RADIUS, themedStyles, useColors, useIsTextLarge } from '../../theme/index.js';
+import { Icon } from './Icon.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';
 
 /** Says why there is nothing here. Children are the buttons that lead on. */
-export function EmptyState({ icon: Icon, title, message, children }) {
+export function EmptyState({ icon, title, message, children }) {
   const styles = useStyles();
   const colors = useColors();
   const isTextLarge = useIsTextLarge();
@@ -14,7 +15,7 @@ export function EmptyState({ icon: Icon, title, message, children }) {
         <View aria-hidden style={styles.halo}>
           <View style={styles.halo}>
             <View style={styles.disc}>
-              <Icon size={30} strokeWidth={2.25} color={colors.onAccent} />
+              <Icon of={icon} size={30} strokeWidth={2.25} color={colors.onAccent} />
             </View>
           </View>
         </View>

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { faded, useColors } from '../../theme/index.js';
+import { Icon } from './Icon.js';
 
-export function IconTile({ icon: Icon, tint, size = 34 }) {
+export function IconTile({ icon, tint, size = 34 }) {
   const colors = useColors();
   // The deep blues are too dim for a thin line on a dark ground.
   const isBlue = !tint || tint === colors.accent || (colors.isDark && tint === colors.sport.swim);
@@ -19,7 +20,7 @@ export function IconTile({ icon: Icon, tint, size = 34 }) {
         },
       ]}
     >
-      <Icon size={size * 0.55} strokeWidth={2.25} color={color} />
+      <Icon of={icon} size={size * 0.55} strokeWidth={2.25} color={color} />
     </View>
   );
 }

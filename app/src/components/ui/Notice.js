@@ -1,10 +1,7 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 import { faded, RADIUS, useColors, useIsTextLarge } from '../../theme/index.js';
 import { Icon } from './Icon.js';
+import { CircleAlert, CircleCheck, Info, TriangleAlert } from './icons.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';
 

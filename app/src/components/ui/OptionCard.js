@@ -1,6 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { faded, RADIUS, themedStyles, useColors, useIsTextLarge } from '../../theme/index.js';
+import { Icon } from './Icon.js';
+import { Check } from './icons.js';
 import { IconTile } from './IconTile.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';
@@ -28,7 +29,7 @@ export function OptionCard({ icon, tint, title, detail, chosen, ...props }) {
         )}
       </Stack>
       <View style={[styles.mark, chosen && styles.chosenMark]}>
-        {chosen && <Check aria-hidden size={14} strokeWidth={3.5} color={colors.onAccent} />}
+        {chosen && <Icon of={Check} size={14} strokeWidth={3.5} color={colors.onAccent} />}
       </View>
     </Touchable>
   );

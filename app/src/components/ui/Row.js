@@ -1,7 +1,7 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { GUTTER, useColors, useIsTextLarge } from '../../theme/index.js';
 import { Icon } from './Icon.js';
+import { ChevronRight } from './icons.js';
 import { IconTile } from './IconTile.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';

@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { GUTTER, themedStyles } from '../../theme/index.js';
 import { IconButton } from './IconButton.js';
+import { ChevronLeft } from './icons.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';
 

@@ -1,14 +1,9 @@
-import Activity from 'lucide-react-native/icons/activity';
-import Bike from 'lucide-react-native/icons/bike';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Footprints from 'lucide-react-native/icons/footprints';
-import Layers2 from 'lucide-react-native/icons/layers-2';
-import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { useColors } from '../../theme/index.js';
+import { Activity, Bike, Dumbbell, Footprints, Layers2, WavesHorizontal } from './icons.js';
 import { IconTile } from './IconTile.js';
 
 export const SPORT_ICONS = {
-  swim: Waves,
+  swim: WavesHorizontal,
   bike: Bike,
   run: Footprints,
   brick: Layers2,

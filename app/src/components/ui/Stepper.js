@@ -1,9 +1,8 @@
 import { clamp } from 'es-toolkit';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { Figure } from './Figure.js';
 import { IconButton } from './IconButton.js';
+import { Minus, Plus } from './icons.js';
 import { Stack } from './Stack.js';
 
 /** `figure` is the `{value, unit}` to show, where that isn't the plain number. */

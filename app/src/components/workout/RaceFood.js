@@ -1,8 +1,8 @@
 import { raceFoodToPractise } from '@tercet/core';
-import Banana from 'lucide-react-native/icons/banana';
 import { useSelector } from 'react-redux';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectLevelPlan, selectThresholds } from '../../store/zones/index.js';
+import { Banana } from '../ui/icons.js';
 import { Group, Row } from '../ui/index.js';
 
 export function RaceFood({ session }) {

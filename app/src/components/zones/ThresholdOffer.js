@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useSelector } from 'react-redux';
 import { CoachCard } from '../training/CoachCard.js';
+import { TrendingUp } from '../ui/icons.js';
 import { Figure, Stack } from '../ui/index.js';
 import { testResultText } from './testResultText.js';
 import { useSaveTest } from './useSaveTest.js';

@@ -1,8 +1,7 @@
-import Download from 'lucide-react-native/icons/download';
-import Images from 'lucide-react-native/icons/images';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
+import { Download, Images } from '../../components/ui/icons.js';
 import { Group, Row, useConfirm, useToast } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

@@ -1,7 +1,6 @@
-import Camera from 'lucide-react-native/icons/camera';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useSelector } from 'react-redux';
 import { Avatar } from '../../components/account/Avatar.js';
+import { Camera, Trash } from '../../components/ui/icons.js';
 import { Button, IconButton, Stack } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -24,7 +23,7 @@ export function PhotoPicker() {
         />
         {hasPhoto && (
           <IconButton
-            icon={Trash2}
+            icon={Trash}
             label={t('account.photo.remove')}
             onPress={() => run(removeAvatar(), t('account.photo.removed'))}
           />

@@ -1,8 +1,8 @@
-import MoonStar from 'lucide-react-native/icons/moon-star';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ProblemNotice } from '../../components/connections/ProblemNotice.js';
 import { RecoveryReadings } from '../../components/debrief/RecoveryReadings.js';
+import { MoonStar } from '../../components/ui/icons.js';
 import { Group, Stack, SwitchRow } from '../../components/ui/index.js';
 import { usePendingPress } from '../../hooks/usePendingPress.js';
 import { useRun } from '../../hooks/useRun.js';

@@ -1,5 +1,5 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useSelector } from 'react-redux';
+import { RefreshCw } from '../../components/ui/icons.js';
 import { Button, HeroCard, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';

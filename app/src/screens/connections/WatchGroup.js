@@ -1,6 +1,5 @@
-import FolderDown from 'lucide-react-native/icons/folder-down';
-import Watch from 'lucide-react-native/icons/watch';
 import { useSelector } from 'react-redux';
+import { FolderDown, Watch } from '../../components/ui/icons.js';
 import { Group, Row, SwitchRow } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

@@ -1,10 +1,7 @@
 import { pauseTimer, resumeTimer, stepBack, stepOn } from '@tercet/core';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
-import SkipBack from 'lucide-react-native/icons/skip-back';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Pause, Play, SkipBack, SkipForward } from '../../components/ui/icons.js';
 import { Button, IconButton, Stack } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

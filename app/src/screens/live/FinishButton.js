@@ -1,7 +1,7 @@
 import { judgeFinish } from '@tercet/core';
-import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { MinutesSheet } from '../../components/training/ActualTimeSheet.js';
+import { Flag } from '../../components/ui/icons.js';
 import { Button, useConfirm } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { FeelPicker } from '../../components/debrief/FeelPicker.js';
+import { Check } from '../../components/ui/icons.js';
 import { Button, EmptyState, Screen, Stack } from '../../components/ui/index.js';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';

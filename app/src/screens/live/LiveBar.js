@@ -1,10 +1,6 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Vibrate from 'lucide-react-native/icons/vibrate';
-import VibrateOff from 'lucide-react-native/icons/vibrate-off';
-import Volume2 from 'lucide-react-native/icons/volume-2';
-import VolumeX from 'lucide-react-native/icons/volume-x';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { ChevronDown, Vibrate, VibrateOff, Volume2, VolumeX } from '../../components/ui/icons.js';
 import { IconButton, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';

@@ -1,8 +1,8 @@
 import { POOL_LENGTHS_M, goToStep, sessionDistanceM } from '@tercet/core';
 import { compact } from 'es-toolkit';
-import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import { Fragment, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { CircleQuestionMark } from '../../components/ui/icons.js';
 import { IconButton, Stack, Text, Touchable } from '../../components/ui/index.js';
 import { BlockSheet } from '../../components/workout/BlockSheet.js';
 import { useBlockTexts } from '../../components/workout/index.js';
@@ -54,7 +54,7 @@ function PoolSet({ session, block, lengths, isCurrent, onPress, onExplain }) {
         )}
       </Touchable>
       <IconButton
-        icon={CircleHelp}
+        icon={CircleQuestionMark}
         label={t('live.explain')}
         onPress={onExplain}
         style={styles.help}

@@ -1,9 +1,8 @@
 import { stepOn } from '@tercet/core';
 import { compact } from 'es-toolkit';
-import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { CircleQuestionMark, SkipForward } from '../../components/ui/icons.js';
 import { Button, Figure, IconButton, Meter, Stack, Text } from '../../components/ui/index.js';
 import { BlockSheet } from '../../components/workout/BlockSheet.js';
 import { describeStep } from '../../format/stepTexts.js';
@@ -53,7 +52,7 @@ export function Step({ step, reading, wording }) {
         </Stack>
         {isEffort && (
           <IconButton
-            icon={CircleHelp}
+            icon={CircleQuestionMark}
             label={t('live.explain')}
             onPress={() => setExplained(step.block)}
           />

@@ -1,6 +1,6 @@
 import { omit } from 'es-toolkit';
-import Hash from 'lucide-react-native/icons/hash';
 import { useState } from 'react';
+import { Hash } from '../../components/ui/icons.js';
 import { Disclosure, Text } from '../../components/ui/index.js';
 import { KnownNumberFields } from '../../components/zones/KnownNumberFields.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

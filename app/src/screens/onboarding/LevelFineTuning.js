@@ -1,10 +1,10 @@
 import { LEVELS, levelInSport, sportsOfPlan } from '@tercet/core';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { WeightField } from '../../components/goal/ConditionFields.js';
 import { PoolField } from '../../components/goal/EquipmentFields.js';
 import { LadderStepper } from '../../components/goal/LadderStepper.js';
 import { LONGEST_FIELDS, longestFigure } from '../../components/goal/longestFigure.js';
+import { SlidersHorizontal } from '../../components/ui/icons.js';
 import {
   Card,
   CardHeader,

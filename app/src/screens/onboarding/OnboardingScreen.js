@@ -1,11 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useStore } from 'react-redux';
 import { AvailabilityFields } from '../../components/goal/AvailabilityFields.js';
+import { ChevronLeft, X } from '../../components/ui/icons.js';
 import {
   Button,
   IconButton,

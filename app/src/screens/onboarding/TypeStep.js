@@ -1,8 +1,5 @@
 import { PLAN_TYPES, isTriathlon, raceLegsM } from '@tercet/core';
-import Medal from 'lucide-react-native/icons/medal';
-import Mountain from 'lucide-react-native/icons/mountain';
-import Trophy from 'lucide-react-native/icons/trophy';
-import Zap from 'lucide-react-native/icons/zap';
+import { Medal, Mountain, Trophy, Zap } from '../../components/ui/icons.js';
 import { OptionCard, SPORT_ICONS, Stack } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

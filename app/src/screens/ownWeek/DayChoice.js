@@ -1,10 +1,9 @@
 import { weekdayOf } from '@tercet/core';
 import { minBy, xor } from 'es-toolkit';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Chips, Notice, Stack, Text, Touchable } from '../../components/ui/index.js';
+import { Square, SquareCheck } from '../../components/ui/icons.js';
+import { Chips, Icon, Notice, Stack, Text, Touchable } from '../../components/ui/index.js';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -23,7 +22,7 @@ function PoolTick({ day, isOff, hasPool, onPress }) {
   const t = useTranslate();
   const colors = useColors();
   const isTicked = hasPool && !isOff;
-  const Box = isTicked ? SquareCheck : Square;
+  const box = isTicked ? SquareCheck : Square;
   return (
     <Touchable
       role="checkbox"
@@ -36,7 +35,7 @@ function PoolTick({ day, isOff, hasPool, onPress }) {
       <Text variant="rowTitle" tone={isTicked ? 'main' : 'second'}>
         {t('ownWeek.pool')}
       </Text>
-      <Box aria-hidden size={22} color={isTicked ? colors.accentText : colors.secondText} />
+      <Icon of={box} size={22} color={isTicked ? colors.accentText : colors.secondText} />
     </Touchable>
   );
 }

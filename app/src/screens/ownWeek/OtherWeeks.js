@@ -1,6 +1,6 @@
 import { addDays, daysBetween } from '@tercet/core';
 import { isEqual, range } from 'es-toolkit';
-import Repeat from 'lucide-react-native/icons/repeat';
+import { Repeat } from '../../components/ui/icons.js';
 import { Card, Chips, Disclosure, Field } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

@@ -7,11 +7,11 @@ import {
   datesBetween,
   sportsOfPlan,
 } from '@tercet/core';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 import { PlacingPreview } from '../../components/training/PlacingPreview.js';
+import { BookOpen } from '../../components/ui/icons.js';
 import { Chips, Group, Notice, Row, Sheet, Stepper } from '../../components/ui/index.js';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';

@@ -1,6 +1,6 @@
-import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { CalendarArrowUp } from '../../components/ui/icons.js';
 import { Row } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

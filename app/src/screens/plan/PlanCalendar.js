@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { SeasonSummary } from '../../components/training/RaceSummaryCard.js';
 import { WeekPager } from '../../components/training/WeekPager.js';
+import { CalendarCog } from '../../components/ui/icons.js';
 import {
   Button,
   IconButton,

@@ -1,7 +1,7 @@
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ChangeCard } from '../../components/training/ChangeCard.js';
+import { ListChecks } from '../../components/ui/icons.js';
 import { EmptyState, Screen, ScreenHeader } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

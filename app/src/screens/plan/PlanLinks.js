@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarCog from 'lucide-react-native/icons/calendar-cog';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
-import Flag from 'lucide-react-native/icons/flag';
-import ListChecks from 'lucide-react-native/icons/list-checks';
+import {
+  CalendarCog,
+  CalendarRange,
+  CirclePause,
+  Flag,
+  ListChecks,
+} from '../../components/ui/icons.js';
 import { Group, Row } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { CalendarClock, Plus } from '../../components/ui/icons.js';
 import { Button, Stack } from '../../components/ui/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { AddSessionSheet } from './AddSessionSheet.js';

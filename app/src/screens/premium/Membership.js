@@ -1,6 +1,6 @@
 import { localDateOf } from '@tercet/core';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useSelector } from 'react-redux';
+import { Sparkles } from '../../components/ui/icons.js';
 import {
   Button,
   Card,

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import Archive from 'lucide-react-native/icons/archive';
-import Trash from 'lucide-react-native/icons/trash';
 import { useSelector } from 'react-redux';
+import { Archive, Trash } from '../../components/ui/icons.js';
 import { Button, IconButton, Stack, useConfirm } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { daysBetween, sportsOfPlan } from '@tercet/core';
 import { isEqual } from 'es-toolkit';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
+import { ChevronRight } from '../../components/ui/icons.js';
 import {
   Card,
   HeroCard,
+  Icon,
   Meter,
   Pill,
   SportTile,
@@ -56,7 +57,7 @@ function PlanLink({ plan }) {
             })}
           </Text>
         </Stack>
-        <ChevronRight aria-hidden size={18} color={colors.secondText} />
+        <Icon of={ChevronRight} size={18} color={colors.secondText} />
       </Stack>
     </Touchable>
   );

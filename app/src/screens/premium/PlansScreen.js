@@ -1,7 +1,7 @@
 import { groupBy, union } from 'es-toolkit';
-import Plus from 'lucide-react-native/icons/plus';
 import { useSelector } from 'react-redux';
 import { NoPlan } from '../../components/goal/NoPlan.js';
+import { Plus } from '../../components/ui/icons.js';
 import { Button, Notice, Screen, Stack, Text } from '../../components/ui/index.js';
 import { useNewPlan } from '../../hooks/useNewPlan.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

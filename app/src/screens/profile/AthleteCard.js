@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Avatar } from '../../components/account/Avatar.js';
 import { useSyncStatus } from '../../components/account/useSyncStatus.js';
-import { HeroCard, Pill, Stack, Text } from '../../components/ui/index.js';
+import { HeroCard, Icon, Pill, Stack, Text } from '../../components/ui/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectDisplayName } from '../../store/account/selectors.js';
 import { selectIsPremium } from '../../store/premium/index.js';
@@ -10,11 +10,11 @@ import { COBALT, useColors } from '../../theme/index.js';
 
 /** One quiet line on what has yet to reach the server. */
 function SyncStatus() {
-  const { status, icon: Icon, summary } = useSyncStatus();
+  const { status, icon, summary } = useSyncStatus();
   const tone = status === 'refused' ? 'warning' : 'second';
   return (
     <Stack row gap={6}>
-      <Icon aria-hidden size={16} color={useColors()[`${tone}Text`]} style={styles.icon} />
+      <Icon of={icon} size={16} color={useColors()[`${tone}Text`]} style={styles.icon} />
       <Text variant="caption" tone={tone}>
         {summary}
       </Text>

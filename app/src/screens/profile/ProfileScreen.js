@@ -1,9 +1,11 @@
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import Gauge from 'lucide-react-native/icons/gauge';
-import Link2 from 'lucide-react-native/icons/link-2';
-import Settings from 'lucide-react-native/icons/settings';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import User from 'lucide-react-native/icons/user';
+import {
+  CalendarRange,
+  Gauge,
+  Link2,
+  Settings,
+  Sparkles,
+  User,
+} from '../../components/ui/icons.js';
 import { Group, Row, Screen } from '../../components/ui/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { AthleteCard } from './AthleteCard.js';

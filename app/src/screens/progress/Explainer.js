@@ -1,7 +1,7 @@
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Sheet, Stack, Text, Touchable } from '../../components/ui/index.js';
+import { CircleQuestionMark } from '../../components/ui/icons.js';
+import { Icon, Sheet, Stack, Text, Touchable } from '../../components/ui/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { TOUCH_SIZE, useColors } from '../../theme/index.js';
 
@@ -17,7 +17,7 @@ export function Explainer({ title, terms }) {
         style={styles.button}
         onPress={() => setIsOpen(true)}
       >
-        <CircleQuestionMark aria-hidden size={20} color={colors.secondText} />
+        <Icon of={CircleQuestionMark} size={20} color={colors.secondText} />
       </Touchable>
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>

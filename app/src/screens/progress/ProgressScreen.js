@@ -1,7 +1,6 @@
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Share from 'lucide-react-native/icons/share';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { ChartColumn, Share } from '../../components/ui/icons.js';
 import { Button, EmptyState, IconButton, Screen, Segments } from '../../components/ui/index.js';
 import { useNewPlan } from '../../hooks/useNewPlan.js';
 import { ReadinessCard } from '../../components/race/ReadinessCard.js';

@@ -1,8 +1,7 @@
 import { raceChecklist } from '@tercet/core';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useSelector } from 'react-redux';
-import { Group, Row } from '../../components/ui/index.js';
+import { Circle, CircleCheck } from '../../components/ui/icons.js';
+import { Group, Icon, Row } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectIsTicked, setTicked } from '../../store/race/index.js';
@@ -13,14 +12,12 @@ function Item({ planId, item }) {
   const colors = useColors();
   const run = useRun();
   const ticked = useSelector(state => selectIsTicked(state, planId, item));
-  const Mark = ticked ? CircleCheck : Circle;
+  const mark = ticked ? CircleCheck : Circle;
   return (
     <Row
       role="checkbox"
       aria-checked={ticked}
-      leading={
-        <Mark aria-hidden size={24} color={ticked ? colors.successText : colors.secondText} />
-      }
+      leading={<Icon of={mark} size={24} color={ticked ? colors.successText : colors.secondText} />}
       title={t(`race.checklist.${item}`)}
       tone={ticked ? 'second' : 'main'}
       chevron={false}

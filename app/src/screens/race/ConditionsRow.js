@@ -1,9 +1,9 @@
 import { WEIGHT_UNITS, parseBodyWeight, sportsOfPlan } from '@tercet/core';
 import { attempt, compact } from 'es-toolkit';
-import Mountain from 'lucide-react-native/icons/mountain';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { CourseField, WeightField, weightText } from '../../components/goal/ConditionFields.js';
+import { Mountain } from '../../components/ui/icons.js';
 import { Button, Row, Sheet } from '../../components/ui/index.js';
 import { useErrorText } from '../../hooks/useErrorText.js';
 import { useFormat } from '../../hooks/useFormat.js';

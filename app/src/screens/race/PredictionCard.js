@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import Flag from 'lucide-react-native/icons/flag';
+import { Flag } from '../../components/ui/icons.js';
 import { CardHeader, Figure, HeroCard, Notice, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

@@ -1,8 +1,8 @@
 import { daysBetween } from '@tercet/core';
-import Medal from 'lucide-react-native/icons/medal';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ReadinessCard } from '../../components/race/ReadinessCard.js';
+import { Medal } from '../../components/ui/icons.js';
 import { Group, PageGlow, Pill, Row, Screen, Segments, Stack } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

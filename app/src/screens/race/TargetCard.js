@@ -1,5 +1,5 @@
-import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
+import { Target } from '../../components/ui/icons.js';
 import { Button, Card, CardHeader, Figure, Pill, Stack, Text } from '../../components/ui/index.js';
 import { PairedLines } from '../../components/workout/index.js';
 import { zoneFigure } from '../../format/zoneFigures.js';

@@ -1,6 +1,5 @@
 import { addDays, datesBetween } from '@tercet/core';
-import Medal from 'lucide-react-native/icons/medal';
-import Moon from 'lucide-react-native/icons/moon';
+import { Medal, Moon } from '../../components/ui/icons.js';
 import { Button, Group, Notice, Row, Sheet, SPORT_ICONS } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

@@ -1,8 +1,6 @@
 import { sortBy, without } from 'es-toolkit';
-import Medal from 'lucide-react-native/icons/medal';
-import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { useSelector } from 'react-redux';
+import { Medal, Plus, Trash } from '../../components/ui/icons.js';
 import {
   Button,
   EmptyState,

@@ -1,6 +1,6 @@
 import { againstForecast } from '@tercet/core';
-import Scale from 'lucide-react-native/icons/scale';
 import { useSelector } from 'react-redux';
+import { Scale } from '../../components/ui/icons.js';
 import { Card, CardHeader, Text } from '../../components/ui/index.js';
 import { PairedLines } from '../../components/workout/index.js';
 import { useFormat } from '../../hooks/useFormat.js';

@@ -1,7 +1,6 @@
-import Flag from 'lucide-react-native/icons/flag';
-import Share from 'lucide-react-native/icons/share';
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { Flag, Share } from '../../components/ui/icons.js';
 import { Button, EmptyState, Notice, PageGlow, Screen, Stack } from '../../components/ui/index.js';
 import { ThresholdOffer } from '../../components/zones/ThresholdOffer.js';
 import { useFormat } from '../../hooks/useFormat.js';

@@ -1,4 +1,3 @@
-import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { ActivityRow } from '../../components/activities/ActivityRow.js';
@@ -8,6 +7,7 @@ import { DebriefCard } from '../../components/debrief/DebriefCard.js';
 import { FeelPicker } from '../../components/debrief/FeelPicker.js';
 import { useDebrief } from '../../components/debrief/useDebrief.js';
 import { Verdict } from '../../components/debrief/Verdict.js';
+import { Link } from '../../components/ui/icons.js';
 import { Button, Group, Sheet } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

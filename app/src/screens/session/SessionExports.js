@@ -1,7 +1,6 @@
 import { uniq } from 'es-toolkit';
-import MonitorPlay from 'lucide-react-native/icons/monitor-play';
-import Watch from 'lucide-react-native/icons/watch';
 import { useSelector } from 'react-redux';
+import { MonitorPlay, Watch } from '../../components/ui/icons.js';
 import { Group, Row } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';

@@ -1,8 +1,7 @@
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useSelector } from 'react-redux';
 import { ResultRow } from '../../components/race/ResultRow.js';
 import { SessionActions } from '../../components/training/SessionActions.js';
+import { CalendarX, Lightbulb } from '../../components/ui/icons.js';
 import {
   Button,
   Card,

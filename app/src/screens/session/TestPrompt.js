@@ -1,5 +1,5 @@
 import { heartZoneSetOf, kindOfZoneSet } from '@tercet/core';
-import Gauge from 'lucide-react-native/icons/gauge';
+import { Gauge } from '../../components/ui/icons.js';
 import { Group, Row } from '../../components/ui/index.js';
 import { useBlockTexts } from '../../components/workout/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

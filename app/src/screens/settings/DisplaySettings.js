@@ -1,7 +1,6 @@
 import { LANGUAGES, UNITS } from '@tercet/core';
-import Languages from 'lucide-react-native/icons/languages';
-import Ruler from 'lucide-react-native/icons/ruler';
 import { useSelector } from 'react-redux';
+import { Languages, Ruler } from '../../components/ui/icons.js';
 import { Group } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

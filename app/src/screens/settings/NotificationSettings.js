@@ -1,7 +1,5 @@
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import Bell from 'lucide-react-native/icons/bell';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { useSelector } from 'react-redux';
+import { AlarmClock, Bell, Trophy } from '../../components/ui/icons.js';
 import { Button, Group, Notice, Row, SwitchRow } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';

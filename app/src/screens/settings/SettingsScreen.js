@@ -1,10 +1,7 @@
-import FileText from 'lucide-react-native/icons/file-text';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useSelector } from 'react-redux';
 import app from '../../../app.json';
 import { LeaveAccount } from '../../components/account/LeaveAccount.js';
+import { FileText, LifeBuoy, ShieldCheck, Sparkles } from '../../components/ui/icons.js';
 import { Group, Row, Screen, Stack, Text } from '../../components/ui/index.js';
 import { Logo } from '../../components/ui/Logo.js';
 import { useServices } from '../../hooks/useServices.js';

@@ -1,6 +1,6 @@
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { ActivityRow } from '../../components/activities/ActivityRow.js';
 import { CoachCard } from '../../components/training/CoachCard.js';
+import { MessageCircle } from '../../components/ui/icons.js';
 import { Group } from '../../components/ui/index.js';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';

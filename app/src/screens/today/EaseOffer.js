@@ -1,10 +1,10 @@
 import { canMove, tiredWorkout } from '@tercet/core';
-import BatteryLow from 'lucide-react-native/icons/battery-low';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { RecoveryReadings } from '../../components/debrief/RecoveryReadings.js';
 import { Answers } from '../../components/training/CoachCard.js';
 import { MoveSheet } from '../../components/training/MoveSheet.js';
+import { BatteryLow } from '../../components/ui/icons.js';
 import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';

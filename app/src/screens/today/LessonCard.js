@@ -1,5 +1,5 @@
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { Answers, CoachCard } from '../../components/training/CoachCard.js';
+import { GraduationCap } from '../../components/ui/icons.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { dismissLesson } from '../../store/lessons.js';

@@ -1,8 +1,8 @@
 import { addDays } from '@tercet/core';
-import Check from 'lucide-react-native/icons/check';
 import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
 import { SessionCard } from '../../components/training/SessionCard.js';
+import { Check } from '../../components/ui/icons.js';
 import { Button, Stack, Text } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

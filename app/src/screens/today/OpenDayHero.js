@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isRaceDay } from '@tercet/core';
-import Flag from 'lucide-react-native/icons/flag';
-import Medal from 'lucide-react-native/icons/medal';
-import Moon from 'lucide-react-native/icons/moon';
 import { useSelector } from 'react-redux';
+import { Flag, Medal, Moon } from '../../components/ui/icons.js';
 import { Button, CardHeader, HeroCard, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

@@ -1,5 +1,5 @@
-import Bandage from 'lucide-react-native/icons/bandage';
 import { TimeOffButton } from '../../components/debrief/TimeOffButton.js';
+import { Bandage } from '../../components/ui/icons.js';
 import { Button, Stack } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';

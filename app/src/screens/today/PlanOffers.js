@@ -1,12 +1,10 @@
 // What the coach says after misses: where the race now stands, and ways to get back on course.
 import { useNavigation } from '@react-navigation/native';
 import { sportsOfSession, weekdayOf } from '@tercet/core';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Flag from 'lucide-react-native/icons/flag';
 import { useSelector } from 'react-redux';
 import { VERDICT_TONES, readinessTexts } from '../../components/race/readinessTexts.js';
 import { CoachCard } from '../../components/training/CoachCard.js';
+import { CalendarOff, CalendarPlus, Flag } from '../../components/ui/icons.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { daysBetween } from '@tercet/core';
-import Flag from 'lucide-react-native/icons/flag';
 import { useSelector } from 'react-redux';
+import { Flag } from '../../components/ui/icons.js';
 import { Group, Row } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useNewPlan } from '../../hooks/useNewPlan.js';

@@ -1,6 +1,6 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useSelector } from 'react-redux';
 import { CoachCard } from '../../components/training/CoachCard.js';
+import { BellRing } from '../../components/ui/icons.js';
 import { useConfirm } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';

@@ -1,6 +1,6 @@
-import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useSelector } from 'react-redux';
 import { CoachCard } from '../../components/training/CoachCard.js';
+import { HardDrive } from '../../components/ui/icons.js';
 import { Text } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

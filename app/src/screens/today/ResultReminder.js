@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { addDays } from '@tercet/core';
-import Gauge from 'lucide-react-native/icons/gauge';
 import { useSelector } from 'react-redux';
+import { Gauge } from '../../components/ui/icons.js';
 import { Group, Row } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

@@ -1,6 +1,6 @@
-import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import { useSelector } from 'react-redux';
 import { CoachCard } from '../../components/training/CoachCard.js';
+import { TabletSmartphone } from '../../components/ui/icons.js';
 import { Button, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';

@@ -1,8 +1,6 @@
 import { recordSchemas } from '@tercet/core';
 import { isEqual, pick } from 'es-toolkit';
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { StyleSheet } from 'react-native';
 import { memo } from 'react';
 import { DebriefCard } from '../../components/debrief/DebriefCard.js';
@@ -10,10 +8,12 @@ import { FeelPicker } from '../../components/debrief/FeelPicker.js';
 import { useDebrief } from '../../components/debrief/useDebrief.js';
 import { Verdict } from '../../components/debrief/Verdict.js';
 import { SessionActions } from '../../components/training/SessionActions.js';
+import { ChevronRight, ListOrdered } from '../../components/ui/icons.js';
 import {
   CardHeader,
   Disclosure,
   HeroCard,
+  Icon,
   Pill,
   SPORT_ICONS,
   Stack,
@@ -52,7 +52,7 @@ const Workout = memo(function Workout(session) {
             <Text variant="sheetTitle">{sessionTitle(session, t)}</Text>
             {isTall && <Text tone="second">{t(`workouts.${session.title}.purpose`)}</Text>}
           </Stack>
-          {!isTextLarge && <ChevronRight aria-hidden size={22} color={colors.secondText} />}
+          {!isTextLarge && <Icon of={ChevronRight} size={22} color={colors.secondText} />}
         </Stack>
       </Touchable>
       {fitsProfile && <WorkoutProfile blocks={session.blocks} height={isTall ? 56 : 40} />}

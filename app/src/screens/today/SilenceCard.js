@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { TIME_OFF_REASONS } from '@tercet/core';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { StyleSheet } from 'react-native';
 import { TIME_OFF_ICONS } from '../../components/training/timeOffLook.js';
+import { MessageCircle } from '../../components/ui/icons.js';
 import { Button, Stack } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import Unplug from 'lucide-react-native/icons/unplug';
 import { useSelector } from 'react-redux';
+import { Unplug } from '../../components/ui/icons.js';
 import { Group, Row } from '../../components/ui/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectIsStalled } from '../../store/imports/index.js';

@@ -1,8 +1,7 @@
 import { addDays } from '@tercet/core';
-import Flag from 'lucide-react-native/icons/flag';
-import Moon from 'lucide-react-native/icons/moon';
 import { useSelector } from 'react-redux';
 import { SessionCard } from '../../components/training/SessionCard.js';
+import { Flag, Moon } from '../../components/ui/icons.js';
 import { Group, Row, Stack, Text } from '../../components/ui/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectKindOfOpenDay, selectSessionsOn } from '../../store/training/index.js';

@@ -1,7 +1,7 @@
 import { mondayOf } from '@tercet/core';
-import Moon from 'lucide-react-native/icons/moon';
 import { useSelector } from 'react-redux';
-import { Card, Figure, FigureRow, Ring, Stack, Text } from '../../components/ui/index.js';
+import { Moon } from '../../components/ui/icons.js';
+import { Card, Figure, FigureRow, Icon, Ring, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectWeekTotal } from '../../store/progress/index.js';
@@ -30,7 +30,7 @@ export function WeekCard({ today }) {
                 {doneCount}/{plannedCount}
               </Text>
             ) : (
-              <Moon aria-hidden size={26} color={colors.secondText} />
+              <Icon of={Moon} size={26} color={colors.secondText} />
             )}
           </Ring>
         </Stack>

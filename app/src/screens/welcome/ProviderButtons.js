@@ -4,13 +4,14 @@ import { SvgXml } from 'react-native-svg';
 import { Button } from '../../components/ui/index.js';
 
 // Neither firm allows its mark to be redrawn.
-function Mark({ logo: { width, height, body }, size, color }) {
+function Mark({ of: { width, height, body }, size, color }) {
   const xml = `<svg viewBox="0 0 ${width} ${height}">${body}</svg>`;
   return <SvgXml aria-hidden xml={xml} width={size} height={size} fill={color} />;
 }
 
-const AppleMark = props => <Mark logo={apple} {...props} />;
-const GoogleMark = props => <Mark logo={google} {...props} />;
-
-export const AppleButton = props => <Button variant="inverse" icon={AppleMark} {...props} />;
-export const GoogleButton = props => <Button variant="inverse" icon={GoogleMark} {...props} />;
+export const AppleButton = props => (
+  <Button variant="inverse" icon={apple} Drawing={Mark} {...props} />
+);
+export const GoogleButton = props => (
+  <Button variant="inverse" icon={google} Drawing={Mark} {...props} />
+);

@@ -1,4 +1,4 @@
-import Hash from 'lucide-react-native/icons/hash';
+import { Hash } from '../../components/ui/icons.js';
 import { Row } from '../../components/ui/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 

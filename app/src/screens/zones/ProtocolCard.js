@@ -1,4 +1,4 @@
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { ClipboardList } from '../../components/ui/icons.js';
 import { Card, CardHeader, Stack, Text } from '../../components/ui/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors } from '../../theme/index.js';

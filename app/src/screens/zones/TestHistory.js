@@ -1,6 +1,6 @@
 import { thresholdOfTest } from '@tercet/core';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
+import { Trash } from '../../components/ui/icons.js';
 import { Group, IconButton, Row } from '../../components/ui/index.js';
 import { testResultText } from '../../components/zones/testResultText.js';
 import { zoneFigure } from '../../format/zoneFigures.js';

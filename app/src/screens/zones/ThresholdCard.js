@@ -1,4 +1,4 @@
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import { HeartPulse } from '../../components/ui/icons.js';
 import {
   CardHeader,
   Figure,

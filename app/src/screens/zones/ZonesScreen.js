@@ -1,8 +1,6 @@
 import { isTriathlon, measurableZoneSets, testsOfZoneSet } from '@tercet/core';
-import Plus from 'lucide-react-native/icons/plus';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useSelector } from 'react-redux';
+import { Plus, RotateCcw, SlidersHorizontal } from '../../components/ui/icons.js';
 import { Button, Group, Pill, Row, Screen } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';

@@ -1,10 +1,9 @@
 import { startClockOf } from '@tercet/core';
 import { compact } from 'es-toolkit';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { activityTitle } from '../../../components/activities/activityTitle.js';
+import { Pencil, Trash } from '../../../components/ui/icons.js';
 import { Button, EmptyState, IconButton, Screen } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useRecordings } from '../../../hooks/useRecordings.js';

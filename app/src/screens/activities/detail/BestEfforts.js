@@ -1,5 +1,4 @@
-import Timer from 'lucide-react-native/icons/timer';
-import Trophy from 'lucide-react-native/icons/trophy';
+import { Timer, Trophy } from '../../../components/ui/icons.js';
 import { Figure, Group, Row } from '../../../components/ui/index.js';
 import { recordFigure } from '../../../format/recordFigure.js';
 import { useFormat } from '../../../hooks/useFormat.js';

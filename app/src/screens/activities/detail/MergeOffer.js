@@ -1,7 +1,7 @@
-import Merge from 'lucide-react-native/icons/merge';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ActivityRow } from '../../../components/activities/ActivityRow.js';
+import { Merge } from '../../../components/ui/icons.js';
 import { Button, Group, Sheet } from '../../../components/ui/index.js';
 import { useRun } from '../../../hooks/useRun.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import Split from 'lucide-react-native/icons/split';
+import { ExternalLink, Split } from '../../../components/ui/icons.js';
 import { Button, Group, Row } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useRun } from '../../../hooks/useRun.js';

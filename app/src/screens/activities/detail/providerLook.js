@@ -1,7 +1,4 @@
-import File from 'lucide-react-native/icons/file';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Route from 'lucide-react-native/icons/route';
+import { File, HeartPulse, Pencil, Route } from '../../../components/ui/icons.js';
 
 export const providerLook = (provider, colors) =>
   ({

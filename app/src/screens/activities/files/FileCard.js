@@ -1,13 +1,15 @@
 import { compact, uniq } from 'es-toolkit';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import CopyCheck from 'lucide-react-native/icons/copy-check';
-import FolderCheck from 'lucide-react-native/icons/folder-check';
-import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { ActivityRow } from '../../../components/activities/ActivityRow.js';
+import {
+  CircleAlert,
+  CircleCheck,
+  CircleQuestionMark,
+  CopyCheck,
+  FolderCheck,
+  Trash,
+} from '../../../components/ui/icons.js';
 import { Group, Ring, Row } from '../../../components/ui/index.js';
 import { useErrorText } from '../../../hooks/useErrorText.js';
 import { useFormat } from '../../../hooks/useFormat.js';

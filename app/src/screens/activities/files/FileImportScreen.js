@@ -1,5 +1,5 @@
-import Watch from 'lucide-react-native/icons/watch';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { Watch } from '../../../components/ui/icons.js';
 import {
   Button,
   EmptyState,

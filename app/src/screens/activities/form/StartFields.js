@@ -1,6 +1,5 @@
-import Clock from 'lucide-react-native/icons/clock';
-import X from 'lucide-react-native/icons/x';
 import { useSelector } from 'react-redux';
+import { Clock, X } from '../../../components/ui/icons.js';
 import { DateField, IconButton, Stack } from '../../../components/ui/index.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectToday } from '../../../store/device/selectors.js';

@@ -1,9 +1,8 @@
 import { ACTIVITY_SPORTS } from '@tercet/core';
-import FileUp from 'lucide-react-native/icons/file-up';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { FileUp, Plus } from '../../../components/ui/icons.js';
 import { Chips, IconButton, Screen, ScreenHeader } from '../../../components/ui/index.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectLogWeeks } from '../../../store/progress/index.js';

@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SessionCard } from '../../../components/training/SessionCard.js';
 import { verdictLook } from '../../../components/training/verdictLook.js';
-import { Stack, Text } from '../../../components/ui/index.js';
+import { Icon, Stack, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import { faded, RADIUS, useColors, useIsTextLarge } from '../../../theme/index.js';
@@ -51,7 +51,7 @@ export const DayRow = memo(function Day({
         style={isTextLarge ? styles.dateAbove : styles.date}
       >
         {look ? (
-          <look.Icon aria-hidden size={24} color={colors[`${tone}Text`]} />
+          <Icon of={look.icon} size={24} color={colors[`${tone}Text`]} />
         ) : (
           <Text variant="figureSmall" tone={tone}>
             {number}

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Flag from 'lucide-react-native/icons/flag';
-import Moon from 'lucide-react-native/icons/moon';
 import { useSelector } from 'react-redux';
 import { ResultRow } from '../../../components/race/ResultRow.js';
-import { CardHeader, HeroCard, Stack, Text } from '../../../components/ui/index.js';
+import { Flag, Moon } from '../../../components/ui/icons.js';
+import { CardHeader, HeroCard, Icon, Stack, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectIsRestDay } from '../../../store/training/index.js';
@@ -31,7 +30,7 @@ export function FreeDay({ plan, date }) {
   const isRestDay = useSelector(state => selectIsRestDay(state, plan, date));
   return (
     <Stack row gap={8} style={[styles.free, isRestDay && styles.rest]}>
-      {isRestDay && <Moon aria-hidden size={16} color={colors.secondText} />}
+      {isRestDay && <Icon of={Moon} size={16} color={colors.secondText} />}
       <Text tone="second">
         {isRestDay ? t('training.week.restDay') : t('training.week.noSession')}
       </Text>

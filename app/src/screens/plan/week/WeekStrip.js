@@ -1,6 +1,6 @@
-import Flag from 'lucide-react-native/icons/flag';
 import { View } from 'react-native';
-import { Stack, Text, Touchable } from '../../../components/ui/index.js';
+import { Flag } from '../../../components/ui/icons.js';
+import { Icon, Stack, Text, Touchable } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { RADIUS, themedStyles, TOUCH_SIZE, useColors } from '../../../theme/index.js';
 
@@ -45,7 +45,7 @@ export function WeekStrip({ days, onPress }) {
           </View>
           <View style={styles.dots}>
             {isRaceDay ? (
-              <Flag aria-hidden size={12} strokeWidth={3} color={colors.accentText} />
+              <Icon of={Flag} size={12} strokeWidth={3} color={colors.accentText} />
             ) : (
               sessions.map(dotOf)
             )}

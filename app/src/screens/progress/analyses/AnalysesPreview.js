@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import Flag from 'lucide-react-native/icons/flag';
-import Flame from 'lucide-react-native/icons/flame';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import MoonStar from 'lucide-react-native/icons/moon-star';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
-import Zap from 'lucide-react-native/icons/zap';
 import { SeasonArtwork } from '../../../components/charts/index.js';
 import { FeatureList } from '../../../components/premium/FeatureList.js';
+import {
+  CalendarCheck,
+  Flag,
+  Flame,
+  HeartPulse,
+  MoonStar,
+  Sparkles,
+  TrendingUp,
+  Zap,
+} from '../../../components/ui/icons.js';
 import { Button, CardHeader, HeroCard, Text } from '../../../components/ui/index.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import { useColors } from '../../../theme/index.js';

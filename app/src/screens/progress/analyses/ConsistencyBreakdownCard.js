@@ -1,7 +1,7 @@
 import { mondayOf } from '@tercet/core';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useSelector } from 'react-redux';
 import { BarChart, Legend } from '../../../components/charts/index.js';
+import { CalendarCheck } from '../../../components/ui/icons.js';
 import { Figure, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';

@@ -1,6 +1,6 @@
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { HeartPulse } from '../../../components/ui/icons.js';
 import { Segments } from '../../../components/ui/index.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectFitnessForecast, selectFitnessHistory } from '../../../store/progress/index.js';

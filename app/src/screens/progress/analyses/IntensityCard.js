@@ -1,7 +1,7 @@
 import { HOUR_S, INTENSITIES, roundedParts } from '@tercet/core';
 import { sumBy } from 'es-toolkit';
-import Flame from 'lucide-react-native/icons/flame';
 import { BarChart, ChartPlaceholder, Legend } from '../../../components/charts/index.js';
+import { Flame } from '../../../components/ui/icons.js';
 import { Figure, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';

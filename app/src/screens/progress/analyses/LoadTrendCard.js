@@ -1,6 +1,6 @@
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useSelector } from 'react-redux';
 import { Legend, LineChart } from '../../../components/charts/index.js';
+import { TrendingUp } from '../../../components/ui/icons.js';
 import { Figure, Pill, Stack, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { HOUR_S, MINUTE_S } from '@tercet/core';
-import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import {
   ChartPlaceholder,
@@ -8,6 +7,7 @@ import {
   LineChart,
   velocityAxis,
 } from '../../../components/charts/index.js';
+import { Zap } from '../../../components/ui/icons.js';
 import { Button, Figure, FigureGrid, Segments, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';

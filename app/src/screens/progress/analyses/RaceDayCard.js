@@ -1,5 +1,5 @@
-import Flag from 'lucide-react-native/icons/flag';
 import { useSelector } from 'react-redux';
+import { Flag } from '../../../components/ui/icons.js';
 import { Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';

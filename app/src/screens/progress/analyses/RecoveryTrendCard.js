@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { HOUR_S, RECOVERY_KINDS } from '@tercet/core';
-import MoonStar from 'lucide-react-native/icons/moon-star';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Legend, LineChart } from '../../../components/charts/index.js';
 import { useRecoveryWords } from '../../../components/debrief/RecoveryReadings.js';
+import { MoonStar } from '../../../components/ui/icons.js';
 import { Button, Figure, Segments, Stack, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';

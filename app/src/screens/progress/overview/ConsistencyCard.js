@@ -1,5 +1,5 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useSelector } from 'react-redux';
+import { CalendarCheck } from '../../../components/ui/icons.js';
 import { Ring, Stack, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
-import Sigma from 'lucide-react-native/icons/sigma';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { Sigma } from '../../../components/ui/icons.js';
 import { Figure, FigureGrid } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';

@@ -1,7 +1,7 @@
 import { ACTIVITY_SPORTS, mondayOf } from '@tercet/core';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useSelector } from 'react-redux';
 import { BarChart, Legend } from '../../../components/charts/index.js';
+import { ChartColumn } from '../../../components/ui/icons.js';
 import { Figure, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';

@@ -1,5 +1,5 @@
-import Trophy from 'lucide-react-native/icons/trophy';
 import { useSelector } from 'react-redux';
+import { Trophy } from '../../../components/ui/icons.js';
 import { EmptyState, Group, HeroCard, Row, Screen } from '../../../components/ui/index.js';
 import { recordFigure } from '../../../format/recordFigure.js';
 import { useFormat } from '../../../hooks/useFormat.js';

@@ -1,5 +1,5 @@
-import Trophy from 'lucide-react-native/icons/trophy';
 import { ActivityIndicator } from 'react-native';
+import { Trophy } from '../../../components/ui/icons.js';
 import { Stack, Text } from '../../../components/ui/index.js';
 import { usePersonalRecords } from '../../../hooks/usePersonalRecords.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';

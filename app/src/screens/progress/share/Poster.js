@@ -1,7 +1,7 @@
 import { mondayOf } from '@tercet/core';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Logo, SPORT_ICONS, Stack, Text } from '../../../components/ui/index.js';
+import { Icon, Logo, SPORT_ICONS, Stack, Text } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectToday } from '../../../store/device/selectors.js';
@@ -18,10 +18,9 @@ const Print = ({ ink, ...props }) => (
 function SportTotal({ total, ink, isTight }) {
   const t = useTranslate();
   const format = useFormat();
-  const Icon = SPORT_ICONS[total.sport];
   return (
     <Stack gap={6} grow>
-      <Icon aria-hidden size={22} color={ink} />
+      <Icon of={SPORT_ICONS[total.sport]} size={22} color={ink} />
       <View>
         <Print ink={ink} variant={isTight ? 'rowTitle' : 'section'}>
           {totalTime(total, format).text}

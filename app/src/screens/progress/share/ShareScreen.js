@@ -1,7 +1,7 @@
-import Share from 'lucide-react-native/icons/share';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { Share } from '../../../components/ui/icons.js';
 import { Button, Screen, Segments } from '../../../components/ui/index.js';
 import { useRun } from '../../../hooks/useRun.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';

@@ -1,7 +1,7 @@
 import { chartPoints } from '@tercet/core';
-import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import { useState } from 'react';
 import { ChartPlaceholder, Legend } from '../../../../components/charts/index.js';
+import { ChartSpline } from '../../../../components/ui/icons.js';
 import { Card, CardHeader, Pill, Text } from '../../../../components/ui/index.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useTranslate } from '../../../../hooks/useTranslate.js';

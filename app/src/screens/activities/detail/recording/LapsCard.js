@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
-import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { Repeat } from '../../../../components/ui/icons.js';
 import { Button, Card, Disclosure, Meter, Stack, Text } from '../../../../components/ui/index.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useTranslate } from '../../../../hooks/useTranslate.js';

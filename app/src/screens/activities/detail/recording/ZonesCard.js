@@ -1,7 +1,7 @@
 import { ZONES, roundedParts, timeInZones } from '@tercet/core';
-import Layers from 'lucide-react-native/icons/layers';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { Layers } from '../../../../components/ui/icons.js';
 import { Card, CardHeader, Meter, Segments, Stack, Text } from '../../../../components/ui/index.js';
 import { PairedLines, ZoneBadge } from '../../../../components/workout/index.js';
 import { zoneRangeText } from '../../../../format/zoneFigures.js';
