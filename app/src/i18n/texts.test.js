@@ -1,6 +1,7 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import { flattenObject, mapValues, uniq } from 'es-toolkit';
 import { createI18n, resources } from './createI18n.js';
+import { translatorOf } from './translatorOf.js';
 
 const SOURCE = new URL('..', import.meta.url);
 
@@ -14,6 +15,12 @@ const shapeOf = language => mapValues(flattenObject(resources[language].translat
 
 test.each(['fr', 'de'])('%s has every English text, with the same placeholders', language => {
   expect(shapeOf(language)).toEqual(shapeOf('en'));
+});
+
+test.each(['en', 'fr', 'de'])('every text in %s reads as i18next gives it', language => {
+  const i18n = createI18n();
+  const textsBy = t => mapValues(shapeOf(language), (_, key) => t(key));
+  expect(textsBy(translatorOf(i18n, language))).toEqual(textsBy(i18n.getFixedT(language)));
 });
 
 test('every key that the source names has a text', () => {

@@ -4,12 +4,13 @@ import { Button, Sheet, Stack, Text } from '../../components/ui/index.js';
 import { useBlockTexts } from '../../components/workout/index.js';
 import { termsOf } from '../../format/terms.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
+import { translatorOf } from '../../i18n/translatorOf.js';
 
 /** Each word of the trade on a session's page, to be opened. */
 export function Terms({ session }) {
   const t = useTranslate();
   const { i18n } = useContext(I18nContext);
-  const terms = termsOf(session, useBlockTexts(session), i18n.getFixedT('en'));
+  const terms = termsOf(session, useBlockTexts(session), translatorOf(i18n, 'en'));
   const [open, setOpen] = useState(null);
   return (
     <Stack gap={8} testID="terms">

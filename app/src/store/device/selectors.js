@@ -1,6 +1,8 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { LANGUAGES } from '@tercet/core';
 import { createFormat } from '../../format/createFormat.js';
 import { poolUnitOf } from '../../format/zoneFigures.js';
+import { translatorOf } from '../../i18n/translatorOf.js';
 import { selectPoolPlan } from '../zones/thresholds.js';
 
 export const selectToday = state => state.device.today;
@@ -43,3 +45,9 @@ export const selectFormat = (
     state.device.locale.uses24HourClock,
     swimUnit,
   );
+
+const wordingOf = weakMapMemoize((t, format) => ({ t, format }));
+
+/** It lasts from change to change, so that only what changed is put into words again. */
+export const selectWording = (state, i18n) =>
+  wordingOf(translatorOf(i18n, selectLanguage(state)), selectFormat(state, i18n));

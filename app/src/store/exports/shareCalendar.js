@@ -1,9 +1,8 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { calendarEventIds, idsOf, writeCalendarFile } from '@tercet/core';
 import { unionBy } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
 import { sessionTitle } from '../../format/sessionTitle.js';
-import { selectFormat, selectToday } from '../device/selectors.js';
+import { selectToday, selectWording } from '../device/selectors.js';
 import { selectSeasonPlans } from '../plans/index.js';
 import { selectAll } from '../records/selectors.js';
 import { write } from '../records/write.js';
@@ -15,8 +14,7 @@ const lineOf = ({ length, name, targets, recovery }) =>
   [length, name, targets[0].text, recovery].filter(Boolean).join(' · ');
 
 function comingEvents(state, plan, i18n) {
-  const t = weakMapMemoize(i18n.t);
-  const format = selectFormat(state, i18n);
+  const { t, format } = selectWording(state, i18n);
   const sessions = selectPlanSessions(state, plan.id);
   const ids = calendarEventIds(sessions.map(({ coached }) => coached));
   const eventOf = session => ({

@@ -12,7 +12,7 @@ import {
 import { memoize } from 'es-toolkit';
 import { describeBlock } from '../../format/blockTexts.js';
 import { selectActivitiesBetween } from '../activities/index.js';
-import { selectFormat, selectToday } from '../device/selectors.js';
+import { selectToday, selectWording } from '../device/selectors.js';
 import { selectFinishedRaces } from '../race/results.js';
 import { selectAll } from '../records/selectors.js';
 import { selectFollowedPlan, selectPlan, selectPlans } from '../training/index.js';
@@ -59,14 +59,10 @@ export const selectTargetContext = createSelector(
 
 /** The function that describes each of a session's blocks in this athlete's zones and units. */
 export const selectBlockDescriber = createSelector(
-  [
-    selectTargetContext,
-    (state, _session, i18n) => selectFormat(state, i18n),
-    (_state, _session, i18n) => i18n,
-  ],
+  [selectTargetContext, (state, _session, i18n) => selectWording(state, i18n)],
   // A season's calendar describes thousands of blocks, most of them alike.
-  (context, format, { t }) =>
-    memoize(block => describeBlock(block, context, { t, format }), { getCacheKey: JSON.stringify }),
+  (context, wording) =>
+    memoize(block => describeBlock(block, context, wording), { getCacheKey: JSON.stringify }),
 );
 
 export const selectMissingResults = createSelector(
