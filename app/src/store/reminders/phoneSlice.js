@@ -3,12 +3,10 @@ import { isEqual } from 'es-toolkit';
 import { selectUser } from '../account/selectors.js';
 import { selectReminderSettings } from '../settings/index.js';
 
-/** What the phone allows, and what it was last handed. */
+/** What the phone allows. */
 const UNKNOWN = {
   permission: null,
   isPunctual: true,
-  timeline: null,
-  notifications: {},
   watchAuthorization: 'unsupported',
   watchCount: 0,
 };

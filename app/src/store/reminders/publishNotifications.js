@@ -1,4 +1,5 @@
 import { isEqual, keyBy } from 'es-toolkit';
+import { lastHanded } from './lastHanded.js';
 import { readNotificationId } from './notificationIds.js';
 import { phoneChanged, selectIsNotifying } from './phoneSlice.js';
 import { plannedNotifications } from './plannedNotifications.js';
@@ -34,9 +35,10 @@ export const publishNotifications =
     const staleIds = heldIds.filter(id => !planned[id] && !isDeliveredNews(id));
     await Promise.all(staleIds.map(id => notifier.cancel(id)));
 
+    const handed = lastHanded(getState);
     const isHeld = each =>
-      heldIds.includes(each.id) && isEqual(each, state.phone.notifications[each.id]);
+      heldIds.includes(each.id) && isEqual(each, handed.notifications[each.id]);
     const changed = Object.values(planned).filter(each => isToCome(each.id) && !isHeld(each));
     await Promise.all(changed.map(each => dispatch(notify(each))));
-    dispatch(phoneChanged({ notifications: planned }));
+    handed.notifications = planned;
   };

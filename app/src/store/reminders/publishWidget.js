@@ -5,7 +5,7 @@ import { selectToday } from '../device/selectors.js';
 import { selectSeasonPlans } from '../plans/index.js';
 import { selectWeekTotal } from '../progress/index.js';
 import { selectKindOfOpenDay, selectSessionsOn, selectTimeOffOn } from '../training/index.js';
-import { phoneChanged } from './phoneSlice.js';
+import { lastHanded } from './lastHanded.js';
 
 const trainingOf = state => ({
   today: selectToday(state),
@@ -24,7 +24,7 @@ export const publishWidget =
       ? widgetTimeline(trainingOf(state), wording)
       : signedOutTimeline(wording.t);
     // iOS rations how often a widget may be redrawn.
-    if (isEqual(timeline, state.phone.timeline)) return;
+    if (isEqual(timeline, lastHanded(getState).timeline)) return;
     await widget.publish(timeline);
-    dispatch(phoneChanged({ timeline }));
+    lastHanded(getState).timeline = timeline;
   };
