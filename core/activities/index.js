@@ -1,3 +1,4 @@
+export { contenders } from './bests.js';
 export * from './credit.js';
 export {
   decideCorrected,

@@ -1,14 +1,8 @@
-import { useEffect, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { findPersonalRecords, selectHistoryVersion } from '../store/activities/index.js';
+import { useDeferredValue } from 'react';
+import { useSelector } from 'react-redux';
+import { personalRecordsIn } from '../store/activities/history.js';
+import { selectFacts } from '../store/activities/selectors.js';
 
-/** Null at first. They follow a moment behind any change, since they take all history to find. */
-export function usePersonalRecords() {
-  const dispatch = useDispatch();
-  const version = useSelector(selectHistoryVersion);
-  const [records, setRecords] = useState(null);
-  useEffect(() => {
-    dispatch(findPersonalRecords()).then(setRecords);
-  }, [dispatch, version]);
-  return records;
-}
+/** They follow a moment behind any change, since they take a look at every source. */
+export const usePersonalRecords = () =>
+  personalRecordsIn(useDeferredValue(useSelector(selectFacts)));

@@ -3,9 +3,6 @@ import { delay } from 'es-toolkit';
 
 const LONGEST_STRETCH_MS = 12;
 
-export const whenIdle = () =>
-  new Promise(resolve => requestIdleCallback(resolve, { timeout: 500 }));
-
 /**
  * A function for long work to await between its steps. Whenever the work has run for a while, it
  * passes its argument to `onBreak`, waits for that, and lets taps and drawing through.

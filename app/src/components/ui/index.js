@@ -11,6 +11,7 @@ export { Disclosure } from './Disclosure.js';
 export { EmptyState } from './EmptyState.js';
 export { Field } from './Field.js';
 export { Figure, FigureGrid, FigureRow } from './Figure.js';
+export { FurtherDown } from './FurtherDown.js';
 export { Group } from './Group.js';
 export { Icon } from './Icon.js';
 export { IconButton } from './IconButton.js';

@@ -1,11 +1,19 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { ChartColumn, Share } from '../../components/ui/icons.js';
-import { Button, EmptyState, IconButton, Screen, Segments } from '../../components/ui/index.js';
+import {
+  Button,
+  EmptyState,
+  FurtherDown,
+  IconButton,
+  Screen,
+  Segments,
+} from '../../components/ui/index.js';
 import { useNewPlan } from '../../hooks/useNewPlan.js';
 import { ReadinessCard } from '../../components/race/ReadinessCard.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { prepareProgress, selectHasProgress } from '../../store/progress/index.js';
+import { selectIsPremium } from '../../store/premium/index.js';
+import { prepareFitness, selectHasProgress } from '../../store/progress/index.js';
 import { Analyses } from './analyses/Analyses.js';
 import { ConsistencyCard } from './overview/ConsistencyCard.js';
 import { TotalsCard } from './overview/TotalsCard.js';
@@ -16,9 +24,11 @@ const Overview = () => (
   <>
     <WeeklyLoadCard />
     <ConsistencyCard />
-    <ReadinessCard />
-    <TotalsCard />
-    <RecordsCard />
+    <FurtherDown>
+      <ReadinessCard />
+      <TotalsCard />
+      <RecordsCard />
+    </FurtherDown>
   </>
 );
 
@@ -30,9 +40,10 @@ export function ProgressScreen({ navigation }) {
   const newPlan = useNewPlan();
   const [view, setView] = useState('overview');
   const Cards = VIEWS[view];
+  const hasAnalyses = useSelector(selectIsPremium);
   useEffect(() => {
-    dispatch(prepareProgress());
-  }, [dispatch]);
+    if (hasAnalyses) dispatch(prepareFitness());
+  }, [dispatch, hasAnalyses]);
 
   if (!useSelector(selectHasProgress)) {
     return (

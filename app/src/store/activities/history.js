@@ -1,6 +1,14 @@
 // Activities are merged and scored a week at a time, and only when asked for, so that neither a
 // tap nor an import recomputes ten years. Whatever came out the same keeps its identity.
-import { activityLoad, mergeWeek, sourcesByWeek, weekNumberOf } from '@tercet/core';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import {
+  activityLoad,
+  contenders,
+  mergeWeek,
+  personalRecords,
+  sourcesByWeek,
+  weekNumberOf,
+} from '@tercet/core';
 import { isEqual } from 'es-toolkit';
 
 const NONE = [];
@@ -70,3 +78,15 @@ export function latestWeeks(facts, sport, count) {
   }
   return found;
 }
+
+export const personalRecordsIn = weakMapMemoize(facts => {
+  const bests = {};
+  let records = NONE;
+  for (let week = facts.index.first; week <= facts.index.last; week++) {
+    const sources = contenders(bests, facts.index.byWeek.get(week) ?? NONE, facts);
+    if (sources.length === 0) continue;
+    records = personalRecords(mergeWeek(week, sources, facts), records);
+    records.forEach(({ metric, value }) => (bests[metric] = value));
+  }
+  return records;
+});

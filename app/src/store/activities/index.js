@@ -8,12 +8,10 @@ export {
 } from './edits.js';
 export { importFile } from './importFile.js';
 export { saveManualEntry, selectTwinOfEntry } from './manualEntries.js';
-export { findPersonalRecords, prepareHistory } from './prepareHistory.js';
 export {
   selectActivities,
   selectActivitiesBetween,
   selectActivity,
-  selectHistoryVersion,
   selectLatestMergeDoubt,
   selectLatestWeeks,
   selectMergeDoubt,

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { addDays, mergeDoubt, personalRecords } from '@tercet/core';
+import { addDays, mergeDoubt } from '@tercet/core';
 import { selectAll } from '../records/selectors.js';
 import { selectThresholdsAt } from '../zones/thresholds.js';
-import { activitiesBetween, indexByWeek, latestWeeks } from './history.js';
+import { activitiesBetween, indexByWeek, latestWeeks, personalRecordsIn } from './history.js';
 
 const FIRST_DATE = '0001-01-01';
 const DOUBTED_COUNT = 30;
@@ -24,8 +24,6 @@ export const selectFacts = createSelector(
   }),
 );
 
-export const selectHistoryVersion = state => selectFacts(state).version;
-
 export const selectActivitiesBetween = (state, from, to) =>
   activitiesBetween(selectFacts(state), from, to);
 
@@ -44,7 +42,7 @@ export function selectActivity(state, id) {
   );
 }
 
-export const selectPersonalRecords = createSelector([selectActivities], personalRecords);
+export const selectPersonalRecords = state => personalRecordsIn(selectFacts(state));
 
 export const selectLatestWeeks = createSelector(
   [selectFacts, (_state, sport) => sport, (_state, _sport, count) => count],

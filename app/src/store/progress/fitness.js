@@ -7,9 +7,11 @@ import { selectOutingsSince } from './volume.js';
 // A year is shown at most, and older training than this moves none of it by 0.01.
 const DAYS_THAT_COUNT = 800;
 
+export const selectFitnessStart = state => addDays(selectToday(state), -DAYS_THAT_COUNT);
+
 export const selectFitnessHistory = createSelector(
   [
-    state => selectOutingsSince(state, addDays(selectToday(state), -DAYS_THAT_COUNT)),
+    state => selectOutingsSince(state, selectFitnessStart(state)),
     state => selectPlans(state).at(-1),
     selectToday,
   ],

@@ -1,6 +1,6 @@
 export { selectConsistencyBreakdown, selectRecentTally } from './consistency.js';
 export { selectFitnessForecast, selectFitnessHistory, selectLoadTrend } from './fitness.js';
-export { prepareProgress } from './prepareProgress.js';
+export { prepareFitness, prepareTotals } from './prepare.js';
 export { selectLogWeeks } from './log.js';
 export { selectIntensityReader, selectPeaksReader } from './recordings.js';
 export { shareProgressImage } from './share.js';

@@ -1,6 +1,6 @@
 import { addDays } from '@tercet/core';
 import { recordFigure } from '../../format/recordFigure.js';
-import { findPersonalRecords, selectActivitiesBetween } from '../activities/index.js';
+import { selectActivitiesBetween, selectPersonalRecords } from '../activities/index.js';
 import { selectToday } from '../device/selectors.js';
 import { selectIsHistoryArriving } from '../imports/index.js';
 import { write } from '../records/write.js';
@@ -42,7 +42,7 @@ export const announcePersonalRecords =
     await dispatch(write({ local: { judgedEfforts } }));
     if (selectIsHistoryArriving(state)) return;
 
-    const records = await dispatch(findPersonalRecords());
+    const records = selectPersonalRecords(getState());
     for (const activity of recent) {
       const fallen = records.filter(
         ({ activityId, metric, history }) =>

@@ -4,7 +4,13 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { activityTitle } from '../../../components/activities/activityTitle.js';
 import { Pencil, Trash } from '../../../components/ui/icons.js';
-import { Button, EmptyState, IconButton, Screen } from '../../../components/ui/index.js';
+import {
+  Button,
+  EmptyState,
+  FurtherDown,
+  IconButton,
+  Screen,
+} from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useRecordings } from '../../../hooks/useRecordings.js';
 import { useRun } from '../../../hooks/useRun.js';
@@ -58,9 +64,11 @@ function Details({ activity, navigation }) {
       <RecordingCards activity={activity} recording={recording}>
         <LinkedSession activity={activity} />
       </RecordingCards>
-      <BestEfforts activity={activity} />
-      <Sources activity={activity} />
-      <MergeOffer activity={activity} />
+      <FurtherDown>
+        <BestEfforts activity={activity} />
+        <Sources activity={activity} />
+        <MergeOffer activity={activity} />
+      </FurtherDown>
       {isCorrecting && (
         <CorrectionSheet activity={activity} onClose={() => setIsCorrecting(false)} />
       )}

@@ -25,7 +25,7 @@ function EffortRow({ record, value, holdsIt }) {
 
 export function BestEfforts({ activity }) {
   const t = useTranslate();
-  const efforts = (usePersonalRecords() ?? [])
+  const efforts = usePersonalRecords()
     .map(record => ({
       record,
       value: activity.bests[record.metric],

@@ -52,16 +52,16 @@ const keyOf = line => line.activity.id;
 
 export function ActivityList({ sport }) {
   const styles = useStyles();
-  const [count, setCount] = useState(PAGE_SIZE);
-  const [isScrolled, setIsScrolled] = useState(false);
+  const { height } = useWindowDimensions();
+  // Most lists are never scrolled, and need only a screenful.
+  const [scrolledCount, setScrolledCount] = useState(0);
+  const count = scrolledCount || Math.ceil(height / LEAST_LINE_HEIGHT);
   const weeks = useDeferredValue(
     useSelector(state => selectLogWeeks(state, sport, count), isEqual),
   );
-  const { height } = useWindowDimensions();
   const loaded = weeks.flatMap(linesOf);
   const screenful = countToFill(height, loaded);
-  // Most lists are never scrolled, and need only a screenful.
-  const lines = isScrolled ? loaded : loaded.slice(0, screenful);
+  const lines = scrolledCount ? loaded : loaded.slice(0, screenful);
   return (
     <FlatList
       testID="activities"
@@ -71,8 +71,8 @@ export function ActivityList({ sport }) {
       initialNumToRender={screenful}
       maxToRenderPerBatch={8}
       windowSize={5}
-      onScroll={() => setIsScrolled(true)}
-      onEndReached={() => setCount(lines.length + PAGE_SIZE)}
+      onScroll={() => setScrolledCount(scrolledCount || PAGE_SIZE)}
+      onEndReached={() => scrolledCount && setScrolledCount(lines.length + PAGE_SIZE)}
       onEndReachedThreshold={4}
       ListHeaderComponent={sport ? null : LatestDoubt}
       ListEmptyComponent={<NoActivities sport={sport} />}

@@ -1,4 +1,3 @@
-import { ActivityIndicator } from 'react-native';
 import { Trophy } from '../../../components/ui/icons.js';
 import { Stack, Text } from '../../../components/ui/index.js';
 import { usePersonalRecords } from '../../../hooks/usePersonalRecords.js';
@@ -9,8 +8,9 @@ import { RecordTile } from './RecordTile.js';
 
 const TERMS = ['records'];
 
-function Records({ records }) {
+function Records() {
   const t = useTranslate();
+  const records = usePersonalRecords();
   if (records.length === 0) return <Text tone="second">{t('progress.records.none')}</Text>;
   return (
     <Stack row wrap gap={8} align="stretch">
@@ -24,16 +24,11 @@ function Records({ records }) {
 export function RecordsCard() {
   const t = useTranslate();
   const colors = useColors();
-  const records = usePersonalRecords();
   const title = t('progress.records.title');
 
   return (
     <ProgressCard icon={Trophy} tint={colors.warning} title={title} terms={TERMS}>
-      {records ? (
-        <Records records={records} />
-      ) : (
-        <ActivityIndicator aria-label={title} color={colors.secondText} />
-      )}
+      <Records />{' '}
     </ProgressCard>
   );
 }

@@ -8,6 +8,7 @@ import { useTranslate } from '../../../hooks/useTranslate.js';
 import { selectTotals, shareProgressImage } from '../../../store/progress/index.js';
 import { PALETTES, RADIUS, useColors } from '../../../theme/index.js';
 import { PeriodSegments } from '../PeriodSegments.js';
+import { usePeriod } from '../usePeriod.js';
 import { Poster } from './Poster.js';
 
 const { light, dark } = PALETTES;
@@ -24,7 +25,7 @@ export function ShareScreen() {
   const colors = useColors();
   const poster = useRef(null);
   const hasWeek = useSelector(state => selectTotals(state, 'week').count > 0);
-  const [period, setPeriod] = useState(hasWeek ? 'week' : 'month');
+  const { chosen, shown, choose } = usePeriod(hasWeek ? 'week' : 'month');
   const [look, setLook] = useState('cobalt');
   const looks = Object.keys(POSTER_LOOKS).map(value => ({
     value,
@@ -38,15 +39,16 @@ export function ShareScreen() {
         <Button
           icon={Share}
           label={t('progress.share.action')}
+          disabled={shown !== chosen}
           onPress={() => run(shareProgressImage(poster))}
         />
       }
     >
       <View style={[styles.frame, { borderColor: colors.hairline }]}>
-        <Poster ref={poster} period={period} look={POSTER_LOOKS[look]} />
+        <Poster ref={poster} period={shown} look={POSTER_LOOKS[look]} />
       </View>
       <View style={styles.choices}>
-        <PeriodSegments value={period} onChange={setPeriod} />
+        <PeriodSegments value={chosen} onChange={choose} />
         <Segments
           label={t('progress.share.look')}
           options={looks}
