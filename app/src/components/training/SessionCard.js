@@ -16,7 +16,7 @@ function Outcome({ status, label }) {
 }
 
 /** Opens the session, unless `isDragging()`: a mouse that lets go of a card also clicks it. */
-export function SessionCard({ session, isDragging, children }) {
+export function SessionCard({ session, isDragging, style, children, ...props }) {
   const t = useTranslate();
   const navigation = useNavigation();
   const format = useFormat();
@@ -39,7 +39,8 @@ export function SessionCard({ session, isDragging, children }) {
       testID="session-card"
       aria-label={`${title}, ${detail}${effort}, ${outcome}`}
       onPress={() => isDragging?.() || navigation.navigate('Session', { sessionId: id })}
-      style={styles.card}
+      style={[styles.card, style]}
+      {...props}
     >
       <View
         style={[styles.edge, { backgroundColor: isOver ? colors.track : colors.sport[sport] }]}

@@ -8,7 +8,7 @@ export function Touchable({ role = 'button', repeats, onPress, disabled, style, 
       role={role}
       disabled={disabled}
       onPress={event => acceptPress({ repeats: repeats ?? role !== 'button' }) && onPress(event)}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [pressed && styles.pressed, disabled && styles.disabled, style]}
       {...props}
     />
   );

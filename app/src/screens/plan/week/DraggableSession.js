@@ -13,25 +13,26 @@ import { RADIUS, themedStyles } from '../../../theme/index.js';
 const HOLD_MS = 220;
 const MOUSE_SLOP = 6;
 
-/** A finger holds the card first, so that a swipe still scrolls the week. A mouse just drags. */
-function dragGesture({ pressedAt, pointerY, scrollY }, { onLift, onDrop }) {
-  const pan = () =>
-    Gesture.Pan()
-      .onBegin(({ absoluteY }) => {
-        pressedAt.set({ y: absoluteY, scrollY: scrollY.get() });
-        pointerY.set(absoluteY);
-      })
-      .onStart(() => scheduleOnRN(onLift))
-      .onUpdate(({ absoluteY }) => pointerY.set(absoluteY))
-      .onEnd(({ absoluteY }, wasReleased) => scheduleOnRN(onDrop, wasReleased ? absoluteY : null));
+function failUnlessMouse({ pointerType }, state) {
+  'worklet';
+  if (pointerType !== PointerType.MOUSE) state.fail();
+}
 
-  const byMouse = pan()
-    .minDistance(MOUSE_SLOP)
-    .onTouchesDown(({ pointerType }, state) => {
-      'worklet';
-      if (pointerType !== PointerType.MOUSE) state.fail();
-    });
-  return Gesture.Race(pan().activateAfterLongPress(HOLD_MS), byMouse);
+/** A finger holds the card first, so that a swipe still scrolls the week. A mouse just drags. */
+function dragGesture({ press, follow }, { onLift, onDrop }) {
+  function lift() {
+    'worklet';
+    scheduleOnRN(onLift);
+  }
+  function drop({ absoluteY }, wasReleased) {
+    'worklet';
+    scheduleOnRN(onDrop, wasReleased ? absoluteY : null);
+  }
+  const pan = () => Gesture.Pan().onBegin(press).onStart(lift).onUpdate(follow).onEnd(drop);
+  return Gesture.Race(
+    pan().activateAfterLongPress(HOLD_MS),
+    pan().minDistance(MOUSE_SLOP).onTouchesDown(failUnlessMouse),
+  );
 }
 
 /** Lies over the card rather than around it, so that a change of week doesn't rebind the gestures. */
@@ -43,30 +44,18 @@ function Grip({ drag, ...handlers }) {
   );
 }
 
-/** `verdict` is that of the day under the card, while it is dragged. */
-export function DraggableSession({ session, drag, isDragged, verdict }) {
+/** The card's double, which follows the pointer. `verdict` is that of the day under it. */
+function LiftedCard({ session, drag: { offsetY }, verdict }) {
   const t = useTranslate();
   const styles = useStyles();
-  const held = useRef();
-  const lift = useLatestCallback(() => (held.current = drag.lift(session)));
-  const drop = useLatestCallback(y => drag.drop(held.current, y));
-  const { offsetY } = drag;
   const position = useAnimatedStyle(() => ({
-    transform: [
-      { translateY: isDragged ? offsetY.get() : 0 },
-      { rotate: isDragged ? '-1.5deg' : '0deg' },
-    ],
+    transform: [{ translateY: offsetY.get() }, { rotate: '-1.5deg' }],
   }));
-  const look = isDragged && verdict && verdictLook(verdict, t);
+  const look = verdict && verdictLook(verdict, t);
 
   return (
-    <Animated.View
-      testID={isDragged ? 'dragged' : undefined}
-      style={[position, isDragged && styles.lifted]}
-    >
-      <SessionCard session={session} isDragging={drag.isUnderWay}>
-        <Grip drag={drag} onLift={lift} onDrop={drop} />
-      </SessionCard>
+    <Animated.View aria-hidden style={[styles.lifted, position]}>
+      <SessionCard session={session} testID={undefined} />
       {look && (
         <View style={styles.verdict}>
           <Pill tone={look.tone} label={look.label} />
@@ -76,9 +65,38 @@ export function DraggableSession({ session, drag, isDragged, verdict }) {
   );
 }
 
+/** The card itself stays in its place, unseen while it is dragged, since it holds the gesture. */
+export function DraggableSession({ session, drag, isDragged, verdict }) {
+  const styles = useStyles();
+  const held = useRef();
+  const lift = useLatestCallback(() => (held.current = drag.lift(session)));
+  const drop = useLatestCallback(y => drag.drop(held.current, y));
+
+  return (
+    <View
+      testID={isDragged ? 'dragged' : undefined}
+      collapsable={false}
+      style={isDragged && styles.onTop}
+    >
+      <SessionCard
+        session={session}
+        isDragging={drag.isUnderWay}
+        style={isDragged && styles.unseen}
+      >
+        <Grip drag={drag} onLift={lift} onDrop={drop} />
+      </SessionCard>
+      {isDragged && <LiftedCard session={session} drag={drag} verdict={verdict} />}
+    </View>
+  );
+}
+
 const useStyles = themedStyles(colors => ({
+  onTop: { zIndex: 1 },
+  unseen: { opacity: 0 },
   lifted: {
-    zIndex: 1,
+    position: 'absolute',
+    inset: 0,
+    pointerEvents: 'none',
     borderRadius: RADIUS.row,
     backgroundColor: colors.card,
     boxShadow: `0 8px 24px -6px ${colors.scrim}`,

@@ -66,10 +66,16 @@ export function useWeekDrag() {
     }
 
     return {
-      pressedAt,
-      pointerY,
-      scrollY,
       offsetY,
+      press: ({ absoluteY }) => {
+        'worklet';
+        pressedAt.set({ y: absoluteY, scrollY: scrollY.get() });
+        pointerY.set(absoluteY);
+      },
+      follow: ({ absoluteY }) => {
+        'worklet';
+        pointerY.set(absoluteY);
+      },
       placeDay(date, view) {
         if (view) dayViews.set(date, view);
         else dayViews.delete(date);
