@@ -16,13 +16,14 @@ const isSame = (a, b) =>
 
 const keyOf = ({ activities }) => activities.map(({ id }) => id).join();
 
-/** Each activity's recording, or null where it has none. Undefined while they are being read. */
+/** Each activity's recording, or null where it has none. Undefined until any has been read. */
 export function useRecordings(activities) {
   const run = useRun();
   const wanted = useSelector(state => selectWanted(state, activities), isSame);
   const [read, setRead] = useState({});
 
   useEffect(() => {
+    if (wanted.activities.length === 0) return;
     let isCurrent = true;
     run(readAll(wanted.activities)).then(({ result = wanted.activities.map(() => null) }) => {
       if (isCurrent) setRead({ key: keyOf(wanted), recordings: result });

@@ -1,12 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import * as screens from '../screens/index.js';
 import { screenRequested } from '../store/device/deviceSlice.js';
 import { selectRequestedScreen } from '../store/device/selectors.js';
-import { Resting } from './Resting.js';
+import { Resting, RestingWhenClosed } from './Resting.js';
 import { TabBar } from './TabBar.js';
 import { withHistory } from './withHistory.js';
 
@@ -19,23 +18,20 @@ const SCREENS = Object.keys(screens).map(name => (
   <Screens.Screen key={name} name={name} getComponent={() => screens[name]} />
 ));
 
+const layout = props => <Resting name={props.route.name}>{withHistory(props)}</Resting>;
+
 /** Every tab's stack knows every screen, so Back always returns to where the athlete came from. */
 function TabStack({ first }) {
-  const isOpen = useIsFocused();
-  // A closed tab's first screen rests, once it has heard of the blur and closed its sheet. Those
-  // above it go on, since they may be reading a file or guarding a form.
-  const isClosed = !useDeferredValue(isOpen) && !isOpen;
-  const layout = props => (
-    <Resting isResting={isClosed && props.route.name === first}>{withHistory(props)}</Resting>
-  );
   return (
-    <Screens.Navigator
-      initialRouteName={first}
-      screenOptions={SCREEN_OPTIONS}
-      screenLayout={layout}
-    >
-      {SCREENS}
-    </Screens.Navigator>
+    <RestingWhenClosed name={first}>
+      <Screens.Navigator
+        initialRouteName={first}
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={layout}
+      >
+        {SCREENS}
+      </Screens.Navigator>
+    </RestingWhenClosed>
   );
 }
 

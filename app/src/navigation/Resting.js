@@ -1,8 +1,21 @@
-import { Activity, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { Activity, createContext, useContext, useDeferredValue, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useFormat } from '../hooks/useFormat.js';
 import { selectAll } from '../store/records/selectors.js';
 import { useColors, useIsTextLarge } from '../theme/index.js';
+
+const RestingContext = createContext(null);
+
+/**
+ * A closed tab's first screen rests, once it has heard of the blur and closed its sheet. Those
+ * above it go on, since they may be reading a file or guarding a form.
+ */
+export function RestingWhenClosed({ name, children }) {
+  const isOpen = useIsFocused();
+  const isClosed = !useDeferredValue(isOpen) && !isOpen;
+  return <RestingContext value={isClosed ? name : null}>{children}</RestingContext>;
+}
 
 const selectPlanCount = state => selectAll('plan')(state).length;
 
@@ -10,7 +23,8 @@ const selectPlanCount = state => selectAll('plan')(state).length;
  * A screen that rests hears nothing from the store, so its parts may hold a plan or a session that
  * is gone. What would draw them again drops the screen instead, until it is next opened.
  */
-export function Resting({ isResting, children }) {
+export function Resting({ name, children }) {
+  const isResting = useContext(RestingContext) === name;
   const basis = [useFormat(), useColors(), useIsTextLarge(), useSelector(selectPlanCount)];
   const [drawnOn, setDrawnOn] = useState(basis);
   const isStale = !shallowEqual(drawnOn, basis);

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, themedStyles, useColors } from '../../theme/index.js';
 import { ClearOfToasts } from '../overlays/ClearOfToasts.js';
 import { BackBar, ScreenHeader } from './ScreenHeader.js';
+import { HasFieldsContext } from './TextField.js';
 
 const TITLE_HEIGHT = 44;
 
@@ -36,27 +37,34 @@ export function Screen({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
+  const [hasFields, setHasFields] = useState(false);
   useLightStatusBar();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: top }]}>
-      {backdrop}
-      {topBar ?? <BackBar title={title} actions={actions} isScrolled={isScrolled} />}
-      {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-          scrollEventThrottle={50}
-          onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > TITLE_HEIGHT)}
-          {...scrollProps}
-        >
-          {title && <ScreenHeader title={title} label={label} actions={actions} />}
-          {children}
-        </ScrollView>
-      ) : (
-        children
-      )}
-      {footer && <ClearOfToasts style={styles.footer}>{footer}</ClearOfToasts>}
-    </KeyboardAvoidingView>
+    <HasFieldsContext value={setHasFields}>
+      <KeyboardAvoidingView
+        enabled={hasFields}
+        behavior="padding"
+        style={[styles.page, { paddingTop: top }]}
+      >
+        {backdrop}
+        {topBar ?? <BackBar title={title} actions={actions} isScrolled={isScrolled} />}
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            scrollEventThrottle={50}
+            onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > TITLE_HEIGHT)}
+            {...scrollProps}
+          >
+            {title && <ScreenHeader title={title} label={label} actions={actions} />}
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer && <ClearOfToasts style={styles.footer}>{footer}</ClearOfToasts>}
+      </KeyboardAvoidingView>
+    </HasFieldsContext>
   );
 }
 

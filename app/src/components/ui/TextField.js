@@ -1,17 +1,23 @@
-import { createContext, useContext, useState } from 'react';
+import { noop } from 'es-toolkit';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { TextInput } from 'react-native';
 import { themedStyles, useColors } from '../../theme/index.js';
 import { Field, FieldBox } from './Field.js';
 import { Text } from './Text.js';
 
 /** A Sheet supplies the input that lifts it above the keyboard. */
-export const InputContext = createContext(TextInput);
+export const InputContext = createContext(null);
+
+/** A Screen hears through this that it must make way for the keyboard. */
+export const HasFieldsContext = createContext(noop);
 
 export function TextField({ label, hint, error, unit, grow, onBlur, ...input }) {
   const styles = useStyles();
   const colors = useColors();
-  const Input = useContext(InputContext);
+  const Input = useContext(InputContext) ?? TextInput;
+  const setHasFields = useContext(HasFieldsContext);
   const [focused, setFocused] = useState(false);
+  useEffect(() => setHasFields(true), [setHasFields]);
 
   function leave(event) {
     setFocused(false);

@@ -8,6 +8,7 @@ import { WeekPager } from '../../components/training/WeekPager.js';
 import { CalendarCog } from '../../components/ui/icons.js';
 import {
   Button,
+  FurtherDown,
   IconButton,
   Notice,
   Screen,
@@ -102,7 +103,7 @@ export function PlanCalendar({ plan }) {
             </Text>
           )}
         </Stack>
-        {isFollowed && <PlanLinks plan={plan} />}
+        <FurtherDown>{isFollowed && <PlanLinks plan={plan} />}</FurtherDown>
       </Animated.ScrollView>
     </Screen>
   );

@@ -7,6 +7,7 @@ import {
   Card,
   CardHeader,
   EmptyState,
+  FurtherDown,
   HeroCard,
   Pill,
   Screen,
@@ -78,14 +79,16 @@ export function SessionScreen({ navigation, route }) {
       {!fitsProfile && profile}
       {session.tuneUpId && <ResultRow raceId={session.tuneUpId} />}
       <PlannedVsActual session={session} />
-      <WorkoutBlocks session={session} />
-      <TestPrompt session={session} navigation={navigation} />
-      <Card tint={colors.accent}>
-        <CardHeader icon={Lightbulb} label={t('session.cues')} />
-        <Text>{t(`workouts.${title}.cues`)}</Text>
-      </Card>
-      <Terms session={session} />
-      <SessionExports session={session} />
+      <FurtherDown>
+        <WorkoutBlocks session={session} />
+        <TestPrompt session={session} navigation={navigation} />
+        <Card tint={colors.accent}>
+          <CardHeader icon={Lightbulb} label={t('session.cues')} />
+          <Text>{t(`workouts.${title}.cues`)}</Text>
+        </Card>
+        <Terms session={session} />
+        <SessionExports session={session} />
+      </FurtherDown>
     </Screen>
   );
 }
