@@ -166,6 +166,22 @@ test('a cut spares the next longest ride while the long one keeps being missed',
   expect(longestS(shortRides(), 'bike')).toBe(beforeS);
 });
 
+test('the first day after eight days’ illness holds no long run', async () => {
+  const phone = await newAthlete(MARATHON);
+  await phone.takeTimeOff(off('illness', '2027-03-06', '2027-03-13'));
+  const [first] = minutesOf(phone.between('2027-03-14', '2027-03-14'));
+  expect(first).toBeLessThanOrEqual(45);
+});
+
+test('hard running comes back after an injury with one session a week', async () => {
+  const phone = await newAthlete(MARATHON);
+  await phone.takeTimeOff(off('injury', '2027-03-01', '2027-03-21', ['run']));
+  const hardCounts = ['2027-04-05', '2027-04-12', '2027-04-19'].map(
+    monday => phone.between(monday, addDays(monday, 6)).filter(s => s.intensity === 'hard').length,
+  );
+  expect(hardCounts).toEqual([0, 1, 1]);
+});
+
 test('a relapse goes by the weeks before the first illness, and the season still reaches its peak', async () => {
   const phone = await newAthlete({ raceDate: '2027-07-11' });
   const peakS = longestS(phone.sessions(), 'bike');

@@ -1,5 +1,5 @@
 // The way back after an absence, for the slots of one calendar week.
-import { difference, groupBy, partition, range, sortBy, sumBy } from 'es-toolkit';
+import { difference, groupBy, inRange, partition, range, sortBy, sumBy } from 'es-toolkit';
 import { MINUTE_S } from '../../calendar/index.js';
 import { DURATION_STEP_S, floorToStepS, roundToStepS } from '../../workouts/limits.js';
 import { SESSION_GROWTH, SESSIONS_PER_WEEK } from '../limits.js';
@@ -17,6 +17,8 @@ const CLIMBS = {
 };
 // In the week after four to six days' illness.
 const LONGEST_AFTER_ILLNESS = 0.8;
+// The long day can be the first after a long illness.
+const JUST_WELL = { days: 2, share: 1 / 3 };
 const RELAPSE_DAYS = 28;
 const LEAST_USUAL_SESSION_S = 20 * MINUTE_S;
 const FIRST_TO_REST = ['runOff', 'recovery', 'easy', 'medium', 'quality'];
@@ -40,14 +42,21 @@ function keepEasy(slot) {
   else if (!slot.isFixed) Object.assign(slot, { isEasy: true, adjustment: 'comeback' });
 }
 
+/** What has just healed takes one hard session a week. The run of a hard brick is one. */
+function keepOneHard(slots, all) {
+  const isHard = slot => all.some(each => each.effortS && [each, each.runOff].includes(slot));
+  slots.filter(isHard).slice(1).forEach(keepEasy);
+}
+
 /** The longest that a sport's sessions may be, so many steps of seven days back. */
-function longestBackS({ logbook }, comeback, before, { sport, fullS }, step) {
+function longestBackS({ logbook }, comeback, before, { sport, fullS, dueDay }, step) {
   const { start, gain, weeks, toStepS } = climbOf(comeback);
   if (step >= weeks || sport === 'strength') return Infinity;
   const formerS = logbook.longestS(sport, before);
-  return toStepS(
-    (formerS || Math.min(fullS, SESSION_GROWTH[sport].alwaysS)) * (start + gain * step),
-  );
+  const isJustWell =
+    comeback.reason === 'illness' && inRange(dueDay - comeback.to - 1, JUST_WELL.days);
+  const share = isJustWell ? JUST_WELL.share : start + gain * step;
+  return toStepS((formerS || Math.min(fullS, SESSION_GROWTH[sport].alwaysS)) * share);
 }
 
 const hasMissedStep = ({ due, longest, openDay }, { to }, { sport, dueDay }) =>
@@ -91,12 +100,12 @@ function laterDaysS(own, slots, allowedS, longestS) {
 }
 
 /** Each seven days back have their share of the usual week, which two calendar weeks may divide. */
-function returnByWeeks(season, week, comeback, { own, back, weekS }) {
+function returnByWeeks(season, week, comeback, { own, back, all }) {
   const { logbook, comebacks, athlete } = season;
   const { sports, to, ramp } = comeback;
   const climb = climbOf(comeback);
   const before = usualUntil(comebacks, comeback);
-  const share = sumBy(own, slot => slot.fullS) / weekS;
+  const share = sumBy(own, slot => slot.fullS) / sumBy(all, slot => slot.fullS);
   const leastS = Math.min(own.length, SESSIONS_PER_WEEK.min) * LEAST_USUAL_SESSION_S;
   const usualS = Math.max(logbook.usualWeekS(sports, before, share), leastS);
   const steps = groupBy(back, slot => Math.floor((slot.dueDay - to - 1) / 7));
@@ -104,6 +113,7 @@ function returnByWeeks(season, week, comeback, { own, back, weekS }) {
   for (const [key, slots] of Object.entries(steps)) {
     const step = Number(key);
     const longestS = slot => longestBackS(season, comeback, before, slot, step);
+    if (comeback.reason === 'injury' && step < climb.weeks) keepOneHard(slots, all);
     for (const slot of slots) {
       if (step < climb.easyWeeks) keepEasy(slot);
       if (slot.isEasy && slot.role === 'runOff' && !slot.booked) slot.excused = 'comeback';
@@ -167,8 +177,8 @@ export function easeForAbsences(season, week, slots) {
     const own = slotsOf(comeback);
     const back = own.filter(slot => slot.dueDay > comeback.to && !slot.excused);
     if (!back.length) continue;
-    const weekS = sumBy(slots, slot => slot.fullS);
-    if (comeback.ramp.name === 'weeks') returnByWeeks(season, week, comeback, { own, back, weekS });
+    if (comeback.ramp.name === 'weeks')
+      returnByWeeks(season, week, comeback, { own, back, all: slots });
     else returnByDays(season, comeback, { own, back });
   }
 }
