@@ -1,5 +1,5 @@
 import { outingsOf } from '../analysis/outings.js';
-import { addDays, HOUR_S } from '../calendar/index.js';
+import { addDays, HOUR_S, MINUTE_S } from '../calendar/index.js';
 import { roundToStepS } from '../workouts/limits.js';
 
 const RECENT_DAYS = 42;
@@ -13,6 +13,8 @@ const PREPARATION = {
   bike: { exponent: 0.85, mostHours: 5, fadePerHour: 0.015 },
   run: { exponent: 0.57, mostHours: 2.5, fadePerHour: 0.03 },
 };
+
+const WALKING = { untilS: 25 * MINUTE_S, fade: 0.4 };
 
 export const recentTrainingStart = today => addDays(today, -RECENT_DAYS);
 
@@ -41,3 +43,6 @@ export function enduranceFor({ sport, durationS }, longestS) {
   const shortfall = isReady ? 0 : 1 - longestS / neededS;
   return { longestS, neededS, isReady, fade: shortfall * fadePerHour * hours };
 }
+
+/** A new runner walks parts of any race until they can run for a while. */
+export const walkingFade = longestS => WALKING.fade * Math.max(1 - longestS / WALKING.untilS, 0);

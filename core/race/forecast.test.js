@@ -51,6 +51,12 @@ describe('prediction', () => {
     expect(unready.slowS - ready.slowS).toBeGreaterThan(900);
   });
 
+  test('someone who can run ten minutes may well need over 40 for a 5K', () => {
+    const first5k = { type: 'run', raceDistanceM: 5000, level: 'beginner' };
+    expect(predict(first5k, { run: hm(0, 10) }).slowS).toBeGreaterThan(hm(0, 40));
+    expect(predict(first5k, { run: hm(0, 30) }).slowS).toBeLessThan(hm(0, 37));
+  });
+
   test('a long run five minutes short of the aim is enough', () => {
     const isReadyAfter = run => predict(marathon, { run }).legs[0].isReady;
     expect([hm(2, 0), hm(2, 10)].map(isReadyAfter)).toEqual([false, true]);

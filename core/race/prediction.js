@@ -1,7 +1,8 @@
 import { maxBy, range, sum, sumBy } from 'es-toolkit';
 import { MINUTE_S } from '../calendar/index.js';
+import { levelInSport } from '../zones/thresholds.js';
 import { ZONE_KIND_OF_SPORT } from '../zones/zoneSets.js';
-import { enduranceFor } from './endurance.js';
+import { enduranceFor, walkingFade } from './endurance.js';
 import { supportedRace } from './legs.js';
 
 const SPREAD = { tested: 0.03, estimated: 0.07 };
@@ -39,8 +40,11 @@ function cutOffAtRisk({ type }, { legs, transitionsS }) {
 export function predictRace(race, thresholds, longestS) {
   const supported = supportedRace(race, thresholds);
   const legs = supported.legs.map(leg => {
-    const { fade, ...endurance } = enduranceFor(leg, longestS[leg.sport]);
+    const { fade: tiring, ...endurance } = enduranceFor(leg, longestS[leg.sport]);
     const estimated = thresholds.estimated[ZONE_KIND_OF_SPORT[leg.sport]];
+    const isNewRunner =
+      leg.sport === 'run' && estimated && levelInSport(race, 'run') === 'beginner';
+    const fade = tiring + (isNewRunner ? walkingFade(longestS.run) : 0);
     const spread = estimated ? SPREAD.estimated : SPREAD.tested;
     return {
       ...leg,
