@@ -47,12 +47,11 @@ export const day = record({
   ownWorkouts: z.record(id, session.partial()).optional(),
   targets: targets.nullish(),
   doneCount: z.int().nonnegative(),
-  // The last date, up to this one, on which its phone had the app on screen.
+  // The last date, up to this one, on which its phone knew the athlete to have looked at the app.
   seenOn: date.nullish(),
   // The sessions that any phone showed on the day itself. Absent if the athlete didn't look.
   seenIds: z.array(id).optional(),
-  // How many versions, stored before the day was over, this one follows.
-  retakes: z.int().positive().optional(),
+  storedOn: date,
 });
 
 export const timeOff = record({

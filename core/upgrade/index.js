@@ -3,7 +3,7 @@
 import { isEqual, pickBy } from 'es-toolkit';
 import { addDays, mondayOf } from '../calendar/index.js';
 import { objectionsTo, withChanges } from '../plan/index.js';
-import { isSeenLater, leadOf } from '../training/dayVersions.js';
+import { replacesDay } from '../training/dayVersions.js';
 import { dayRecord, pastDates } from '../training/livedDays.js';
 import { newestTestsFirst } from '../zones/index.js';
 import { releasedSessions } from './releasedSessions.js';
@@ -44,10 +44,6 @@ function upgradeChange({ plan, changes, today }, sessions) {
   };
 }
 
-/** An older plan that happens to match a day's activities was not trained by. */
-const replacesDay = (day, stored) =>
-  !stored || (!isSeenLater(stored, day) && leadOf(day, stored) > 0);
-
 /**
  * The records that take the place of one plan's released ones.
  *
@@ -71,7 +67,7 @@ export function upgradePlan(facts) {
     .at(-1);
   const day = pastDates(facts)
     .map(date => ({
-      ...dayRecord(plan, date, sessions),
+      ...dayRecord(facts, date, sessions),
       seenOn: date < lastOpened ? date : lastOpened,
     }))
     // A released phone's late re-plan brings only part of a season.

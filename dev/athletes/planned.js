@@ -38,6 +38,7 @@ export const livedDays = ({ plan, sessions }, today) =>
     sessions: sessions.filter(session => session.date === date),
     doneCount: sessions.filter(session => session.date === date).length,
     seenOn: date,
+    storedOn: addDays(date, 1),
   }));
 
 /** Nobody stops the watch on the minute: unbroken easy blocks run a little long or short. */

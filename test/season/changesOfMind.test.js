@@ -163,6 +163,15 @@ test('a clock set back deletes no day', async () => {
   expect(outline(phone.sessions())).toEqual(before);
 });
 
+test('a clock that stays behind over a midnight rewrites no day', async () => {
+  const phone = await newAthlete();
+  await phone.trainUntil('2027-01-27', ({ long }) => long);
+  await phone.change({ restDay: 3 });
+  const before = phone.records('day');
+  for (const date of ['2027-01-20', '2027-01-21', '2027-01-27']) await phone.openOn(date);
+  expect(phone.records('day')).toEqual(before);
+});
+
 test('a plan made with the clock a year ahead blocks no later one', async () => {
   const phone = await newAthlete();
   await phone.openOn('2028-01-12');

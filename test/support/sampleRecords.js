@@ -39,6 +39,7 @@ const SAMPLES = {
     sessions: [{ id: 'session', ...session }],
     doneCount: 0,
     seenOn: date,
+    storedOn: '2027-01-05',
   },
   following: { planId: 'plan', startDate: date },
   adaptation: {

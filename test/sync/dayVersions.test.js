@@ -87,6 +87,14 @@ describe.each([
     await expectMonday([]);
   });
 
+  test('a lost phone’s last day, stored by the new one, stands against a tablet in a drawer', async () => {
+    await reschedule(tablet, MONDAYS_TOO);
+    await look(phone, SUNDAY);
+    await look(phone, MONDAY, () => syncInTurn(phone));
+    phone = await world.newPhone({ on: DAY_AFTER });
+    await expectMonday([]);
+  });
+
   test('a rest day stands where the athlete saw both versions', async () => {
     await reschedule(tablet, MONDAYS_TOO);
     for (const each of [phone, tablet]) await look(each, MONDAY);

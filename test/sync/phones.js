@@ -35,9 +35,10 @@ export const reschedule = (phone, changes) =>
 export function setUpPhones(serverOptions) {
   const phones = [];
   const world = {
-    async newPhone({ syncs = true } = {}) {
+    async newPhone({ syncs = true, on } = {}) {
       const phone = await startOnlinePhone(world.server.url);
       phones.push(phone);
+      if (on) await openOn(on, phone);
       await phone.signIn(world.subject);
       if (syncs) await phone.sync();
       return phone;

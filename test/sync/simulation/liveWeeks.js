@@ -60,6 +60,7 @@ async function liveDay(world, dice, atHand) {
 /** Once all have synced, each phone shows all that was ever said, and the same as the others. */
 async function checkEnd(world) {
   for (const phone of range(3).flatMap(() => world.phones)) {
+    // What a sync brings can give the phone something more to send.
     assert((await world.sync(phone)) || (await world.sync(phone)), `${phone.name} can't sync`);
     world.judge(phone);
   }
