@@ -58,7 +58,7 @@ export function selectSessionsBetween(state, from, to) {
   const plans = selectPlans(state).filter(plan => from <= plan.raceDate && beganOn(plan) <= to);
   const followed = selectFollowedPlan(state);
   const isAhead = plan =>
-    plan === followed ||
+    plan.id === followed?.id ||
     selectHandovers(state).some(({ planId, startDate }) => planId === plan.id && startDate <= to);
   const sessionsOf = plan => (isAhead(plan) ? selectPlanSessions : selectPast)(state, plan.id);
   return trainingIn(`${from}/${to}`)(...plans.map(sessionsOf));
