@@ -1,6 +1,7 @@
-import { range, round } from 'es-toolkit';
+import { round } from 'es-toolkit';
+import sortedIndex from 'es-toolkit/compat/sortedIndex';
 import { PERSONAL_RECORDS, beats, isPossible } from '../activities/metrics.js';
-import { growthBetween } from './series.js';
+import { edgesOf, growthBetween, interpolated } from './series.js';
 
 // Sixteen lengths of 25 m must make 400 m, whatever floating point says.
 const EPSILON = 1e-6;
@@ -18,31 +19,40 @@ export const PEAKS = {
   },
 };
 
-/**
- * Slides a window `width` wide along `axis`, and gives the least and the most that `other` grows
- * within it. Both ascend. The window ends on a sample, and its start is interpolated.
- */
-function growthWithin(width, axis, other) {
-  let least = Infinity;
-  let most = 0;
-  let start = 0;
-  for (let end = 1; end < axis.length; end++) {
-    const from = axis[end] - width + EPSILON;
-    if (from < axis[0]) continue;
-    while (axis[start + 1] <= from) start++;
-    const share = (from - axis[start]) / (axis[start + 1] - axis[start]);
-    const growth = other[end] - other[start] - share * (other[start + 1] - other[start]);
-    if (growth < least) least = growth;
-    if (growth > most) most = growth;
+/** An effort ends on a sample, and its start is interpolated. */
+function fastestS(distanceM, { times, values }) {
+  let leastS = Infinity;
+  for (let start = 0, end = 1; end < values.length; end++) {
+    const fromM = values[end] - distanceM + EPSILON;
+    if (fromM < values[0]) continue;
+    while (values[start + 1] <= fromM) start++;
+    const tookS = times[end] - interpolated(fromM, start, values, times);
+    if (tookS < leastS) leastS = tookS;
   }
-  return { least, most };
+  return leastS;
 }
 
-const bestRate = (windowS, { times, values }) =>
-  growthWithin(windowS, times, values).most / windowS;
+/** The most that a running total grows in a second, on average over any `windowS`. */
+function bestRate(windowS, { times, values }) {
+  const { length } = times;
+  let most = 0;
+  let start = 0;
+  let end = sortedIndex(times, times[0] + windowS - EPSILON);
+  while (end < length) {
+    const fromS = times[end] - windowS + EPSILON;
+    while (times[start + 1] <= fromS) start++;
+    const atStart = interpolated(fromS, start, times, values);
+    if (values[end] - atStart > most) most = values[end] - atStart;
+    // No later window starts lower, so a better one must end above this.
+    const toBeat = atStart + most;
+    do end++;
+    while (end < length && values[end] <= toBeat);
+  }
+  return most / windowS;
+}
 
 function bestEffort({ distanceM, windowS }, { speedMps: distance, powerW: work }) {
-  if (distanceM) return growthWithin(distanceM, distance.values, distance.times).least;
+  if (distanceM) return fastestS(distanceM, distance);
   return windowS && bestRate(windowS, work);
 }
 
@@ -83,12 +93,14 @@ const SHORTEST_WEIGHTED_S = 300;
 /** The steady power that would have cost as much: the fourth-power mean of 30-second averages. */
 export function weightedPower({ recordedS, values }) {
   if (!(recordedS.at(-1) >= SHORTEST_WEIGHTED_S)) return undefined;
-  const joules = growthBetween(range(0, recordedS.at(-1), WEIGHTING_STEP_S), recordedS, values);
-  let [windowJ, sum] = [0, 0];
-  joules.forEach((stepJ, step) => {
-    windowJ += stepJ - (joules[step - WEIGHTING_STEPS] ?? 0);
-    if (step >= WEIGHTING_STEPS - 1) sum += windowJ ** 4;
-  });
+  const stepCount = Math.ceil(recordedS.at(-1) / WEIGHTING_STEP_S) - 1;
+  const joules = growthBetween(edgesOf(stepCount, WEIGHTING_STEP_S), recordedS, values);
+  let windowJ = 0;
+  let sum = 0;
+  for (let step = 0; step < stepCount; step++) {
+    windowJ += joules[step] - (step < WEIGHTING_STEPS ? 0 : joules[step - WEIGHTING_STEPS]);
+    if (step >= WEIGHTING_STEPS - 1) sum += windowJ * windowJ * windowJ * windowJ;
+  }
   const meanJ = (sum / (joules.length - WEIGHTING_STEPS + 1)) ** 0.25;
   return Math.round(meanJ / (WEIGHTING_STEPS * WEIGHTING_STEP_S)) || undefined;
 }

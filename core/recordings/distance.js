@@ -1,4 +1,5 @@
 import { measured } from '../activities/outsideValues.js';
+import { roomFor } from './series.js';
 
 const SLOWEST_MOVING_MPS = { swim: 0.15, run: 0.5, bike: 1, other: 0.2 };
 const TOP_BURST_MPS = { swim: 5, run: 12.5, bike: 40, other: 70 };
@@ -10,21 +11,33 @@ const SAME_STRETCH = 0.1;
 /** Distance covered, less the leaps of a lost satellite fix and the resets of an odometer. */
 export function withoutLeaps(sport, { times, values }) {
   const topMps = TOP_BURST_MPS[sport] ?? TOP_BURST_MPS.other;
-  const covered = { times: [], values: [] };
-  let [coveredM, movedAtS, movedCount] = [0, times[0], 1];
-  values.forEach((value, index) => {
-    const stepM = index ? value - values[index - 1] : 0;
+  const coveredAtS = roomFor(times.length);
+  const coveredM = roomFor(times.length);
+  let totalM = 0;
+  let movedAtS = times[0];
+  let movedCount = 1;
+  let count = 0;
+  for (let i = 0; i < times.length; i++) {
+    const stepM = i ? values[i] - values[i - 1] : 0;
     if (stepM > 0) {
-      const sinceS = times[index] - movedAtS;
-      if (stepM <= topMps * sinceS) coveredM += stepM;
-      if (sinceS <= LONGEST_HELD_S) covered.times.length = covered.values.length = movedCount;
-      movedAtS = times[index];
-      movedCount = covered.times.length + 1;
+      const sinceS = times[i] - movedAtS;
+      if (stepM <= topMps * sinceS) totalM += stepM;
+      if (sinceS <= LONGEST_HELD_S) count = movedCount;
+      movedAtS = times[i];
+      movedCount = count + 1;
     }
-    covered.times.push(times[index]);
-    covered.values.push(coveredM);
-  });
-  return covered;
+    coveredAtS[count] = times[i];
+    coveredM[count++] = totalM;
+  }
+  coveredAtS.length = coveredM.length = count;
+  return { times: coveredAtS, values: coveredM };
+}
+
+function gainOf({ values }) {
+  let gain = 0;
+  for (let i = 1; i < values.length; i++)
+    if (values[i] > values[i - 1]) gain += values[i] - values[i - 1];
+  return gain;
 }
 
 export function movingS(sport, { times, values }) {
@@ -41,10 +54,7 @@ export function movingS(sport, { times, values }) {
  * A total for more or less time than the samples hold is no correction.
  */
 export function correctionOf(sport, stated, { counted, covered }) {
-  const countedM = counted.values.reduce(
-    (sumM, value, index) => sumM + Math.max(0, value - (counted.values[index - 1] ?? value)),
-    0,
-  );
+  const countedM = gainOf(counted);
   const factor = measured('distanceM', stated.distanceM) / countedM;
   if (!factor || !countedM || Math.abs(factor - 1) <= AGREEMENT) return 1;
   const sampledShare = movingS(sport, covered) / (stated.durationS || stated.elapsedS);

@@ -7,15 +7,15 @@ const FINENESS = { speedMps: 100, altitudeM: 5, distanceM: 10 };
 const NO_READING = 0;
 
 function packColumn(figures, fineness = 1) {
+  const codes = new Array(figures.length).fill(NO_READING);
   let previous = 0;
-  return encode(
-    figures.map(figure => {
-      if (figure == null) return NO_READING;
-      const change = Math.round(figure * fineness) - previous;
-      previous += change;
-      return change < 0 ? change : change + 1;
-    }),
-  );
+  for (let i = 0; i < codes.length; i++) {
+    if (!Number.isFinite(figures[i])) continue;
+    const change = Math.round(figures[i] * fineness) - previous;
+    previous += change;
+    codes[i] = change < 0 ? change : change + 1;
+  }
+  return encode(codes);
 }
 
 function unpackColumn(text, fineness = 1) {

@@ -1,10 +1,10 @@
-import { isEmptyObject, range } from 'es-toolkit';
+import { isEmptyObject } from 'es-toolkit';
 import { measured } from '../activities/outsideValues.js';
 import { bestEfforts, peaksOf, weightedPower } from './bestEfforts.js';
 import { correctionOf, withoutLeaps } from './distance.js';
 import { packLaps } from './laps.js';
 import { pack } from './packing.js';
-import { accumulate, growthBetween, meansBetween, seriesOf } from './series.js';
+import { accumulate, edgesOf, growthBetween, meansBetween, seriesOf } from './series.js';
 
 // Fine enough to find a repeat of 30 seconds.
 const FINEST_STEP_S = 5;
@@ -14,12 +14,13 @@ const LONGEST_FINE_STEP_M = 100;
 const MOST_BYTES = 19_500;
 
 function curvesOf({ speedMps: distance, hr, powerW, altitudeM }, spanS, stepS) {
-  const edgesS = range(Math.max(1, Math.round(spanS / stepS)) + 1).map(step => step * stepS);
+  const edgesS = edgesOf(Math.max(1, Math.round(spanS / stepS)), stepS);
   // The last step is seldom whole.
   edgesS[edgesS.length - 1] = spanS;
-  const metres = growthBetween(edgesS, distance.times, distance.values);
+  const speedMps = growthBetween(edgesS, distance.times, distance.values);
+  for (let i = 0; i < speedMps.length; i++) speedMps[i] /= edgesS[i + 1] - edgesS[i];
   return pack({
-    speedMps: metres.map((stepM, step) => stepM / (edgesS[step + 1] - edgesS[step])),
+    speedMps,
     hr: meansBetween(edgesS, hr),
     powerW: meansBetween(edgesS, powerW),
     altitudeM: meansBetween(edgesS, altitudeM),
