@@ -21,9 +21,12 @@ function inTodaysWords({ plan }, shown) {
 }
 
 /** Whatever stands against a move now, the athlete accepted when they made it. */
-function acceptedMove({ plan }, mark) {
-  const objections = objectionsTo(mark.session, mark.movedTo, plan);
-  return { ...mark, accepted: ['hardTooClose', ...objections] };
+function upgradedMark({ plan, today }, mark) {
+  const { session, movedTo, accepted, status, trainedOn } = mark;
+  const move = movedTo >= today &&
+    !accepted && { accepted: ['hardTooClose', ...objectionsTo(session, movedTo, plan)] };
+  const isDoneToday = status === 'done' && !trainedOn && (movedTo ?? session.date) === today;
+  return move || isDoneToday ? { ...mark, ...move, ...(isDoneToday && { trainedOn: today }) } : [];
 }
 
 /** It carries the rest of this week over, and settles the goal where two phones' changes crossed. */
@@ -75,12 +78,10 @@ export function upgradePlan(facts) {
     .filter(record => replacesDay(record, dayOf[record.id]));
   const isUnderWay = periods.length > 0 && plan.raceDate >= today;
   const isFirst = !changes.some(({ reason }) => reason === 'upgrade');
-  const moves = marks.filter(
-    ({ session, movedTo }) => session.planId === plan.id && movedTo >= today,
-  );
+  const own = marks.filter(({ session }) => session.planId === plan.id);
   return {
     day,
-    mark: moves.filter(mark => !mark.accepted).map(mark => acceptedMove(facts, mark)),
+    mark: own.flatMap(mark => upgradedMark(facts, mark)),
     planChange: isUnderWay && isFirst ? [upgradeChange(facts, sessions)] : [],
   };
 }

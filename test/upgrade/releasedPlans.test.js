@@ -33,6 +33,8 @@ function expectKept(state, { today, sessions: before, records }) {
   kept(({ date, status }) => date < today || status === 'done');
   kept(({ date }) => date >= today && date < addDays(mondayOf(today), 7), ['id', 'date', 'sport']);
   kept(isMarked, ['id', 'date']);
+  const done = selectPlanSessions(state, plan.id).filter(({ status }) => status === 'done');
+  expect(done.filter(({ targets }) => !targets)).toEqual([]);
   expect(pick(plan, GOAL_FIELDS)).toEqual(pick(records.plan[0], GOAL_FIELDS));
   expect(Object.keys(state.records.timeOff)).toHaveLength(records.timeOff?.length ?? 0);
   expect(after.at(-1).date >= addDays(plan.raceDate, -7)).toBe(true);

@@ -148,8 +148,11 @@ export const PROMISES = {
       sessionsBetween(after.sessions, monday, addDays(monday, 6)).some(
         ({ id, excused }) => after.state.records.mark[id] || (excused && excused !== 'comeback'),
       );
+    // A new rest day can take one of the few days before a midweek race, and the others stay short.
+    const { raceDate } = training.selectFollowedPlan(after.state);
+    const isWhole = ({ monday }) => monday >= after.today && addDays(monday, 5) <= raceDate;
     return weeks
-      .filter(week => week.monday >= after.today && week.afterS < 0.95 * week.beforeS - 300)
+      .filter(week => isWhole(week) && week.afterS < 0.95 * week.beforeS - 300)
       .filter(week => !isOwn(week) && !notices.some(code => /^weeks|GivenUp/.test(code)))
       .map(week => pick(week, ['monday', 'beforeS', 'afterS']))[0];
   },

@@ -14,7 +14,7 @@ function upgraded(state, plan) {
   const own = kind => selectAll(kind)(state).filter(({ planId }) => planId === plan.id);
   if (!own('session').length) return [];
   const { syncedAt } = state.local;
-  const { day, ...others } = upgradePlan({
+  const { day, mark, planChange } = upgradePlan({
     ...selectStoredFacts(state, plan.id),
     plan,
     replies: state.records.changeReply,
@@ -25,8 +25,13 @@ function upgraded(state, plan) {
     openedOn: syncedAt && localDateOf(syncedAt),
   });
   // That release gave every session today's targets.
-  const targets = selectTargetsOn(state, plan.id, selectToday(state));
-  return { ...others, day: day.map(each => (each.sessions.length ? { ...each, targets } : each)) };
+  const today = selectToday(state);
+  const targets = selectTargetsOn(state, plan.id, today);
+  return {
+    day: day.map(each => (each.sessions.length ? { ...each, targets } : each)),
+    mark: mark.map(each => (each.trainedOn === today ? { targets, ...each } : each)),
+    planChange,
+  };
 }
 
 export const upgradePlans = () =>
