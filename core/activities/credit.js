@@ -3,6 +3,7 @@ import { groupBy, memoize, minBy, sumBy } from 'es-toolkit';
 import { isDoubtfulMatch, matchDay } from './match.js';
 import { daysBetween } from '../calendar/index.js';
 import { sportsOfSession } from '../model/index.js';
+import { dueDateOf } from '../plan/records.js';
 
 export const CREDIT_DAYS = 2;
 
@@ -57,18 +58,24 @@ const mayHaveCompleted = ({ session, unlinkedSourceIds }, { sport, sources }) =>
   sportsOfSession(session).includes(sport) &&
   !sources.some(({ id }) => unlinkedSourceIds?.includes(id));
 
+/** Across days a link needs the session's sport, which another phone may have swapped meanwhile. */
+const mayBeLinked = (mark, { localDate, sport }) =>
+  localDate === dueDateOf(mark.session, mark) || sportsOfSession(mark.session).includes(sport);
+
 /**
  * A linked session counts on its activity's day. One that has lost its activity goes back to its
  * own, and unless it is marked Done, back to the planner.
  */
 export function onTheirActivitiesDays(marks, activities) {
-  const dateOf = new Map(
-    activities.flatMap(({ sources, localDate }) => sources.map(({ id }) => [id, localDate])),
+  const activityOf = new Map(
+    activities.flatMap(activity => activity.sources.map(({ id }) => [id, activity])),
   );
   const activitiesOn = groupBy(activities, activity => activity.localDate);
   return marks.map(mark => {
     const { status, trainedOn, linkedSourceIds } = mark;
-    const date = linkedSourceIds?.map(id => dateOf.get(id)).find(Boolean);
+    const date = linkedSourceIds
+      ?.map(id => activityOf.get(id))
+      .find(activity => activity && mayBeLinked(mark, activity))?.localDate;
     if (date) return date === trainedOn ? mark : doneOn(mark)(date);
     const isLost =
       status !== 'done' &&

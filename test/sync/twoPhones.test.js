@@ -124,6 +124,26 @@ describe.each([
     });
   });
 
+  test('a swim credited from another day does not take the Done of what the tablet put in its place', async () => {
+    const swim = sessionsOn(phone).find(({ sport }) => sport === 'swim');
+    await phone.dispatch(record({ ...swim, date: FIRST_DATE }));
+    const [activity] = training.selectLinkableActivities(phone.state(), swim);
+    await phone.dispatch(training.linkActivity(swim.id, activity));
+    await openOn(swim.date, phone, tablet);
+    const swaps = training.selectSwaps(tablet.state(), swim);
+    await tablet.dispatch(
+      training.placeSession(swaps.find(({ workout }) => workout.sport === 'strength')),
+    );
+    await tablet.dispatch(training.markDone(swim.id, 1500));
+    await meet();
+
+    expect(training.selectSession(phone.state(), swim.id)).toMatchObject({
+      sport: 'strength',
+      date: swim.date,
+      doneS: 1500,
+    });
+  });
+
   test('after two re-plans, a skip lands on no other session', async () => {
     await reschedule(phone, { restDay: 5 });
     await reschedule(tablet, { restDay: 3, sessionsPerWeek: 8 });
