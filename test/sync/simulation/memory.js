@@ -2,7 +2,7 @@
 // which phones have shown "backed up" or finished a sync since. It knows nothing of how they merge.
 import assert from 'node:assert/strict';
 import { groupBy, isEqual } from 'es-toolkit';
-import { dayOf, sportOf } from './screens.js';
+import { dayOf, sportOf, stemsFrom } from './screens.js';
 
 /** All of a day's misses were asked for together, by a phone in the athlete's hand on that day. */
 function hasInventedMiss(sessions, asked) {
@@ -37,7 +37,7 @@ export function createMemory() {
         : !known.some(later => later.overrules.includes(saying));
     const expected = said.filter(stands).map(saying => saying.value);
     assert(
-      expected.some(value => (topic.agrees ?? isEqual)(shown, value)),
+      expected.some(value => topic.agrees?.(shown, value, view) ?? isEqual(shown, value)),
       `${phone.name} shows ${JSON.stringify(shown)} for ${topic.name}, not one of ${JSON.stringify(expected)}`,
     );
   }
@@ -52,7 +52,7 @@ export function createMemory() {
       .filter(session => session.status === 'done' && sportOf(session) === topic.sport)
       .some(
         ({ id, date, linkedSourceIds }) =>
-          date === value.doneOn || (id === topic.id && linkedSourceIds.length > 0),
+          date === value.doneOn || (stemsFrom({ id }, topic) && linkedSourceIds.length > 0),
       );
     assert(isShown || isChanged, `${phone.name} has lost the ${topic.sport} of ${value.doneOn}`);
   }
@@ -62,7 +62,7 @@ export function createMemory() {
     sayings.some(
       ({ topic, value: said }) =>
         isEqual(said, value) &&
-        (value.doneOn ? topic.sport === sport && id.startsWith(topic.id) : topic.id === id),
+        (value.doneOn ? topic.sport === sport && stemsFrom({ id }, topic) : topic.id === id),
     );
 
   return {

@@ -18,6 +18,9 @@ export const sportOf = ({ coached }) => sportsOfSession(coached)[0];
 export const nameOf = session =>
   `the ${sportOf(session)} ${session.id.replace(session.planId, session.planId.slice(0, 4))}`;
 
+/** A session that was Done on two days shows twice, the second time under a longer id. */
+export const stemsFrom = ({ id }, first) => id === first.id || id.startsWith(`${first.id}.`);
+
 export const dayOf = outcome => outcome?.doneOn ?? outcome?.recordedOn;
 
 function markOf({ status, date, doneS, activityId }) {

@@ -3,7 +3,7 @@ import { CREDIT_DAYS, addDays, daysBetween, sportsOfSession } from '@tercet/core
 import { deleteActivity, saveSources } from '../../../app/src/store/activities/index.js';
 import * as training from '../../../app/src/store/training/index.js';
 import { aSource } from '../../support/sources.js';
-import { aboutSession, nameOf, outcomeOf, viewOf } from './screens.js';
+import { aboutSession, nameOf, outcomeOf, stemsFrom, viewOf } from './screens.js';
 import { tap, tapOrSlip } from './tap.js';
 
 const SHORT_S = 1200;
@@ -22,6 +22,12 @@ export const shorteningOf = session => ({
   whenGone: false,
   // A session may be short for other reasons too.
   agrees: (isShort, wasShortened) => isShort || !wasShortened,
+});
+
+const feelOf = session => ({
+  ...aboutSession(session, 'the feel', each => each.feel ?? 'unsaid'),
+  agrees: (_shown, said, { sessions }) =>
+    sessions.some(each => stemsFrom(each, session) && each.feel === said),
 });
 
 export const standingOf = ({ id, localDate, sport }, completedIds = new Set()) => ({
@@ -104,8 +110,7 @@ export const TRAINING_TAPS = {
     ({ status }) => status === 'done',
     (hand, session) => {
       const feel = hand.dice.oneOf(['easy', 'right', 'tooHard']);
-      const topic = aboutSession(session, 'the feel', each => each.feel ?? 'unsaid');
-      return tap(hand, training.saveFeel(session.id, feel), topic);
+      return tap(hand, training.saveFeel(session.id, feel), feelOf(session));
     },
   ),
   importAll,
