@@ -1,8 +1,16 @@
-import { Refusal, canMove, creditedWith, tiredWorkout } from '@tercet/core';
+import {
+  Refusal,
+  canMove,
+  creditedWith,
+  goalOfDay,
+  objectionsTo,
+  tiredWorkout,
+} from '@tercet/core';
 import { difference, union } from 'es-toolkit';
 import { selectToday } from '../device/selectors.js';
 import { writeUndoable } from '../records/write.js';
 import { selectUnmatchedAround } from './credit.js';
+import { selectOwnWeeks, selectPlan } from './planSelectors.js';
 import { selectMoveJudge, selectSession } from './sessionSelectors.js';
 import { trainedMark } from './targets.js';
 
@@ -59,6 +67,13 @@ export const saveFeel = (id, feel) => markSession(id, () => ({ feel }));
 
 export const saveNote = (id, typed) => markSession(id, () => ({ note: typed.trim() || null }));
 
+export const objectionsOn = (state, session, date) =>
+  objectionsTo(
+    session,
+    date,
+    goalOfDay(selectPlan(state, session.planId), selectOwnWeeks(state), date),
+  );
+
 /** Refuses what the rules forbid. What they only warn of, the caller has asked about. */
 const movingTo = date => (session, state) => {
   if (!canMove(session)) throw new Refusal('moveFixed');
@@ -66,7 +81,10 @@ const movingTo = date => (session, state) => {
   if (refusal) throw new Refusal(refusal);
   // It was one day that was short of time, or tired.
   const anew = date !== session.date && { shortenedToS: null, eased: null };
-  return { ...UNTRAINED, ...anew, movedTo: date, accepted: warnings, status: null };
+  // A comeback can show less than was placed, and the rest must not rule the day out.
+  const { placed } = markFor(state, session);
+  const accepted = union(warnings, placed ? objectionsOn(state, placed, date) : []);
+  return { ...UNTRAINED, ...anew, movedTo: date, accepted, status: null };
 };
 
 export const moveSession = (id, date) => markSession(id, movingTo(date));

@@ -3,11 +3,9 @@ import {
   Refusal,
   addDays,
   calendarOf,
-  goalOfDay,
   hindranceOn,
   libraryOn,
   mondayOf,
-  objectionsTo,
   placingVerdict,
   sessionsBetween,
   swapsFor,
@@ -15,7 +13,7 @@ import {
 import { omit, unionBy } from 'es-toolkit';
 import { writeUndoable } from '../records/write.js';
 import { selectCalendar, selectFacts } from './facts.js';
-import { UNTRAINED, markFor } from './marks.js';
+import { UNTRAINED, markFor, objectionsOn } from './marks.js';
 import { selectSession } from './sessionSelectors.js';
 
 // An added session comes after those that the coach gave its day.
@@ -95,7 +93,6 @@ export const unplaceSession = id => async (dispatch, getState) => {
   if (!mark?.placed) throw new Refusal('sessionGone');
   if (mark.placed.added) return dispatch(writeUndoable({ remove: { mark: [id] } }));
   const { session, movedTo } = mark;
-  const { plan, ownWeeks } = selectFacts(getState(), session.planId);
-  const accepted = movedTo && objectionsTo(session, movedTo, goalOfDay(plan, ownWeeks, movedTo));
+  const accepted = movedTo && objectionsOn(getState(), session, movedTo);
   return dispatch(writeUndoable({ put: { mark: [{ ...mark, placed: null, accepted }] } }));
 };

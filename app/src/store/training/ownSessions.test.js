@@ -4,6 +4,7 @@ import {
   addedSession,
   applyScheduleChange,
   markDone,
+  moveSession,
   placeSession,
   previewPlacing,
   selectLibrary,
@@ -102,4 +103,15 @@ describe('an Olympic athlete', () => {
     expect(warnings).toContain('hardTooClose');
     expect(() => phone.select(previewPlacing, adding(MONDAY, 'run'))).toThrow('moveOntoRestDay');
   });
+});
+
+test('a lengthened ride that an injury has cut short can move to a short day', async () => {
+  phone = await startTraining({ dayMinutes: [null, 75, 75, 75, 75, 75, null] });
+  const ride = week().find(({ long, sport }) => long && sport !== 'swim' && sport !== 'run');
+  await phone.dispatch(placeSession(lengthened(ride, 900)));
+  const injury = { reason: 'injury', startDate: '2027-02-15', endDate: '2027-02-23' };
+  await phone.takeTimeOff({ ...injury, blockedSports: ['bike', 'run'] });
+  await phone.dispatch(moveSession(ride.id, '2027-02-25'));
+  expect(shown(ride).date).toBe('2027-02-25');
+  expect(shown(ride).plannedDurationS).toBeLessThanOrEqual(75 * 60);
 });
