@@ -13,7 +13,7 @@ import { useNewPlan } from '../../hooks/useNewPlan.js';
 import { ReadinessCard } from '../../components/race/ReadinessCard.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectIsPremium } from '../../store/premium/index.js';
-import { prepareFitness, selectHasProgress } from '../../store/progress/index.js';
+import { prepareFitness, prepareTotals, selectHasProgress } from '../../store/progress/index.js';
 import { Analyses } from './analyses/Analyses.js';
 import { ConsistencyCard } from './overview/ConsistencyCard.js';
 import { TotalsCard } from './overview/TotalsCard.js';
@@ -70,6 +70,8 @@ export function ProgressScreen({ navigation }) {
     <Screen
       title={t('progress.title')}
       actions={<IconButton icon={Share} label={t('progress.share.title')} onPress={share} />}
+      // The totals lie further down, so all time is read by when it can be chosen.
+      onScrollBeginDrag={() => dispatch(prepareTotals('all'))}
     >
       <Segments label={t('progress.title')} options={options} value={view} onChange={setView} />
       <Cards />
