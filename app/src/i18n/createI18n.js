@@ -1,18 +1,27 @@
-import { mergeWith } from 'es-toolkit';
+import { memoize, mergeWith } from 'es-toolkit';
 import { createInstance } from 'i18next';
 import * as de from './de/index.js';
 import * as en from './en/index.js';
 import * as fr from './fr/index.js';
 
 // Each feature keeps its texts in a file of its own; several add to `refusals`.
-const combined = files => ({
+const combined = memoize(files => ({
   translation: Object.values(files).reduce(
     (all, texts) => mergeWith(all, texts, (group, more) => ({ ...group, ...more })),
     {},
   ),
-});
+}));
 
-export const resources = { en: combined(en), fr: combined(fr), de: combined(de) };
+// Metro loads a module when it is first used, so a launch reads only the languages that it speaks.
+export const resources = {
+  en: combined(en),
+  get fr() {
+    return combined(fr);
+  },
+  get de() {
+    return combined(de);
+  },
+};
 
 export function createI18n() {
   const i18n = createInstance();
