@@ -1,4 +1,4 @@
-import { SHOULD_AUTOBATCH, createAction } from '@reduxjs/toolkit';
+import { SHOULD_AUTOBATCH, createAction, prepareAutoBatched } from '@reduxjs/toolkit';
 import { RECORD_KINDS } from '@tercet/core';
 import { changedTable } from './table.js';
 
@@ -8,12 +8,12 @@ export const LOADED_KINDS = RECORD_KINDS.filter(kind => kind !== 'sourceCurve');
 // Screens hear of a new or changed plan with the next frame, by when its form is gone and needn't be drawn again.
 const asAction = change => ({
   payload: change,
-  meta: { [SHOULD_AUTOBATCH]: Boolean(change?.put?.plan ?? change?.put?.planChange) },
+  meta: { [SHOULD_AUTOBATCH]: Boolean(change.put?.plan ?? change.put?.planChange) },
 });
 
 /** A change made here or on another phone. */
 export const changeWritten = createAction('records/changeWritten', asAction);
-export const changeQueued = createAction('records/changeQueued', asAction);
+export const changeQueued = createAction('records/changeQueued', prepareAutoBatched());
 /** `{put}`: stored records that the launch had left for later. */
 export const olderRecordsRead = createAction('records/olderRecordsRead');
 export const allRecordsRead = createAction('records/allRecordsRead');

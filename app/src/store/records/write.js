@@ -9,8 +9,8 @@ export const writeFrom =
     db.inTurn(async () => {
       const change = completed(draftFrom(getState()), getState().records);
       await db.write(change);
+      if (touchesRecords(change) || change.image) dispatch(changeQueued());
       dispatch(changeWritten(change));
-      if (touchesRecords(change) || change.image) dispatch(changeQueued(change));
     });
 
 /**
