@@ -58,6 +58,18 @@ function withMixedTotals(sources) {
     .map(({ a }) => a);
 }
 
+function isPromising(source, detail, bests) {
+  const records = RECORDS_BY_SPORT[source.sport] ?? [];
+  for (let index = 0; index < records.length; index++) {
+    const record = records[index];
+    const found = detail?.bests[record.metric];
+    const claim = claimOf(record, source, detail?.hasCurve);
+    if (found && improves(record, found, bests[record.metric])) return true;
+    if (claim && improves(record, claim, bests[record.metric])) return true;
+  }
+  return false;
+}
+
 /**
  * Those of a week's sources that must be merged to find any effort that improves on `bests`.
  * Merging takes several times as long as this, and few weeks hold a record.
@@ -65,14 +77,7 @@ function withMixedTotals(sources) {
 export function contenders(bests, sources, { details, decisions }) {
   // Only the athlete's word makes one workout of two sports.
   if (sources.some(({ id }) => decisions[id]?.sport || decisions[id]?.sameAs)) return sources;
-  const promising = sources.filter(source => {
-    const detail = details[source.id];
-    return RECORDS_BY_SPORT[source.sport]?.some(
-      record =>
-        improves(record, detail?.bests[record.metric], bests[record.metric]) ||
-        improves(record, claimOf(record, source, detail?.hasCurve), bests[record.metric]),
-    );
-  });
+  const promising = sources.filter(source => isPromising(source, details[source.id], bests));
   const sports = promising.concat(withMixedTotals(sources)).map(({ sport }) => sport);
   return sports.length ? sources.filter(({ sport }) => sports.includes(sport)) : [];
 }

@@ -1,5 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Stack } from '../ui/Stack.js';
 import { Dialogs } from './Dialogs.js';
 import { Toasts } from './Toasts.js';
@@ -7,14 +7,19 @@ import { ModalCountContext } from './useModal.js';
 
 /** Above the screens lie sheets, then dialogs, then toasts. */
 export function Overlays({ children }) {
-  const [modalCount, setModalCount] = useState(0);
+  const modalCount = useRef(0);
+  const [isCovered, setIsCovered] = useState(false);
+  function countModals(change) {
+    modalCount.current += change;
+    setIsCovered(modalCount.current > 0);
+  }
   return (
-    <ModalCountContext value={setModalCount}>
+    <ModalCountContext value={countModals}>
       <Toasts>
         <Dialogs>
           <BottomSheetModalProvider>
             {/* A phone would make this view only while it is hidden, and move every screen into it. */}
-            <Stack grow gap={0} collapsable={false} aria-hidden={modalCount > 0}>
+            <Stack grow gap={0} collapsable={false} aria-hidden={isCovered}>
               {children}
             </Stack>
           </BottomSheetModalProvider>

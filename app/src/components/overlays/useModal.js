@@ -6,7 +6,7 @@ export const ModalCountContext = createContext(null);
 
 /** While its caller is mounted, screen readers skip the page beneath and Android's back button calls `onClose`. */
 export function useModal(onClose) {
-  const setModalCount = useContext(ModalCountContext);
+  const countModals = useContext(ModalCountContext);
   const toast = useToast();
   const close = useEffectEvent(() => {
     onClose();
@@ -17,14 +17,14 @@ export function useModal(onClose) {
     // The keyboard or an earlier toast would cover a short sheet.
     Keyboard.dismiss();
     toast(null);
-    setModalCount(count => count + 1);
+    countModals(1);
     const back =
       Platform.OS === 'android'
         ? BackHandler.addEventListener('hardwareBackPress', () => close())
         : null;
     return () => {
-      setModalCount(count => count - 1);
+      countModals(-1);
       back?.remove();
     };
-  }, [setModalCount, toast]);
+  }, [countModals, toast]);
 }

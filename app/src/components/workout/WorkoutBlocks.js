@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { effortWords, isPlainEasy } from '../../format/stepTexts.js';
 import { sectionsOf } from '../../format/workoutOutline.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { Group, Touchable } from '../ui/index.js';
+import { FurtherDown, Group, Touchable } from '../ui/index.js';
 import { BlockSheet } from './BlockSheet.js';
 import { PairedLines } from './PairedLines.js';
 import { RaceFood } from './RaceFood.js';
@@ -52,8 +52,11 @@ export function WorkoutBlocks({ session }) {
   });
   return (
     <>
-      {sections}
-      <RaceFood session={session} />
+      {sections[0]}
+      <FurtherDown>
+        {sections.slice(1)}
+        <RaceFood session={session} />
+      </FurtherDown>
       {explained && (
         <BlockSheet session={session} block={explained} onClose={() => setExplained(null)} />
       )}

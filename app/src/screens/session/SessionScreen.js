@@ -79,8 +79,8 @@ export function SessionScreen({ navigation, route }) {
       {!fitsProfile && profile}
       {session.tuneUpId && <ResultRow raceId={session.tuneUpId} />}
       <PlannedVsActual session={session} />
+      <WorkoutBlocks session={session} />
       <FurtherDown>
-        <WorkoutBlocks session={session} />
         <TestPrompt session={session} navigation={navigation} />
         <Card tint={colors.accent}>
           <CardHeader icon={Lightbulb} label={t('session.cues')} />

@@ -10,7 +10,8 @@ import { translatorOf } from '../../i18n/translatorOf.js';
 export function Terms({ session }) {
   const t = useTranslate();
   const { i18n } = useContext(I18nContext);
-  const terms = termsOf(session, useBlockTexts(session), translatorOf(i18n, 'en'));
+  const { title, sport, blocks } = session;
+  const terms = termsOf({ title, sport, blocks }, useBlockTexts(session), translatorOf(i18n, 'en'));
   const [open, setOpen] = useState(null);
   return (
     <Stack gap={8} testID="terms">

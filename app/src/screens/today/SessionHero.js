@@ -2,7 +2,7 @@ import { recordSchemas } from '@tercet/core';
 import { isEqual, pick } from 'es-toolkit';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { DebriefCard } from '../../components/debrief/DebriefCard.js';
 import { FeelPicker } from '../../components/debrief/FeelPicker.js';
 import { useDebrief } from '../../components/debrief/useDebrief.js';
@@ -61,24 +61,34 @@ const Workout = memo(function Workout(session) {
   );
 }, isEqual);
 
-export function SessionHero({ session }) {
+/** A session's steps until it is done, and then how it went. */
+const Below = memo(function Below({ session, debrief }) {
   const t = useTranslate();
-  const debrief = useDebrief(session);
-  const tint = colors.sport[session.sport];
   return (
     <>
-      <HeroCard testID="today-session" tint={tint}>
+      <FeelPicker session={session} />
+      <DebriefCard session={session} debrief={debrief} />
+      {session.status === 'planned' && (
+        <Disclosure icon={ListOrdered} tint={colors.sport[session.sport]} title={t('today.steps')}>
+          <WorkoutBlocks session={session} />
+        </Disclosure>
+      )}
+    </>
+  );
+});
+
+export function SessionHero({ session }) {
+  const debrief = useDebrief(session);
+  // The card that was tapped answers first.
+  const below = { session: useDeferredValue(session), debrief: useDeferredValue(debrief) };
+  return (
+    <>
+      <HeroCard testID="today-session" tint={colors.sport[session.sport]}>
         <Workout {...pick(session, WORKOUT_FIELDS)} />
         <Verdict session={session} debrief={debrief} />
         <SessionActions session={session} />
       </HeroCard>
-      <FeelPicker session={session} />
-      <DebriefCard session={session} debrief={debrief} />
-      {session.status === 'planned' && (
-        <Disclosure icon={ListOrdered} tint={tint} title={t('today.steps')}>
-          <WorkoutBlocks session={session} />
-        </Disclosure>
-      )}
+      <Below {...below} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { NoPlan } from '../../components/goal/NoPlan.js';
 import { ResultRow } from '../../components/race/ResultRow.js';
 import { RaceSummaryCard } from '../../components/training/RaceSummaryCard.js';
 import { SessionCard } from '../../components/training/SessionCard.js';
-import { PageGlow, Screen } from '../../components/ui/index.js';
+import { FurtherDown, PageGlow, Screen } from '../../components/ui/index.js';
 import { useRoom } from '../../hooks/useRoom.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
@@ -65,8 +65,10 @@ function PlannedDay({ plan }) {
       {(coachLeads || !isTall) && countdown}
       <UnplannedActivities date={today} title={t('today.recorded')} />
       {isBeforeRace && <MissedYesterday today={today} />}
-      <WeekCard today={today} />
-      {isBeforeRace && <Tomorrow plan={plan} today={today} />}
+      <FurtherDown>
+        <WeekCard today={today} />
+        {isBeforeRace && <Tomorrow plan={plan} today={today} />}
+      </FurtherDown>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { mondayOf } from '@tercet/core';
+import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { Moon } from '../../components/ui/icons.js';
 import { Card, Figure, FigureRow, Icon, Ring, Stack, Text } from '../../components/ui/index.js';
@@ -13,8 +14,9 @@ export function WeekCard({ today }) {
   const format = useFormat();
   const colors = useColors();
   const isTextLarge = useIsTextLarge();
-  const week = useSelector(state => selectWeekTotal(state, mondayOf(today)));
-  const consistency = useSelector(selectConsistency);
+  // The session that was marked is drawn first.
+  const week = useDeferredValue(useSelector(state => selectWeekTotal(state, mondayOf(today))));
+  const consistency = useDeferredValue(useSelector(selectConsistency));
   const { doneCount, plannedCount, doneS, plannedS } = week;
   return (
     <Card tint={doneCount > 0 && colors.success}>

@@ -64,11 +64,13 @@ function Details({ activity, navigation }) {
       <RecordingCards activity={activity} recording={recording}>
         <LinkedSession activity={activity} />
       </RecordingCards>
-      <FurtherDown>
-        <BestEfforts activity={activity} />
-        <Sources activity={activity} />
-        <MergeOffer activity={activity} />
-      </FurtherDown>
+      {recording !== undefined && (
+        <FurtherDown>
+          <BestEfforts activity={activity} />
+          <Sources activity={activity} />
+          <MergeOffer activity={activity} />
+        </FurtherDown>
+      )}
       {isCorrecting && (
         <CorrectionSheet activity={activity} onClose={() => setIsCorrecting(false)} />
       )}
