@@ -23,7 +23,8 @@ export const OBJECTIONS = {
     session.plannedDurationS + besideS > dayLimitS(plan, date),
 };
 
-const sessionOf = mark => mark.placed ?? mark.session;
+// A comeback can have shortened what was placed, and the mark's copy is what was trained.
+const sessionOf = ({ session, placed, trainedOn }) => (placed && !trainedOn ? placed : session);
 const isPlaced = mark => Boolean(mark.movedTo || mark.placed);
 const isSettled = mark => Boolean(mark.status || mark.trainedOn);
 

@@ -105,7 +105,7 @@ describe('an Olympic athlete', () => {
   });
 });
 
-test('a lengthened ride that an injury has cut short can move to a short day', async () => {
+test('a lengthened ride that an injury has cut short moves, and counts, at its short length', async () => {
   phone = await startTraining({ dayMinutes: [null, 75, 75, 75, 75, 75, null] });
   const ride = week().find(({ long, sport }) => long && sport !== 'swim' && sport !== 'run');
   await phone.dispatch(placeSession(lengthened(ride, 900)));
@@ -114,4 +114,10 @@ test('a lengthened ride that an injury has cut short can move to a short day', a
   await phone.dispatch(moveSession(ride.id, '2027-02-25'));
   expect(shown(ride).date).toBe('2027-02-25');
   expect(shown(ride).plannedDurationS).toBeLessThanOrEqual(75 * 60);
+
+  await phone.trainUntil('2027-02-25');
+  const later = () => phone.sessions().filter(({ date }) => date > '2027-02-25');
+  const before = later();
+  await phone.dispatch(markDone(ride.id));
+  expect(later()).toEqual(before);
 });
