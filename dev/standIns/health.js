@@ -1,15 +1,14 @@
 import { Refusal } from '@tercet/core';
-import { memoize, noop } from 'es-toolkit';
+import { groupBy, keyBy, memoize, noop } from 'es-toolkit';
 import { remembered } from './remembered.js';
 
 const PAGE_SIZE = 20;
 
 const workoutsOf = entries => entries.flatMap(({ workout }) => workout ?? []);
 
-const recordingsIn = memoize(
-  entries => new Map(entries.map(each => [each.workout?.workoutId, each.recordings])),
-  { cache: new WeakMap() },
-);
+const byWorkoutId = memoize(entries => groupBy(entries, each => each.workout?.workoutId), {
+  cache: new WeakMap(),
+});
 
 /** Access is `granted`, `denied` as Android reports it, or `hidden`: iOS's refusal looks empty. */
 export async function createHealth(storage) {
@@ -20,6 +19,8 @@ export async function createHealth(storage) {
     if (access.get() === 'denied') throw new Refusal('healthDenied');
     return access.get() === 'hidden' ? [] : log.get();
   }
+
+  const entriesOf = async workoutId => byWorkoutId(await readLog())[workoutId] ?? [];
 
   return {
     connect: readLog,
@@ -36,9 +37,10 @@ export async function createHealth(storage) {
       };
     },
 
-    findWorkout: async id => workoutsOf(await readLog()).filter(w => w.workoutId === id),
+    // A later entry is an edit of an earlier one.
+    findWorkout: async id => Object.values(keyBy(workoutsOf(await entriesOf(id)), w => w.leg)),
 
-    readRecordings: async ({ workoutId }) => recordingsIn(await readLog()).get(workoutId) ?? {},
+    readRecordings: async ({ workoutId }) => (await entriesOf(workoutId)).at(-1)?.recordings ?? {},
 
     subscribe: log.subscribe,
 

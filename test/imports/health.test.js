@@ -2,6 +2,10 @@ import { Refusal } from '@tercet/core';
 import { range } from 'es-toolkit';
 import { readCurve, readRecording } from '../../app/src/store/activities/index.js';
 import { updateConnection } from '../../app/src/store/imports/connection.js';
+import {
+  selectDetailProgress,
+  selectIsHistoryArriving,
+} from '../../app/src/store/imports/index.js';
 import { beforeEachPhone } from './eachPhone.js';
 import { healthEntry } from './healthSamples.js';
 
@@ -138,6 +142,59 @@ test('the last eight weeks are in before any of the history is read', async () =
   await phone.connect('health');
   expect(phone.activities()).toHaveLength(2);
   expect(connection().lastSyncAt).toBeTruthy();
+});
+
+describe('the recordings of the history', () => {
+  const haveCurves = () => phone.activities().map(({ curveSourceId }) => Boolean(curveSourceId));
+
+  /** The phone is locked at the recording after `count`, and then never again. */
+  function lockAfter(count) {
+    const { readRecordings } = phone.health;
+    phone.health.readRecordings = workout =>
+      count-- === 0 ? Promise.reject(new Refusal('healthBusy')) : readRecordings(workout);
+  }
+
+  test('follow its workouts, newest first, quietly, and through a restart', async () => {
+    lockAfter(201);
+    await phone.health.add(...oldRuns(230));
+    await phone.connect('health');
+    const { done, total } = phone.select(selectDetailProgress, 'health');
+    expect([done > 0, done < 230, total]).toEqual([true, true, 230]);
+    expect(haveCurves()).toEqual(range(230).map(place => place < done));
+    expect(phone.select(selectIsHistoryArriving)).toBe(true);
+
+    await phone.restart();
+    expect(haveCurves()).toEqual(Array(230).fill(true));
+    expect(phone.activities().at(-1).calories).toBe(120);
+    expect(phone.select(selectIsHistoryArriving)).toBe(false);
+  });
+
+  test('all arrive, however many workouts share a start', async () => {
+    const [{ workout, recordings }] = oldRuns(1);
+    const copyOf = n => ({ workout: { ...workout, workoutId: `copy-${n}` }, recordings });
+    const asked = new Set();
+    phone.health.readRecordings = async ({ workoutId }) => asked.add(workoutId) && recordings;
+    await phone.health.add(...range(205).map(copyOf));
+    await phone.connect('health');
+    expect(asked.size).toBe(205);
+  });
+
+  test('are not awaited for a workout that this phone does not hold', async () => {
+    phone.health.findWorkout = async () => [];
+    await phone.health.add(...oldRuns(2));
+    await phone.connect('health');
+    expect(haveCurves()).toEqual([false, false]);
+    expect(phone.select(selectDetailProgress, 'health')).toEqual({ done: 2, total: 2 });
+    expect(phone.select(selectIsHistoryArriving)).toBe(false);
+  });
+
+  test('come with their workouts where every read counts against a quota', async () => {
+    phone.health.hasQuota = true;
+    lockAfter(20);
+    await phone.health.add(...oldRuns(30));
+    await phone.connect('health');
+    expect(haveCurves()).toEqual(Array(20).fill(true));
+  });
 });
 
 test('a later page has the last word on a workout that an earlier one listed', async () => {

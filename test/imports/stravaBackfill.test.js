@@ -57,7 +57,7 @@ test('details come newest first, stop at half the quota, and at once when opened
   phone.strava.activities = dailyRuns(40);
   await phone.connect('strava');
   expect(usage()).toEqual([50, 50]);
-  expect(phone.select(selectDetailProgress)).toEqual({ done: 24, total: 40 });
+  expect(phone.select(selectDetailProgress, 'strava')).toEqual({ done: 24, total: 40 });
   expect(phone.select(selectIsHistoryArriving)).toBe(true);
   expect(hasCurves().indexOf(false)).toBe(24);
 

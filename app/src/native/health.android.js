@@ -30,6 +30,8 @@ const { requestAccess, withAccess } = accessTo({
 });
 
 export const health = {
+  hasQuota: true,
+
   connect: requestAccess,
 
   // Revoking would only take effect after a restart, and then undo a reconnection made before it.

@@ -2,9 +2,9 @@ import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { disconnect } from '../../store/imports/index.js';
 import { ProblemNotice } from '../../components/connections/ProblemNotice.js';
+import { ImportProgress } from './ImportProgress.js';
 import { ProviderGroup } from './ProviderGroup.js';
 import { useProvider } from '../../components/connections/useProvider.js';
-import { Working } from '../../components/connections/Working.js';
 
 export function HealthGroup() {
   const t = useTranslate();
@@ -19,9 +19,7 @@ export function HealthGroup() {
       isEmpty={isEmpty}
       onSwitchOff={() => run(disconnect('health'))}
     >
-      {!health.hasHistory && (
-        <Working title={t('connections.history.title')} detail={t('connections.history.detail')} />
-      )}
+      <ImportProgress provider={health} />
       {isEmpty && (
         <ProblemNotice
           provider={health}

@@ -4,7 +4,7 @@ import { useTranslate } from '../../hooks/useTranslate.js';
 import { disconnect } from '../../store/imports/index.js';
 import { ProblemNotice } from '../../components/connections/ProblemNotice.js';
 import { ProviderGroup } from './ProviderGroup.js';
-import { StravaProgress } from './StravaProgress.js';
+import { ImportProgress } from './ImportProgress.js';
 import { useProvider } from '../../components/connections/useProvider.js';
 
 export function StravaGroup() {
@@ -37,7 +37,7 @@ export function StravaGroup() {
       hint={t('connections.strava.hint')}
       onSwitchOff={switchOff}
     >
-      <StravaProgress provider={strava} />
+      <ImportProgress provider={strava} />
       {strava.isPublicOnly && <ProblemNotice provider={strava} problem="stravaPublicOnly" />}
     </ProviderGroup>
   );

@@ -9,6 +9,5 @@ export {
   selectLastImportAt,
   selectSourcesFrom,
 } from './selectors.js';
-export { selectIsHistoryArriving } from './selectIsHistoryArriving.js';
 export { importDetails } from './importDetails.js';
-export { selectDetailProgress } from './strava/selectors.js';
+export { selectDetailProgress, selectIsHistoryArriving } from './undetailed.js';

@@ -1,6 +1,6 @@
 import { addListener } from '@reduxjs/toolkit';
-import { addDays } from '@tercet/core';
-import { debounce } from 'es-toolkit';
+import { addDays, idsOf } from '@tercet/core';
+import { debounce, union } from 'es-toolkit';
 import { selectUser } from '../account/selectors.js';
 import { deviceChanged, screenRequested } from '../device/deviceSlice.js';
 import { selectToday } from '../device/selectors.js';
@@ -16,9 +16,10 @@ const RECENT_DAYS = 56;
 
 /** Ten years arrive in dozens of writes, and are worth publishing once, at the end. */
 function isOldHistory({ payload }, state) {
-  const sources = payload?.put?.source;
-  const isOld = ({ localDate }) => localDate < addDays(selectToday(state), -RECENT_DAYS);
-  return sources?.length > 1 && sources.every(isOld) && selectIsHistoryArriving(state);
+  const ids = union(idsOf(payload?.put?.source), idsOf(payload?.put?.sourceDetail));
+  const isOld = id =>
+    state.records.source[id]?.localDate < addDays(selectToday(state), -RECENT_DAYS);
+  return ids.length > 1 && ids.every(isOld) && selectIsHistoryArriving(state);
 }
 
 const endsHistory = (state, previous) =>

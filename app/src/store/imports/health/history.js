@@ -3,12 +3,20 @@ import { saveSources } from '../../activities/index.js';
 import { paced } from '../../pacing.js';
 import { updateConnection } from '../connection.js';
 import { selectConnection } from '../selectors.js';
+import { selectUndetailed } from '../undetailed.js';
 import { readWorkouts, removeGone } from './saveWorkouts.js';
+import { healthSourceId, workoutIdOf } from './toSource.js';
 
 // Each write makes the app go over the whole history, so several pages share one.
 const MOST_WORKOUTS = 200;
 // A disconnect, or an opened activity, waits for the step.
 const LONGEST_STEP_MS = 2000;
+const END_OF_TIME = '9999-12-31';
+
+function beginStep() {
+  const endMs = Date.now() + LONGEST_STEP_MS;
+  return { pause: paced(), hasRoom: taken => taken.length < MOST_WORKOUTS && Date.now() < endMs };
+}
 
 /** Of two pages that name the same workout, the later one is right. */
 function joined(earlier, later) {
@@ -23,14 +31,14 @@ function joined(earlier, later) {
 }
 
 const readPage =
-  (cursor, pause) =>
+  (cursor, step) =>
   async (dispatch, _getState, { health }) => {
     const page = await health.listChanges(cursor ?? undefined);
-    return { ...page, items: await dispatch(readWorkouts(page.workouts, pause)) };
+    return { ...page, items: await dispatch(readWorkouts(page.workouts, step)) };
   };
 
 const savePages =
-  (pages, pause) =>
+  (pages, { pause, listsOnly }) =>
   async (dispatch, getState, { clock }) => {
     await pause();
     await dispatch(saveSources(pages.items));
@@ -43,21 +51,55 @@ const savePages =
     // A store that looks empty may be hiding everything, so its cursor is not worth keeping.
     const cursor = foundAt || pages.hasMore ? pages.cursor : null;
     const hasHistory = connection.hasHistory || !pages.hasMore;
-    await dispatch(updateConnection('health', { cursor, foundAt, hasHistory }));
+    const leftOver = listsOnly && hasHistory && { recordingsBefore: END_OF_TIME };
+    await dispatch(updateConnection('health', { cursor, foundAt, hasHistory, ...leftOver }));
   };
 
 /** Imports some pages of the history or, once that is in, of later changes. True if more wait. */
-export const backfillStep = () => async (dispatch, getState) => {
-  const pause = paced();
-  const endMs = Date.now() + LONGEST_STEP_MS;
-  let pages = await dispatch(readPage(selectConnection(getState(), 'health').cursor, pause));
-  const [failure] = await attemptAsync(async () => {
-    while (pages.hasMore && pages.workouts.length < MOST_WORKOUTS && Date.now() < endMs) {
-      pages = joined(pages, await dispatch(readPage(pages.cursor, pause)));
+export const importChanges =
+  () =>
+  async (dispatch, getState, { health }) => {
+    const { cursor, hasHistory } = selectConnection(getState(), 'health');
+    // Recordings are most of the work, and can wait, unless finding a workout again costs quota.
+    const step = { ...beginStep(), listsOnly: !hasHistory && !health.hasQuota };
+    let pages = await dispatch(readPage(cursor, step));
+    const [failure] = await attemptAsync(async () => {
+      while (pages.hasMore && step.hasRoom(pages.workouts)) {
+        pages = joined(pages, await dispatch(readPage(pages.cursor, step)));
+      }
+    });
+    // Also when the quota ran out on the way.
+    await dispatch(savePages(pages, step));
+    if (failure) throw failure;
+    return pages.hasMore;
+  };
+
+const newestFirst = (one, other) => (one.startAt < other.startAt) - (one.startAt > other.startAt);
+
+/** Imports the newest of the recordings that the history left for later. True if there were any. */
+const importRecordings =
+  () =>
+  async (dispatch, getState, { health }) => {
+    const step = beginStep();
+    const items = [];
+    let recordingsBefore;
+    for (const source of [...selectUndetailed(getState(), 'health')].sort(newestFirst)) {
+      // Workouts with one start share a step, since the next goes on before that start.
+      if (source.startAt < recordingsBefore && !step.hasRoom(items)) break;
+      const parts = await health.findWorkout(workoutIdOf(source), source.startAt);
+      const own = parts.filter(part => healthSourceId(part) === source.id);
+      items.push(...(await dispatch(readWorkouts(own, step))));
+      recordingsBefore = source.startAt;
     }
-  });
-  // Also when the quota ran out on the way.
-  await dispatch(savePages(pages, pause));
-  if (failure) throw failure;
-  return pages.hasMore;
+    await step.pause();
+    await dispatch(saveSources(items));
+    await step.pause();
+    await dispatch(updateConnection('health', { recordingsBefore: recordingsBefore ?? null }));
+    return Boolean(recordingsBefore);
+  };
+
+export const backfillStep = () => async (dispatch, getState) => {
+  const { hasHistory, recordingsBefore } = selectConnection(getState(), 'health');
+  const isAtRecordings = hasHistory && recordingsBefore;
+  return (!isAtRecordings && (await dispatch(importChanges()))) || dispatch(importRecordings());
 };

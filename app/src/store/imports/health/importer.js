@@ -4,7 +4,7 @@ import { maxBy } from 'es-toolkit';
 import { resetConnection, syncedAt, updateConnection } from '../connection.js';
 import { isOn, selectConnection, selectSourcesFrom } from '../selectors.js';
 import { unlessAhead } from '../waits.js';
-import { backfillStep } from './history.js';
+import { backfillStep, importChanges } from './history.js';
 import { saveWorkouts } from './saveWorkouts.js';
 
 export { backfillStep };
@@ -61,7 +61,7 @@ export const importRecent =
       : dayjs(now).subtract(RECENT_DAYS, 'day');
     const workouts = await health.listSince(since.toISOString());
     await dispatch(saveWorkouts({ workouts }));
-    if (connection.hasHistory) await dispatch(backfillStep());
+    if (connection.hasHistory) await dispatch(importChanges());
     if (connection.foundAt && workouts.length === 0) await dispatch(refuseIfHidden());
 
     const found = workouts.length > 0 && { foundAt: now.toISOString() };

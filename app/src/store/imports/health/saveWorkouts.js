@@ -12,6 +12,7 @@ const BATCH_SIZE = 20;
 /** What a page shows to be gone: deleted workouts, and legs that an edit took away. */
 function goneIds({ workouts, deletedIds = [], inventory }, sources) {
   const touched = new Set([...deletedIds, ...workouts.map(({ workoutId }) => workoutId)]);
+  if (!touched.size && !inventory) return [];
   const listed = new Set(workouts.map(healthSourceId));
   const held = new Set(inventory?.workoutIds);
   const wasTakenAway = source => touched.has(workoutIdOf(source));
@@ -35,12 +36,13 @@ const readRecordings = (workout, { health, crashReports }) =>
 
 const isWhole = (detail, source) => detail.hasRecording && (detail.hasCurve || !source.distanceM);
 
-async function readChanged(workout, records, services, pause) {
+async function readChanged(workout, records, services, { pause, listsOnly }) {
   const id = healthSourceId(workout);
   const [stored, detail] = [records.source[id], records.sourceDetail[id]];
   // With no zone of its own, a workout keeps the one that the phone had when it was first read.
   const source = toSource({ ...workout, utcOffsetS: workout.utcOffsetS ?? stored?.utcOffsetS });
   if (!isRealWorkout(source)) return [];
+  if (listsOnly && !detail) return [{ source }];
   const calories = measured('calories', workout.calories);
   const kept = isSameRecording(stored, source) ? detail : undefined;
   if (kept && isWhole(kept, source) && stored.avgHr === source.avgHr) {
@@ -52,13 +54,16 @@ async function readChanged(workout, records, services, pause) {
   return [{ source, ...renewed(kept, recordingRecords(id, { ...summary, calories })) }];
 }
 
-/** The workouts' `{source, detail, curve?}`, as `saveSources` takes them. */
-export const readWorkouts = (workouts, pause) => async (_dispatch, getState, services) => {
+/**
+ * The workouts' `{source, detail?, curve?}`, as `saveSources` takes them.
+ * @param reading `{pause, listsOnly?}`, which leaves a new workout's recording for later
+ */
+export const readWorkouts = (workouts, reading) => async (_dispatch, getState, services) => {
   const { records } = getState();
   const items = [];
   for (const workout of workouts) {
-    items.push(...(await readChanged(workout, records, services, pause)));
-    await pause();
+    items.push(...(await readChanged(workout, records, services, reading)));
+    await reading.pause();
   }
   return items;
 };
@@ -68,7 +73,7 @@ export const removeGone = page => (dispatch, getState) =>
 
 export const saveWorkouts = page => async dispatch => {
   for (const batch of chunk(page.workouts, BATCH_SIZE)) {
-    await dispatch(saveSources(await dispatch(readWorkouts(batch, paced()))));
+    await dispatch(saveSources(await dispatch(readWorkouts(batch, { pause: paced() }))));
   }
   await dispatch(removeGone(page));
 };

@@ -18,13 +18,3 @@ export const selectFollowedSources = createSelector(
       ({ id, ownerId }) => athleteId && ownerId === athleteId && !decisions[id]?.deleted,
     ),
 );
-
-export const selectUndetailed = createSelector(
-  [selectFollowedSources, state => state.records.sourceDetail],
-  (sources, details) => sources.filter(({ id }) => !details[id]),
-);
-
-export const selectDetailProgress = createSelector(
-  [selectFollowedSources, selectUndetailed],
-  (sources, undetailed) => ({ total: sources.length, done: sources.length - undetailed.length }),
-);

@@ -5,10 +5,10 @@ import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectDetailProgress } from '../../store/imports/index.js';
 import { Working } from '../../components/connections/Working.js';
 
-function DetailProgress({ resumeAt, tint }) {
+function DetailProgress({ id, resumeAt, tint }) {
   const t = useTranslate();
   const format = useFormat();
-  const { done, total } = useSelector(selectDetailProgress);
+  const { done, total } = useSelector(state => selectDetailProgress(state, id));
   if (done === total) return null;
   return (
     <Working
@@ -23,7 +23,7 @@ function DetailProgress({ resumeAt, tint }) {
   );
 }
 
-export function StravaProgress({ provider }) {
+export function ImportProgress({ provider }) {
   const t = useTranslate();
   if (provider.hasHistory) return <DetailProgress {...provider} />;
   return (
