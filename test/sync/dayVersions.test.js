@@ -118,6 +118,13 @@ describe.each([
     await expectMonday(asMissed(asked));
   });
 
+  test('its day stands after its clock was years behind for two days', async () => {
+    await reschedule(tablet, MONDAYS_TOO);
+    await look(tablet, SUNDAY);
+    for (const date of [MONDAY, '2022-02-09', '2022-02-10']) await look(phone, date);
+    await expectMonday([]);
+  });
+
   test('the day as it ended replaces what a wrong clock had made of it', async () => {
     await look(phone, MONDAY);
     await look(phone, '2027-01-21', () => syncInTurn(phone, tablet));

@@ -77,7 +77,7 @@ function diaryEntry(state) {
   const trained = daysNowTrained({ dayOf: state.records.day, today }, past);
   return {
     put: { day: [...trained, ...ended], mark: selectMarksToStore(state) },
-    local: visitsToStore(state, () => idsDueToday(state)),
+    local: visitsToStore(state, { idsDueToday, hasLivedADay: ended.length > 0 }),
   };
 }
 

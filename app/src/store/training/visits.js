@@ -17,15 +17,20 @@ export function selectLastVisit(state) {
 function sightOf(state, idsDueToday) {
   const today = selectToday(state);
   if (selectIsLooking(state)) return { seenOn: today };
-  const { seenOn, seenIds = seenOn === today ? idsDueToday() : null } = selectLastVisit(state);
+  const { seenOn, seenIds = seenOn === today ? idsDueToday(state) : null } = selectLastVisit(state);
   return seenOn <= today && { seenOn, seenIds };
 }
 
+/** A clock that fell back was right to, once a day has been lived by it. */
+function fallOf(state, hasLivedADay) {
+  const { visit = NEVER, clockFellFrom } = state.local;
+  const earlier = hasLivedADay ? [visit] : [visit, clockFellFrom];
+  return earlier.find(each => each?.openedOn > selectToday(state)) ?? null;
+}
+
 /** The local values that note this visit, unless they are stored already. */
-export function visitsToStore(state, idsDueToday) {
-  const { visit: stored = NEVER } = state.local;
+export function visitsToStore(state, { idsDueToday, hasLivedADay }) {
   const visit = { openedOn: selectToday(state), ...sightOf(state, idsDueToday) };
-  if (isEqual(visit, stored)) return undefined;
-  if (visit.openedOn === stored.openedOn) return { visit };
-  return { visit, clockFellFrom: visit.openedOn < stored.openedOn ? stored : null };
+  if (isEqual(visit, state.local.visit)) return undefined;
+  return { visit, clockFellFrom: fallOf(state, hasLivedADay) };
 }
