@@ -1,4 +1,4 @@
-import { createContext, useContext, useDeferredValue, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DarkTheme, GUTTER, PALETTES, RADIUS, useIsTextLarge } from '../../theme/index.js';
@@ -61,15 +61,11 @@ function Toast({ toast, setToast, lift }) {
 
 export function Toasts({ children }) {
   const [toast, setToast] = useState(null);
-  // What the tap did is drawn first.
-  const shown = useDeferredValue(toast);
   const [lift, setLift] = useState(0);
   return (
     <ToastContext value={setToast}>
       <ToastLiftContext value={setLift}>{children}</ToastLiftContext>
-      <DarkTheme>
-        {toast && shown && <Toast toast={shown} setToast={setToast} lift={lift} />}
-      </DarkTheme>
+      <DarkTheme>{toast && <Toast toast={toast} setToast={setToast} lift={lift} />}</DarkTheme>
     </ToastContext>
   );
 }
