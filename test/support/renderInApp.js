@@ -10,9 +10,10 @@ const DEVICE = { locale: { languageTag: 'en-GB', usesMetric: true, uses24HourClo
 /** Renders one component with the theme, English texts and an empty store. */
 export function renderInApp(element, services = {}) {
   const store = configureStore({ reducer: { records: recordsReducer, device: () => DEVICE } });
-  return render(
+  const rendered = render(
     <AppProviders runtime={{ services, i18n: createI18n() }}>
       <Provider store={store}>{element}</Provider>
     </AppProviders>,
   );
+  return { ...rendered, store };
 }
