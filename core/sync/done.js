@@ -29,6 +29,13 @@ export function witnessOf(marks) {
   return maxBy(timed.length ? timed : marks, doneTimeOf);
 }
 
+/** A mark that is Done with the workout, the day and the time of the `witness`. */
+export function doneAs(witness, mark) {
+  const done = { ...omit(mark, AS_DONE), ...pick(witness, AS_DONE), status: 'done' };
+  const doneS = doneTimeOf(witness);
+  return doneTimeOf(done) === doneS ? done : { ...done, actualDurationS: doneS };
+}
+
 /** A session that only one side knew to be trained stays as it was trained. */
 function keepingTrained(merged, earlier, later) {
   const trained = [earlier, later].filter(mark => mark?.trainedOn);
@@ -50,9 +57,5 @@ export function keepingDone(merged, earlier, later) {
     ...(isNewsTo(later, earlier) ? [earlier] : []),
     ...(isNewsTo(earlier, later) ? [later] : []),
   ]);
-  if (!witness) return { ...merged, status: 'done' };
-
-  const done = { ...omit(merged, AS_DONE), ...pick(witness, AS_DONE), status: 'done' };
-  const doneS = doneTimeOf(witness);
-  return doneTimeOf(done) === doneS ? done : { ...done, actualDurationS: doneS };
+  return witness ? doneAs(witness, merged) : { ...merged, status: 'done' };
 }

@@ -42,6 +42,16 @@ test.each([
   }
 });
 
+test('Done on both phones counts once, and minutes that were taken back not at all', () => {
+  const slip = doneOn('b', { actualDurationS: 4200 });
+  const crossed = [
+    [OPEN, doneOn('a')],
+    [OPEN, slip],
+  ];
+  expect(partedMarks(after('mark', OPEN, crossed))).toEqual([{ ...slip, doneIds: ['b', 'a'] }]);
+  expect(after('mark', OPEN, [...crossed, [slip, OPEN]])).toEqual(doneOn('a'));
+});
+
 describe('Done on two days', () => {
   const [first, moved] = [doneOn('a'), doneOn('b', { movedTo: '2027-01-06' })];
   const crossed = [

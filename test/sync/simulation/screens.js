@@ -18,7 +18,7 @@ export const sportOf = ({ coached }) => sportsOfSession(coached)[0];
 export const nameOf = session =>
   `the ${sportOf(session)} ${session.id.replace(session.planId, session.planId.slice(0, 4))}`;
 
-/** A session that was Done on two days shows twice, the second time under a longer id. */
+/** A session that was Done on two days, or in two sports, shows twice, the second time under a longer id. */
 export const stemsFrom = ({ id }, first) => id === first.id || id.startsWith(`${first.id}.`);
 
 export const dayOf = outcome => outcome?.doneOn ?? outcome?.recordedOn;
@@ -31,7 +31,12 @@ function markOf({ status, date, doneS, activityId }) {
 
 export const aboutSession = (session, what, read) => ({
   name: `${what} of ${nameOf(session)}`,
-  read: ({ sessionNamed }) => sessionNamed[nameOf(session)] && read(sessionNamed[nameOf(session)]),
+  read({ sessions, sessionNamed }) {
+    const shown =
+      sessionNamed[nameOf(session)] ??
+      sessions.find(each => stemsFrom(each, session) && sportOf(each) === sportOf(session));
+    return shown && read(shown);
+  },
 });
 
 export const outcomeOf = session => ({

@@ -74,7 +74,9 @@ async function complete(hand, session) {
 export async function trainToday(hand) {
   const { sessions, today } = viewOf(hand.phone);
   for (const session of sessions.filter(each => each.date === today && isOpen(each))) {
-    if (hand.dice.chance(0.85)) await complete(hand, session);
+    // A recording may have completed another session than it was meant for.
+    const isLeft = !viewOf(hand.phone).sessionNamed[nameOf(session)]?.activityId;
+    if (hand.dice.chance(0.85) && isLeft) await complete(hand, session);
   }
 }
 
