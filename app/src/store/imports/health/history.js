@@ -8,14 +8,17 @@ import { readWorkouts, removeGone } from './saveWorkouts.js';
 import { healthSourceId, workoutIdOf } from './toSource.js';
 
 // Each write makes the app go over the whole history, so several pages share one.
-const MOST_WORKOUTS = 200;
+const MOST_LISTED = 200;
+// More would hold up the screen while they are stored, and again while they are sent.
+const MOST_WITH_CURVES = 100;
 // A disconnect, or an opened activity, waits for the step.
 const LONGEST_STEP_MS = 2000;
 const END_OF_TIME = '9999-12-31';
 
-function beginStep() {
+function beginStep({ listsOnly }) {
+  const most = listsOnly ? MOST_LISTED : MOST_WITH_CURVES;
   const endMs = Date.now() + LONGEST_STEP_MS;
-  return { pause: paced(), hasRoom: taken => taken.length < MOST_WORKOUTS && Date.now() < endMs };
+  return { listsOnly, pause: paced(), hasRoom: taken => taken.length < most && Date.now() < endMs };
 }
 
 /** Of two pages that name the same workout, the later one is right. */
@@ -61,7 +64,7 @@ export const importChanges =
   async (dispatch, getState, { health }) => {
     const { cursor, hasHistory } = selectConnection(getState(), 'health');
     // Recordings are most of the work, and can wait, unless finding a workout again costs quota.
-    const step = { ...beginStep(), listsOnly: !hasHistory && !health.hasQuota };
+    const step = beginStep({ listsOnly: !hasHistory && !health.hasQuota });
     let pages = await dispatch(readPage(cursor, step));
     const [failure] = await attemptAsync(async () => {
       while (pages.hasMore && step.hasRoom(pages.workouts)) {
@@ -80,7 +83,7 @@ const newestFirst = (one, other) => (one.startAt < other.startAt) - (one.startAt
 const importRecordings =
   () =>
   async (dispatch, getState, { health }) => {
-    const step = beginStep();
+    const step = beginStep({ listsOnly: false });
     const items = [];
     let recordingsBefore;
     for (const source of [...selectUndetailed(getState(), 'health')].sort(newestFirst)) {
