@@ -46,19 +46,19 @@ export const renewVersions = (db, userId, kind, copies) =>
     [userId, kind, stampsJson(copies)],
   );
 
-/** Notes entries as applied. Gives the new position, and the `changes` above `cursor`, if given. */
-export async function giveReceipt(db, userId, entryIds, cursor) {
+/** Notes entries as applied. Gives their receipt, and the `changes` that they made after `version`. */
+export async function giveReceipt(db, userId, entryIds, version) {
   const { rows } = await db.query({
     name: 'giveReceipt',
     text: `WITH applied AS (INSERT INTO applied_entries SELECT $1, unnest($2::uuid[])),
              receipt AS (INSERT INTO receipts (user_id) VALUES ($1) RETURNING id)
            UPDATE users SET last_entry_id = (TABLE receipt), entry_count = entry_count + cardinality($2)
            WHERE id = $1
-           RETURNING (latest_version($1)).latest, last_entry_id AS "lastEntryId", to_json(ARRAY(
-             SELECT json_build_object('kind', kind, 'id', id, 'stamps', ${STAMPS})
+           RETURNING last_entry_id AS "lastEntryId", to_json(ARRAY(
+             SELECT json_build_object('kind', kind, 'id', id, 'version', version, 'stamps', ${STAMPS})
              FROM record_versions WHERE user_id = $1 AND version > $3 ORDER BY version
            )) AS changes`,
-    values: [userId, entryIds, cursor],
+    values: [userId, entryIds, version],
   });
   return rows[0];
 }

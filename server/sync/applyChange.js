@@ -37,7 +37,6 @@ function mergerOf(kind, entry, { now, writtenParts }) {
 async function applyKind(db, userId, kind, entry, sender) {
   const removals = (entry.remove?.[kind] ?? []).map(id => [id, null]);
   const sent = new Map([...removals, ...byId(entry.put?.[kind])]);
-  if (!sent.size) return;
   const storedCopies = byId(await readCopies(db, userId, kind, [...sent.keys()]));
   const merge = mergerOf(kind, entry, sender);
 
@@ -66,5 +65,8 @@ export async function applyChange(db, userId, entry, sender) {
     await removeOthersOfPlan(db, userId, kind, idsOf(entry.put[kind]), entry.replan);
   }
   // In this order a plan comes before its parts.
-  for (const kind of RECORD_KINDS) await applyKind(db, userId, kind, entry, sender);
+  for (const kind of RECORD_KINDS) {
+    const isTouched = entry.put?.[kind]?.length || entry.remove?.[kind]?.length;
+    if (isTouched) await applyKind(db, userId, kind, entry, sender);
+  }
 }

@@ -19,14 +19,15 @@ async function pushInTurn(db, userId, request, { quotaMb, withSavepoints }) {
   const turn = { ...before, isFull, withSavepoints };
   const { appliedIds, refused, needsEcho } = await applyEntries(db, userId, request, turn);
 
+  const { lastEntryId, changes = [] } = appliedIds.length
+    ? await giveReceipt(db, userId, appliedIds, before.latest)
+    : before;
+  const latest = changes.at(-1)?.version ?? before.latest;
+
   // A phone that was up to date has no use for an echo of its own entries, only for their stamps.
   const holdsAll = request.cursor === before.latest && !needsEcho;
-  const after = appliedIds.length
-    ? await giveReceipt(db, userId, appliedIds, holdsAll ? request.cursor : null)
-    : before;
-  const { latest, lastEntryId, changes = [] } = after;
-  const cursor = holdsAll ? latest : request.cursor;
-  return { latest, lastEntryId, cursor, refused, put: {}, remove: {}, stamps: stampsOf(changes) };
+  const [cursor, stamps] = holdsAll ? [latest, stampsOf(changes)] : [request.cursor, {}];
+  return { latest, lastEntryId, cursor, refused, put: {}, remove: {}, stamps };
 }
 
 /** Stores a request's entries in one transaction, and gives a reply that holds no records. */
