@@ -1,8 +1,10 @@
+import { isEqual } from 'es-toolkit';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Stack, Text } from '../ui/index.js';
 
 /** Names a chart's colours. Each of `items` is `{label, color, value?}`. */
-export function Legend({ items }) {
+export const Legend = memo(function Legend({ items }) {
   return (
     <View style={styles.legend}>
       {items.map(({ label, color, value }) => (
@@ -16,7 +18,7 @@ export function Legend({ items }) {
       ))}
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 4 },

@@ -6,12 +6,16 @@ import { termsOf } from '../../format/terms.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { translatorOf } from '../../i18n/translatorOf.js';
 
+function Term({ term, onOpen }) {
+  const label = useTranslate()(`terms.${term}.title`);
+  return <Button small variant="secondary" label={label} onPress={() => onOpen(term)} />;
+}
+
 /** Each word of the trade on a session's page, to be opened. */
 export function Terms({ session }) {
   const t = useTranslate();
   const { i18n } = useContext(I18nContext);
-  const { title, sport, blocks } = session;
-  const terms = termsOf({ title, sport, blocks }, useBlockTexts(session), translatorOf(i18n, 'en'));
+  const terms = termsOf(session, useBlockTexts(session), translatorOf(i18n, 'en'));
   const [open, setOpen] = useState(null);
   return (
     <Stack gap={8} testID="terms">
@@ -20,13 +24,7 @@ export function Terms({ session }) {
       </Text>
       <Stack row wrap gap={8}>
         {terms.map(term => (
-          <Button
-            key={term}
-            small
-            variant="secondary"
-            label={t(`terms.${term}.title`)}
-            onPress={() => setOpen(term)}
-          />
+          <Term key={term} term={term} onOpen={setOpen} />
         ))}
       </Stack>
       {open && (

@@ -1,14 +1,16 @@
+import { isEqual } from 'es-toolkit';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Flag } from '../../../components/ui/icons.js';
 import { Icon, Stack, Text, Touchable } from '../../../components/ui/index.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { RADIUS, themedStyles, TOUCH_SIZE, useColors } from '../../../theme/index.js';
 
-/** The week at a glance: a dot for each session, filled once it is done. */
-export function WeekStrip({ days, onPress }) {
+const Day = memo(function Day({ day, onPress }) {
   const styles = useStyles();
   const colors = useColors();
   const format = useFormat();
+  const { date, number, sessions, isToday, isRaceDay, isInPlan } = day;
 
   function dotOf({ sport, status }, index) {
     const color = ['planned', 'done'].includes(status) ? colors.sport[sport] : colors.track;
@@ -25,32 +27,38 @@ export function WeekStrip({ days, onPress }) {
   }
 
   return (
-    <Stack row gap={0} style={styles.week}>
-      {days.map(({ date, weekday, number, sessions, isToday, isRaceDay, isInPlan }) => (
-        <Touchable
-          key={weekday}
-          aria-label={format.date(date, 'long')}
-          disabled={!isInPlan}
-          onPress={() => onPress(date)}
-          style={styles.day}
-        >
-          <Text variant="caption" tone="second" maxFontSizeMultiplier={1.2}>
-            {format.date(date, 'weekdayShort')}
-          </Text>
-          {/* Android would make this view only once it has a colour, and without its radius. */}
-          <View collapsable={false} style={[styles.circle, isToday && styles.today]}>
-            <Text variant="button" tone={isToday ? 'onAccent' : 'main'} maxFontSizeMultiplier={1.2}>
-              {number}
-            </Text>
-          </View>
-          <View style={styles.dots}>
-            {isRaceDay ? (
-              <Icon of={Flag} size={12} strokeWidth={3} color={colors.accentText} />
-            ) : (
-              sessions.map(dotOf)
-            )}
-          </View>
-        </Touchable>
+    <Touchable
+      aria-label={format.date(date, 'long')}
+      disabled={!isInPlan}
+      onPress={() => onPress(date)}
+      style={styles.day}
+    >
+      <Text variant="caption" tone="second" maxFontSizeMultiplier={1.2}>
+        {format.date(date, 'weekdayShort')}
+      </Text>
+      {/* Android would make this view only once it has a colour, and without its radius. */}
+      <View collapsable={false} style={[styles.circle, isToday && styles.today]}>
+        <Text variant="button" tone={isToday ? 'onAccent' : 'main'} maxFontSizeMultiplier={1.2}>
+          {number}
+        </Text>
+      </View>
+      <View style={styles.dots}>
+        {isRaceDay ? (
+          <Icon of={Flag} size={12} strokeWidth={3} color={colors.accentText} />
+        ) : (
+          sessions.map(dotOf)
+        )}
+      </View>
+    </Touchable>
+  );
+}, isEqual);
+
+/** The week at a glance: a dot for each session, filled once it is done. */
+export function WeekStrip({ days, onPress }) {
+  return (
+    <Stack row gap={0} style={useStyles().week}>
+      {days.map(day => (
+        <Day key={day.weekday} day={day} onPress={onPress} />
       ))}
     </Stack>
   );
