@@ -33,7 +33,7 @@ export function changeSetting(hand) {
 }
 
 export const aboutPlan = ({ id }, field) => ({
-  name: `${field} of plan ${id.slice(0, 4)}`,
+  name: `${field} of plan ${id.slice(0, 8)}`,
   read: ({ plans }) => plans.find(plan => plan.id === id)?.[field] ?? null,
 });
 

@@ -16,7 +16,7 @@ export const sportOf = ({ coached }) => sportsOfSession(coached)[0];
 
 /** With its sport, in case an id passes to another session. */
 export const nameOf = session =>
-  `the ${sportOf(session)} ${session.id.replace(session.planId, session.planId.slice(0, 4))}`;
+  `the ${sportOf(session)} ${session.id.replace(session.planId, session.planId.slice(0, 8))}`;
 
 /** A session that was Done on two days, or in two sports, shows twice, the second time under a longer id. */
 export const stemsFrom = ({ id }, first) => id === first.id || id.startsWith(`${first.id}.`);

@@ -30,7 +30,7 @@ const placingOf = ({ id }) => ({
 });
 
 const resultOf = ({ id }) => ({
-  name: `the result of plan ${id.slice(0, 4)}`,
+  name: `the result of plan ${id.slice(0, 8)}`,
   read({ state }) {
     const result = state.records.raceResult[id];
     return result ? [result.finishS, result.partsS] : 'absent';
