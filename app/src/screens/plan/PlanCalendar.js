@@ -55,7 +55,7 @@ export function PlanCalendar({ plan }) {
   const t = useTranslate();
   const format = useFormat();
   const today = useSelector(selectToday);
-  const isFollowed = useSelector(selectFollowedPlan) === plan;
+  const isFollowed = useSelector(selectFollowedPlan)?.id === plan.id;
   const waitingText = useWaitingText(plan);
   const weeks = useSelector(state => selectSeasonWeeks(state, plan.id));
   const [chosenMonday, setChosenMonday] = useState(null);
