@@ -80,4 +80,6 @@ test.each([
   await fc
     .assert(fc.asyncProperty(odd, importsBoth), { seed: 3, numRuns: 150 })
     .finally(runtime.close);
+  // The store tells of its last write in the next frame, which must come before Jest has gone.
+  await new Promise(requestAnimationFrame);
 });
