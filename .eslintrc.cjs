@@ -79,6 +79,10 @@ module.exports = {
             message: 'VoiceOver can adjust only accessibilityRole="adjustable".',
           },
           {
+            selector: 'JSXElement > JSXExpressionContainer > Literal[value=" "]',
+            message: 'Outside <Text>, even a space is an error on a phone.',
+          },
+          {
             selector: 'ImportSpecifier[imported.name="StatusBar"]',
             message: "It does nothing from iOS 27. Use the screen's statusBarStyle option.",
           },

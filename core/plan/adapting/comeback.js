@@ -84,6 +84,7 @@ function fitInto(slots, mostS, fewest) {
     for (const slot of group) if (slot.durationS < slot.mostS) slot.adjustment = 'comeback';
   }
   fit(others, Math.max(mostS - timeOf(long), 0));
+  // The others may run a step over their room, which the long ones don't pay for.
   fit(long, mostS - Math.max(timeOf(others) - DURATION_STEP_S, 0));
 }
 

@@ -28,7 +28,7 @@ export function RecordsCard() {
 
   return (
     <ProgressCard icon={Trophy} tint={colors.warning} title={title} terms={TERMS}>
-      <Records />{' '}
+      <Records />
     </ProgressCard>
   );
 }
