@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { date, id, instant, name, record, seconds, weekday } from './fields.js';
+import { ownWeek } from './seasonRecords.js';
 import { ENDURANCE_SPORTS, INTENSITIES, LEVELS, PLAN_TYPES, POOL_LENGTHS_M } from './vocabulary.js';
 import { workoutFields } from './workoutFields.js';
 
@@ -56,6 +57,15 @@ const goalFields = {
 
 export const goal = z.looseObject(goalFields);
 
+/** Where a plan or schedule put its sessions, by id, in the own weeks that were there before it. */
+export const ownWeeksShown = z
+  .array(
+    ownWeek
+      .pick({ id: true, minutes: true, poolDays: true })
+      .extend({ revision: id, dates: z.record(id, date) }),
+  )
+  .optional();
+
 /** Stored as it was made. Its goal changes by `planChange` records. */
 export const plan = record({
   ...goalFields,
@@ -65,6 +75,7 @@ export const plan = record({
   isOnlyPlan: z.boolean().optional(),
   // Whether it takes over by itself after an earlier race. Release 1.0's plans don't.
   waits: z.boolean().optional(),
+  ownWeeksShown,
   createdAt: instant,
 });
 

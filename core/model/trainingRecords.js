@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { date, id, instant, name, record, seconds } from './fields.js';
-import { goal, session } from './planRecords.js';
+import { goal, ownWeeksShown, session } from './planRecords.js';
 import { ENDURANCE_SPORTS, FEELS, LONGEST_NOTE } from './vocabulary.js';
 
 /** The thresholds, zones and equipment that gave a session its targets. */
@@ -46,6 +46,10 @@ export const day = record({
   // By session id, where the athlete eased or shortened one.
   ownWorkouts: z.record(id, session.partial()).optional(),
   targets: targets.nullish(),
+  // By session id, where one was done before the day's targets changed.
+  ownTargets: z.record(id, targets).optional(),
+  // Its sessions that an activity of another day had completed.
+  creditedIds: z.array(id).optional(),
   doneCount: z.int().nonnegative(),
   // The last date, up to this one, on which its phone knew the athlete to have looked at the app.
   seenOn: date.nullish(),
@@ -78,6 +82,7 @@ export const planChange = record({
     .array(z.looseObject({ weekStart: date, plainS: z.number(), weekS: z.number() }))
     .max(110)
     .optional(),
+  ownWeeksShown,
   // The rest of the week in which a released plan was upgraded.
   sessions: z.array(session).max(50).optional(),
 });

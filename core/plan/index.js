@@ -2,6 +2,7 @@ export { blocksSport, comebackRamp, LONG_ABSENCE_DAYS } from './adapting/absence
 export { changeProblems, raceDateRange } from './change/changeProblems.js';
 export { previewReschedule } from './change/previewReschedule.js';
 export { planChange, reschedulePlan } from './change/reschedulePlan.js';
+export { ownWeeksShownIn } from './change/whatStays.js';
 export { generatePlan } from './generatePlan.js';
 export { withChanges } from './goal/changes.js';
 export { defaultSessionsPerWeek, usualMostHours } from './goal/defaults.js';

@@ -26,11 +26,11 @@ function settlerOf({ plan, marks, activities, timeOff, today }) {
   const activitiesOn = groupBy(activities, activity => activity.localDate);
   const known = settledDaysOf(plan);
 
-  function settle(date, { sessions, targets, ownWorkouts }, finished, recorded) {
-    const shown = (coached, ownTargets = targets) =>
+  function settle(date, { sessions, targets, ownTargets, ownWorkouts }, finished, recorded) {
+    const shown = (coached, itsTargets = ownTargets?.[coached.id] ?? targets) =>
       shownSession(coached, markOf[coached.id], {
         date,
-        targets: ownTargets,
+        targets: itsTargets,
         lived: ownWorkouts?.[coached.id],
         excused: excuseFor(coached, date, timeOff),
       });
@@ -124,15 +124,19 @@ function outingsOf({ activities, today }, lived) {
 }
 
 const isOfAnotherVersion = ({ id, planId, date, coached }, day) =>
-  planId !== day.planId || (coached.date === date && !day.sessions.some(each => each.id === id));
+  planId !== day.planId ||
+  (coached.date === date &&
+    !day.sessions.some(each => each.id === id) &&
+    !day.creditedIds?.includes(id));
 
 /**
  * A phone that was apart may have stored a day after the plan's end, or other than the athlete
- * trained it. Neither has a miss.
+ * trained it. Neither has a miss. After the plan's end, a day that nobody trained by is no day: a
+ * clock that ran ahead leaves such days, and nothing replaces them.
  */
 function livedSessions({ days, periods = NONE, today }, { settled, finishedDates }) {
   const dayOf = keyBy(
-    days.filter(({ id }) => id < today),
+    days.filter(({ id, doneCount }) => id < today && (doneCount > 0 || isFollowedOn(periods, id))),
     day => day.id,
   );
   return union(Object.keys(dayOf), finishedDates)

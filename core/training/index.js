@@ -3,7 +3,7 @@ export { calendarOf, inSessionOrder, pastOf, plannerFacts } from './calendar.js'
 export { CURRENT_HOURS_DAYS, currentWeeklyHours } from './currentHours.js';
 export * from './following.js';
 export { takingOverOn, withHandovers } from './handover.js';
-export { datesToStore, daysNowTrained, daysToStore } from './livedDays.js';
+export { datesToStore, daysNowTrained, daysToStore, withTargets } from './livedDays.js';
 export { canMove, moveJudge, placingVerdict } from './moves.js';
 export { makeUpOffer, weekdayOffer } from './offers.js';
 export { isFinished } from './outcome.js';

@@ -1,8 +1,17 @@
 // A day that is over is stored with its sessions as they were last planned.
-import { compact, groupBy, intersection, partition } from 'es-toolkit';
+import {
+  compact,
+  groupBy,
+  intersection,
+  isEmptyObject,
+  isEqual,
+  omitBy,
+  partition,
+} from 'es-toolkit';
 import { addDays, datesBetween } from '../calendar/index.js';
 import { idsOf } from '../model/index.js';
 import { calendarOf } from './calendar.js';
+import { isFollowedOn } from './following.js';
 import { ownWorkoutOf } from './outcome.js';
 import { isSeenLater, replacesDay } from './dayVersions.js';
 
@@ -14,6 +23,10 @@ export const pastDates = ({ periods, today }) =>
 /** One date of a season's `sessions`. */
 export function dayRecord({ plan, today }, date, sessions) {
   const own = sessions.filter(session => session.date === date);
+  const ownTargets = own.filter(each => each.targets).map(each => [each.id, each.targets]);
+  const credited = sessions.filter(
+    each => each.coached.date === date && each.date !== date && each.linkedSourceIds?.length,
+  );
   return {
     id: date,
     planId: plan.id,
@@ -21,9 +34,19 @@ export function dayRecord({ plan, today }, date, sessions) {
     ownWorkouts: Object.fromEntries(
       own.filter(ownWorkoutOf).map(each => [each.id, ownWorkoutOf(each)]),
     ),
+    ...(ownTargets.length > 0 && { ownTargets: Object.fromEntries(ownTargets) }),
+    ...(credited.length > 0 && { creditedIds: idsOf(credited) }),
     doneCount: own.filter(isDone).length,
     storedOn: today,
   };
+}
+
+/** A day with the `targets` that it ended on. A session that was done before they changed keeps its own. */
+export function withTargets({ ownTargets = {}, ...day }, targets) {
+  const earlier = omitBy(ownTargets, each => isEqual(each, targets));
+  return day.sessions.length
+    ? { ...day, targets, ...(!isEmptyObject(earlier) && { ownTargets: earlier }) }
+    : day;
 }
 
 /** The athlete's last look at the plan that a phone had on a date: its own, or one it had heard of. */
@@ -66,9 +89,10 @@ export function daysToStore(facts) {
 }
 
 /** The stored days that a late mark or import shows to have been trained by. */
-export const daysNowTrained = ({ dayOf, today }, sessions) =>
+export const daysNowTrained = ({ dayOf, periods, today }, sessions) =>
   Object.entries(groupBy(sessions.filter(isDone), session => session.date))
     .filter(([date, done]) => date < today && done.length > dayOf[date]?.doneCount)
+    .filter(([date]) => isFollowedOn(periods, date))
     .flatMap(([date, done]) => {
       const day = dayOf[date];
       const doneCount = intersection(idsOf(done), idsOf(day.sessions)).length;

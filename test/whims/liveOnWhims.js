@@ -16,6 +16,7 @@ import { SESSION_WHIMS } from './sessionWhims.js';
 const DAYS = 56;
 const WHIMS = { ...SESSION_WHIMS, ...ACTIVITY_WHIMS, ...PLAN_WHIMS };
 const MENU = [...Object.keys(WHIMS), 'move', 'move', 'place', 'place', 'credit', 'recordOnAnyDay'];
+const UNLOGGED = ['thunk', 'preview', 'weeks', 'restores'];
 const UNTOLD = ['blocks', 'coached', 'zones', 'targets', 'recipe', 'activities', 'sources'];
 
 const briefly = value =>
@@ -28,12 +29,10 @@ function unlessRefused(error) {
 /** Runs a step's thunk, which the app is free to refuse, and holds the app to every promise. */
 async function take(life, name, step) {
   const { phone, view: before } = life;
-  life.log.push({
-    date: phone.today(),
-    name,
-    ...omit(step, ['thunk', 'preview', 'weeks', 'restores']),
-  });
+  const entry = { date: phone.today(), name, ...omit(step, UNLOGGED) };
+  life.log.push({ ...entry, refused: true });
   const result = await phone.dispatch(step.thunk);
+  life.log.splice(-1, 1, entry);
   await phone.dispatch(keepDiary());
   life.view = phone.select(viewOf);
   for (const [promise, findBreach] of Object.entries(PROMISES)) {

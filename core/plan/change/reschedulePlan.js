@@ -8,13 +8,14 @@ import { planSeason } from '../season/planSeason.js';
 import { refuseUnreadyTuneUps } from '../tuneUps.js';
 import { changeNotices, hasShrunk } from './changeNotices.js';
 import { changeProblems, tuneUpsOnlyIn } from './changeProblems.js';
-import { bookingsOf, weeksKept, weeksToKeep } from './whatStays.js';
+import { bookingsOf, ownWeeksShownIn, weeksKept, weeksToKeep } from './whatStays.js';
 
 /** Lighter weeks, once chosen, last until the count of sessions changes again. */
 const staysLighter = (plan, to) =>
   !('sessionsPerWeek' in to) && Boolean(plan.changes?.at(-1)?.lighter);
 
-function withEdits(plan, edits, today, { id, at = `${today}T00:00:00.000Z`, lighter, staying }) {
+function withEdits(plan, edits, today, options) {
+  const { id, at = `${today}T00:00:00.000Z`, lighter, staying, ownWeeksShown } = options;
   const { changes = [] } = plan;
   const to = pickBy(edits, (value, field) => value !== undefined && !isEqual(value, plan[field]));
   const number = changes.length + 1;
@@ -28,6 +29,7 @@ function withEdits(plan, edits, today, { id, at = `${today}T00:00:00.000Z`, ligh
     figures: { from: pick(plan, Object.keys(to)), to },
     lighter: lighter ?? staysLighter(plan, to),
     ...(isSubset(SCHEDULE_FIELDS, Object.keys(to)) && staying),
+    ...(ownWeeksShown.length > 0 && { ownWeeksShown }),
   };
   return { change, plan: withChanges(plan, [...changes, change], today) };
 }
@@ -39,9 +41,10 @@ function withEdits(plan, edits, today, { id, at = `${today}T00:00:00.000Z`, ligh
 export function planChange(current, edits, facts, options = {}) {
   const { today } = facts;
   const before = planSeason(current, facts);
-  const edited = (fields, keptWeeks = weeksToKeep(before)) =>
+  const edited = (fields, keptWeeks = weeksToKeep(before), ownWeeksShown = []) =>
     withEdits(current, fields, today, {
       ...options,
+      ownWeeksShown,
       staying: { keptWeeks, bookings: bookingsOf(before) },
     });
   const trial = edited(edits);
@@ -49,7 +52,7 @@ export function planChange(current, edits, facts, options = {}) {
   refuseIfBlocked(changeProblems(current, trial.change.figures.to, today));
 
   const season = planSeason(trial.plan, facts);
-  const { change, plan } = edited(edits, weeksKept(season));
+  const { change, plan } = edited(edits, weeksKept(season), ownWeeksShownIn(season));
   refuseUnreadyTuneUps(tuneUpsOnlyIn(plan, current), season);
 
   function replan(further) {

@@ -1,5 +1,7 @@
 // What a change of schedule takes over from the season before it.
 import { dateOfDay, dayNumber, mondayOfDay } from '../../calendar/index.js';
+import { schedulesOf } from '../goal/changes.js';
+import { daysOfOwnWeek } from '../goal/ownWeeks.js';
 import { VOLUME_TOLERANCE } from '../limits.js';
 import { bookingOf } from '../week/bookedSessions.js';
 
@@ -26,3 +28,15 @@ export const bookingsOf = ({ sessions, logbook }) =>
     .filter(({ id, date }) => logbook.markOf[id] && dayNumber(date) >= mondayOfDay(logbook.today))
     .filter(({ tuneUpId }) => !tuneUpId)
     .map(session => bookingOf(session, logbook));
+
+/** Where the sessions of the athlete's own weeks now are, so that late news moves none of them. */
+export function ownWeeksShownIn(season) {
+  const { revision } = schedulesOf(season.plan).at(-1);
+  return weeksAhead(season).flatMap(({ week, sessions }) => {
+    const own = season.logbook.ownWeeksIn[week.monday]?.at(-1);
+    if (!own) return [];
+    const fitted = sessions.filter(each => each.revision === revision && each.date >= own.id);
+    const dates = Object.fromEntries(fitted.map(({ id, date }) => [id, date]));
+    return { ...daysOfOwnWeek(own), revision, dates };
+  });
+}

@@ -1,9 +1,9 @@
 // Fits a week's slots to the days that the athlete gave it. The season's line keeps the usual ones.
-import { clamp, keyBy, maxBy, sortBy, sumBy } from 'es-toolkit';
+import { clamp, maxBy, sortBy, sumBy } from 'es-toolkit';
 import { dateOfDay, dayNumber, MINUTE_S } from '../../calendar/index.js';
 import { floorToStepS } from '../../workouts/limits.js';
 import { limitTo } from '../adapting/growth.js';
-import { goalWithin } from '../goal/ownWeeks.js';
+import { datesShown, goalWithin } from '../goal/ownWeeks.js';
 import { WORTHWHILE_SESSION_S } from '../limits.js';
 import { allows, sessionsWithin, usualDays } from '../rhythm/availability.js';
 import { isRested, newSlot, shortestS } from '../rhythm/slot.js';
@@ -116,10 +116,7 @@ function rearranged(season, week, usual, current, own) {
   );
   const hardDays = standing.filter(each => each.isHard).map(({ date }) => dayNumber(date));
   hardDays.push(season.logbook.hardWork.latestDay);
-  const shown = keyBy(
-    own.shown?.filter(({ revision }) => revision === season.revision) ?? [],
-    ({ id }) => id,
-  );
+  const shown = datesShown(season.athlete.plan, season.revision, own);
   const fitting = { season, week, days, hardDays, shown, placed: [...staying] };
   const mustMove = slot =>
     !days[slot.index].room ||

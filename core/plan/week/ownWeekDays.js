@@ -40,7 +40,7 @@ export function dayFor(
     day =>
       day.room > 0 && allows(day, slot.sport) && (isUsual(day) || !day.isQuiet || !isDemanding),
   );
-  const wasShown = ({ id }, { index }) => shown[id]?.date === dateOfDay(week.monday + index);
+  const wasShown = ({ id }, { index }) => shown[id] === dateOfDay(week.monday + index);
   const shownDay = best.find(day => wasShown(slot, day));
   if (shownDay) return shownDay;
   best = best.filter(day => !waiting.some(other => wasShown(other, day)));

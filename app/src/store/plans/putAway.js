@@ -4,7 +4,12 @@ import { selectToday } from '../device/selectors.js';
 import { selectIsPremium } from '../premium/index.js';
 import { selectAll } from '../records/selectors.js';
 import { writeUndoable } from '../records/write.js';
-import { selectFollowedPlan, selectFollowingFromToday, selectPlan } from '../training/index.js';
+import {
+  selectFollowedPlan,
+  selectFollowingFromToday,
+  selectMarksAtChange,
+  selectPlan,
+} from '../training/index.js';
 import { selectActivePlans, selectAsArchived } from './selectors.js';
 
 /** Undo brings a plan back, and so needs a place for it. */
@@ -23,8 +28,11 @@ const makingRoom = change => async (dispatch, getState) => {
 export const archivePlans = planIds => async (dispatch, getState) => {
   const state = getState();
   const isFollowed = planIds.includes(selectFollowedPlan(state)?.id);
-  const following = isFollowed ? selectFollowingFromToday(state, null) : [];
-  return dispatch(makingRoom({ put: { plan: selectAsArchived(state, planIds), following } }));
+  const leaving = isFollowed && {
+    following: selectFollowingFromToday(state, null),
+    mark: selectMarksAtChange(state),
+  };
+  return dispatch(makingRoom({ put: { plan: selectAsArchived(state, planIds), ...leaving } }));
 };
 
 /** Recordings stay. If the plan was only chosen today, the one before it carries on. */

@@ -3,9 +3,11 @@ import { v4 as uuid } from 'uuid';
 import { selectToday } from '../device/selectors.js';
 import { write } from '../records/write.js';
 import {
+  keepOwnWeeksOf,
   selectFactsForNew,
   selectFollowedPlan,
   selectFollowingFromToday,
+  selectMarksAtChange,
   selectPlan,
 } from '../training/index.js';
 import {
@@ -47,9 +49,10 @@ export const createPlan =
       waits: !goal.noRace,
       isOnlyPlan: hasNoOtherPlan(getState(), replacing),
     };
-    await dispatch(
-      write({ put: { plan: [...selectAsArchived(getState(), replacing), made], following, test } }),
-    );
+    const plans = [...selectAsArchived(getState(), replacing), made];
+    const mark = follow ? selectMarksAtChange(getState()) : [];
+    await dispatch(write({ put: { plan: plans, following, mark, test } }));
+    await dispatch(keepOwnWeeksOf(plan.id));
     return plan;
   };
 
@@ -68,7 +71,7 @@ export const switchToPlan = planId => async (dispatch, getState) => {
     isOnlyPlan: hasNoOtherPlan(state, [planId]),
     startDate: [startDate, today].sort()[0],
   };
-  await dispatch(
-    write({ put: { plan: [plan], following: selectFollowingFromToday(state, planId) } }),
-  );
+  const following = selectFollowingFromToday(state, planId);
+  await dispatch(write({ put: { plan: [plan], following, mark: selectMarksAtChange(state) } }));
+  await dispatch(keepOwnWeeksOf(planId));
 };

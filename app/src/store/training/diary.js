@@ -7,14 +7,15 @@ import {
   isFinished,
   partedMarks,
   touchesRecords,
+  withTargets,
 } from '@tercet/core';
-import { noop } from 'es-toolkit';
+import { noop, unionBy } from 'es-toolkit';
 import { selectActivitiesBetween } from '../activities/selectors.js';
 import { selectToday } from '../device/selectors.js';
 import { selectAll } from '../records/selectors.js';
 import { writeFrom } from '../records/write.js';
-import { selectDaysToStore, selectPast } from './facts.js';
-import { selectChoices, selectFollowedPlan, selectPlans } from './planSelectors.js';
+import { selectDaysToStore, selectPast, selectStoredFacts } from './facts.js';
+import { selectChoices, selectFollowedPlan, selectPeriods, selectPlans } from './planSelectors.js';
 import { selectPlanSessions, selectSessionsOn } from './sessionSelectors.js';
 import { selectTargetsOn, trainedMark } from './targets.js';
 import { selectHasReleasedPlans, upgradePlans } from './upgrade.js';
@@ -26,7 +27,7 @@ const isKept = ({ activities, linkedSourceIds }, mark) =>
   activities.some(({ sources }) => sources.some(({ id }) => linkedSourceIds.includes(id)));
 
 /** A session that a recording completed today stays as it is, whatever changes later in the day. */
-export function selectMarksToStore(state) {
+function selectMarksToStore(state) {
   const today = selectToday(state);
   if (!selectActivitiesBetween(state, today, today).length) return [];
   return selectSessionsOn(state, today)
@@ -34,6 +35,18 @@ export function selectMarksToStore(state) {
       session => session.status === 'done' && !isKept(session, state.records.mark[session.id]),
     )
     .map(session => ({ ...state.records.mark[session.id], ...trainedMark(state, session) }));
+}
+
+/**
+ * Today's sessions as a change of schedule or plan finds them. One that is done stays. One that has
+ * lost its recording goes for good, so that the next recording doesn't bring it back.
+ */
+export function selectMarksAtChange(state) {
+  const { marks = [] } = selectStoredFacts(state, selectFollowedPlan(state)?.id) ?? {};
+  const reopened = marks.filter(
+    ({ id, trainedOn }) => !trainedOn && state.records.mark[id].trainedOn === selectToday(state),
+  );
+  return unionBy(selectMarksToStore(state), reopened, ({ id }) => id);
 }
 
 const handoversDue = state => ({
@@ -70,11 +83,12 @@ function diaryEntry(state) {
   const today = selectToday(state);
   const ended = selectPlans(state)
     .flatMap(({ id }) => selectDaysToStore(state, id))
-    .map(day =>
-      day.sessions.length ? { ...day, targets: selectTargetsOn(state, day.planId, day.id) } : day,
-    );
-  const past = selectPast(state, selectFollowedPlan(state)?.id) ?? [];
-  const trained = daysNowTrained({ dayOf: state.records.day, today }, past);
+    .map(day => withTargets(day, selectTargetsOn(state, day.planId, day.id)));
+  const planId = selectFollowedPlan(state)?.id;
+  const trained = daysNowTrained(
+    { dayOf: state.records.day, periods: selectPeriods(state, planId), today },
+    selectPast(state, planId) ?? [],
+  );
   return {
     put: { day: [...trained, ...ended], mark: selectMarksToStore(state) },
     local: visitsToStore(state, { idsDueToday, hasLivedADay: ended.length > 0 }),

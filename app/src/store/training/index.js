@@ -18,6 +18,6 @@ export * from './ownWeeks.js';
 export * from './schedule.js';
 export * from './replies.js';
 export * from './timeOff.js';
-export { keepDiary, selectMarksToStore } from './diary.js';
+export { keepDiary, selectMarksAtChange } from './diary.js';
 export { selectFactsForNew } from './facts.js';
 export { describeChange } from './describeChange.js';

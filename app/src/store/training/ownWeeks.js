@@ -10,13 +10,14 @@ import {
   isRestDay,
   mondayOf,
   ownWeekOn,
+  ownWeeksShownIn,
   rulesOut,
   sessionsBetween,
 } from '@tercet/core';
 import { isEqual, keyBy, partition, pick, sortBy, unionBy } from 'es-toolkit';
 import { selectToday } from '../device/selectors.js';
-import { writeUndoable } from '../records/write.js';
-import { selectFacts } from './facts.js';
+import { writeFrom, writeUndoable } from '../records/write.js';
+import { selectCalendar, selectFacts } from './facts.js';
 import { selectOwnWeeks, selectPlan } from './planSelectors.js';
 import { selectSessionsBetween } from './sessionSelectors.js';
 
@@ -110,4 +111,21 @@ export const changeWeeks = wish => async (dispatch, getState) => {
     shown: sessionsBetween(places, own.id, addDays(mondayOf(own.id), 6)),
   }));
   return dispatch(writeUndoable({ put: { ...put, ownWeek }, remove }));
+};
+
+/** A plan that is taken up lays out the own weeks that were there before it, once. */
+export const keepOwnWeeksOf = planId => async (dispatch, getState) => {
+  const monday = mondayOf(selectToday(getState()));
+  if (!selectOwnWeeks(getState()).some(({ id }) => id >= monday)) return;
+  await dispatch(
+    writeFrom(state => {
+      const plan = state.records.plan[planId];
+      const ownWeeksShown = unionBy(
+        ownWeeksShownIn(selectCalendar(state, planId).season),
+        plan.ownWeeksShown ?? [],
+        ({ id, revision }) => id + revision,
+      );
+      return { put: { plan: [{ ...plan, ownWeeksShown }] } };
+    }),
+  );
 };

@@ -10,7 +10,7 @@ import {
 import { unionBy } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
 import { writeFrom } from '../records/write.js';
-import { selectMarksToStore } from './diary.js';
+import { selectMarksAtChange } from './diary.js';
 import { selectFacts } from './facts.js';
 import { selectChoices, selectFollowedPlan, selectOwnChanges } from './planSelectors.js';
 import { selectPlanSessions } from './sessionSelectors.js';
@@ -19,7 +19,7 @@ function tryChange(state, { changes, options }, clock) {
   const plan = selectFollowedPlan(state);
   if (!plan) throw new Refusal('noPlanFollowed');
   const stored = selectFacts(state, plan.id);
-  const marks = unionBy(selectMarksToStore(state), stored.marks, mark => mark.id);
+  const marks = unionBy(selectMarksAtChange(state), stored.marks, mark => mark.id);
   const facts = { ...stored, marks };
   const record = { ...options, id: uuid(), at: clock.now().toISOString() };
   return { facts, ...planChange(plan, changes, plannerFacts(facts), record) };
@@ -55,6 +55,6 @@ export const applyScheduleChange =
           ({ date }) => date > change.date,
         );
         const redated = misdated.map(each => ({ ...each, date: change.date }));
-        return { put: { planChange: [...redated, change], mark: selectMarksToStore(state) } };
+        return { put: { planChange: [...redated, change], mark: selectMarksAtChange(state) } };
       }),
     );

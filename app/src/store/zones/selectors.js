@@ -16,7 +16,7 @@ import { selectToday, selectWording } from '../device/selectors.js';
 import { selectFinishedRaces } from '../race/results.js';
 import { selectAll } from '../records/selectors.js';
 import { selectFollowedPlan, selectPlan, selectPlans } from '../training/index.js';
-import { selectCustomZones, selectThresholdsAt } from './thresholds.js';
+import { selectCustomZones, selectLevelsWith, selectThresholdsAt } from './thresholds.js';
 
 export const selectTests = createSelector([selectAll('test')], newestTestsFirst);
 
@@ -30,10 +30,12 @@ export const selectThresholds = createSelector(
     selectThresholdsAt,
     selectTests,
     selectToday,
-    (state, planId) => planId !== selectFollowedPlan(state)?.id && state.records.plan[planId],
+    (state, planId) =>
+      planId !== selectFollowedPlan(state)?.id &&
+      selectLevelsWith(state, selectPlan(state, planId)),
   ],
-  (thresholdsAt, tests, today, otherPlan) =>
-    otherPlan ? thresholdsOn(tests, today, otherPlan) : thresholdsAt(today),
+  (thresholdsAt, tests, today, otherLevels) =>
+    otherLevels ? thresholdsOn(tests, today, otherLevels) : thresholdsAt(today),
 );
 
 export const selectZoneSets = createSelector([selectThresholds, selectCustomZones], zoneSets);

@@ -81,3 +81,9 @@ export const selectZonesAt = createSelector(
     return date => zonesOf(thresholdsAt(date));
   },
 );
+
+/** The levels that would hold if a plan were taken up. */
+export const selectLevelsWith = createSelector(
+  [selectPlansTakenUp, (_state, plan) => plan],
+  (takenUp, plan) => plan && levelsAfter([...takenUp, { plan }]),
+);
