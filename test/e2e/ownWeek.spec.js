@@ -123,7 +123,7 @@ test.describe('Sunday’s long run, done on Saturday,', () => {
     },
     async Activity(app) {
       await app.tab('Activities');
-      await shown(app, 'activity').click();
+      await shown(app, 'activity').last().click();
       await app.button('Link').last().click();
     },
     async Session(app) {
@@ -132,6 +132,23 @@ test.describe('Sunday’s long run, done on Saturday,', () => {
       await app.phone.getByRole('dialog').getByTestId('activity').click();
     },
   };
+
+  test('takes the place of Sunday’s Done only once the athlete has seen both times', async ({
+    app,
+  }) => {
+    const bothTimes = /You marked it done on Sunday, with \d.*only the recorded 50\smin will count/;
+    await app.setClock('2027-01-17T18:00');
+    await app.show('Today');
+    await app.button('Done').click();
+    await expect(shown(app, 'credit-question')).toContainText(bothTimes);
+
+    await LINKS.Activity(app);
+    await expect(app.phone.getByRole('alertdialog')).toContainText(bothTimes);
+    await app.button('No, I trained twice').click();
+    await app.button('Link').last().click();
+    await app.button('Yes, count it once').click();
+    await expect(shown(app, 'linked-session')).toContainText('Long run');
+  });
 
   for (const [screen, link] of Object.entries(LINKS)) {
     test(`is credited from ${screen}, and Sunday doesn’t ask for it again`, async ({ app }) => {

@@ -16,6 +16,10 @@ export default {
     question: 'War das „{{title}}“ vom {{day}}?',
     yes: 'Ja, anrechnen',
     no: 'Nein, das war extra',
+    replacesDone:
+      'Du hast die Einheit am {{day}} mit {{marked}} als erledigt markiert. Ist es dasselbe Training, zählt nur die Aufzeichnung mit {{recorded}}.',
+    once: 'Ja, einmal zählen',
+    twice: 'Nein, ich habe zweimal trainiert',
     counted: 'Angerechnet auf den Tag, an dem du trainiert hast.',
   },
   ownWeek: {

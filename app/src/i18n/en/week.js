@@ -16,6 +16,10 @@ export default {
     question: 'Was this {{day}}’s “{{title}}”?',
     yes: 'Yes, count it',
     no: 'No, it was extra',
+    replacesDone:
+      'You marked it done on {{day}}, with {{marked}}. If it is the same training, only the recorded {{recorded}} will count.',
+    once: 'Yes, count it once',
+    twice: 'No, I trained twice',
     counted: 'Counted on the day you did it.',
   },
   ownWeek: {

@@ -16,6 +16,10 @@ export default {
     question: 'Était-ce la séance de {{day}}, «\u00a0{{title}}\u00a0»\u00a0?',
     yes: 'Oui, la compter',
     no: 'Non, c’était en plus',
+    replacesDone:
+      'Vous l’avez marquée comme faite {{day}}, avec {{marked}}. Si c’est le même entraînement, seul l’enregistrement de {{recorded}} comptera.',
+    once: 'Oui, la compter une fois',
+    twice: 'Non, j’en ai fait deux',
     counted: 'Comptée le jour où vous l’avez faite.',
   },
   ownWeek: {

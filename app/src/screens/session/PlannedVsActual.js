@@ -3,26 +3,26 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { ActivityRow } from '../../components/activities/ActivityRow.js';
 import { ComparisonCard } from '../../components/activities/ComparisonCard.js';
 import { UnlinkOffer } from '../../components/activities/UnlinkOffer.js';
+import { useLink } from '../../components/activities/useLink.js';
 import { DebriefCard } from '../../components/debrief/DebriefCard.js';
 import { FeelPicker } from '../../components/debrief/FeelPicker.js';
 import { useDebrief } from '../../components/debrief/useDebrief.js';
 import { Verdict } from '../../components/debrief/Verdict.js';
 import { Link } from '../../components/ui/icons.js';
 import { Button, Group, Sheet } from '../../components/ui/index.js';
-import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { linkActivity, selectLinkableActivities } from '../../store/training/index.js';
+import { selectLinkableActivities } from '../../store/training/index.js';
 
 function LinkOffer({ session }) {
   const t = useTranslate();
-  const run = useRun();
+  const link = useLink();
   const [choosing, setChoosing] = useState(false);
   const unmatched = useSelector(state => selectLinkableActivities(state, session), shallowEqual);
   if (!unmatched.length) return null;
 
-  function link(activity) {
+  function choose(activity) {
     setChoosing(false);
-    run(linkActivity(session.id, activity), t('activities.linked'));
+    link(session, activity);
   }
   return (
     <>
@@ -37,7 +37,7 @@ function LinkOffer({ session }) {
         <Sheet title={t('activities.whichActivity')} onClose={() => setChoosing(false)}>
           <Group>
             {unmatched.map(activity => (
-              <ActivityRow key={activity.id} activity={activity} onPress={() => link(activity)} />
+              <ActivityRow key={activity.id} activity={activity} onPress={() => choose(activity)} />
             ))}
           </Group>
         </Sheet>

@@ -1,4 +1,5 @@
 import { ActivityRow } from '../../components/activities/ActivityRow.js';
+import { replacedDoneText } from '../../components/activities/useLink.js';
 import { CoachCard } from '../../components/training/CoachCard.js';
 import { MessageCircle } from '../../components/ui/icons.js';
 import { Group } from '../../components/ui/index.js';
@@ -13,6 +14,7 @@ export function CreditQuestion({ question }) {
   const format = useFormat();
   const run = useRun();
   const { session, activity } = question;
+  const replacesDone = replacedDoneText(session, activity, { t, format });
   return (
     <CoachCard
       testID="credit-question"
@@ -22,12 +24,16 @@ export function CreditQuestion({ question }) {
         day: format.date(session.date, 'weekday'),
         title: sessionTitle(session, t),
       })}
+      message={replacesDone}
       answers={[
         {
-          label: t('credit.yes'),
+          label: t(replacesDone ? 'credit.once' : 'credit.yes'),
           onPress: () => run(linkActivity(session.id, activity), t('credit.counted')),
         },
-        { label: t('credit.no'), onPress: () => run(acknowledgeChange(question)) },
+        {
+          label: t(replacesDone ? 'credit.twice' : 'credit.no'),
+          onPress: () => run(acknowledgeChange(question)),
+        },
       ]}
     >
       <Group>

@@ -2,16 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { ComparisonCard } from '../../../components/activities/ComparisonCard.js';
 import { UnlinkOffer } from '../../../components/activities/UnlinkOffer.js';
+import { useLink } from '../../../components/activities/useLink.js';
 import { Button, Group, Row, SportTile } from '../../../components/ui/index.js';
 import { sessionTitle } from '../../../format/sessionTitle.js';
 import { useFormat } from '../../../hooks/useFormat.js';
-import { useRun } from '../../../hooks/useRun.js';
 import { useTranslate } from '../../../hooks/useTranslate.js';
-import {
-  linkActivity,
-  selectLinkableSessions,
-  selectSessionOfActivity,
-} from '../../../store/training/index.js';
+import { selectLinkableSessions, selectSessionOfActivity } from '../../../store/training/index.js';
 import { useIsTextLarge } from '../../../theme/index.js';
 
 function SessionRow({ session, ...row }) {
@@ -44,7 +40,7 @@ function LinkOffer({ session, onLink }) {
 export function LinkedSession({ activity }) {
   const t = useTranslate();
   const { navigate } = useNavigation();
-  const run = useRun();
+  const link = useLink();
   const linked = useSelector(state => selectSessionOfActivity(state, activity));
   const near = useSelector(state => selectLinkableSessions(state, activity), shallowEqual);
 
@@ -68,11 +64,7 @@ export function LinkedSession({ activity }) {
   return (
     <Group label={t('activities.plannedThatDay')} hint={t('activities.unplanned')}>
       {near.map(session => (
-        <LinkOffer
-          key={session.id}
-          session={session}
-          onLink={() => run(linkActivity(session.id, activity), t('activities.linked'))}
-        />
+        <LinkOffer key={session.id} session={session} onLink={() => link(session, activity)} />
       ))}
     </Group>
   );
