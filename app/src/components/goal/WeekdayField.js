@@ -30,7 +30,7 @@ export function WeekdayField({ label, allowed = WEEKDAYS, value, onChange }) {
               variant="rowTitle"
               tone={chosen ? 'onAccent' : 'main'}
               center
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.2}
             >
               {upperFirst(name.slice(0, 2))}
             </Text>

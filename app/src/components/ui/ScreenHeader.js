@@ -17,7 +17,14 @@ export function BackBar({ title, actions, isScrolled }) {
   return (
     <Stack row gap={8} style={[styles.bar, isScrolled && styles.ruled]}>
       <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
-      <Text aria-hidden variant="button" numberOfLines={1} grow style={styles.smallTitle}>
+      <Text
+        aria-hidden
+        variant="button"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        grow
+        style={styles.smallTitle}
+      >
         {isScrolled && title}
       </Text>
       {actions}

@@ -29,30 +29,45 @@ export function Controls({ session, reading, onLeave }) {
     />
   );
   const finish = <FinishButton session={session} reading={reading} onLeave={onLeave} />;
+  if (isSwim) {
+    return (
+      <Stack row wrap gap={8} style={{ paddingBottom: bottom }}>
+        {pause}
+        {finish}
+      </Stack>
+    );
+  }
+
+  const back = (
+    <IconButton
+      repeats
+      icon={SkipBack}
+      label={t('live.back')}
+      style={styles.round}
+      onPress={() => press(stepBack)}
+    />
+  );
+  const next = (
+    <IconButton
+      repeats
+      icon={SkipForward}
+      label={t('live.next')}
+      disabled={isOver}
+      style={styles.round}
+      onPress={() => press(stepOn)}
+    />
+  );
+  const line = (button, hasArrows) => (
+    <Stack row gap={8}>
+      {hasArrows && back}
+      {button}
+      {hasArrows && next}
+    </Stack>
+  );
   return (
-    <Stack row={isSwim} wrap={isSwim} gap={8} style={{ paddingBottom: bottom }}>
-      {(isSwim || isTextLarge) && pause}
-      {!isSwim && (
-        <Stack row gap={8}>
-          <IconButton
-            repeats
-            icon={SkipBack}
-            label={t('live.back')}
-            style={styles.round}
-            onPress={() => press(stepBack)}
-          />
-          {isTextLarge ? <Stack grow>{finish}</Stack> : pause}
-          <IconButton
-            repeats
-            icon={SkipForward}
-            label={t('live.next')}
-            disabled={isOver}
-            style={styles.round}
-            onPress={() => press(stepOn)}
-          />
-        </Stack>
-      )}
-      {(isSwim || !isTextLarge) && finish}
+    <Stack gap={8} style={{ paddingBottom: bottom }}>
+      {line(pause, !isTextLarge)}
+      {line(finish, isTextLarge)}
     </Stack>
   );
 }

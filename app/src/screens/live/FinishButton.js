@@ -7,12 +7,14 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { discardSession, finishSession } from '../../store/live/index.js';
+import { useIsTextLarge } from '../../theme/index.js';
 
 export function FinishButton({ session, reading, onLeave }) {
   const t = useTranslate();
   const format = useFormat();
   const run = useRun();
   const confirm = useConfirm();
+  const isTextLarge = useIsTextLarge();
   const [asksMinutes, setAsksMinutes] = useState(false);
   const verdict = judgeFinish(reading, session);
   const elapsedS = Math.round(reading.elapsedMs / 1000);
@@ -45,7 +47,7 @@ export function FinishButton({ session, reading, onLeave }) {
         grow
         small={session.sport !== 'swim' && !reading.isOver}
         variant={verdict === 'complete' || reading.isOver ? 'primary' : 'secondary'}
-        icon={Flag}
+        icon={isTextLarge ? undefined : Flag}
         label={t('live.finish')}
         onPress={finish}
       />

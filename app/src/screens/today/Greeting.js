@@ -5,6 +5,7 @@ import { useRoom } from '../../hooks/useRoom.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectDisplayName } from '../../store/account/selectors.js';
 import { selectHour, selectToday } from '../../store/device/selectors.js';
+import { useIsTextLarge } from '../../theme/index.js';
 
 function partOfDay(hour) {
   if (hour < 12) return 'morning';
@@ -18,17 +19,20 @@ export function Greeting() {
   const hour = useSelector(selectHour);
   const firstName = useSelector(selectDisplayName)?.split(' ')[0];
   const variant = useRoom().isTall ? 'title' : 'section';
+  const isTextLarge = useIsTextLarge();
   return (
     <Stack gap={4}>
       <Text variant="label" tone="second">
         {format.date(today, 'long')}
       </Text>
-      <Text variant={variant}>
-        {t(`today.greeting.${partOfDay(hour)}`)}
-        <Text variant={variant} role={undefined} tone="accent">
-          {firstName || t('today.athlete')}
+      {!isTextLarge && (
+        <Text variant={variant}>
+          {t(`today.greeting.${partOfDay(hour)}`)}
+          <Text variant={variant} role={undefined} tone="accent">
+            {firstName || t('today.athlete')}
+          </Text>
         </Text>
-      </Text>
+      )}
     </Stack>
   );
 }
