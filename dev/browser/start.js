@@ -7,6 +7,7 @@ import * as training from '../../app/src/store/training/index.js';
 import { signInAs } from '../panel/signInAs.js';
 import { createStandIns } from '../standIns/index.js';
 import { browserServices, speaker } from './services.js';
+import { createTextSize, ScaledText } from './textSize.js';
 
 // On a phone, a drag that has begun takes the finger from the scroll view. A browser would still
 // start scrolling, and cancel the drag, unless the move is prevented.
@@ -21,6 +22,7 @@ InteractionManager.setDeadline(10);
 
 const services = {
   ...browserServices,
+  textSize: await createTextSize(browserServices.storage),
   ...(await createStandIns({
     storage: browserServices.storage,
     apiUrl: `${location.origin}/api`,
@@ -28,7 +30,11 @@ const services = {
   })),
 };
 const runtime = createRuntime(services);
-createRoot(document.getElementById('phone')).render(<App runtime={runtime} />);
+createRoot(document.getElementById('phone')).render(
+  <ScaledText textSize={services.textSize}>
+    <App runtime={runtime} />
+  </ScaledText>,
+);
 
 const panel = document.getElementById('panel');
 const drawPanel = once(async () => {

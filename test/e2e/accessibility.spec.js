@@ -24,8 +24,39 @@ for (const [name, walk] of Object.entries(TOURS)) {
       await tour.setTheme('dark');
       const contrast = new AxeBuilder({ page }).withRules('color-contrast');
       expect.soft(await seriousFaults(contrast), `${stop}: dark`).toEqual([]);
-      await tour.setTheme('light');
+
+      await Promise.all([tour.setTheme('light'), tour.setTextSize(2)]);
+      expect.soft(await app.phone.evaluate(layoutFaults), `${stop}: large text`).toEqual([]);
+      await tour.setTextSize(1);
     });
     await walk(tour);
   });
 }
+
+test('the text size acts as a phone’s does', async ({ app }) => {
+  await app.startWithPlan();
+  const profile = app.phone.getByRole('img', { name: 'Profil der Einheit' });
+  await expect(profile).toBeVisible();
+  await guide(app).setTextSize(2);
+  await expect(app.text('Start', { exact: true })).toHaveCSS('font', /32px \/ 42px/);
+  await expect(app.text('Heute', { exact: true })).toHaveCSS('font-size', '12.1px');
+  await expect(profile).toBeHidden();
+});
+
+test('the layout check finds each kind of fault', async ({ page }) => {
+  await page.setContent(`
+    <main style="height: 600px; font: 20px sans-serif">
+      <p style="height: 8px; overflow: hidden">Clipped</p>
+      <p style="width: 20px">Wide</p>
+      <p style="margin-bottom: -40px">Upper</p><p>Lower</p>
+      <div style="height: 100px; overflow: auto"><p style="height: 900px"></p></div>
+      <button aria-label="Save" style="width: 44px; height: 44px; margin-top: 600px"></button>
+    </main>`);
+  expect(await page.locator('main').evaluate(layoutFaults)).toEqual([
+    '“Clipped” is too tall for its place',
+    '“Wide” is cut off',
+    '“Upper” lies over “Lower”',
+    '“Save” is out of reach',
+    'What is pinned leaves 100 points to scroll in',
+  ]);
+});

@@ -36,6 +36,11 @@ export function guide(app, inspect) {
       await app.phone.evaluate(cameToRest);
     },
 
+    async setTextSize(scale) {
+      await page.evaluate(value => window.tercet.services.textSize.set(value), scale);
+      await app.phone.evaluate(cameToRest);
+    },
+
     async type(key, text) {
       await app.phone.getByRole('textbox', { name: await textOf(key) }).fill(text);
     },
