@@ -9,16 +9,17 @@ import { isOpenWater } from './fitWorkout.js';
 const ACTIVITIES = { bike: 13, strength: 20, run: 37, swim: 46 };
 const ALERT_DIGITS = { hr: 0, power: 0, pace: 3 };
 
-const distanceGoal = (distanceM, inYards) => ({
-  distance: Math.round(inYards ? distanceM / YARD_M : distanceM),
-  inYards,
-});
+const goalOf = (distanceM, seconds, inYards) =>
+  distanceM
+    ? { distance: Math.round(inYards ? distanceM / YARD_M : distanceM), inYards }
+    : { seconds };
 
 function effortOf({ watchName: name, target, distanceM, durationS }, inYards) {
   const { kind, low, high } = target;
-  const goal = distanceM ? distanceGoal(distanceM, inYards) : { seconds: durationS };
+  const goal = goalOf(distanceM, durationS, inYards);
   // The watch holds a swimmer until this time is up, so it is the fast end of a tested range.
-  if (kind === 'swim' && !target.estimated) goal.seconds = Math.round(distanceM / high);
+  if (kind === 'swim' && distanceM && !target.estimated)
+    goal.seconds = Math.round(distanceM / high);
   const digits = ALERT_DIGITS[kind];
   if (digits === undefined) return { name, goal };
   return { name, goal, alert: { kind, low: round(low, digits), high: round(high, digits) } };
@@ -39,7 +40,8 @@ export function watchWorkout(workout, { hasPoolSteps }) {
   const inYards = isInPool && pool === '25yd';
   const header = { name, activity: ACTIVITIES[sport], isIndoor: isInPool || sport === 'strength' };
   if (sport === 'swim' && !(isInPool && hasPoolSteps)) {
-    return { ...header, swimGoal: distanceGoal(sessionDistanceM(workout), inYards), blocks: [] };
+    const swimGoal = goalOf(sessionDistanceM(workout), workout.plannedDurationS, inYards);
+    return { ...header, swimGoal, blocks: [] };
   }
 
   const isOneStep = ({ part, repeat, recovery }, ofPart) =>

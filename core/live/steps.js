@@ -1,8 +1,11 @@
 import { range } from 'es-toolkit';
 
-/** Today's open sessions, except a race that begins in the water. */
-export const canStart = ({ status, date, tuneUpId, sport }, today) =>
-  status === 'planned' && date === today && !(tuneUpId && ['swim', 'brick'].includes(sport));
+/** Today's open sessions, except a race that begins in the water, and a swim whose sets a club gives. */
+export const canStart = ({ status, date, tuneUpId, regular, sport }, today) =>
+  status === 'planned' &&
+  date === today &&
+  !(tuneUpId && ['swim', 'brick'].includes(sport)) &&
+  !(regular && sport === 'swim');
 
 function stepsOfBlock(block) {
   const { repeat, zone, durationS, distanceM, recovery } = block;

@@ -31,7 +31,8 @@ test('a ceiling and regular sessions shape the plan, and the preview says how', 
     shown(app, 'sample-week').getByRole('img', { name: /Saturday.*Group ride, 2:30/ }),
   ).toBeVisible();
   await app.finishOnboarding(0);
-  await expect(shown(app, 'today-session')).toContainText(/Masters.*1:00/);
+  await expect(shown(app, 'today-session')).toContainText(/Masters.*1:00.*With your group/);
+  await expect(shown(app, 'today-session')).not.toContainText(/Distance|×|Start/);
 });
 
 test('both can be changed in a plan under way', async ({ app }) => {

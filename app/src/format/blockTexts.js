@@ -14,7 +14,8 @@ const distanceText = ({ distanceM, recovery }, sport, poolUnit, format) =>
     : format.distance(distanceM, sport, poolUnit)
   ).text;
 
-export function nameKey({ label, allOut, racePace, zone }) {
+export function nameKey({ label, withGroup, allOut, racePace, zone }) {
+  if (withGroup) return 'regulars.withGroup';
   if (label) return `blockLabels.${label}`;
   if (allOut) return 'session.allOut';
   if (racePace) return 'session.racePace';

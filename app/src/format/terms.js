@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { nameKey } from './blockTexts.js';
+import { shownBlocks } from './shownBlocks.js';
 
 // A term is found by its English wording, and explained in the athlete's language.
 const WORDINGS = {
@@ -33,7 +34,9 @@ const TARGET_TERMS = {
 };
 
 /** The terms that a session's page uses, given its `describe` and the English texts. */
-export function termsOf({ title, sport, blocks }, describe, english) {
+export function termsOf(session, describe, english) {
+  const { title, sport } = session;
+  const blocks = shownBlocks(session);
   const measures = blocks.flatMap(block =>
     describe(block).targets.map(({ kind }) => TARGET_TERMS[kind]),
   );

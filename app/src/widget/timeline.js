@@ -3,6 +3,7 @@ import { addDays, datesBetween, mondayOf } from '@tercet/core';
 import { profileBars } from '../format/profileBars.js';
 import { sessionLine } from '../format/sessionLine.js';
 import { sessionTitle } from '../format/sessionTitle.js';
+import { shownBlocks } from '../format/shownBlocks.js';
 import { COBALT, PALETTES } from '../theme/tokens.js';
 
 const DAYS_AHEAD = 27;
@@ -24,7 +25,7 @@ const message = (t, name) => ({
 const sessionFace = weakMapMemoize((sessions, { t, format }) => {
   const toDo = sessions.filter(({ status }) => status === 'planned');
   const session = toDo[0] ?? sessions.findLast(({ status }) => status === 'done') ?? sessions[0];
-  const { status, sport, blocks } = session;
+  const { status, sport } = session;
   const today =
     toDo.length > 1 ? t('widget.todayAndMore', { more: toDo.length - 1 }) : t('widget.today');
   return {
@@ -32,7 +33,7 @@ const sessionFace = weakMapMemoize((sessions, { t, format }) => {
     title: sessionTitle(session, t),
     detail: sessionLine(session, { t, format }),
     color: colors.sport[sport],
-    profile: profileBars(blocks, PROFILE_SIZE).map(({ zone, ...bar }) => ({
+    profile: profileBars(shownBlocks(session), PROFILE_SIZE).map(({ zone, ...bar }) => ({
       ...bar,
       color: colors.zone[zone],
     })),

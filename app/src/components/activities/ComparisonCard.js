@@ -43,7 +43,7 @@ export function ComparisonCard({ session, children }) {
     },
     {
       label: t('activities.figures.distance'),
-      planned: isSwum && sessionDistanceM(session),
+      planned: isSwum && !session.regular && sessionDistanceM(session),
       actual: total('distanceM'),
       figureOf: metres => format.distance(metres, 'swim'),
     },

@@ -1,6 +1,7 @@
 import { DURATION_STEP_S, resizeWorkout, sessionCapS } from '@tercet/core';
 import { useState } from 'react';
 import { sessionTitle } from '../../format/sessionTitle.js';
+import { shownBlocks } from '../../format/shownBlocks.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { Sheet, Stepper } from '../ui/index.js';
@@ -18,7 +19,7 @@ export function LengthenSheet({ session, onClose }) {
 
   return (
     <Sheet label={sessionTitle(session, t)} title={t('lengthen.title')} onClose={onClose}>
-      <WorkoutProfile blocks={workout.blocks} height={64} />
+      <WorkoutProfile blocks={shownBlocks(workout)} height={64} />
       <PlacingPreview
         placing={{ date, workout, way: 'lengthened' }}
         label={t('lengthen.confirm', { duration: duration.text })}

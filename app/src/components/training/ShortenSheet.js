@@ -7,6 +7,8 @@ import {
   shortenWorkout,
 } from '@tercet/core';
 import { useState } from 'react';
+import { sessionTitle } from '../../format/sessionTitle.js';
+import { shownBlocks } from '../../format/shownBlocks.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -49,13 +51,9 @@ export function ShortenSheet({ session, onClose }) {
   }
 
   return (
-    <Sheet
-      label={t(`workouts.${coached.title}.title`)}
-      title={t('training.actions.shorten')}
-      onClose={onClose}
-    >
-      <WorkoutProfile blocks={shortened.blocks} height={64} />
-      <MainSetNote full={coached} shortened={shortened} />
+    <Sheet label={sessionTitle(coached, t)} title={t('training.actions.shorten')} onClose={onClose}>
+      <WorkoutProfile blocks={shownBlocks(shortened)} height={64} />
+      {!coached.regular && <MainSetNote full={coached} shortened={shortened} />}
       <Stepper
         label={t('training.shorten.label')}
         size="large"

@@ -1,5 +1,6 @@
 import { tiredWorkout } from '@tercet/core';
 import { sessionTitle } from '../../format/sessionTitle.js';
+import { shownBlocks } from '../../format/shownBlocks.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -16,7 +17,7 @@ export function TiredSheet({ session, onClose }) {
 
   return (
     <Sheet label={sessionTitle(session, t)} title={t('ease.tired')} onClose={onClose}>
-      <WorkoutProfile blocks={easier.blocks} height={64} />
+      <WorkoutProfile blocks={shownBlocks(easier)} height={64} />
       <Stack gap={4}>
         <Text variant="section">
           {t('ease.change', {

@@ -1,5 +1,6 @@
 import { sessionDistanceM, sportSeconds, sportsOfSession } from '@tercet/core';
 import { useSelector } from 'react-redux';
+import { shownBlocks } from '../../format/shownBlocks.js';
 import { effortWords } from '../../format/stepTexts.js';
 import { poolUnitOf } from '../../format/zoneFigures.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -35,15 +36,16 @@ export function KeyTargets({ session }) {
   const t = useTranslate();
   const format = useFormat();
   const poolUnit = useSelector(state => poolUnitOf(selectTargetContext(state, session)));
-  const block = keyBlock(session);
+  const block = keyBlock({ ...session, blocks: shownBlocks(session) });
   const { name, length, targets } = useBlockTexts(session)(block);
 
   const figures = [
     { kind: 'time', ...format.duration(session.plannedDurationS) },
-    session.sport === 'swim' && {
-      kind: 'distance',
-      ...format.distance(sessionDistanceM(session), 'swim', poolUnit),
-    },
+    session.sport === 'swim' &&
+      !session.regular && {
+        kind: 'distance',
+        ...format.distance(sessionDistanceM(session), 'swim', poolUnit),
+      },
     ...targets,
   ].filter(Boolean);
   const remarks = [

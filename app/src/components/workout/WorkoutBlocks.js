@@ -1,5 +1,6 @@
 import { compact, zip } from 'es-toolkit';
 import { useState } from 'react';
+import { shownBlocks } from '../../format/shownBlocks.js';
 import { effortWords, isPlainEasy } from '../../format/stepTexts.js';
 import { sectionsOf } from '../../format/workoutOutline.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -31,25 +32,27 @@ export function WorkoutBlocks({ session }) {
   const [explained, setExplained] = useState(null);
   const Line = session.sport === 'strength' ? ExerciseRow : BlockRow;
 
-  const sections = sectionsOf(session.blocks).map(({ sport, part, rounds, blocks }, position) => {
-    const section = t(sport ? `sports.${sport}` : `session.parts.${part}`);
-    return (
-      <Group
-        key={position}
-        hint={position === 0 && t('glossary.stepHint')}
-        label={rounds > 1 ? t('session.rounds', { section, rounds }) : section}
-      >
-        {blocks.map((block, index) => (
-          <Touchable key={index} onPress={() => setExplained(block)}>
-            <Line
-              {...describe(block)}
-              effort={!isPlainEasy(block) && effortWords(block, sport ?? session.sport, t)}
-            />
-          </Touchable>
-        ))}
-      </Group>
-    );
-  });
+  const sections = sectionsOf(shownBlocks(session)).map(
+    ({ sport, part, rounds, blocks }, position) => {
+      const section = t(sport ? `sports.${sport}` : `session.parts.${part}`);
+      return (
+        <Group
+          key={position}
+          hint={position === 0 && t('glossary.stepHint')}
+          label={rounds > 1 ? t('session.rounds', { section, rounds }) : section}
+        >
+          {blocks.map((block, index) => (
+            <Touchable key={index} onPress={() => setExplained(block)}>
+              <Line
+                {...describe(block)}
+                effort={!isPlainEasy(block) && effortWords(block, sport ?? session.sport, t)}
+              />
+            </Touchable>
+          ))}
+        </Group>
+      );
+    },
+  );
   return (
     <>
       {sections[0]}

@@ -173,6 +173,7 @@ export default {
       bike: 'Radtreff',
       run: 'Lauftreff',
     },
+    withGroup: 'Mit deiner Gruppe',
     longer: '{{usual}} wie üblich und {{gap}} zusätzlich allein.',
     shorter: 'Mach diese Woche {{gap}} weniger als die üblichen {{usual}}.',
   },

@@ -172,6 +172,7 @@ export default {
       bike: 'Group ride',
       run: 'Club run',
     },
+    withGroup: 'With your group',
     longer: '{{usual}} as usual, and {{gap}} more on your own.',
     shorter: 'This week, stop {{gap}} short of the usual {{usual}}.',
   },

@@ -175,6 +175,7 @@ export default {
       bike: 'Sortie en groupe',
       run: 'Course en club',
     },
+    withGroup: 'Avec votre groupe',
     longer: '{{usual}} comme d’habitude, puis {{gap}} de plus en solo.',
     shorter: 'Cette semaine, faites {{gap}} de moins que la durée habituelle ({{usual}}).',
   },

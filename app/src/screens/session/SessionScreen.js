@@ -16,6 +16,7 @@ import {
 } from '../../components/ui/index.js';
 import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/workout/index.js';
 import { sessionTitle } from '../../format/sessionTitle.js';
+import { shownBlocks } from '../../format/shownBlocks.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRoom } from '../../hooks/useRoom.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -52,7 +53,7 @@ export function SessionScreen({ navigation, route }) {
   const { sport, title, intensity, excused } = session;
   const tint = colors.sport[sport];
   const purpose = <Text tone="second">{t(`workouts.${title}.purpose`)}</Text>;
-  const profile = <WorkoutProfile blocks={session.blocks} height={isTall ? 88 : 48} />;
+  const profile = <WorkoutProfile blocks={shownBlocks(session)} height={isTall ? 88 : 48} />;
   const kind = `${t(`sports.${sport}`)} · ${t(`intensities.${intensity}`)}`;
   // On the shortest phones the card's header gives its room to Start.
   const hasHeader = fitsProfile || session.status !== 'planned' || Boolean(excused);

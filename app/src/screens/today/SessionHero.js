@@ -22,6 +22,7 @@ import {
 } from '../../components/ui/index.js';
 import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/workout/index.js';
 import { sessionTitle } from '../../format/sessionTitle.js';
+import { shownBlocks } from '../../format/shownBlocks.js';
 import { useRoom } from '../../hooks/useRoom.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { PALETTES, TOUCH_SIZE, useIsTextLarge } from '../../theme/index.js';
@@ -55,7 +56,7 @@ const Workout = memo(function Workout(session) {
           {!isTextLarge && <Icon of={ChevronRight} size={22} color={colors.secondText} />}
         </Stack>
       </Touchable>
-      {fitsProfile && <WorkoutProfile blocks={session.blocks} height={isTall ? 56 : 40} />}
+      {fitsProfile && <WorkoutProfile blocks={shownBlocks(session)} height={isTall ? 56 : 40} />}
       <KeyTargets session={session} />
     </>
   );

@@ -2,6 +2,7 @@ import { calendarEventIds, idsOf, writeCalendarFile } from '@tercet/core';
 import { unionBy } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
 import { sessionTitle } from '../../format/sessionTitle.js';
+import { shownBlocks } from '../../format/shownBlocks.js';
 import { selectToday, selectWording } from '../device/selectors.js';
 import { selectSeasonPlans } from '../plans/index.js';
 import { selectAll } from '../records/selectors.js';
@@ -25,7 +26,7 @@ function comingEvents(state, plan, i18n) {
       title: sessionTitle(session, t),
       duration: format.duration(session.plannedDurationS).text,
     }),
-    description: session.blocks
+    description: shownBlocks(session)
       .map(selectBlockDescriber(state, session, i18n))
       .map(lineOf)
       .join('\n'),

@@ -1,6 +1,7 @@
 import { addDays } from '@tercet/core';
 import { kebabCase, uniq } from 'es-toolkit';
 import { sessionTitle } from '../../format/sessionTitle.js';
+import { shownBlocks } from '../../format/shownBlocks.js';
 import { effortWords } from '../../format/stepTexts.js';
 import { selectToday } from '../device/selectors.js';
 import { selectSessionsBetween } from '../training/index.js';
@@ -24,7 +25,7 @@ export function workoutOf(state, session, sport, i18n) {
     name: isLeg ? `${i18n.t(`sports.${sport}`)}: ${title}` : title,
     description: i18n.t(`workouts.${session.title}.purpose`),
     fileStem: `${session.date}-${kebabCase(isLeg ? `${session.title} ${sport}` : session.title)}`,
-    blocks: session.blocks
+    blocks: shownBlocks(session)
       .filter(block => !isLeg || block.sport === sport)
       .map(block => {
         const { name, recoveryName, targets } = describe(block);

@@ -1,6 +1,7 @@
 import { sportsOfSession, sportSeconds, startTimer } from '@tercet/core';
 import dayjs from 'dayjs';
 import { pick } from 'es-toolkit';
+import { shownBlocks } from '../../format/shownBlocks.js';
 import { saveManualEntry } from '../activities/index.js';
 import { selectToday } from '../device/selectors.js';
 import { write, writeFrom } from '../records/write.js';
@@ -16,14 +17,15 @@ const KEPT = [
   'raceName',
   'tuneUpId',
   'plannedDurationS',
-  'blocks',
+  'regular',
 ];
 
 export const startSession =
   session =>
   (dispatch, _getState, { clock }) => {
     const startedMs = clock.now().getTime();
-    const live = { session: pick(session, KEPT), startedMs, timer: startTimer(startedMs) };
+    const kept = { ...pick(session, KEPT), blocks: shownBlocks(session) };
+    const live = { session: kept, startedMs, timer: startTimer(startedMs) };
     return dispatch(writeFrom(state => ({ local: { live: selectLive(state) ?? live } })));
   };
 

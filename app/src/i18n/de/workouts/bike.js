@@ -152,6 +152,6 @@ export const bike = {
   bikeRegular: {
     title: 'Feste Ausfahrt',
     purpose: 'Deine wöchentliche Ausfahrt. Der Rest der Woche richtet sich danach.',
-    cues: 'Fahr mit deiner Gruppe, etwa in dieser Intensität; an lockeren Tagen im Windschatten. Die Schritte gelten, wenn du allein fährst.',
+    cues: 'Fahr mit deiner Gruppe, etwa in dieser Intensität; an lockeren Tagen im Windschatten.',
   },
 };

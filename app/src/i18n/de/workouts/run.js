@@ -162,6 +162,6 @@ export const run = {
   runRegular: {
     title: 'Fester Lauf',
     purpose: 'Dein wöchentlicher Lauf. Der Rest der Woche richtet sich danach.',
-    cues: 'Mach das Programm deiner Gruppe, etwa in dieser Intensität. Die Schritte gelten, wenn du allein läufst.',
+    cues: 'Mach das Programm deiner Gruppe, etwa in dieser Intensität.',
   },
 };

@@ -148,6 +148,6 @@ export const swim = {
   swimRegular: {
     title: 'Festes Schwimmen',
     purpose: 'Dein wöchentliches Schwimmen. Der Rest der Woche richtet sich danach.',
-    cues: 'Schwimm das Programm deines Vereins, etwa in dieser Intensität; an lockeren Tagen auf einer langsameren Bahn. Die Schritte gelten, wenn du allein schwimmst.',
+    cues: 'Schwimm das Programm deines Vereins, etwa in dieser Intensität; an lockeren Tagen auf einer langsameren Bahn.',
   },
 };

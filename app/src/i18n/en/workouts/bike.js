@@ -152,6 +152,6 @@ export const bike = {
   bikeRegular: {
     title: 'Regular ride',
     purpose: 'Your own weekly ride. The rest of the week is planned around it.',
-    cues: 'Ride with your group, at about this effort; on an easy day, stay in the wheels. The steps are for a day when you ride alone.',
+    cues: 'Ride with your group, at about this effort; on an easy day, stay in the wheels.',
   },
 };

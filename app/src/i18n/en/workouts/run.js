@@ -162,6 +162,6 @@ export const run = {
   runRegular: {
     title: 'Regular run',
     purpose: 'Your own weekly run. The rest of the week is planned around it.',
-    cues: 'Do your group’s session, at about this effort. The steps are for a day when you run alone.',
+    cues: 'Do your group’s session, at about this effort.',
   },
 };

@@ -147,6 +147,6 @@ export const swim = {
   swimRegular: {
     title: 'Regular swim',
     purpose: 'Your own weekly swim. The rest of the week is planned around it.',
-    cues: 'Swim your club’s set, at about this effort; on an easy day, move down a lane. The steps are for a day when you swim alone.',
+    cues: 'Swim your club’s set, at about this effort; on an easy day, move down a lane.',
   },
 };

@@ -152,6 +152,6 @@ export const bike = {
   bikeRegular: {
     title: 'Sortie habituelle',
     purpose: 'Votre sortie de chaque semaine. Le reste s’organise autour.',
-    cues: 'Roulez avec le groupe, à peu près à cet effort ; un jour facile, restez dans les roues. Les étapes servent si vous roulez en solo.',
+    cues: 'Roulez avec le groupe, à peu près à cet effort ; un jour facile, restez dans les roues.',
   },
 };

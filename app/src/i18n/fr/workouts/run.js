@@ -164,6 +164,6 @@ export const run = {
   runRegular: {
     title: 'Sortie habituelle',
     purpose: 'Votre sortie de chaque semaine. Le reste s’organise autour.',
-    cues: 'Suivez la séance du groupe, à peu près à cet effort. Les étapes servent si vous courez en solo.',
+    cues: 'Suivez la séance du groupe, à peu près à cet effort.',
   },
 };

@@ -147,6 +147,6 @@ export const swim = {
   swimRegular: {
     title: 'Séance habituelle',
     purpose: 'Votre séance de chaque semaine. Le reste s’organise autour.',
-    cues: 'Nagez la série du club, à peu près à cet effort ; un jour facile, prenez une ligne plus lente. Les étapes servent si vous nagez en solo.',
+    cues: 'Nagez la série du club, à peu près à cet effort ; un jour facile, prenez une ligne plus lente.',
   },
 };

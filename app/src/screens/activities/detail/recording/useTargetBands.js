@@ -24,10 +24,10 @@ function bandsOf(session, context, activity, recording) {
 
 /**
  * The targets of the session that an activity counts for, each with its `channel`: over each repeat
- * where those were found, and else the main one over the whole.
+ * where those were found, and else the main one over the whole. A club sets its own.
  */
 export function useTargetBands(activity, recording) {
   const session = useSelector(state => selectSessionOfActivity(state, activity));
   const context = useSelector(state => session && selectTargetContext(state, session));
-  return session ? bandsOf(session, context, activity, recording) : [];
+  return session && !session.regular ? bandsOf(session, context, activity, recording) : [];
 }
