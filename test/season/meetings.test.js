@@ -1,11 +1,12 @@
 // Where two features meet.
-import { addDays, datesBetween, sportSeconds } from '@tercet/core';
+import { addDays, datesBetween, mondayOf, resizeWorkout, sportSeconds } from '@tercet/core';
 import { deleteActivity, selectActivities } from '../../app/src/store/activities/index.js';
 import { archivePlans } from '../../app/src/store/plans/index.js';
 import { selectWeekTotal } from '../../app/src/store/progress/index.js';
 import * as training from '../../app/src/store/training/index.js';
 import { addTest } from '../../app/src/store/zones/index.js';
-import { closePhones, newAthlete } from './newAthlete.js';
+import { upgradedPhone } from '../upgrade/releasedPhones.js';
+import { closePhones, newAthlete, outline } from './newAthlete.js';
 
 const MARATHON = { type: 'run', raceDistanceM: 42_195, weeklyHours: 4, sessionsPerWeek: 5 };
 const FRIDAY_OFF = { minutes: [null, 0, null, null, null, 0, null], poolDays: [0, 2, 3, 4, 6] };
@@ -96,6 +97,76 @@ test.each(['bike', 'run'])(
     expect([sessionOf(phone, brick).activities.length, weekS()]).toEqual([1, beforeS]);
   },
 );
+
+test.each([
+  [
+    'a day off takes the brick’s day',
+    (phone, { date }) => phone.takeTimeOff({ reason: 'break', startDate: date, endDate: date }),
+  ],
+  [
+    'the trip is called off',
+    phone => phone.dispatch(training.removeTimeOff(phone.select(training.selectTimeOff)[0])),
+  ],
+])(
+  'a brick’s run, moved on a trip without a bike, stays and counts once when %s',
+  async (_, news) => {
+    const phone = await newAthlete();
+    const brick = phone.sessions().find(({ sport }) => sport === 'brick');
+    const { date } = brick;
+    await phone.takeTimeOff({
+      reason: 'travel',
+      startDate: date,
+      endDate: date,
+      blockedSports: ['bike'],
+    });
+    const [run] = phone.between(date, date);
+    await phone.dispatch(training.moveSession(run.id, addDays(date, -1)));
+    await news(phone, brick);
+    expect(sessionOf(phone, run)).toMatchObject({ date: addDays(date, -1), status: 'planned' });
+    expect(sessionOf(phone, brick).sport).toBe('bike');
+  },
+);
+
+test('on a trip without a bike, the way back from a running injury asks for no brick', async () => {
+  const phone = await newAthlete();
+  const { date } = phone.sessions().find(({ sport }) => sport === 'brick');
+  await phone.takeTimeOff({
+    reason: 'travel',
+    startDate: date,
+    endDate: date,
+    blockedSports: ['bike'],
+  });
+  const [startDate, endDate] = [-12, -3].map(days => addDays(date, days));
+  await phone.takeTimeOff({ reason: 'injury', startDate, endDate, blockedSports: ['run'] });
+  expect(phone.between(date, date)).toEqual([]);
+});
+
+test('a brick that was swapped for an easier one loses its run to an injury too', async () => {
+  const phone = await newAthlete();
+  const brick = phone.sessions().find(({ sport }) => sport === 'brick');
+  await swap(phone, brick, 'easier');
+  await phone.takeTimeOff({ reason: 'injury', startDate: brick.date, blockedSports: ['run'] });
+  expect(sessionOf(phone, brick)).toMatchObject({ sport: 'bike', status: 'planned' });
+});
+
+test('in the week of an update, on the way back from illness, a longer session shortens no other', async () => {
+  const phone = await upgradedPhone('ill-43.json.gz');
+  const [startDate, endDate] = [-17, -8].map(days => addDays(phone.today(), days));
+  await phone.takeTimeOff({ reason: 'illness', startDate, endDate });
+  const week = () =>
+    phone.select(
+      training.selectSessionsBetween,
+      phone.today(),
+      addDays(mondayOf(phone.today()), 6),
+    );
+  const before = week();
+  const { date, coached } = before.at(-1);
+  const workout = resizeWorkout(coached, coached.plannedDurationS + 1200);
+  await phone.dispatch(training.placeSession({ date, workout, way: 'lengthened' }));
+  const after = week();
+  await phone.close();
+  expect(outline(after.slice(0, -1))).toEqual(outline(before.slice(0, -1)));
+});
 
 test('a race is never offered as the session before it', async () => {
   const phone = await newAthlete({ type: 'run', raceDistanceM: 5000, raceDate: '2027-02-14' });

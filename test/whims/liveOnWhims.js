@@ -1,13 +1,11 @@
 import { Refusal, addDays } from '@tercet/core';
 import { omit, pick } from 'es-toolkit';
-import { deletePlan } from '../../app/src/store/plans/index.js';
 import { statusRead } from '../../app/src/store/premium/premiumSlice.js';
-import { write } from '../../app/src/store/records/write.js';
 import { keepDiary, markDone, selectSessionsOn } from '../../app/src/store/training/index.js';
 import { createRandom } from '../../dev/athletes/random.js';
 import { randomGoal } from '../season/athletes.js';
 import { startTraining } from '../support/training.js';
-import { RELEASED_PHONES, releasedPhone } from '../upgrade/releasedPhones.js';
+import { RELEASED_PHONES, upgradedPhone } from '../upgrade/releasedPhones.js';
 import { ACTIVITY_WHIMS, legsOf, recording } from './activityWhims.js';
 import { PLAN_WHIMS } from './planWhims.js';
 import { PROMISES, viewOf } from './promises.js';
@@ -77,11 +75,8 @@ async function newAthlete(random) {
 
 /** In the middle of a plan that release 1.0 made, and lived to its race. */
 async function upgradedAthlete(random) {
-  const { today, records } = await releasedPhone(random.oneOf(RELEASED_PHONES));
-  const phone = await startTraining({ raceDate: addDays(today, DAYS) }, today);
-  for (const thunk of [deletePlan(phone.planId), write({ put: records }), keepDiary()])
-    await phone.dispatch(thunk);
-  return { phone, lastDate: addDays(records.plan[0].raceDate, 3) };
+  const phone = await upgradedPhone(random.oneOf(RELEASED_PHONES));
+  return { phone, lastDate: addDays(phone.records('plan')[phone.planId].raceDate, 3) };
 }
 
 /** The weeks of an athlete who tries everything. Gives their `log`, and any `breach`. */

@@ -4,6 +4,7 @@ import {
   addDays,
   calendarOf,
   countsAsTraining,
+  hindranceOn,
   mondayOf,
   sessionsBetween,
   sportsOfSession,
@@ -189,6 +190,13 @@ export const PROMISES = {
         status === 'planned' &&
         !tuneUpId &&
         training.selectIsRestDay(state, training.selectPlan(state, planId), date),
+    ),
+
+  'nothing is due in a sport that time off stops': ({ after: { state, sessions } }) =>
+    sessions.find(
+      session =>
+        session.status === 'planned' &&
+        hindranceOn(session.date, session, training.selectTimeOff(state)),
     ),
 
   'a reason’s figures are the plan’s': ({ after }) =>

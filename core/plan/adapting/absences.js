@@ -104,11 +104,16 @@ export const isOffHardWork = (comebacks, { monday }, { sport, index }) =>
       sports.includes(sport),
   );
 
-/** Whether a session's day lies on the way back from an absence in its sport. */
+const inSportsOf = (session, comebacks) =>
+  comebacks.filter(({ sports }) => sportsOfSession(session).some(sport => sports.includes(sport)));
+
+/** Whether a session's day lies in an absence from any of its sports. */
+export const isAway = (comebacks, session, day) =>
+  inSportsOf(session, comebacks).some(({ from, to }) => from <= day && day <= to);
+
+/** Whether it lies on the way back from one. */
 export const isComingBack = (comebacks, session, day) =>
-  comebacks.some(
-    ({ sports, to, ramp }) =>
-      day > to &&
-      day - to <= (ramp.name === 'weeks' ? 7 * ramp.shares.length : ramp.easyDays) &&
-      sportsOfSession(session).some(sport => sports.includes(sport)),
+  inSportsOf(session, comebacks).some(
+    ({ to, ramp }) =>
+      day > to && day - to <= (ramp.name === 'weeks' ? 7 * ramp.shares.length : ramp.easyDays),
   );

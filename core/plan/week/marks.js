@@ -3,7 +3,7 @@
 import { partition } from 'es-toolkit';
 import { dayNumber, weekdayOf } from '../../calendar/index.js';
 import { isRaceDay, sportsOfSession } from '../../model/vocabulary.js';
-import { isComingBack } from '../adapting/absences.js';
+import { isAway, isComingBack } from '../adapting/absences.js';
 import { goalOfDay, isRestDay } from '../goal/ownWeeks.js';
 import { dayLimitS, HARD_GAP_DAYS } from '../limits.js';
 import { dueDateOf } from '../records.js';
@@ -27,6 +27,7 @@ export const OBJECTIONS = {
 const sessionOf = ({ session, placed, trainedOn }) => (placed && !trainedOn ? placed : session);
 const isPlaced = mark => Boolean(mark.movedTo || mark.placed);
 const isSettled = mark => Boolean(mark.status || mark.trainedOn);
+const isKept = mark => isPlaced(mark) || isSettled(mark);
 
 export const objectionsTo = (session, date, plan) =>
   Object.keys(OBJECTIONS).filter(code => OBJECTIONS[code]({ session, date, plan }));
@@ -51,20 +52,26 @@ export function isRuledOut({ logbook, routineOn }, { id }) {
   return rulesOut(goalOfDay(plan, logbook.facts.ownWeeks, date), mark);
 }
 
-/** What the athlete placed stands, unless an absence has come before it since. */
+/** What the athlete placed stands, unless an absence has since come on its day, or before it. */
 export function standsAsPlaced({ logbook, comebacks }, session) {
   const { placed, accepted } = logbook.markOf[session.id] ?? {};
-  return (
-    Boolean(placed) &&
-    (accepted?.includes('comingBack') || !isComingBack(comebacks, placed, logbook.dayOf(session)))
-  );
+  const day = logbook.dayOf(session);
+  if (!placed || isAway(comebacks, placed, day)) return false;
+  return accepted?.includes('comingBack') || !isComingBack(comebacks, placed, day);
+}
+
+/** A brick's run that time off once left alone stays a session, if the athlete moved, swapped or did it. */
+export function hasLeftItsBrick(season, run) {
+  const mark = season.logbook.markOf[run.id];
+  return Boolean(mark) && isKept(mark) && !isRuledOut(season, run);
 }
 
 /**
  * The sessions of a week's marks, beside those that it `has`. One from an earlier schedule is
- * `booked`: the week is planned around it. One that is `placed` under this schedule changes no other.
+ * `booked`: the week is planned around it. One that is `placed` under this schedule, or among those
+ * `carried` over by an update, changes no other.
  */
-export function markedSessions(season, { monday }, has) {
+export function markedSessions(season, { monday }, has, carried = []) {
   const { logbook, revision, untilDay } = season;
   const marks = (logbook.marksIn[monday] ?? []).filter(
     ({ id, session }) =>
@@ -75,10 +82,11 @@ export function markedSessions(season, { monday }, has) {
   );
   const [own, earlier] = partition(
     marks,
-    ({ session }) => session.added || session.revision === revision,
+    ({ id, session }) =>
+      session.added || session.revision === revision || carried.some(each => each.id === id),
   );
   return {
-    booked: earlier.filter(mark => isPlaced(mark) || isSettled(mark)).map(sessionOf),
+    booked: earlier.filter(isKept).map(sessionOf),
     placed: own.filter(isPlaced).map(sessionOf),
   };
 }

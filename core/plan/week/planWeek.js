@@ -16,7 +16,7 @@ import { setEfforts } from './efforts.js';
 import { setIdealLengths } from './idealLengths.js';
 import { layoutOf } from './layout.js';
 import { setLengths } from './lengths.js';
-import { isRuledOut, markedSessions, standsAsPlaced } from './marks.js';
+import { hasLeftItsBrick, isRuledOut, markedSessions, standsAsPlaced } from './marks.js';
 import { fitToOwnWeek } from './ownWeek.js';
 import { setRegularLengths } from './regularSessions.js';
 import { sessionsOf } from './sessions.js';
@@ -85,6 +85,11 @@ function withPlaced(season, week, slots, placed, legs) {
 }
 
 function fitToAthlete(season, week, slots) {
+  const { logbook } = season;
+  for (const slot of slots) {
+    if (slot.role === 'runOff' && hasLeftItsBrick(season, slot))
+      slot.dueDay = logbook.dayOf(logbook.markOf[slot.id].session);
+  }
   easeForAbsences(season, week, slots);
   for (const slot of slots) limitGrowth(slot);
 }
@@ -98,7 +103,8 @@ export function planWeek(season, week, volume, earlier) {
   const { athlete, logbook, fromDay } = season;
   const races = season.tuneUpsIn(week.monday).filter(({ date }) => dayNumber(date) >= fromDay);
   const fixed = [...earlier.filter(session => !isRuledOut(season, session)), ...races];
-  const { booked, placed } = markedSessions(season, week, fixed);
+  const carried = carriedOver(season, week);
+  const { booked, placed } = markedSessions(season, week, fixed, carried?.sessions);
   // As they stood when the schedule changed, so that a later move or swap shifts no other session.
   const bookings = [...fixed, ...booked.map(session => bookingOf(session, logbook))].map(
     booking => season.bookings?.find(({ id }) => id === booking.id) ?? booking,
@@ -110,23 +116,22 @@ export function planWeek(season, week, volume, earlier) {
   setEfforts(season, week, draft);
   for (const slot of draft.slots) slot.fullS = slot.durationS;
 
-  const legs = session => {
-    const mark = logbook.markOf[session.id];
+  const legsAsMarked = (session, mark) => {
     const isFixed =
       fixed.includes(session) ||
-      Boolean(session.tuneUpId || mark?.trainedOn || standsAsPlaced(season, session));
+      Boolean(session.tuneUpId || mark?.trainedOn || (mark && standsAsPlaced(season, session)));
     const slots = legsOf(season, week, abilities, session, isFixed);
     if (!mark?.placed) for (const slot of slots) if (slot.ability) setLimit(season, week, slot);
     return slots;
   };
+  const legs = session => legsAsMarked(session, logbook.markOf[session.id]);
   const lineSlots = draft.slots.concat([...fixed, ...booked].flatMap(legs));
   let slots = lineSlots;
-  const carried = carriedOver(season, week);
   if (carried) {
     const isOwn = slot => slot.booked && !slot.booked.tuneUpId;
     const kept = slots.filter(slot => slot.dueDay < dayNumber(carried.date) || isOwn(slot));
     const others = carried.sessions.filter(({ id }) => !kept.some(slot => slot.id === id));
-    slots = [...kept, ...others.flatMap(legs)];
+    slots = [...kept, ...others.flatMap(session => legsAsMarked(session))];
   }
   slots = fitToOwnWeek(season, week, slots);
   allowMidweekSteps(season, week, slots);

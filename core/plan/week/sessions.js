@@ -4,7 +4,7 @@ import { dateOfDay } from '../../calendar/index.js';
 import { MIN_SESSION_S } from '../../workouts/limits.js';
 import { easeWorkout, resizeWorkout, shortenBrick } from '../../workouts/reshape.js';
 import { newSession } from '../records.js';
-import { isRuledOut } from './marks.js';
+import { hasLeftItsBrick, isRuledOut } from './marks.js';
 import { workoutPicker } from './workouts.js';
 
 const urgency = slot => (slot.effort ? 2 : 0) + (slot.role === 'long' ? 1 : 0);
@@ -13,15 +13,16 @@ const urgency = slot => (slot.effort ? 2 : 0) + (slot.role === 'long' ? 1 : 0);
 const inOrder = (a, b) => a.index - b.index || urgency(b) - urgency(a);
 
 /** A brick with one leg set aside becomes a session of the other sport. */
-function splitBrick(ride) {
+function splitBrick(season, ride) {
   const run = ride.runOff;
-  if (ride.isFixed || Boolean(ride.excused) === Boolean(run.excused)) {
+  const isApart = hasLeftItsBrick(season, run);
+  if (ride.isFixed || (!isApart && ride.excused === run.excused)) {
     ride.excused ??= ride.booked?.tuneUpId ? run.excused : null;
     ride.isEasy ||= run.isEasy;
     return;
   }
   Object.assign(ride, { runOff: null, booked: null });
-  if (run.excused) {
+  if (run.excused && !isApart) {
     ride.fullS += run.fullS;
     run.fullS = 0;
     ride.adjustment ??= run.excused === 'timeOff' ? 'oneLeg' : 'comeback';
@@ -63,7 +64,7 @@ function explain(session, slot) {
 export function sessionsOf(season, week, slots, hardDays) {
   const { athlete, revision, untilDay } = season;
   const workoutFor = workoutPicker(season, week, hardDays);
-  for (const slot of slots) if (slot.runOff) splitBrick(slot);
+  for (const slot of slots) if (slot.runOff) splitBrick(season, slot);
 
   const sessions = [];
   for (const slot of [...slots].sort(inOrder)) {
