@@ -227,6 +227,16 @@ test('after a change of schedule, moving an earlier session shifts no other', as
   expect(rest().sort()).toEqual([...before, missed.id].sort());
 });
 
+test('a skipped run moves on, though the athlete ran on the day that it was skipped', async () => {
+  const phone = await newAthlete();
+  const run = phone.between('2027-01-18', '2027-01-24').findLast(({ sport }) => sport === 'run');
+  await phone.dispatch(training.skipSession(run.id));
+  await phone.openOn('2027-01-25');
+  await phone.recordAll([run]);
+  await phone.dispatch(training.moveSession(run.id, '2027-01-27'));
+  expect(sessionOf(phone, run)).toMatchObject({ date: '2027-01-27', status: 'planned' });
+});
+
 test('a session of a plan that was left can’t be moved to a later day', async () => {
   const phone = await newAthlete();
   await phone.openOn('2027-01-13');

@@ -4,6 +4,7 @@ import {
   creditedWith,
   goalOfDay,
   objectionsTo,
+  sportsOfSession,
   tiredWorkout,
 } from '@tercet/core';
 import { difference, union } from 'es-toolkit';
@@ -74,6 +75,21 @@ export const objectionsOn = (state, session, date) =>
     goalOfDay(selectPlan(state, session.planId), selectOwnWeeks(state), date),
   );
 
+const sourceIdsOf = activities => activities.flatMap(({ sources }) => sources.map(({ id }) => id));
+
+/** Training that stood beside a skipped session doesn't become that session when it moves on. */
+function passedOver(state, session) {
+  const beside = selectUnmatchedAround(state, session.date).filter(
+    ({ localDate, sport }) =>
+      localDate === session.date && sportsOfSession(session).includes(sport),
+  );
+  return (
+    beside.length > 0 && {
+      unlinkedSourceIds: union(session.unlinkedSourceIds, sourceIdsOf(beside)),
+    }
+  );
+}
+
 /** Refuses what the rules forbid. What they only warn of, the caller has asked about. */
 const movingTo = date => (session, state) => {
   if (!canMove(session)) throw new Refusal('moveFixed');
@@ -81,10 +97,11 @@ const movingTo = date => (session, state) => {
   if (refusal) throw new Refusal(refusal);
   // It was one day that was short of time, or tired.
   const anew = date !== session.date && { shortenedToS: null, eased: null };
+  const unlinked = anew && session.status === 'skipped' && passedOver(state, session);
   // A comeback can show less than was placed, and the rest must not rule the day out.
   const { placed } = markFor(state, session);
   const accepted = union(warnings, placed ? objectionsOn(state, placed, date) : []);
-  return { ...UNTRAINED, ...anew, movedTo: date, accepted, status: null };
+  return { ...UNTRAINED, ...anew, ...unlinked, movedTo: date, accepted, status: null };
 };
 
 export const moveSession = (id, date) => markSession(id, movingTo(date));
@@ -97,8 +114,6 @@ export const makeUpSession =
     const moved = markOf(getState(), session.id, movingTo(date));
     return dispatch(writeUndoable({ put: { mark: [...skipped, moved] } }));
   };
-
-const sourceIdsOf = activities => activities.flatMap(({ sources }) => sources.map(({ id }) => id));
 
 /** It replaces what the session had, but for a brick's other leg. It may be of a nearby day. */
 export const linkActivity = (id, activity) =>
