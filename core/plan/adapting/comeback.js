@@ -100,7 +100,10 @@ function laterDaysS(own, slots, allowedS, longestS) {
   return longS * laterShare(long) + (allowedS - longS) * laterShare(others);
 }
 
-/** Each seven days back have their share of the usual week, which two calendar weeks may divide. */
+/**
+ * Each seven days back have their share of the usual week, which two calendar weeks may divide.
+ * After a stop in every sport, returns that usual week for later ones to grow from.
+ */
 function returnByWeeks(season, week, comeback, { own, back, all }) {
   const { logbook, comebacks, athlete } = season;
   const { sports, to, ramp } = comeback;
@@ -135,10 +138,9 @@ function returnByWeeks(season, week, comeback, { own, back, all }) {
       slot => slot.isFixed,
     );
     fitInto(free, floorToStepS(allowedS - spentS - laterS - timeOf(fixed)), spentS ? 0 : 1);
-    if (step === 0 && athlete.sports.every(sport => sports.includes(sport))) {
-      logbook.levelS = Math.min(logbook.levelS, floorToStepS(usualS));
-    }
   }
+  const startsAnew = steps[0] && athlete.sports.every(sport => sports.includes(sport));
+  return startsAnew ? floorToStepS(usualS) : Infinity;
 }
 
 function returnByDays({ logbook }, comeback, { own, back }) {
@@ -164,7 +166,10 @@ function returnByDays({ logbook }, comeback, { own, back }) {
 
 export const isOverBy = ({ to }, day) => to + 7 * CLIMBS.careful.weeks < day;
 
-/** Sets aside the slots that fall in an absence, and eases those that follow one. */
+/**
+ * Sets aside the slots that fall in an absence, and eases those that follow one. Returns the most
+ * that the athlete's level, the week that later ones grow from, can be after that.
+ */
 export function easeForAbsences(season, week, slots) {
   const near = season.comebacks.filter(comeback => !isOverBy(comeback, week.monday));
   const slotsOf = ({ sports }) => slots.filter(slot => sports.includes(slot.sport));
@@ -174,12 +179,14 @@ export function easeForAbsences(season, week, slots) {
       slot.excused = ['race', 'silence'].includes(comeback.reason) ? 'comeback' : 'timeOff';
     }
   }
+  let levelS = Infinity;
   for (const comeback of near) {
     const own = slotsOf(comeback);
     const back = own.filter(slot => slot.dueDay > comeback.to && !slot.excused);
     if (!back.length) continue;
     if (comeback.ramp.name === 'weeks')
-      returnByWeeks(season, week, comeback, { own, back, all: slots });
+      levelS = Math.min(levelS, returnByWeeks(season, week, comeback, { own, back, all: slots }));
     else returnByDays(season, comeback, { own, back });
   }
+  return levelS;
 }

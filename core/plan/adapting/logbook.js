@@ -31,7 +31,7 @@ export function openDayOf({ today, unreadSince = today }) {
  * next week. Days are numbers.
  */
 export class Logbook {
-  /** The last loading week that was asked of the athlete. */
+  /** The week that the next grows from: the last loading one, or less after a stop. Only `enterWeek` sets it. */
   levelS = Infinity;
   weeksWithout = forEachSport(0);
   excused = [];
@@ -121,7 +121,6 @@ export class Logbook {
   }
 
   enterWeek({ week, sessions, abilities, isCarriedOver, levelS }) {
-    this.levelS = levelS;
     const { monday, kind, number } = week;
     const outingsOf = this.#findOutings(sessions);
     let askedS = 0;
@@ -146,9 +145,9 @@ export class Logbook {
       const leastS = sessions.length * WORTHWHILE_SESSION_S;
       this.levelS = Math.max(floorToStepS(this.usualWeekS(ALL_SPORTS, monday + 7)), leastS);
     } else if (kind === 'loading') {
-      const beforeS = this.levelS === Infinity ? this.#athlete.startS : this.levelS;
+      const beforeS = levelS === Infinity ? this.#athlete.startS : levelS;
       this.levelS = isInterrupted ? Math.max(askedS, beforeS) : askedS;
-    }
+    } else this.levelS = levelS;
   }
 
   /** A swim test ends a learner's course from its own week, and leaves those before as they were. */

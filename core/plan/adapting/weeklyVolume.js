@@ -17,7 +17,7 @@ function giveTime(slots, mostS) {
   settle(taking, Math.max(floorToStepS(mostS - timeOf(slots)), 0));
 }
 
-function mostWeekS({ logbook: { levelS }, line }, { kind }, slots, lineS) {
+function mostWeekS({ line }, { kind }, slots, { lineS, levelS }) {
   const inStepS = roundToStepS(lineS * Math.min(levelS / line.lastLoadingS, 1));
   if (kind === 'loading')
     return Math.max(inStepS - (inStepS < lineS ? DURATION_STEP_S : 0), weekLimitS(levelS));
@@ -26,14 +26,20 @@ function mostWeekS({ logbook: { levelS }, line }, { kind }, slots, lineS) {
 }
 
 /** Returns the change in the week's time, also where the athlete declined it. */
-function applyFactor({ logbook, athlete }, week, slots, { factor, keepOriginal }, lineS) {
+function applyFactor(
+  { logbook, athlete },
+  week,
+  slots,
+  { factor, keepOriginal },
+  { lineS, levelS },
+) {
   const lengthsS = slots.map(slot => slot.durationS);
   const beforeS = plainTimeOf(slots);
   const wantedS = beforeS + roundToStepS(beforeS * (factor - 1));
   if (factor < 1) {
     takeTime(logbook, slots, Math.max(wantedS, -floorToStepS(-LEAST_OF_LINE * lineS)));
   } else if (week.kind !== 'taper') {
-    giveTime(slots, Math.min(wantedS, weekLimitS(logbook.levelS), athlete.mostWeekS));
+    giveTime(slots, Math.min(wantedS, weekLimitS(levelS), athlete.mostWeekS));
   }
   const changeS = timeOf(slots) - beforeS;
   slots.forEach((slot, index) => {
@@ -47,13 +53,13 @@ function applyFactor({ logbook, athlete }, week, slots, { factor, keepOriginal }
  * Gives the week's time before its `factorS`: `plainS` as the limits leave it, `wantedS` as a change of
  * schedule would keep it, and `weekS` as it came out.
  */
-export function fitWeeklyVolume(season, week, allSlots, adaptation) {
+export function fitWeeklyVolume(season, week, allSlots, { adaptation, levelS }) {
   const { logbook, line } = season;
   const slots = allSlots.filter(slot => !slot.excused);
   const lineS = sumBy(slots, slot => slot.fullS);
   for (const slot of slots) slot.idealS = slot.durationS;
-  if (logbook.levelS < line.lastLoadingS) {
-    takeTime(logbook, slots, mostWeekS(season, week, slots, lineS));
+  if (levelS < line.lastLoadingS) {
+    takeTime(logbook, slots, mostWeekS(season, week, slots, { lineS, levelS }));
   }
   const plainS = plainTimeOf(slots);
   const wantedS = timeToKeepS(season, week, plainS);
@@ -62,7 +68,7 @@ export function fitWeeklyVolume(season, week, allSlots, adaptation) {
   const weekS = plainTimeOf(slots);
 
   const hasFactor = adaptation !== undefined && adaptation.factor !== 1;
-  const factorS = hasFactor ? applyFactor(season, week, slots, adaptation, lineS) : 0;
+  const factorS = hasFactor ? applyFactor(season, week, slots, adaptation, { lineS, levelS }) : 0;
   for (const slot of slots) {
     if (slot.durationS < slot.idealS) slot.adjustment ??= 'lighter';
     if (slot.durationS > slot.idealS) slot.adjustment ??= 'longer';

@@ -76,7 +76,7 @@ export function planSeason(plan, known) {
         routine.revision === 'first'
           ? growingVolume(routine, week, line)
           : keptVolume(season, week, firstScheduleWeeks()[monday].lineS, weeks);
-      planned = planWeek(season, week, volume, planned?.sessions ?? []);
+      planned = planWeek(season, week, volume, planned);
     }
     return planned && Object.assign(planned, { picks: repertoire.closeWeek() });
   }

@@ -74,35 +74,41 @@ function withPlaced(season, week, slots, placed, legs) {
   const own = placed.filter(
     session => season.logbook.markOf[session.id].placed || !slotOf(session),
   );
-  if (!own.length) return slots;
+  if (!own.length) return { slots, levelS: Infinity };
   const others = difference(
     slots,
     own.map(slotOf).flatMap(slot => [slot, slot?.runOff]),
   );
   const ownSlots = own.flatMap(legs);
-  fitToAthlete(season, week, [...others.map(slot => ({ ...slot, isFixed: true })), ...ownSlots]);
-  return [...others, ...ownSlots];
+  const fixed = others.map(slot => ({ ...slot, isFixed: true }));
+  const levelS = fitToAthlete(season, week, [...fixed, ...ownSlots]);
+  return { slots: [...others, ...ownSlots], levelS };
 }
 
+/** Returns the level that a comeback leaves the athlete at, as `easeForAbsences` does. */
 function fitToAthlete(season, week, slots) {
   const { logbook } = season;
   for (const slot of slots) {
     if (slot.role === 'runOff' && hasLeftItsBrick(season, slot))
       slot.dueDay = logbook.dayOf(logbook.markOf[slot.id].session);
   }
-  easeForAbsences(season, week, slots);
+  const levelS = easeForAbsences(season, week, slots);
   for (const slot of slots) limitGrowth(slot);
+  return levelS;
 }
 
 /**
- * Plans a week, or what a change of schedule leaves of it after its `earlier` sessions: first the
+ * Plans a week, or what a change of schedule leaves of it after its `earlier` part: first the
  * days and the lengths, then the hard work, then what the athlete's training allows, and last the
  * workouts.
  */
 export function planWeek(season, week, volume, earlier) {
   const { athlete, logbook, fromDay } = season;
   const races = season.tuneUpsIn(week.monday).filter(({ date }) => dayNumber(date) >= fromDay);
-  const fixed = [...earlier.filter(session => !isRuledOut(season, session)), ...races];
+  const fixed = [
+    ...(earlier?.sessions ?? []).filter(session => !isRuledOut(season, session)),
+    ...races,
+  ];
   const carried = carriedOver(season, week);
   const { booked, placed } = markedSessions(season, week, fixed, carried?.sessions);
   // As they stood when the schedule changed, so that a later move or swap shifts no other session.
@@ -135,12 +141,12 @@ export function planWeek(season, week, volume, earlier) {
   }
   slots = fitToOwnWeek(season, week, slots);
   allowMidweekSteps(season, week, slots);
-  fitToAthlete(season, week, slots);
+  const levelS = Math.min((earlier ?? logbook).levelS, fitToAthlete(season, week, slots));
   const adaptation = adaptationOf(season, week);
-  const time = fitWeeklyVolume(season, week, slots, adaptation);
-  slots = withPlaced(season, week, slots, placed, legs);
-  takeBackUnearnedSteps(season, week, slots);
-  const sessions = sessionsOf(season, week, slots, draft.hardDays);
+  const time = fitWeeklyVolume(season, week, slots, { adaptation, levelS });
+  const final = withPlaced(season, week, slots, placed, legs);
+  takeBackUnearnedSteps(season, week, final.slots);
+  const sessions = sessionsOf(season, week, final.slots, draft.hardDays);
   return {
     athlete,
     week,
@@ -150,8 +156,7 @@ export function planWeek(season, week, volume, earlier) {
     adaptation,
     sessions,
     isCarriedOver: Boolean(carried),
-    // A comeback can have lowered it.
-    levelS: logbook.levelS,
+    levelS: Math.min(levelS, final.levelS),
     lengths: lineSlots.map(({ sport, index, fullS }) => ({ sport, index, fullS })),
     lineS: lineSlots.reduce(plusFull, 0),
   };
