@@ -26,7 +26,7 @@ export function libraryOn({ weeks, sessions, logbook }, date, sport) {
     stage = 0,
     isLearning,
     staysEasy = true,
-    capS,
+    capS = sessionCapS({ sport }),
   } = abilities[sport] || {};
   const nearest = minBy(
     sessions.filter(each => each.sport === sport && !each.tuneUpId),
@@ -43,7 +43,7 @@ export function libraryOn({ weeks, sessions, logbook }, date, sport) {
 
   /** A session's fields, or null where the workout doesn't fit that time. */
   function build(workout, wantedS) {
-    const durationS = clamp(roundToStepS(wantedS), MIN_SESSION_S, capS ?? sessionCapS({ sport }));
+    const durationS = clamp(roundToStepS(wantedS), MIN_SESSION_S, capS);
     const step = isLearning ? (nearest?.recipe.step ?? 0) : Math.round(workout.lastStep * stage);
     const recipe = { step, level, raceZones: athlete.raceZones };
     if (sport === 'swim')
@@ -58,7 +58,7 @@ export function libraryOn({ weeks, sessions, logbook }, date, sport) {
     workouts,
     build,
     plain: isLearning ? workouts[0] : PLAIN_WORKOUTS[sport],
-    capS: capS ?? sessionCapS({ sport }),
+    capS,
     safeS: Math.max(
       logbook.limitS(sport, day, { monday: week.monday }, isLearning),
       ...coached.map(session => sportSeconds(session, sport)),

@@ -1,8 +1,9 @@
 // What the coach suggests after misses. Nothing changes until the athlete accepts.
-import { mapValues, without } from 'es-toolkit';
+import { mapValues, range, without } from 'es-toolkit';
 import { addDays, dateOfDay, datesBetween, weekdayOf } from '../calendar/index.js';
 import { shareASport } from '../model/index.js';
 import { openDayOf } from '../plan/adapting/logbook.js';
+import { isBlocked } from '../plan/goal/problems.js';
 import { changeProblems } from '../plan/index.js';
 import { moveJudge } from './moves.js';
 import { sessionsBetween } from './tally.js';
@@ -52,7 +53,7 @@ function scheduleWithout(plan, weekday, lostCount, today) {
       sessionsPerWeek,
       ...(fixedSessions && { fixedSessions }),
     }))
-    .find(changes => !changeProblems(plan, changes, today).some(({ blocking }) => blocking));
+    .find(changes => !isBlocked(changeProblems(plan, changes, today)));
 }
 
 /** `{id, weekday, changes}`: a weekday missed three weeks running, and a week without it. */
@@ -66,9 +67,7 @@ export function weekdayOffer(facts) {
     const weekday = weekdayOf(date);
     const id = `weekday:${plan.id}:${weekday}`;
     const next = on(addDays(date, 7));
-    const isHabit = Array.from({ length: WEEKS_RUNNING }).every((_, weeks) =>
-      wasMissed(addDays(date, -7 * weeks)),
-    );
+    const isHabit = range(WEEKS_RUNNING).every(weeks => wasMissed(addDays(date, -7 * weeks)));
     const changes =
       isHabit &&
       next.length > 0 &&

@@ -67,13 +67,12 @@ function heldBack(sport, { sessions, season }, today) {
   });
 }
 
-function wayBack({ to, days, ramp, sports, reason }, { sessions, season }, today) {
+function wayBack({ to, days, ramp, sports, reason, isFullStop }, { sessions, season }, today) {
   if (to >= season.logbook.today) return [];
   const [endDate, date, until] = [to, to + 1, to + ramp.easyDays].map(dateOfDay);
   const eased = sessionsBetween(sessions, until < today ? date : today, until);
   if (!eased.some(each => [each.adjustment, each.excused].includes('comeback'))) return [];
   const stopped = season.athlete.sports.filter(sport => sports.includes(sport));
-  const isFullStop = stopped.length === season.athlete.sports.length;
   const figures = { days, endDate, isFullStop, cause: reason, ramp: ramp.name, sports: stopped };
   // A silent break ends a day later each day, and is still the same one.
   const id = `comeback:${reason === 'silence' ? addDays(date, -days) : endDate}`;

@@ -22,7 +22,6 @@ export function seasonSummary(plan, sessions) {
     ...tallySessions(training),
     consistency: consistencyOf(training),
     weekCount: weeks.filter(week => week.number > 0 && week.sessions.length > 0).length,
-    biggestWeekS: Math.max(...weeks.map(week => week.doneS)),
     sports: sportsOfPlan(plan).map(sport => ({
       sport,
       doneS: sumBy(training, session => doneSportS(session, sport)),

@@ -19,6 +19,8 @@ export const roundToStepS = seconds => Math.round(seconds / DURATION_STEP_S) * D
 export const floorToStepS = seconds =>
   Math.floor(Math.round(seconds) / DURATION_STEP_S) * DURATION_STEP_S;
 
+export const ceilToStepS = seconds => -floorToStepS(-seconds);
+
 /** The longest that a session may grow. A brick grows by its ride, and keeps its run. */
 export const sessionCapS = ({ sport, plannedDurationS }) =>
   sport === 'brick' ? Math.max(MAX_SESSION_S.bike, plannedDurationS) : MAX_SESSION_S[sport];

@@ -5,8 +5,6 @@ import { finishSession, selectLiveSession, startSession } from '../../app/src/st
 import * as training from '../../app/src/store/training/index.js';
 import { anyPlacing } from '../support/ownEdits.js';
 
-const PLACINGS = ['indoors', 'otherSport', 'easier', 'lengthened', 'added'];
-
 const onSession = (suits, act) => (state, random) => {
   const { today } = state.device;
   const near = training.selectSessionsBetween(state, addDays(today, -4), addDays(today, 9));
@@ -60,7 +58,7 @@ export const SESSION_WHIMS = {
     ({ id, date }) => ({ thunk: training.restoreSession(id), becomes: { date } }),
   ),
   unplace: onSession(
-    session => isOpen(session) && PLACINGS.includes(session.coached.adjustment),
+    session => isOpen(session) && training.isOwnWorkout(session),
     ({ id }) => ({ thunk: training.unplaceSession(id), takesBack: true }),
   ),
   feel: onSession(

@@ -28,10 +28,11 @@ export const comebackRamp = days => RAMPS.find(ramp => days >= ramp.fromDays);
 export const blocksSport = ({ blockedSports }, sport) =>
   (sport === 'strength' ? ENDURANCE_SPORTS : [sport]).every(each => blockedSports.includes(each));
 
-const comeback = (absence, days = absence.to - absence.from + 1) => ({
+const comeback = (athlete, absence, days = absence.to - absence.from + 1) => ({
   ...absence,
   days,
   ramp: comebackRamp(days),
+  isFullStop: athlete.sports.every(sport => absence.sports.includes(sport)),
   mustRecover: ['illness', 'injury', 'race'].includes(absence.reason),
 });
 
@@ -82,12 +83,12 @@ export function comebacksOf(athlete, { timeOff, earlierRaces }, logbook) {
   const stretches = sports.flatMap(sport => stretchesOf(sport, absences));
   const shared = Object.values(groupBy(stretches, ({ from, to }) => `${from}/${to}`)).map(alike => {
     const [{ from, to, reason }] = alike;
-    return comeback({ from, to, reason, sports: alike.map(({ sport }) => sport) });
+    return comeback(athlete, { from, to, reason, sports: alike.map(({ sport }) => sport) });
   });
   const raced = earlierRaces.map(race => {
     const to = dayNumber(race.raceDate);
     const days = hasLongTaper(race) ? LONG_ABSENCE_DAYS : MEDIUM_ABSENCE_DAYS;
-    return comeback({ from: to, to, reason: 'race', sports }, days);
+    return comeback(athlete, { from: to, to, reason: 'race', sports }, days);
   });
   return sortBy([...shared, ...raced], ['from']);
 }

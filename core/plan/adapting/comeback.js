@@ -105,7 +105,7 @@ function laterDaysS(own, slots, allowedS, longestS) {
  * After a stop in every sport, returns that usual week for later ones to grow from.
  */
 function returnByWeeks(season, week, comeback, { own, back, all }) {
-  const { logbook, comebacks, athlete } = season;
+  const { logbook, comebacks } = season;
   const { sports, to, ramp } = comeback;
   const climb = climbOf(comeback);
   const before = usualUntil(comebacks, comeback);
@@ -139,8 +139,7 @@ function returnByWeeks(season, week, comeback, { own, back, all }) {
     );
     fitInto(free, floorToStepS(allowedS - spentS - laterS - timeOf(fixed)), spentS ? 0 : 1);
   }
-  const startsAnew = steps[0] && athlete.sports.every(sport => sports.includes(sport));
-  return startsAnew ? floorToStepS(usualS) : Infinity;
+  return steps[0] && comeback.isFullStop ? floorToStepS(usualS) : Infinity;
 }
 
 function returnByDays({ logbook }, comeback, { own, back }) {

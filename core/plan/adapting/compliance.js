@@ -16,7 +16,7 @@ export function factorFor(doneS, plannedS) {
 export const isTooMuch = ({ trainedS, plannedS }) => trainedS > FAR_TOO_MUCH * plannedS;
 
 /** The time done and planned in the 14 days before a day, and the factor that they call for. */
-export function complianceOn({ athlete, logbook, comebacks }, day) {
+function complianceOn({ athlete, logbook, comebacks }, day) {
   const followed = range(Math.max(day - WINDOW_DAYS, athlete.firstDay), day).filter(each =>
     logbook.isFollowedOn(each),
   );
@@ -24,7 +24,7 @@ export function complianceOn({ athlete, logbook, comebacks }, day) {
   const nothing = { date: dateOfDay(day), days: day - from, factor: 1, doneS: 0, plannedS: 0 };
   if (day > logbook.openDay) return { ...nothing, isUnread: true };
 
-  const stops = comebacks.filter(({ sports }) => athlete.sports.every(s => sports.includes(s)));
+  const stops = comebacks.filter(({ isFullStop }) => isFullStop);
   const planDays = followed.filter(
     each => !stops.some(stop => stop.from <= each && each <= stop.to),
   );

@@ -1,6 +1,6 @@
 // A week's time: back to the season's line by 10% a week, then lighter or bigger by compliance.
 import { sumBy } from 'es-toolkit';
-import { DURATION_STEP_S, floorToStepS, roundToStepS } from '../../workouts/limits.js';
+import { ceilToStepS, DURATION_STEP_S, floorToStepS, roundToStepS } from '../../workouts/limits.js';
 import { weekLimitS } from '../limits.js';
 import { settle, timeOf } from '../week/lengths.js';
 import { takeTime } from './givingWay.js';
@@ -37,7 +37,7 @@ function applyFactor(
   const beforeS = plainTimeOf(slots);
   const wantedS = beforeS + roundToStepS(beforeS * (factor - 1));
   if (factor < 1) {
-    takeTime(logbook, slots, Math.max(wantedS, -floorToStepS(-LEAST_OF_LINE * lineS)));
+    takeTime(logbook, slots, Math.max(wantedS, ceilToStepS(LEAST_OF_LINE * lineS)));
   } else if (week.kind !== 'taper') {
     giveTime(slots, Math.min(wantedS, weekLimitS(levelS), athlete.mostWeekS));
   }

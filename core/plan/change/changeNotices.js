@@ -7,6 +7,7 @@ import { VOLUME_TOLERANCE } from '../limits.js';
 import { notice } from '../planNotices.js';
 import { byWeek } from '../season/totals.js';
 import { longestS } from '../summary.js';
+import { weeksAhead } from './whatStays.js';
 
 const NOTABLY_FEWER = 0.85;
 const JUMPS = [
@@ -19,22 +20,21 @@ const ahead = ({ sessions, logbook }) =>
   sessions.filter(each => logbook.dayOf(each) >= logbook.today);
 
 /** The weeks from this one on, each with what it `was`. */
-function weeksAhead(before, { weeks, logbook, athlete }) {
+function comparedWeeks(before, after) {
+  const { logbook, athlete } = after;
   const was = keyBy(before.weeks, ({ week }) => week.monday);
-  return weeks
-    .filter(({ week }) => week.monday + 6 >= logbook.today)
-    .map(planned => {
-      const { monday } = planned.week;
-      const isWhole = monday >= logbook.today && monday + 6 <= athlete.raceDay;
-      return { ...planned, was: was[monday], isWhole };
-    });
+  return weeksAhead(after).map(planned => {
+    const { monday } = planned.week;
+    const isWhole = monday >= logbook.today && monday + 6 <= athlete.raceDay;
+    return { ...planned, was: was[monday], isWhole };
+  });
 }
 
 const keptShare = ({ lineS, volume } = {}) => lineS / volume?.hadS || 1;
 
 /** Whether any week holds less of its time than it did. */
 export const hasShrunk = (before, after) =>
-  weeksAhead(before, after).some(
+  comparedWeeks(before, after).some(
     each =>
       each.isWhole &&
       Math.min(keptShare(each) / keptShare(each.was), each.time.weekS / each.time.wantedS || 1) <
@@ -112,7 +112,7 @@ function movesNotice({ logbook }, before, after) {
 }
 
 export function changeNotices(before, after) {
-  const weeks = weeksAhead(before, after);
+  const weeks = comparedWeeks(before, after);
   const had = ahead(before).filter(({ date }) => date < after.athlete.plan.raceDate);
   return [
     JUMPS.map(jump => jumpNotice(jump, weeks, after.logbook)).find(Boolean),

@@ -1,6 +1,6 @@
 import { differenceWith, isEqual } from 'es-toolkit';
 import { addDays } from '../../calendar/index.js';
-import { goalProblems, problem } from '../goal/problems.js';
+import { goalProblems, isBlocked, problem } from '../goal/problems.js';
 import { LONGEST_PLAN_WEEKS, RACE_WEEKS_AHEAD } from '../limits.js';
 import { tuneUpProblems } from '../tuneUps.js';
 
@@ -29,7 +29,7 @@ export function changeProblems(plan, changes, today) {
     ...(changed.raceDate === plan.raceDate ? [] : raceDateProblems(changed, today)),
     ...goalProblems({ ...changed, raceDate: undefined, weeklyHours: undefined }, today),
   ];
-  if (problems.some(({ blocking }) => blocking)) return problems;
+  if (isBlocked(problems)) return problems;
   const added = tuneUpsOnlyIn(changed, plan);
   const toJudge = (changed.tuneUps ?? []).filter(
     each => each.date >= today || added.includes(each),

@@ -5,7 +5,8 @@ import { daysOfOwnWeek } from '../goal/ownWeeks.js';
 import { VOLUME_TOLERANCE } from '../limits.js';
 import { bookingOf } from '../week/bookedSessions.js';
 
-const weeksAhead = ({ weeks, logbook }) =>
+/** The weeks from this one on. */
+export const weeksAhead = ({ weeks, logbook }) =>
   weeks
     .filter(({ week }) => week.monday + 6 >= logbook.today)
     .map(each => ({ ...each, weekStart: dateOfDay(each.week.monday) }));

@@ -4,6 +4,7 @@ import { MINUTE_S } from '../../calendar/index.js';
 import { RACE_DISTANCES_M } from '../../model/vocabulary.js';
 import { floorToStepS } from '../../workouts/limits.js';
 import { JOBS } from '../rhythm/jobs.js';
+import { isLightWeek } from '../season/phases.js';
 
 const LONGEST_START_SHARES = { swim: 0.7, bike: 0.7, run: 0.55 };
 // Long sessions grow faster than the week does, so they start further below their peak.
@@ -68,8 +69,7 @@ export const longComfortS = (long, { longProgress }) =>
 export function longIdealS(long, week, { isKeyLong, isLastLong, growthS }) {
   const climbedS = Math.max(lerp(long.firstS, long.targetS, week.longProgress), long.shortestS);
   if (isLastLong) return Math.min(climbedS, growthS) * LAST_LONG_SHARE;
-  const isLight = week.kind === 'recovery' || week.kind === 'taper';
-  if (isLight) return Math.min(climbedS, growthS) * LIGHT_WEEK_SHARE;
+  if (isLightWeek(week)) return Math.min(climbedS, growthS) * LIGHT_WEEK_SHARE;
   if (week.easesOff) return climbedS * STEP_BACK_SHARE;
   const isAtTop = week.phase === 'peak' || week.longProgress === 1;
   if (isKeyLong || isAtTop || growthS < climbedS || climbedS <= long.veryLongS) return climbedS;

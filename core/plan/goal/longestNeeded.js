@@ -1,6 +1,6 @@
 import { MINUTE_S } from '../../calendar/index.js';
 import { raceLegsM } from '../../model/vocabulary.js';
-import { floorToStepS, MAX_SESSION_S } from '../../workouts/limits.js';
+import { ceilToStepS, MAX_SESSION_S } from '../../workouts/limits.js';
 import { firstTimersLongest, swimSessionS } from './demands.js';
 
 // Below this share of a first-timer's longest session, the distance is out of safe reach.
@@ -32,6 +32,6 @@ export function longestNeeded(plan, sport, thresholds) {
   return {
     wantedS,
     enoughS,
-    leastS: Math.min(-floorToStepS(-Math.max(enoughS, raceS)), MAX_SESSION_S[sport]),
+    leastS: Math.min(ceilToStepS(Math.max(enoughS, raceS)), MAX_SESSION_S[sport]),
   };
 }

@@ -6,7 +6,7 @@ import { roundToStepS } from '../../workouts/limits.js';
 import { allows, canHold, countSports, newDay } from './availability.js';
 import { addPenalties, penaltyOfPair, penaltiesAlone, pairOf, turnedRound } from './spacing.js';
 import { usualLengthS } from './jobs.js';
-import { newSlot } from './slot.js';
+import { isLong, newSlot } from './slot.js';
 import { sportMix } from './sportMix.js';
 
 // On a busy day, any session but a long one makes do with this.
@@ -125,7 +125,7 @@ export function weeklyRhythm(athlete, usualDays, count) {
   const slots = sportMix(athlete, days, count).map(job => newSlot(athlete, job));
   for (const slot of slots) {
     const usualS = roundToStepS(usualLengthS(slot.job, athlete.longS[slot.sport]));
-    slot.idealS = slot.role === 'long' ? usualS : Math.min(usualS, ENOUGH_FOR_A_SESSION_S);
+    slot.idealS = isLong(slot) ? usualS : Math.min(usualS, ENOUGH_FOR_A_SESSION_S);
     if (slot.regular) slot.idealS = slot.regular.durationS;
   }
   const seats = seatsOf(athlete, slots, days);

@@ -1,6 +1,7 @@
 // How much a coach dislikes a session's day. Only the sizes relative to each other matter.
 import { MINUTE_S } from '../../calendar/index.js';
 import { isWeekend } from './availability.js';
+import { isLong } from './slot.js';
 
 const PENALTIES = {
   offChosenLongDay: 400,
@@ -111,7 +112,7 @@ export const penaltiesAlone = (athlete, slot, days) =>
   days.map(
     day =>
       cutPenalty(slot.idealS, day) +
-      (slot.role === 'long'
+      (isLong(slot)
         ? longDayPenalty(athlete, slot, day.weekday)
         : weekendPenalty(slot, day.weekday)),
   );

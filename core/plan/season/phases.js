@@ -12,6 +12,8 @@ export const weekNumber = (monday, startDay) => (monday - mondayOfDay(startDay +
 
 export const isRecoveryNumber = number => number > 0 && number % 4 === 0;
 
+export const isLightWeek = ({ kind }) => kind === 'recovery' || kind === 'taper';
+
 /** The first day of Base, Build, Peak and Taper. With no race, it is Base to the end. */
 export function phaseStartDays(plan) {
   const start = dayNumber(plan.startDate);

@@ -1,7 +1,7 @@
 import { MINUTE_S } from '../../calendar/index.js';
 import { MIN_SESSION_S } from '../../workouts/limits.js';
 import { allows } from '../rhythm/availability.js';
-import { newSlot, openSlot } from '../rhythm/slot.js';
+import { isLong, newSlot, openSlot } from '../rhythm/slot.js';
 import { overflows } from './sessionCaps.js';
 import { isKeyLongTurn } from './alternation.js';
 
@@ -53,7 +53,7 @@ export function runOffTheBike(season, week, draft) {
     slot =>
       slot.sport === 'bike' &&
       !(slot.regular && slot.role !== 'long') &&
-      (slot.role === 'long' || (slot.role !== 'recovery' && week.kind !== 'taper')) &&
+      (isLong(slot) || (slot.role !== 'recovery' && week.kind !== 'taper')) &&
       suitsBrick(slot.day),
   );
   const rideFor = role => rides.find(slot => slot.role === role);

@@ -4,6 +4,7 @@ import { MINUTE_S } from '../../calendar/index.js';
 import { WORKOUTS_BY_KIND } from '../../workouts/library/index.js';
 import { isOffHardWork } from '../adapting/absences.js';
 import { WORTHWHILE_SESSION_S } from '../limits.js';
+import { isLong } from '../rhythm/slot.js';
 import { racesOffTheBike } from './bricks.js';
 import { testWorkoutFor } from './tests.js';
 
@@ -112,7 +113,7 @@ export function standInsForTests(season, week, { slots }) {
     );
     if (fitting.some(slot => slot.isQuality || slot.isAlone)) return [];
     // The long session serves only where no other can, and in a week where it is short.
-    const [long, others] = partition(fitting, slot => slot.role === 'long');
+    const [long, others] = partition(fitting, isLong);
     const standIns = others.length || !(week.kind === 'recovery' || week.opens) ? others : long;
     return standIns.filter(
       slot => mayGoHard(season, week, slot) && !(slot.tires && tiredDays.includes(slot.index)),

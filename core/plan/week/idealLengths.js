@@ -4,7 +4,7 @@ import { MINUTE_S } from '../../calendar/index.js';
 import { floorToStepS, MAX_SESSION_S, MIN_SESSION_S } from '../../workouts/limits.js';
 import { weekLimitS, WORTHWHILE_SESSION_S } from '../limits.js';
 import { usualLengthS } from '../rhythm/jobs.js';
-import { plusIdeal } from '../rhythm/slot.js';
+import { isLong, plusIdeal } from '../rhythm/slot.js';
 import { regularLengthS } from './regularSessions.js';
 
 const USEFUL_QUALITY_S = 40 * MINUTE_S;
@@ -26,7 +26,7 @@ export function comfortablePeakS(athlete, rhythm, days) {
     );
   const mostS = slot =>
     slot.regular
-      ? Math.max(slot.regular.durationS, slot.role === 'long' ? athlete.longS[slot.sport] : 0)
+      ? Math.max(slot.regular.durationS, isLong(slot) ? athlete.longS[slot.sport] : 0)
       : stretchedS(slot);
   const heldS = sumBy(days, day => {
     const slots = rhythm.filter(slot => slot.index === day.index);
@@ -37,7 +37,7 @@ export function comfortablePeakS(athlete, rhythm, days) {
 
 /** Where the week can't grow, the long sessions take turns, so that each still reaches its length. */
 function keepKeyLongs(slots, openS) {
-  const [longs, others] = partition(slots, slot => slot.role === 'long');
+  const [longs, others] = partition(slots, isLong);
   for (const slot of longs)
     slot.idealS = Math.min(slot.idealS, slot.ability.longS, slot.day.limitS);
   const giveWay = (giving, keptS) => {
@@ -64,7 +64,7 @@ export function setIdealLengths(athlete, week, { slots, openS, volume }) {
       : usualLengthS(slot.job, slot.ability.longIdealS);
     const idealS = capsS ? Math.min(usualS, capsS[slot.sport]) : usualS;
     slot.idealS = idealS;
-    if (slot.role === 'long' || slot.regular) longTotalS += idealS;
+    if (isLong(slot) || slot.regular) longTotalS += idealS;
     else otherTotalS += idealS;
   }
   const spareShare = (openS - longTotalS) / otherTotalS;
@@ -76,7 +76,7 @@ export function setIdealLengths(athlete, week, { slots, openS, volume }) {
   // Quality sessions keep a useful length, except where a runner's long run needs the time.
   const usefulS = isRunner ? 0 : USEFUL_QUALITY_S;
   for (const slot of slots) {
-    if (slot.role === 'long' || slot.regular) continue;
+    if (isLong(slot) || slot.regular) continue;
     const keptS = slot.isQuality ? usefulS : (USEFUL_EASY_S[slot.sport] ?? 0);
     slot.idealS = Math.max(slot.idealS * share, Math.min(slot.idealS, keptS));
   }

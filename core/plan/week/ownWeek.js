@@ -6,7 +6,7 @@ import { limitTo } from '../adapting/growth.js';
 import { datesShown, goalWithin } from '../goal/ownWeeks.js';
 import { WORTHWHILE_SESSION_S } from '../limits.js';
 import { allows, sessionsWithin, usualDays } from '../rhythm/availability.js';
-import { isRested, newSlot, shortestS } from '../rhythm/slot.js';
+import { isLong, isRested, newSlot, shortestS } from '../rhythm/slot.js';
 import { daysOfWeek } from './days.js';
 import { settle } from './lengths.js';
 import { dayFor, heldS, isHard, lengthS } from './ownWeekDays.js';
@@ -18,7 +18,7 @@ const STAND_IN_SPORTS = ['bike', 'swim'];
 
 const usualId = ({ id }) => id.split(STAND_IN)[0];
 const copyOf = slot => ({ ...slot, runOff: slot.runOff && { ...slot.runOff } });
-const importance = slot => [slot.isBig, slot.role === 'long', isHard(slot), true].indexOf(true);
+const importance = slot => [slot.isBig, isLong(slot), isHard(slot), true].indexOf(true);
 
 function putOn(day, slot, { season, week, placed, hardDays }) {
   const { runOff, booked } = slot;

@@ -3,21 +3,20 @@ import { clamp, partition } from 'es-toolkit';
 import { floorToStepS, MIN_SESSION_S } from '../../workouts/limits.js';
 import { RECOVERY_WEEK_SHARE } from '../limits.js';
 import { isRested, plusLeast } from '../rhythm/slot.js';
-
-const isLight = ({ kind }) => kind === 'recovery' || kind === 'taper';
+import { isLightWeek } from '../season/phases.js';
 
 /** Sets their `leastS`. A light week asks less of a ride or run, and of a swim only if it must. */
 export function setRegularLengths(week, { slots, openS }) {
   const [regulars, others] = partition(slots, slot => slot.regular !== null);
   for (const slot of regulars) {
-    const share = isLight(week) && slot.tires ? RECOVERY_WEEK_SHARE : 1;
+    const share = isLightWeek(week) && slot.tires ? RECOVERY_WEEK_SHARE : 1;
     slot.leastS = Math.min(
       slot.regular.durationS * share,
       slot.day.capsS?.[slot.sport] ?? Infinity,
     );
   }
   const affordable = (openS - others.reduce(plusLeast, 0)) / regulars.reduce(plusLeast, 0);
-  const share = isLight(week) ? clamp(affordable, 0, 1) : 1;
+  const share = isLightWeek(week) ? clamp(affordable, 0, 1) : 1;
   for (const slot of regulars)
     slot.leastS = Math.max(floorToStepS(slot.leastS * share), MIN_SESSION_S);
 }

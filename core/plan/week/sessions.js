@@ -4,10 +4,11 @@ import { dateOfDay } from '../../calendar/index.js';
 import { MIN_SESSION_S } from '../../workouts/limits.js';
 import { easeWorkout, resizeWorkout, shortenBrick } from '../../workouts/reshape.js';
 import { newSession } from '../records.js';
+import { isLong } from '../rhythm/slot.js';
 import { hasLeftItsBrick, isRuledOut } from './marks.js';
 import { workoutPicker } from './workouts.js';
 
-const urgency = slot => (slot.effort ? 2 : 0) + (slot.role === 'long' ? 1 : 0);
+const urgency = slot => (slot.effort ? 2 : 0) + (isLong(slot) ? 1 : 0);
 
 /** Of two sessions in a day, the one that needs fresh legs comes first. */
 const inOrder = (a, b) => a.index - b.index || urgency(b) - urgency(a);
@@ -80,7 +81,7 @@ export function sessionsOf(season, week, slots, hardDays) {
       sessions.at(-1)?.date === date ? sessions.at(-1).order + 1 : (slot.day?.firstOrder ?? 0);
     const place = { id: slot.id, planId: athlete.plan.id, revision, date, order };
     const session = newSession(place, workoutFor(slot, day));
-    if (slot.role === 'long') session.long = true;
+    if (isLong(slot)) session.long = true;
     if (slot.regular) session.regular = pick(slot.regular, ['name', 'durationS']);
     if (slot.effort === 'downgraded' && session.intensity === 'moderate') session.downgraded = true;
     sessions.push(explain(session, slot));
