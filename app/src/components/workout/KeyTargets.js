@@ -1,7 +1,7 @@
 import { sessionDistanceM, sportSeconds, sportsOfSession } from '@tercet/core';
 import { useSelector } from 'react-redux';
 import { shownBlocks } from '../../format/shownBlocks.js';
-import { effortWords } from '../../format/stepTexts.js';
+import { effortWords, isPlainEasy } from '../../format/stepTexts.js';
 import { poolUnitOf } from '../../format/zoneFigures.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -49,8 +49,8 @@ export function KeyTargets({ session }) {
     ...targets,
   ].filter(Boolean);
   const remarks = [
-    session.intensity === 'easy' ? block.zone : length,
-    name,
+    session.intensity === 'easy' || session.regular ? block.zone : length,
+    ...(isPlainEasy(block) ? [] : [name]),
     ...figures.slice(BIG_FIGURES).map(({ text }) => text),
   ];
   const estimated = targets

@@ -17,6 +17,8 @@ export const WorkoutProfile = memo(function WorkoutProfile({ blocks, height = 64
   const [width, onLayout] = useWidth();
   const bars = width ? profileBars(blocks, { width, height }) : [];
   const spells = spellsOf(blocks);
+  // One even effort has no shape to show.
+  if (spells.length === 1) return null;
   const timeInZones = ZONES.flatMap(zone => {
     const durationS = sumBy(spells, spell => (spell.zone === zone ? spell.durationS : 0));
     return durationS ? `${t(`zones.names.${zone}`)} ${format.clock(durationS)}` : [];
