@@ -15,12 +15,15 @@ const HARMLESS = ['steepWeek', 'addsToRecovery'];
 
 const lastJudgedDate = facts => dateOfDay(openDayOf(facts) - 1);
 
-/** A day's hard session, and one of the same sport, make way for it. A long one or a test doesn't. */
+/** A day's hard session, and one of the same sport, make way. A long one, a test or a club's doesn't. */
 function makeUpOn(date, session, facts) {
   const there = facts.sessions.filter(each => each.date === date && each.status !== 'skipped');
   const replaced = there.filter(each => shareASport(each, session) || each.intensity === 'hard');
   const isInTheWay = each =>
-    each.long || each.test || each.tuneUpId || (replaced.includes(each) && each.status === 'done');
+    each.long ||
+    each.test ||
+    each.tuneUpId ||
+    (replaced.includes(each) && (each.status === 'done' || each.regular));
   if (there.some(isInTheWay)) return undefined;
   const judge = moveJudge(session, { ...facts, sessions: without(facts.sessions, ...replaced) });
   const { refusal, warnings } = judge(date);
@@ -33,6 +36,8 @@ export function makeUpOffer(facts) {
   const { sessions, replies, today } = facts;
   const missed = sessionsBetween(sessions, addDays(today, -MAKE_UP_DAYS), lastJudgedDate(facts))
     .filter(({ id, long, status }) => long && status === 'missed' && !replies[`makeUp:${id}`])
+    // Nothing is made up on the way back from illness or a race.
+    .filter(({ adjustment }) => adjustment !== 'comeback')
     .sort((a, b) => b.plannedDurationS - a.plannedDurationS);
   for (const session of missed) {
     for (const date of datesBetween(today, addDays(session.date, MAKE_UP_DAYS))) {

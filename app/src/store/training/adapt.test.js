@@ -211,6 +211,23 @@ test('a missed long run is offered the nearest day that can hold it, once', asyn
   expect(phone.select(training.selectMakeUpOffer)).toBeUndefined();
 });
 
+test('a long run that is missed on the way back from illness is not made up', async () => {
+  await phone.trainUntil(week(2));
+  await phone.takeTimeOff({ reason: 'illness', startDate: week(2), endDate: addDays(week(2), 6) });
+  await phone.trainUntil(week(4), ({ long, sport }) => !(long && sport === 'run'));
+  expect(missed()).toMatchObject([{ long: true, sport: 'run', date: addDays(week(4), -1) }]);
+  expect(phone.select(training.selectMakeUpOffer)).toBeUndefined();
+});
+
+test('a missed long run doesn’t take the place of the club’s', async () => {
+  const club = { name: 'Track', weekday: 2, sport: 'run', durationS: 2400, intensity: 'moderate' };
+  await restart({ fixedSessions: [club] });
+  const long = sessionsIn(2).find(session => session.long && session.sport === 'run');
+  await phone.trainUntil(week(3), session => session.id !== long.id);
+  expect(missed()).toMatchObject([{ id: long.id }]);
+  expect(phone.select(training.selectMakeUpOffer)?.date).not.toBe(addDays(week(3), 1));
+});
+
 test('a weekday missed three weeks running brings the offer of a week without it', async () => {
   const isThursday = ({ date }) => weekdayOf(date) === 4;
   await phone.trainUntil(addDays(week(3), 3), session => !isThursday(session));
