@@ -1,9 +1,9 @@
 import { uniq } from 'es-toolkit';
-import { Bandage, Coffee, Plane, Thermometer } from '../ui/icons.js';
+import { BriefcaseMedical, Coffee, Plane, Thermometer } from '../ui/icons.js';
 
 export const TIME_OFF_ICONS = {
   illness: Thermometer,
-  injury: Bandage,
+  injury: BriefcaseMedical,
   travel: Plane,
   break: Coffee,
 };

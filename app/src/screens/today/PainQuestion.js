@@ -1,5 +1,5 @@
 import { TimeOffButton } from '../../components/debrief/TimeOffButton.js';
-import { Bandage } from '../../components/ui/icons.js';
+import { BriefcaseMedical } from '../../components/ui/icons.js';
 import { Button, Stack } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
@@ -17,7 +17,7 @@ export function PainQuestion({ session }) {
   return (
     <Caution
       testID="pain-question"
-      icon={Bandage}
+      icon={BriefcaseMedical}
       tint={tint}
       title={t('ease.offers.pain.title')}
       message={`${t('ease.offers.pain.message', { date })} ${t('feel.painAdvice')}`}
