@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { nameKey } from './blockTexts.js';
+import { textsOf } from './sessionTitle.js';
 import { shownBlocks } from './shownBlocks.js';
 
 // A term is found by its English wording, and explained in the athlete's language.
@@ -35,13 +36,13 @@ const TARGET_TERMS = {
 
 /** The terms that a session's page uses, given its `describe` and the English texts. */
 export function termsOf(session, describe, english) {
-  const { title, sport } = session;
+  const { sport } = session;
   const blocks = shownBlocks(session);
   const measures = blocks.flatMap(block =>
     describe(block).targets.map(({ kind }) => TARGET_TERMS[kind]),
   );
   const words = [
-    ...['title', 'purpose', 'cues'].map(text => english(`workouts.${title}.${text}`)),
+    ...['title', 'purpose', 'cues'].map(text => english(`${textsOf(session)}.${text}`)),
     sport,
     ...blocks.flatMap(block => [english(nameKey(block)), describe(block).length]),
   ]

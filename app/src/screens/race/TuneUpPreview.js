@@ -1,6 +1,7 @@
 import { addDays, datesBetween } from '@tercet/core';
 import { Medal, Moon } from '../../components/ui/icons.js';
 import { Button, Group, Notice, Row, Sheet, SPORT_ICONS } from '../../components/ui/index.js';
+import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { useColors } from '../../theme/index.js';
@@ -21,7 +22,7 @@ function Day({ date, sessions }) {
     : { icon: SPORT_ICONS[sport], tint: colors.sport[sport] };
   const lines = sessions.map(session =>
     [
-      t(`workouts.${session.title}.title`),
+      sessionTitle(session, t),
       format.duration(session.plannedDurationS).text,
       t(`intensities.${session.intensity}`),
     ].join(' · '),

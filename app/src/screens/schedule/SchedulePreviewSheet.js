@@ -9,6 +9,7 @@ import {
   SportTile,
   Text,
 } from '../../components/ui/index.js';
+import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { WeekComparison } from './WeekComparison.js';
@@ -78,12 +79,12 @@ export function SchedulePreviewSheet({ goal, preview, onRevise, onApply, onClose
       {downgraded.length > 0 && (
         <Disclosure title={t('schedule.downgraded')} value={format.number(downgraded.length)}>
           <Group>
-            {downgraded.map(({ id, sport, title, date }) => (
+            {downgraded.map(session => (
               <Row
-                key={id}
-                leading={<SportTile sport={sport} />}
-                title={t(`workouts.${title}.title`)}
-                detail={format.date(date)}
+                key={session.id}
+                leading={<SportTile sport={session.sport} />}
+                title={sessionTitle(session, t)}
+                detail={format.date(session.date)}
               />
             ))}
           </Group>

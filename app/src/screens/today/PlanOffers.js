@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { VERDICT_TONES, readinessTexts } from '../../components/race/readinessTexts.js';
 import { CoachCard } from '../../components/training/CoachCard.js';
 import { CalendarOff, CalendarPlus, Flag } from '../../components/ui/icons.js';
+import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -40,8 +41,8 @@ export function MakeUpOffer({ offer }) {
     missed: format.date(session.date),
   });
   const fits = t('training.offers.makeUp.fits', { context, date: format.date(date) });
-  const places = replaced.map(({ title }) =>
-    t('training.offers.makeUp.replaces', { title: t(`workouts.${title}.title`) }),
+  const places = replaced.map(each =>
+    t('training.offers.makeUp.replaces', { title: sessionTitle(each, t) }),
   );
   return (
     <Offer

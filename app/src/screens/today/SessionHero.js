@@ -21,7 +21,7 @@ import {
   Touchable,
 } from '../../components/ui/index.js';
 import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/workout/index.js';
-import { sessionTitle } from '../../format/sessionTitle.js';
+import { sessionTitle, textsOf } from '../../format/sessionTitle.js';
 import { shownBlocks } from '../../format/shownBlocks.js';
 import { useRoom } from '../../hooks/useRoom.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -51,7 +51,7 @@ const Workout = memo(function Workout(session) {
         <Stack row>
           <Stack grow gap={4}>
             <Text variant="sheetTitle">{sessionTitle(session, t)}</Text>
-            {isTall && <Text tone="second">{t(`workouts.${session.title}.purpose`)}</Text>}
+            {isTall && <Text tone="second">{t(`${textsOf(session)}.purpose`)}</Text>}
           </Stack>
           {!isTextLarge && <Icon of={ChevronRight} size={22} color={colors.secondText} />}
         </Stack>
@@ -69,7 +69,7 @@ const Below = memo(function Below({ session, debrief }) {
     <>
       <FeelPicker session={session} />
       <DebriefCard session={session} debrief={debrief} />
-      {session.status === 'planned' && (
+      {session.status === 'planned' && shownBlocks(session).length > 1 && (
         <Disclosure icon={ListOrdered} tint={colors.sport[session.sport]} title={t('today.steps')}>
           <WorkoutBlocks session={session} />
         </Disclosure>

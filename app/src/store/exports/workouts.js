@@ -1,6 +1,6 @@
 import { addDays } from '@tercet/core';
 import { kebabCase, uniq } from 'es-toolkit';
-import { sessionTitle } from '../../format/sessionTitle.js';
+import { sessionTitle, textsOf } from '../../format/sessionTitle.js';
 import { shownBlocks } from '../../format/shownBlocks.js';
 import { effortWords } from '../../format/stepTexts.js';
 import { selectToday } from '../device/selectors.js';
@@ -23,7 +23,7 @@ export function workoutOf(state, session, sport, i18n) {
     sport,
     pool: selectTargetContext(state, session).pool,
     name: isLeg ? `${i18n.t(`sports.${sport}`)}: ${title}` : title,
-    description: i18n.t(`workouts.${session.title}.purpose`),
+    description: i18n.t(`${textsOf(session)}.purpose`),
     fileStem: `${session.date}-${kebabCase(isLeg ? `${session.title} ${sport}` : session.title)}`,
     blocks: shownBlocks(session)
       .filter(block => !isLeg || block.sport === sport)
