@@ -28,6 +28,21 @@ const open = async (app, name) => {
   await app.phone.getByRole('button', { name }).click();
 };
 
+test('a week that was trained but not logged is marked at once, and cuts nothing', async ({
+  app,
+}) => {
+  await app.setClock('2027-01-20T08:00');
+  await unfold({ app }, 'silence');
+  await app.button('I trained, but didn’t log it').click();
+  await app.phone.getByRole('checkbox', { name: 'All of them' }).click();
+  await app.phone.getByRole('checkbox', { name: 'Easy run' }).click();
+  await app.button('Mark 6 as done').click();
+  await expect(app.phone.getByTestId('consistency')).toContainText('86%');
+  await expect(app.phone.getByRole('dialog').or(app.text('A lighter week'))).toHaveCount(0);
+  await app.button('Undo').click();
+  await expect(app.phone.getByTestId('silence')).toBeVisible();
+});
+
 test('a lighter week explains itself once, and the athlete can keep the original', async ({
   app,
 }) => {
@@ -35,11 +50,12 @@ test('a lighter week explains itself once, and the athlete can keep the original
   await app.setClock('2027-01-20T08:00');
   await unfold({ app }, 'silence');
   await app.button('I trained, but didn’t log it').click();
+  await app.button('None of these').click();
   const cut = app.phone
     .getByTestId('plan-change')
     .filter({ hasText: 'A lighter week', visible: true });
   await expect(cut).toContainText(
-    /You did 0:\d\d of \d:\d\d\sh in the last 8 days, so next week is 10% lighter/,
+    /You did 0:\d\d of \d:\d\d\sh in the 8 days before 20 Jan, so next week is 10% lighter/,
   );
   const [, original, adapted] = (await cut.innerText()).match(/\d:\d\d(?=\sh)/g);
   await app.button('Got it').click();
@@ -62,7 +78,8 @@ test('open-ended illness misses nothing, and the return is easy', async ({ app, 
 
   await app.setClock('2027-01-21T08:00');
   await app.tab('Today');
-  await expect(app.phone.getByTestId('consistency')).toContainText('–');
+  await expect(app.phone.getByRole('img', { name: '0 of 0 sessions done' })).toBeVisible();
+  await expect(app.phone.getByTestId('consistency')).toHaveCount(0);
   await app.button('I’m back').click();
   await expect(app.text('You had 9 days off. You return with an easy week at 50%')).toBeVisible();
   await expect(app.phone.getByTestId('today-session').first()).toContainText('Kept easy');

@@ -2,7 +2,7 @@ import { addDays } from '@tercet/core';
 import { groupBy } from 'es-toolkit';
 import { unfold } from '../e2e/debriefSteps.js';
 
-export async function season({ app, signInSample, press, choose, visit, stop }) {
+export async function season({ app, signInSample, press, choose, visit, stop, overlay }) {
   await signInSample();
   const [{ raceDate }] = await app.records('plan');
   const days = Object.values(groupBy(await app.sessions(), session => session.date));
@@ -18,6 +18,9 @@ export async function season({ app, signInSample, press, choose, visit, stop }) 
   await wake('2027-01-21', 'Today, after a silence');
   await unfold({ app }, 'silence');
   await stop('Today, what happened');
+  await press('training.silence.trained');
+  await press('training.silence.all', 'checkbox');
+  await overlay('Unlogged sessions sheet');
   await press('training.timeOff.reasons.injury');
   await stop('Time off');
   await choose('training.timeOff.reasons.illness');

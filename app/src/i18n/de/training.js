@@ -193,7 +193,14 @@ export default {
       message:
         'Seit {{days}} Tagen gab es kein Training. Sag warum, und dein Plan holt dich behutsam zurück.',
       trained: 'Trainiert, aber nicht eingetragen',
-      dismissed: 'Du kannst die Einheiten im Plan noch als erledigt markieren.',
+      which: 'Welche hast du gemacht?',
+      all: 'Alle',
+      mark_one: 'Eine abhaken',
+      mark_other: '{{count}} abhaken',
+      markNone: 'Keine davon',
+      marked_one: 'Einheit als erledigt markiert.',
+      marked_other: '{{count}} Einheiten als erledigt markiert.',
+      markedNone: 'Anderes Training kannst du unter Aktivitäten eintragen.',
     },
     change: {
       label: 'Von deinem Coach',
@@ -211,7 +218,7 @@ export default {
         title: 'Eine leichtere Woche',
         recounted:
           'Mit deinen nachträglichen Einträgen wären in {{days}} Tagen {{planned}} geplant gewesen. Du hast {{done}} trainiert, deshalb ist die Woche ab {{week}} um {{percent}} leichter.',
-        next: 'Du hast in den letzten {{days}} Tagen {{done}} von {{planned}} trainiert, deshalb ist die nächste Woche {{percent}} leichter.',
+        next: 'Du hast in den {{days}} Tagen vor dem {{date}} {{done}} von {{planned}} trainiert, deshalb ist die nächste Woche {{percent}} leichter.',
         current:
           'Du hast in den {{days}} Tagen vor dem {{date}} {{done}} von {{planned}} trainiert, deshalb ist diese Woche {{percent}} leichter.',
         past: 'Du hattest in {{days}} Tagen {{done}} von {{planned}} trainiert, deshalb war die Woche ab {{week}} um {{percent}} leichter.',
@@ -220,7 +227,7 @@ export default {
         title: 'Eine größere Woche',
         recounted:
           'Mit deinen nachträglichen Einträgen wären in {{days}} Tagen {{planned}} geplant gewesen. Du hast {{done}} trainiert, deshalb ist die Woche ab {{week}} um {{percent}} größer.',
-        next: 'Du hast in den letzten {{days}} Tagen {{done}} statt {{planned}} trainiert und keine harte Einheit verpasst, deshalb wächst die nächste Woche um {{percent}}.',
+        next: 'Du hast in den {{days}} Tagen vor dem {{date}} {{done}} statt {{planned}} trainiert und keine harte Einheit verpasst, deshalb wächst die nächste Woche um {{percent}}.',
         current:
           'Du hast in den {{days}} Tagen vor dem {{date}} {{done}} statt {{planned}} trainiert und keine harte Einheit verpasst, deshalb wächst diese Woche um {{percent}}.',
         past: 'Du hattest in {{days}} Tagen {{done}} statt {{planned}} trainiert und keine harte Einheit verpasst, deshalb wuchs die Woche ab {{week}} um {{percent}}.',

@@ -192,7 +192,14 @@ export default {
       message:
         'There has been no training for {{days}} days. Say why, and your plan eases you back in.',
       trained: 'I trained, but didn’t log it',
-      dismissed: 'You can still mark those sessions as done in Plan.',
+      which: 'Which did you do?',
+      all: 'All of them',
+      mark_one: 'Mark one as done',
+      mark_other: 'Mark {{count}} as done',
+      markNone: 'None of these',
+      marked_one: 'Session marked as done.',
+      marked_other: '{{count}} sessions marked as done.',
+      markedNone: 'You can add other training in Activities.',
     },
     change: {
       label: 'From your coach',
@@ -210,7 +217,7 @@ export default {
         title: 'A lighter week',
         recounted:
           'With what you have added or removed since, {{days}} days would have asked for {{planned}}. You did {{done}}, so the week of {{week}} is {{percent}} lighter.',
-        next: 'You did {{done}} of {{planned}} in the last {{days}} days, so next week is {{percent}} lighter.',
+        next: 'You did {{done}} of {{planned}} in the {{days}} days before {{date}}, so next week is {{percent}} lighter.',
         current:
           'You did {{done}} of {{planned}} in the {{days}} days before {{date}}, so this week is {{percent}} lighter.',
         past: 'You did {{done}} of {{planned}} in {{days}} days, so the week of {{week}} was {{percent}} lighter.',
@@ -219,7 +226,7 @@ export default {
         title: 'A bigger week',
         recounted:
           'With what you have added or removed since, {{days}} days would have asked for {{planned}}. You did {{done}}, so the week of {{week}} is {{percent}} bigger.',
-        next: 'You did {{done}} of {{planned}} in the last {{days}} days and missed no hard session, so next week grows by {{percent}}.',
+        next: 'You did {{done}} of {{planned}} in the {{days}} days before {{date}} and missed no hard session, so next week grows by {{percent}}.',
         current:
           'You did {{done}} of {{planned}} in the {{days}} days before {{date}} and missed no hard session, so this week grows by {{percent}}.',
         past: 'You did {{done}} of {{planned}} in {{days}} days and missed no hard session, so the week of {{week}} grew by {{percent}}.',

@@ -193,7 +193,14 @@ export default {
       message:
         'Aucun entraînement depuis {{days}} jours. Dites pourquoi, et votre plan vous fait reprendre en douceur.',
       trained: 'J’ai fait mes séances sans les noter',
-      dismissed: 'Vous pouvez encore marquer ces séances comme faites dans Plan.',
+      which: 'Lesquelles avez-vous faites\u00a0?',
+      all: 'Toutes',
+      mark_one: 'Valider une séance',
+      mark_other: 'Valider {{count}} séances',
+      markNone: 'Aucune',
+      marked_one: 'Séance marquée comme faite.',
+      marked_other: '{{count}} séances marquées comme faites.',
+      markedNone: 'Vous pouvez ajouter d’autres entraînements dans Activités.',
     },
     change: {
       label: 'De votre coach',
@@ -211,7 +218,7 @@ export default {
         title: 'Une semaine plus légère',
         recounted:
           'Avec ce que vous avez ajouté ou retiré depuis, {{days}} jours auraient demandé {{planned}}. Vous avez fait {{done}}\u00a0: la semaine du {{week}} est allégée de {{percent}}.',
-        next: 'Vous avez fait {{done}} sur {{planned}} ces {{days}} derniers jours\u00a0: la semaine prochaine est allégée de {{percent}}.',
+        next: 'Vous avez fait {{done}} sur {{planned}} dans les {{days}} jours avant le {{date}}\u00a0: la semaine prochaine est allégée de {{percent}}.',
         current:
           'Vous avez fait {{done}} sur {{planned}} dans les {{days}} jours avant le {{date}}\u00a0: cette semaine est allégée de {{percent}}.',
         past: 'Vous aviez fait {{done}} sur {{planned}} en {{days}} jours\u00a0: la semaine du {{week}} a été allégée de {{percent}}.',
@@ -220,7 +227,7 @@ export default {
         title: 'Une semaine plus chargée',
         recounted:
           'Avec ce que vous avez ajouté ou retiré depuis, {{days}} jours auraient demandé {{planned}}. Vous avez fait {{done}}\u00a0: la semaine du {{week}} augmente de {{percent}}.',
-        next: 'Vous avez fait {{done}} pour {{planned}} prévues ces {{days}} derniers jours, sans manquer de séance dure\u00a0: la semaine prochaine augmente de {{percent}}.',
+        next: 'Vous avez fait {{done}} pour {{planned}} prévues dans les {{days}} jours avant le {{date}}, sans manquer de séance dure\u00a0: la semaine prochaine augmente de {{percent}}.',
         current:
           'Vous avez fait {{done}} pour {{planned}} prévues dans les {{days}} jours avant le {{date}}, sans manquer de séance dure\u00a0: cette semaine augmente de {{percent}}.',
         past: 'Vous aviez fait {{done}} pour {{planned}} prévues en {{days}} jours, sans manquer de séance dure\u00a0: la semaine du {{week}} a augmenté de {{percent}}.',

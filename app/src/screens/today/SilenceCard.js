@@ -1,19 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { TIME_OFF_REASONS } from '@tercet/core';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { TIME_OFF_ICONS } from '../../components/training/timeOffLook.js';
 import { MessageCircle } from '../../components/ui/icons.js';
 import { Button, Stack } from '../../components/ui/index.js';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { dismissSilence } from '../../store/training/index.js';
+import { dismissSilence, selectSessionsBetween } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
 import { Caution } from './Caution.js';
+import { UnloggedSheet } from './UnloggedSheet.js';
 
 export function SilenceCard({ silence: { days, ...dates } }) {
   const t = useTranslate();
   const navigation = useNavigation();
   const run = useRun();
+  const [isMarking, setIsMarking] = useState(false);
+  const sessions = useSelector(state =>
+    selectSessionsBetween(state, dates.startDate, dates.endDate),
+  );
+  const missed = sessions.filter(({ status }) => status === 'missed');
+  const trained = () =>
+    missed.length ? setIsMarking(true) : run(dismissSilence(), t('training.silence.markedNone'));
 
   return (
     <Caution
@@ -38,12 +48,8 @@ export function SilenceCard({ silence: { days, ...dates } }) {
           />
         ))}
       </Stack>
-      <Button
-        small
-        variant="plain"
-        label={t('training.silence.trained')}
-        onPress={() => run(dismissSilence(), t('training.silence.dismissed'))}
-      />
+      <Button small variant="plain" label={t('training.silence.trained')} onPress={trained} />
+      {isMarking && <UnloggedSheet missed={missed} onClose={() => setIsMarking(false)} />}
     </Caution>
   );
 }

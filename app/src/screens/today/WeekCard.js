@@ -2,7 +2,7 @@ import { mondayOf } from '@tercet/core';
 import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { Moon } from '../../components/ui/icons.js';
-import { Card, Figure, FigureRow, Icon, Ring, Stack, Text } from '../../components/ui/index.js';
+import { Card, Figure, Icon, Ring, Stack, Text } from '../../components/ui/index.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectWeekTotal } from '../../store/progress/index.js';
@@ -36,26 +36,24 @@ export function WeekCard({ today }) {
             )}
           </Ring>
         </Stack>
-        <Stack grow={!isTextLarge} gap={8}>
+        <Stack grow={!isTextLarge} gap={4}>
           <Text variant="label" tone="second">
             {t('today.week')}
           </Text>
-          <FigureRow>
-            {plannedS + doneS > 0 && (
-              <Figure
-                size="small"
-                label={t('today.timeDone')}
-                value={format.hours(doneS).value}
-                unit={`/ ${format.hours(plannedS).text}`}
-              />
-            )}
+          {plannedS + doneS > 0 ? (
             <Figure
               size="small"
-              testID="consistency"
-              label={t('today.consistency')}
-              value={format.percent(consistency)}
+              value={format.hours(doneS).value}
+              unit={`/ ${format.hours(plannedS).text}`}
             />
-          </FigureRow>
+          ) : (
+            <Text variant="rowTitle">{t('training.week.noSession')}</Text>
+          )}
+          {consistency != null && (
+            <Text variant="caption" tone="second" testID="consistency">
+              {t('today.consistency', { share: format.percent(consistency) })}
+            </Text>
+          )}
         </Stack>
       </Stack>
     </Card>

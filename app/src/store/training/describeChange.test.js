@@ -17,7 +17,7 @@ const cut = afterS => ({
 
 test('a cut is told in the athlete’s figures', () => {
   expect(say(cut(16_200))).toBe(
-    'You did 5:10 of 8:00\u00a0h in the last 14 days, so next week is 10% lighter.',
+    'You did 5:10 of 8:00\u00a0h in the 14 days before 20 Jan, so next week is 10% lighter.',
   );
 });
 

@@ -34,15 +34,17 @@ function markOf(state, id, fieldsFor) {
 const markSession = (id, fieldsFor) => async (dispatch, getState) =>
   dispatch(writeUndoable({ put: { mark: [markOf(getState(), id, fieldsFor)] } }));
 
+export const doneMark = (state, id, actualDurationS = null) =>
+  markOf(state, id, session => {
+    if (session.date > selectToday(state)) throw new Refusal('doneAhead');
+    return { ...trainedMark(state, session), status: 'done', actualDurationS };
+  });
+
 export const markDone =
-  (id, actualDurationS = null) =>
-  async (dispatch, _getState, { haptics }) => {
-    const result = await dispatch(
-      markSession(id, (session, state) => {
-        if (session.date > selectToday(state)) throw new Refusal('doneAhead');
-        return { ...trainedMark(state, session), status: 'done', actualDurationS };
-      }),
-    );
+  (id, actualDurationS) =>
+  async (dispatch, getState, { haptics }) => {
+    const mark = doneMark(getState(), id, actualDurationS);
+    const result = await dispatch(writeUndoable({ put: { mark: [mark] } }));
     haptics.success();
     return result;
   };
