@@ -21,7 +21,13 @@ export const Legend = memo(function Legend({ items }) {
 }, isEqual);
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 4 },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 14,
+    rowGap: 4,
+  },
   item: { maxWidth: '100%' },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 });

@@ -73,15 +73,18 @@ export default {
       behind: '{{sport}}: Du liegst zurück',
       atRisk: '{{sport}}: Dein Wettkampf ist in Gefahr',
     },
-    figures_swim: 'Längstes Schwimmen {{longest}}; dieser Wettkampf verlangt etwa {{needed}}.',
-    figures_bike: 'Längste Ausfahrt {{longest}}; dieser Wettkampf verlangt etwa {{needed}}.',
-    figures_run: 'Längster Lauf {{longest}}; dieser Wettkampf verlangt etwa {{needed}}.',
+    figures_swim:
+      'Längstes Schwimmen {{longest}}; dieser Wettkampf verlangt im Training etwa {{needed}}.',
+    figures_bike:
+      'Längste Ausfahrt {{longest}}; dieser Wettkampf verlangt im Training etwa {{needed}}.',
+    figures_run:
+      'Längster Lauf {{longest}}; dieser Wettkampf verlangt im Training etwa {{needed}}.',
     nothingYet_swim:
-      'Kein Schwimmen in den letzten sechs Wochen erfasst; dieser Wettkampf verlangt etwa {{needed}}.',
+      'Kein Schwimmen in den letzten sechs Wochen erfasst; dieser Wettkampf verlangt im Training etwa {{needed}}.',
     nothingYet_bike:
-      'Keine Ausfahrt in den letzten sechs Wochen erfasst; dieser Wettkampf verlangt etwa {{needed}}.',
+      'Keine Ausfahrt in den letzten sechs Wochen erfasst; dieser Wettkampf verlangt im Training etwa {{needed}}.',
     nothingYet_run:
-      'Kein Lauf in den letzten sechs Wochen erfasst; dieser Wettkampf verlangt etwa {{needed}}.',
+      'Kein Lauf in den letzten sechs Wochen erfasst; dieser Wettkampf verlangt im Training etwa {{needed}}.',
     steps: {
       none: 'Bleib bei deinen langen Einheiten: Sie bringen dich auf {{reach}}.',
       reached: 'Diese Länge reicht dafür schon.',

@@ -87,7 +87,7 @@ export default {
       chart: 'Stunden nach Woche und Intensität',
       unit: 'locker',
       overall:
-        'In {{weeks}} Wochen waren {{share}} deiner Zeit locker. Im Ausdauersport passen für die meisten etwa 80 %.',
+        'Seit dem {{date}} waren {{share}} deiner Zeit locker. Im Ausdauersport passen für die meisten etwa 80 %.',
       none: 'Die Balken füllen sich, wenn du schwimmst, radelst und läufst.',
     },
     peaks: {

@@ -78,6 +78,7 @@ export default {
     day: 'Tag',
     length: 'Dauer',
     library: 'Einheiten',
+    long: 'Lang',
     choose: 'Andere aus der Sammlung wählen',
     tooShort: 'Diese Einheit braucht mehr Zeit.',
     confirm: 'Zur Woche hinzufügen',

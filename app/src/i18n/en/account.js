@@ -89,7 +89,7 @@ export default {
       label: 'Damaged file replaced',
       replaced:
         'Tercet’s file on this phone was damaged, so Tercet made a new one from it and from your backup.',
-      whole: 'Everything that wasn’t backed up yet could be saved.',
+      whole: 'All that wasn’t backed up yet was rescued.',
       mayHaveLost:
         'Changes that weren’t backed up yet may be missing. Check your latest sessions and your connections.',
       dismiss: 'Got it',

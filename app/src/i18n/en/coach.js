@@ -72,12 +72,15 @@ export default {
       behind: '{{sport}}: you have fallen behind',
       atRisk: '{{sport}}: your race is at risk',
     },
-    figures_swim: 'Longest swim {{longest}}; this race asks for about {{needed}}.',
-    figures_bike: 'Longest ride {{longest}}; this race asks for about {{needed}}.',
-    figures_run: 'Longest run {{longest}}; this race asks for about {{needed}}.',
-    nothingYet_swim: 'No swim logged in the last six weeks; this race asks for about {{needed}}.',
-    nothingYet_bike: 'No ride logged in the last six weeks; this race asks for about {{needed}}.',
-    nothingYet_run: 'No run logged in the last six weeks; this race asks for about {{needed}}.',
+    figures_swim: 'Longest swim {{longest}}; this race asks for about {{needed}} in training.',
+    figures_bike: 'Longest ride {{longest}}; this race asks for about {{needed}} in training.',
+    figures_run: 'Longest run {{longest}}; this race asks for about {{needed}} in training.',
+    nothingYet_swim:
+      'No swim logged in the last six weeks; this race asks for about {{needed}} in training.',
+    nothingYet_bike:
+      'No ride logged in the last six weeks; this race asks for about {{needed}} in training.',
+    nothingYet_run:
+      'No run logged in the last six weeks; this race asks for about {{needed}} in training.',
     steps: {
       none: 'Keep to your long sessions: they take you to {{reach}}.',
       reached: 'You have already gone far enough for it.',

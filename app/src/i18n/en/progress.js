@@ -85,7 +85,7 @@ export default {
       chart: 'Hours by week and intensity',
       unit: 'easy',
       overall:
-        'Over {{weeks}} weeks, {{share}} of your time was easy. Most endurance athletes do well near 80%.',
+        'Since {{date}}, {{share}} of your time was easy. Most endurance athletes do well near 80%.',
       none: 'The bars fill as you swim, ride and run.',
     },
     peaks: {

@@ -77,6 +77,7 @@ export default {
     day: 'Day',
     length: 'Length',
     library: 'Workouts',
+    long: 'Long',
     choose: 'Choose another from the library',
     tooShort: 'This workout needs more time.',
     confirm: 'Add to my week',

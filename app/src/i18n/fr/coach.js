@@ -77,17 +77,17 @@ export default {
       atRisk: '{{sport}}\u00a0: votre course est en danger',
     },
     figures_swim:
-      'Plus longue nage\u00a0: {{longest}}\u00a0; cette course demande environ {{needed}}.',
+      'Plus longue nage\u00a0: {{longest}}\u00a0; cette course demande environ {{needed}} à l’entraînement.',
     figures_bike:
-      'Plus longue sortie à vélo\u00a0: {{longest}}\u00a0; cette course demande environ {{needed}}.',
+      'Plus longue sortie à vélo\u00a0: {{longest}}\u00a0; cette course demande environ {{needed}} à l’entraînement.',
     figures_run:
-      'Plus longue sortie à pied\u00a0: {{longest}}\u00a0; cette course demande environ {{needed}}.',
+      'Plus longue sortie à pied\u00a0: {{longest}}\u00a0; cette course demande environ {{needed}} à l’entraînement.',
     nothingYet_swim:
-      'Pas de natation enregistrée depuis six semaines\u00a0; cette course demande environ {{needed}}.',
+      'Pas de natation enregistrée depuis six semaines\u00a0; cette course demande environ {{needed}} à l’entraînement.',
     nothingYet_bike:
-      'Pas de vélo enregistré depuis six semaines\u00a0; cette course demande environ {{needed}}.',
+      'Pas de vélo enregistré depuis six semaines\u00a0; cette course demande environ {{needed}} à l’entraînement.',
     nothingYet_run:
-      'Pas de course à pied enregistrée depuis six semaines\u00a0; cette course demande environ {{needed}}.',
+      'Pas de course à pied enregistrée depuis six semaines\u00a0; cette course demande environ {{needed}} à l’entraînement.',
     steps: {
       none: 'Tenez vos séances longues\u00a0: elles vous mènent à {{reach}}.',
       reached: 'Cette durée suffit déjà.',

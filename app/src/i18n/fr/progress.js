@@ -86,7 +86,7 @@ export default {
       chart: 'Heures par semaine et par intensité',
       unit: 'facile',
       overall:
-        'Sur {{weeks}} semaines, {{share}} de votre temps était facile. En endurance, environ 80 % convient à la plupart.',
+        'Depuis le {{date}}, {{share}} de votre temps était facile. En endurance, environ 80 % convient à la plupart.',
       none: 'Les barres se remplissent quand vous nagez, roulez et courez.',
     },
     peaks: {

@@ -79,6 +79,7 @@ export default {
     day: 'Jour',
     length: 'Durée',
     library: 'Séances',
+    long: 'Longue',
     choose: 'En choisir une autre dans la bibliothèque',
     tooShort: 'Cette séance demande plus de temps.',
     confirm: 'Ajouter à ma semaine',

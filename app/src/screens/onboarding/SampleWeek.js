@@ -45,6 +45,7 @@ function Day({ date, sessions }) {
 /** The plan's first week or its biggest, day by day. */
 export function SampleWeek({ weeks, sessions }) {
   const t = useTranslate();
+  const format = useFormat();
   const [shown, setShown] = useState('start');
   const { monday } =
     shown === 'start'
@@ -62,6 +63,9 @@ export function SampleWeek({ weeks, sessions }) {
         value={shown}
         onChange={setShown}
       />
+      <Text variant="label" tone="second">
+        {format.week(monday)}
+      </Text>
       <Stack row gap={3} align="stretch">
         {datesBetween(monday, addDays(monday, 6)).map(date => (
           <Day key={date} date={date} sessions={sessions.filter(each => each.date === date)} />

@@ -18,24 +18,9 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
 import { addedSession, selectIsRestDay, selectLibrary } from '../../store/training/index.js';
+import { WorkoutLibrary } from './WorkoutLibrary.js';
 
 const SPORTS = [...ENDURANCE_SPORTS, 'strength'];
-
-function Library({ workouts, onChoose }) {
-  const t = useTranslate();
-  return (
-    <Group>
-      {workouts.map(workout => (
-        <Row
-          key={workout.title}
-          title={sessionTitle(workout, t)}
-          detail={t(`workouts.${workout.title}.purpose`)}
-          onPress={() => onChoose(workout)}
-        />
-      ))}
-    </Group>
-  );
-}
 
 export function AddSessionSheet({ plan, monday, onClose }) {
   const t = useTranslate();
@@ -77,7 +62,7 @@ export function AddSessionSheet({ plan, monday, onClose }) {
       onClose={onClose}
     >
       {isBrowsing ? (
-        <Library workouts={library.workouts} onChoose={choose} />
+        <WorkoutLibrary workouts={library.workouts} onChoose={choose} />
       ) : (
         <>
           <Chips fill label={t('addSession.day')} options={days} value={date} onChange={setDate} />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isRaceDay } from '@tercet/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -93,7 +94,7 @@ export function PlanCalendar({ plan }) {
             detail={doneS + plannedS > 0 ? volume : t('training.week.noSession')}
             onChange={setChosenMonday}
           />
-          {isFollowed && week.monday >= current.monday && (
+          {isFollowed && week.monday >= current.monday && !isRaceDay(plan, today) && (
             <WeekActions plan={plan} monday={week.monday} />
           )}
           <WeekDays plan={plan} isFollowed={isFollowed} week={week} {...dragging} />

@@ -70,6 +70,15 @@ export const PlanCard = memo(function PlanCard({ plan, standing }) {
   const isFollowed = standing === 'followed';
   const waitingText = useWaitingText(plan);
   const Surface = isFollowed ? HeroCard : Card;
+  // Deleting is all that is left, and needs no row of its own.
+  const isOver = plan.status !== 'active' && daysLeft <= 0;
+  const actions = (
+    <PlanActions
+      plan={plan}
+      canTakeOver={!isFollowed && daysLeft > 0}
+      isWaiting={standing === 'waiting'}
+    />
+  );
 
   return (
     <Surface testID={`plan-${standing}`} tint={isFollowed && colors.accent}>
@@ -85,15 +94,12 @@ export const PlanCard = memo(function PlanCard({ plan, standing }) {
             label={t('plans.daysLeft', { count: daysLeft })}
           />
         )}
+        {isOver && actions}
       </Stack>
       <PlanLink plan={plan} />
       {isFollowed && <PhaseStrip />}
       {waitingText && <Text tone="second">{waitingText}</Text>}
-      <PlanActions
-        plan={plan}
-        canTakeOver={!isFollowed && daysLeft > 0}
-        isWaiting={standing === 'waiting'}
-      />
+      {!isOver && actions}
     </Surface>
   );
 }, isEqual);

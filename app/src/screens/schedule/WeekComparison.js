@@ -25,6 +25,11 @@ function DaySessions({ sessions }) {
         },
       ]}
     >
+      {sessions.length === 0 && (
+        <Text variant="caption" tone="second" maxFontSizeMultiplier={TABLE_SCALE}>
+          {t('tuneUps.dayOff')}
+        </Text>
+      )}
       {sessions.map(({ id, sport, title, regular, plannedDurationS }) => (
         <View key={id} style={[styles.session, { borderColor: colors.sport[sport] }]}>
           <Text variant="caption" maxFontSizeMultiplier={TABLE_SCALE}>

@@ -35,8 +35,8 @@ export function AnalysesPreview() {
       <CardHeader icon={Sparkles} label={t('premium.name')} />
       <Text variant="sheetTitle">{t('progress.preview.title')}</Text>
       <SeasonArtwork height={104} />
-      <FeatureList texts="progress.preview" icons={ICONS} />
       <Button label={t('progress.preview.unlock')} onPress={openPaywall} />
+      <FeatureList texts="progress.preview" icons={ICONS} />
     </HeroCard>
   );
 }

@@ -51,13 +51,13 @@ function Weeks({ weeks }) {
         bars={weeks}
         parts={parts}
         formatX={weekTick}
-        formatY={hours => `${format.number(hours, 1)}\u00a0${t('units.h')}`}
+        formatY={hours => format.hours(hours * HOUR_S).value}
         {...scrubber}
       />
       <Legend items={parts} />
       <Text variant="caption" tone="second">
         {t('progress.intensity.overall', {
-          weeks: weeks.length,
+          date: format.date(weeks.find(hasTraining).monday, 'short'),
           share: format.percent(sharesIn(weeks)[0]),
         })}
       </Text>
