@@ -2,7 +2,7 @@
 import { round } from 'es-toolkit';
 
 const LONGEST_LABEL = 100;
-const MONTH_S = 31 * 86_400;
+export const MONTH_S = 31 * 86_400;
 const MOST = {
   durationS: MONTH_S,
   elapsedS: MONTH_S,

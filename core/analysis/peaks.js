@@ -1,6 +1,7 @@
 import { maxBy } from 'es-toolkit';
 import { addDays } from '../calendar/index.js';
 import { PEAKS, peaksOf } from '../recordings/bestEfforts.js';
+import { bestRatesOf } from '../recordings/bestRates.js';
 import { unpackRecording } from '../recordings/index.js';
 import { accumulate } from '../recordings/series.js';
 
@@ -11,7 +12,7 @@ function peaksOfFirstRelease({ sport, bests }, curve) {
   if (sport === 'bike') return bests.best20minPower && { 1200: bests.best20minPower };
   const { stepS, speedMps = [] } = unpackRecording(curve ?? {});
   const times = speedMps.map((_, step) => (step + 1) * stepS);
-  return peaksOf(sport, { speedMps: accumulate({ times, values: speedMps }) }).speedMps;
+  return peaksOf(sport, bestRatesOf(accumulate({ times, values: speedMps, stepS }))).speedMps;
 }
 
 /** `[seconds, value]` for the best power or speed that an activity's stored `curves` held for that long. */

@@ -1,10 +1,7 @@
 import { round } from 'es-toolkit';
-import sortedIndex from 'es-toolkit/compat/sortedIndex';
 import { PERSONAL_RECORDS, beats, isPossible } from '../activities/metrics.js';
+import { EPSILON } from './bestRates.js';
 import { edgesOf, growthBetween, interpolated } from './series.js';
-
-// Sixteen lengths of 25 m must make 400 m, whatever floating point says.
-const EPSILON = 1e-6;
 
 const MINUTES = [1, 2, 5, 10, 20, 30, 60, 120, 240].map(minutes => minutes * 60);
 
@@ -32,35 +29,14 @@ function fastestS(distanceM, { times, values }) {
   return leastS;
 }
 
-/** The most that a running total grows in a second, on average over any `windowS`. */
-function bestRate(windowS, { times, values }) {
-  const { length } = times;
-  let most = 0;
-  let start = 0;
-  let end = sortedIndex(times, times[0] + windowS - EPSILON);
-  while (end < length) {
-    const fromS = times[end] - windowS + EPSILON;
-    while (times[start + 1] <= fromS) start++;
-    const atStart = interpolated(fromS, start, times, values);
-    if (values[end] - atStart > most) most = values[end] - atStart;
-    // No later window starts lower, so a better one must end above this.
-    const toBeat = atStart + most;
-    do end++;
-    while (end < length && values[end] <= toBeat);
-  }
-  return most / windowS;
-}
-
-function bestEffort({ distanceM, windowS }, { speedMps: distance, powerW: work }) {
-  if (distanceM) return fastestS(distanceM, distance);
-  return windowS && bestRate(windowS, work);
-}
-
-/** What counts toward personal records, on clock time. `totals` holds each channel's running total. */
-export function bestEfforts(sport, totals) {
+/** What counts toward personal records, on clock time. `bestRate` is that of the sport's peaks. */
+export function bestEfforts(sport, distance, bestRate) {
   const bests = {};
   for (const record of PERSONAL_RECORDS.filter(each => each.sport === sport)) {
-    const value = Math.round(bestEffort(record, totals));
+    const { distanceM, windowS } = record;
+    const value = Math.round(
+      distanceM ? fastestS(distanceM, distance) : windowS && bestRate(windowS),
+    );
     if (Number.isFinite(value) && isPossible(record, value)) bests[record.metric] = value;
   }
   return bests;
@@ -77,11 +53,10 @@ export function betterBests(some, others) {
 }
 
 /** The best power or speed held for each duration, as `{[channel]: {[seconds]: value}}`. */
-export function peaksOf(sport, totals) {
-  const { channel, durationsS, most } = PEAKS[sport] ?? {};
-  if (!totals[channel]) return {};
+export function peaksOf(sport, bestRate) {
+  const { channel, durationsS = [], most } = PEAKS[sport] ?? {};
   const held = durationsS
-    .map(seconds => [seconds, round(bestRate(seconds, totals[channel]), 3)])
+    .map(seconds => [seconds, round(bestRate(seconds), 3)])
     .filter(([seconds, value]) => value > 0 && value <= most(seconds));
   return held.length ? { [channel]: Object.fromEntries(held) } : {};
 }

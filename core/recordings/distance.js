@@ -13,6 +13,7 @@ export function withoutLeaps(sport, { times, values }) {
   const topMps = TOP_BURST_MPS[sport] ?? TOP_BURST_MPS.other;
   const coveredAtS = roomFor(times.length);
   const coveredM = roomFor(times.length);
+  let countedM = 0;
   let totalM = 0;
   let movedAtS = times[0];
   let movedCount = 1;
@@ -20,6 +21,7 @@ export function withoutLeaps(sport, { times, values }) {
   for (let i = 0; i < times.length; i++) {
     const stepM = i ? values[i] - values[i - 1] : 0;
     if (stepM > 0) {
+      countedM += stepM;
       const sinceS = times[i] - movedAtS;
       if (stepM <= topMps * sinceS) totalM += stepM;
       if (sinceS <= LONGEST_HELD_S) count = movedCount;
@@ -30,14 +32,7 @@ export function withoutLeaps(sport, { times, values }) {
     coveredM[count++] = totalM;
   }
   coveredAtS.length = coveredM.length = count;
-  return { times: coveredAtS, values: coveredM };
-}
-
-function gainOf({ values }) {
-  let gain = 0;
-  for (let i = 1; i < values.length; i++)
-    if (values[i] > values[i - 1]) gain += values[i] - values[i - 1];
-  return gain;
+  return { times: coveredAtS, values: coveredM, countedM };
 }
 
 export function movingS(sport, { times, values }) {
@@ -53,8 +48,8 @@ export function movingS(sport, { times, values }) {
  * The factor that brings the samples to a total that the athlete corrected, as after a treadmill run.
  * A total for more or less time than the samples hold is no correction.
  */
-export function correctionOf(sport, stated, { counted, covered }) {
-  const countedM = gainOf(counted);
+export function correctionOf(sport, stated, covered) {
+  const { countedM } = covered;
   const factor = measured('distanceM', stated.distanceM) / countedM;
   if (!factor || !countedM || Math.abs(factor - 1) <= AGREEMENT) return 1;
   const sampledShare = movingS(sport, covered) / (stated.durationS || stated.elapsedS);

@@ -7,9 +7,9 @@ const MOST_LAPS = 400;
 
 /**
  * Packs laps given as `{startS, elapsedS?, durationS?, distanceM?, avgHr?, avgPowerW?}`. The device's
- * own figures win, and those that it leaves out come from the channels' running `totals`.
+ * own figures win, and those that it leaves out come from the samples.
  */
-export function packLaps(sport, stated, totals) {
+export function packLaps(sport, stated, { distance, hr, powerW }) {
   const timed = stated
     .map(lap => ({ ...lap, elapsedS: Math.max(lap.elapsedS || 0, lap.durationS || 0) }))
     .filter(lap => measured('elapsedS', lap.elapsedS))
@@ -21,14 +21,13 @@ export function packLaps(sport, stated, totals) {
   ]);
   const column = (field, sampled, decimals) =>
     laps.map((lap, index) => measured(field, lap[field] ?? sampled[2 * index], decimals));
-  const { times, values } = totals.speedMps;
   return pack({
     startS: laps.map(lap => Math.max(0, lap.startS)),
     elapsedS: laps.map(lap => lap.elapsedS),
     durationS: laps.map(lap => measured('durationS', lap.durationS) ?? lap.elapsedS),
-    distanceM: column('distanceM', growthBetween(edgesS, times, values), 1),
-    avgHr: column('avgHr', meansBetween(edgesS, totals.hr)),
-    avgPowerW: sport === 'bike' ? column('avgPowerW', meansBetween(edgesS, totals.powerW)) : [],
+    distanceM: column('distanceM', growthBetween(edgesS, distance.times, distance.values), 1),
+    avgHr: column('avgHr', meansBetween(edgesS, hr)),
+    avgPowerW: sport === 'bike' ? column('avgPowerW', meansBetween(edgesS, powerW)) : [],
   });
 }
 

@@ -1,5 +1,6 @@
 // A series is `{times, values}`: ascending seconds, each with a reading or a running total.
 // An import passes over tens of millions of samples, hence the plain loops.
+import { MONTH_S } from '../activities/outsideValues.js';
 
 const SHORTEST_PAUSE_S = 15;
 const SAMPLED_STEPS = 200;
@@ -16,24 +17,25 @@ const POSSIBLE = {
 /** An array to fill with figures. Growing one, or making a typed one, takes several times as long. */
 export const roomFor = count => new Array(count);
 
-/** The readings of one channel that its sensor really gave, in time order. */
+/** The readings of one channel that its sensor really gave, in time order. Most need no copy. */
 export function seriesOf(samples, channel) {
   const [least, most] = POSSIBLE[channel];
-  const [timeS, readings] = [samples?.timeS, samples?.[channel] ?? []];
-  const times = roomFor(readings.length);
-  const values = roomFor(readings.length);
-  let count = 0;
-  let latestS = -Infinity;
-  for (let i = 0; i < readings.length; i++) {
+  const [timeS, readings] = samples?.[channel] ? [samples.timeS, samples[channel]] : [[], []];
+  const length = Math.max(timeS.length, readings.length);
+  let kept;
+  let latestS = -MONTH_S;
+  for (let i = 0; i < length; i++) {
     const time = timeS[i];
     const value = readings[i];
-    if (value === null || !(value >= least && value <= most)) continue;
-    if (!Number.isFinite(time) || time <= latestS) continue;
-    times[count] = latestS = time;
-    values[count++] = value;
+    const isPossible = value >= least && value <= most && value !== null;
+    if (isPossible && time > latestS && time <= MONTH_S && time !== null) {
+      latestS = time;
+      if (!kept) continue;
+      kept.times.push(time);
+      kept.values.push(value);
+    } else kept ??= { times: timeS.slice(0, i), values: readings.slice(0, i) };
   }
-  times.length = values.length = count;
-  return { times, values };
+  return kept ?? { times: timeS, values: readings };
 }
 
 /** The median of the steps. */
@@ -52,21 +54,19 @@ const pauseAfter = stepS => Math.max(SHORTEST_PAUSE_S, 3 * stepS);
 /** The gap between samples that means a pause. Devices sample every second or once a minute. */
 export const pauseGapS = times => pauseAfter(usualStepS(times));
 
-function countStretches(times, pauseS) {
-  let count = Math.min(1, times.length);
-  for (let i = 1; i < times.length; i++) if (times[i] - times[i - 1] > pauseS) count++;
-  return count;
+/** A series in which each reading stands for the time before it, or after a pause for `stepS`. */
+export function readingsOf(samples, channel) {
+  const { times, values } = seriesOf(samples, channel);
+  return { times, values, stepS: usualStepS(times) };
 }
 
 /**
- * The running total of a rate (distance from speed, work from power), and in `recordedS` that of the
- * time measured. A pause adds nothing. A reading stands for the time before it, so the first one,
- * and the first after a pause, stand for one usual step.
+ * The running total of readings (distance from speed, work from power), and in `recordedS` that of
+ * the time measured. A pause adds nothing.
  */
-export function accumulate({ times: readAtS, values: rates }) {
-  const stepS = usualStepS(readAtS);
+export function accumulate({ times: readAtS, values: rates, stepS }) {
   const pauseS = pauseAfter(stepS);
-  const length = readAtS.length + countStretches(readAtS, pauseS);
+  const length = readAtS.length && readAtS.length + 1;
   const times = roomFor(length);
   const values = roomFor(length);
   const recordedS = roomFor(length);
@@ -116,11 +116,31 @@ export function growthBetween(edgesS, times, totals) {
   return growth;
 }
 
-/** The mean of what `accumulate` summed, from each edge to the next. NaN with no reading there. */
-export function meansBetween(edgesS, { times, values, recordedS }) {
-  if (!times.length) return values;
-  const seconds = growthBetween(edgesS, times, recordedS);
-  const means = growthBetween(edgesS, times, values);
-  for (let i = 0; i < means.length; i++) means[i] = seconds[i] > 0.01 ? means[i] / seconds[i] : NaN;
+/** The mean of readings from each of the ascending `edgesS` to the next. NaN with none there. */
+export function meansBetween(edgesS, { times, values, stepS }) {
+  const { length } = times;
+  if (!length || !edgesS.length) return [];
+  const pauseS = pauseAfter(stepS);
+  const means = roomFor(edgesS.length - 1);
+  let i = 0;
+  while (i < length && times[i] <= edgesS[0]) i++;
+  let previousS = i ? times[i - 1] : -Infinity;
+  for (let step = 0; step < means.length; step++) {
+    const endS = edgesS[step + 1];
+    let reachedS = edgesS[step];
+    let sum = 0;
+    let sumS = 0;
+    for (; i < length; i++) {
+      const time = times[i];
+      if (time - previousS > pauseS) reachedS = Math.min(endS, Math.max(reachedS, time - stepS));
+      const isPast = time > endS;
+      const heldS = (isPast ? endS : time) - reachedS;
+      sum += values[i] * heldS;
+      sumS += heldS;
+      if (isPast) break;
+      reachedS = previousS = time;
+    }
+    means[step] = sumS > 0.01 ? sum / sumS : NaN;
+  }
   return means;
 }

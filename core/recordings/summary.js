@@ -1,19 +1,27 @@
 import { isEmptyObject } from 'es-toolkit';
 import { measured } from '../activities/outsideValues.js';
-import { bestEfforts, peaksOf, weightedPower } from './bestEfforts.js';
+import { PEAKS, bestEfforts, peaksOf, weightedPower } from './bestEfforts.js';
+import { bestRatesOf } from './bestRates.js';
 import { correctionOf, withoutLeaps } from './distance.js';
 import { packLaps } from './laps.js';
-import { pack } from './packing.js';
-import { accumulate, edgesOf, growthBetween, meansBetween, seriesOf } from './series.js';
+import { bytesOf, pack } from './packing.js';
+import {
+  accumulate,
+  edgesOf,
+  growthBetween,
+  meansBetween,
+  readingsOf,
+  seriesOf,
+} from './series.js';
 
 // Fine enough to find a repeat of 30 seconds.
 const FINEST_STEP_S = 5;
 const MOST_STEPS = 3000;
 const LONGEST_FINE_STEP_M = 100;
-// 20 kB, less room for the id.
-const MOST_BYTES = 19_500;
+// 20 kB, less room for the id and the peaks.
+const MOST_PACKED_BYTES = 19_200;
 
-function curvesOf({ speedMps: distance, hr, powerW, altitudeM }, spanS, stepS) {
+function curvesOf({ distance, hr, powerW, altitudeM }, spanS, stepS) {
   const edgesS = edgesOf(Math.max(1, Math.round(spanS / stepS)), stepS);
   // The last step is seldom whole.
   edgesS[edgesS.length - 1] = spanS;
@@ -28,21 +36,21 @@ function curvesOf({ speedMps: distance, hr, powerW, altitudeM }, spanS, stepS) {
 }
 
 /** `figures`, with the finest curves that fit beside them. */
-function withCurves(figures, totals) {
-  const endsS = Object.values(totals).map(({ times }) => times.at(-1) ?? 0);
+function withCurves(figures, series) {
+  const endsS = Object.values(series).map(({ times }) => times.at(-1) ?? 0);
   const spanS = Math.max(1, ...endsS);
   const finestS = FINEST_STEP_S * Math.ceil(spanS / MOST_STEPS / FINEST_STEP_S);
   for (let stepS = finestS; ; stepS += finestS) {
-    const curve = { stepS, channels: curvesOf(totals, spanS, stepS), ...figures };
-    if (JSON.stringify(curve).length <= MOST_BYTES) return curve;
+    const channels = curvesOf(series, spanS, stepS);
+    if (bytesOf(channels) + bytesOf(figures.laps) <= MOST_PACKED_BYTES) {
+      return { stepS, channels, ...figures };
+    }
   }
 }
 
 /** Whoever writes to a provider can stamp a sample in any year. */
 const ifBelievable = samples =>
   measured('elapsedS', samples?.timeS.findLast(Number.isFinite)) ? samples : undefined;
-
-const summed = (samples, channel) => accumulate(seriesOf(ifBelievable(samples), channel));
 
 /**
  * The curve comes from whichever was sampled more often. Measured distance gives truer best efforts
@@ -51,7 +59,7 @@ const summed = (samples, channel) => accumulate(seriesOf(ifBelievable(samples), 
 function distancesOf(sport, { distance, speed, stated = {} }) {
   function coveredOf(counted) {
     const covered = withoutLeaps(sport, counted);
-    const correction = correctionOf(sport, stated, { counted, covered });
+    const correction = correctionOf(sport, stated, covered);
     return correction === 1
       ? covered
       : { ...covered, values: covered.values.map(m => m * correction) };
@@ -61,7 +69,7 @@ function distancesOf(sport, { distance, speed, stated = {} }) {
   if (countedM && !(speed?.timeS.length > distance.timeS.length)) {
     return { truest: byCount, finest: byCount };
   }
-  const finest = coveredOf(summed(speed, 'speedMps'));
+  const finest = coveredOf(accumulate(readingsOf(ifBelievable(speed), 'speedMps')));
   const isFine = countedM && countedM <= byCount.values.length * LONGEST_FINE_STEP_M;
   return { truest: isFine ? byCount : finest, finest };
 }
@@ -69,27 +77,29 @@ function distancesOf(sport, { distance, speed, stated = {} }) {
 /** Yields between its stages, each of which passes over every sample. */
 function* summarising(sport, { hr, power, altitude, laps = [], ...motion }) {
   const { truest, finest } = distancesOf(sport, motion);
-  const totals = { speedMps: truest };
   const sensors = {
     hr,
     powerW: sport === 'bike' ? power : null,
     altitudeM: sport === 'swim' ? null : altitude,
   };
+  const readings = {};
   for (const [channel, samples] of Object.entries(sensors)) {
     yield;
-    totals[channel] = summed(samples, channel);
+    readings[channel] = readingsOf(ifBelievable(samples), channel);
   }
+  const totals = { speedMps: truest, powerW: accumulate(readings.powerW) };
   yield;
-  const peaks = peaksOf(sport, totals);
+  const bestRate = bestRatesOf(totals[PEAKS[sport]?.channel]);
+  const peaks = peaksOf(sport, bestRate);
   yield;
   const figures = {
-    laps: packLaps(sport, laps, totals),
+    laps: packLaps(sport, laps, { ...readings, distance: truest }),
     peaks,
     weightedPowerW: weightedPower(totals.powerW),
   };
-  const bests = bestEfforts(sport, totals);
+  const bests = bestEfforts(sport, truest, bestRate);
   yield;
-  const curve = withCurves(figures, { ...totals, speedMps: finest });
+  const curve = withCurves(figures, { ...readings, distance: finest });
   return { bests, curve: isEmptyObject(curve.channels) && laps.length < 2 ? undefined : curve };
 }
 

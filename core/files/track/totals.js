@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit';
 import { measured } from '../../activities/outsideValues.js';
 import { movingS } from '../../recordings/distance.js';
-import { accumulate, pauseGapS, seriesOf } from '../../recordings/series.js';
+import { meansBetween, pauseGapS, readingsOf } from '../../recordings/series.js';
 
 // Within this, two figures for one thing differ only by rounding.
 const AGREEMENT = 0.01;
@@ -16,10 +16,8 @@ function recordedS(times) {
   return totalS;
 }
 
-function averageOf(samples, channel) {
-  const totals = accumulate(seriesOf(samples, channel));
-  return totals.values.at(-1) / totals.recordedS.at(-1);
-}
+const averageOf = (samples, channel) =>
+  meansBetween([-Infinity, Infinity], readingsOf(samples, channel))[0];
 
 function timesOf(sport, stated, { timeS }, covered) {
   const sampledS = once(() => measured('durationS', movingS(sport, covered) || recordedS(timeS)));
