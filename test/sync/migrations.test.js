@@ -32,7 +32,8 @@ test.each(range(1, MIGRATIONS.length + 1))(
     expect(await db.readRecent('source', '2027-01-05')).toEqual([
       { id: 'run', localDate: '2027-01-05' },
     ]);
-    expect(await db.outbox.readOldest()).toEqual([{ id: 'entry', remove: { test: ['1'] } }]);
+    const entries = (await db.outbox.readOldest()).map(({ text }) => JSON.parse(text));
+    expect(entries).toEqual([{ id: 'entry', remove: { test: ['1'] } }]);
     expect(await db.images.list('unsent')).toEqual([{ id: 'photo', purpose: 'avatar' }]);
     expect(await db.readLocalValues()).toMatchObject({ syncPosition: { cursor: 7 } });
   },

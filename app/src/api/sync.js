@@ -15,9 +15,15 @@ const replySchema = z.object({
   stamps: z.record(z.string(), z.array(identified)),
 });
 
-export async function postSync(backend, request) {
-  const body = { version: SYNC_VERSION, ...request };
-  const response = await backend.post('/sync', body, { timeout: LONG_TIMEOUT_MS });
+/** The entries come as JSON `text`, which axios is told not to parse only to print it again. */
+export async function postSync(backend, { entries, ...request }) {
+  const rest = JSON.stringify({ version: SYNC_VERSION, ...request }).slice(1);
+  const body = `{"entries":[${entries.map(({ text }) => text)}],${rest}`;
+  const response = await backend.post('/sync', body, {
+    headers: { 'Content-Type': 'application/json' },
+    transformRequest: [],
+    timeout: LONG_TIMEOUT_MS,
+  });
   const { data: reply } = replySchema.safeParse(response.data);
   if (!reply) throw new Refusal('serverUnreachable');
   return reply;

@@ -3,9 +3,9 @@ import { entryStatements, rowStatements } from './changeStatements.js';
 
 const BATCH_SIZE = 500_000;
 
-// An entry above the batch's size travels alone.
+// An entry above the batch's size travels alone. It stays text, as the server takes it.
 const OLDEST_UNSENT = `
-  SELECT id, change FROM outbox JOIN (
+  SELECT id, json_insert(change, '$.id', id) AS text FROM outbox JOIN (
     SELECT position, sum(size) OVER (ORDER BY position) AS size_so_far FROM (
       SELECT position, size FROM outbox WHERE state = 'unsent'
       ORDER BY position LIMIT ${MAX_SYNC_ENTRIES}
@@ -28,7 +28,7 @@ export function outboxIn({ query, batch }) {
     (await query(sql, [])).map(({ id, change }) => ({ id, ...JSON.parse(change) }));
 
   return {
-    readOldest: () => read(OLDEST_UNSENT),
+    readOldest: () => query(OLDEST_UNSENT, []),
     readRefused: () => read(REFUSED),
     readHeld: () => read(HELD),
     countUnsent: async () => (await query(COUNT_UNSENT, []))[0].count,

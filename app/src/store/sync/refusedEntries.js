@@ -34,7 +34,8 @@ export const narrowDown =
   entries =>
   (_dispatch, _getState, { db }) =>
     db.inTurn(async () => {
-      for (const entry of entries.filter(each => touchedBy(each).length > 1)) {
+      const changes = entries.map(({ text }) => JSON.parse(text));
+      for (const entry of changes.filter(each => touchedBy(each).length > 1)) {
         const size = Math.ceil(touchedBy(entry).length / PIECES);
         await db.outbox.replace(entry.id, splitChange(await asItStands(entry, db), size));
       }
