@@ -19,8 +19,11 @@ export const measured = (field, value, decimals) =>
 
 /** A name on one line that can be stored, cut between whole characters. */
 export function asLabel(text) {
-  const line = `${text ?? ''}`.slice(0, 4 * LONGEST_LABEL).replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ');
-  return [...line.trim()].slice(0, LONGEST_LABEL).join('') || null;
+  const line = `${text ?? ''}`
+    .slice(0, 4 * LONGEST_LABEL)
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+    .trim();
+  return line.length > LONGEST_LABEL ? [...line].slice(0, LONGEST_LABEL).join('') : line || null;
 }
 
 /** Any app can write to a provider, also a workout of no length or from the year 1. */

@@ -58,7 +58,8 @@ export function peaksOf(sport, bestRate) {
   const held = durationsS
     .map(seconds => [seconds, round(bestRate(seconds), 3)])
     .filter(([seconds, value]) => value > 0 && value <= most(seconds));
-  return held.length ? { [channel]: Object.fromEntries(held) } : {};
+  // Given rising numbers as keys, an engine makes room for all those between.
+  return held.length ? { [channel]: Object.fromEntries(held.reverse()) } : {};
 }
 
 const WEIGHTING_STEP_S = 5;

@@ -1,17 +1,19 @@
 // Long work shares one thread with the taps, and gives way to them.
 import { delay } from 'es-toolkit';
 
-const LONGEST_STRETCH_MS = 12;
+const FRAME_STRETCH_MS = 12;
+// Each break can cost a frame's wait, which adds up over minutes of work.
+export const IMPORT_STRETCH_MS = 30;
 
 /**
- * A function for long work to await between its steps. Whenever the work has run for a while, it
- * passes its argument to `onBreak`, waits for that, and lets taps and drawing through.
+ * A function for long work to await between its steps. Whenever the work has run for `stretchMs`, it
+ * calls `onBreak`, and lets taps and drawing through.
  */
-export function paced(onBreak) {
+export function paced({ stretchMs = FRAME_STRETCH_MS, onBreak } = {}) {
   let sinceMs = Date.now();
-  return async progress => {
-    if (Date.now() - sinceMs < LONGEST_STRETCH_MS) return;
-    await onBreak?.(progress);
+  return async () => {
+    if (Date.now() - sinceMs < stretchMs) return;
+    onBreak?.();
     await delay(0);
     sinceMs = Date.now();
   };

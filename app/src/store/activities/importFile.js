@@ -75,7 +75,9 @@ export const importFile =
     const unsaved = [];
     let share = 0;
     const tell = throttle(onProgress, TELLING_MS, { edges: ['leading'] });
-    const pause = paced(() => tell({ share, fileCount: settled.length + unsaved.length }));
+    const pause = paced({
+      onBreak: () => tell({ share, fileCount: settled.length + unsaved.length }),
+    });
     const reach = reached => pause((share = reached));
 
     async function save() {

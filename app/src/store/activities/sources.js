@@ -1,13 +1,13 @@
 import { activityRecording, decideHandedOn, linksHandedOn, recordSchemas } from '@tercet/core';
-import { compact, isEqual, isNil, omitBy, pick } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import { listOf } from '../records/table.js';
 import { write, writeFrom } from '../records/write.js';
 
 /** The record to store, or null when it says nothing new. */
 function ifChanged(kind, record, stored) {
   if (!record || !stored) return record;
-  const said = each => omitBy(pick(each, Object.keys(recordSchemas[kind].shape)), isNil);
-  return isEqual(said(record), said(stored)) ? null : record;
+  const isSame = field => isEqual(record[field] ?? null, stored[field] ?? null);
+  return Object.keys(recordSchemas[kind].shape).every(isSame) ? null : record;
 }
 
 export const readCurve =
@@ -37,7 +37,7 @@ export const saveSources = items => async (dispatch, getState) => {
     ifChanged(
       'sourceCurve',
       curve,
-      records.source[curve.id] && (await dispatch(readCurve(curve.id))),
+      records.sourceDetail[curve.id] && (await dispatch(readCurve(curve.id))),
     ),
   );
   const put = {

@@ -1,6 +1,7 @@
 // A provider's activities are listed first. Their curves and best efforts follow, newest first.
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { addDays } from '@tercet/core';
+import { dropWhile } from 'es-toolkit';
 import { selectToday } from '../device/selectors.js';
 import { CONNECTIONS, selectConnection, selectSourcesFrom } from './selectors.js';
 import { selectFollowedSources } from './strava/selectors.js';
@@ -11,18 +12,31 @@ const NONE = [];
 const selectListed = (state, provider) =>
   provider === 'strava' ? selectFollowedSources(state) : selectSourcesFrom(state, provider);
 
-const selectLacking = createSelector(
-  [selectListed, state => state.records.sourceDetail, (_state, _provider, before) => before],
-  (sources, details, before) =>
-    sources.filter(({ id, startAt }) => (!before || startAt < before) && !details[id]),
+const newestFirst = (one, other) => (one.startAt < other.startAt) - (one.startAt > other.startAt);
+
+const selectNewestFirst = createSelector([selectSourcesFrom], sources =>
+  [...sources].sort(newestFirst),
 );
 
-/** Of a health store, those that it hasn't been asked for: another phone's are never found in it. */
-export function selectUndetailed(state, provider) {
-  const { recordingsBefore } = selectConnection(state, provider);
-  if (provider === 'health' && !recordingsBefore) return NONE;
-  return selectLacking(state, provider, recordingsBefore);
+const selectStartingBefore = createSelector(
+  [selectNewestFirst, (_state, _provider, before) => before],
+  (sources, before) => dropWhile(sources, ({ startAt }) => startAt >= before),
+  { memoize: lruMemoize },
+);
+
+/** Newest first, whose recordings the health store hasn't been asked for. It may not hold them all. */
+export function selectUnaskedWorkouts(state) {
+  const { recordingsBefore } = selectConnection(state, 'health');
+  return recordingsBefore ? selectStartingBefore(state, 'health', recordingsBefore) : NONE;
 }
+
+const selectLackingOnStrava = createSelector(
+  [selectFollowedSources, state => state.records.sourceDetail],
+  (sources, details) => sources.filter(({ id }) => !details[id]),
+);
+
+const selectUndetailed = (state, provider) =>
+  provider === 'strava' ? selectLackingOnStrava(state) : selectUnaskedWorkouts(state);
 
 export const selectDetailProgress = createSelector(
   [selectListed, selectUndetailed],

@@ -1,16 +1,19 @@
-import { asLabel, measured, sourceId } from '@tercet/core';
+import { HOUR_S, asLabel, dateOfDay, measured, sourceId } from '@tercet/core';
 import dayjs from 'dayjs';
+
+const DAY_S = 24 * HOUR_S;
 
 const externalIdOf = ({ workoutId, leg }) => (leg == null ? workoutId : `${workoutId}#${leg}`);
 
-export const workoutIdOf = ({ externalId }) => externalId.replace(/#\d+$/, '');
+export const workoutIdOf = ({ externalId }) =>
+  externalId.includes('#') ? externalId.replace(/#\d+$/, '') : externalId;
 
 export const healthSourceId = workout => sourceId('health', externalIdOf(workout));
 
 export function toSource(workout) {
-  const start = dayjs(workout.startAt);
-  const utcOffsetS = workout.utcOffsetS ?? (start.utcOffset() * 60 || 0);
-  const elapsedS = dayjs(workout.endAt).diff(start, 'second');
+  const startMs = Date.parse(workout.startAt);
+  const utcOffsetS = workout.utcOffsetS ?? (dayjs(startMs).utcOffset() * 60 || 0);
+  const elapsedS = Math.trunc((Date.parse(workout.endAt) - startMs) / 1000);
   return {
     id: healthSourceId(workout),
     provider: 'health',
@@ -20,7 +23,7 @@ export function toSource(workout) {
     name: asLabel(workout.name),
     device: asLabel(workout.device),
     startAt: workout.startAt,
-    localDate: start.add(utcOffsetS, 'second').toISOString().slice(0, 10),
+    localDate: dateOfDay(Math.floor((startMs / 1000 + utcOffsetS) / DAY_S)),
     utcOffsetS,
     durationS: Math.min(measured('durationS', workout.durationS) ?? elapsedS, elapsedS),
     elapsedS,
