@@ -24,6 +24,16 @@ test('a write goes out by itself, and one made offline as soon as the phone is o
   expect((await world.newPhone()).state().records).toEqual(phone.state().records);
 });
 
+test('a phone without a network spends no battery on retries', async () => {
+  const phone = await world.newPhone();
+  await phone.services.network.online.set(false);
+  jest.useFakeTimers();
+  await phone.put('test');
+  await phone.sync();
+  await jest.advanceTimersByTimeAsync(3_600_000);
+  expect(phone.state().sync.failures).toBe(1);
+});
+
 test('a failing server is retried for ever, ever less often, but every five minutes', async () => {
   const phone = await world.newPhone();
   const attemptsAt = [];

@@ -1,6 +1,6 @@
 import { addListener } from '@reduxjs/toolkit';
 import { random } from 'es-toolkit';
-import { cameOnline } from '../device/selectors.js';
+import { cameOnline, selectIsOnline } from '../device/selectors.js';
 import { changeQueued } from '../records/recordsSlice.js';
 import { syncNow } from './syncNow.js';
 import { syncFailed, syncSucceeded } from './syncSlice.js';
@@ -23,7 +23,8 @@ export const scheduleSyncs = () => (dispatch, getState) => {
   function syncAfter(name, delayMs) {
     timers[name] ??= setTimeout(() => {
       cancel(name);
-      dispatch(syncNow());
+      // Without a network the outbox would be read in vain. Its return starts a sync.
+      if (selectIsOnline(getState())) dispatch(syncNow());
     }, delayMs);
   }
 
