@@ -75,3 +75,10 @@ test('a sheet that is closed before it has risen does not stay on the screen', a
   await closed;
   await expect(app.phone.getByRole('dialog')).toHaveCount(0);
 });
+
+test('a double tap on Move leaves its sheet open', async ({ app }) => {
+  await app.startWithPlan();
+  await tapTwice(app.button('Move'), { answer: app.phone.getByRole('dialog') });
+  await app.button('Next week').click();
+  await expect(app.phone.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
+});

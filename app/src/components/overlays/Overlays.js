@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useRef, useState } from 'react';
 import { Stack } from '../ui/Stack.js';
 import { Dialogs } from './Dialogs.js';
+import { Sheets } from './Sheets.js';
 import { Toasts } from './Toasts.js';
 import { ModalCountContext } from './useModal.js';
 
@@ -17,12 +17,12 @@ export function Overlays({ children }) {
     <ModalCountContext value={countModals}>
       <Toasts>
         <Dialogs>
-          <BottomSheetModalProvider>
+          <Sheets>
             {/* A phone would make this view only while it is hidden, and move every screen into it. */}
             <Stack grow gap={0} collapsable={false} aria-hidden={isCovered}>
               {children}
             </Stack>
-          </BottomSheetModalProvider>
+          </Sheets>
         </Dialogs>
       </Toasts>
     </ModalCountContext>

@@ -34,7 +34,7 @@ function DayChoice({ session, date, onChoose }) {
       title={title}
       tone={verdict.refusal ? 'second' : 'main'}
       detail={remarks.join(' · ') || t('training.move.free')}
-      chevron={!verdict.refusal}
+      chevron={false}
       onPress={() => onChoose(date)}
     />
   );
