@@ -1,35 +1,15 @@
-import { useId } from 'react';
 import { View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { DarkTheme, GUTTER, RADIUS, themedStyles } from '../../theme/index.js';
+import { DarkTheme, faded, GUTTER, RADIUS, themedStyles } from '../../theme/index.js';
 import { Touchable } from './Touchable.js';
 
-function Glow({ color, strength }) {
-  const id = useId();
-  return (
-    <View aria-hidden style={useStyles().glow}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={color} stopOpacity={strength} />
-            <Stop offset="1" stopColor={color} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${id})`} />
-      </Svg>
-    </View>
-  );
-}
+// An inner shadow that reaches in from the top alone needs no view of its own, as a gradient does.
+const GLOW = { inset: true, offsetX: 0, offsetY: 96, blurRadius: 52, spreadDistance: -54 };
 
-export function Card({ tint, glow = 0.09, onPress, style, children, ...props }) {
+export function Card({ tint, glow = 0.09, onPress, style, ...props }) {
   const styles = useStyles();
   const Surface = onPress ? Touchable : View;
-  return (
-    <Surface onPress={onPress} style={[styles.card, style]} {...props}>
-      {tint && <Glow color={tint} strength={glow} />}
-      {children}
-    </Surface>
-  );
+  const tinted = tint && { boxShadow: [{ ...GLOW, color: faded(tint, glow) }] };
+  return <Surface onPress={onPress} style={[styles.card, tinted, style]} {...props} />;
 }
 
 /** The one card on a screen that matters most: dark in both themes. */
@@ -53,5 +33,4 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
   },
   hero: { gap: 16 },
-  glow: { position: 'absolute', top: 0, left: 0, right: 0, height: 88, pointerEvents: 'none' },
 }));
