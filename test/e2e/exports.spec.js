@@ -20,6 +20,7 @@ test("a ride leaves for the watch and for Zwift with the athlete's targets", asy
   await addTest(app, 'Power', { 'Average power': '250' });
   await shown(app, 'test').waitFor();
   const ride = await openSession(app, isThresholdRide);
+  await app.button('Export this session').click();
 
   const watch = await readFitWorkout(await sharedBy(app, /for your watch/, /^2027-.*\.fit$/));
   expect(watch.played).toContainEqual(expect.objectContaining({ power: [214, 249] }));

@@ -11,7 +11,7 @@ test('a beginner can read every target as effort, and open each step and term', 
   await shown(app, 'block').filter({ hasText: 'Gentle jog' }).first().click();
   await expect(app.phone.getByRole('dialog')).toContainText('you could hold a conversation');
   await app.button('Close').click();
-  await app.button('Zones, Z1 to Z6').click();
+  await app.button('In plain words').click();
   await expect(app.text('Six levels of effort')).toBeVisible();
 });
 

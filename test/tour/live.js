@@ -5,8 +5,10 @@ export async function runWalk({ app, press, stop, overlay }) {
   await press('reminderOffer.accept');
   await stop('Today, a lesson');
   await app.phone.getByTestId('open-session').click();
-  await press('terms.effort.title');
-  await overlay('Term sheet');
+  await press('glossary.title');
+  await overlay('Terms sheet');
+  await press('exports.title');
+  await overlay('Export sheet');
   await press('live.start');
   await press('live.next');
   await press('live.pause');

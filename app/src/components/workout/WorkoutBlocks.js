@@ -4,25 +4,40 @@ import { shownBlocks } from '../../format/shownBlocks.js';
 import { effortWords, isPlainEasy } from '../../format/stepTexts.js';
 import { sectionsOf } from '../../format/workoutOutline.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
-import { FurtherDown, Group, Touchable } from '../ui/index.js';
+import { FurtherDown, Group } from '../ui/index.js';
 import { BlockSheet } from './BlockSheet.js';
 import { PairedLines } from './PairedLines.js';
 import { RaceFood } from './RaceFood.js';
 import { useBlockTexts } from './useBlockTexts.js';
 import { ZoneBadge } from './ZoneBadge.js';
 
-function BlockRow({ zone, name, length, recovery, effort, targets }) {
+function BlockRow({ zone, name, length, recovery, effort, targets, onPress }) {
   const details = compact([effort, recovery]);
   const words = targets.length > 2 ? details : [details.join(' · ')];
   const lines = zip(
     compact([length, name, ...words]),
     targets.map(({ text }) => text),
   );
-  return <PairedLines padded testID="block" leading={<ZoneBadge zone={zone} />} lines={lines} />;
+  return (
+    <PairedLines
+      padded
+      testID="block"
+      leading={<ZoneBadge zone={zone} />}
+      lines={lines}
+      onPress={onPress}
+    />
+  );
 }
 
-function ExerciseRow({ name, length, recovery }) {
-  return <PairedLines padded testID="block" lines={zip(compact([name, recovery]), [length])} />;
+function ExerciseRow({ name, length, recovery, onPress }) {
+  return (
+    <PairedLines
+      padded
+      testID="block"
+      lines={zip(compact([name, recovery]), [length])}
+      onPress={onPress}
+    />
+  );
 }
 
 /** Each block of a session with its length, zone, recovery and exact targets. */
@@ -42,12 +57,12 @@ export function WorkoutBlocks({ session }) {
           label={rounds > 1 ? t('session.rounds', { section, rounds }) : section}
         >
           {blocks.map((block, index) => (
-            <Touchable key={index} onPress={() => setExplained(block)}>
-              <Line
-                {...describe(block)}
-                effort={!isPlainEasy(block) && effortWords(block, sport ?? session.sport, t)}
-              />
-            </Touchable>
+            <Line
+              key={index}
+              onPress={() => setExplained(block)}
+              {...describe(block)}
+              effort={!isPlainEasy(block) && effortWords(block, sport ?? session.sport, t)}
+            />
           ))}
         </Group>
       );

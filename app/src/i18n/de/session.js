@@ -41,7 +41,7 @@ export default {
     estimatedDetail: 'Geh nach Gefühl, bis du einen Test eingetragen hast.',
   },
   exports: {
-    title: 'Zum Mitnehmen',
+    title: 'Einheit exportieren',
     fit: 'Für die Uhr exportieren',
     fitLeg: '{{sport}}: für die Uhr exportieren',
     fitDetail: 'Ein FIT-Training. Bei Garmin gehört es in den Ordner NewFiles.',

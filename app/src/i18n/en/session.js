@@ -40,7 +40,7 @@ export default {
     estimatedDetail: 'Go by effort until you have added a test.',
   },
   exports: {
-    title: 'Take it with you',
+    title: 'Export this session',
     fit: 'Export for your watch',
     fitLeg: '{{sport}}: export for your watch',
     fitDetail: 'A FIT workout. On a Garmin, copy it to the NewFiles folder.',

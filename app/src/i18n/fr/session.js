@@ -40,7 +40,7 @@ export default {
     estimatedDetail: 'Fiez-vous à l’effort ressenti en attendant un test.',
   },
   exports: {
-    title: 'À emporter',
+    title: 'Exporter la séance',
     fit: 'Exporter pour la montre',
     fitLeg: '{{sport}}\u00a0: exporter pour la montre',
     fitDetail: 'Une séance FIT. Sur un Garmin, copiez-la dans le dossier NewFiles.',

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { GlossarySheet } from '../../components/GlossarySheet.js';
 import { CircleQuestionMark } from '../../components/ui/icons.js';
-import { Icon, Sheet, Stack, Text, Touchable } from '../../components/ui/index.js';
+import { Icon, Touchable } from '../../components/ui/index.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { TOUCH_SIZE, useColors } from '../../theme/index.js';
 
@@ -20,16 +21,11 @@ export function Explainer({ title, terms }) {
         <Icon of={CircleQuestionMark} size={20} color={colors.secondText} />
       </Touchable>
       {isOpen && (
-        <Sheet title={title} onClose={() => setIsOpen(false)}>
-          {terms.map(term => (
-            <Stack key={term} gap={4}>
-              <Text role="heading" variant="label" tone="accent">
-                {t(`progress.glossary.${term}.title`)}
-              </Text>
-              <Text>{t(`progress.glossary.${term}.text`)}</Text>
-            </Stack>
-          ))}
-        </Sheet>
+        <GlossarySheet
+          title={title}
+          terms={terms.map(term => `progress.glossary.${term}`)}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

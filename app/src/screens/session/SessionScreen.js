@@ -23,8 +23,7 @@ import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectSession } from '../../store/training/index.js';
 import { useColors } from '../../theme/index.js';
 import { PlannedVsActual } from './PlannedVsActual.js';
-import { SessionExports } from './SessionExports.js';
-import { Terms } from './Terms.js';
+import { SessionTools } from './SessionTools.js';
 import { TestPrompt } from './TestPrompt.js';
 
 const STATUS_TONES = { planned: 'accent', done: 'success', skipped: 'second', missed: 'danger' };
@@ -61,7 +60,11 @@ export function SessionScreen({ navigation, route }) {
     ? format.date(session.date, 'long')
     : `${format.date(session.date)} · ${kind}`;
   return (
-    <Screen label={label} title={sessionTitle(session, t)}>
+    <Screen
+      label={label}
+      title={sessionTitle(session, t)}
+      actions={<SessionTools session={session} />}
+    >
       {isTall && purpose}
       <HeroCard tint={tint}>
         {hasHeader && (
@@ -87,8 +90,6 @@ export function SessionScreen({ navigation, route }) {
           <CardHeader icon={Lightbulb} label={t('session.cues')} />
           <Text>{t(`workouts.${title}.cues`)}</Text>
         </Card>
-        <Terms session={session} />
-        <SessionExports session={session} />
       </FurtherDown>
     </Screen>
   );
