@@ -29,36 +29,22 @@ function Scrim({ animatedPosition }) {
 
 function Background({ style }) {
   const styles = useStyles();
-  const framed = useContext(FramedContext);
-  return <View style={[styles.background, framed?.dark && styles.dark, style]} />;
+  const { dark } = useContext(FramedContext);
+  return <View style={[styles.background, dark && styles.dark, style]} />;
 }
 
 const Handle = () => <View style={useStyles().handle} />;
 const Content = () => useContext(FramedContext).content;
 
-function Scroller({ ref, onResize }) {
-  const hasContent = useContext(FramedContext) !== null;
-  return (
-    hasContent && (
-      <BottomSheetScrollView
-        ref={ref}
-        keyboardShouldPersistTaps="handled"
-        onContentSizeChange={onResize}
-      >
-        <Content />
-      </BottomSheetScrollView>
-    )
-  );
-}
-
-/** It rises by itself once its first content is measured, and from then on through `ref`. */
-export function SheetFrame({ ref, scrollerRef, onResize, onClose }) {
+/** It starts by rising, since the library ignores a command that comes before it is laid out. */
+export function SheetFrame({ ref, scrollerRef, onResize, onRest }) {
   return (
     <BottomSheet
       ref={ref}
       {...UNLABELLED}
       enablePanDownToClose
-      onClose={onClose}
+      onChange={index => index === 0 && onRest('up')}
+      onClose={() => onRest('down')}
       topInset={useTopInset()}
       animationConfigs={SLIDE}
       keyboardBlurBehavior="restore"
@@ -66,7 +52,13 @@ export function SheetFrame({ ref, scrollerRef, onResize, onClose }) {
       backgroundComponent={Background}
       handleComponent={Handle}
     >
-      <Scroller ref={scrollerRef} onResize={onResize} />
+      <BottomSheetScrollView
+        ref={scrollerRef}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={onResize}
+      >
+        <Content />
+      </BottomSheetScrollView>
     </BottomSheet>
   );
 }

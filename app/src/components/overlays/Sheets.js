@@ -3,33 +3,37 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../ui/Touchable.js';
 import { FramedContext, SheetFrame, SLIDE } from './SheetFrame.js';
 
-/** Sets `{id, content, dark, onClose, stage}`, where the stage is `open` or `leaving`. */
+/** Sets `{id, content, dark, onClose, stage}`. A sheet is `open`, then `leaving`, then `away`. */
 export const SetSheetContext = createContext(null);
+
+// An empty frame keeps its height: told to rise just as that changes, it would stay down.
+const blank = height => ({ stage: 'away', content: <View style={{ height }} /> });
 
 /** All sheets take turns in one frame, since making a frame costs more than what is drawn in it. */
 export function Sheets({ children }) {
-  const [sheet, setSheet] = useState(null);
-  const { id, onClose, stage = 'away' } = sheet ?? {};
-  const hasFrame = useDeferredValue(true, false) || sheet !== null;
+  const [sheet, setSheet] = useState(blank(0));
+  const { id, stage, onClose } = sheet;
+  const hasFrame = useDeferredValue(true, false) || stage !== 'away';
   const frame = useRef(null);
   const scroller = useRef(null);
   const height = useRef(0);
-  const whenDown = useRef(null);
   const touchedId = useRef(null);
+  const atRest = useRef(null);
 
-  const onDown = () => whenDown.current();
   const noteHeight = (_width, contentHeight) => (height.current = contentHeight);
+  const onRest = place => atRest.current(place);
 
   function noteTouch() {
     touchedId.current = id;
   }
 
+  // A slide can outlast its reason. Only a finger closes a sheet, and any other ending is put right.
   useLayoutEffect(() => {
-    whenDown.current = () => {
-      if (stage !== 'open') return;
-      // Untouched, it wasn't dragged down: this is the end of the last sheet's slide.
-      if (touchedId.current === id) onClose();
-      else frame.current.expand();
+    atRest.current = place => {
+      if (place === (stage === 'open' ? 'up' : 'down')) return;
+      if (place === 'up') frame.current?.close();
+      else if (touchedId.current === id) onClose();
+      else frame.current?.expand();
     };
   });
 
@@ -42,11 +46,9 @@ export function Sheets({ children }) {
   useLayoutEffect(() => {
     if (stage !== 'leaving') return;
     frame.current.close();
-    // The frame keeps its height: told to rise just as that changes, it would stay down.
-    const empty = { content: <View style={{ height: height.current }} /> };
     // The library doesn't report the end of a slide that a change of height cut short.
     const timer = setTimeout(
-      () => setSheet(last => (last.stage === 'leaving' ? empty : last)),
+      () => setSheet(last => (last.stage === 'leaving' ? blank(height.current) : last)),
       SLIDE.duration,
     );
     return () => clearTimeout(timer);
@@ -57,9 +59,9 @@ export function Sheets({ children }) {
       {children}
       <View
         collapsable={false}
-        onStartShouldSetResponderCapture={noteTouch}
         aria-hidden={stage === 'away'}
-        style={[styles.cover, styles[stage]]}
+        onStartShouldSetResponderCapture={noteTouch}
+        style={[StyleSheet.absoluteFill, styles[stage]]}
       >
         {stage === 'open' && (
           <Touchable
@@ -72,7 +74,7 @@ export function Sheets({ children }) {
         )}
         <FramedContext value={sheet}>
           {hasFrame && (
-            <SheetFrame ref={frame} scrollerRef={scroller} onResize={noteHeight} onClose={onDown} />
+            <SheetFrame ref={frame} scrollerRef={scroller} onResize={noteHeight} onRest={onRest} />
           )}
         </FramedContext>
       </View>
@@ -81,7 +83,6 @@ export function Sheets({ children }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { position: 'absolute', inset: 0 },
   leaving: { pointerEvents: 'none' },
   away: { pointerEvents: 'none', transform: [{ translateX: '-100%' }] },
 });

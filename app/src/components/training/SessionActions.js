@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { canMove } from '@tercet/core';
 import { compact } from 'es-toolkit';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useRun } from '../../hooks/useRun.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
@@ -28,6 +28,17 @@ const PUT_BACK = {
 const MOVE = { title: 'training.actions.move', Sheet: MoveSheet };
 const ADJUST = { title: 'session.adjust.title', Sheet: AdjustSheet };
 
+function actionsFor(session, today, raceDate) {
+  const { status } = session;
+  const adjustments = adjustmentsFor(session, today);
+  const lesserActions = compact([
+    status !== 'done' && !session.excused && (status === 'skipped' ? PUT_BACK : SKIP),
+    status !== 'done' && canMove(session) && today < raceDate && MOVE,
+    adjustments.length > 0 && ADJUST,
+  ]);
+  return { adjustments, lesserActions };
+}
+
 /** All that the athlete can do with a session as it stands. */
 export function SessionActions({ session }) {
   const t = useTranslate();
@@ -38,17 +49,15 @@ export function SessionActions({ session }) {
   const raceDate = useSelector(state => selectPlan(state, session.planId).raceDate);
   const isUnderWay = useSelector(state => selectLiveSession(state)?.id === session.id);
   const [open, setOpen] = useState(null);
+  const { adjustments, lesserActions } = useMemo(
+    () => actionsFor(session, today, raceDate),
+    [session, today, raceDate],
+  );
   const { id, date, status } = session;
   if (isUnderWay) return <BackToLive sessionId={id} />;
   if (!session.followed) return null;
   if (session.activityId) return <MainActions session={session} />;
 
-  const adjustments = adjustmentsFor(session, today);
-  const lesserActions = compact([
-    status !== 'done' && !session.excused && (status === 'skipped' ? PUT_BACK : SKIP),
-    status !== 'done' && canMove(session) && today < raceDate && MOVE,
-    adjustments.length > 0 && ADJUST,
-  ]);
   // Midnight or an import may come while a sheet is open.
   if (open && ![...lesserActions, ...adjustments].includes(open)) setOpen(null);
 
