@@ -1,15 +1,14 @@
 import { Text as NativeText } from 'react-native';
-import { TYPE, themedStyles, useIsTextLarge } from '../../theme/index.js';
+import { TYPE, themedStyles } from '../../theme/index.js';
 
 const HEADINGS = ['title', 'sheetTitle', 'section'];
 
 const LONG_WORD = /[^\s\d-]{12}/;
 
 /** Type that is large already grows less, as the platforms' own titles do. */
-function useLargestScale(variant, words) {
-  const isTextLarge = useIsTextLarge();
+function largestScale(variant, words) {
   if (TYPE[variant].fontSize <= 20) return 2;
-  const wouldBreakAWord = isTextLarge && HEADINGS.includes(variant) && LONG_WORD.test(words);
+  const wouldBreakAWord = HEADINGS.includes(variant) && LONG_WORD.test(words);
   return wouldBreakAWord ? 1 : 1.3;
 }
 
@@ -19,7 +18,7 @@ export function Text({ variant = 'body', tone = 'main', center, grow, style, ...
   return (
     <NativeText
       role={HEADINGS.includes(variant) ? 'heading' : undefined}
-      maxFontSizeMultiplier={useLargestScale(variant, props.children)}
+      maxFontSizeMultiplier={largestScale(variant, props.children)}
       style={[
         styles.base,
         styles[variant],
