@@ -15,6 +15,9 @@ import { pressTimer } from '../../store/live/index.js';
 import { selectTargetContext } from '../../store/zones/index.js';
 import { RADIUS, themedStyles, useColors } from '../../theme/index.js';
 
+// Set large already, to be read from the water.
+const LARGEST_SCALE = { count: 1.1, words: 1.5 };
+
 function PoolSet({ session, block, lengths, isCurrent, onPress, onExplain }) {
   const t = useTranslate();
   const format = useFormat();
@@ -43,12 +46,19 @@ function PoolSet({ session, block, lengths, isCurrent, onPress, onExplain }) {
       ]}
     >
       <Touchable role="radio" aria-checked={isCurrent} onPress={onPress} style={styles.words}>
-        <Text variant="figure">{block.repeat > 1 ? `${block.repeat} × ${once}` : once}</Text>
-        <Text variant="section" role={undefined}>
+        <Text variant="figure" maxFontSizeMultiplier={LARGEST_SCALE.count}>
+          {block.repeat > 1 ? `${block.repeat} × ${once}` : once}
+        </Text>
+        <Text variant="section" role={undefined} maxFontSizeMultiplier={LARGEST_SCALE.words}>
           {block.label ? name : effortWords(block, session.sport, t)}
         </Text>
         {clockwork.length > 0 && (
-          <Text variant="section" role={undefined} tone="second">
+          <Text
+            variant="section"
+            role={undefined}
+            maxFontSizeMultiplier={LARGEST_SCALE.words}
+            tone="second"
+          >
             {clockwork.join(' · ')}
           </Text>
         )}

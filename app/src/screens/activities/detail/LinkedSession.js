@@ -13,10 +13,11 @@ import { useIsTextLarge } from '../../../theme/index.js';
 function SessionRow({ session, ...row }) {
   const t = useTranslate();
   const format = useFormat();
+  const isTextLarge = useIsTextLarge();
   const length = format.duration(session.plannedDurationS).text;
   return (
     <Row
-      leading={<SportTile sport={session.sport} />}
+      leading={!isTextLarge && <SportTile sport={session.sport} />}
       title={sessionTitle(session, t)}
       detail={`${format.date(session.date)} · ${length} · ${t(`statuses.${session.status}`)}`}
       {...row}
@@ -27,8 +28,7 @@ function SessionRow({ session, ...row }) {
 function LinkOffer({ session, onLink }) {
   const t = useTranslate();
   const label = t('activities.link');
-  if (useIsTextLarge())
-    return <SessionRow session={session} leading={null} value={label} onPress={onLink} />;
+  if (useIsTextLarge()) return <SessionRow session={session} value={label} onPress={onLink} />;
   return (
     <SessionRow session={session}>
       <Button small variant="secondary" label={label} onPress={onLink} />

@@ -36,7 +36,7 @@ export function LoadTrendCard() {
   return (
     <ProgressCard icon={TrendingUp} title={t('progress.trend.title')} terms={TERMS}>
       <Stack gap={4}>
-        <Stack row justify="space-between">
+        <Stack row wrap gap={4} justify="space-between">
           <Text variant="rowTitle">{dayName(day.date)}</Text>
           <Pill tone={TONES[day.state]} label={state} />
         </Stack>
