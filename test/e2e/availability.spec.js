@@ -33,6 +33,8 @@ test('a ceiling and regular sessions shape the plan, and the preview says how', 
   await app.finishOnboarding(0);
   await expect(shown(app, 'today-session')).toContainText(/Masters.*1:00.*With your group/);
   await expect(shown(app, 'today-session')).not.toContainText(/Distance|×|Start/);
+  await app.button('Move').click();
+  await expect(sheet(app)).toContainText(/Masters.*Saturday.*Group ride/);
 });
 
 test('both can be changed in a plan under way', async ({ app }) => {

@@ -1,6 +1,7 @@
 import { addDays, datesBetween, mondayOf } from '@tercet/core';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { sessionTitle } from '../../format/sessionTitle.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useTranslate } from '../../hooks/useTranslate.js';
 import { selectToday } from '../../store/device/selectors.js';
@@ -24,7 +25,7 @@ function DayChoice({ session, date, onChoose }) {
   const { tone, icon, label } = verdictLook(verdict, t);
   const planned = others
     .filter(each => each.status !== 'skipped')
-    .map(each => t(`workouts.${each.title}.title`));
+    .map(each => sessionTitle(each, t));
   const remarks = tone === 'success' ? planned : [label, ...planned];
   return (
     <Row
@@ -54,11 +55,7 @@ export function MoveSheet({ session, onClose }) {
   }
 
   return (
-    <Sheet
-      label={t('training.move.title')}
-      title={t(`workouts.${session.title}.title`)}
-      onClose={onClose}
-    >
+    <Sheet label={t('training.move.title')} title={sessionTitle(session, t)} onClose={onClose}>
       <WeekPager
         monday={monday}
         first={mondayOf(today)}

@@ -15,7 +15,7 @@ import {
   Text,
 } from '../../components/ui/index.js';
 import { KeyTargets, WorkoutBlocks, WorkoutProfile } from '../../components/workout/index.js';
-import { sessionTitle } from '../../format/sessionTitle.js';
+import { sessionTitle, textsOf } from '../../format/sessionTitle.js';
 import { shownBlocks } from '../../format/shownBlocks.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRoom } from '../../hooks/useRoom.js';
@@ -49,9 +49,9 @@ export function SessionScreen({ navigation, route }) {
     );
   }
 
-  const { sport, title, intensity, excused } = session;
+  const { sport, intensity, excused } = session;
   const tint = colors.sport[sport];
-  const purpose = <Text tone="second">{t(`workouts.${title}.purpose`)}</Text>;
+  const purpose = <Text tone="second">{t(`${textsOf(session)}.purpose`)}</Text>;
   const profile = <WorkoutProfile blocks={shownBlocks(session)} height={isTall ? 88 : 48} />;
   const kind = `${t(`sports.${sport}`)} · ${t(`intensities.${intensity}`)}`;
   // On the shortest phones the card's header gives its room to Start.
@@ -88,7 +88,7 @@ export function SessionScreen({ navigation, route }) {
         <TestPrompt session={session} navigation={navigation} />
         <Card tint={colors.accent}>
           <CardHeader icon={Lightbulb} label={t('session.cues')} />
-          <Text>{t(`workouts.${title}.cues`)}</Text>
+          <Text>{t(`${textsOf(session)}.cues`)}</Text>
         </Card>
       </FurtherDown>
     </Screen>
