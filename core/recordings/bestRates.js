@@ -1,7 +1,7 @@
 // Trying every window of every duration would be most of an import's work. So windows are first
 // compared at five-second marks, and only those that could be the best are tried sample by sample.
 import { memoize } from 'es-toolkit';
-import { interpolated, roomFor } from './series.js';
+import { interpolated } from './series.js';
 
 // Sixteen lengths of 25 m must make 400 m, whatever floating point says.
 export const EPSILON = 1e-6;
@@ -14,7 +14,7 @@ const MARK_S = 5;
 function markedOut({ times, values }) {
   const last = times.length - 1;
   const count = 1 + Math.ceil((times[last] - times[0]) / MARK_S);
-  const [totals, places] = [roomFor(count), roomFor(count)];
+  const [totals, places] = [new Array(count), new Array(count)];
   let [lowest, highest, before] = [0, 0, values[0]];
   for (let mark = 0, i = 0, passed = 0; mark < count; mark++) {
     const markS = times[0] + mark * MARK_S;

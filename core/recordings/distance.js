@@ -1,5 +1,4 @@
 import { measured } from '../activities/outsideValues.js';
-import { roomFor } from './series.js';
 
 const SLOWEST_MOVING_MPS = { swim: 0.15, run: 0.5, bike: 1, other: 0.2 };
 const TOP_BURST_MPS = { swim: 5, run: 12.5, bike: 40, other: 70 };
@@ -11,8 +10,8 @@ const SAME_STRETCH = 0.1;
 /** Distance covered, less the leaps of a lost satellite fix and the resets of an odometer. */
 export function withoutLeaps(sport, { times, values }) {
   const topMps = TOP_BURST_MPS[sport] ?? TOP_BURST_MPS.other;
-  const coveredAtS = roomFor(times.length);
-  const coveredM = roomFor(times.length);
+  const coveredAtS = new Array(times.length);
+  const coveredM = new Array(times.length);
   let countedM = 0;
   let totalM = 0;
   let movedAtS = times[0];

@@ -3,7 +3,6 @@
 // takes one or two characters.
 import { sumBy } from 'es-toolkit';
 import { decode } from 'vlq';
-import { roomFor } from './series.js';
 
 /** Parts of a unit that are kept, where that is more than one. */
 const FINENESS = { speedMps: 100, altitudeM: 5, distanceM: 10 };
@@ -18,7 +17,7 @@ const GOES_ON = 1 << DIGIT_BITS;
 /** Base64 VLQ. The library's `encode` builds a string for each digit, at several times the cost. */
 function packColumn(figures, fineness = 1) {
   const { length } = figures;
-  const digits = roomFor(2 * length);
+  const digits = new Array(2 * length);
   let count = 0;
   let previous = 0;
   for (let i = 0; i < length; i++) {

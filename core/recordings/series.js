@@ -1,5 +1,6 @@
 // A series is `{times, values}`: ascending seconds, each with a reading or a running total.
-// An import passes over tens of millions of samples, hence the plain loops.
+// An import passes over tens of millions of samples, hence the plain loops, and arrays made at
+// their full length: growing one, or making a typed one, takes several times as long.
 import { MONTH_S } from '../activities/outsideValues.js';
 
 const SHORTEST_PAUSE_S = 15;
@@ -13,9 +14,6 @@ const POSSIBLE = {
   powerW: [0, 3000],
   altitudeM: [-450, 8900],
 };
-
-/** An array to fill with figures. Growing one, or making a typed one, takes several times as long. */
-export const roomFor = count => new Array(count);
 
 /** The readings of one channel that its sensor really gave, in time order. Most need no copy. */
 export function seriesOf(samples, channel) {
@@ -38,15 +36,17 @@ export function seriesOf(samples, channel) {
   return kept ?? { times: timeS, values: readings };
 }
 
-/** The median of the steps. */
+/** The median of the steps. Whole milliseconds sort several times faster than fractions. */
 function usualStepS(times) {
   if (times.length < 2) return 1;
   const stride = Math.ceil(times.length / SAMPLED_STEPS);
-  const steps = new Float64Array(Math.ceil((times.length - 1) / stride));
-  for (let i = 0; i < steps.length; i++) steps[i] = times[i * stride + 1] - times[i * stride];
-  steps.sort();
-  const middle = (steps.length - 1) / 2;
-  return (steps[Math.floor(middle)] + steps[Math.ceil(middle)]) / 2 || 1;
+  const stepsMs = new Uint32Array(Math.ceil((times.length - 1) / stride));
+  for (let i = 0, at = 0; i < stepsMs.length; i++, at += stride) {
+    stepsMs[i] = Math.round((times[at + 1] - times[at]) * 1000);
+  }
+  stepsMs.sort();
+  const middle = (stepsMs.length - 1) / 2;
+  return (stepsMs[Math.floor(middle)] + stepsMs[Math.ceil(middle)]) / 2 / 1000 || 1;
 }
 
 const pauseAfter = stepS => Math.max(SHORTEST_PAUSE_S, 3 * stepS);
@@ -67,9 +67,9 @@ export function readingsOf(samples, channel) {
 export function accumulate({ times: readAtS, values: rates, stepS }) {
   const pauseS = pauseAfter(stepS);
   const length = readAtS.length && readAtS.length + 1;
-  const times = roomFor(length);
-  const values = roomFor(length);
-  const recordedS = roomFor(length);
+  const times = new Array(length);
+  const values = new Array(length);
+  const recordedS = new Array(length);
   let total = 0;
   let totalS = 0;
   let previousS = -Infinity;
@@ -94,14 +94,14 @@ export const interpolated = (point, i, axis, other) =>
 
 /** The edges of `count` steps from the start. */
 export function edgesOf(count, stepS) {
-  const edgesS = roomFor(count + 1);
+  const edgesS = new Array(count + 1);
   for (let i = 0; i <= count; i++) edgesS[i] = i * stepS;
   return edgesS;
 }
 
 /** How much a running total grows from each of the ascending `edgesS` to the next. */
 export function growthBetween(edgesS, times, totals) {
-  const growth = roomFor(Math.max(0, edgesS.length - 1));
+  const growth = new Array(Math.max(0, edgesS.length - 1));
   const last = times.length - 1;
   if (last < 0) return growth.fill(0);
   let before = 0;
@@ -121,7 +121,7 @@ export function meansBetween(edgesS, { times, values, stepS }) {
   const { length } = times;
   if (!length || !edgesS.length) return [];
   const pauseS = pauseAfter(stepS);
-  const means = roomFor(edgesS.length - 1);
+  const means = new Array(edgesS.length - 1);
   let i = 0;
   while (i < length && times[i] <= edgesS[0]) i++;
   let previousS = i ? times[i - 1] : -Infinity;
