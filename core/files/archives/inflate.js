@@ -8,7 +8,7 @@ import { Refusal } from '../../model/Refusal.js';
 const LARGEST_MB = 25;
 export const LARGEST_BYTES = LARGEST_MB * 2 ** 20;
 // A slice can unpack to a thousand times its size before the limit is checked again.
-export const SLICE_BYTES = 8000;
+export const SLICE_BYTES = 4000;
 const CHECKED_BYTES = 2 ** 19;
 
 export const tooLarge = () => new Refusal('fileTooLarge', { largestMb: LARGEST_MB });

@@ -4,7 +4,7 @@
 import { FitEncoder } from 'fit-file-parser/encoder';
 import { Refusal } from '../../model/Refusal.js';
 
-const SLICE_BYTES = 12_000;
+const SLICE_BYTES = 6000;
 const BARE_HEADER_BYTES = 12;
 const CHECKSUM_BYTES = 2;
 const TIMESTAMP_FIELD = 253;

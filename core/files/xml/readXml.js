@@ -4,7 +4,7 @@ import { xmlDecoder } from './decoder.js';
 import { gpxCollector } from './gpx.js';
 import { tcxCollector } from './tcx.js';
 
-const SLICE_BYTES = 32_000;
+const SLICE_BYTES = 8000;
 const DEEPEST = 50;
 const PARSING = { xmlMode: true, lowerCaseTags: true, lowerCaseAttributeNames: true };
 

@@ -8,7 +8,7 @@ import { saveSources } from './sources.js';
 
 // Every write has the screens look at the history again, and a long one would hold them up.
 const BATCH_SIZE = 20;
-const TELLING_MS = 150;
+const TELLING_MS = 400;
 
 const startKey = ({ startAt, device }) => `${startAt} ${device ?? ''}`;
 

@@ -5,11 +5,10 @@ import { changedTable } from './table.js';
 /** Speed curves stay in the database until they are shown. */
 export const LOADED_KINDS = RECORD_KINDS.filter(kind => kind !== 'sourceCurve');
 
-// Screens hear of a new or changed plan with the next frame, by when its form is gone and needn't be drawn again.
-const asAction = change => ({
-  payload: change,
-  meta: { [SHOULD_AUTOBATCH]: Boolean(change.put?.plan ?? change.put?.planChange) },
-});
+// Screens hear of some changes with the next frame. By then a new plan's form is gone and needn't be
+// drawn again, and an import's write has ended, so that the two don't add up to one pause.
+const mayWait = ({ put = {} }) => Boolean(put.plan ?? put.planChange) || put.source?.length > 1;
+const asAction = change => ({ payload: change, meta: { [SHOULD_AUTOBATCH]: mayWait(change) } });
 
 /** A change made here or on another phone. */
 export const changeWritten = createAction('records/changeWritten', asAction);
