@@ -3,11 +3,12 @@ import { mapValues, omitBy } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
 import * as z from 'zod';
 
-// Sessions come from the coach by the hundred, and its own tests hold them to their schema.
+// Sessions and packed curves come from the coach by the hundred, and its own tests hold them to their schemas.
 const SCHEMAS = {
   ...recordSchemas,
   session: z.unknown(),
   day: recordSchemas.day.omit({ sessions: true }),
+  sourceCurve: recordSchemas.sourceCurve.omit({ channels: true, laps: true, peaks: true }),
   mark: recordSchemas.mark.omit({ session: true }),
 };
 

@@ -7,7 +7,7 @@ import { selectSourcesFrom } from '../selectors.js';
 import { healthSourceId, toSource, workoutIdOf } from './toSource.js';
 
 // Eight weeks of workouts in one write would hold up the screen.
-const BATCH_SIZE = 20;
+const BATCH_SIZE = 40;
 
 /** What a page shows to be gone: deleted workouts, and legs that an edit took away. */
 function goneIds({ workouts, deletedIds = [], inventory }, sources) {

@@ -1,24 +1,28 @@
 import { HOUR_S } from '@tercet/core';
-import { sumBy } from 'es-toolkit';
+import { delay, sumBy } from 'es-toolkit';
 import { IMPORT_STRETCH_MS, paced } from '../../pacing.js';
 
 // A disconnect, or an opened activity, waits for the step.
 const LONGEST_STEP_MS = 2000;
 // Each write makes the app go over the whole history, so many workouts share one. More than this
 // would hold up the screen while they are stored, and again while they are sent.
-const MOST_WORKOUTS = 200;
-const MOST_RECORDED_S = 100 * HOUR_S;
-// What a curve's laps and peaks weigh, in seconds of it.
-const LEAST_RECORDED_S = HOUR_S / 2;
+const MOST_LISTED = 400;
+const MOST_RECORDED_S = 150 * HOUR_S;
 
-const recordedS = ({ source, curve }) => (curve ? Math.max(LEAST_RECORDED_S, source.elapsedS) : 0);
+/** However short a workout is, its other figures take as much room as half an hour of curves. */
+const recordedS = ({ source }) => Math.max(HOUR_S / 2, source.elapsedS);
 
 export function beginStep({ listsOnly = false } = {}) {
   const endMs = Date.now() + LONGEST_STEP_MS;
   const hasTime = () => Date.now() < endMs;
-  const hasRoom = items =>
-    items.length < MOST_WORKOUTS && sumBy(items, recordedS) < MOST_RECORDED_S && hasTime();
-  return { listsOnly, hasTime, hasRoom, pause: paced({ stretchMs: IMPORT_STRETCH_MS }) };
+  const fits = items =>
+    listsOnly ? items.length < MOST_LISTED : sumBy(items, recordedS) < MOST_RECORDED_S;
+  return {
+    listsOnly,
+    hasTime,
+    hasRoom: items => fits(items) && hasTime(),
+    pause: paced({ stretchMs: IMPORT_STRETCH_MS }),
+  };
 }
 
 /**
@@ -31,7 +35,7 @@ export const inBatches =
   async dispatch => {
     let saved;
     async function store(batch) {
-      await step.pause();
+      await delay(0);
       await dispatch(save(batch));
       saved = batch;
       await step.pause();
