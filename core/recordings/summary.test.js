@@ -71,6 +71,13 @@ test('a repeat of 30 seconds and a pause are kept as they were', () => {
   expect(sum(speedMps) * stepS).toBe(29_610);
 });
 
+test('a sample stamped in 1970 changes nothing', () => {
+  const ride = recorded('bike', [[1500, 9, 210]]);
+  const misdated = { ...ride, timeS: [-1.8e9, ...ride.timeS.slice(1)] };
+  expect(summariseRecording(misdated).bests).toEqual({ best20minPower: 210 });
+  expect(kept(misdated).powerW).toEqual(kept(ride).powerW);
+});
+
 test('a trainer ride keeps its power and has no speed', () => {
   const ride = kept(recorded('bike', [[1500, 0, 210]]));
   expect(ride).toEqual({ stepS: 5, powerW: Array(300).fill(210), laps: [], weightedPowerW: 210 });
