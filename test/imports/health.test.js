@@ -155,18 +155,36 @@ describe('the recordings of the history', () => {
   }
 
   test('follow its workouts, newest first, quietly, and through a restart', async () => {
-    lockAfter(201);
-    await phone.health.add(...oldRuns(230));
+    lockAfter(301);
+    await phone.health.add(...oldRuns(330));
     await phone.connect('health');
     const { done, total } = phone.select(selectDetailProgress, 'health');
-    expect([done > 0, done < 230, total]).toEqual([true, true, 230]);
-    expect(haveCurves()).toEqual(range(230).map(place => place < done));
+    expect([done > 0, done < 330, total]).toEqual([true, true, 330]);
+    expect(haveCurves()).toEqual(range(330).map(place => place < done));
     expect(phone.select(selectIsHistoryArriving)).toBe(true);
 
     await phone.restart();
-    expect(haveCurves()).toEqual(Array(230).fill(true));
+    expect(haveCurves()).toEqual(Array(330).fill(true));
     expect(phone.activities().at(-1).calories).toBe(120);
     expect(phone.select(selectIsHistoryArriving)).toBe(false);
+  });
+
+  test('go on from what was stored, when a write fails while the next are being read', async () => {
+    const db = phone.dispatch((_dispatch, _getState, services) => services.db);
+    const { write } = db;
+    let writesLeft = 1;
+    db.write = change =>
+      change.put.sourceCurve?.length && writesLeft-- === 0
+        ? Promise.reject(new Refusal('writeFailed'))
+        : write(change);
+    await phone.health.add(...oldRuns(610));
+    await phone.connect('health');
+    const { done } = phone.select(selectDetailProgress, 'health');
+    expect([connection().problem, done > 0]).toEqual(['writeFailed', true]);
+    expect(haveCurves()).toEqual(range(610).map(place => place < done));
+
+    await phone.sync();
+    expect(haveCurves()).toEqual(Array(610).fill(true));
   });
 
   test('all arrive, however many workouts share a start', async () => {
@@ -174,9 +192,9 @@ describe('the recordings of the history', () => {
     const copyOf = n => ({ workout: { ...workout, workoutId: `copy-${n}` }, recordings });
     const asked = new Set();
     phone.health.readRecordings = async ({ workoutId }) => asked.add(workoutId) && recordings;
-    await phone.health.add(...range(205).map(copyOf));
+    await phone.health.add(...range(305).map(copyOf));
     await phone.connect('health');
-    expect(asked.size).toBe(205);
+    expect(asked.size).toBe(305);
   });
 
   test('are not awaited for a workout that this phone does not hold', async () => {

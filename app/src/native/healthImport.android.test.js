@@ -65,6 +65,37 @@ test('what each page stores of the connection does not grow with the history', a
   expect(JSON.stringify(select(selectConnection, 'health')).length).toBeLessThan(300);
 });
 
+describe('a first import', () => {
+  const newest = count => range(1, count + 1).map(day => `run-${day}`);
+  const withCurves = () =>
+    importedIds().filter(
+      id => phone.store.getState().records.sourceDetail[`health:${id}`]?.hasCurve,
+    );
+
+  beforeEach(() => range(100, 0, -1).forEach(day => write(`run-${day}`, day)));
+
+  test('has the last eight weeks with their curves once it says that it is connected', async () => {
+    await phone.store.dispatch(connect('health'));
+    expect(withCurves()).toEqual(expect.arrayContaining(newest(55)));
+  });
+
+  test('gains ground, newest first, on a quota that is too small for eight weeks', async () => {
+    const counts = [];
+    for (const thunk of [connect('health'), importActivities(), importActivities()]) {
+      device.readsLeft = 200;
+      await run(thunk);
+      counts.push(importedIds().length);
+      expect(withCurves()).toEqual(newest(counts.at(-1)).sort());
+    }
+    expect(counts).toEqual([20, 40, 60]);
+
+    device.readsLeft = Infinity;
+    await run(importActivities());
+    expect(withCurves()).toHaveLength(100);
+    expect(select(selectConnection, 'health').lastSyncAt).toBeTruthy();
+  });
+});
+
 test('what was deleted while the connection was off goes on reconnecting', async () => {
   write('kept', 9);
   write('deleted', 3);

@@ -58,26 +58,35 @@ const notePlace =
     return dispatch(updateConnection('health', { cursor, foundAt, hasHistory, ...leftOver }));
   };
 
-/** Imports some pages of the history or, once that is in, of later changes. True if more wait. */
+/** Imports some pages of the history or, once that is in, of later changes. Resolves to the last. */
 export const importChanges =
   () =>
   async (dispatch, getState, { health }) => {
     const { cursor, hasHistory } = selectConnection(getState(), 'health');
     // Recordings are most of the work, and can wait, unless finding a workout again costs quota.
     const step = beginStep({ listsOnly: !hasHistory && !health.hasQuota });
-    const { failure, hasMore } = await dispatch(
+    const last = await dispatch(
       inBatches(step, {
         readAfter: (earlier = { cursor }) => readPages(earlier, step),
         save: pages => savePages(pages, step),
         notePlace: pages => notePlace(pages, step),
       }),
     );
-    if (failure) throw failure;
-    return hasMore;
+    if (last.failure) throw last.failure;
+    return last;
   };
+
+/** For a store with a quota, whose history comes newest first. */
+export const importHistoryBackTo = instant => async dispatch => {
+  const { workouts, hasMore } = await dispatch(importChanges());
+  if (hasMore && workouts.every(({ startAt }) => startAt >= instant)) {
+    await dispatch(importHistoryBackTo(instant));
+  }
+};
 
 export const backfillStep = () => async (dispatch, getState) => {
   const { hasHistory, recordingsBefore } = selectConnection(getState(), 'health');
   const isAtRecordings = hasHistory && recordingsBefore;
-  return (!isAtRecordings && (await dispatch(importChanges()))) || dispatch(importRecordings());
+  const hasMore = !isAtRecordings && (await dispatch(importChanges())).hasMore;
+  return hasMore || dispatch(importRecordings());
 };

@@ -4,7 +4,7 @@ import { maxBy } from 'es-toolkit';
 import { resetConnection, syncedAt, updateConnection } from '../connection.js';
 import { isOn, selectConnection, selectSourcesFrom } from '../selectors.js';
 import { unlessAhead } from '../waits.js';
-import { backfillStep, importChanges } from './history.js';
+import { backfillStep, importChanges, importHistoryBackTo } from './history.js';
 import { saveWorkouts } from './saveWorkouts.js';
 
 export { backfillStep };
@@ -56,10 +56,15 @@ export const importRecent =
     // An athlete who was sent to the settings, and allowed access there, needn't switch on again.
     if (!isOn(connection) && connection.problem !== 'healthDenied') return;
     const now = clock.now();
-    const since = unlessAhead(connection.foundAt, now)
-      ? dayjs(connection.foundAt).subtract(REREAD_DAYS, 'day')
-      : dayjs(now).subtract(RECENT_DAYS, 'day');
-    const workouts = await health.listSince(since.toISOString());
+    const recentSince = dayjs(now).subtract(RECENT_DAYS, 'day').toISOString();
+    // Eight weeks may not fit into one quota, and only the history keeps its place.
+    if (health.hasQuota && !connection.lastSyncAt) await dispatch(importHistoryBackTo(recentSince));
+
+    const { foundAt } = selectConnection(getState(), 'health');
+    const since = unlessAhead(foundAt, now)
+      ? dayjs(foundAt).subtract(REREAD_DAYS, 'day').toISOString()
+      : recentSince;
+    const workouts = await health.listSince(since);
     await dispatch(saveWorkouts({ workouts }));
     if (connection.hasHistory) await dispatch(importChanges());
     if (connection.foundAt && workouts.length === 0) await dispatch(refuseIfHidden());
