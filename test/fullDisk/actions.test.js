@@ -9,6 +9,7 @@ import * as training from '../../app/src/store/training/index.js';
 import { addTest } from '../../app/src/store/zones/index.js';
 import { gpxText } from '../support/activityFiles.js';
 import { SAMPLE_PNG } from '../support/sampleRecords.js';
+import { selectActivities } from '../support/sources.js';
 import { startTraining } from '../support/training.js';
 
 const TODAY = '2027-01-12';
@@ -28,7 +29,7 @@ const ACTIONS = {
   'a test': () => addTest({ type: 'ftp20', date: TODAY, values: { avgPower20: 250 } }),
   'a typed entry': () => activities.saveManualEntry({ sport: 'swim', date: TODAY, durationS: 900 }),
   'a file': () => activities.importFile(FILE),
-  'a delete': () => activities.deleteActivity(phone.select(activities.selectActivities)[0]),
+  'a delete': () => activities.deleteActivity(phone.select(selectActivities)[0]),
   connecting: () => connect('health'),
   'a photo': () =>
     queueImage({ purpose: 'avatar', type: 'image/png', base64: SAMPLE_PNG.toString('base64') }),

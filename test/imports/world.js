@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { delay, noop } from 'es-toolkit';
-import { selectActivities } from '../../app/src/store/activities/index.js';
 import { connect, importActivities, selectConnection } from '../../app/src/store/imports/index.js';
 import { startOnlinePhone } from '../support/onlinePhone.js';
 import { startTestServer } from '../support/server.js';
+import { selectActivities } from '../support/sources.js';
 
 async function startPhone(server, clock, subject = randomUUID()) {
   const app = await startOnlinePhone(server.url, services => Object.assign(services, { clock }));

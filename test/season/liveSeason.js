@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { addDays, calendarOf, mondayOf } from '@tercet/core';
 import { countBy, isEqual, sortBy, sumBy } from 'es-toolkit';
-import { selectActivities } from '../../app/src/store/activities/index.js';
 import { createPlan } from '../../app/src/store/plans/index.js';
 import { statusRead } from '../../app/src/store/premium/premiumSlice.js';
 import {
@@ -15,6 +14,7 @@ import {
 } from '../../app/src/store/training/index.js';
 import { selectFacts } from '../../app/src/store/training/facts.js';
 import { createRandom } from '../../dev/athletes/random.js';
+import { selectActivities } from '../support/sources.js';
 import { startTraining } from '../support/training.js';
 import { ATHLETES, randomGoal } from './athletes.js';
 import { tryEdit } from './edits.js';

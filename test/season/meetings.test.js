@@ -1,10 +1,11 @@
 // Where two features meet.
 import { addDays, datesBetween, mondayOf, resizeWorkout, sportSeconds } from '@tercet/core';
-import { deleteActivity, selectActivities } from '../../app/src/store/activities/index.js';
+import { deleteActivity } from '../../app/src/store/activities/index.js';
 import { archivePlans } from '../../app/src/store/plans/index.js';
 import { selectWeekTotal } from '../../app/src/store/progress/index.js';
 import * as training from '../../app/src/store/training/index.js';
 import { addTest } from '../../app/src/store/zones/index.js';
+import { selectActivities } from '../support/sources.js';
 import { upgradedPhone } from '../upgrade/releasedPhones.js';
 import { closePhones, newAthlete, outline } from './newAthlete.js';
 

@@ -1,13 +1,10 @@
 // What the athlete was shown stands, whatever is corrected or taken back afterwards.
-import {
-  correctActivity,
-  deleteActivity,
-  selectActivities,
-} from '../../app/src/store/activities/index.js';
+import { correctActivity, deleteActivity } from '../../app/src/store/activities/index.js';
 import { archivePlans, createPlan, switchToPlan } from '../../app/src/store/plans/index.js';
 import { statusRead } from '../../app/src/store/premium/premiumSlice.js';
 import * as training from '../../app/src/store/training/index.js';
 import { addTest, selectTargetContext } from '../../app/src/store/zones/index.js';
+import { selectActivities } from '../support/sources.js';
 import { OLYMPIC_GOAL } from '../support/training.js';
 import { closePhones, newAthlete, outline } from './newAthlete.js';
 

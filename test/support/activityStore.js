@@ -1,6 +1,6 @@
 import { afterEach, beforeEach } from '@jest/globals';
-import { selectActivities } from '../../app/src/store/activities/index.js';
 import { startOfflinePhone } from './phone.js';
+import { selectActivities } from './sources.js';
 
 /** Gives each test of the calling file a fresh offline phone. */
 export function activityStore() {

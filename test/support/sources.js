@@ -1,4 +1,4 @@
-import { selectActivities } from '../../app/src/store/activities/selectors.js';
+import { selectActivitiesBetween } from '../../app/src/store/activities/selectors.js';
 import { changeWritten, recordsReducer } from '../../app/src/store/records/recordsSlice.js';
 
 /** An invented source. `id` is `provider:name`, and `at` a UTC time of day. */
@@ -24,6 +24,8 @@ export const aDetail = (id, fields) => ({ id, bests: {}, hasCurve: true, ...fiel
 export const stateWith = (put, before) => ({
   records: recordsReducer(before?.records, changeWritten({ put })),
 });
+
+export const selectActivities = state => selectActivitiesBetween(state, '0001-01-01', '9999-12-31');
 
 /** The activities that the app shows for `{kind: [records]}`. */
 export const activitiesOf = records => selectActivities(stateWith(records));

@@ -1,4 +1,3 @@
-import { selectActivities } from '../../app/src/store/activities/index.js';
 import { queueImage, selectAvatarUri } from '../../app/src/store/media/index.js';
 import { createPlan } from '../../app/src/store/plans/index.js';
 import { write } from '../../app/src/store/records/write.js';
@@ -6,6 +5,7 @@ import { changeProfile } from '../../app/src/store/settings/index.js';
 import { selectSyncStatus } from '../../app/src/store/sync/index.js';
 import * as training from '../../app/src/store/training/index.js';
 import { SAMPLE_PNG } from '../support/sampleRecords.js';
+import { selectActivities } from '../support/sources.js';
 import { OLYMPIC_GOAL } from '../support/training.js';
 import { backUp } from './backups.js';
 import { cutOff, networkError, setUpPhones, syncInTurn } from './phones.js';

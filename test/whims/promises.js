@@ -10,11 +10,11 @@ import {
   sportsOfSession,
 } from '@tercet/core';
 import { groupBy, isEqual, pick, sortBy, sumBy, windowed } from 'es-toolkit';
-import { selectActivities } from '../../app/src/store/activities/index.js';
 import { selectOutings } from '../../app/src/store/progress/index.js';
 import { selectFacts } from '../../app/src/store/training/facts.js';
 import * as training from '../../app/src/store/training/index.js';
 import { selectTargetContext } from '../../app/src/store/zones/index.js';
+import { selectActivities } from '../support/sources.js';
 import { disagreement } from './totals.js';
 
 /** Every session of the days on which its plan was followed, with the zones of its targets. */

@@ -4,7 +4,7 @@ import { device as android } from '../../../test/fakes/healthConnect.js';
 import { device as iphone } from '../../../test/fakes/healthKit.js';
 import { writeToHealthConnect, writeToHealthKit } from '../../../test/fakes/healthWriters.js';
 import { startOfflinePhone } from '../../../test/support/phone.js';
-import { selectActivities } from '../store/activities/index.js';
+import { selectActivities } from '../../../test/support/sources.js';
 import { saveWorkouts } from '../store/imports/health/saveWorkouts.js';
 import { removeImported } from '../store/imports/index.js';
 import { health as healthConnect } from './health.android.js';

@@ -1,13 +1,8 @@
 import { addDays, mergeWeek, weekNumberOf } from '@tercet/core';
 import { omit } from 'es-toolkit';
 import fc from 'fast-check';
-import { aSource, stateWith } from '../../../../test/support/sources.js';
-import {
-  selectActivities,
-  selectActivitiesBetween,
-  selectActivity,
-  selectLatestWeeks,
-} from './index.js';
+import { aSource, selectActivities, stateWith } from '../../../../test/support/sources.js';
+import { selectActivitiesBetween, selectActivity, selectLatestWeeks } from './index.js';
 
 const loadsOf = state =>
   selectActivities(state)

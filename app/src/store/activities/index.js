@@ -9,7 +9,6 @@ export {
 export { importFile } from './importFile.js';
 export { saveManualEntry, selectTwinOfEntry } from './manualEntries.js';
 export {
-  selectActivities,
   selectActivitiesBetween,
   selectActivity,
   selectLatestMergeDoubt,

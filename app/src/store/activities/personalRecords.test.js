@@ -1,7 +1,7 @@
 import { addDays, personalRecords } from '@tercet/core';
 import fc from 'fast-check';
-import { aDetail, aSource, stateWith } from '../../../../test/support/sources.js';
-import { selectActivities, selectPersonalRecords } from './index.js';
+import { aDetail, aSource, selectActivities, stateWith } from '../../../../test/support/sources.js';
+import { selectPersonalRecords } from './index.js';
 
 const rarely = arbitrary =>
   fc.oneof({ weight: 12, arbitrary: fc.constant(null) }, { weight: 1, arbitrary });

@@ -4,7 +4,6 @@ import { selectAll } from '../records/selectors.js';
 import { selectThresholdsAt } from '../zones/thresholds.js';
 import { activitiesBetween, indexByWeek, latestWeeks, personalRecordsIn } from './history.js';
 
-const FIRST_DATE = '0001-01-01';
 const DOUBTED_COUNT = 30;
 
 export const selectFacts = createSelector(
@@ -26,8 +25,6 @@ export const selectFacts = createSelector(
 
 export const selectActivitiesBetween = (state, from, to) =>
   activitiesBetween(selectFacts(state), from, to);
-
-export const selectActivities = state => selectActivitiesBetween(state, FIRST_DATE, '9999-12-31');
 
 /** With the days on either side, since one workout's sources can lie either side of midnight. */
 export const selectActivitiesAround = (state, date) =>

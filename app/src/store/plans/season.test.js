@@ -1,7 +1,7 @@
 import { addDays, sessionsBetween, sportSeconds } from '@tercet/core';
 import { countBy, uniq } from 'es-toolkit';
+import { selectActivities } from '../../../../test/support/sources.js';
 import { OLYMPIC_GOAL, startTraining } from '../../../../test/support/training.js';
-import { selectActivities } from '../activities/index.js';
 import { statusRead } from '../premium/premiumSlice.js';
 import {
   applyScheduleChange,

@@ -1,7 +1,7 @@
 import { jest } from '@jest/globals';
 import { addDays } from '@tercet/core';
+import { selectActivities } from '../../../../test/support/sources.js';
 import { startTraining } from '../../../../test/support/training.js';
-import { selectActivities } from '../activities/index.js';
 import {
   linkActivity,
   markDone,
