@@ -75,6 +75,7 @@ export async function checked(bytes, stated, pause) {
     checksum = crc32(part);
   }
   if (checksum !== stated) throw new Refusal('fileDamaged');
+  await pause();
   return bytes;
 }
 
