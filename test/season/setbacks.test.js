@@ -166,6 +166,17 @@ test('a cut spares the next longest ride while the long one keeps being missed',
   expect(longestS(shortRides(), 'bike')).toBe(beforeS);
 });
 
+test('a cut takes no week under 81% of the line, where a return has made rest of a swim', async () => {
+  const phone = await newAthlete({ weeklyHours: 9, sessionsPerWeek: 12 });
+  const lineS = phone.weekS('2027-02-22');
+  await phone.takeTimeOff(off('injury', '2027-02-08', '2027-02-21', ['swim']));
+  await phone.trainUntil('2027-02-20', ({ long }) => long);
+  expect(phone.reasons()).toContainEqual(
+    expect.objectContaining({ reason: 'cut', weekStart: '2027-02-22' }),
+  );
+  expect(phone.weekS('2027-02-22') / lineS).toBeGreaterThanOrEqual(0.81);
+});
+
 test('the first day after eight days’ illness holds no long run', async () => {
   const phone = await newAthlete(MARATHON);
   await phone.takeTimeOff(off('illness', '2027-03-06', '2027-03-13'));

@@ -25,19 +25,23 @@ function mostWeekS({ line }, { kind }, slots, { lineS, levelS }) {
   return slots.some(slot => slot.adjustment === 'comeback') ? Math.max(levelS, inStepS) : inStepS;
 }
 
+/** A session that a comeback turned into rest is still on the line, and makes no room for a cut. */
+const leastAfterCutS = slots =>
+  ceilToStepS(LEAST_OF_LINE * sumBy(slots, slot => (slot.excused === 'timeOff' ? 0 : slot.fullS)));
+
 /** Returns the change in the week's time, also where the athlete declined it. */
 function applyFactor(
   { logbook, athlete },
   week,
   slots,
   { factor, keepOriginal },
-  { lineS, levelS },
+  { leastS, levelS },
 ) {
   const lengthsS = slots.map(slot => slot.durationS);
   const beforeS = plainTimeOf(slots);
   const wantedS = beforeS + roundToStepS(beforeS * (factor - 1));
   if (factor < 1) {
-    takeTime(logbook, slots, Math.max(wantedS, ceilToStepS(LEAST_OF_LINE * lineS)));
+    takeTime(logbook, slots, Math.max(wantedS, leastS));
   } else if (week.kind !== 'taper') {
     giveTime(slots, Math.min(wantedS, weekLimitS(levelS), athlete.mostWeekS));
   }
@@ -68,7 +72,9 @@ export function fitWeeklyVolume(season, week, allSlots, { adaptation, levelS }) 
   const weekS = plainTimeOf(slots);
 
   const hasFactor = adaptation !== undefined && adaptation.factor !== 1;
-  const factorS = hasFactor ? applyFactor(season, week, slots, adaptation, { lineS, levelS }) : 0;
+  const factorS = hasFactor
+    ? applyFactor(season, week, slots, adaptation, { leastS: leastAfterCutS(allSlots), levelS })
+    : 0;
   for (const slot of slots) {
     if (slot.durationS < slot.idealS) slot.adjustment ??= 'lighter';
     if (slot.durationS > slot.idealS) slot.adjustment ??= 'longer';
