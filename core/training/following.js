@@ -34,13 +34,15 @@ export function withPlanStatus(plan, choices, today) {
   return { ...plan, status: isFollowedToRace(plan, choices) ? 'completed' : 'archived' };
 }
 
+/** The records that take back what was stored under a clock that ran ahead. */
+export const withdrawnIfAhead = (following, today) =>
+  following
+    .filter(each => isAhead(each, today) && !each.withdrawn)
+    .map(each => ({ ...each, withdrawn: true }));
+
 /** The records for following a plan, or none, from today. There is one a day: the last choice. */
 export function followingFromToday(following, planId, today) {
   const latest = choicesOfPlan(following, today).at(-1)?.startDate;
   const startDate = latest > today ? latest : today;
-  const mistaken = following.filter(each => isAhead(each, today) && !each.withdrawn);
-  return [
-    { id: startDate, planId, startDate },
-    ...mistaken.map(each => ({ ...each, withdrawn: true })),
-  ];
+  return [{ id: startDate, planId, startDate }, ...withdrawnIfAhead(following, today)];
 }

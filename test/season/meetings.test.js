@@ -137,9 +137,10 @@ test('on a trip without a bike, the way back from a running injury asks for no b
     endDate: date,
     blockedSports: ['bike'],
   });
+  const [run] = phone.between(date, date);
   const [startDate, endDate] = [-12, -3].map(days => addDays(date, days));
   await phone.takeTimeOff({ reason: 'injury', startDate, endDate, blockedSports: ['run'] });
-  expect(phone.between(date, date)).toEqual([]);
+  expect([phone.between(date, date), sessionOf(phone, run).excused]).toEqual([[], 'comeback']);
 });
 
 test('a brick that was swapped for an easier one loses its run to an injury too', async () => {

@@ -130,7 +130,11 @@ export const PROMISES = {
     const gainsOrLosesToday =
       before.today === after.today && startsTomorrow(before) !== startsTomorrow(after);
     const from = addDays(after.today, Number(gainsOrLosesToday));
-    const isUnderWay = ({ date }) => date >= from && mondayOf(date) === mondayOf(before.today);
+    // A plan that waits is fitted to the training before it, until the day that it takes over.
+    const waits = ({ planId }) =>
+      training.selectPlan(before.state, planId).takesOverOn > before.today;
+    const isUnderWay = session =>
+      session.date >= from && mondayOf(session.date) === mondayOf(before.today) && !waits(session);
     return changed(change, isUnderWay, ['date', 'sport']);
   },
 

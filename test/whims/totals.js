@@ -51,14 +51,24 @@ function timesDone(state, monday) {
   };
 }
 
+/** A plan that was trained by, and now waits its turn, has no week for those sessions. */
+const doneWhileWaiting = (state, { id, startDate }, monday) =>
+  training
+    .selectPlanSessions(state, id)
+    .filter(
+      each =>
+        each.status === 'done' && mondayOf(each.date) === monday && monday < mondayOf(startDate),
+    );
+
 function timesPlanned(state, monday) {
-  const cards = training
-    .selectPlans(state)
+  const plans = training.selectPlans(state);
+  const early = plans.flatMap(plan => doneWhileWaiting(state, plan, monday));
+  const cards = plans
     .flatMap(({ id }) => training.selectSeasonWeeks(state, id))
     .flatMap(week => (week.monday === monday ? week.sessions.filter(countsAsTraining) : []));
   return {
     today: progress.selectWeekTotal(state, monday).plannedS,
-    plan: sumBy(cards, session => session.plannedDurationS),
+    plan: sumBy([...cards, ...early], session => session.plannedDurationS),
   };
 }
 

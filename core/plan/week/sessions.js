@@ -23,7 +23,7 @@ function splitBrick(season, ride) {
     return;
   }
   Object.assign(ride, { runOff: null, booked: null });
-  if (run.excused && !isApart) {
+  if (run.excused && !isApart && ride.excused !== 'timeOff') {
     ride.fullS += run.fullS;
     run.fullS = 0;
     ride.adjustment ??= run.excused === 'timeOff' ? 'oneLeg' : 'comeback';

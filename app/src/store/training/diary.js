@@ -8,6 +8,7 @@ import {
   partedMarks,
   touchesRecords,
   withTargets,
+  withdrawnIfAhead,
 } from '@tercet/core';
 import { noop, unionBy } from 'es-toolkit';
 import { selectActivitiesBetween } from '../activities/selectors.js';
@@ -49,14 +50,12 @@ export function selectMarksAtChange(state) {
   return unionBy(selectMarksToStore(state), reopened, ({ id }) => id);
 }
 
-const handoversDue = state => ({
-  put: {
-    following: selectChoices(state).filter(
-      ({ id, planId, after }) =>
-        after && id <= selectToday(state) && state.records.following[id]?.planId !== planId,
-    ),
-  },
-});
+function handoversDue(state) {
+  const { following: stored } = state.records;
+  const isStored = ({ id, planId }) => stored[id]?.planId === planId && !stored[id].withdrawn;
+  const come = selectChoices(state).filter(({ id, after }) => after && id <= selectToday(state));
+  return { put: { following: come.filter(each => !isStored(each)) } };
+}
 
 /** One that another phone has parted already stays as the athlete has it now. */
 const repeatsDue = state => ({
@@ -89,8 +88,14 @@ function diaryEntry(state) {
     { dayOf: state.records.day, periods: selectPeriods(state, planId), today },
     selectPast(state, planId) ?? [],
   );
+  // A day that was lived shows the clock to be right.
+  const handovers = ended.length ? selectAll('following')(state).filter(({ after }) => after) : [];
   return {
-    put: { day: [...trained, ...ended], mark: selectMarksToStore(state) },
+    put: {
+      day: [...trained, ...ended],
+      mark: selectMarksToStore(state),
+      following: withdrawnIfAhead(handovers, today),
+    },
     local: visitsToStore(state, { idsDueToday, hasLivedADay: ended.length > 0 }),
   };
 }

@@ -20,6 +20,8 @@ import { selectAll } from '../records/selectors.js';
 import {
   ofPlan,
   selectChoices,
+  selectFirstDate,
+  selectOwnMarks,
   selectOwnWeeks,
   selectPeriods,
   selectPlan,
@@ -34,11 +36,10 @@ const NONE = [];
 const NO_REPLIES = {};
 
 const selectStoredDays = ofPlan('day');
-const selectOwnMarks = ofPlan('mark', mark => mark.session.planId);
 
-const datesOf = (state, { id, startDate, raceDate }) => [
-  addDays([startDate, selectPeriods(state, id)[0]?.from].sort()[0], -LOOKBACK_DAYS),
-  raceDate,
+const datesOf = (state, plan) => [
+  addDays([plan.startDate, selectFirstDate(state, plan)].sort()[0], -LOOKBACK_DAYS),
+  plan.raceDate,
 ];
 
 const byPlan = collect =>

@@ -10,7 +10,7 @@ import {
   withHandovers,
   withPlanStatus,
 } from '@tercet/core';
-import { groupBy, isEqual, memoize, orderBy } from 'es-toolkit';
+import { compact, groupBy, isEqual, memoize, orderBy } from 'es-toolkit';
 import { shallowEqual } from 'react-redux';
 import { selectToday } from '../device/selectors.js';
 import { selectAll } from '../records/selectors.js';
@@ -32,6 +32,7 @@ export function ofPlan(kind, planIdOf = record => record.planId) {
 }
 
 export const selectOwnChanges = ofPlan('planChange');
+export const selectOwnMarks = ofPlan('mark', mark => mark.session.planId);
 
 /** Which plan is followed from when, with the handovers to come. */
 export const selectChoices = stableSelector(
@@ -106,6 +107,19 @@ export const selectPeriods = selectorByKey(planId =>
     isEqual,
   ),
 );
+
+const selectFirstTrainedOn = createSelector([selectOwnMarks], marks =>
+  compact(marks.map(({ trainedOn }) => trainedOn))
+    .sort()
+    .at(0),
+);
+
+/** No session of a plan is earlier. It can have been trained by on a day that ended with another plan. */
+export function selectFirstDate(state, { id, startDate }) {
+  const from = selectPeriods(state, id)[0]?.from ?? startDate;
+  const wasMadeEarlier = state.records.plan[id]?.startDate < from;
+  return wasMadeEarlier ? [from, selectFirstTrainedOn(state, id)].sort()[0] : from;
+}
 
 export const selectPhases = createSelector([selectFollowedPlan], plan =>
   plan ? phasesOf(plan) : [],

@@ -19,9 +19,9 @@ import { selectActivitiesBetween } from '../activities/selectors.js';
 import { selectToday } from '../device/selectors.js';
 import { selectCalendar, selectFacts, selectPast } from './facts.js';
 import {
+  selectFirstDate,
   selectFollowedPlan,
   selectHandovers,
-  selectPeriods,
   selectPlan,
   selectPlans,
 } from './planSelectors.js';
@@ -54,8 +54,9 @@ const trainingIn = memoize(range => {
 
 /** The athlete's training between two dates, from whichever plans were followed then. */
 export function selectSessionsBetween(state, from, to) {
-  const beganOn = plan => selectPeriods(state, plan.id)[0]?.from ?? plan.startDate;
-  const plans = selectPlans(state).filter(plan => from <= plan.raceDate && beganOn(plan) <= to);
+  const plans = selectPlans(state).filter(
+    plan => from <= plan.raceDate && selectFirstDate(state, plan) <= to,
+  );
   const followed = selectFollowedPlan(state);
   const isAhead = plan =>
     plan.id === followed?.id ||
