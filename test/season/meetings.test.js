@@ -239,6 +239,32 @@ test('a skipped run moves on, though the athlete ran on the day that it was skip
   expect(sessionOf(phone, run)).toMatchObject({ date: '2027-01-27', status: 'planned' });
 });
 
+test('a new schedule is the same in whichever order the sessions that it keeps were swapped', async () => {
+  const weeks = [];
+  for (const inOrder of [rides => rides, rides => rides.reverse()]) {
+    const phone = await newAthlete({ type: 'bike', raceDistanceM: 100_000, restDay: 4 });
+    const easy = phone.between('2027-01-25', '2027-01-31').filter(({ long }) => !long);
+    for (const ride of inOrder(easy.slice(1, 4))) await swap(phone, ride, 'easier');
+    weeks.push([0, 1].map(restDay => outline(phone.preview({ restDay }).weeks[2].after)));
+  }
+  expect(weeks[1]).toEqual(weeks[0]);
+});
+
+test('in the week of an update, a session that an own week moved stays there when it is eased', async () => {
+  const phone = await upgradedPhone('ill-43.json.gz');
+  const brick = phone
+    .sessions()
+    .find(({ date, sport }) => date > phone.today() && sport === 'brick');
+  const days = { minutes: [null, null, null, null, null, null, 0], poolDays: [1, 2, 3, 4, 5] };
+  const mondays = [mondayOf(phone.today())];
+  await phone.dispatch(training.changeWeeks({ planId: phone.planId, mondays, days }));
+  const { date } = sessionOf(phone, brick);
+  await phone.dispatch(training.easeSession(brick.id));
+  const eased = sessionOf(phone, brick);
+  await phone.close();
+  expect([date === brick.date, eased.date]).toEqual([false, date]);
+});
+
 test('a session of a plan that was left can’t be moved to a later day', async () => {
   const phone = await newAthlete();
   await phone.openOn('2027-01-13');

@@ -222,10 +222,12 @@ export const PROMISES = {
         );
       }),
 
-  'nothing that is remembered is stale'({ after: { state } }) {
+  'nothing that is remembered is stale, or hangs on the order of taps'({ after: { state } }) {
     const plan = training.selectFollowedPlan(state);
     if (!plan) return undefined;
-    const afresh = calendarOf({ ...selectFacts(state, plan.id), plan: { ...plan } }).sessions;
+    const facts = selectFacts(state, plan.id);
+    const marks = [...facts.marks].reverse();
+    const afresh = calendarOf({ ...facts, marks, plan: { ...plan } }).sessions;
     const shown = training.selectPlanSessions(state, plan.id);
     const fields = ['id', 'date', 'title', 'plannedDurationS', 'status', 'doneS'];
     return afresh.map((each, at) => [each, shown[at]]).find(([a, b]) => !agree(a, b, fields));

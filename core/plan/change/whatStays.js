@@ -33,11 +33,11 @@ export const bookingsOf = ({ sessions, logbook }) =>
 /** Where the sessions of the athlete's own weeks now are, so that late news moves none of them. */
 export function ownWeeksShownIn(season) {
   const { revision } = schedulesOf(season.plan).at(-1);
-  return weeksAhead(season).flatMap(({ week, sessions }) => {
+  return weeksAhead(season).flatMap(({ week, places }) => {
     const own = season.logbook.ownWeeksIn[week.monday]?.at(-1);
     if (!own) return [];
-    const fitted = sessions.filter(each => each.revision === revision && each.date >= own.id);
-    const dates = Object.fromEntries(fitted.map(({ id, date }) => [id, date]));
+    const dated = places.map(({ id, index }) => [id, dateOfDay(week.monday + index)]);
+    const dates = Object.fromEntries(dated.filter(([, date]) => date >= own.id));
     return { ...daysOfOwnWeek(own), revision, dates };
   });
 }

@@ -1,6 +1,6 @@
 // What the athlete's marks ask of a week. A mark holds a copy of its session, and belongs to the
 // week in which that was planned, wherever it has moved since.
-import { partition } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 import { dayNumber, weekdayOf } from '../../calendar/index.js';
 import { isRaceDay, sportsOfSession } from '../../model/vocabulary.js';
 import { isAway, isComingBack } from '../adapting/absences.js';
@@ -80,8 +80,9 @@ export function markedSessions(season, { monday }, has, carried = []) {
       !has.some(other => other.id === id) &&
       !isRuledOut(season, session),
   );
+  // Marks come in the order of their last edits, which must not decide a week's layout.
   const [own, earlier] = partition(
-    marks,
+    sortBy(marks, ['id']),
     ({ id, session }) =>
       session.added || session.revision === revision || carried.some(each => each.id === id),
   );

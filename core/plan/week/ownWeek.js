@@ -17,6 +17,8 @@ const STAND_IN = '~';
 const STAND_IN_SPORTS = ['bike', 'swim'];
 
 const usualId = ({ id }) => id.split(STAND_IN)[0];
+const isBookedByMark = ({ booked }, mark) =>
+  booked && [mark?.session, mark?.placed].includes(booked);
 const copyOf = slot => ({ ...slot, runOff: slot.runOff && { ...slot.runOff } });
 const importance = slot => [slot.isBig, isLong(slot), isHard(slot), true].indexOf(true);
 
@@ -92,7 +94,7 @@ function rearranged(season, week, usual, current, own) {
     week.monday + slot.index < fromDay ||
     slot.isFixed ||
     isKept(slot) ||
-    (slot.booked && season.logbook.markOf[slot.id]);
+    isBookedByMark(slot, season.logbook.markOf[slot.id]);
   const staying = current.filter(stays);
   for (const { id, durationS } of own.kept) {
     const slot = staying.find(each => each.id === id);

@@ -157,6 +157,8 @@ export function planWeek(season, week, volume, earlier) {
     sessions,
     isCarriedOver: Boolean(carried),
     levelS: Math.min(levelS, final.levelS),
+    // Where an own week put each slot, also one that the athlete has swapped or moved away.
+    places: week.monday in logbook.ownWeeksIn && slots.map(({ id, index }) => ({ id, index })),
     lengths: lineSlots.map(({ sport, index, fullS }) => ({ sport, index, fullS })),
     lineS: lineSlots.reduce(plusFull, 0),
   };

@@ -14,7 +14,7 @@ import {
   rulesOut,
   sessionsBetween,
 } from '@tercet/core';
-import { isEqual, keyBy, partition, pick, sortBy, unionBy } from 'es-toolkit';
+import { isEqual, keyBy, partition, sortBy, unionBy } from 'es-toolkit';
 import { selectToday } from '../device/selectors.js';
 import { writeFrom, writeUndoable } from '../records/write.js';
 import { selectCalendar, selectFacts } from './facts.js';
@@ -88,8 +88,7 @@ function changeOfWeeks(state, { planId, mondays, days }) {
   };
 }
 
-/** A plan's sessions as they would be if `mondays` had these `days`, or with null the usual ones. */
-export function previewOwnWeeks(state, wish) {
+function calendarWith(state, wish) {
   const { put, remove } = changeOfWeeks(state, wish);
   const facts = selectFacts(state, wish.planId);
   const others = facts.ownWeeks.filter(({ id }) => !remove.ownWeek.includes(id));
@@ -97,14 +96,17 @@ export function previewOwnWeeks(state, wish) {
     unionBy(put.ownWeek, others, ({ id }) => id),
     ['id'],
   );
-  return calendarOf({ ...facts, ownWeeks, marks: unionBy(put.mark, facts.marks, ({ id }) => id) })
-    .sessions;
+  return calendarOf({ ...facts, ownWeeks, marks: unionBy(put.mark, facts.marks, ({ id }) => id) });
 }
+
+/** A plan's sessions as they would be if `mondays` had these `days`, or with null the usual ones. */
+export const previewOwnWeeks = (state, wish) => calendarWith(state, wish).sessions;
 
 export const changeWeeks = wish => async (dispatch, getState) => {
   const { put, remove } = changeOfWeeks(getState(), wish);
-  const places = previewOwnWeeks(getState(), wish).map(({ coached }) =>
-    pick(coached, ['id', 'date', 'revision']),
+  const laidOut = ownWeeksShownIn(calendarWith(getState(), wish).season);
+  const places = laidOut.flatMap(({ revision, dates }) =>
+    Object.entries(dates).map(([id, date]) => ({ id, date, revision })),
   );
   const ownWeek = put.ownWeek.map(own => ({
     ...own,

@@ -8,7 +8,16 @@ import {
 } from '@tercet/core';
 import { sumBy } from 'es-toolkit';
 import { startTraining } from '../../../../test/support/training.js';
-import { changeWeeks, markDone, moveSession, previewOwnWeeks, selectMoveJudge } from './index.js';
+import {
+  changeWeeks,
+  markDone,
+  moveSession,
+  placeSession,
+  previewOwnWeeks,
+  selectMoveJudge,
+  selectSession,
+  selectSwaps,
+} from './index.js';
 
 const MONDAY = '2027-02-22';
 const FREE = null;
@@ -100,3 +109,15 @@ test('today’s session stays done when today is then taken off', async () => {
 
 test('a week without a day off is refused', () =>
   expect(change(Array(7).fill(60))).rejects.toMatchObject({ code: 'ownWeekNeedsRest' }));
+
+test('a week changed again after a swap comes out as its preview showed it', async () => {
+  await change([FREE, 0, 60, 60, FREE, 0, 0]);
+  const { id } = week()[0];
+  await phone.dispatch(moveSession(id, addDays(MONDAY, 8)));
+  const swaps = phone.select(selectSwaps, phone.select(selectSession, id));
+  await phone.dispatch(placeSession(swaps.find(({ way }) => way === 'easier')));
+  const again = [FREE, 60, 0, 0, 60, FREE, FREE];
+  const preview = phone.select(previewOwnWeeks, wish(again));
+  await change(again);
+  expect(outline(phone.sessions())).toEqual(outline(preview));
+});

@@ -10,7 +10,7 @@ import {
   withHandovers,
   withPlanStatus,
 } from '@tercet/core';
-import { compact, groupBy, isEqual, memoize, orderBy } from 'es-toolkit';
+import { groupBy, isEqual, memoize, orderBy } from 'es-toolkit';
 import { shallowEqual } from 'react-redux';
 import { selectToday } from '../device/selectors.js';
 import { selectAll } from '../records/selectors.js';
@@ -109,16 +109,14 @@ export const selectPeriods = selectorByKey(planId =>
 );
 
 const selectFirstTrainedOn = createSelector([selectOwnMarks], marks =>
-  compact(marks.map(({ trainedOn }) => trainedOn))
-    .sort()
-    .at(0),
+  marks.reduce((first, { trainedOn }) => (!first || trainedOn < first ? trainedOn : first), null),
 );
 
 /** No session of a plan is earlier. It can have been trained by on a day that ended with another plan. */
 export function selectFirstDate(state, { id, startDate }) {
   const from = selectPeriods(state, id)[0]?.from ?? startDate;
-  const wasMadeEarlier = state.records.plan[id]?.startDate < from;
-  return wasMadeEarlier ? [from, selectFirstTrainedOn(state, id)].sort()[0] : from;
+  const trainedOn = selectFirstTrainedOn(state, id);
+  return trainedOn && trainedOn < from ? trainedOn : from;
 }
 
 export const selectPhases = createSelector([selectFollowedPlan], plan =>
