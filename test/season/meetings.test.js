@@ -1,5 +1,6 @@
 // Where two features meet.
 import { addDays, datesBetween, mondayOf, resizeWorkout, sportSeconds } from '@tercet/core';
+import { omit } from 'es-toolkit';
 import { deleteActivity } from '../../app/src/store/activities/index.js';
 import { archivePlans } from '../../app/src/store/plans/index.js';
 import { selectWeekTotal } from '../../app/src/store/progress/index.js';
@@ -263,6 +264,25 @@ test('in the week of an update, a session that an own week moved stays there whe
   const eased = sessionOf(phone, brick);
   await phone.close();
   expect([date === brick.date, eased.date]).toEqual([false, date]);
+});
+
+test('of two hard sessions in a day, the one that is lengthened stays the hard one', async () => {
+  const phone = await newAthlete();
+  const [first, other] = phone
+    .between('2027-03-01', '2027-03-14')
+    .filter(({ intensity, test }) => intensity === 'hard' && !test);
+  const { id, planId, date, coached } = first;
+  const fields = omit(other.coached, ['id', 'date', 'order', 'revision']);
+  const { undo } = await phone.dispatch(training.skipSession(id));
+  await phone.dispatch(
+    training.placeSession(training.addedSession({ planId, date, key: 0 }, fields)),
+  );
+  await phone.dispatch(undo);
+  const intensities = () => phone.between(date, date).map(({ intensity }) => intensity);
+  expect(intensities()).toEqual(['hard', 'moderate']);
+  const workout = resizeWorkout(coached, coached.plannedDurationS + 300);
+  await phone.dispatch(training.placeSession({ date, workout, way: 'lengthened' }));
+  expect(intensities()).toEqual(['hard', 'moderate']);
 });
 
 test('a session of a plan that was left can’t be moved to a later day', async () => {

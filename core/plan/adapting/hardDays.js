@@ -1,6 +1,8 @@
 import { easeWorkout } from '../../workouts/reshape.js';
 import { HARD_GAP_DAYS } from '../limits.js';
 
+const inTurn = (a, b) => a.day - b.day || (a.session?.order ?? -1) - (b.session?.order ?? -1);
+
 /**
  * Weeks space their own hard sessions. A move or late news can still bring one within 48 hours of
  * another: the later is then downgraded, unless the athlete accepted that with a move.
@@ -17,7 +19,7 @@ export function spaceHardSessions(sessions, logbook) {
   const mayEase = ({ session }) => session && !session.tuneUpId && !markOf[session.id]?.trainedOn;
   const tooClose = new Set();
   let last;
-  for (const next of [...done, ...coming].sort((a, b) => a.day - b.day)) {
+  for (const next of [...done, ...coming].sort(inTurn)) {
     const isNear = last && next.day - last.day < HARD_GAP_DAYS && next.sessionId !== last.sessionId;
     const pair = isNear && ![last.sessionId, next.sessionId].some(isAccepted) ? [next, last] : [];
     const eased = pair.find(mayEase);
