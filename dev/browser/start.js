@@ -17,12 +17,23 @@ document.addEventListener(
   { passive: false },
 );
 
+// A phone never scrolls a view that only clips. A browser does, to focus a sheet that is still rising.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (target instanceof Element && getComputedStyle(target).overflowY === 'hidden')
+      target.scrollTop = 0;
+  },
+  true,
+);
+
 // Lists then fill on a timer, as on a phone. After a scroll, Chromium may never report being idle.
 InteractionManager.setDeadline(10);
 
+const phone = document.getElementById('phone');
 const services = {
   ...browserServices,
-  textSize: await createTextSize(browserServices.storage),
+  textSize: await createTextSize(browserServices.storage, phone),
   ...(await createStandIns({
     storage: browserServices.storage,
     apiUrl: `${location.origin}/api`,
@@ -30,7 +41,7 @@ const services = {
   })),
 };
 const runtime = createRuntime(services);
-createRoot(document.getElementById('phone')).render(
+createRoot(phone).render(
   <ScaledText textSize={services.textSize}>
     <App runtime={runtime} />
   </ScaledText>,

@@ -24,9 +24,14 @@ for (const Component of [Text, TextInput]) {
 }
 
 /** A phone's text size setting, which react-native-web lacks: there the scale is always 1. */
-export async function createTextSize(storage) {
+export async function createTextSize(storage, phone) {
   const textSize = await remembered(storage, 'textSize', 1);
-  const report = () => Object.assign(Dimensions.get('window'), { fontScale: textSize.get() });
+  // Text is large for a width, and in a wide window that is the phone's.
+  const report = () =>
+    Object.assign(Dimensions.get('window'), {
+      fontScale: textSize.get(),
+      width: phone.clientWidth,
+    });
   report();
   Dimensions.addEventListener('change', report);
   textSize.subscribe(() => visualViewport.dispatchEvent(new Event('resize')));
