@@ -136,6 +136,18 @@ describe('target time', () => {
     expect([3600, 9000].map(verdictWith)).toEqual(['needsEndurance', 'onTrack']);
   });
 
+  test('no time is on track for a race that is at risk', () => {
+    const readiness = [{ verdict: 'onTrack' }, { verdict: 'atRisk' }];
+    const facts = { prediction: predict(olympic), thresholds, readiness };
+    const verdictOn = targetTime =>
+      judgeTargetTime({ ...olympic, targetTime }, facts, TODAY).verdict;
+    expect([hm(3, 15), hm(2, 50), hm(2, 20)].map(verdictOn)).toEqual([
+      'needsEndurance',
+      'needsEndurance',
+      'unlikely',
+    ]);
+  });
+
   test('a stretch is out of reach by race week', () => {
     expect(judge(hm(2, 38), '2027-04-26').verdict).toBe('unlikely');
   });

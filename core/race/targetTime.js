@@ -37,7 +37,9 @@ function thresholdsForTarget(plan, thresholds) {
   return needed;
 }
 
-function verdictWithinThresholds(targetS, { fastS, slowS }) {
+function verdictWithinThresholds(targetS, { fastS, slowS }, readiness) {
+  // No time is on track while the finish itself is in doubt.
+  if (readiness.some(({ verdict }) => verdict === 'atRisk')) return 'needsEndurance';
   if (targetS >= slowS) return 'comfortable';
   // Only missing long sessions put the middle of the range behind what the thresholds support.
   return targetS >= Math.floor((fastS + slowS) / 2) ? 'onTrack' : 'needsEndurance';
@@ -47,10 +49,14 @@ function verdictWithinThresholds(targetS, { fastS, slowS }) {
  * A verdict on the plan's target time, with the thresholds that it would take where today's
  * aren't enough.
  */
-export function judgeTargetTime(plan, { prediction, thresholds }, today) {
+export function judgeTargetTime(plan, { prediction, thresholds, readiness = [] }, today) {
   const gapS = prediction.finishS - plan.targetTime;
   if (gapS <= 0)
-    return { verdict: verdictWithinThresholds(plan.targetTime, prediction), gapS, needs: [] };
+    return {
+      verdict: verdictWithinThresholds(plan.targetTime, prediction, readiness),
+      gapS,
+      needs: [],
+    };
   const ratio = speedRatioFor(plan.targetTime, prediction);
   if (ratio > FANCIFUL_SPEED_RATIO) return { verdict: 'unlikely', gapS, needs: [] };
 

@@ -3,7 +3,7 @@ import { judgeTargetTime, longestRecentS, predictRace, recentTrainingStart } fro
 import { selectActivitiesBetween } from '../activities/index.js';
 import { selectToday } from '../device/selectors.js';
 import { write, writeFrom } from '../records/write.js';
-import { selectPlan, selectSessionsBetween } from '../training/index.js';
+import { selectPlan, selectReadiness, selectSessionsBetween } from '../training/index.js';
 import { selectThresholds } from '../zones/index.js';
 
 export * from './results.js';
@@ -18,13 +18,14 @@ export const selectForecast = createSelector(
     selectThresholds,
     recent(selectActivitiesBetween),
     recent(selectSessionsBetween),
+    selectReadiness,
     selectToday,
   ],
-  (plan, thresholds, activities, sessions, today) => {
+  (plan, thresholds, activities, sessions, readiness, today) => {
     const longestS = longestRecentS({ plan, activities, sessions, thresholds }, today);
     const prediction = predictRace(plan, thresholds, longestS);
     const target = plan.targetTime
-      ? judgeTargetTime(plan, { prediction, thresholds }, today)
+      ? judgeTargetTime(plan, { prediction, thresholds, readiness }, today)
       : undefined;
     return { prediction, target };
   },
