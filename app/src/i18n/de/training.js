@@ -181,7 +181,7 @@ export default {
     ramp: {
       open: 'Tippe unter Heute auf „Ich bin zurück“, wenn du so weit bist. Je länger die Pause, desto sanfter der Einstieg.',
       none: 'Du machst weiter, wo der Plan steht, und holst nichts nach.',
-      day: 'Dein erster Tag ist locker und halb so lang.',
+      day: 'Dein erster Tag ist kurz und locker.',
       days: 'Du beginnst mit zwei lockeren Tagen zu einem Drittel der Zeit, dann folgen zwei zu zwei Dritteln.',
       weeks:
         'Du beginnst mit einer lockeren Woche zu 50\u00a0% deines üblichen Umfangs und einer zu 75\u00a0%, ohne Tests, dann folgt eine zu höchstens 90\u00a0%.',

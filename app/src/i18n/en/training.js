@@ -180,7 +180,7 @@ export default {
     ramp: {
       open: 'Tap “I’m back” on Today when you are ready. The longer the break, the gentler the return.',
       none: 'You carry on where the plan is, with nothing to make up.',
-      day: 'Your first day back is easy and half as long.',
+      day: 'Your first day back is short and easy.',
       days: 'You return with two easy days at a third of the time, then two at two thirds.',
       weeks:
         'You return with an easy week at 50% of your usual time and one at 75%, without tests, then one at 90% at most.',

@@ -181,7 +181,7 @@ export default {
     ramp: {
       open: 'Touchez «\u00a0Je reprends\u00a0» dans Aujourd’hui le moment venu. Plus la pause est longue, plus la reprise est douce.',
       none: 'Vous reprenez là où en est le plan, sans rien rattraper.',
-      day: 'Votre premier jour de reprise est facile et deux fois plus court.',
+      day: 'Votre premier jour de reprise est court et facile.',
       days: 'Vous reprenez par deux jours faciles au tiers de la durée, puis deux aux deux tiers.',
       weeks:
         'Vous reprenez par une semaine facile à 50\u00a0% de votre volume habituel et une à 75\u00a0%, sans tests, puis une à 90\u00a0% au plus.',
