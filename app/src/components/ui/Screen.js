@@ -21,7 +21,8 @@ function useLightStatusBar() {
 
 /**
  * A page that scrolls, stays clear of the status bar and the keyboard, and pins `footer` below.
- * With `scroll={false}` the child is a list, and draws its own ScreenHeader.
+ * With `scroll={false}` the child is a list, and draws its own ScreenHeader. Where Back should take
+ * over its title, the child is a function from the list's scroll props.
  */
 export function Screen({
   title,
@@ -38,6 +39,11 @@ export function Screen({
   const { top } = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
   const [hasFields, setHasFields] = useState(false);
+  const scrolling = {
+    scrollEventThrottle: 50,
+    onScroll: event => setIsScrolled(event.nativeEvent.contentOffset.y > TITLE_HEIGHT),
+  };
+  const content = typeof children === 'function' ? children(scrolling) : children;
   useLightStatusBar();
   return (
     <HasFieldsContext value={setHasFields}>
@@ -52,15 +58,14 @@ export function Screen({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
-            scrollEventThrottle={50}
-            onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > TITLE_HEIGHT)}
+            {...scrolling}
             {...scrollProps}
           >
             {title && <ScreenHeader title={title} label={label} actions={actions} />}
-            {children}
+            {content}
           </ScrollView>
         ) : (
-          children
+          content
         )}
         {footer && <ClearOfToasts style={styles.footer}>{footer}</ClearOfToasts>}
       </KeyboardAvoidingView>

@@ -11,22 +11,27 @@ import { GUTTER } from '../../theme/index.js';
 export function PlanChangesScreen() {
   const t = useTranslate();
   const format = useFormat();
+  const changes = useSelector(selectPlanChanges);
+  const title = t('training.links.PlanChanges.title');
   return (
-    <Screen scroll={false}>
-      <FlatList
-        data={useSelector(selectPlanChanges)}
-        initialNumToRender={5}
-        renderItem={({ item }) => <ChangeCard change={item} label={format.date(item.date)} />}
-        ListHeaderComponent={<ScreenHeader title={t('training.links.PlanChanges.title')} />}
-        ListEmptyComponent={
-          <EmptyState
-            icon={ListChecks}
-            title={t('training.change.emptyTitle')}
-            message={t('training.change.emptyMessage')}
-          />
-        }
-        contentContainerStyle={styles.content}
-      />
+    <Screen title={title} scroll={false}>
+      {scrolling => (
+        <FlatList
+          {...scrolling}
+          data={changes}
+          initialNumToRender={5}
+          renderItem={({ item }) => <ChangeCard change={item} label={format.date(item.date)} />}
+          ListHeaderComponent={<ScreenHeader title={title} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon={ListChecks}
+              title={t('training.change.emptyTitle')}
+              message={t('training.change.emptyMessage')}
+            />
+          }
+          contentContainerStyle={styles.content}
+        />
+      )}
     </Screen>
   );
 }

@@ -57,24 +57,28 @@ export function FileImportScreen() {
   );
   return (
     <Screen
+      title={t('activities.files.title')}
       scroll={false}
       footer={<Button label={t('activities.files.choose')} onPress={choose} />}
     >
-      <FlatList
-        data={items}
-        renderItem={({ item }) => <FileCard item={item} onSport={answer} />}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <EmptyState
-            icon={Watch}
-            title={t('activities.files.introTitle')}
-            message={t('activities.files.intro')}
-          />
-        }
-        tabIndex={0}
-        windowSize={5}
-        contentContainerStyle={styles.content}
-      />
+      {scrolling => (
+        <FlatList
+          {...scrolling}
+          data={items}
+          renderItem={({ item }) => <FileCard item={item} onSport={answer} />}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <EmptyState
+              icon={Watch}
+              title={t('activities.files.introTitle')}
+              message={t('activities.files.intro')}
+            />
+          }
+          tabIndex={0}
+          windowSize={5}
+          contentContainerStyle={styles.content}
+        />
+      )}
     </Screen>
   );
 }
