@@ -163,6 +163,15 @@ test('a clock set back deletes no day', async () => {
   expect(outline(phone.sessions())).toEqual(before);
 });
 
+test('a clock set back to a day whose recording came late marks no session', async () => {
+  const phone = await newAthlete();
+  const [first] = phone.sessions();
+  await phone.openOn('2027-01-20');
+  await phone.recordAll([first]);
+  for (const date of [first.date, '2027-01-20']) await phone.openOn(date);
+  expect([phone.records('mark'), phone.sessions()[0].status]).toEqual([{}, 'done']);
+});
+
 test('a clock that stays behind over a midnight rewrites no day', async () => {
   const phone = await newAthlete();
   await phone.trainUntil('2027-01-27', ({ long }) => long);

@@ -31,10 +31,11 @@ const isKept = ({ activities, linkedSourceIds }, mark) =>
 function selectMarksToStore(state) {
   const today = selectToday(state);
   if (!selectActivitiesBetween(state, today, today).length) return [];
-  return selectSessionsOn(state, today)
-    .filter(
-      session => session.status === 'done' && !isKept(session, state.records.mark[session.id]),
-    )
+  const done = selectSessionsOn(state, today).filter(({ status }) => status === 'done');
+  // Under a clock that fell back, the stored day has them already, as they really were.
+  if (done.length <= state.records.day[today]?.doneCount) return [];
+  return done
+    .filter(session => !isKept(session, state.records.mark[session.id]))
     .map(session => ({ ...state.records.mark[session.id], ...trainedMark(state, session) }));
 }
 
