@@ -196,3 +196,38 @@ test('a plan made with the clock a year ahead blocks no later one', async () => 
     [],
   ]);
 });
+
+test('a Done that is taken back after a change of schedule leaves the new week as it is', async () => {
+  const phone = await newAthlete();
+  await phone.trainUntil('2027-01-20');
+  const [session] = phone.between('2027-01-20', '2027-01-20');
+  await phone.dispatch(training.markDone(session.id));
+  await phone.change({ sessionsPerWeek: 4 });
+  const laidOut = phone.ahead();
+  await phone.dispatch(training.reopenSession(session.id));
+  expect(phone.ahead()).toEqual([laidOut[0].replace('done', 'planned'), ...laidOut.slice(1)]);
+});
+
+test('one that is taken back on what has become the rest day leaves that day free', async () => {
+  const phone = await newAthlete();
+  await phone.trainUntil('2027-01-20');
+  const [session] = phone.between('2027-01-20', '2027-01-20');
+  await phone.dispatch(training.markDone(session.id));
+  await phone.change({ restDay: 3 });
+  await phone.dispatch(training.reopenSession(session.id));
+  expect(phone.between('2027-01-20', '2027-01-20')).toEqual([]);
+});
+
+test('lighter weeks that cost a Saturday race’s week some of its time say so', async () => {
+  const phone = await newAthlete({
+    type: 'swim',
+    raceDistanceM: 750,
+    raceDate: '2027-02-20',
+    weeklyHours: 5,
+    sessionsPerWeek: 12,
+    restDay: 0,
+  });
+  const { weeks, notices } = phone.preview({ restDay: 1 }, { lighter: true });
+  expect(weeks.at(-1).afterS).toBeLessThan(0.95 * weeks.at(-1).beforeS);
+  expect(notices.map(({ code }) => code)).toContain('weeksLightened');
+});

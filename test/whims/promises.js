@@ -43,18 +43,13 @@ const changed = ({ before, after, step }, matters, fields) =>
     .map(([was, is]) => ({ field: fields.find(field => !agree(was, is, [field])), was, is }))
     .find(({ field }) => field);
 
-/**
- * A new schedule is laid out around the sessions that were done or placed by then. Its week is
- * planned anew when one of those is taken back, and again when its recording returns.
- */
-function changesABooking({ before, after, step }) {
-  const isTakenBack = id => step.takesBack && step.touches.includes(id);
-  const returns = id =>
-    before.state.records.mark[id]?.trainedOn &&
-    before.byId.get(id)?.status !== 'done' &&
-    after.byId.get(id)?.activityId;
-  return Object.values(after.state.records.planChange).some(({ bookings }) =>
-    bookings?.some(({ id }) => isTakenBack(id) || returns(id)),
+/** The fourteenth day without training makes a break, which eases a week as time off does. */
+function becomesABreak({ before, after }) {
+  const isEased = ({ adjustment, date }) => adjustment === 'comeback' && date >= after.today;
+  const fortnight = [addDays(after.today, -14), addDays(after.today, -1)];
+  return (
+    selectOutings(after.state, ...fortnight).length === 0 &&
+    after.sessions.some(each => isEased(each) && !isEased(before.byId.get(each.id) ?? {}))
   );
 }
 
@@ -126,7 +121,7 @@ export const PROMISES = {
 
   'a week under way keeps its days and sports'(change) {
     const { before, after, step } = change;
-    if (step.rearranges || changesABooking(change)) return undefined;
+    if (step.rearranges || becomesABreak(change)) return undefined;
     const gainsOrLosesToday =
       before.today === after.today && startsTomorrow(before) !== startsTomorrow(after);
     const from = addDays(after.today, Number(gainsOrLosesToday));

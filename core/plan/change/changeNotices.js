@@ -25,7 +25,8 @@ function comparedWeeks(before, after) {
   const was = keyBy(before.weeks, ({ week }) => week.monday);
   return weeksAhead(after).map(planned => {
     const { monday } = planned.week;
-    const isWhole = monday >= logbook.today && monday + 6 <= athlete.raceDay;
+    // A race before the weekend leaves too few days to promise their time.
+    const isWhole = monday >= logbook.today && monday + 5 <= athlete.raceDay;
     return { ...planned, was: was[monday], isWhole };
   });
 }

@@ -4,6 +4,7 @@ import { schedulesOf } from '../goal/changes.js';
 import { daysOfOwnWeek } from '../goal/ownWeeks.js';
 import { VOLUME_TOLERANCE } from '../limits.js';
 import { bookingOf } from '../week/bookedSessions.js';
+import { isKept } from '../week/marks.js';
 
 /** The weeks from this one on. */
 export const weeksAhead = ({ weeks, logbook }) =>
@@ -27,6 +28,7 @@ export const weeksKept = season =>
 export const bookingsOf = ({ sessions, logbook }) =>
   sessions
     .filter(({ id, date }) => logbook.markOf[id] && dayNumber(date) >= mondayOfDay(logbook.today))
+    .filter(({ id, date }) => dayNumber(date) < logbook.today || isKept(logbook.markOf[id]))
     .filter(({ tuneUpId }) => !tuneUpId)
     .map(session => bookingOf(session, logbook));
 

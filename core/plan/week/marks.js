@@ -27,14 +27,12 @@ export const OBJECTIONS = {
 const sessionOf = ({ session, placed, trainedOn }) => (placed && !trainedOn ? placed : session);
 const isPlaced = mark => Boolean(mark.movedTo || mark.placed);
 const isSettled = mark => Boolean(mark.status || mark.trainedOn);
-const isKept = mark => isPlaced(mark) || isSettled(mark);
+export const isKept = mark => isPlaced(mark) || isSettled(mark);
 
 export const objectionsTo = (session, date, plan) =>
   Object.keys(OBJECTIONS).filter(code => OBJECTIONS[code]({ session, date, plan }));
 
-/** What the athlete moved or placed stands until a change of goal, or of that week, rules its day out. */
-export function rulesOut(plan, mark) {
-  if (!isPlaced(mark) || isSettled(mark)) return false;
+function objectsToItsDay(plan, mark) {
   const date = dueDateOf(sessionOf(mark), mark);
   return (
     isRestDay(plan, date) ||
@@ -44,13 +42,24 @@ export function rulesOut(plan, mark) {
   );
 }
 
-export function isRuledOut({ logbook, routineOn }, { id }) {
-  const mark = logbook.markOf[id];
-  if (!mark || !isPlaced(mark)) return false;
+/** What the athlete moved or placed stands until a change of goal, or of that week, rules its day out. */
+export const rulesOut = (plan, mark) =>
+  isPlaced(mark) && !isSettled(mark) && objectsToItsDay(plan, mark);
+
+function goalOfItsDay({ logbook, routineOn }, mark) {
   const date = dueDateOf(sessionOf(mark), mark);
-  const { plan } = routineOn(dayNumber(date)).athlete;
-  return rulesOut(goalOfDay(plan, logbook.facts.ownWeeks, date), mark);
+  return goalOfDay(routineOn(dayNumber(date)).athlete.plan, logbook.facts.ownWeeks, date);
 }
+
+export function isRuledOut(season, { id }) {
+  const mark = season.logbook.markOf[id];
+  return Boolean(mark) && isPlaced(mark) && rulesOut(goalOfItsDay(season, mark), mark);
+}
+
+/** A new schedule was laid out around this session, so it stays though its Done is taken back. */
+const holdsItsBooking = (season, mark) =>
+  season.bookings?.some(({ id }) => id === mark.id) &&
+  !objectsToItsDay(goalOfItsDay(season, mark), mark);
 
 /** What the athlete placed stands, unless an absence has since come on its day, or before it. */
 export function standsAsPlaced({ logbook, comebacks }, session) {
@@ -87,7 +96,7 @@ export function markedSessions(season, { monday }, has, carried = []) {
       session.added || session.revision === revision || carried.some(each => each.id === id),
   );
   return {
-    booked: earlier.filter(isKept).map(sessionOf),
+    booked: earlier.filter(mark => isKept(mark) || holdsItsBooking(season, mark)).map(sessionOf),
     placed: own.filter(isPlaced).map(sessionOf),
   };
 }
