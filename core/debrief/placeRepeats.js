@@ -35,7 +35,8 @@ function runFinder(stretches) {
       while (stretches[rested]?.startS < endS + restS) rested += 1;
       const value = (work[to] - work[from]) / movingS;
       const after = (work[rested] - work[to]) / Math.max(restS, seconds[rested] - seconds[to]);
-      const rating = rate(value, after);
+      // A stop counts as nothing, but the end of the recording is no sign of a recovery.
+      const rating = rate(value, rested < stretches.length ? after : value);
       if (rating) runs.push({ from, to, startS, endS, value, rating });
     }
     return runs;

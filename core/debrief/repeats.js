@@ -1,4 +1,4 @@
-import { lerp, maxBy, median, memoize, range, sumBy } from 'es-toolkit';
+import { lerp, maxBy, median, memoize, range, sumBy, without } from 'es-toolkit';
 import { outcomeOf } from './guides.js';
 import { hasTarget, likenessTo, workLevel } from './likeness.js';
 import { placeRepeats } from './placeRepeats.js';
@@ -20,17 +20,24 @@ function meanFrom(startS, spanS, stretches) {
   return sumBy(stretches, each => each.value * Math.max(0, sharedS(each))) / spanS;
 }
 
-/** One long hard effort holds every repeat's length and pace, but none of its recoveries. */
+/**
+ * One long hard effort holds every repeat's length and pace, but none of its recoveries. What
+ * follows the last of several is the cool-down, and the end of the recording shows nothing.
+ */
 function hasRecoveries(found, stretches, { restDrop }) {
-  const drops = found
-    .filter(({ block }) => block.recovery)
-    .map(({ block: { durationS, recovery }, startS, endS, value }) => {
+  const rested = found.filter(({ block }) => block.recovery);
+  const drops = (rested.length > 1 ? without(rested, found.at(-1)) : rested).flatMap(
+    ({ block: { durationS, recovery }, startS, endS, value }) => {
       const spanS = recovery.durationS / 2;
       const lastS = Math.max(endS, startS + durationS) + spanS;
       const near = stretches.filter(each => each.endS > endS && each.startS < lastS + spanS);
-      const means = range(5).map(step => meanFrom(lerp(endS, lastS, step / 4), spanS, near));
-      return 1 - Math.min(...means) / value;
-    });
+      const means = range(5)
+        .map(step => lerp(endS, lastS, step / 4))
+        .filter(fromS => fromS + spanS <= stretches.at(-1).endS)
+        .map(fromS => meanFrom(fromS, spanS, near));
+      return means.length > 0 ? 1 - Math.min(...means) / value : [];
+    },
+  );
   return drops.length === 0 || median(drops) > restDrop;
 }
 

@@ -156,6 +156,22 @@ describe('four times four minutes at threshold', () => {
   });
 });
 
+describe('twice six minutes at threshold', () => {
+  const twice = parts => debrief(aWorkout('runThreshold', 45, 1), [run(parts)]);
+
+  test('is on target with its recovery, though the watch stops after the last', () => {
+    const parts = [part(15, EASY), part(6, THRESHOLD), part(2, JOG), part(6, THRESHOLD)];
+    expect(twice(parts)).toMatchObject({ verdict: 'onTarget', hits: 2 });
+  });
+
+  test.each([
+    ['the end of an easy run', [part(45, EASY)]],
+    ['the cool-down after one effort', [part(15, EASY), part(14, THRESHOLD), part(10, JOG)]],
+  ])('takes %s for no recovery', (_name, parts) => {
+    expect(twice(parts).basis).toBe('whole');
+  });
+});
+
 test('minutes at threshold are not faulted on one reading a minute', () => {
   const surges = Array(8).fill([part(1, THRESHOLD), part(1, JOG)]);
   const fartlek = everyS =>
