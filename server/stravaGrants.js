@@ -1,5 +1,6 @@
 // The life of an athlete's grant: made, refreshed, and ended by us or at Strava.
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@tercet/core';
 import { inTransaction } from './db/pool.js';
 import {
   deleteStravaGrant,
@@ -18,7 +19,7 @@ import { HttpError } from './HttpError.js';
 
 const REFRESH_AHEAD_MS = 30 * 60_000;
 const RETRY_MS = 5 * 60_000;
-const REVOCATION_LIFE_MS = 30 * 86_400_000;
+const REVOCATION_LIFE_MS = 30 * DAY_MS;
 
 const isLive = grant => grant && !grant.refused;
 

@@ -1,8 +1,9 @@
 // What any file or provider must pass before it is stored.
 import { round } from 'es-toolkit';
+import { DAY_S } from '../calendar/index.js';
 
 const LONGEST_LABEL = 100;
-export const MONTH_S = 31 * 86_400;
+export const MONTH_S = 31 * DAY_S;
 const MOST = {
   durationS: MONTH_S,
   elapsedS: MONTH_S,

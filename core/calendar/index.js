@@ -4,7 +4,8 @@ import dayjs from 'dayjs';
 
 export const MINUTE_S = 60;
 export const HOUR_S = 3600;
-const DAY_MS = 86_400_000;
+export const DAY_S = 24 * HOUR_S;
+export const DAY_MS = 1000 * DAY_S;
 
 /** Weekdays in the order that a week shows them. 0 is Sunday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];

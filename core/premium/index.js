@@ -1,4 +1,4 @@
-import { HOUR_S } from '../calendar/index.js';
+import { DAY_MS } from '../calendar/index.js';
 
 /** The id of each subscription, the same in both stores. */
 export const PREMIUM_PRODUCTS = { yearly: 'premium.yearly', monthly: 'premium.monthly' };
@@ -12,7 +12,7 @@ export const FREE_STATUS = {
   store: null,
 };
 
-const OFFLINE_GRACE_MS = 3 * 24 * HOUR_S * 1000;
+const OFFLINE_GRACE_MS = 3 * DAY_MS;
 
 /** What the last known status is worth now. A renewal may have happened out of our sight. */
 export const unconfirmedStatus = (lastKnown, now) =>

@@ -1,4 +1,5 @@
 // A kind that isn't named here merges field by field, and a removal takes the whole record.
+import { DAY_MS } from '../calendar/index.js';
 import { joinDays } from '../training/dayVersions.js';
 import { withDoneIds } from './done.js';
 import { keepingEveryDone } from './repeats.js';
@@ -9,8 +10,6 @@ export const DEFAULT_REMINDERS = {
   sessionReminders: true,
   progressNotifications: true,
 };
-
-const DAY_MS = 86_400_000;
 
 const isOnItsDate = ({ startAt, localDate, utcOffsetS }) => {
   const sinceMidnightMs = Date.parse(startAt) + utcOffsetS * 1000 - Date.parse(localDate);

@@ -1,7 +1,7 @@
+import { DAY_MS } from '@tercet/core';
 import { findAuthSession, touchAuthSession } from '../db/authSessions.js';
 import { HttpError } from '../HttpError.js';
 
-const DAY_MS = 86_400_000;
 const MAX_UNUSED_MS = 180 * DAY_MS;
 
 export const bearerTokenOf = request =>

@@ -1,7 +1,5 @@
-import { HOUR_S, asLabel, dateOfDay, measured, sourceId } from '@tercet/core';
+import { DAY_S, asLabel, dateOfDay, measured, sourceId } from '@tercet/core';
 import dayjs from 'dayjs';
-
-const DAY_S = 24 * HOUR_S;
 
 const externalIdOf = ({ workoutId, leg }) => (leg == null ? workoutId : `${workoutId}#${leg}`);
 

@@ -1,12 +1,10 @@
-import { recordingRecords } from '@tercet/core';
+import { DAY_S, recordingRecords } from '@tercet/core';
 import { union } from 'es-toolkit';
 import { saveSources } from '../../activities/index.js';
 import { updateConnection } from '../connection.js';
 import { isSameRecording } from '../detailRecords.js';
 import { selectConnection } from '../selectors.js';
 import { selectFollowedSources } from './selectors.js';
-
-const DAY_S = 86_400;
 
 export const epochS = instant => Math.floor(new Date(instant) / 1000);
 const instantOf = seconds => new Date(seconds * 1000).toISOString();
