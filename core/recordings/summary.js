@@ -90,11 +90,14 @@ function* summarising(sport, { hr, power, altitude, laps = [], ...motion }) {
   const totals = { speedMps: truest, powerW: accumulate(readings.powerW) };
   yield;
   const bestRate = bestRatesOf(totals[PEAKS[sport]?.channel]);
-  const peaks = peaksOf(sport, bestRate);
-  yield;
+  // At an even effort, as on a trainer, no window can be ruled out, so each duration is a pass.
+  for (const seconds of PEAKS[sport]?.durationsS ?? []) {
+    bestRate(seconds);
+    yield;
+  }
   const figures = {
     laps: packLaps(sport, laps, { ...readings, distance: truest }),
-    peaks,
+    peaks: peaksOf(sport, bestRate),
     weightedPowerW: weightedPower(totals.powerW),
   };
   const bests = bestEfforts(sport, truest, bestRate);

@@ -17,7 +17,10 @@ function withoutSpikes(values) {
   if (values.length < 5) return values;
   return values.map((_, index) => {
     const at = middleOf(2, index, values.length - 3);
-    const [a, b, c, d] = [values[at - 2], values[at - 1], values[at + 1], values[at + 2]];
+    const a = values[at - 2];
+    const b = values[at - 1];
+    const c = values[at + 1];
+    const d = values[at + 2];
     const low = Math.max(Math.min(a, b), Math.min(c, d));
     return middleOf(values[at], low, Math.min(Math.max(a, b), Math.max(c, d)));
   });
@@ -39,9 +42,12 @@ function ascentOf(times, values, leastM) {
   values.forEach((value, index) => {
     const riseM = value - turnM;
     if (times[index] - times[index - 1] > liftS || riseM < (isRising ? -leastM : 0)) {
-      [turnM, isRising] = [value, false];
+      turnM = value;
+      isRising = false;
     } else if (riseM > (isRising ? 0 : leastM)) {
-      [totalM, turnM, isRising] = [totalM + riseM, value, true];
+      totalM += riseM;
+      turnM = value;
+      isRising = true;
     }
   });
   return totalM;
