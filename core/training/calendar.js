@@ -26,7 +26,8 @@ function settlerOf({ plan, marks, activities, timeOff, today }) {
   const activitiesOn = groupBy(activities, activity => activity.localDate);
   const known = settledDaysOf(plan);
 
-  function settle(date, { sessions, targets, ownTargets, ownWorkouts }, finished, recorded) {
+  function settle(date, day, finished, recorded) {
+    const { sessions = NONE, targets, ownTargets, ownWorkouts } = day ?? {};
     const shown = (coached, itsTargets = ownTargets?.[coached.id] ?? targets) =>
       shownSession(coached, markOf[coached.id], {
         date,
@@ -37,7 +38,7 @@ function settlerOf({ plan, marks, activities, timeOff, today }) {
     // Any phone that imports a recording pins its own version of the workout, but the stored day's
     // was lived, and goes first. Where two plans' were pinned, both calendars must choose alike.
     const hasOtherPlan = finished.some(({ session }) => session.planId !== plan.id);
-    const goesByDay = date < today && !hasOtherPlan;
+    const goesByDay = date < today && day && !hasOtherPlan;
     const asTrained = ({ id, status, placed, session }) =>
       (goesByDay && status !== 'done' && !placed && sessions.find(each => each.id === id)) ||
       session;
@@ -78,7 +79,7 @@ function settlerOf({ plan, marks, activities, timeOff, today }) {
       last?.inputs.length !== inputs.length ||
       !inputs.every((x, at) => isAlike(x, last.inputs[at]))
     ) {
-      const outcomes = settle(date, { ...day, sessions }, finished, recorded);
+      const outcomes = settle(date, day, finished, recorded);
       const kept = each => last?.sessions.find(old => isEqual(old, each)) ?? each;
       known.set(key, { inputs, sessions: outcomes.map(kept) });
     }

@@ -172,3 +172,35 @@ test.each([
     if (test) await phone.dispatch(training.reopenSession(id));
   expect(week()).toEqual(before);
 });
+
+describe('a day with two rides', () => {
+  const RIDER = { type: 'bike', raceDistanceM: 40_000, weeklyHours: 8, sessionsPerWeek: 12 };
+
+  async function withOneRecordedAndOneDone() {
+    const phone = await newAthlete(RIDER);
+    const [first, second] = phone.between('2027-01-12', '2027-01-12');
+    await phone.recordAll([first]);
+    await phone.dispatch(training.markDone(second.id));
+    return { phone, first, second };
+  }
+
+  test('keeps both overnight, though another plan takes over that day', async () => {
+    const { phone, first, second } = await withOneRecordedAndOneDone();
+    phone.dispatch(statusRead({ premium: true }));
+    await phone.dispatch(createPlan(SPRINT));
+    await phone.openOn('2027-01-13');
+    expect([first, second].map(each => sessionOf(phone, each)?.doneS)).toEqual([
+      first.plannedDurationS,
+      second.plannedDurationS,
+    ]);
+  });
+
+  test('becomes a rest day without the one whose recording went to the other', async () => {
+    const { phone, second } = await withOneRecordedAndOneDone();
+    await phone.dispatch(training.linkActivity(second.id, onlyActivity(phone)));
+    await phone.change({ restDay: 2 });
+    expect(phone.between('2027-01-12', '2027-01-12')).toMatchObject([
+      { id: second.id, status: 'done' },
+    ]);
+  });
+});

@@ -43,6 +43,15 @@ const changed = ({ before, after, step }, matters, fields) =>
     .map(([was, is]) => ({ field: fields.find(field => !agree(was, is, [field])), was, is }))
     .find(({ field }) => field);
 
+/** Where a new schedule rules out the day of what is taken back, its week is planned anew. */
+const losesItsDay = ({ before, after, step }) =>
+  step.takesBack &&
+  Object.values(after.state.records.planChange).some(({ bookings }) =>
+    bookings?.some(
+      ({ id }) => step.touches.includes(id) && before.byId.has(id) !== after.byId.has(id),
+    ),
+  );
+
 /** The fourteenth day without training makes a break, which eases a week as time off does. */
 function becomesABreak({ before, after }) {
   const isEased = ({ adjustment, date }) => adjustment === 'comeback' && date >= after.today;
@@ -121,7 +130,7 @@ export const PROMISES = {
 
   'a week under way keeps its days and sports'(change) {
     const { before, after, step } = change;
-    if (step.rearranges || becomesABreak(change)) return undefined;
+    if (step.rearranges || losesItsDay(change) || becomesABreak(change)) return undefined;
     const gainsOrLosesToday =
       before.today === after.today && startsTomorrow(before) !== startsTomorrow(after);
     const from = addDays(after.today, Number(gainsOrLosesToday));

@@ -44,10 +44,13 @@ function selectMarksToStore(state) {
  * lost its recording goes for good, so that the next recording doesn't bring it back.
  */
 export function selectMarksAtChange(state) {
+  const today = selectToday(state);
   const { marks = [] } = selectStoredFacts(state, selectFollowedPlan(state)?.id) ?? {};
-  const reopened = marks.filter(
-    ({ id, trainedOn }) => !trainedOn && state.records.mark[id].trainedOn === selectToday(state),
-  );
+  const openIds = idsOf(selectSessionsOn(state, today).filter(({ status }) => status !== 'done'));
+  const reopened = marks
+    .filter(({ id }) => state.records.mark[id].trainedOn === today)
+    .filter(({ id, trainedOn }) => !trainedOn || openIds.includes(id))
+    .map(mark => ({ ...mark, trainedOn: null }));
   return unionBy(selectMarksToStore(state), reopened, ({ id }) => id);
 }
 
