@@ -2,32 +2,12 @@
 'use no memo';
 
 import dayjs from 'dayjs';
-import {
-  Button,
-  Chips,
-  DateField,
-  Field,
-  Group,
-  Stack,
-  SwitchRow,
-} from '../../app/src/components/ui/index.js';
+import { Button, DateField, Group, Stack, SwitchRow } from '../../app/src/components/ui/index.js';
 import { useServices } from '../../app/src/hooks/useServices.js';
+import { Choice } from './Choice.js';
 import { useRemembered } from './useRemembered.js';
 
 const TEXT_SIZES = [1, 1.3, 1.5, 2].map(value => ({ value, label: `${value * 100}%` }));
-
-function TextSize({ setting }) {
-  return (
-    <Field label="Text size">
-      <Chips
-        label="Text size"
-        options={TEXT_SIZES}
-        value={useRemembered(setting)}
-        onChange={setting.set}
-      />
-    </Field>
-  );
-}
 
 export function DeviceSection() {
   const { clock, network, textSize } = useServices();
@@ -67,7 +47,7 @@ export function DeviceSection() {
       <Group>
         <SwitchRow title="Airplane mode" value={!online} onChange={on => network.online.set(!on)} />
       </Group>
-      {textSize && <TextSize setting={textSize} />}
+      {textSize && <Choice label="Text size" options={TEXT_SIZES} state={textSize} />}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useRun } from '../../app/src/hooks/useRun.js';
 import { useServices } from '../../app/src/hooks/useServices.js';
 import { readRecovery } from '../../app/src/store/recovery/index.js';
 import { addStravaYear, addWorkout } from './addWorkouts.js';
-import { useRemembered } from './useRemembered.js';
+import { Choice } from './Choice.js';
 
 const optionsOf = labels => Object.entries(labels).map(([value, label]) => ({ value, label }));
 
@@ -22,14 +22,6 @@ const CONSENT = optionsOf({
   unticked: 'Unticks activities',
   none: 'Cancels',
 });
-
-function Choice({ label, options, state, onChange = state.set }) {
-  return (
-    <Field label={label}>
-      <Chips label={label} options={options} value={useRemembered(state)} onChange={onChange} />
-    </Field>
-  );
-}
 
 function Actions({ thunks }) {
   const run = useRun();

@@ -1,9 +1,9 @@
-import { Chips, Field, Group, Row } from '../../app/src/components/ui/index.js';
+import { Group, Row } from '../../app/src/components/ui/index.js';
 import { useRun } from '../../app/src/hooks/useRun.js';
 import { SAMPLE_LOGINS } from '../athletes/logins.js';
 import { DEFAULT_LOGIN } from '../standIns/signIn.js';
+import { Choice } from './Choice.js';
 import { signInAs } from './signInAs.js';
-import { useRemembered } from './useRemembered.js';
 
 const OUTCOMES = [
   { value: 'succeeds', label: 'Succeeds' },
@@ -32,14 +32,7 @@ export function LoginSection({ runtime }) {
           onPress={() => enter({ subject: `new-${Date.now()}`, name: 'Robin Keller' })}
         />
       </Group>
-      <Field label="Sign-in">
-        <Chips
-          label="Sign-in"
-          options={OUTCOMES}
-          value={useRemembered(outcome)}
-          onChange={outcome.set}
-        />
-      </Field>
+      <Choice label="Sign-in" options={OUTCOMES} state={outcome} />
     </>
   );
 }

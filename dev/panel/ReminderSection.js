@@ -3,8 +3,9 @@
 
 import dayjs from 'dayjs';
 import { useEffect, useReducer } from 'react';
-import { Chips, Field, Group, Row, SwitchRow } from '../../app/src/components/ui/index.js';
+import { Group, Row, SwitchRow } from '../../app/src/components/ui/index.js';
 import { useServices } from '../../app/src/hooks/useServices.js';
+import { Choice } from './Choice.js';
 import { useRemembered } from './useRemembered.js';
 import { WidgetPreview } from './WidgetPreview.js';
 
@@ -63,14 +64,12 @@ function Controls() {
 
   return (
     <>
-      <Field label="Notification permission">
-        <Chips
-          label="Notification permission"
-          options={PERMISSIONS}
-          value={useRemembered(permission)}
-          onChange={inSystemSettings(permission)}
-        />
-      </Field>
+      <Choice
+        label="Notification permission"
+        options={PERMISSIONS}
+        state={permission}
+        onChange={inSystemSettings(permission)}
+      />
       <Notifications notifier={notifier} clock={clock} />
       <Group>
         <SwitchRow
