@@ -1,5 +1,6 @@
+import { clamp, difference, range } from 'es-toolkit';
 import { outingsOf } from '../analysis/outings.js';
-import { addDays, HOUR_S, MINUTE_S } from '../calendar/index.js';
+import { addDays, daysBetween, HOUR_S, MINUTE_S } from '../calendar/index.js';
 import { roundToStepS } from '../workouts/limits.js';
 
 const RECENT_DAYS = 42;
@@ -13,6 +14,9 @@ const PREPARATION = {
   bike: { exponent: 0.85, mostHours: 5, fadePerHour: 0.015 },
   run: { exponent: 0.57, mostHours: 2.5, fadePerHour: 0.03 },
 };
+
+// A fortnight off costs little. Air slows a rider less than their lost power would.
+const IDLE = { freeWeeks: 2, fadePerWeek: { swim: 0.025, bike: 0.012, run: 0.025 } };
 
 const WALKING = { untilS: 25 * MINUTE_S, fade: 0.4 };
 
@@ -33,6 +37,21 @@ export function longestRecentS({ plan, activities, sessions, thresholds }, today
     );
   return { swim: longestIn('swim'), bike: longestIn('bike'), run: longestIn('run') };
 }
+
+/** How many of the last six weeks went without each sport. Those before the plan aren't known. */
+export function idleWeeksOf({ plan, activities, sessions }, today) {
+  const known = Math.floor(clamp(daysBetween(plan.startDate, today), 0, RECENT_DAYS) / 7);
+  const weeksAgo = ({ localDate }) =>
+    Math.floor(Math.max(daysBetween(localDate, today) - 1, 0) / 7);
+  const outings = outingsOf(activities, sessions);
+  const idleIn = sport =>
+    difference(range(known), outings.filter(each => each.sport === sport).map(weeksAgo)).length;
+  return { swim: idleIn('swim'), bike: idleIn('bike'), run: idleIn('run') };
+}
+
+/** The share by which weeks without a sport have slowed the athlete from their thresholds. */
+export const idleFade = (sport, weeks = 0) =>
+  Math.max(weeks - IDLE.freeWeeks, 0) * IDLE.fadePerWeek[sport];
 
 /** The long session that a leg calls for, and the share by which it may slow for want of one. */
 export function enduranceFor({ sport, durationS }, longestS) {

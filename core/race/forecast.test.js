@@ -1,8 +1,10 @@
+import { addDays } from '../calendar/index.js';
 import { LEVELS, MILE_M, RACE_DISTANCES_M, YARD_M } from '../model/vocabulary.js';
 import { THRESHOLD_FIELDS, thresholdsOn } from '../zones/thresholds.js';
+import { longestRecentS } from './endurance.js';
 import {
+  forecastOn,
   judgeTargetTime,
-  longestRecentS,
   parseTargetTime,
   predictRace,
   raceCheckpoints,
@@ -94,6 +96,38 @@ describe('prediction', () => {
     });
     expect(longestRecentS(training(TODAY), TODAY)).toEqual({ swim: 1250, bike: 4800, run: 3000 });
     expect(longestRecentS(training('2026-10-01'), TODAY).swim).toBe(0);
+  });
+});
+
+describe('weeks without running', () => {
+  const tenK = { type: 'run', raceDistanceM: 10000, level: 'intermediate' };
+  const fastestAfter = (daysAgo, startDate = '2026-09-01') =>
+    forecastOn(TODAY, tenK, {
+      plan: { startDate },
+      thresholds: estimatesFor(tenK),
+      activities: daysAgo.map(days => ({
+        sport: 'run',
+        durationS: 3600,
+        localDate: addDays(TODAY, -days),
+      })),
+      sessions: [],
+    }).fastS;
+  const trainedS = fastestAfter([0, 8, 15, 22, 29, 36]);
+
+  test('cost nothing for a fortnight', () => {
+    expect(fastestAfter([15, 22, 29, 36])).toBe(trainedS);
+  });
+
+  test('cost a tenth after six, even on a good day', () => {
+    expect(fastestAfter([]) / trainedS).toBeCloseTo(1.11, 1);
+  });
+
+  test('are not made good by one run', () => {
+    expect(fastestAfter([1]) / trainedS).toBeGreaterThan(1.07);
+  });
+
+  test('are not assumed of the time before a plan', () => {
+    expect(fastestAfter([1], addDays(TODAY, -3))).toBe(trainedS);
   });
 });
 

@@ -1,8 +1,8 @@
 export { parseBodyWeight, WEIGHT_UNITS } from './bodyWeight.js';
 export { raceChecklist } from './checklist.js';
-export { longestRecentS, recentTrainingStart } from './endurance.js';
+export { recentTrainingStart } from './endurance.js';
 export { raceFoodToPractise, raceFuelling } from './fuelling.js';
 export { raceOfSession, racePacing } from './pacing.js';
-export { predictRace, raceCheckpoints } from './prediction.js';
+export { forecastOn, predictRace, raceCheckpoints } from './prediction.js';
 export { againstForecast, racePartsOf, readResult, recordedResult } from './result.js';
 export { judgeTargetTime, parseTargetTime } from './targetTime.js';

@@ -2,7 +2,7 @@ import { maxBy, range, sum, sumBy } from 'es-toolkit';
 import { MINUTE_S } from '../calendar/index.js';
 import { levelInSport } from '../zones/thresholds.js';
 import { ZONE_KIND_OF_SPORT } from '../zones/zoneSets.js';
-import { enduranceFor, walkingFade } from './endurance.js';
+import { enduranceFor, idleFade, idleWeeksOf, longestRecentS, walkingFade } from './endurance.js';
 import { supportedRace } from './legs.js';
 
 const SPREAD = { tested: 0.03, estimated: 0.07 };
@@ -36,8 +36,8 @@ function cutOffAtRisk({ type }, { legs, transitionsS }) {
   return maxBy(near, ({ slowS, limitS }) => slowS / limitS) ?? null;
 }
 
-/** The range of finishes to expect today. `longestS` holds each sport's longest recent session. */
-export function predictRace(race, thresholds, longestS) {
+/** The range of finishes to expect today, from each sport's recent `longestS` and `idleWeeks`. */
+export function predictRace(race, thresholds, longestS, idleWeeks = {}) {
   const supported = supportedRace(race, thresholds);
   const legs = supported.legs.map(leg => {
     const { fade: tiring, ...endurance } = enduranceFor(leg, longestS[leg.sport]);
@@ -46,12 +46,14 @@ export function predictRace(race, thresholds, longestS) {
       leg.sport === 'run' && estimated && levelInSport(race, 'run') === 'beginner';
     const fade = tiring + (isNewRunner ? walkingFade(longestS.run) : 0);
     const spread = estimated ? SPREAD.estimated : SPREAD.tested;
+    const lost = idleFade(leg.sport, idleWeeks[leg.sport]);
     return {
       ...leg,
       ...endurance,
       estimated,
-      fastS: leg.durationS * (1 - spread + fade * GOOD_DAY_FADE),
-      slowS: leg.durationS * (1 + spread + fade),
+      hasLostFitness: lost > 0,
+      fastS: leg.durationS * (1 + lost - spread + fade * GOOD_DAY_FADE),
+      slowS: leg.durationS * (1 + lost + spread + fade),
     };
   });
   const standingS = sum(supported.transitionsS);
@@ -63,6 +65,15 @@ export function predictRace(race, thresholds, longestS) {
     slowS: sumBy(legs, leg => leg.slowS) + standingS,
   };
 }
+
+/** `predictRace` from `training`: the `plan`, `thresholds`, and recent `activities` and `sessions`. */
+export const forecastOn = (date, race, training) =>
+  predictRace(
+    race,
+    training.thresholds,
+    longestRecentS(training, date),
+    idleWeeksOf(training, date),
+  );
 
 /** When to expect a few round distances, counted in units of `unitM`, and then the finish. */
 export function raceCheckpoints({ distanceM, fastS, slowS }, unitM) {

@@ -41,7 +41,7 @@ function verdictWithinThresholds(targetS, { fastS, slowS }, readiness) {
   // No time is on track while the finish itself is in doubt.
   if (readiness.some(({ verdict }) => verdict === 'atRisk')) return 'needsEndurance';
   if (targetS >= slowS) return 'comfortable';
-  // Only missing long sessions put the middle of the range behind what the thresholds support.
+  // Only missing training puts the middle of the range behind what the thresholds support.
   return targetS >= Math.floor((fastS + slowS) / 2) ? 'onTrack' : 'needsEndurance';
 }
 

@@ -110,6 +110,8 @@ export default {
       hilly: 'Wenn du heute starten würdest, auf bergiger Strecke bei mildem Wetter.',
       water: 'Wenn du heute starten würdest, in ruhigem Wasser.',
     },
+    slowedByIdleWeeks:
+      'Die letzten Wochen ohne Training haben Tempo gekostet, das mit dem Training zurückkommt.',
     rideFromLevel: 'Ohne Leistungsmesser folgt die Radzeit deinem Niveau.',
     courseAndWeight: 'Strecke und Gewicht',
     cutOff: {

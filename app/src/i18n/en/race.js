@@ -110,6 +110,8 @@ export default {
       hilly: 'If you raced today, on a hilly course in mild weather.',
       water: 'If you raced today, in calm water.',
     },
+    slowedByIdleWeeks:
+      'Recent weeks without training have cost some speed, which training brings back.',
     rideFromLevel: 'Without a power meter, the ride goes by your level.',
     courseAndWeight: 'Course and weight',
     cutOff: {

@@ -110,6 +110,8 @@ export default {
       hilly: 'Si vous couriez aujourd’hui, sur un parcours montagneux et par temps doux.',
       water: 'Si vous nagiez aujourd’hui, en eau calme.',
     },
+    slowedByIdleWeeks:
+      'Les dernières semaines sans entraînement ont coûté de la vitesse, que l’entraînement rendra.',
     rideFromLevel: 'Sans capteur de puissance, le vélo est estimé d’après votre niveau.',
     courseAndWeight: 'Parcours et poids',
     cutOff: {

@@ -19,6 +19,7 @@ export function PredictionCard({ plan, prediction }) {
   const ride = prediction.legs.find(leg => leg.sport === 'bike');
   const basis = [
     t(`race.basis.${plan.type === 'swim' ? 'water' : (plan.course ?? 'flat')}`),
+    prediction.legs.some(leg => leg.hasLostFitness) && t('race.slowedByIdleWeeks'),
     ride && !plan.bodyWeightKg && t('race.bikeBasis'),
     ride?.estimated && plan.equipment?.powerMeter === false && t('race.rideFromLevel'),
   ];

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { judgeTargetTime, longestRecentS, predictRace, recentTrainingStart } from '@tercet/core';
+import { forecastOn, judgeTargetTime, recentTrainingStart } from '@tercet/core';
 import { selectActivitiesBetween } from '../activities/index.js';
 import { selectToday } from '../device/selectors.js';
 import { write, writeFrom } from '../records/write.js';
@@ -22,8 +22,7 @@ export const selectForecast = createSelector(
     selectToday,
   ],
   (plan, thresholds, activities, sessions, readiness, today) => {
-    const longestS = longestRecentS({ plan, activities, sessions, thresholds }, today);
-    const prediction = predictRace(plan, thresholds, longestS);
+    const prediction = forecastOn(today, plan, { plan, activities, sessions, thresholds });
     const target = plan.targetTime
       ? judgeTargetTime(plan, { prediction, thresholds, readiness }, today)
       : undefined;

@@ -1,8 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
   addDays,
-  longestRecentS,
-  predictRace,
+  forecastOn,
   raceOfSession,
   recentTrainingStart,
   recordedResult,
@@ -79,11 +78,7 @@ export const selectEveForecast = createSelector(
       eve,
       plan,
     );
-    return predictRace(
-      race,
-      thresholds,
-      longestRecentS({ plan, activities, sessions, thresholds }, eve),
-    );
+    return forecastOn(eve, race, { plan, activities, sessions, thresholds });
   },
 );
 
