@@ -17,6 +17,8 @@ const HURRIED_COURSE = { fewestWeeks: 6, weeksLeft: 3 };
 // Half of a first run/walk is walking.
 const LEAST_RECENT_S = { swim: MIN_SESSION_S, bike: MIN_SESSION_S, run: 20 * MINUTE_S };
 const LONGEST_FIRST_RUN_MIN = { beginner: 75, intermediate: 105, advanced: 120 };
+/** Whoever runs so long without stopping needs no run/walk. */
+export const RUNNERS_LEAST_MIN = 25;
 
 export const isStartingOut = ({ weeklyHours }) => weeklyHours <= 1;
 
@@ -27,11 +29,11 @@ function swimLearningWeeks({ longestRecent }) {
 }
 
 /** Weeks of run/walk. */
-function runLearningWeeks(goal) {
+export function runLearningWeeks(goal) {
   const recentMin = goal.longestRecent?.runS / MINUTE_S;
   if (recentMin < 10) return 8;
-  if (recentMin < 25) return 4;
-  if (recentMin >= 25 || levelInSport(goal, 'run') !== 'beginner') return 0;
+  if (recentMin < RUNNERS_LEAST_MIN) return 4;
+  if (recentMin >= RUNNERS_LEAST_MIN || levelInSport(goal, 'run') !== 'beginner') return 0;
   if (isStartingOut(goal)) return goal.weeklyHours < 1 || isTriathlon(goal.type) ? 8 : 6;
   return goal.weeklyHours < (isTriathlon(goal.type) ? 4 : 2) ? 4 : 0;
 }

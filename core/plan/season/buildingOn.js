@@ -1,7 +1,8 @@
 import { memoize, omit, sumBy } from 'es-toolkit';
-import { dayNumber, HOUR_S } from '../../calendar/index.js';
+import { dayNumber, HOUR_S, MINUTE_S } from '../../calendar/index.js';
 import { sportsOfPlan } from '../../model/vocabulary.js';
 import { roundToStepS } from '../../workouts/limits.js';
+import { runLearningWeeks, RUNNERS_LEAST_MIN } from '../goal/athlete.js';
 import { demandsOf } from '../goal/demands.js';
 import { LOOKBACK_DAYS } from '../limits.js';
 
@@ -28,12 +29,14 @@ export function buildingOn(plan, outings) {
   const trainedHours = (7 * sumBy(before, outing => outing.durationS)) / LOOKBACK_DAYS / HOUR_S;
   const mostHours = Math.max(plan.weeklyHours, demandsOf(plan).peakS / HOUR_S);
   const hours = Math.max(Math.min(trainedHours, mostHours), plan.weeklyHours / 2);
+  // A month with only a short jog makes no learner of a runner.
+  const leastRunS = runLearningWeeks(plan) ? 0 : RUNNERS_LEAST_MIN * MINUTE_S;
   return withFitness(plan)({
     weeklyHours: Math.round(2 * hours) / 2,
     longestRecent: {
       ...omit(plan.longestRecent ?? {}, longestS('swim') ? ['swimM'] : []),
       ...(longestS('bike') && { bikeS: longestS('bike') }),
-      ...(longestS('run') && { runS: longestS('run') }),
+      ...(longestS('run') && { runS: Math.max(longestS('run'), leastRunS) }),
     },
   });
 }

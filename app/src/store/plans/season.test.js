@@ -66,6 +66,14 @@ describe('a plan for a later race', () => {
     expect(phone.select(selectSeasonWeeks, next.id)[2].plannedS).toBeGreaterThan(5.5 * 3600);
   });
 
+  test('makes no learner of a runner whose only run before it was a short jog', async () => {
+    await phone.openOn(HANDOVER);
+    await phone.record('run', 600, { date: addDays(HANDOVER, -5) });
+    const runs = ofNext().filter(({ sport }) => sport === 'run');
+    expect(runs[0].plannedDurationS).toBeLessThanOrEqual(30 * 60);
+    expect(runs.filter(({ title }) => title.startsWith('runWalk'))).toEqual([]);
+  });
+
   test('keeps its past when it is archived later', async () => {
     await phone.openOn(addDays(HANDOVER, 3));
     await phone.trainUntil(addDays(HANDOVER, 10));
