@@ -37,7 +37,7 @@ export default {
           'Deine Schwellen geben {{gap}} weniger her. Das Wettkampftempo ist in Richtung deines Ziels gelockert.',
         onTrack: 'Deine Schwellen geben diese Zeit her, und das Wettkampftempo passt dazu.',
         needsEndurance:
-          'Das Tempo für diese Zeit hast du. Um es bis ins Ziel zu halten, brauchst du noch die langen Einheiten unten.',
+          'Deine Schwellenwerte reichen für diese Zeit. Um das Tempo bis ins Ziel zu halten, brauchst du noch die langen Einheiten unten.',
         stretch:
           'Das ist {{gap}} schneller, als deine Schwellen heute hergeben. Training und Tapering können die Lücke schließen; das Wettkampftempo steigt nur mit deinen Tests.',
         unlikely:

@@ -37,7 +37,7 @@ export default {
           'Your thresholds support a finish {{gap}} faster. Race pace is eased towards your target.',
         onTrack: 'Your thresholds support this time, and your race pace is set for it.',
         needsEndurance:
-          'You have the speed for this time. To hold it to the finish, build up to the long sessions below.',
+          'Your thresholds support this time. To hold that pace to the finish, build up to the long sessions below.',
         stretch:
           'That is {{gap}} faster than your thresholds support today. Good training and a taper can close the gap; race pace rises only as your tests do.',
         unlikely:

@@ -37,7 +37,7 @@ export default {
           'Vos seuils permettent {{gap}} de moins. L’allure de course est adoucie en fonction de votre objectif.',
         onTrack: 'Vos seuils permettent ce temps, et l’allure de course y correspond.',
         needsEndurance:
-          'Vous avez la vitesse pour ce temps. Pour la tenir jusqu’au bout, allongez vos séances jusqu’aux objectifs ci-dessous.',
+          'Vos seuils permettent ce temps. Pour tenir l’allure jusqu’au bout, allongez vos séances jusqu’aux objectifs ci-dessous.',
         stretch:
           'C’est {{gap}} de moins que ce que vos seuils permettent aujourd’hui. L’entraînement et l’affûtage peuvent combler l’écart\u00a0; l’allure ne montera qu’avec vos tests.',
         unlikely:
