@@ -86,7 +86,7 @@ async function place({ phone, random, confirmed, confirmedWeeks, placed }) {
   await phone.dispatch(placeSession(placing));
 }
 
-async function trainADayEarly({ phone, confirmed, confirmedWeeks }) {
+async function trainADayEarly({ phone, confirmed, confirmedWeeks, finished }) {
   const tomorrow = addDays(phone.today(), 1);
   const [session] = phone
     .select(selectSessionsOn, tomorrow)
@@ -96,6 +96,8 @@ async function trainADayEarly({ phone, confirmed, confirmedWeeks }) {
   const question = phone.select(selectCreditQuestion);
   if (!question) return;
   confirmed.add(question.session.id);
+  // A Done that turns out to be this recording goes to the recording's day.
+  if (question.session.status === 'done') finished[question.session.date] -= 1;
   for (const date of [question.session.date, question.activity.localDate])
     confirmedWeeks.add(mondayOf(date));
   await phone.dispatch(linkActivity(question.session.id, question.activity));

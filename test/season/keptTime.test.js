@@ -1,4 +1,6 @@
-import { sportSeconds } from '@tercet/core';
+import { dayNumber, sportSeconds } from '@tercet/core';
+import { sumBy, windowed } from 'es-toolkit';
+import { selectCalendar } from '../../app/src/store/training/facts.js';
 import * as training from '../../app/src/store/training/index.js';
 import { closePhones, newAthlete } from './newAthlete.js';
 
@@ -111,3 +113,21 @@ test('a race postponed on Monday and put back on Wednesday leaves the plan as it
   await phone.change({ raceDate: '2027-05-09' });
   expect(phone.weeksS()).toEqual(weeksS);
 });
+
+test.each(['behind', 'cut', 'returning', 'injured'])(
+  'lighter weeks of an athlete who is %s grow back by 10%% at most',
+  async life => {
+    const phone = await athlete(life, { ...OLYMPIC, weeklyHours: 7, sessionsPerWeek: 9 });
+    await phone.change({ sessionsPerWeek: 4 }, { lighter: true });
+    const { weeks } = phone.select(selectCalendar, phone.planId).season;
+    const loading = weeks.filter(
+      ({ week, sessions }) =>
+        week.kind === 'loading' &&
+        week.monday > dayNumber(TODAY) &&
+        sessions.every(({ adjustment }) => adjustment !== 'comeback'),
+    );
+    const weeksS = loading.map(({ sessions }) => sumBy(sessions, each => each.plannedDurationS));
+    expect(weeksS.length).toBeGreaterThan(2);
+    expect(windowed(weeksS, 2).filter(([lastS, nextS]) => nextS > 1.1 * lastS + 1)).toEqual([]);
+  },
+);

@@ -1,5 +1,5 @@
 // A week's time: back to the season's line by 10% a week, then lighter or bigger by compliance.
-import { sumBy } from 'es-toolkit';
+import { clamp, sumBy } from 'es-toolkit';
 import { ceilToStepS, DURATION_STEP_S, floorToStepS, roundToStepS } from '../../workouts/limits.js';
 import { weekLimitS } from '../limits.js';
 import { settle, timeOf } from '../week/lengths.js';
@@ -62,12 +62,14 @@ export function fitWeeklyVolume(season, week, allSlots, { adaptation, levelS }) 
   const slots = allSlots.filter(slot => !slot.excused);
   const lineS = sumBy(slots, slot => slot.fullS);
   for (const slot of slots) slot.idealS = slot.durationS;
-  if (levelS < line.lastLoadingS) {
-    takeTime(logbook, slots, mostWeekS(season, week, slots, { lineS, levelS }));
-  }
+  const isBehind = levelS < line.lastLoadingS;
+  const mostS = isBehind ? mostWeekS(season, week, slots, { lineS, levelS }) : Infinity;
+  if (isBehind) takeTime(logbook, slots, mostS);
   const plainS = plainTimeOf(slots);
   const wantedS = timeToKeepS(season, week, plainS);
-  if (wantedS > plainS) regainTime(season, slots, wantedS - plainS);
+  // Where the week before couldn't keep its time, this one still grows by no more than 10%.
+  const regainedS = week.kind === 'loading' ? clamp(mostS, plainS, wantedS) : wantedS;
+  if (wantedS > plainS) regainTime(season, slots, regainedS - plainS);
   else if (plainS < lineS) takeTime(logbook, slots, timeOf(slots) + wantedS - plainS);
   const weekS = plainTimeOf(slots);
 

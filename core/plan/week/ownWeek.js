@@ -30,6 +30,7 @@ function putOn(day, slot, { season, week, placed, hardDays }) {
     Object.assign(slot, { runOff: null, booked: null });
   } else if (runOff) {
     runOff.durationS = Math.max(floorToStepS(runOff.durationS * share), shortestS(runOff));
+    runOff.mostS = runOff.durationS;
   }
   slot.durationS = Math.min(slot.durationS, timeS - (slot.runOff?.durationS ?? 0));
   if (isHard(slot) && isRested(hardDays, week, day)) hardDays.push(week.monday + day.index);

@@ -107,6 +107,20 @@ test('today’s session stays done when today is then taken off', async () => {
   expect(outline(week())).toEqual(outline([done, ...rest]));
 });
 
+test('a week that is made bigger keeps its brick within its day', async () => {
+  await phone.close();
+  phone = await startTraining({ level: 'advanced', weeklyHours: 12, sessionsPerWeek: 5 });
+  const monday = '2027-01-25';
+  await change([0, 60, 60, 60, 60, 60, 60], { mondays: [monday] });
+  for (const { date, sport, plannedDurationS } of week('2027-01-11').concat(week('2027-01-18'))) {
+    await phone.openOn(date);
+    await phone.record(sport, Math.round(1.15 * plannedDurationS));
+  }
+  await phone.openOn(monday);
+  const brick = week(monday).find(({ sport }) => sport === 'brick');
+  expect(brick.plannedDurationS).toBeLessThanOrEqual(3600);
+});
+
 test('a week without a day off is refused', () =>
   expect(change(Array(7).fill(60))).rejects.toMatchObject({ code: 'ownWeekNeedsRest' }));
 
