@@ -1,4 +1,4 @@
-import { addDays, sportSeconds, weekdayOf } from '@tercet/core';
+import { addDays, countsAsTraining, sportSeconds, weekdayOf } from '@tercet/core';
 import { sumBy } from 'es-toolkit';
 import { archivePlans, switchToPlan } from '../../app/src/store/plans/index.js';
 import { write } from '../../app/src/store/records/write.js';
@@ -200,6 +200,18 @@ test('a relapse goes by the weeks before the first illness, and the season still
   await phone.takeTimeOff(off('illness', '2027-02-22', '2027-02-28'));
   expect(phone.weekS('2027-03-01') / phone.weekS('2027-02-01')).toBeCloseTo(0.5, 1);
   expect(longestS(phone.sessions(), 'bike')).toBeGreaterThanOrEqual(0.95 * peakS);
+});
+
+test('a short relapse after a long illness is no faster way back to long runs', async () => {
+  const marathon = { type: 'run', raceDistanceM: 42_195, weeklyHours: 6, raceDate: '2027-07-11' };
+  const phone = await newAthlete(marathon);
+  await phone.takeTimeOff(off('illness', '2027-02-08', '2027-03-07'));
+  await phone.takeTimeOff(off('illness', '2027-03-22', '2027-03-28'));
+  const longestBetween = (...dates) =>
+    longestS(phone.between(...dates).filter(countsAsTraining), 'run');
+  const reachedS = longestBetween('2027-03-08', '2027-03-21');
+  expect(longestBetween('2027-03-29', '2027-04-04')).toBeLessThanOrEqual(reachedS + 300);
+  expect(longestBetween('2027-04-05', '2027-04-11')).toBeLessThanOrEqual(reachedS + 600);
 });
 
 test('a run injury leaves the rides as they were', async () => {

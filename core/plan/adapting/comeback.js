@@ -28,13 +28,14 @@ function climbOf({ reason, days }) {
   return reason === 'injury' || days >= SILENT_BREAK_DAYS ? CLIMBS.careful : CLIMBS.usual;
 }
 
-/** The day before which training counts as usual. A relapse keeps that of the first absence. */
-function usualUntil(comebacks, { from, sports }) {
+/** An absence, after those that it is a relapse of. Training before the first counts as usual. */
+function withEarlier(comebacks, comeback) {
+  const { from, sports } = comeback;
   const earlier = comebacks.find(
     ({ to, ramp, sports: [sport] }) =>
       ramp.name === 'weeks' && to < from && from - to <= RELAPSE_DAYS && sports.includes(sport),
   );
-  return earlier ? usualUntil(comebacks, earlier) : from;
+  return earlier ? [...withEarlier(comebacks, earlier), comeback] : [comeback];
 }
 
 function keepEasy(slot) {
@@ -108,7 +109,9 @@ function returnByWeeks(season, week, comeback, { own, back, all }) {
   const { logbook, comebacks } = season;
   const { sports, to, ramp } = comeback;
   const climb = climbOf(comeback);
-  const before = usualUntil(comebacks, comeback);
+  const absences = withEarlier(comebacks, comeback);
+  const before = absences[0].from;
+  const keepsGrowthLimit = absences.some(each => climbOf(each) === CLIMBS.careful);
   const share = sumBy(own, slot => slot.fullS) / sumBy(all, slot => slot.fullS);
   const leastS = Math.min(own.length, SESSIONS_PER_WEEK.min) * LEAST_USUAL_SESSION_S;
   const usualS = Math.max(logbook.usualWeekS(sports, before, share), leastS);
@@ -122,7 +125,7 @@ function returnByWeeks(season, week, comeback, { own, back, all }) {
       if (step < climb.easyWeeks) keepEasy(slot);
       if (slot.isEasy && slot.role === 'runOff' && !slot.booked) slot.excused = 'comeback';
       const regains =
-        climb !== CLIMBS.careful && step < climb.weeks && !hasMissedStep(logbook, comeback, slot);
+        !keepsGrowthLimit && step < climb.weeks && !hasMissedStep(logbook, comeback, slot);
       if (regains) slot.limitS = Math.max(slot.limitS, longestS(slot));
       limitTo(slot, besideLongestS(slot, longestS(slot)), 'comeback');
       limitGrowth(slot);
