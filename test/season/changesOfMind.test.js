@@ -1,3 +1,4 @@
+import { WEEKDAYS } from '@tercet/core';
 import { selectSessions } from '../support/sessions.js';
 import { archivePlans, createPlan, switchToPlan } from '../../app/src/store/plans/index.js';
 import { statusRead } from '../../app/src/store/premium/premiumSlice.js';
@@ -230,4 +231,17 @@ test('lighter weeks that cost a Saturday race’s week some of its time say so',
   const { weeks, notices } = phone.preview({ restDay: 1 }, { lighter: true });
   expect(weeks.at(-1).afterS).toBeLessThan(0.95 * weeks.at(-1).beforeS);
   expect(notices.map(({ code }) => code)).toContain('weeksLightened');
+});
+
+test('more sessions in a week of the athlete’s own make no third beside one that was moved', async () => {
+  const phone = await newAthlete({ sessionsPerWeek: 4 });
+  await phone.openOn('2027-01-18');
+  const days = { minutes: [0, null, 0, 0, 0, null, null], poolDays: WEEKDAYS };
+  await phone.dispatch(
+    training.changeWeeks({ planId: phone.planId, mondays: ['2027-01-18'], days }),
+  );
+  const [monday] = phone.between('2027-01-18', '2027-01-18');
+  await phone.dispatch(training.moveSession(monday.id, '2027-01-23'));
+  await phone.change({ sessionsPerWeek: 7 });
+  expect(phone.between('2027-01-23', '2027-01-23')).toHaveLength(2);
 });

@@ -210,8 +210,10 @@ test('a short relapse after a long illness is no faster way back to long runs', 
   const longestBetween = (...dates) =>
     longestS(phone.between(...dates).filter(countsAsTraining), 'run');
   const reachedS = longestBetween('2027-03-08', '2027-03-21');
-  expect(longestBetween('2027-03-29', '2027-04-04')).toBeLessThanOrEqual(reachedS + 300);
-  expect(longestBetween('2027-04-05', '2027-04-11')).toBeLessThanOrEqual(reachedS + 600);
+  const backS = ['2027-03-29', '2027-04-05', '2027-04-12'].map(monday =>
+    longestBetween(monday, addDays(monday, 6)),
+  );
+  expect(backS).toEqual([1, 2, 3].map(steps => reachedS + 300 * steps));
 });
 
 test('a run injury leaves the rides as they were', async () => {

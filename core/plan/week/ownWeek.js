@@ -103,10 +103,12 @@ function rearranged(season, week, usual, current, own) {
   }
   const takenIds = [...own.kept, ...staying].map(usualId);
   const free = usual.filter(({ id }) => !takenIds.includes(id)).map(copyOf);
+  // One that was moved before a change of schedule takes up the day that it went to.
+  const bookedOn = slot => slot.booked && season.bookings?.find(({ id }) => id === slot.id)?.date;
   const standing = staying
     .filter(slot => !isKept(slot))
     .map(slot => ({
-      date: dateOfDay(week.monday + slot.index),
+      date: bookedOn(slot) ?? dateOfDay(week.monday + slot.index),
       durationS: lengthS(slot),
       isHard: isHard(slot),
     }))
