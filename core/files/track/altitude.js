@@ -17,6 +17,7 @@ function withoutSpikes(values) {
   if (values.length < 5) return values;
   return values.map((_, index) => {
     const at = middleOf(2, index, values.length - 3);
+    // Destructuring is slow without a JIT, and this runs for every sample.
     const a = values[at - 2];
     const b = values[at - 1];
     const c = values[at + 1];
