@@ -1,7 +1,7 @@
 import { clamp, difference, range } from 'es-toolkit';
 import { outingsOf } from '../analysis/outings.js';
-import { addDays, daysBetween, HOUR_S, MINUTE_S } from '../calendar/index.js';
-import { roundToStepS } from '../workouts/limits.js';
+import { addDays, daysBetween, HOUR_S } from '../calendar/index.js';
+import { roundToStepS, UNBROKEN_RUN_S } from '../workouts/limits.js';
 
 const RECENT_DAYS = 42;
 // A long session that ends a few minutes early prepares as well.
@@ -18,7 +18,7 @@ const PREPARATION = {
 // A fortnight off costs little. Air slows a rider less than their lost power would.
 const IDLE = { freeWeeks: 2, fadePerWeek: { swim: 0.025, bike: 0.012, run: 0.025 } };
 
-const WALKING = { untilS: 25 * MINUTE_S, fade: 0.4 };
+const WALKING = { untilS: UNBROKEN_RUN_S, fade: 0.4 };
 
 export const recentTrainingStart = today => addDays(today, -RECENT_DAYS);
 

@@ -11,6 +11,8 @@ export const MAX_SESSION_S = {
 
 /** Whoever can't yet swim this far gets no test and no open water. */
 export const SAFE_SWIM_M = 400;
+/** Whoever runs so long without stopping needs no run/walk. */
+export const UNBROKEN_RUN_S = 25 * MINUTE_S;
 export const LONGEST_LEARNERS_SWIM_S = 40 * MINUTE_S;
 
 export const roundToStepS = seconds => Math.round(seconds / DURATION_STEP_S) * DURATION_STEP_S;

@@ -1,7 +1,13 @@
 import { clamp, mapValues } from 'es-toolkit';
 import { dayNumber, HOUR_S, MINUTE_S, mondayOfDay } from '../../calendar/index.js';
 import { isTriathlon, RACE_DISTANCES_M, sportsOfPlan } from '../../model/vocabulary.js';
-import { floorToStepS, MAX_SESSION_S, MIN_SESSION_S, SAFE_SWIM_M } from '../../workouts/limits.js';
+import {
+  floorToStepS,
+  MAX_SESSION_S,
+  MIN_SESSION_S,
+  SAFE_SWIM_M,
+  UNBROKEN_RUN_S,
+} from '../../workouts/limits.js';
 import { levelInSport } from '../../zones/thresholds.js';
 import { QUIET_DAYS_BEFORE_TUNE_UP } from '../limits.js';
 import { weekNumber } from '../season/phases.js';
@@ -17,8 +23,6 @@ const HURRIED_COURSE = { fewestWeeks: 6, weeksLeft: 3 };
 // Half of a first run/walk is walking.
 const LEAST_RECENT_S = { swim: MIN_SESSION_S, bike: MIN_SESSION_S, run: 20 * MINUTE_S };
 const LONGEST_FIRST_RUN_MIN = { beginner: 75, intermediate: 105, advanced: 120 };
-/** Whoever runs so long without stopping needs no run/walk. */
-export const RUNNERS_LEAST_MIN = 25;
 
 export const isStartingOut = ({ weeklyHours }) => weeklyHours <= 1;
 
@@ -30,10 +34,10 @@ function swimLearningWeeks({ longestRecent }) {
 
 /** Weeks of run/walk. */
 export function runLearningWeeks(goal) {
-  const recentMin = goal.longestRecent?.runS / MINUTE_S;
-  if (recentMin < 10) return 8;
-  if (recentMin < RUNNERS_LEAST_MIN) return 4;
-  if (recentMin >= RUNNERS_LEAST_MIN || levelInSport(goal, 'run') !== 'beginner') return 0;
+  const recentS = goal.longestRecent?.runS;
+  if (recentS < 10 * MINUTE_S) return 8;
+  if (recentS < UNBROKEN_RUN_S) return 4;
+  if (recentS >= UNBROKEN_RUN_S || levelInSport(goal, 'run') !== 'beginner') return 0;
   if (isStartingOut(goal)) return goal.weeklyHours < 1 || isTriathlon(goal.type) ? 8 : 6;
   return goal.weeklyHours < (isTriathlon(goal.type) ? 4 : 2) ? 4 : 0;
 }

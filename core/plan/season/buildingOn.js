@@ -1,8 +1,8 @@
 import { memoize, omit, sumBy } from 'es-toolkit';
-import { dayNumber, HOUR_S, MINUTE_S } from '../../calendar/index.js';
+import { dayNumber, HOUR_S } from '../../calendar/index.js';
 import { sportsOfPlan } from '../../model/vocabulary.js';
-import { roundToStepS } from '../../workouts/limits.js';
-import { runLearningWeeks, RUNNERS_LEAST_MIN } from '../goal/athlete.js';
+import { roundToStepS, UNBROKEN_RUN_S } from '../../workouts/limits.js';
+import { runLearningWeeks } from '../goal/athlete.js';
 import { demandsOf } from '../goal/demands.js';
 import { LOOKBACK_DAYS } from '../limits.js';
 
@@ -29,8 +29,8 @@ export function buildingOn(plan, outings) {
   const trainedHours = (7 * sumBy(before, outing => outing.durationS)) / LOOKBACK_DAYS / HOUR_S;
   const mostHours = Math.max(plan.weeklyHours, demandsOf(plan).peakS / HOUR_S);
   const hours = Math.max(Math.min(trainedHours, mostHours), plan.weeklyHours / 2);
-  // A month with only a short jog makes no learner of a runner.
-  const leastRunS = runLearningWeeks(plan) ? 0 : RUNNERS_LEAST_MIN * MINUTE_S;
+  // Weeks with only a short jog make no learner of a runner.
+  const leastRunS = runLearningWeeks(plan) ? 0 : UNBROKEN_RUN_S;
   return withFitness(plan)({
     weeklyHours: Math.round(2 * hours) / 2,
     longestRecent: {

@@ -20,6 +20,9 @@ export const bookingOf = (session, { markOf }) => ({
   date: dueDateOf(session, markOf[session.id]),
 });
 
+/** A session's booking as it stood when this schedule was laid out around it, if it was. */
+export const bookingAtChange = ({ bookings }, { id }) => bookings?.find(each => each.id === id);
+
 /** A booking's slot, which a move may have taken out of the week. */
 export const slotOfSession = ({ athlete }, session, week) =>
   newSlot(athlete, {

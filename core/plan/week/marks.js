@@ -7,6 +7,7 @@ import { isAway, isComingBack } from '../adapting/absences.js';
 import { goalOfDay, isRestDay } from '../goal/ownWeeks.js';
 import { dayLimitS, HARD_GAP_DAYS } from '../limits.js';
 import { dueDateOf } from '../records.js';
+import { bookingAtChange } from './bookedSessions.js';
 
 /** What a goal has against a session on a date. The athlete may accept these when moving it. */
 export const OBJECTIONS = {
@@ -58,8 +59,7 @@ export function isRuledOut(season, { id }) {
 
 /** A new schedule was laid out around this session, so it stays though its Done is taken back. */
 const holdsItsBooking = (season, mark) =>
-  season.bookings?.some(({ id }) => id === mark.id) &&
-  !objectsToItsDay(goalOfItsDay(season, mark), mark);
+  bookingAtChange(season, mark) && !objectsToItsDay(goalOfItsDay(season, mark), mark);
 
 /** What the athlete placed stands, unless an absence has since come on its day, or before it. */
 export function standsAsPlaced({ logbook, comebacks }, session) {

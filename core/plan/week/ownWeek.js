@@ -7,6 +7,7 @@ import { datesShown, goalWithin } from '../goal/ownWeeks.js';
 import { WORTHWHILE_SESSION_S } from '../limits.js';
 import { allows, sessionsWithin, usualDays } from '../rhythm/availability.js';
 import { isLong, isRested, newSlot, shortestS } from '../rhythm/slot.js';
+import { bookingAtChange } from './bookedSessions.js';
 import { daysOfWeek } from './days.js';
 import { settle } from './lengths.js';
 import { dayFor, heldS, isHard, lengthS } from './ownWeekDays.js';
@@ -104,7 +105,7 @@ function rearranged(season, week, usual, current, own) {
   const takenIds = [...own.kept, ...staying].map(usualId);
   const free = usual.filter(({ id }) => !takenIds.includes(id)).map(copyOf);
   // One that was moved before a change of schedule takes up the day that it went to.
-  const bookedOn = slot => slot.booked && season.bookings?.find(({ id }) => id === slot.id)?.date;
+  const bookedOn = slot => slot.booked && bookingAtChange(season, slot)?.date;
   const standing = staying
     .filter(slot => !isKept(slot))
     .map(slot => ({

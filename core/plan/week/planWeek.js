@@ -10,7 +10,7 @@ import { fewestSessions } from '../goal/regulars.js';
 import { SESSIONS_PER_WEEK } from '../limits.js';
 import { openSlot } from '../rhythm/slot.js';
 import { abilitiesOf } from './ability.js';
-import { bookingOf, legsOf, runOffId } from './bookedSessions.js';
+import { bookingAtChange, bookingOf, legsOf, runOffId } from './bookedSessions.js';
 import { runOffTheBike } from './bricks.js';
 import { setEfforts } from './efforts.js';
 import { setIdealLengths } from './idealLengths.js';
@@ -113,7 +113,7 @@ export function planWeek(season, week, volume, earlier) {
   const { booked, placed } = markedSessions(season, week, fixed, carried?.sessions);
   // As they stood when the schedule changed, so that a later move or swap shifts no other session.
   const bookings = [...fixed, ...booked.map(session => bookingOf(session, logbook))].map(
-    booking => season.bookings?.find(({ id }) => id === booking.id) ?? booking,
+    booking => bookingAtChange(season, booking) ?? booking,
   );
   const draft = draftWeek(season, week, volume, bookings);
   const { abilities } = draft;
